@@ -1,0 +1,63 @@
+import { z } from "zod";
+import type { Endpoints } from "./endpoint";
+import { timeField } from "./fields";
+import { foragerSchema } from "./foragers";
+
+export const handleField = z
+  .string("Choose a handle.")
+  .trim()
+  .regex(/^[A-Za-z0-9_]*$/, "Use only the letters A–Z, digits and underscores.")
+  .min(3, "A handle needs at least 3 characters.")
+  .max(20, "A handle can have at most 20 characters.");
+
+/** The signed-in user, as only they see themselves. */
+export const userSchema = z
+  .object({
+    ...foragerSchema.shape,
+    handle: z.string().nullable(),
+    email: z.string().nullable(),
+    balance: z.int(),
+    earnedTotal: z.int(),
+    isPremium: z.boolean(),
+    premiumUntil: timeField.nullable(),
+    isAdmin: z.boolean(),
+    pushId: z.string().nullable(),
+    wantsZoneAlerts: z.boolean(),
+    wantsSeasonReminders: z.boolean(),
+    createdAt: timeField,
+  })
+  .meta({ id: "User" });
+
+export type User = z.output<typeof userSchema>;
+
+const userChangesSchema = z
+  .object({
+    handle: handleField,
+    pushId: z
+      .string()
+      .regex(/^[!-~]{1,500}$/, "That is not a push id.")
+      .nullable(),
+    wantsZoneAlerts: z.boolean(),
+    wantsSeasonReminders: z.boolean(),
+  })
+  .partial();
+
+export type UserChanges = z.output<typeof userChangesSchema>;
+
+export const accountApi = {
+  getMe: {
+    method: "get",
+    path: "/me",
+    summary: "The signed-in user",
+    access: "account",
+    response: userSchema,
+  },
+  updateMe: {
+    method: "patch",
+    path: "/me",
+    summary: "Choose a handle, switch notifications or register this device for pushes",
+    access: "account",
+    body: userChangesSchema,
+    response: userSchema,
+  },
+} as const satisfies Endpoints;

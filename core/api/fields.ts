@@ -1,0 +1,48 @@
+import { z } from "zod";
+import { SNACK_TYPES } from "../snacks";
+
+export const idField = z.guid("That is not a valid id.").toLowerCase();
+export const idParams = z.object({ id: idField });
+
+export const timeField = z.iso.datetime();
+
+export function numberWithin(min: number, max: number, message: string): z.ZodNumber {
+  return z.number(message).min(min, message).max(max, message);
+}
+
+export function wholeNumberWithin(min: number, max: number, message: string): z.ZodNumber {
+  return numberWithin(min, max, message).int(message);
+}
+
+export const latField = numberWithin(-90, 90, "Latitude must be between -90 and 90.");
+export const lngField = numberWithin(-180, 180, "Longitude must be between -180 and 180.");
+export const positionSchema = z.object({ lat: latField, lng: lngField });
+
+export const snackTypeField = z.enum(SNACK_TYPES, "Choose a snack type.");
+export const monthField = wholeNumberWithin(1, 12, "A month is a number from 1 to 12.");
+
+/** A number in a path or query, where it travels as text. */
+export function urlNumber<Schema extends z.ZodType<number>>(
+  schema: Schema,
+): z.ZodType<z.output<Schema>, number | string> {
+  return z.preprocess(
+    (value: number | string) => (typeof value === "string" && value.trim() ? Number(value) : value),
+    schema,
+  );
+}
+
+/** A list in a query, where it travels joined by commas. */
+export function urlList<Schema extends z.ZodType<readonly unknown[]>>(
+  schema: Schema,
+): z.ZodType<z.output<Schema>, Readonly<z.output<Schema>> | string> {
+  return z.preprocess(
+    (value: Readonly<z.output<Schema>> | string) =>
+      typeof value === "string"
+        ? value
+            .split(",")
+            .map((item) => item.trim())
+            .filter(Boolean)
+        : value,
+    schema,
+  );
+}

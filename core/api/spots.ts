@@ -1,0 +1,119 @@
+import { z } from "zod";
+import { YIELDS } from "../snacks";
+import { optionalUserText, userText } from "../text";
+import type { Endpoints } from "./endpoint";
+import {
+  idField,
+  idParams,
+  latField,
+  lngField,
+  monthField,
+  snackTypeField,
+  timeField,
+} from "./fields";
+import { foragerSchema } from "./foragers";
+
+export const VISIBILITIES = ["public", "private", "group"] as const;
+export type Visibility = (typeof VISIBILITIES)[number];
+
+export const DESCRIPTION_LENGTH = { min: 10, max: 500 };
+export const MAX_PLANT_NAME_LENGTH = 60;
+export const DUPLICATE_RADIUS_M = 15;
+
+export const visibilityField = z.enum(VISIBILITIES, "Choose who can see the spot.");
+const yieldField = z.enum(YIELDS, "Choose a small, medium or large yield.");
+
+export const spotSchema = z
+  .object({
+    id: idField,
+    lat: latField,
+    lng: lngField,
+    snackType: snackTypeField,
+    plantName: z.string().nullable(),
+    description: z.string(),
+    yield: yieldField,
+    seasonMonths: z.array(monthField),
+    seasonIsUsual: z.boolean().describe("The months are the species' usual ones, not observed"),
+    visibility: visibilityField,
+    groupId: idField.nullable(),
+    status: z.enum(["active", "hidden"]),
+    authorId: idField.nullable(),
+    author: foragerSchema.nullable().describe("Null when imported, or left by a deleted account"),
+    credit: z.string().nullable().describe("The source and licence of an imported spot"),
+    photoIds: z.array(idField),
+    ratingSum: z.int(),
+    ratingCount: z.int(),
+    likeCount: z.int(),
+    myStars: z.int().nullable(),
+    likedByMe: z.boolean(),
+    createdAt: timeField,
+    updatedAt: timeField,
+  })
+  .meta({ id: "Spot" });
+
+export type Spot = z.output<typeof spotSchema>;
+
+const spotFields = z.object({
+  lat: latField,
+  lng: lngField,
+  snackType: snackTypeField,
+  description: userText("The description", DESCRIPTION_LENGTH.min, DESCRIPTION_LENGTH.max),
+  yield: yieldField,
+  seasonMonths: z.array(monthField, "List the season's months.").max(12, "A year has 12 months."),
+  visibility: visibilityField,
+  groupId: idField.nullish(),
+  plantName: optionalUserText("The plant name", MAX_PLANT_NAME_LENGTH),
+});
+
+export const CHOOSE_GROUP_MESSAGE = "Choose a group.";
+
+export const newSpotSchema = spotFields
+  .extend({ id: idField })
+  .refine((spot) => spot.visibility !== "group" || spot.groupId, {
+    path: ["groupId"],
+    error: CHOOSE_GROUP_MESSAGE,
+  });
+
+export type NewSpot = z.output<typeof newSpotSchema>;
+
+const spotChangesSchema = spotFields.partial();
+export type SpotChanges = z.output<typeof spotChangesSchema>;
+
+/** The Snackberries that a write earned: less than usual at the day's cap. */
+export const earnedField = z.int();
+
+export const spotsApi = {
+  createSpot: {
+    method: "post",
+    path: "/spots",
+    summary: "Drop a marker. Sending the same id again changes nothing",
+    access: "forager",
+    body: newSpotSchema,
+    response: spotSchema.extend({ earned: earnedField }),
+  },
+  getSpot: {
+    method: "get",
+    path: "/spots/:id",
+    summary: "One spot",
+    access: "guest",
+    params: idParams,
+    response: spotSchema,
+  },
+  updateSpot: {
+    method: "patch",
+    path: "/spots/:id",
+    summary: "Edit one's own spot",
+    access: "forager",
+    params: idParams,
+    body: spotChangesSchema,
+    response: spotSchema,
+  },
+  deleteSpot: {
+    method: "delete",
+    path: "/spots/:id",
+    summary: "Delete one's own spot. Answers with the spot as it was",
+    access: "forager",
+    params: idParams,
+    response: spotSchema,
+  },
+} as const satisfies Endpoints;

@@ -1,0 +1,82 @@
+import expo from "eslint-config-expo/flat.js";
+import { defineConfig, globalIgnores } from "eslint/config";
+
+const APP = ["app", "components", "hooks", "lib"];
+const TOOLING = ["dev", "test", "bench", "scripts"];
+
+/** What each folder may not import. docs/architecture.md gives the directions that remain. */
+const FORBIDDEN_IMPORTS = [
+  { target: "core", from: [...APP, "server", ...TOOLING] },
+  { target: "lib", from: ["app", "components", "hooks", "server", ...TOOLING] },
+  { target: "hooks", from: ["app", "components", "server", ...TOOLING] },
+  { target: "components", from: ["app", "server", ...TOOLING] },
+  { target: "app", from: ["lib", "core", "server", ...TOOLING] },
+  { target: "server", from: [...APP, ...TOOLING] },
+  { target: "server/src/db", from: "server/src", except: ["db", "packageFiles.ts"] },
+  { target: "server/src/policy", from: "server/src", except: ["policy", "db"] },
+  { target: "server/src/routing", from: "server/src", except: ["routing"] },
+  { target: "server/src/http", from: "server/src/features" },
+  { target: "server/src/features/spots", from: "server/src/features", except: ["spots"] },
+  { target: "scripts", from: ["dev", "test", "bench"] },
+  { target: "dev", from: ["test", "bench"] },
+];
+
+export default defineConfig([
+  globalIgnores([
+    "dist",
+    ".cache",
+    ".expo",
+    "ios",
+    "android",
+    "plumward-data",
+    "test-results",
+    "expo-env.d.ts",
+  ]),
+  expo,
+  {
+    settings: { "import/resolver": { typescript: { project: "tsconfig.json" } } },
+    rules: {
+      "import/no-restricted-paths": ["error", { zones: FORBIDDEN_IMPORTS }],
+      "import/no-cycle": ["error", { ignoreExternal: true }],
+      "import/order": [
+        "error",
+        {
+          groups: ["builtin", "external", "internal", "parent", "sibling"],
+          pathGroups: [{ pattern: "@/**", group: "internal" }],
+          alphabetize: { order: "asc", caseInsensitive: true },
+          "newlines-between": "never",
+        },
+      ],
+      // These parse every imported package to find what the compiler already checks.
+      "import/namespace": "off",
+      "import/named": "off",
+      "import/default": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+    },
+  },
+  {
+    files: ["**/*.ts", "**/*.tsx"],
+    ignores: ["test/**"],
+    rules: {
+      "@typescript-eslint/no-explicit-any": "error",
+      "@typescript-eslint/explicit-module-boundary-types": "error",
+      "@typescript-eslint/ban-ts-comment": "error",
+    },
+  },
+  {
+    files: ["core/**"],
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        { patterns: [{ regex: "^(?!zod$|\\.)", message: "core/ imports zod alone." }] },
+      ],
+    },
+  },
+  {
+    files: ["app/**", "components/**", "hooks/**"],
+    rules: {
+      "no-restricted-imports": ["error", { name: "axios", message: "Go through lib/api." }],
+    },
+  },
+]);
