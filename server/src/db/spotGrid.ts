@@ -1,0 +1,32 @@
+import type { LatLng } from "@/core/geo";
+import { toWorld } from "@/core/mercator";
+
+/** Bits in each axis of the Web Mercator grid. A key of twice as many is exact in a number. */
+export const GRID_BITS = 26;
+export const GRID_SIZE = 2 ** GRID_BITS;
+
+/** Puts a zero bit above each of 13 bits. */
+function spread(bits: number): number {
+  bits = (bits | (bits << 8)) & 0x00ff00ff;
+  bits = (bits | (bits << 4)) & 0x0f0f0f0f;
+  bits = (bits | (bits << 2)) & 0x33333333;
+  return (bits | (bits << 1)) & 0x55555555;
+}
+
+/** Interleaves x (even bits) and y, so that each square of the grid is one range of keys. */
+export function mortonKey(x: number, y: number): number {
+  const low = spread(x & 0x1fff) | (spread(y & 0x1fff) << 1);
+  const high = spread(x >> 13) | (spread(y >> 13) << 1);
+  return high * 2 ** 26 + low;
+}
+
+/** Every column that holds a spot's position. */
+export function positionColumns({
+  lat,
+  lng,
+}: LatLng): LatLng & { x: number; y: number; cell: number } {
+  const world = toWorld({ lat, lng });
+  const x = Math.min(GRID_SIZE - 1, Math.floor(world.x * GRID_SIZE));
+  const y = Math.min(GRID_SIZE - 1, Math.floor(world.y * GRID_SIZE));
+  return { lat, lng, x, y, cell: mortonKey(x, y) };
+}

@@ -1,0 +1,94 @@
+import { sql } from "drizzle-orm";
+import {
+  bigint,
+  boolean,
+  check,
+  doublePrecision,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  smallint,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { VISIBILITIES } from "@/core/api/spots";
+import { SNACK_TYPES, YIELDS } from "@/core/snacks";
+import { instant } from "../columns";
+import { creditedUser } from "../userColumns";
+import { groups } from "./groups";
+
+export const snackType = pgEnum("snack_type", SNACK_TYPES);
+export const spotYield = pgEnum("spot_yield", YIELDS);
+export const visibility = pgEnum("visibility", VISIBILITIES);
+export const spotStatus = pgEnum("spot_status", ["active", "hidden", "deleted"]);
+
+/** Where imported spots came from, with their licence. */
+export const spotSources = pgTable("spot_sources", {
+  id: integer().primaryKey().generatedByDefaultAsIdentity(),
+  credit: text().notNull().unique(),
+});
+
+export const spots = pgTable(
+  "spots",
+  {
+    id: uuid().primaryKey(),
+    authorId: creditedUser(),
+    groupId: uuid().references(() => groups.id),
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+    /** With `x` and `y`, the position on the map's grid: see spotGrid.ts. */
+    cell: bigint({ mode: "number" }).notNull(),
+    x: integer().notNull(),
+    y: integer().notNull(),
+    createdAt: instant().notNull(),
+    updatedAt: instant().notNull(),
+    sourceId: integer().references(() => spotSources.id),
+    snackType: snackType().notNull(),
+    yield: spotYield().notNull(),
+    visibility: visibility().notNull(),
+    status: spotStatus().notNull().default("active"),
+    ratingSum: integer().notNull().default(0),
+    ratingCount: integer().notNull().default(0),
+    likeCount: integer().notNull().default(0),
+    /** The whole stars of the shown average, and 0 when unrated. */
+    ratingBand: smallint()
+      .notNull()
+      .generatedAlwaysAs(
+        sql`coalesce((20 * rating_sum + rating_count) / nullif(20 * rating_count, 0), 0)`,
+      ),
+    seasonMask: smallint().notNull(),
+    seasonIsUsual: boolean().notNull().default(false),
+    /** Everyone can see it. The visibility rule, the map's counts and their indexes all read this. */
+    isListed: boolean()
+      .notNull()
+      .generatedAlwaysAs(sql`visibility = 'public' and status = 'active'`),
+    plantName: text(),
+    description: text().notNull(),
+  },
+  (spot) => [
+    index("spots_by_author")
+      .on(spot.authorId, spot.createdAt, spot.id)
+      .where(sql`author_id is not null`),
+    index("spots_by_group")
+      .on(spot.groupId, spot.cell)
+      .where(sql`group_id is not null`),
+    index("spots_unlisted_by_author")
+      .on(spot.authorId, spot.cell)
+      .where(sql`not is_listed and status <> 'deleted'`),
+    check("spots_group_matches_visibility", sql`(visibility = 'group') = (group_id is not null)`),
+  ],
+);
+
+export type SpotRow = typeof spots.$inferSelect;
+
+/** Shared spots that users have just dropped, as they were then, until watchers have been told. */
+export const spotAnnouncements = pgTable("spot_announcements", {
+  spotId: uuid()
+    .primaryKey()
+    .references(() => spots.id, { onDelete: "cascade" }),
+  lat: doublePrecision().notNull(),
+  lng: doublePrecision().notNull(),
+  groupId: uuid().references(() => groups.id, { onDelete: "cascade" }),
+  createdAt: instant().notNull(),
+});

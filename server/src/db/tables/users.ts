@@ -1,0 +1,41 @@
+import { sql } from "drizzle-orm";
+import {
+  boolean,
+  check,
+  index,
+  integer,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { instant } from "../columns";
+
+export const users = pgTable(
+  "users",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    email: text().unique(),
+    handle: text(),
+    avatarFrameId: text(),
+    titleId: text(),
+    badgeIds: text().array().notNull().default([]),
+    balance: integer().notNull().default(0),
+    earnedTotal: integer().notNull().default(0),
+    /** Reversed Snackberries that the balance could not cover. Later grants pay it off. */
+    shortfall: integer().notNull().default(0),
+    premiumUntil: instant(),
+    wantsZoneAlerts: boolean().notNull().default(true),
+    wantsSeasonReminders: boolean().notNull().default(true),
+    termsAcceptedAt: instant(),
+    suspendedAt: instant(),
+    createdAt: instant().notNull(),
+  },
+  (user) => [
+    uniqueIndex("users_handle").on(sql`lower(${user.handle}) text_pattern_ops`),
+    index("users_by_earnings").on(user.earnedTotal, user.id),
+    check("users_balance_not_negative", sql`${user.balance} >= 0`),
+  ],
+);
+
+export type UserRow = typeof users.$inferSelect;
