@@ -1,0 +1,119 @@
+import { SingleBar } from "cli-progress";
+import { Command } from "commander";
+import type { Progress } from "../routing/prepareRegion";
+import type { Region } from "../routing/Region";
+import {
+  addRegion,
+  listRegions,
+  loadRegion,
+  regionNameFrom,
+  removeRegion,
+  withScratchFile,
+} from "../routing/regionFolder";
+import { readSettings, regionsDirectory } from "../settings";
+import { download } from "./regionsDownload";
+
+type Stage = Progress["stage"] | "download";
+type ShowProgress = (progress: { stage: Stage; share: number }) => void;
+
+const STAGE_LABELS: Record<Stage, string> = {
+  download: "Downloading",
+  read: "Reading the extract (1 of 4)",
+  walk: "Preparing walking routes (2 of 4)",
+  cycle: "Preparing cycling routes (3 of 4)",
+  drive: "Preparing driving routes (4 of 4)",
+};
+
+async function withProgressBar<Result>(
+  work: (show: ShowProgress) => Promise<Result>,
+): Promise<Result> {
+  const bar = new SingleBar({
+    format: "{bar} {percentage}% {label}",
+    barsize: 24,
+    clearOnComplete: true,
+    linewrap: true,
+  });
+  let shown: Stage | undefined;
+  try {
+    return await work(({ stage, share }) => {
+      const label = STAGE_LABELS[stage];
+      if (!shown) bar.start(1, share, { label });
+      // The bar draws only on a terminal. A log gets a line for each stage.
+      if (stage !== shown && !process.stderr.isTTY) console.log(label);
+      bar.update(share, { label });
+      shown = stage;
+    });
+  } finally {
+    bar.stop();
+  }
+}
+
+function addFrom(
+  source: string,
+  name: string | undefined,
+  onProgress: ShowProgress,
+): Promise<Region> {
+  const directory = regionsDirectory(readSettings());
+  if (!/^https?:\/\//i.test(source)) return addRegion(directory, source, { name, onProgress });
+  const url = new URL(source);
+  const options = { name: regionNameFrom(name ?? url.pathname), source, onProgress };
+  return withScratchFile(directory, async (file) => {
+    onProgress({ stage: "download", share: 0 });
+    await download(url, file, (share) => onProgress({ stage: "download", share }));
+    return addRegion(directory, file, options);
+  });
+}
+
+function describe({ data, bbox }: Region): string {
+  const km = Math.ceil(data.network.lengthM.reduce((sum, each) => sum + each, 0) / 1000);
+  const [west, south, east, north] = bbox.map((degrees) => degrees.toFixed(2));
+  return `${km.toLocaleString("en")} km of ways from ${south}, ${west} to ${north}, ${east}`;
+}
+
+async function add(source: string, { name }: { name?: string }): Promise<void> {
+  const before = await listRegions(regionsDirectory(readSettings()));
+  const region = await withProgressBar((show) => addFrom(source, name, show));
+  const verb = before.some((entry) => entry.name === region.name) ? "Replaced" : "Added";
+  console.log(
+    `${verb} ${region.name}: ${describe(region)}. A running server picks it up by itself.`,
+  );
+}
+
+async function list(): Promise<void> {
+  const directory = regionsDirectory(readSettings());
+  const entries = await listRegions(directory);
+  if (entries.length === 0)
+    console.log("There are no regions. Add one with: plumward regions add FILE_OR_URL");
+  for (const { name, bytes, preparedAt } of entries) {
+    const file = `${(bytes / 1e6).toFixed(1)} MB, prepared ${preparedAt.toISOString().slice(0, 10)}`;
+    const line = await loadRegion(directory, name).then(
+      (region) => `${name}: ${describe(region)} (${file})`,
+      (error: Error) => error.message,
+    );
+    console.log(line);
+  }
+}
+
+async function remove(name: string): Promise<void> {
+  await removeRegion(regionsDirectory(readSettings()), name);
+  console.log(`Removed ${regionNameFrom(name)}.`);
+}
+
+export const regionsCommand = new Command("regions").description(
+  "manage the street data behind routes, the browser map and place search",
+);
+
+regionsCommand
+  .command("add")
+  .description("prepare an OpenStreetMap extract, replacing any region of the same name")
+  .argument("<file-or-url>", "an .osm.pbf extract")
+  .option("--name <name>", "what to call the region (default: after the file)")
+  .action(add);
+
+regionsCommand.command("list").description("show the prepared regions").action(list);
+
+regionsCommand
+  .command("remove")
+  .description("delete a prepared region")
+  .argument("<name>", "as regions list shows it")
+  .action(remove);

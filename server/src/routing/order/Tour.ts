@@ -1,0 +1,163 @@
+/** A closed tour that improves itself by local changes. Place 0 always comes first. */
+export class Tour {
+  /** The places in order, with place 0 again at the end. */
+  readonly places: Int32Array;
+  private readonly positionOf: Int32Array;
+  /** The cost of the tour up to each position. */
+  private readonly costUpTo: Float64Array;
+  /** How much more that same stretch costs when travelled backwards. */
+  private readonly extraBackwards: Float64Array;
+  /** Per place, a row of all other places from the nearest to the farthest. */
+  private readonly nearest: Int32Array;
+  private readonly spare: Int32Array;
+  /** A bit for each place whose surroundings have changed since it was last looked at. */
+  private unsettled = 0;
+
+  constructor(
+    private readonly costs: Float64Array,
+    private readonly size: number,
+  ) {
+    this.places = new Int32Array(size + 1).map((_, position) => position % size);
+    this.positionOf = new Int32Array(size);
+    this.costUpTo = new Float64Array(size + 1);
+    this.extraBackwards = new Float64Array(size + 1);
+    this.spare = new Int32Array(size);
+    this.nearest = sortNeighbours(costs, size);
+    this.measureFrom(1);
+  }
+
+  get cost(): number {
+    return this.costUpTo[this.size];
+  }
+
+  /** Goes back to an order that was already as good as local changes could make it. */
+  restore(places: Int32Array): void {
+    this.places.set(places);
+    this.measureFrom(1);
+  }
+
+  shuffle(random: () => number): void {
+    const { places, size } = this;
+    for (let position = size - 1; position > 1; position--) {
+      const other = 1 + Math.floor(random() * position);
+      const place = places[other];
+      places[other] = places[position];
+      places[position] = place;
+    }
+    this.unsettled = (1 << size) - 1;
+    this.measureFrom(1);
+  }
+
+  /** Exchanges the stretches `[first, middle)` and `[middle, end)`. */
+  swap(first: number, middle: number, end: number): void {
+    const { places, spare } = this;
+    this.unsettleAt(first);
+    this.unsettleAt(middle);
+    this.unsettleAt(end);
+    for (let from = first; from < middle; from++) spare[from] = places[from];
+    let to = first;
+    for (let from = middle; from < end; from++) places[to++] = places[from];
+    for (let from = first; from < middle; from++) places[to++] = spare[from];
+    this.measureFrom(first);
+  }
+
+  /** Turns the stretch `[first, end)` around. */
+  reverse(first: number, end: number): void {
+    const { places } = this;
+    this.unsettleAt(first);
+    this.unsettleAt(end);
+    for (let low = first, high = end - 1; low < high; low++, high--) {
+      const place = places[low];
+      places[low] = places[high];
+      places[high] = place;
+    }
+    this.measureFrom(first);
+  }
+
+  /** Applies improving changes until no place that was disturbed has one left. */
+  descend(): void {
+    while (this.unsettled !== 0) {
+      const place = 31 - Math.clz32(this.unsettled);
+      this.unsettled ^= 1 << place;
+      if (!this.improveBySwap(place)) this.improveByReversal(place);
+    }
+  }
+
+  /** Gives `a` a nearer successor, whose old predecessor `b` then needs one, and likewise `c`. */
+  private improveBySwap(a: number): boolean {
+    const { costs, size, places, positionOf, nearest } = this;
+    const cutA = positionOf[a] + 1;
+    const afterA = places[cutA];
+    for (let nearA = a * size; ; nearA++) {
+      const afterB = nearest[nearA];
+      const gainAtA = costs[a * size + afterA] - costs[a * size + afterB];
+      if (gainAtA <= 0) return false;
+      const cutB = positionOf[afterB] || size;
+      const b = places[cutB - 1];
+      const budget = gainAtA + costs[b * size + afterB];
+      const roundToB = cutB < cutA ? cutB + size : cutB;
+      for (let nearB = b * size, end = nearB + size - 1; nearB < end; nearB++) {
+        const afterC = nearest[nearB];
+        const gainAtB = budget - costs[b * size + afterC];
+        if (gainAtB <= 0) break;
+        const cutC = positionOf[afterC] || size;
+        if ((cutC < cutA ? cutC + size : cutC) <= roundToB) continue;
+        const c = places[cutC - 1];
+        if (gainAtB + costs[c * size + afterC] <= costs[c * size + afterA]) continue;
+        const first = Math.min(cutA, cutB, cutC);
+        const last = Math.max(cutA, cutB, cutC);
+        this.swap(first, cutA + cutB + cutC - first - last, last);
+        return true;
+      }
+    }
+  }
+
+  /** Looks at every stretch that begins or ends just after `place`. */
+  private improveByReversal(place: number): void {
+    const { costs, size, places, costUpTo, extraBackwards } = this;
+    const cut = this.positionOf[place] + 1;
+    for (let other = 1; other <= size; other++) {
+      const first = Math.min(cut, other);
+      const end = Math.max(cut, other);
+      if (end - first < 2) continue;
+      const removed = costUpTo[first] - costUpTo[first - 1] + costUpTo[end] - costUpTo[end - 1];
+      const added =
+        costs[places[first - 1] * size + places[end - 1]] +
+        costs[places[first] * size + places[end]];
+      if (added + extraBackwards[end - 1] - extraBackwards[first] < removed) {
+        return this.reverse(first, end);
+      }
+    }
+  }
+
+  private unsettleAt(cut: number): void {
+    this.unsettled |= (1 << this.places[cut - 1]) | (1 << this.places[cut]);
+  }
+
+  private measureFrom(first: number): void {
+    const { costs, size, places, positionOf, costUpTo, extraBackwards } = this;
+    for (let position = first; position <= size; position++) {
+      const from = places[position - 1];
+      const to = places[position];
+      const cost = costs[from * size + to];
+      positionOf[from] = position - 1;
+      costUpTo[position] = costUpTo[position - 1] + cost;
+      extraBackwards[position] = extraBackwards[position - 1] + costs[to * size + from] - cost;
+    }
+  }
+}
+
+function sortNeighbours(costs: Float64Array, size: number): Int32Array {
+  const nearest = new Int32Array(size * size);
+  for (let place = 0, row = 0; place < size; place++, row += size) {
+    for (let other = 0, end = row; other < size; other++) {
+      if (other === place) continue;
+      let at = end++;
+      for (; at > row && costs[row + nearest[at - 1]] > costs[row + other]; at--) {
+        nearest[at] = nearest[at - 1];
+      }
+      nearest[at] = other;
+    }
+  }
+  return nearest;
+}

@@ -1,0 +1,55 @@
+import { EARTH_RADIUS_M, RADIANS_PER_DEGREE, type LatLng } from "@/core/geo";
+
+/** Latitude then longitude of each point, in millionths of a degree: about 11 cm. */
+export type Points = Int32Array;
+
+export const UNITS_PER_DEGREE = 1e6;
+const METRES_PER_UNIT = (EARTH_RADIUS_M * RADIANS_PER_DEGREE) / UNITS_PER_DEGREE;
+
+export function toUnits(degrees: number): number {
+  return Math.round(degrees * UNITS_PER_DEGREE);
+}
+
+export function pointAt(points: Points, point: number): LatLng {
+  return {
+    lat: points[2 * point] / UNITS_PER_DEGREE,
+    lng: points[2 * point + 1] / UNITS_PER_DEGREE,
+  };
+}
+
+/** The position `share` of the way from one point to the next, as exact as the points are. */
+export function pointAfter(points: Points, point: number, share: number): LatLng {
+  const between = (at: number): number =>
+    Math.round(points[at] + share * (points[at + 2] - points[at])) / UNITS_PER_DEGREE;
+  return { lat: between(2 * point), lng: between(2 * point + 1) };
+}
+
+/** Measures from one position to nearby segments, taking the ground around it as flat. */
+export class SegmentRuler {
+  /** How far along the segment last measured its nearest position lies, from 0 to 1. */
+  share = 0;
+  private readonly lat: number;
+  private readonly lng: number;
+  private readonly cosLat: number;
+
+  constructor(
+    private readonly points: Points,
+    origin: LatLng,
+  ) {
+    this.lat = toUnits(origin.lat);
+    this.lng = toUnits(origin.lng);
+    this.cosLat = Math.cos(origin.lat * RADIANS_PER_DEGREE);
+  }
+
+  /** The distance to the segment that runs from `point` to the next one. */
+  distanceM(point: number): number {
+    const { points, cosLat } = this;
+    const y = points[2 * point] - this.lat;
+    const x = (points[2 * point + 1] - this.lng) * cosLat;
+    const dy = points[2 * point + 2] - points[2 * point];
+    const dx = (points[2 * point + 3] - points[2 * point + 1]) * cosLat;
+    const share = Math.min(1, Math.max(0, -(x * dx + y * dy) / (dx * dx + dy * dy || 1)));
+    this.share = share;
+    return Math.sqrt((x + share * dx) ** 2 + (y + share * dy) ** 2) * METRES_PER_UNIT;
+  }
+}

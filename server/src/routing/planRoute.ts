@@ -1,0 +1,54 @@
+import type { Leg, Plan } from "@/core/api/plans";
+import type { LatLng } from "@/core/geo";
+import type { TravelMode } from "@/core/travelModes";
+import { ConnectionTable } from "./plan/ConnectionTable";
+import { directionsOf } from "./plan/directions";
+import { legOf } from "./plan/legs";
+import { fastestOrder } from "./plan/optimise";
+import type { Region } from "./Region";
+
+export interface RouteRequest {
+  mode: TravelMode;
+  stops: readonly LatLng[];
+  /** A fixed place before the first stop. It begins the first leg, and has no part in `order`. */
+  start?: LatLng;
+  /** Adds a leg back to the start, or else to the first stop. */
+  roundTrip?: boolean;
+  optimise?: boolean;
+  steps?: boolean;
+}
+
+export function planRoute(regions: readonly Region[], request: RouteRequest): Plan {
+  const { mode, stops, start, roundTrip = false, optimise, steps } = request;
+  const places = start ? [start, ...stops] : stops;
+  const table = new ConnectionTable(regions, mode, places);
+
+  function eachLeg<Value>(order: number[], valueOf: (from: number, to: number) => Value): Value[] {
+    const visits = roundTrip ? [...order, order[0]] : order;
+    return visits.slice(1).map((to, index) => valueOf(visits[index], to));
+  }
+  const durationOf = (order: number[]): number =>
+    sum(eachLeg(order, (from, to) => table.choose(from, to).durationS));
+
+  const given = places.map((_, place) => place);
+  const found = optimise ? fastestOrder(table, roundTrip) : given;
+  const givenOrderDurationS = durationOf(given);
+  const order = durationOf(found) < givenOrderDurationS ? found : given;
+
+  const legs = eachLeg(order, (from, to): Leg => {
+    const connection = table.connection(from, to);
+    const leg = legOf(connection);
+    return steps ? { ...leg, steps: directionsOf(connection, leg.distanceM) } : leg;
+  });
+  return {
+    order: start ? order.slice(1).map((place) => place - 1) : order,
+    distanceM: sum(legs.map((leg) => leg.distanceM)),
+    durationS: sum(legs.map((leg) => leg.durationS)),
+    ...(optimise && { givenOrderDurationS }),
+    legs,
+  };
+}
+
+function sum(values: number[]): number {
+  return values.reduce((total, value) => total + value, 0);
+}

@@ -1,0 +1,67 @@
+import { crc32 } from "node:zlib";
+import { REGION_FORMAT, type RegionData } from "./regionData";
+
+/*
+ * A region file is the signature; its format, checksum and outline length as 32-bit numbers; the
+ * outline, which is `RegionData` as JSON with a reference in place of each typed array; and the
+ * arrays' bytes. Those are used where they lie, so a loaded region takes the memory of its file.
+ */
+const SIGNATURE = "PLUMWARD MAP";
+const [FORMAT_AT, CHECKSUM_AT, OUTLINE_LENGTH_AT, OUTLINE_AT] = [12, 16, 20, 24];
+const ALIGNMENT = 8;
+
+const ARRAY_TYPES = { Uint8Array, Int32Array, Float32Array };
+
+interface ArrayReference {
+  arrayType: keyof typeof ARRAY_TYPES;
+  offset: number;
+  byteLength: number;
+}
+
+const paddingAfter = (byteLength: number): number => -byteLength & (ALIGNMENT - 1);
+
+/** The file's bytes, in pieces to be written one after another. */
+export function encodeRegion(data: RegionData): Uint8Array[] {
+  const arrays: Uint8Array[] = [];
+  let end = 0;
+  const json = JSON.stringify(data, (_key, value: unknown) => {
+    if (!ArrayBuffer.isView(value)) return value;
+    const { buffer, byteOffset, byteLength } = value;
+    const reference = { arrayType: value.constructor.name, offset: end, byteLength };
+    arrays.push(new Uint8Array(buffer, byteOffset, byteLength));
+    end += byteLength + paddingAfter(byteLength);
+    return reference;
+  });
+  const outline = Buffer.from(json);
+  const body = [outline, ...arrays]
+    .flatMap((bytes) => [bytes, new Uint8Array(paddingAfter(bytes.length))])
+    .filter((bytes) => bytes.length > 0);
+
+  const head = Buffer.alloc(OUTLINE_AT);
+  head.write(SIGNATURE);
+  head.writeUInt32LE(REGION_FORMAT, FORMAT_AT);
+  head.writeUInt32LE(
+    body.reduce((checksum, bytes) => crc32(bytes, checksum), 0),
+    CHECKSUM_AT,
+  );
+  head.writeUInt32LE(outline.length, OUTLINE_LENGTH_AT);
+  return [head, ...body];
+}
+
+export function decodeRegion(file: Buffer<ArrayBuffer>): RegionData {
+  const isSigned = file.length >= OUTLINE_AT && file.toString("latin1", 0, FORMAT_AT) === SIGNATURE;
+  if (isSigned && file.readUInt32LE(FORMAT_AT) !== REGION_FORMAT) {
+    throw new Error("it was prepared by another version of Plumward");
+  }
+  if (!isSigned || file.readUInt32LE(CHECKSUM_AT) !== crc32(file.subarray(OUTLINE_AT))) {
+    throw new Error("its file is damaged");
+  }
+  const outlineEnd = OUTLINE_AT + file.readUInt32LE(OUTLINE_LENGTH_AT);
+  const arraysAt = file.byteOffset + outlineEnd + paddingAfter(outlineEnd);
+  return JSON.parse(file.toString("utf8", OUTLINE_AT, outlineEnd), (_key, value: unknown) => {
+    if (!(value instanceof Object && "arrayType" in value)) return value;
+    const { arrayType, offset, byteLength } = value as ArrayReference;
+    const ArrayType = ARRAY_TYPES[arrayType];
+    return new ArrayType(file.buffer, arraysAt + offset, byteLength / ArrayType.BYTES_PER_ELEMENT);
+  });
+}

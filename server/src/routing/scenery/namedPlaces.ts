@@ -1,0 +1,96 @@
+import { bboxAround, distanceM, type LatLng } from "@/core/geo";
+import { BoxIndex, buildBoxIndex, extentOf } from "../packed/BoxIndex";
+import { pointAt, UNITS_PER_DEGREE } from "../packed/points";
+import type { Scenery } from "./Scenery";
+import type { SceneryLayer } from "./sceneryKinds";
+
+export interface NamedPlace extends LatLng {
+  name: string;
+  /** A park is any named green area. A settlement is anything from a city to a neighbourhood. */
+  kind: "street" | "park" | "settlement";
+  /** The city, town or village that it belongs to, if one is near. */
+  locality: string | undefined;
+}
+
+export const PLACE_KINDS: Partial<Record<SceneryLayer, NamedPlace["kind"]>> = {
+  road: "street",
+  path: "street",
+  green: "park",
+  place: "settlement",
+};
+
+/** An extract has only a point for each locality, so a larger one is taken to reach farther. */
+const REACH_M: Partial<Record<string, number>> = { city: 12_000, town: 6_000, village: 4_000 };
+const LONGEST_REACH_M = 12_000;
+/** Pieces with one name that lie this close are one place, even across a locality's edge. */
+const SAME_PLACE_M = 500;
+
+/** Each named street, park and settlement, once for each locality that has it. */
+export function namedPlacesOf(scenery: Scenery): NamedPlace[] {
+  const localityAt = localityFinder(scenery);
+  const groups = new Map<string, Map<string | undefined, NamedPlace[]>>();
+  for (let feature = 0; feature < scenery.featureCount; feature++) {
+    const kind = PLACE_KINDS[scenery.kindOf(feature).layer];
+    const name = kind && scenery.nameOf(feature);
+    if (!kind || !name) continue;
+    const { lat, lng } = middleOf(scenery, feature);
+    const locality = reachOf(scenery, feature) ? undefined : localityAt({ lat, lng });
+    const byLocality = groups.get(kind + name) ?? new Map<string | undefined, NamedPlace[]>();
+    const pieces = byLocality.get(locality) ?? [];
+    pieces.push({ name, kind, locality, lat, lng });
+    groups.set(kind + name, byLocality.set(locality, pieces));
+  }
+
+  return [...groups.values()].flatMap((byLocality) => {
+    const largestFirst = [...byLocality.values()].sort((a, b) => b.length - a.length);
+    const distinct: NamedPlace[] = [];
+    for (const place of largestFirst.map(mostCentral)) {
+      if (distinct.every((other) => distanceM(place, other) > SAME_PLACE_M)) distinct.push(place);
+    }
+    return distinct;
+  });
+}
+
+function reachOf(scenery: Scenery, feature: number): number {
+  return REACH_M[scenery.kindOf(feature).class] ?? 0;
+}
+
+function localityFinder(scenery: Scenery): (position: LatLng) => string | undefined {
+  const localities: number[] = [];
+  for (let feature = 0; feature < scenery.featureCount; feature++) {
+    if (reachOf(scenery, feature)) localities.push(feature);
+  }
+  if (localities.length === 0) return () => undefined;
+  const centres = Int32Array.from(
+    localities.flatMap((feature) => [...scenery.partsOf(feature)[0]]),
+  );
+  const names = localities.map((feature) => scenery.nameOf(feature));
+  const index = new BoxIndex(buildBoxIndex(centres, localities.length, (item) => [item, item + 1]));
+  return (position) => {
+    let nearest: string | undefined;
+    let leastShare = 1;
+    for (const item of index.itemsIn(bboxAround(position, LONGEST_REACH_M))) {
+      const share =
+        distanceM(position, pointAt(centres, item)) / reachOf(scenery, localities[item]);
+      if (share < leastShare) [nearest, leastShare] = [names[item], share];
+    }
+    return nearest;
+  };
+}
+
+function middleOf(scenery: Scenery, feature: number): LatLng {
+  const [points] = scenery.partsOf(feature);
+  const count = points.length / 2;
+  if (scenery.kindOf(feature).shape === "line" && count > 2) return pointAt(points, count >> 1);
+  const [west, south, east, north] = extentOf(points, 0, count);
+  return { lat: (south + north) / 2 / UNITS_PER_DEGREE, lng: (west + east) / 2 / UNITS_PER_DEGREE };
+}
+
+function mostCentral(pieces: NamedPlace[]): NamedPlace {
+  const mean = (axis: keyof LatLng): number =>
+    pieces.reduce((sum, piece) => sum + piece[axis], 0) / pieces.length;
+  const centre = { lat: mean("lat"), lng: mean("lng") };
+  return pieces.reduce((best, piece) =>
+    distanceM(piece, centre) < distanceM(best, centre) ? piece : best,
+  );
+}
