@@ -2,6 +2,9 @@ import type { z } from "zod";
 
 export const API_PREFIX = "/api/v1";
 
+/** On every answer of the API, so that the app can tell one from a Wi-Fi login page. */
+export const API_MARK_HEADER = "plumward-api";
+
 /**
  * Who may call an endpoint. `guest`: anyone. `account`: signed in, perhaps with no handle yet.
  * `forager`: signed in with a handle. `admin`: a forager named in the server's settings.

@@ -1,0 +1,20 @@
+import { Command } from "commander";
+import { COMMANDS } from "./commands";
+import { driverError, errorCode } from "./db/sqlErrors";
+import { VERSION } from "./packageFiles";
+
+const program = new Command("plumward")
+  .description(
+    "The server of Plumward, a community map of free fruit. Settings come from the environment.",
+  )
+  .version(VERSION);
+for (const command of COMMANDS) program.addCommand(command);
+
+try {
+  await program.parseAsync();
+} catch (thrown) {
+  const error = driverError(thrown);
+  const reason = (error instanceof Error && error.message) || errorCode(error) || String(error);
+  console.error(`plumward: ${reason.split("\n")[0]}`);
+  process.exit(1);
+}

@@ -1,0 +1,60 @@
+import { once } from "node:events";
+import { existsSync } from "node:fs";
+import { createServer, type Server } from "node:http";
+import type { AddressInfo } from "node:net";
+import { Command } from "commander";
+import type { Context } from "../context";
+import type { Database } from "../db/database";
+import { webApp } from "../http/webApp";
+import { startJobs } from "../jobs";
+import { packageFile } from "../packageFiles";
+import { createContext, createService, upkeepJobs } from "../service";
+import { httpUrl } from "../settings";
+import { withDatabase } from "./withDatabase";
+
+const SHUTDOWN_GRACE_MS = 10_000;
+
+function whatIsNotSetUp({ environment, settings, mailer, regionStore }: Context): string[] {
+  return [
+    !environment.PUBLIC_URL &&
+      `PUBLIC_URL is not set, so shared links start with ${settings.PUBLIC_URL}.`,
+    !mailer && "Mail is not set up (SMTP_URL, MAIL_FROM), so nobody can sign in by email.",
+    settings.ADMIN_EMAILS.length === 0 && "ADMIN_EMAILS is not set, so nobody reviews reports.",
+    regionStore.regions().length === 0 &&
+      "There are no regions, so routes are estimates. See plumward regions add.",
+  ].filter((warning) => typeof warning === "string");
+}
+
+async function finishRequests(server: Server): Promise<void> {
+  // A connection that was busy at first stays open after its answer, so keep sweeping.
+  const sweep = setInterval(() => server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+  await once(server.close(), "close");
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
+
+async function serve(database: Database): Promise<void> {
+  const context = await createContext(database, process.env);
+  const { settings, log } = context;
+  const webBuild = packageFile("dist/web");
+  const { app, jobs } = createService(context, existsSync(webBuild) ? webApp(webBuild) : undefined);
+  const stopRequested = Promise.race([once(process, "SIGTERM"), once(process, "SIGINT")]);
+
+  const server = createServer(app).listen(settings.PORT, settings.HOST);
+  await once(server, "listening");
+  const stopJobs = startJobs([...jobs, ...upkeepJobs(database)], log);
+  for (const warning of whatIsNotSetUp(context)) log.warn(warning);
+  log.info(
+    { url: httpUrl(settings.HOST, (server.address() as AddressInfo).port) },
+    "Plumward is listening",
+  );
+
+  await stopRequested;
+  await Promise.all([finishRequests(server), stopJobs()]);
+  log.info("Plumward has stopped");
+}
+
+export const serveCommand = new Command("serve")
+  .description("migrate the database, then serve the API, the share pages and the web app")
+  .action(() => withDatabase(serve));

@@ -1,0 +1,41 @@
+import { eq } from "drizzle-orm";
+import type { Spot } from "@/core/api/spots";
+import { DAY_MS } from "@/core/time";
+import type { Context } from "../../context";
+import type { Tx } from "../../db/database";
+import { positionColumns } from "../../db/spotGrid";
+import { photos } from "../../db/tables/photos";
+import { comments, likes, ratings } from "../../db/tables/reactions";
+import { spotAnnouncements, spots, type SpotRow } from "../../db/tables/spots";
+import { reverseGrant } from "../../policy/ledger";
+import { inUserTurn, type UserTurn } from "../../policy/userLock";
+import { getSpot } from "./spotReads";
+import { lockOwnSpot } from "./spotWrites";
+
+/** Erases what the spot said and where it was. Its id stays taken, so that no retry revives it. */
+export async function eraseSpot(tx: Tx, id: string, now: Date): Promise<void> {
+  const blank = { ...positionColumns({ lat: 0, lng: 0 }), description: "", plantName: null };
+  await tx
+    .update(spots)
+    .set({ ...blank, status: "deleted", visibility: "private", groupId: null, updatedAt: now })
+    .where(eq(spots.id, id));
+  for (const table of [photos, comments, likes, ratings, spotAnnouncements]) {
+    await tx.delete(table).where(eq(table.spotId, id));
+  }
+}
+
+/** A spot deleted within a day of its acceptance loses what it earned. */
+export async function reverseRecentPin(authorTurn: UserTurn, spot: SpotRow): Promise<void> {
+  const ageMs = authorTurn.now.getTime() - spot.createdAt.getTime();
+  if (ageMs < DAY_MS) await reverseGrant(authorTurn, "pin", spot.id);
+}
+
+export function deleteSpot(context: Context, authorId: string, id: string): Promise<Spot> {
+  return inUserTurn(context, authorId, async (turn) => {
+    const row = await lockOwnSpot(turn, id);
+    const spot = await getSpot(turn.tx, authorId, id);
+    await eraseSpot(turn.tx, id, turn.now);
+    await reverseRecentPin(turn, row);
+    return spot;
+  });
+}

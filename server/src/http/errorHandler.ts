@@ -1,0 +1,28 @@
+import type { ErrorRequestHandler } from "express";
+import type { Logger } from "pino";
+import { ERROR_STATUS, Refusal, type ErrorBody } from "@/core/api/errors";
+import { isPassingFailure } from "../db/sqlErrors";
+
+function toRefusal(err: unknown, log: Logger): Refusal {
+  if (err instanceof Refusal) return err;
+  if (err instanceof URIError) return new Refusal("invalid", "That address is not valid.");
+  log.error({ err }, "A request failed");
+  return isPassingFailure(err)
+    ? new Refusal("unavailable", "Plumward is briefly unavailable. Try again in a moment.", {
+        retryAfterS: 5,
+      })
+    : new Refusal("internal", "Something went wrong on our side. Try again.");
+}
+
+/** The one place where a thrown error becomes an answer. */
+export function errorHandler(log: Logger): ErrorRequestHandler {
+  return (error: unknown, _request, response, _next) => {
+    const { code, message, details } = toRefusal(error, log);
+    if (response.headersSent) return void response.destroy();
+    if (details.retryAfterS) response.set("Retry-After", String(details.retryAfterS));
+    response
+      .status(ERROR_STATUS[code])
+      .set("Cache-Control", "no-store")
+      .json({ error: { code, message, ...details } } satisfies ErrorBody);
+  };
+}

@@ -1,0 +1,43 @@
+import { promisify } from "node:util";
+import express, { type Request, type Response } from "express";
+import type { z } from "zod";
+import type { Endpoint } from "@/core/api/endpoint";
+import { Refusal } from "@/core/api/errors";
+
+export const MAX_JSON_BYTES = 100_000;
+
+/** Parses one part of a request, or refuses it with the first message for each field. */
+export function parseInput(schema: z.ZodType | undefined, input: unknown): unknown {
+  const parsed = schema?.safeParse(input);
+  if (!parsed?.error) return parsed?.data;
+  const fields: Record<string, string> = {};
+  for (const { path, message } of parsed.error.issues) {
+    if (path.length > 0) fields[String(path[0])] ??= message;
+  }
+  throw new Refusal("invalid", parsed.error.issues[0].message, { fields });
+}
+
+export function bodyReader({
+  body,
+  upload,
+}: Endpoint): (request: Request, response: Response) => Promise<unknown> {
+  const anyType = (): boolean => true;
+  const receive = promisify(
+    upload
+      ? express.raw({ type: anyType, limit: upload.maxBytes })
+      : express.json({ type: anyType, limit: MAX_JSON_BYTES }),
+  );
+  const tooLarge =
+    upload?.tooLargeMessage ?? `A request can hold at most ${MAX_JSON_BYTES / 1000} kB.`;
+  const unreadable = upload ? "The file did not arrive whole." : "The request is not valid JSON.";
+
+  return async (request, response) => {
+    if (!body && !upload) return undefined;
+    await receive(request, response).catch((error: { status?: number }) => {
+      throw error.status === 413
+        ? new Refusal("too_large", tooLarge)
+        : new Refusal("invalid", unreadable);
+    });
+    return upload ? (request.body ?? Buffer.alloc(0)) : parseInput(body, request.body ?? {});
+  };
+}

@@ -1,0 +1,85 @@
+import compression from "compression";
+import cors from "cors";
+import express, { type Express, type RequestHandler } from "express";
+import { API_MARK_HEADER, API_PREFIX } from "@/core/api/endpoint";
+import { notFound } from "@/core/api/errors";
+import { MINUTE_MS, SECOND_MS } from "@/core/time";
+import type { Context } from "./context";
+import type { Database } from "./db/database";
+import { FEATURES } from "./features";
+import { viewerFinder } from "./features/auth/sessions";
+import { apiRouter } from "./http/apiRouter";
+import { errorHandler } from "./http/errorHandler";
+import { openApiDocument } from "./http/openApi";
+import { limitByAddress } from "./http/rateLimits";
+import { requestLog } from "./http/requestLog";
+import { securityHeaders } from "./http/securityHeaders";
+import type { Job } from "./jobs";
+import { createLog } from "./log";
+import { createMailer } from "./mailer";
+import { openRegionStore } from "./routing/regionStore";
+import { readSettings, regionsDirectory, type Environment } from "./settings";
+
+/** Plumward's server, put together but not yet listening. */
+export interface Service {
+  app: Express;
+  jobs: Job[];
+}
+
+export async function createContext({ db }: Database, environment: Environment): Promise<Context> {
+  const settings = readSettings(environment);
+  return {
+    db,
+    now: () => new Date(),
+    settings,
+    environment,
+    log: createLog(settings.LOG_LEVEL),
+    mailer: createMailer(settings),
+    regionStore: await openRegionStore(regionsDirectory(settings)),
+    fetch,
+  };
+}
+
+export function upkeepJobs({ maintain }: Database): Job[] {
+  return maintain ? [{ name: "database upkeep", everyMs: 10 * MINUTE_MS, run: maintain }] : [];
+}
+
+export function createService(context: Context, serveWebApp?: RequestHandler): Service {
+  const { settings, log, regionStore } = context;
+  const features = FEATURES.map((feature) => feature(context));
+  const routes = features.flatMap((feature) => feature.routes ?? []);
+  let apiDocument: object | undefined;
+
+  const app = express();
+  app.set("trust proxy", settings.TRUST_PROXY);
+  app.set("etag", false);
+  app.use(requestLog(log), securityHeaders(settings.PUBLIC_URL), compression());
+  // Callers prove themselves by bearer token and never by cookie, so any origin may call.
+  app.use(API_PREFIX, cors({ maxAge: 86_400, exposedHeaders: API_MARK_HEADER }));
+  app.use(API_PREFIX, (_request, response, next) => {
+    response.set({ [API_MARK_HEADER]: "1", "Cache-Control": "no-store" });
+    next();
+  });
+  app.use(limitByAddress(settings.RATE_LIMIT_FACTOR));
+  app.get(`${API_PREFIX}/openapi.json`, (_request, response) => {
+    apiDocument ??= openApiDocument(
+      routes.map((route) => route.endpoint),
+      settings.PUBLIC_URL,
+    );
+    response.json(apiDocument);
+  });
+  app.use(API_PREFIX, apiRouter(context, routes, viewerFinder(context)));
+  for (const { pages } of features) if (pages) app.use(pages);
+  if (serveWebApp) app.use(serveWebApp);
+  app.use(() => {
+    throw notFound("page");
+  });
+  app.use(errorHandler(log));
+
+  const regionsJob = {
+    name: "load regions",
+    everyMs: 3 * SECOND_MS,
+    run: () => regionStore.refresh(),
+  };
+  return { app, jobs: [regionsJob, ...features.flatMap((feature) => feature.jobs ?? [])] };
+}
