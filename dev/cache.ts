@@ -1,0 +1,33 @@
+import { createHash } from "node:crypto";
+import fs from "node:fs";
+import path from "node:path";
+import { packageFile } from "@/server/src/packageFiles";
+
+/** A short hash of every file under the given folders of the project. */
+export function fingerprintOf(...folders: string[]): string {
+  const hash = createHash("sha1");
+  for (const folder of folders) {
+    const files = fs
+      .readdirSync(packageFile(folder), { recursive: true, withFileTypes: true })
+      .filter((entry) => entry.isFile())
+      .map((entry) => path.join(entry.parentPath, entry.name));
+    for (const file of files.sort()) hash.update(fs.readFileSync(file));
+  }
+  return hash.digest("hex").slice(0, 12);
+}
+
+/** The path of a file or folder in .cache/, which `build` makes the first time. */
+export async function cached(
+  name: string,
+  build: (target: string) => Promise<void>,
+): Promise<string> {
+  const target = packageFile(`.cache/${name}`);
+  if (fs.existsSync(target)) return target;
+  const draft = `${target}.${process.pid}.draft`;
+  fs.mkdirSync(path.dirname(target), { recursive: true });
+  await build(draft);
+  // Another process may have finished the same thing meanwhile.
+  if (fs.existsSync(target)) fs.rmSync(draft, { recursive: true });
+  else fs.renameSync(draft, target);
+  return target;
+}

@@ -1,0 +1,42 @@
+import express, { Router } from "express";
+import type { LatLng } from "@/core/geo";
+import type { Context } from "@/server/src/context";
+import { faultSchema, type Faults } from "./faults";
+import type { Mailbox } from "./mailbox";
+import { signInForTesting, testLoginSchema } from "./testLogins";
+
+interface DevParts {
+  context: Context;
+  mailbox: Mailbox;
+  faults: Faults;
+  standInPosition?: LatLng;
+}
+
+/** What the fake backend serves under /dev. */
+export function devRoutes({ context, mailbox, faults, standInPosition }: DevParts): Router {
+  return Router()
+    .use(express.json({ type: () => true }))
+    .post("/logins", async (request, response) => {
+      response.json(await signInForTesting(context, testLoginSchema.parse(request.body)));
+    })
+    .get("/position", (_request, response) => {
+      response.json(standInPosition ?? null);
+    })
+    .get("/mailbox", (_request, response) => {
+      const mails = mailbox.mails.map(
+        ({ to, subject, text }) => `To: ${to}\nSubject: ${subject}\n\n${text}`,
+      );
+      response
+        .type("text")
+        .set("Refresh", "3")
+        .send(mails.join("\n----\n\n") || "No mail yet.");
+    })
+    .put("/fault", (request, response) => {
+      faults.set(faultSchema.parse(request.body));
+      response.status(204).end();
+    })
+    .delete("/fault", (_request, response) => {
+      faults.set(null);
+      response.status(204).end();
+    });
+}
