@@ -9,7 +9,11 @@ export default defineConfig({
       {
         extends: true,
         // Files in one worker share a database that is emptied between them: opening one is slow.
-        test: { name: "unit", include: ["test/{core,server,dev}/**/*.test.ts"], isolate: false },
+        test: {
+          name: "unit",
+          include: ["test/{core,lib,server,dev}/**/*.test.ts"],
+          isolate: false,
+        },
       },
       {
         extends: true,
