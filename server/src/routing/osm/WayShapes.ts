@@ -1,5 +1,5 @@
 import { membersOf, type Grouping } from "../packed/grouping";
-import type { Points } from "../packed/points";
+import { toUnits, type Points } from "../packed/points";
 
 const UNPLACED = -(2 ** 31);
 export const NO_NODE = -1;
@@ -58,9 +58,15 @@ export class WayShapes {
     for (const node of this.nodesOf(way)) {
       const run = runs[runs.length - 1];
       if (!this.isPlaced(node)) runs.push([]);
+      else if (run.length > 0 && this.spansDateLine(run[run.length - 1], node)) runs.push([node]);
       else if (node !== run.at(-1)) run.push(node);
     }
     return runs.filter((run) => run.length > 1);
+  }
+
+  /** Mappers split ways there. A segment that was not split would seem to circle the world. */
+  private spansDateLine(from: number, to: number): boolean {
+    return Math.abs(this.points[2 * from + 1] - this.points[2 * to + 1]) > toUnits(180);
   }
 }
 
