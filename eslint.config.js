@@ -1,5 +1,5 @@
-import expo from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
+import expo from "eslint-config-expo/flat.js";
 
 const APP = ["app", "components", "hooks", "lib"];
 const TOOLING = ["dev", "test", "bench", "scripts"];
@@ -34,7 +34,10 @@ export default defineConfig([
   ]),
   expo,
   {
-    settings: { "import/resolver": { typescript: { project: "tsconfig.json" } } },
+    settings: {
+      "import/resolver": { typescript: { project: "tsconfig.json" } },
+      "import/ignore": ["node_modules"],
+    },
     rules: {
       "import/no-restricted-paths": ["error", { zones: FORBIDDEN_IMPORTS }],
       "import/no-cycle": ["error", { ignoreExternal: true }],
@@ -64,6 +67,7 @@ export default defineConfig([
       "@typescript-eslint/ban-ts-comment": "error",
     },
   },
+  { files: ["**/*.cjs"], languageOptions: { globals: { __dirname: "readonly" } } },
   {
     files: ["core/**"],
     rules: {

@@ -1,0 +1,58 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactNode } from "react";
+import { useForm } from "react-hook-form";
+import { authApi, SIGN_IN_CODE_LENGTH } from "@/core/api/auth";
+import { useApiWrite } from "@/hooks/use-api-write";
+import { showFormFailure } from "@/lib/feedback/failures";
+import { showToast } from "@/lib/feedback/toast";
+import { startSession } from "@/lib/session/sessionStore";
+import { AppText } from "../ui/AppText";
+import { Button } from "../ui/Button";
+import { TextField } from "../ui/TextField";
+
+export function CodeStep({
+  email,
+  onChangeEmail,
+}: {
+  email: string;
+  onChangeEmail: () => void;
+}): ReactNode {
+  const form = useForm({
+    resolver: zodResolver(authApi.verifyCode.body),
+    defaultValues: { email, code: "" },
+  });
+  const verify = useApiWrite(authApi.verifyCode, {
+    onSuccess: startSession,
+    onError: (error) => showFormFailure(form, error),
+  });
+  const resend = useApiWrite(authApi.requestCode, {
+    onSuccess: () => showToast("We sent a new code."),
+  });
+  const submit = form.handleSubmit((body) => verify.send({ body }));
+
+  return (
+    <>
+      <AppText color="softInk">
+        We sent a {SIGN_IN_CODE_LENGTH}-digit code to {email}.
+      </AppText>
+      <TextField
+        control={form.control}
+        name="code"
+        label="Code"
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        onSubmitEditing={submit}
+      />
+      <Button label="Continue" onPress={submit} isBusy={verify.isPending} />
+      <Button
+        label="Send a new code"
+        tone="tinted"
+        isCompact
+        isBusy={resend.isPending}
+        onPress={() => resend.send({ body: { email } })}
+      />
+      <Button label="Use another address" tone="plain" isCompact onPress={onChangeEmail} />
+    </>
+  );
+}

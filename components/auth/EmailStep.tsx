@@ -1,0 +1,48 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactNode } from "react";
+import { useForm } from "react-hook-form";
+import { authApi } from "@/core/api/auth";
+import { useApiWrite } from "@/hooks/use-api-write";
+import { useIsOffline } from "@/hooks/use-is-offline";
+import { showFormFailure } from "@/lib/feedback/failures";
+import { goBack } from "@/lib/navigation";
+import { Button } from "../ui/Button";
+import { TextField } from "../ui/TextField";
+
+export function EmailStep({ onCodeSent }: { onCodeSent: (email: string) => void }): ReactNode {
+  const isOffline = useIsOffline();
+  const form = useForm({
+    resolver: zodResolver(authApi.requestCode.body),
+    defaultValues: { email: "" },
+  });
+  const request = useApiWrite(authApi.requestCode, {
+    onSuccess: (_, { body }) => onCodeSent(body.email),
+    onError: (error) => showFormFailure(form, error),
+  });
+  const submit = form.handleSubmit((body) => request.send({ body }));
+
+  return (
+    <>
+      <TextField
+        control={form.control}
+        name="email"
+        label="Email"
+        summary="No password needed"
+        placeholder="name@example.com"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={submit}
+      />
+      <Button
+        label="Email me a code"
+        onPress={submit}
+        isBusy={request.isPending}
+        disabled={isOffline}
+      />
+      <Button label="Browse as guest" tone="plain" isCompact onPress={goBack} />
+    </>
+  );
+}

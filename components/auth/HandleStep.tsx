@@ -1,0 +1,52 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { openBrowserAsync } from "expo-web-browser";
+import type { ReactNode } from "react";
+import { useForm } from "react-hook-form";
+import { accountApi } from "@/core/api/account";
+import { useApiWrite } from "@/hooks/use-api-write";
+import { SERVER_URL } from "@/lib/api/serverUrl";
+import { showFormFailure } from "@/lib/feedback/failures";
+import { updateSessionUser } from "@/lib/session/sessionStore";
+import { signOut } from "@/lib/session/signOut";
+import { AppText } from "../ui/AppText";
+import { Button } from "../ui/Button";
+import { Notice } from "../ui/Notice";
+import { TextField } from "../ui/TextField";
+
+export function HandleStep(): ReactNode {
+  const form = useForm({
+    resolver: zodResolver(accountApi.updateMe.body),
+    defaultValues: { handle: "" },
+  });
+  const choose = useApiWrite(accountApi.updateMe, {
+    onSuccess: updateSessionUser,
+    onError: (error) => showFormFailure(form, error),
+  });
+  const submit = form.handleSubmit((body) => choose.send({ body }));
+
+  return (
+    <>
+      <AppText color="softInk">
+        Other foragers see your handle beside your spots, never your email.
+      </AppText>
+      <TextField
+        control={form.control}
+        name="handle"
+        label="Handle"
+        summary="3–20 letters, digits or _"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus
+        onSubmitEditing={submit}
+      />
+      <Notice
+        tone="quiet"
+        icon="document-text-outline"
+        text="Choosing a handle accepts the terms of use."
+        action={{ label: "Read the terms", onPress: () => openBrowserAsync(`${SERVER_URL}/terms`) }}
+      />
+      <Button label="Start foraging" onPress={submit} isBusy={choose.isPending} />
+      <Button label="Sign out" tone="plain" isCompact onPress={signOut} />
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { goBack } from "@/lib/navigation";
+import { colors, radii, space } from "@/lib/theme/tokens";
+import { SnackGlyph } from "../spots/SnackGlyph";
+import { AppText } from "../ui/AppText";
+import { Band } from "../ui/Band";
+import { IconButton } from "../ui/IconButton";
+import { KeyboardRoom } from "../ui/KeyboardRoom";
+import { OfflineBanner } from "../ui/OfflineBanner";
+
+export function SignInFrame({ children }: PropsWithChildren): ReactNode {
+  const heading = (
+    <>
+      <IconButton
+        icon="close"
+        label="Close"
+        color="surface"
+        onPress={goBack}
+        style={styles.close}
+      />
+      <View style={styles.logo}>
+        <SnackGlyph snackType="plum" size={44} />
+      </View>
+      <AppText role="heading" variant="screenTitle" color="surface">
+        Sign in to Plumward
+      </AppText>
+      <AppText color="surface">Share what you find, plan routes and keep your harvests.</AppText>
+    </>
+  );
+  return (
+    <KeyboardRoom>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <Band heading={heading}>
+          <OfflineBanner />
+          {children}
+        </Band>
+      </ScrollView>
+    </KeyboardRoom>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: 2 * space.xl },
+  close: { alignSelf: "flex-end", marginRight: -space.sm },
+  logo: {
+    alignSelf: "flex-start",
+    marginBottom: space.xs,
+    padding: space.sm,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+});

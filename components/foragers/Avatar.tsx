@@ -1,0 +1,42 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import type { Forager } from "@/core/api/foragers";
+import { colors, fonts, radii, snackColors } from "@/lib/theme/tokens";
+import { AppText } from "../ui/AppText";
+
+// Each carries white text at a contrast of 4.5 or more.
+const FILLS = [
+  colors.berry,
+  colors.action,
+  snackColors.blueberry,
+  snackColors.plum,
+  snackColors.nut,
+];
+
+/** `forager` is null for a deleted account. */
+export function Avatar({
+  forager,
+  size = 32,
+}: {
+  forager: Forager | null;
+  size?: number;
+}): ReactNode {
+  const backgroundColor = forager
+    ? FILLS[parseInt(forager.id.slice(0, 4), 16) % FILLS.length]
+    : colors.softInk;
+  return (
+    <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor }]}>
+      <AppText
+        color="surface"
+        allowFontScaling={false}
+        style={{ fontFamily: fonts.heavy, fontSize: size * 0.42, lineHeight: size * 0.6 }}
+      >
+        {forager?.handle[0].toUpperCase() ?? "?"}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: { alignItems: "center", justifyContent: "center", borderRadius: radii.pill },
+});

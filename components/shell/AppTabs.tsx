@@ -1,0 +1,54 @@
+import { Tabs } from "expo-router";
+import type { ReactNode } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { colors, fonts } from "@/lib/theme/tokens";
+import { Icon } from "../ui/Icon";
+
+const TABS = [
+  { name: "index", title: "Map", icon: "map" },
+  { name: "routes", title: "Routes", icon: "trail-sign" },
+  { name: "harvests", title: "Harvests", icon: "basket" },
+  { name: "community", title: "Community", icon: "people" },
+  { name: "profile", title: "Profile", icon: "person" },
+] as const;
+
+export function AppTabs(): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.action,
+        tabBarInactiveTintColor: colors.softInk,
+        tabBarLabelPosition: "below-icon",
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: {
+          fontFamily: fonts.semibold,
+          fontWeight: "normal",
+          fontSize: 11,
+          lineHeight: 14,
+          marginHorizontal: -5,
+        },
+        tabBarStyle: { height: 58 + insets.bottom, paddingTop: 2 },
+      }}
+    >
+      {TABS.map(({ name, title, icon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title,
+            tabBarAccessibilityLabel: title,
+            tabBarIcon: ({ focused }) => (
+              <Icon
+                name={focused ? icon : `${icon}-outline`}
+                size={24}
+                color={focused ? "action" : "softInk"}
+              />
+            ),
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { Dialog, Portal } from "react-native-paper";
+import { useConfirmation } from "@/lib/feedback/confirmation";
+import { radii, space } from "@/lib/theme/tokens";
+import { AppText } from "../ui/AppText";
+import { Button } from "../ui/Button";
+
+/** Shows the question put by `askToConfirm`. */
+export function ConfirmDialog(): ReactNode {
+  const { question, answer } = useConfirmation();
+  if (!question || !answer) return null;
+  return (
+    <Portal>
+      <Dialog visible onDismiss={() => answer(false)} style={styles.dialog}>
+        <ScrollView
+          role="alertdialog"
+          aria-modal
+          aria-label={question.title}
+          contentContainerStyle={styles.content}
+        >
+          <AppText role="heading" variant="panelTitle">
+            {question.title}
+          </AppText>
+          <AppText color="softInk" style={styles.message}>
+            {question.message}
+          </AppText>
+          <Button
+            label={question.confirmLabel}
+            tone={question.isDestructive ? "danger" : "filled"}
+            onPress={() => answer(true)}
+          />
+          <Button
+            label={question.cancelLabel ?? "Cancel"}
+            tone="plain"
+            onPress={() => answer(false)}
+          />
+        </ScrollView>
+      </Dialog>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { maxHeight: "90%", borderRadius: radii.panel },
+  content: { gap: space.xs, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  message: { marginBottom: space.sm },
+});

@@ -1,0 +1,56 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import FlashMessage, { type MessageComponentProps } from "react-native-flash-message";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { colors, radii, shadows, space } from "@/lib/theme/tokens";
+import { AppText } from "../ui/AppText";
+import { Icon, type IconName } from "../ui/Icon";
+import { Row } from "../ui/Row";
+
+const ICONS: Record<string, IconName> = {
+  success: "checkmark-circle",
+  info: "information-circle",
+  danger: "alert-circle",
+};
+
+function Toast({ message: { message, type = "info" } }: MessageComponentProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <Row
+      role="status"
+      gap={space.sm}
+      style={[
+        styles.toast,
+        type === "danger" && styles.danger,
+        { marginTop: insets.top + space.sm },
+      ]}
+    >
+      <Icon name={ICONS[type]} color="surface" />
+      <AppText variant="control" color="surface" style={styles.text}>
+        {message}
+      </AppText>
+    </Row>
+  );
+}
+
+/** Lets taps through, so that a toast never blocks the controls under it. */
+export function ToastHost(): ReactNode {
+  return (
+    <Row style={styles.host}>
+      <FlashMessage position="top" hideOnPress={false} MessageComponent={Toast} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: { ...StyleSheet.absoluteFillObject, pointerEvents: "none" },
+  toast: {
+    marginHorizontal: space.md,
+    padding: 14,
+    borderRadius: radii.floating,
+    backgroundColor: colors.night,
+    boxShadow: shadows.raised,
+  },
+  danger: { backgroundColor: colors.error },
+  text: { flex: 1 },
+});

@@ -1,0 +1,29 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { freeLimitMessage, TIER_LIMITS } from "@/core/tierLimits";
+import { closeUpgradePrompt, useUpgradePrompt } from "@/lib/feedback/upgradePrompt";
+import { AppText } from "../ui/AppText";
+import { Button } from "../ui/Button";
+import { Sheet } from "../ui/Sheet";
+
+function openUpgrade(): void {
+  closeUpgradePrompt();
+  router.push("/upgrade");
+}
+
+/** The one prompt for all five tier limits. It lies over the form, which keeps what was typed. */
+export function UpgradePrompt(): ReactNode {
+  const { limit } = useUpgradePrompt();
+  if (!limit) return null;
+  const { premium } = TIER_LIMITS[limit];
+  return (
+    <Sheet title="You've reached the free limit" isOpen onClose={closeUpgradePrompt}>
+      <AppText color="softInk">
+        {freeLimitMessage(limit)}{" "}
+        {premium === Infinity ? "Premium has no limit." : `Premium allows ${premium}.`}
+      </AppText>
+      <Button label="See Premium" icon="sparkles" onPress={openUpgrade} />
+      <Button label="Not now" tone="tinted" onPress={closeUpgradePrompt} />
+    </Sheet>
+  );
+}

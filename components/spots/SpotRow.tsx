@@ -1,0 +1,81 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import type { Spot } from "@/core/api/spots";
+import { averageRating } from "@/core/ratings";
+import { spotTitle, YIELD_LABELS } from "@/core/snacks";
+import { useDistanceFormat } from "@/hooks/use-distance-format";
+import { AppText } from "../ui/AppText";
+import { Icon } from "../ui/Icon";
+import { Row } from "../ui/Row";
+import { Touchable } from "../ui/Touchable";
+import { GlyphTile } from "./GlyphTile";
+import { SpotPills } from "./SpotPills";
+import { YieldBars } from "./YieldBars";
+
+interface SpotRowProps {
+  spot: Spot & { isWaiting?: boolean };
+  distanceM?: number;
+  /** In place of opening the spot. */
+  onPress?: () => void;
+  /** A control of its own at the row's end. */
+  trailing?: ReactNode;
+}
+
+/** The row that every list of spots uses. It has no side padding or background. */
+export function SpotRow({ spot, distanceM, onPress, trailing }: SpotRowProps): ReactNode {
+  const formatDistance = useDistanceFormat();
+  const average = averageRating(spot);
+  return (
+    <Row gap={0}>
+      <Touchable onPress={onPress ?? (() => router.push(`/spot/${spot.id}`))} style={styles.row}>
+        <GlyphTile snackType={spot.snackType} />
+        <View style={styles.fill}>
+          <Row>
+            <Row wraps style={styles.fill}>
+              <AppText variant="label" numberOfLines={1} style={styles.title}>
+                {spotTitle(spot)}
+              </AppText>
+              <SpotPills spot={spot} />
+            </Row>
+            {distanceM !== undefined && (
+              <AppText variant="strong">{formatDistance(distanceM)}</AppText>
+            )}
+          </Row>
+          <AppText variant="secondary" color="softInk" numberOfLines={1}>
+            {spot.description}
+          </AppText>
+          <Row gap={12} wraps>
+            <Row gap={3}>
+              {average !== null && <Icon name="star" size={12} color="star" />}
+              {average !== null && <AppText variant="pill">{average.toFixed(1)}</AppText>}
+              <AppText variant="caption" color="softInk">
+                {average === null ? "No ratings" : `(${spot.ratingCount})`}
+              </AppText>
+            </Row>
+            <Row gap={4}>
+              <YieldBars size={spot.yield} />
+              <AppText variant="caption" color="softInk">
+                {YIELD_LABELS[spot.yield]} yield
+              </AppText>
+            </Row>
+          </Row>
+        </View>
+      </Touchable>
+      {trailing}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flex: 1,
+    minHeight: 76,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    paddingVertical: 8,
+  },
+  fill: { flex: 1 },
+  title: { maxWidth: "100%" },
+});

@@ -1,0 +1,46 @@
+import { useIsFocused } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { colors, radii, shadows, space } from "@/lib/theme/tokens";
+import { Card } from "./Card";
+
+const OVERLAP = 48;
+
+interface BandProps {
+  /** Drawn on the teal band, in `surface` colour. */
+  heading: ReactNode;
+  /** The card that overlaps the band. */
+  children: ReactNode;
+}
+
+/** A screen's top: a band that runs under the status bar, with a card over its lower edge. */
+export function Band({ heading, children }: BandProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <View>
+      {useIsFocused() && <StatusBar style="light" />}
+      <View style={[styles.band, { paddingTop: insets.top + space.sm }]}>{heading}</View>
+      <Card style={styles.card}>{children}</Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  band: {
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    paddingBottom: OVERLAP + space.lg,
+    borderBottomLeftRadius: radii.band,
+    borderBottomRightRadius: radii.band,
+    backgroundColor: colors.action,
+  },
+  card: {
+    gap: space.md,
+    marginTop: -OVERLAP,
+    marginHorizontal: space.md,
+    padding: 20,
+    boxShadow: shadows.soft,
+  },
+});

@@ -1,0 +1,73 @@
+import type { UseInfiniteQueryResult } from "@tanstack/react-query";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { FlatList, StyleSheet } from "react-native";
+import { useIsOffline } from "@/hooks/use-is-offline";
+import { space } from "@/lib/theme/tokens";
+import { EmptyState, type EmptyStateProps } from "./EmptyState";
+import { Notice } from "./Notice";
+import { QueryState } from "./QueryState";
+import { Spinner } from "./Spinner";
+
+interface PagedListProps<Item> {
+  /** From `useApiPages`. */
+  query: UseInfiniteQueryResult<Item[]>;
+  renderItem: (item: Item, index: number) => ReactElement;
+  keyOf: (item: Item) => string;
+  empty: EmptyStateProps;
+  missing?: EmptyStateProps;
+  /** Scrolls with the list, and stays in every state. */
+  header?: ReactElement;
+}
+
+/** A list that draws only what shows and loads more at its end, with all of its states. */
+export function PagedList<Item>({
+  query,
+  renderItem,
+  keyOf,
+  empty,
+  missing,
+  header,
+}: PagedListProps<Item>): ReactNode {
+  const isOffline = useIsOffline();
+  const [isPulled, setIsPulled] = useState(false);
+  const { error, isFetching, hasNextPage, fetchNextPage, refetch } = query;
+  const items = error?.kind === "not_found" ? undefined : query.data;
+
+  const refresh = (): void => {
+    setIsPulled(true);
+    void refetch().then(() => setIsPulled(false));
+  };
+  const failure = items && error && !isFetching && !isOffline && (
+    <Notice
+      tone="error"
+      icon="alert-circle-outline"
+      text={error.message}
+      action={{ label: "Retry", onPress: query.isFetchNextPageError ? fetchNextPage : refetch }}
+    />
+  );
+
+  return (
+    <FlatList
+      data={items}
+      renderItem={({ item, index }) => renderItem(item, index)}
+      keyExtractor={keyOf}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <QueryState query={query} skeletons={3} missing={missing}>
+          {() => <EmptyState {...empty} />}
+        </QueryState>
+      }
+      ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : failure || null}
+      onEndReached={() => hasNextPage && !error && fetchNextPage({ cancelRefetch: false })}
+      refreshing={isPulled}
+      onRefresh={isOffline ? undefined : refresh}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.sm, padding: space.md, paddingTop: space.xs },
+});

@@ -1,0 +1,53 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { useIsOffline } from "@/hooks/use-is-offline";
+import { EmptyState, type EmptyStateProps } from "./EmptyState";
+import { LoadingState } from "./LoadingState";
+
+interface QueryStateProps<Data> {
+  query: Pick<UseQueryResult<Data>, "data" | "error" | "isFetching"> & { refetch: () => unknown };
+  skeletons?: number;
+  /** What to show once the server says that the thing is gone. */
+  missing?: EmptyStateProps;
+  children: (data: Data) => ReactNode;
+}
+
+/** Shows a read's data, or why there is none yet: loading, offline, gone or failed. */
+export function QueryState<Data>({
+  query,
+  skeletons,
+  missing,
+  children,
+}: QueryStateProps<Data>): ReactNode {
+  const isOffline = useIsOffline();
+  const { data, error, isFetching, refetch } = query;
+  if (error?.kind === "not_found") {
+    return (
+      <EmptyState
+        icon="eye-off-outline"
+        title="Not available"
+        message={error.message}
+        {...missing}
+      />
+    );
+  }
+  if (data !== undefined) return children(data);
+  if (isOffline) {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        title="Not saved on this device"
+        message="It will load as soon as you have a connection."
+      />
+    );
+  }
+  if (!error || isFetching) return <LoadingState skeletons={skeletons} />;
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      title="That didn't load"
+      message={error.message}
+      action={{ label: "Retry", onPress: refetch }}
+    />
+  );
+}

@@ -1,0 +1,85 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { use, type ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { goBack } from "@/lib/navigation";
+import { colors, space } from "@/lib/theme/tokens";
+import { AppText } from "./AppText";
+import { IconButton } from "./IconButton";
+import { KeyboardRoom } from "./KeyboardRoom";
+import { OfflineBanner } from "./OfflineBanner";
+import { Row } from "./Row";
+
+interface ScreenProps {
+  title: string;
+  /** Buttons at the header's right. */
+  actions?: ReactNode;
+  /** False when the children scroll by themselves, as a list does. */
+  scrolls?: boolean;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A page with its title, a way back, the offline banner and room for the system's bars. */
+export function Screen({
+  title,
+  actions,
+  scrolls = true,
+  footer,
+  children,
+}: ScreenProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const isTab = use(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isTab ? 0 : insets.bottom;
+  return (
+    <KeyboardRoom style={[styles.screen, { paddingTop: insets.top }]}>
+      <Row style={styles.header}>
+        {!isTab && (
+          <IconButton icon="arrow-back" label="Back" onPress={goBack} style={styles.back} />
+        )}
+        <AppText
+          role="heading"
+          variant={isTab ? "screenTitle" : "cardTitle"}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+        {actions}
+      </Row>
+      <OfflineBanner style={styles.banner} />
+      <View style={[styles.body, !footer && { paddingBottom: bottomInset }]}>
+        {scrolls ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+      </View>
+      {footer && (
+        <View style={[styles.footer, { paddingBottom: bottomInset + space.sm }]}>{footer}</View>
+      )}
+    </KeyboardRoom>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { backgroundColor: colors.page },
+  header: { minHeight: 64, paddingHorizontal: space.md, paddingVertical: space.sm },
+  back: { marginLeft: -space.sm },
+  title: { flex: 1 },
+  banner: { marginHorizontal: space.md, marginBottom: space.xs },
+  body: { flex: 1 },
+  content: { gap: space.md, padding: space.md, paddingTop: space.xs },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingTop: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+    backgroundColor: colors.surface,
+  },
+});

@@ -1,0 +1,57 @@
+import { useState, type ReactNode, type Ref } from "react";
+import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+import { colors, radii, textStyles } from "@/lib/theme/tokens";
+
+export interface TextBoxProps extends TextInputProps {
+  "aria-label": string;
+  isInvalid?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export function TextBox({ isInvalid, style, onFocus, onBlur, ...props }: TextBoxProps): ReactNode {
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <TextInput
+      placeholderTextColor={colors.softInk}
+      cursorColor={colors.action}
+      onFocus={(event) => {
+        setIsFocused(true);
+        onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        setIsFocused(false);
+        onBlur?.(event);
+      }}
+      style={[
+        styles.box,
+        props.multiline && styles.multiline,
+        isFocused && styles.focused,
+        isInvalid && styles.invalid,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    ...textStyles.input,
+    minHeight: 52,
+    paddingHorizontal: 14,
+    paddingVertical: 11,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.fieldEdge,
+    backgroundColor: colors.surface,
+    color: colors.ink,
+  },
+  multiline: { minHeight: 70, lineHeight: 22, textAlignVertical: "top" },
+  focused: {
+    borderColor: colors.action,
+    outlineColor: colors.action,
+    outlineStyle: "solid",
+    outlineWidth: 1,
+  },
+  invalid: { borderColor: colors.error, outlineColor: colors.error },
+});

@@ -1,0 +1,93 @@
+import { useIsFocused } from "@react-navigation/native";
+import {
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+import type { AnyInput, Endpoint, InputOf, ResponseOf } from "@/core/api/endpoint";
+import type { Page } from "@/core/api/paging";
+import { MINUTE_MS } from "@/core/time";
+import { callApiUntil } from "@/lib/api/client";
+import { CACHE_LIFE_MS, queryKeyOf } from "@/lib/api/queryCache";
+import { useAccountId, useIsForager } from "./use-user";
+
+export interface ReadOptions {
+  enabled?: boolean;
+  /** Shows the answer for the previous input while the next one loads. */
+  keepsPrevious?: boolean;
+  /** False for answers that are of no use later, such as search results. */
+  isKeptOffline?: boolean;
+}
+
+interface SharedOptions {
+  queryKey: unknown[];
+  enabled: boolean;
+  subscribed: boolean;
+  gcTime: number;
+  meta: { isKeptOffline: boolean };
+  placeholderData: <Data>(
+    previous: Data | undefined,
+    query?: { queryKey: QueryKey },
+  ) => Data | undefined;
+}
+
+function useSharedOptions<E extends Endpoint>(
+  endpoint: E,
+  input: InputOf<E>,
+  { enabled = true, keepsPrevious = false, isKeptOffline = true }: ReadOptions,
+): SharedOptions {
+  const accountId = useAccountId();
+  const mayRead = useIsForager() || endpoint.access === "guest";
+  return {
+    queryKey: queryKeyOf(accountId, endpoint, input),
+    enabled: enabled && mayRead,
+    // A screen that is out of view loads nothing, and catches up when it is shown again.
+    subscribed: useIsFocused(),
+    gcTime: isKeptOffline ? CACHE_LIFE_MS : MINUTE_MS,
+    meta: { isKeptOffline },
+    placeholderData: (previous, query) =>
+      keepsPrevious && query?.queryKey[0] === accountId ? previous : undefined,
+  };
+}
+
+/** Reads an endpoint, cached per account and kept for offline use. */
+export function useApiQuery<E extends Endpoint>(
+  endpoint: E,
+  input: InputOf<E>,
+  options: ReadOptions = {},
+): UseQueryResult<ResponseOf<E>> {
+  return useQuery({
+    ...useSharedOptions(endpoint, input, options),
+    queryFn: ({ signal }) => callApiUntil(signal, endpoint, input),
+  });
+}
+
+export type ItemOf<E extends Endpoint> = ResponseOf<E> extends Page<infer Item> ? Item : never;
+
+function joinPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
+  return pages.flatMap((page) => page.items);
+}
+
+/** Like `useApiQuery` for a paged list. `data` holds the items of every page loaded so far. */
+export function useApiPages<E extends Endpoint>(
+  endpoint: E,
+  input: InputOf<E>,
+  options: ReadOptions = {},
+): UseInfiniteQueryResult<ItemOf<E>[]> {
+  const shared = useSharedOptions(endpoint, input, options);
+  return useInfiniteQuery({
+    ...shared,
+    queryKey: [...shared.queryKey, "pages"],
+    queryFn: ({ signal, pageParam: cursor }) => {
+      const given = input as AnyInput;
+      const pageInput = { ...given, query: { ...given.query, cursor } } as InputOf<E>;
+      return callApiUntil(signal, endpoint, pageInput) as Promise<Page<ItemOf<E>>>;
+    },
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: joinPages,
+  });
+}

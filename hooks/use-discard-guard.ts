@@ -1,0 +1,26 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useRef } from "react";
+import { askToConfirm } from "@/lib/feedback/confirmation";
+
+/** Asks before a changed form is left by any route. Call what it returns before leaving after a save. */
+export function useDiscardGuard(isChanged: boolean): () => void {
+  const navigation = useNavigation();
+  const isSaved = useRef(false);
+
+  usePreventRemove(isChanged, async ({ data }) => {
+    const mayLeave =
+      isSaved.current ||
+      (await askToConfirm({
+        title: "Discard your changes?",
+        message: "What you entered here has not been saved.",
+        confirmLabel: "Discard",
+        cancelLabel: "Keep editing",
+        isDestructive: true,
+      }));
+    if (mayLeave) navigation.dispatch(data.action);
+  });
+
+  return () => {
+    isSaved.current = true;
+  };
+}

@@ -1,0 +1,8 @@
+import { formatDistance } from "@/lib/format/distance";
+import { usePreferences } from "@/lib/preferences/preferencesStore";
+
+/** Formats metres in the user's units. */
+export function useDistanceFormat(): (distanceM: number) => string {
+  const units = usePreferences((preferences) => preferences.units);
+  return (distanceM) => formatDistance(distanceM, units);
+}

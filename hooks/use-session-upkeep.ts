@@ -1,0 +1,33 @@
+import { useEffect } from "react";
+import { AppState } from "react-native";
+import { refreshUser } from "@/lib/api/queryCache";
+import { showToast } from "@/lib/feedback/toast";
+import { onAccountChange } from "@/lib/session/sessionStore";
+import { requireForager } from "@/lib/session/signInGate";
+import { revokeOldTokens } from "@/lib/session/signOut";
+import { useIsOffline } from "./use-is-offline";
+
+/** Keeps the signed-in user current, and opens sign-in when the server ends the session. */
+export function useSessionUpkeep(): void {
+  const isOffline = useIsOffline();
+
+  useEffect(() => {
+    if (isOffline) return;
+    void refreshUser();
+    void revokeOldTokens();
+    const subscription = AppState.addEventListener("change", (state) => {
+      if (state === "active") void refreshUser();
+    });
+    return () => subscription.remove();
+  }, [isOffline]);
+
+  useEffect(
+    () =>
+      onAccountChange((_accountId, { end }) => {
+        if (end !== "expired") return;
+        showToast("Your sign-in has ended. Sign in again.", "info");
+        void requireForager();
+      }),
+    [],
+  );
+}

@@ -1,0 +1,36 @@
+import type { Endpoint, InputArgument, InputOf, ResponseOf } from "@/core/api/endpoint";
+import { noteReachability } from "../network/connection";
+import { endSession, useSession } from "../session/sessionStore";
+import { ApiError } from "./apiError";
+import { SERVER_URL } from "./serverUrl";
+import { sendCall } from "./transport";
+
+/** Like `callApi`, for a call that may be cancelled. */
+export async function callApiUntil<E extends Endpoint>(
+  signal: AbortSignal | undefined,
+  endpoint: E,
+  input: InputOf<E> | undefined,
+): Promise<ResponseOf<E>> {
+  const { token } = useSession.getState();
+  try {
+    const answer = await sendCall({ serverUrl: SERVER_URL, token, signal }, endpoint, input);
+    noteReachability(true);
+    return answer;
+  } catch (error) {
+    if (error instanceof ApiError && error.kind !== "slow") {
+      noteReachability(error.kind !== "unreachable");
+      // A late 401 for an earlier token must not end the sign-in that replaced it.
+      if (error.kind === "not_signed_in" && token && token === useSession.getState().token)
+        endSession("expired");
+    }
+    throw error;
+  }
+}
+
+/** Calls the server as whoever is signed in at this moment. */
+export function callApi<E extends Endpoint>(
+  endpoint: E,
+  ...[input]: InputArgument<E>
+): Promise<ResponseOf<E>> {
+  return callApiUntil(undefined, endpoint, input);
+}

@@ -1,0 +1,61 @@
+import { focusManager, onlineManager, QueryClient } from "@tanstack/react-query";
+import { AppState } from "react-native";
+import { accountApi } from "@/core/api/account";
+import type { Endpoint, InputOf } from "@/core/api/endpoint";
+import { DAY_MS, SECOND_MS } from "@/core/time";
+import { useConnection } from "../network/connection";
+import { currentAccountId, onAccountChange, updateSessionUser } from "../session/sessionStore";
+import type { ApiError } from "./apiError";
+import { callApi } from "./client";
+
+declare module "@tanstack/react-query" {
+  interface Register {
+    defaultError: ApiError;
+    queryMeta: { isKeptOffline: boolean };
+  }
+}
+
+export const CACHE_LIFE_MS = 21 * DAY_MS;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { staleTime: 20 * SECOND_MS, gcTime: CACHE_LIFE_MS, retry: false },
+    // The outbox is the only queue: any other write fails at once when offline.
+    mutations: { networkMode: "always", gcTime: 0 },
+  },
+});
+
+/** Starts with the account, so that no answer is ever shown to another. Without `input` it matches all. */
+export function queryKeyOf<E extends Endpoint>(
+  accountId: string | null,
+  endpoint: E,
+  input?: InputOf<E>,
+): unknown[] {
+  return input ? [accountId, endpoint.path, input] : [accountId, endpoint.path];
+}
+
+export async function refreshUser(): Promise<void> {
+  // On a failure the last known user stays, and the next write or return to the app asks again.
+  if (currentAccountId()) await callApi(accountApi.getMe).then(updateSessionUser, () => {});
+}
+
+/** Reloads the screen in view and the user, and has every other screen reload when next shown. */
+export async function refreshAfterWrite(): Promise<void> {
+  await Promise.all([queryClient.invalidateQueries(), refreshUser()]);
+}
+
+onAccountChange((accountId) => {
+  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== accountId });
+});
+
+onlineManager.setEventListener((setOnline) => {
+  setOnline(!useConnection.getState().isOffline);
+  return useConnection.subscribe(({ isOffline }) => setOnline(!isOffline));
+});
+
+focusManager.setEventListener((setFocused) => {
+  const subscription = AppState.addEventListener("change", (state) =>
+    setFocused(state === "active"),
+  );
+  return () => subscription.remove();
+});

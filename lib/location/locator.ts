@@ -1,0 +1,15 @@
+import type { LatLng } from "@/core/geo";
+
+export interface Fix extends LatLng {
+  accuracyM: number | null;
+  takenAtMs: number;
+}
+
+/** Where the device is. */
+export interface Locator {
+  /** Asks the user if they have not been asked yet. */
+  requestPermission(): Promise<boolean>;
+  currentFix(): Promise<Fix>;
+  /** Resolves to a stop. */
+  watch(onFix: (fix: Fix) => void): Promise<() => void>;
+}

@@ -1,0 +1,28 @@
+import { authApi } from "@/core/api/auth";
+import { toApiError } from "../api/apiError";
+import { SERVER_URL } from "../api/serverUrl";
+import { sendCall } from "../api/transport";
+import { createStoredState } from "../storage/storedState";
+import { endSession, useSession } from "./sessionStore";
+
+const useUnrevoked = createStoredState("unrevokedTokens", { tokens: [] as string[] });
+
+/** Tells the server of sign-outs that it has not heard of, such as those made offline. */
+export async function revokeOldTokens(): Promise<void> {
+  for (const token of useUnrevoked.getState().tokens) {
+    try {
+      await sendCall({ serverUrl: SERVER_URL, token }, authApi.signOut, undefined);
+    } catch (error) {
+      if (toApiError(error).isPassing) return;
+    }
+    useUnrevoked.setState(({ tokens }) => ({ tokens: tokens.filter((kept) => kept !== token) }));
+  }
+}
+
+export function signOut(): void {
+  const { token } = useSession.getState();
+  if (!token) return;
+  useUnrevoked.setState(({ tokens }) => ({ tokens: [...tokens, token] }));
+  endSession("signed out");
+  void revokeOldTokens();
+}

@@ -1,0 +1,50 @@
+import type { TextStyle } from "react-native";
+
+export { colors, snackColors, tintOf, type ColorName } from "./colors";
+
+export const radii = {
+  control: 12,
+  floating: 14,
+  card: 18,
+  panel: 24,
+  band: 30,
+  pill: 999,
+} as const;
+
+export const space = { xs: 6, sm: 10, md: 16, lg: 22, xl: 30 } as const;
+
+export const shadows = {
+  soft: "0 8px 14px rgba(0, 0, 0, 0.08)",
+  raised: "0 12px 20px rgba(0, 0, 0, 0.12)",
+} as const;
+
+/** The least height and width of anything that can be tapped. */
+export const TOUCH_SIZE = 44;
+export const PRESSED_OPACITY = 0.9;
+export const DISABLED_OPACITY = 0.45;
+export const MOTION_MS = 220;
+
+/** Each weight is a family of its own, so set `fontFamily` and never `fontWeight`. */
+export const fonts = {
+  regular: "Inter_400Regular",
+  semibold: "Inter_600SemiBold",
+  bold: "Inter_700Bold",
+  heavy: "Inter_800ExtraBold",
+} as const;
+
+export const textStyles = {
+  screenTitle: { fontFamily: fonts.heavy, fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },
+  cardTitle: { fontFamily: fonts.heavy, fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },
+  panelTitle: { fontFamily: fonts.heavy, fontSize: 18, lineHeight: 24, letterSpacing: -0.3 },
+  label: { fontFamily: fonts.heavy, fontSize: 15, lineHeight: 20, letterSpacing: -0.1 },
+  button: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 22 },
+  control: { fontFamily: fonts.semibold, fontSize: 14, lineHeight: 18 },
+  input: { fontFamily: fonts.regular, fontSize: 16 },
+  body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 22 },
+  secondary: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
+  strong: { fontFamily: fonts.bold, fontSize: 13, lineHeight: 18 },
+  caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
+  pill: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16 },
+} as const satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof textStyles;

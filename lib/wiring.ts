@@ -1,0 +1,12 @@
+import { Fragment, type ComponentType, type PropsWithChildren } from "react";
+import { deviceLocator } from "./location/deviceLocator";
+import type { Locator } from "./location/locator";
+
+/** The one place that says which implementation stands behind each of the app's interfaces. */
+export interface Wiring {
+  locator: Locator;
+  /** Wraps the screens. */
+  Frame: ComponentType<PropsWithChildren>;
+}
+
+export const wiring: Wiring = { locator: deviceLocator, Frame: Fragment };

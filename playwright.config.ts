@@ -1,0 +1,18 @@
+import { defineConfig } from "@playwright/test";
+import { CHROMIUM_OPTIONS, PHONE } from "./dev/phoneBrowser";
+
+export default defineConfig({
+  testDir: "test/browser",
+  tsconfig: "tsconfig.json",
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: "list",
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    ...PHONE,
+    launchOptions: CHROMIUM_OPTIONS,
+    actionTimeout: 30_000,
+    screenshot: "only-on-failure",
+  },
+});

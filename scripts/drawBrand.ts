@@ -1,0 +1,22 @@
+import sharp from "sharp";
+import { colors } from "@/lib/theme/colors";
+
+const CLEAR = "#00000000";
+
+/** `logoShare` keeps the logo inside the part that each platform's mask leaves. */
+const PICTURES = [
+  { name: "icon", size: 1024, logoShare: 0.78, background: colors.page },
+  { name: "adaptive-icon", size: 1024, logoShare: 0.54, background: CLEAR },
+  { name: "splash", size: 512, logoShare: 0.9, background: CLEAR },
+  { name: "favicon", size: 64, logoShare: 1, background: CLEAR },
+];
+
+for (const { name, size, logoShare, background } of PICTURES) {
+  const logo = await sharp("assets/brand/logo.svg", { density: 1200 })
+    .resize(Math.round(size * logoShare))
+    .toBuffer();
+  await sharp({ create: { width: size, height: size, channels: 4, background } })
+    .composite([{ input: logo }])
+    .png()
+    .toFile(`assets/brand/${name}.png`);
+}

@@ -1,0 +1,41 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import axios from "axios";
+import { authApi } from "@/core/api/auth";
+import { SERVER_URL } from "@/lib/api/serverUrl";
+import { useSession } from "@/lib/session/sessionStore";
+import { renderApp, server, setAirplaneMode } from "./support/renderApp";
+
+const press = (name) => fireEvent.press(screen.getByRole("button", { name }));
+
+test("a newcomer signs in with the mailed code and chooses a handle", async () => {
+  const handle = `new_${process.env.EXPO_OS}`;
+  const email = `${handle}@plumward.test`;
+  await renderApp("/sign-in");
+  fireEvent.changeText(screen.getByLabelText("Email"), email);
+  press("Email me a code");
+
+  const codeField = await screen.findByLabelText("Code");
+  const { data: mailbox } = await axios.get(`${SERVER_URL}/dev/mailbox`);
+  fireEvent.changeText(codeField, mailbox.split(`To: ${email}`)[1].match(/\d{6}/)[0]);
+  press("Continue");
+  fireEvent.changeText(await screen.findByLabelText("Handle"), handle);
+  press("Start foraging");
+
+  await waitFor(() => expect(screen.queryByText("Sign in to Plumward")).toBeNull());
+  expect(useSession.getState().user.handle).toBe(handle);
+});
+
+test("a sign-in that the server has ended opens the sign-in screen", async () => {
+  const forager = await server.forager();
+  await forager.call(authApi.signOut);
+  await renderApp("/profile", forager);
+  expect(await screen.findByText("Sign in to Plumward")).toBeOnTheScreen();
+  expect(useSession.getState().token).toBeNull();
+});
+
+test("offline, no code can be asked for but a guest can still browse", async () => {
+  await renderApp("/sign-in");
+  await setAirplaneMode(true);
+  expect(screen.getByRole("button", { name: "Email me a code" })).toBeDisabled();
+  expect(screen.getByRole("button", { name: "Browse as guest" })).toBeEnabled();
+});

@@ -1,0 +1,44 @@
+import NetInfo from "@react-native-community/netinfo";
+import { act, configure, render, screen, waitFor } from "@testing-library/react-native";
+import axios from "axios";
+import { ExpoRoot } from "expo-router";
+import { getMockContext } from "expo-router/testing-library";
+import { createElement } from "react";
+import { queryClient } from "@/lib/api/queryCache";
+import { noteReachability } from "@/lib/network/connection";
+import { endSession, startSession } from "@/lib/session/sessionStore";
+import { storedStateLoaded } from "@/lib/storage/storedState";
+import { callersOf, type TestForager } from "@/test/support/apiClient";
+
+configure({ asyncUtilTimeout: 20_000 });
+
+/** Shared by every test file and both platforms, so use new foragers and a place of your own. */
+export const server = callersOf(process.env.EXPO_PUBLIC_SERVER_URL);
+
+let isInAirplaneMode = false;
+axios.interceptors.request.use((request) => {
+  // Only the app's own calls carry a signal: a test can still reach the server.
+  if (isInAirplaneMode && request.signal) throw new Error("Network Error");
+  return request;
+});
+
+export async function setAirplaneMode(isOn: boolean) {
+  isInAirplaneMode = isOn;
+  await act(async () =>
+    jest.mocked(NetInfo.addEventListener).mock.lastCall?.[0]({ isConnected: !isOn }),
+  );
+}
+
+/** Draws the whole app at a path, as a guest or as a forager from `server.forager()`. */
+export async function renderApp(path: string, forager?: TestForager) {
+  // Answers from a real server arrive at any moment, so updates outside act() are expected.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  isInAirplaneMode = false;
+  noteReachability(true);
+  await storedStateLoaded();
+  queryClient.clear();
+  if (forager) startSession(forager);
+  else endSession("signed out");
+  render(createElement(ExpoRoot, { context: getMockContext("./app"), location: path }));
+  await waitFor(() => expect(screen.queryAllByText(/./).length).toBeGreaterThan(0));
+}
