@@ -1,28 +1,94 @@
 import type { ExpoConfig } from "expo/config";
 
 const PAGE_COLOR = "#F7F5F0";
+const LINK_PATHS = ["/s/", "/join/"];
+
+const {
+  EXPO_PUBLIC_SERVER_URL,
+  IOS_BUNDLE_ID,
+  IOS_TEAM_ID,
+  ANDROID_PACKAGE,
+  ANDROID_MAPS_KEY,
+  BUILD_NUMBER = "1",
+} = process.env;
+
+/** The host whose share and invite links open the app. */
+const linkHost = EXPO_PUBLIC_SERVER_URL?.startsWith("https://")
+  ? new URL(EXPO_PUBLIC_SERVER_URL).hostname
+  : undefined;
 
 const config: ExpoConfig = {
   name: "Plumward",
   slug: "plumward",
+  description: "A community map of free fruit, berries and wild edibles.",
   scheme: "plumward",
   orientation: "portrait",
   userInterfaceStyle: "light",
   backgroundColor: PAGE_COLOR,
   icon: "./assets/brand/icon.png",
+  ios: {
+    bundleIdentifier: IOS_BUNDLE_ID,
+    appleTeamId: IOS_TEAM_ID,
+    buildNumber: BUILD_NUMBER,
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
+    package: ANDROID_PACKAGE,
+    versionCode: Number(BUILD_NUMBER),
     adaptiveIcon: {
       foregroundImage: "./assets/brand/adaptive-icon.png",
       backgroundColor: PAGE_COLOR,
     },
+    // A backup would hold the bearer token.
+    allowBackup: false,
+    predictiveBackGestureEnabled: false,
+    // Expo's template and libraries ask for these. The system's photo picker needs none of them.
+    blockedPermissions: [
+      "READ_EXTERNAL_STORAGE",
+      "WRITE_EXTERNAL_STORAGE",
+      "SYSTEM_ALERT_WINDOW",
+    ].map((name) => `android.permission.${name}`),
+    intentFilters: linkHost
+      ? [
+          {
+            action: "VIEW",
+            autoVerify: true,
+            category: ["BROWSABLE", "DEFAULT"],
+            data: LINK_PATHS.map((pathPrefix) => ({ scheme: "https", host: linkHost, pathPrefix })),
+          },
+        ]
+      : [],
   },
-  web: { output: "single", favicon: "./assets/brand/favicon.png" },
+  web: { output: "single", favicon: "./assets/brand/favicon.png", themeColor: PAGE_COLOR },
   plugins: [
-    "expo-router",
+    "./scripts/releasePlugin.cjs",
+    ["expo-router", { sitemap: false }],
     [
       "expo-splash-screen",
       { image: "./assets/brand/splash.png", imageWidth: 160, backgroundColor: PAGE_COLOR },
     ],
+    ["react-native-maps", { androidGoogleMapsApiKey: ANDROID_MAPS_KEY }],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission:
+          "Plumward uses your location to show fruit near you and to pin a spot where you stand.",
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      "expo-image-picker",
+      {
+        photosPermission: "Plumward adds the photos that you choose to your spot.",
+        cameraPermission: "Plumward uses the camera to add a photo to your spot.",
+        microphonePermission: false,
+      },
+    ],
+    ["expo-notifications", { icon: "./assets/brand/notification-icon.png", color: "#0F766E" }],
+    "expo-background-task",
   ],
   experiments: { typedRoutes: true, reactCompiler: true },
 };

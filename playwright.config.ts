@@ -4,6 +4,7 @@ import { CHROMIUM_OPTIONS, PHONE } from "./dev/phoneBrowser";
 export default defineConfig({
   testDir: "test/browser",
   tsconfig: "tsconfig.json",
+  globalSetup: "./test/browser/exportFirst.ts",
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",

@@ -3,16 +3,19 @@ import fs from "node:fs";
 import path from "node:path";
 import { packageFile } from "@/server/src/packageFiles";
 
-/** A short hash of every file under the given folders of the project. */
-export function fingerprintOf(...folders: string[]): string {
+function filesAt(location: string): string[] {
+  if (fs.statSync(location).isFile()) return [location];
+  return fs
+    .readdirSync(location)
+    .sort()
+    .flatMap((name) => filesAt(path.join(location, name)));
+}
+
+/** A short hash of the given files and folders of the project. */
+export function fingerprintOf(...locations: string[]): string {
   const hash = createHash("sha1");
-  for (const folder of folders) {
-    const files = fs
-      .readdirSync(packageFile(folder), { recursive: true, withFileTypes: true })
-      .filter((entry) => entry.isFile())
-      .map((entry) => path.join(entry.parentPath, entry.name));
-    for (const file of files.sort()) hash.update(fs.readFileSync(file));
-  }
+  for (const file of locations.map(packageFile).flatMap(filesAt))
+    hash.update(file).update(fs.readFileSync(file));
   return hash.digest("hex").slice(0, 12);
 }
 

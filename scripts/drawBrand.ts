@@ -20,3 +20,9 @@ for (const { name, size, logoShare, background } of PICTURES) {
     .png()
     .toFile(`assets/brand/${name}.png`);
 }
+
+// Android draws only the outline of this one.
+await sharp("assets/glyphs/plum.svg", { density: 600 })
+  .resize(96)
+  .linear(0, 255)
+  .toFile("assets/brand/notification-icon.png");

@@ -2,17 +2,17 @@ import { test as base, expect, type Page } from "@playwright/test";
 import type { LatLng } from "@/core/geo";
 import { metroProxy } from "@/dev/metroProxy";
 import { dataDirWithRegion } from "@/dev/preparedRegions";
+import { standInWebBuild } from "@/dev/webBuild";
 import { webApp } from "@/server/src/http/webApp";
-import { packageFile } from "@/server/src/packageFiles";
 import type { TestForager } from "../support/apiClient";
 import { LINZ } from "../support/factories";
 import { startTestServer, type TestServer } from "../support/testServer";
 
 /** The exported web build, or a running Metro when `METRO_URL` names one. */
-export function appUnderTest() {
+export async function appUnderTest() {
   return process.env.METRO_URL
     ? metroProxy(process.env.METRO_URL)
-    : webApp(packageFile(".cache/web"));
+    : webApp(await standInWebBuild());
 }
 
 interface Fixtures {
@@ -34,7 +34,7 @@ export const test = base.extend<Fixtures>({
     provide(["clipboard-read", "clipboard-write", ...(position ? ["geolocation"] : [])]),
   server: async ({ extract }, provide) => {
     const environment = extract ? { DATA_DIR: await dataDirWithRegion(extract) } : {};
-    const server = await startTestServer({ webApp: appUnderTest(), environment });
+    const server = await startTestServer({ webApp: await appUnderTest(), environment });
     await provide(server);
     await server.close();
   },
