@@ -3,6 +3,12 @@ CREATE TYPE "public"."snack_type" AS ENUM('apple', 'pear', 'plum', 'cherry', 'fi
 CREATE TYPE "public"."spot_status" AS ENUM('active', 'hidden', 'deleted');--> statement-breakpoint
 CREATE TYPE "public"."spot_yield" AS ENUM('small', 'medium', 'large');--> statement-breakpoint
 CREATE TYPE "public"."visibility" AS ENUM('public', 'private', 'group');--> statement-breakpoint
+CREATE TABLE "group_removals" (
+	"group_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "group_removals_group_id_user_id_pk" PRIMARY KEY("group_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "groups" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -53,6 +59,13 @@ CREATE TABLE "daily_usage" (
 	"day" timestamp (3) with time zone NOT NULL,
 	"used" integer NOT NULL,
 	CONSTRAINT "daily_usage_user_id_quota_pk" PRIMARY KEY("user_id","quota")
+);
+--> statement-breakpoint
+CREATE TABLE "ownerships" (
+	"user_id" uuid NOT NULL,
+	"cosmetic_id" text NOT NULL,
+	"acquired_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "ownerships_user_id_cosmetic_id_pk" PRIMARY KEY("user_id","cosmetic_id")
 );
 --> statement-breakpoint
 CREATE TABLE "photos" (
@@ -176,6 +189,8 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_balance_not_negative" CHECK ("users"."balance" >= 0)
 );
 --> statement-breakpoint
+ALTER TABLE "group_removals" ADD CONSTRAINT "group_removals_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_removals" ADD CONSTRAINT "group_removals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "groups" ADD CONSTRAINT "groups_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -183,6 +198,7 @@ ALTER TABLE "currency_events" ADD CONSTRAINT "currency_events_user_id_users_id_f
 ALTER TABLE "monthly_earnings" ADD CONSTRAINT "monthly_earnings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "client_writes" ADD CONSTRAINT "client_writes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "daily_usage" ADD CONSTRAINT "daily_usage_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ownerships" ADD CONSTRAINT "ownerships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_spot_id_spots_id_fk" FOREIGN KEY ("spot_id") REFERENCES "public"."spots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_spot_id_spots_id_fk" FOREIGN KEY ("spot_id") REFERENCES "public"."spots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -201,6 +217,7 @@ ALTER TABLE "spot_announcements" ADD CONSTRAINT "spot_announcements_group_id_gro
 ALTER TABLE "spots" ADD CONSTRAINT "spots_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "spots" ADD CONSTRAINT "spots_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "spots" ADD CONSTRAINT "spots_source_id_spot_sources_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."spot_sources"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "group_removals_by_user" ON "group_removals" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "groups_by_owner" ON "groups" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "memberships_by_group" ON "memberships" USING btree ("group_id","joined_at","user_id");--> statement-breakpoint
 CREATE INDEX "currency_events_by_user" ON "currency_events" USING btree ("user_id","created_at");--> statement-breakpoint
@@ -215,7 +232,7 @@ CREATE UNIQUE INDEX "ratings_once_each" ON "ratings" USING btree ("spot_id","use
 CREATE INDEX "ratings_by_user" ON "ratings" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "blocks_by_blocked" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
-CREATE INDEX "follows_by_followee" ON "follows" USING btree ("followee_id");--> statement-breakpoint
+CREATE INDEX "follows_by_followee" ON "follows" USING btree ("followee_id","created_at","follower_id");--> statement-breakpoint
 CREATE INDEX "spots_by_author" ON "spots" USING btree ("author_id","created_at","id") WHERE author_id is not null;--> statement-breakpoint
 CREATE INDEX "spots_by_group" ON "spots" USING btree ("group_id","cell") WHERE group_id is not null;--> statement-breakpoint
 CREATE INDEX "spots_unlisted_by_author" ON "spots" USING btree ("author_id","cell") WHERE not is_listed and status <> 'deleted';--> statement-breakpoint

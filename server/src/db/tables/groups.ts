@@ -1,4 +1,12 @@
-import { index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import type { NotNull } from "drizzle-orm";
+import {
+  index,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+  type PgUUIDBuilderInitial,
+} from "drizzle-orm/pg-core";
 import { instant } from "../columns";
 import { owningUser } from "../userColumns";
 import { users } from "./users";
@@ -18,17 +26,33 @@ export const groups = pgTable(
   (group) => [index("groups_by_owner").on(group.ownerId)],
 );
 
+export type GroupRow = typeof groups.$inferSelect;
+
+function owningGroup(): NotNull<PgUUIDBuilderInitial<"">> {
+  return uuid()
+    .notNull()
+    .references(() => groups.id, { onDelete: "cascade" });
+}
+
 export const memberships = pgTable(
   "memberships",
   {
     userId: owningUser(),
-    groupId: uuid()
-      .notNull()
-      .references(() => groups.id, { onDelete: "cascade" }),
+    groupId: owningGroup(),
     joinedAt: instant().notNull(),
   },
   (membership) => [
     primaryKey({ columns: [membership.userId, membership.groupId] }),
     index("memberships_by_group").on(membership.groupId, membership.joinedAt, membership.userId),
+  ],
+);
+
+/** Who has been removed since the group's invite code was made, and so cannot use it. */
+export const groupRemovals = pgTable(
+  "group_removals",
+  { groupId: owningGroup(), userId: owningUser() },
+  (removal) => [
+    primaryKey({ columns: [removal.groupId, removal.userId] }),
+    index("group_removals_by_user").on(removal.userId),
   ],
 );

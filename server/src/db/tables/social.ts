@@ -7,7 +7,7 @@ export const follows = pgTable(
   { followerId: owningUser(), followeeId: owningUser(), createdAt: instant().notNull() },
   (follow) => [
     primaryKey({ columns: [follow.followerId, follow.followeeId] }),
-    index("follows_by_followee").on(follow.followeeId),
+    index("follows_by_followee").on(follow.followeeId, follow.createdAt, follow.followerId),
   ],
 );
 
