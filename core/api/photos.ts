@@ -1,0 +1,43 @@
+import type { Endpoints } from "./endpoint";
+import { idField, idParams } from "./fields";
+import { spotSchema } from "./spots";
+
+export const MAX_PHOTOS = 3;
+export const MAX_PHOTO_MEGABYTES = 10;
+export const MAX_PHOTO_MEGAPIXELS = 50;
+
+/** The longest side that is kept, so there is no use in sending more. */
+export const PHOTO_SIDE_PX = 1600;
+
+const photo = {
+  path: "/spots/:id/photos/:photoId",
+  params: idParams.extend({ photoId: idField }),
+} as const;
+
+export const photosApi = {
+  uploadPhoto: {
+    ...photo,
+    method: "put",
+    summary: "Add a photo to one's own spot. Sending the same photoId again changes nothing",
+    access: "forager",
+    upload: {
+      maxBytes: MAX_PHOTO_MEGABYTES * 1_000_000,
+      tooLargeMessage: `A photo can be at most ${MAX_PHOTO_MEGABYTES} MB.`,
+    },
+    response: spotSchema,
+  },
+  getPhoto: {
+    ...photo,
+    method: "get",
+    summary: "One of a spot's photos",
+    access: "guest",
+    download: "image/jpeg",
+  },
+  deletePhoto: {
+    ...photo,
+    method: "delete",
+    summary: "Remove a photo from one's own spot",
+    access: "forager",
+    response: spotSchema,
+  },
+} as const satisfies Endpoints;

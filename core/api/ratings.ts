@@ -1,0 +1,24 @@
+import { z } from "zod";
+import type { Endpoints } from "./endpoint";
+import { idField, idParams, wholeNumberWithin } from "./fields";
+import { earnedField, spotSchema } from "./spots";
+
+export const newRatingSchema = z.object({
+  id: idField,
+  stars: wholeNumberWithin(1, 5, "Give 1 to 5 stars."),
+});
+
+export type NewRating = z.output<typeof newRatingSchema>;
+
+export const ratingsApi = {
+  rateSpot: {
+    method: "put",
+    path: "/spots/:id/rating",
+    summary:
+      "Rate another's spot, replacing earlier stars. Sending the same id again changes nothing",
+    access: "forager",
+    params: idParams,
+    body: newRatingSchema,
+    response: spotSchema.extend({ earned: earnedField }),
+  },
+} as const satisfies Endpoints;

@@ -1,0 +1,84 @@
+import { z } from "zod";
+import type { Endpoints } from "./endpoint";
+import { idField, idParams, timeField } from "./fields";
+import { foragerSchema } from "./foragers";
+import { pageOf, pageQuery } from "./paging";
+import { reportTargetSchema } from "./reports";
+import { spotSchema } from "./spots";
+
+/** The open reports of one spot, comment or user. It never says who made them. */
+const reviewCaseSchema = reportTargetSchema
+  .extend({
+    createdAt: timeField.describe("When it was first reported"),
+    reportCount: z.int(),
+    reasons: z.array(z.string()).describe("The newest few"),
+    forager: foragerSchema.nullable().describe("Who was reported, or wrote what was"),
+    isSuspended: z.boolean(),
+    spot: spotSchema.nullable(),
+    comment: z
+      .object({
+        text: z.string(),
+        spotId: idField.nullable().describe("Null when the admin cannot see the spot"),
+      })
+      .nullable(),
+  })
+  .meta({ id: "ReviewCase" });
+
+export type ReviewCase = z.output<typeof reviewCaseSchema>;
+
+const suspensionSchema = z.object({ forager: foragerSchema, suspendedAt: timeField });
+export type Suspension = z.output<typeof suspensionSchema>;
+
+export const reviewApi = {
+  listCases: {
+    method: "get",
+    path: "/review",
+    summary: "Hidden spots, and reported public spots, comments and users, longest waiting first",
+    access: "admin",
+    query: pageQuery,
+    response: pageOf(reviewCaseSchema),
+  },
+  dismissCase: {
+    method: "post",
+    path: "/review/:kind/:id/dismiss",
+    summary: "Close the reports of a spot, comment or user. A hidden spot is restored",
+    access: "admin",
+    params: reportTargetSchema,
+  },
+  removeSpot: {
+    method: "delete",
+    path: "/review/spot/:id",
+    summary: "Delete a public or hidden spot",
+    access: "admin",
+    params: idParams,
+  },
+  removeComment: {
+    method: "delete",
+    path: "/review/comment/:id",
+    summary: "Delete a reported comment, or any on a public spot",
+    access: "admin",
+    params: idParams,
+  },
+  listSuspensions: {
+    method: "get",
+    path: "/suspensions",
+    summary: "Suspended accounts, latest first",
+    access: "admin",
+    query: pageQuery,
+    response: pageOf(suspensionSchema),
+  },
+  suspendUser: {
+    method: "put",
+    path: "/suspensions/:id",
+    summary: "Suspend an account, which can then do only what a guest can",
+    access: "admin",
+    params: idParams,
+  },
+  liftSuspension: {
+    method: "delete",
+    path: "/suspensions/:id",
+    summary: "Lift an account's suspension",
+    access: "admin",
+    params: idParams,
+  },
+} as const satisfies Endpoints;

@@ -1,0 +1,226 @@
+:root {
+  --page: #f7f5f0;
+  --surface: #ffffff;
+  --hairline: #e8e2d8;
+  --ink: #1a1a1a;
+  --soft-ink: #5b6370;
+  --action: #0f766e;
+  --action-tint: #e6f3f1;
+  --night: #0f2b33;
+  --star: #b7791f;
+  --caution: #92400e;
+  --caution-tint: #fef3c7;
+}
+
+* {
+  box-sizing: border-box;
+  margin: 0;
+}
+
+body {
+  max-width: 600px;
+  margin: 0 auto;
+  padding: 0 16px;
+  background: var(--page);
+  color: var(--ink);
+  font:
+    1rem/1.5 Inter,
+    system-ui,
+    sans-serif;
+  overflow-wrap: anywhere;
+}
+
+a {
+  color: var(--action);
+}
+h1 {
+  font-size: 1.75rem;
+  font-weight: 800;
+  line-height: 1.2;
+  letter-spacing: -0.02em;
+}
+h2 {
+  margin-top: 10px;
+  font-size: 1.125rem;
+  font-weight: 800;
+}
+ul,
+ol {
+  padding-left: 22px;
+}
+
+main,
+.card {
+  display: flex;
+  flex-direction: column;
+  gap: 12px;
+}
+
+footer {
+  padding: 30px 0 16px;
+  color: var(--soft-ink);
+  font-size: 0.8125rem;
+  text-align: center;
+}
+footer a {
+  display: inline-block;
+  padding: 13px 6px;
+  color: inherit;
+}
+
+.brand {
+  display: inline-flex;
+  align-items: center;
+  gap: 8px;
+  min-height: 64px;
+  color: var(--night);
+  font-size: 1.375rem;
+  font-weight: 800;
+  letter-spacing: -0.02em;
+  text-decoration: none;
+}
+
+.card {
+  padding: 20px;
+  border: 1px solid var(--hairline);
+  border-radius: 24px;
+  background: var(--surface);
+}
+.centred {
+  align-items: center;
+  padding-top: 30px;
+  text-align: center;
+}
+.soft {
+  color: var(--soft-ink);
+}
+.small {
+  font-size: 0.8125rem;
+}
+.typed {
+  white-space: pre-line;
+}
+
+.tile {
+  width: 82px;
+  height: 82px;
+  padding: 12px;
+  border-radius: 22px;
+  background: var(--page);
+}
+
+.code {
+  padding: 10px 16px;
+  border-radius: 12px;
+  background: var(--page);
+  font:
+    800 1.75rem ui-monospace,
+    monospace;
+  letter-spacing: 0.12em;
+  user-select: all;
+}
+
+.buttons {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+  width: 100%;
+}
+
+.button {
+  display: grid;
+  flex: 1 1 150px;
+  place-items: center;
+  min-height: 52px;
+  padding: 6px 12px;
+  border-radius: 12px;
+  background: var(--action-tint);
+  font-weight: 700;
+  text-align: center;
+  text-decoration: none;
+}
+.button:active {
+  opacity: 0.9;
+}
+.button.filled {
+  flex-basis: 100%;
+  background: var(--action);
+  color: var(--surface);
+}
+
+.caution {
+  padding: 10px 14px;
+  border-radius: 12px;
+  background: var(--caution-tint);
+  color: var(--caution);
+  font-size: 0.875rem;
+}
+.caution.grave {
+  font-weight: 700;
+}
+
+.photos {
+  display: flex;
+  overflow-x: auto;
+  gap: 8px;
+  border-radius: 24px;
+  scroll-snap-type: x mandatory;
+}
+.photos img {
+  flex: 1 0 88%;
+  min-width: 0;
+  aspect-ratio: 3 / 2;
+  border-radius: 24px;
+  background: var(--hairline);
+  object-fit: cover;
+  scroll-snap-align: center;
+}
+
+.heading {
+  display: flex;
+  align-items: center;
+  gap: 14px;
+}
+
+.facts {
+  display: grid;
+  grid-template-columns: 1fr 1fr;
+  gap: 12px;
+  padding-top: 14px;
+  border-top: 1px solid var(--hairline);
+}
+.facts .wide {
+  grid-column: 1 / -1;
+}
+.facts dt {
+  color: var(--soft-ink);
+  font-size: 0.8125rem;
+}
+.facts dd {
+  font-weight: 700;
+}
+.facts .soft {
+  font-weight: 400;
+}
+.star {
+  color: var(--star);
+}
+
+.months {
+  display: flex;
+  gap: 3px;
+  margin-top: 4px;
+}
+.months span {
+  flex: 1;
+  border-radius: 8px;
+  background: var(--page);
+  color: var(--soft-ink);
+  font-size: 0.75rem;
+  line-height: 28px;
+  text-align: center;
+}
+.months .ripe {
+  background: var(--action);
+  color: var(--surface);
+}
