@@ -69,10 +69,11 @@ CREATE TABLE "ownerships" (
 );
 --> statement-breakpoint
 CREATE TABLE "photos" (
-	"id" uuid PRIMARY KEY NOT NULL,
 	"spot_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
 	"image" "bytea" NOT NULL,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "photos_spot_id_id_pk" PRIMARY KEY("spot_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "comments" (
@@ -97,6 +98,18 @@ CREATE TABLE "ratings" (
 	"user_id" uuid,
 	"stars" smallint NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid,
+	"spot_id" uuid,
+	"comment_id" uuid,
+	"reported_user_id" uuid,
+	"reason" text NOT NULL,
+	"is_open" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "reports_have_one_target" CHECK (num_nonnulls(spot_id, comment_id, reported_user_id) = 1)
 );
 --> statement-breakpoint
 CREATE TABLE "sessions" (
@@ -207,6 +220,10 @@ ALTER TABLE "likes" ADD CONSTRAINT "likes_spot_id_spots_id_fk" FOREIGN KEY ("spo
 ALTER TABLE "likes" ADD CONSTRAINT "likes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ratings" ADD CONSTRAINT "ratings_spot_id_spots_id_fk" FOREIGN KEY ("spot_id") REFERENCES "public"."spots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ratings" ADD CONSTRAINT "ratings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_spot_id_spots_id_fk" FOREIGN KEY ("spot_id") REFERENCES "public"."spots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_comment_id_comments_id_fk" FOREIGN KEY ("comment_id") REFERENCES "public"."comments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reported_user_id_users_id_fk" FOREIGN KEY ("reported_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -223,13 +240,17 @@ CREATE INDEX "memberships_by_group" ON "memberships" USING btree ("group_id","jo
 CREATE INDEX "currency_events_by_user" ON "currency_events" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "currency_events_once_each" ON "currency_events" USING btree ("user_id","reason","ref_id") WHERE reason <> 'reversal';--> statement-breakpoint
 CREATE INDEX "monthly_earnings_ranking" ON "monthly_earnings" USING btree ("month","earned","user_id");--> statement-breakpoint
-CREATE INDEX "photos_by_spot" ON "photos" USING btree ("spot_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "comments_by_spot" ON "comments" USING btree ("spot_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "comments_by_user" ON "comments" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "comments_by_audience" ON "comments" USING btree ("audience_group_id");--> statement-breakpoint
 CREATE INDEX "likes_by_user" ON "likes" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "ratings_once_each" ON "ratings" USING btree ("spot_id","user_id");--> statement-breakpoint
 CREATE INDEX "ratings_by_user" ON "ratings" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reports_of_spot" ON "reports" USING btree ("spot_id","user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reports_of_comment" ON "reports" USING btree ("comment_id","user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reports_of_user" ON "reports" USING btree ("reported_user_id","user_id");--> statement-breakpoint
+CREATE INDEX "reports_by_user" ON "reports" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "reports_open" ON "reports" USING btree ("created_at") WHERE is_open;--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "blocks_by_blocked" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "follows_by_followee" ON "follows" USING btree ("followee_id","created_at","follower_id");--> statement-breakpoint

@@ -1,14 +1,15 @@
-import { index, pgTable, uuid } from "drizzle-orm/pg-core";
+import { pgTable, primaryKey, uuid } from "drizzle-orm/pg-core";
 import { bytes, instant } from "../columns";
 import { owningSpot } from "../spotColumns";
 
 export const photos = pgTable(
   "photos",
   {
-    id: uuid().primaryKey(),
     spotId: owningSpot(),
+    id: uuid().notNull(),
+    /** A JPEG with no metadata. */
     image: bytes().notNull(),
     createdAt: instant().notNull(),
   },
-  (photo) => [index("photos_by_spot").on(photo.spotId, photo.createdAt, photo.id)],
+  (photo) => [primaryKey({ columns: [photo.spotId, photo.id] })],
 );
