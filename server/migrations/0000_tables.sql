@@ -1,3 +1,4 @@
+CREATE TYPE "public"."harvest_unit" AS ENUM('g', 'kg', 'pieces', 'cups');--> statement-breakpoint
 CREATE TYPE "public"."currency_reason" AS ENUM('pin', 'harvest', 'rating', 'purchase', 'reversal');--> statement-breakpoint
 CREATE TYPE "public"."snack_type" AS ENUM('apple', 'pear', 'plum', 'cherry', 'fig', 'blackberry', 'raspberry', 'blueberry', 'mulberry', 'elderberry', 'nut', 'herb', 'mushroom', 'other');--> statement-breakpoint
 CREATE TYPE "public"."spot_status" AS ENUM('active', 'hidden', 'deleted');--> statement-breakpoint
@@ -23,6 +24,19 @@ CREATE TABLE "memberships" (
 	"group_id" uuid NOT NULL,
 	"joined_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "memberships_user_id_group_id_pk" PRIMARY KEY("user_id","group_id")
+);
+--> statement-breakpoint
+CREATE TABLE "harvests" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"spot_id" uuid,
+	"snack_type" "snack_type" NOT NULL,
+	"quantity" numeric(9, 3) NOT NULL,
+	"unit" "harvest_unit" NOT NULL,
+	"date" date NOT NULL,
+	"note" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "harvests_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "currency_events" (
@@ -207,6 +221,7 @@ ALTER TABLE "group_removals" ADD CONSTRAINT "group_removals_user_id_users_id_fk"
 ALTER TABLE "groups" ADD CONSTRAINT "groups_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "harvests" ADD CONSTRAINT "harvests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "currency_events" ADD CONSTRAINT "currency_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "monthly_earnings" ADD CONSTRAINT "monthly_earnings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "client_writes" ADD CONSTRAINT "client_writes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -237,6 +252,8 @@ ALTER TABLE "spots" ADD CONSTRAINT "spots_source_id_spot_sources_id_fk" FOREIGN 
 CREATE INDEX "group_removals_by_user" ON "group_removals" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "groups_by_owner" ON "groups" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "memberships_by_group" ON "memberships" USING btree ("group_id","joined_at","user_id");--> statement-breakpoint
+CREATE INDEX "harvests_by_date" ON "harvests" USING btree ("user_id","date","created_at","id");--> statement-breakpoint
+CREATE INDEX "harvests_by_acceptance" ON "harvests" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "currency_events_by_user" ON "currency_events" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "currency_events_once_each" ON "currency_events" USING btree ("user_id","reason","ref_id") WHERE reason <> 'reversal';--> statement-breakpoint
 CREATE INDEX "monthly_earnings_ranking" ON "monthly_earnings" USING btree ("month","earned","user_id");--> statement-breakpoint
