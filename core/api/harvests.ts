@@ -1,0 +1,124 @@
+import { z } from "zod";
+import { HARVEST_UNITS, MAX_QUANTITY, roundQuantity } from "../quantities";
+import { optionalUserText } from "../text";
+import type { Endpoints } from "./endpoint";
+import { idField, idParams, snackTypeField, timeField } from "./fields";
+import { pageOf, pageQuery } from "./paging";
+import { earnedField } from "./spots";
+
+export const MAX_NOTE_LENGTH = 200;
+
+const DATE_MESSAGE = "Enter a real date, such as 2027-05-31.";
+
+/** A day of the calendar, which no time zone shifts. The calendar has no year 0. */
+export const dateField = z.iso.date(DATE_MESSAGE).refine((date) => date >= "0001", DATE_MESSAGE);
+
+const MONTH_MESSAGE = "Give a year and month, such as 2027-05.";
+const yearMonthField = z
+  .string(MONTH_MESSAGE)
+  .regex(/^(?!0000)\d{4}-(0[1-9]|1[0-2])$/, MONTH_MESSAGE);
+
+export const quantityField = z
+  .number("The quantity must be a number.")
+  .min(0, "The quantity can't be negative.")
+  .positive("The quantity must be more than zero.")
+  .max(MAX_QUANTITY, `The quantity can be at most ${MAX_QUANTITY}.`)
+  .refine((quantity) => quantity === roundQuantity(quantity), "Use at most 3 decimals.");
+
+const unitField = z.enum(HARVEST_UNITS, "Choose g, kg, pieces or cups.");
+
+const amountSchema = z.object({ snackType: snackTypeField, unit: unitField, quantity: z.number() });
+
+export const harvestSchema = amountSchema
+  .extend({
+    id: idField,
+    userId: idField,
+    spotId: idField.nullable(),
+    spotTitle: z.string().nullable().describe("Null with no spot, or once it is unavailable"),
+    date: dateField,
+    note: z.string().nullable(),
+    createdAt: timeField,
+  })
+  .meta({ id: "Harvest" });
+
+export type Harvest = z.output<typeof harvestSchema>;
+
+export const harvestFields = z.object({
+  snackType: snackTypeField,
+  quantity: quantityField,
+  unit: unitField,
+  date: dateField,
+  spotId: idField.nullish(),
+  note: optionalUserText("The note", MAX_NOTE_LENGTH),
+});
+
+export const newHarvestSchema = harvestFields.extend({ id: idField });
+export type NewHarvest = z.output<typeof newHarvestSchema>;
+
+const harvestChangesSchema = harvestFields.partial();
+export type HarvestChanges = z.output<typeof harvestChangesSchema>;
+
+const harvestListQuery = pageQuery.extend({ month: yearMonthField.optional() });
+export type HarvestListQuery = z.output<typeof harvestListQuery>;
+
+const harvestStatsSchema = z
+  .object({
+    entryCount: z.int(),
+    days: z.array(dateField),
+    snackTypesByDay: z.record(z.string(), z.array(snackTypeField)),
+    totals: z.array(amountSchema).describe("Weights are in g"),
+  })
+  .meta({ id: "HarvestStats" });
+
+export type HarvestStats = z.output<typeof harvestStatsSchema>;
+
+export const harvestsApi = {
+  createHarvest: {
+    method: "post",
+    path: "/harvests",
+    summary: "Log a harvest. Sending the same id again changes nothing",
+    access: "forager",
+    body: newHarvestSchema,
+    response: harvestSchema.extend({ earned: earnedField }),
+  },
+  listHarvests: {
+    method: "get",
+    path: "/harvests",
+    summary: "One's own harvests, latest date first",
+    access: "forager",
+    query: harvestListQuery,
+    response: pageOf(harvestSchema),
+  },
+  getHarvestStats: {
+    method: "get",
+    path: "/harvests/stats",
+    summary: "A month's harvest days and totals",
+    access: "forager",
+    query: z.object({ month: yearMonthField }),
+    response: harvestStatsSchema,
+  },
+  getHarvest: {
+    method: "get",
+    path: "/harvests/:id",
+    summary: "One of one's own harvests",
+    access: "forager",
+    params: idParams,
+    response: harvestSchema,
+  },
+  updateHarvest: {
+    method: "patch",
+    path: "/harvests/:id",
+    summary: "Edit a harvest",
+    access: "forager",
+    params: idParams,
+    body: harvestChangesSchema,
+    response: harvestSchema,
+  },
+  deleteHarvest: {
+    method: "delete",
+    path: "/harvests/:id",
+    summary: "Delete a harvest, which takes back what it earned",
+    access: "forager",
+    params: idParams,
+  },
+} as const satisfies Endpoints;

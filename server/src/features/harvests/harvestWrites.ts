@@ -1,0 +1,76 @@
+import { and, eq, gte, type SQL } from "drizzle-orm";
+import { notFound } from "@/core/api/errors";
+import type { Harvest, HarvestChanges, NewHarvest } from "@/core/api/harvests";
+import { startOfUtcMonth } from "@/core/time";
+import type { Context } from "../../context";
+import { harvests } from "../../db/tables/harvests";
+import { isFirstDelivery } from "../../policy/clientWrites";
+import { grant, grantedFor, reverseGrant } from "../../policy/ledger";
+import { drawOnQuota } from "../../policy/quotas";
+import { enforceTierLimit } from "../../policy/tiers";
+import { inUserTurn } from "../../policy/userLock";
+import { getSpot } from "../spots/spotReads";
+import { getHarvest } from "./harvestReads";
+
+type CreatedHarvest = Harvest & { earned: number };
+
+function isOwnHarvest(userId: string, id: string): SQL | undefined {
+  return and(eq(harvests.userId, userId), eq(harvests.id, id));
+}
+
+export function createHarvest(
+  context: Context,
+  userId: string,
+  harvest: NewHarvest,
+): Promise<CreatedHarvest> {
+  return inUserTurn(context, userId, async (turn) => {
+    const { tx, now } = turn;
+    const answer = async (earned: number): Promise<CreatedHarvest> => ({
+      ...(await getHarvest(tx, userId, harvest.id)),
+      earned,
+    });
+    if (!(await isFirstDelivery(turn, harvest.id))) {
+      return answer(await grantedFor(turn, "harvest", harvest.id));
+    }
+
+    if (harvest.spotId) await getSpot(tx, userId, harvest.spotId);
+    const acceptedThisMonth = await tx.$count(
+      harvests,
+      and(eq(harvests.userId, userId), gte(harvests.createdAt, startOfUtcMonth(now))),
+    );
+    enforceTierLimit(turn, "harvests", acceptedThisMonth + 1);
+    await drawOnQuota(turn, "harvests", context.settings);
+    await tx.insert(harvests).values({ ...harvest, userId, createdAt: now });
+    return answer(await grant(turn, "harvest", harvest.id));
+  });
+}
+
+export function updateHarvest(
+  context: Context,
+  userId: string,
+  id: string,
+  changes: HarvestChanges,
+): Promise<Harvest> {
+  return inUserTurn(context, userId, async ({ tx }) => {
+    const before = await getHarvest(tx, userId, id);
+    const { spotId = before.spotId } = changes;
+    // Only a new link needs sight, so that a harvest whose spot is gone can still be edited.
+    if (spotId && spotId !== before.spotId) await getSpot(tx, userId, spotId);
+    await tx
+      .update(harvests)
+      .set({ ...changes, spotId })
+      .where(isOwnHarvest(userId, id));
+    return getHarvest(tx, userId, id);
+  });
+}
+
+export function deleteHarvest(context: Context, userId: string, id: string): Promise<void> {
+  return inUserTurn(context, userId, async (turn) => {
+    const deleted = await turn.tx
+      .delete(harvests)
+      .where(isOwnHarvest(userId, id))
+      .returning({ id: harvests.id });
+    if (deleted.length === 0) throw notFound("harvest");
+    await reverseGrant(turn, "harvest", id);
+  });
+}
