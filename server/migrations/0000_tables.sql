@@ -114,6 +114,16 @@ CREATE TABLE "ratings" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "season_reminders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"spot_id" uuid,
+	"snack_type" "snack_type" NOT NULL,
+	"month" smallint NOT NULL,
+	"enabled" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "reports" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid,
@@ -216,6 +226,34 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_balance_not_negative" CHECK ("users"."balance" >= 0)
 );
 --> statement-breakpoint
+CREATE TABLE "held_alerts" (
+	"zone_id" uuid NOT NULL,
+	"spot_id" uuid NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "held_alerts_zone_id_spot_id_pk" PRIMARY KEY("zone_id","spot_id")
+);
+--> statement-breakpoint
+CREATE TABLE "pushes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"zone_id" uuid NOT NULL,
+	"spot_ids" uuid[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "watch_zones" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"lat_band" integer GENERATED ALWAYS AS (floor(lat * 20)::int) STORED NOT NULL,
+	"radius_m" integer NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"last_push_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "group_removals" ADD CONSTRAINT "group_removals_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_removals" ADD CONSTRAINT "group_removals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "groups" ADD CONSTRAINT "groups_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -235,6 +273,8 @@ ALTER TABLE "likes" ADD CONSTRAINT "likes_spot_id_spots_id_fk" FOREIGN KEY ("spo
 ALTER TABLE "likes" ADD CONSTRAINT "likes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ratings" ADD CONSTRAINT "ratings_spot_id_spots_id_fk" FOREIGN KEY ("spot_id") REFERENCES "public"."spots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ratings" ADD CONSTRAINT "ratings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "season_reminders" ADD CONSTRAINT "season_reminders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "season_reminders" ADD CONSTRAINT "season_reminders_spot_id_spots_id_fk" FOREIGN KEY ("spot_id") REFERENCES "public"."spots"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_spot_id_spots_id_fk" FOREIGN KEY ("spot_id") REFERENCES "public"."spots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_comment_id_comments_id_fk" FOREIGN KEY ("comment_id") REFERENCES "public"."comments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -249,6 +289,11 @@ ALTER TABLE "spot_announcements" ADD CONSTRAINT "spot_announcements_group_id_gro
 ALTER TABLE "spots" ADD CONSTRAINT "spots_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "spots" ADD CONSTRAINT "spots_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "spots" ADD CONSTRAINT "spots_source_id_spot_sources_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."spot_sources"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "held_alerts" ADD CONSTRAINT "held_alerts_zone_id_watch_zones_id_fk" FOREIGN KEY ("zone_id") REFERENCES "public"."watch_zones"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "held_alerts" ADD CONSTRAINT "held_alerts_spot_id_spots_id_fk" FOREIGN KEY ("spot_id") REFERENCES "public"."spots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pushes" ADD CONSTRAINT "pushes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pushes" ADD CONSTRAINT "pushes_zone_id_watch_zones_id_fk" FOREIGN KEY ("zone_id") REFERENCES "public"."watch_zones"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "watch_zones" ADD CONSTRAINT "watch_zones_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "group_removals_by_user" ON "group_removals" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "groups_by_owner" ON "groups" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "memberships_by_group" ON "memberships" USING btree ("group_id","joined_at","user_id");--> statement-breakpoint
@@ -263,6 +308,8 @@ CREATE INDEX "comments_by_audience" ON "comments" USING btree ("audience_group_i
 CREATE INDEX "likes_by_user" ON "likes" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "ratings_once_each" ON "ratings" USING btree ("spot_id","user_id");--> statement-breakpoint
 CREATE INDEX "ratings_by_user" ON "ratings" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "season_reminders_by_user" ON "season_reminders" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "season_reminders_by_spot" ON "season_reminders" USING btree ("spot_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "reports_of_spot" ON "reports" USING btree ("spot_id","user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "reports_of_comment" ON "reports" USING btree ("comment_id","user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "reports_of_user" ON "reports" USING btree ("reported_user_id","user_id");--> statement-breakpoint
@@ -275,4 +322,10 @@ CREATE INDEX "spots_by_author" ON "spots" USING btree ("author_id","created_at",
 CREATE INDEX "spots_by_group" ON "spots" USING btree ("group_id","cell") WHERE group_id is not null;--> statement-breakpoint
 CREATE INDEX "spots_unlisted_by_author" ON "spots" USING btree ("author_id","cell") WHERE not is_listed and status <> 'deleted';--> statement-breakpoint
 CREATE UNIQUE INDEX "users_handle" ON "users" USING btree (lower("handle") text_pattern_ops);--> statement-breakpoint
-CREATE INDEX "users_by_earnings" ON "users" USING btree ("earned_total","id");
+CREATE INDEX "users_by_earnings" ON "users" USING btree ("earned_total","id");--> statement-breakpoint
+CREATE INDEX "held_alerts_by_spot" ON "held_alerts" USING btree ("spot_id");--> statement-breakpoint
+CREATE INDEX "held_alerts_by_due_time" ON "held_alerts" USING btree ("due_at");--> statement-breakpoint
+CREATE INDEX "pushes_by_user" ON "pushes" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "pushes_by_zone" ON "pushes" USING btree ("zone_id");--> statement-breakpoint
+CREATE INDEX "watch_zones_by_user" ON "watch_zones" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "watch_zones_by_place" ON "watch_zones" USING btree ("lat_band","lng");
