@@ -1,0 +1,23 @@
+import { and, eq } from "drizzle-orm";
+import { notFound, Refusal } from "@/core/api/errors";
+import type { Tx } from "../../db/database";
+import { groups, type GroupRow } from "../../db/tables/groups";
+import { hasMember } from "./groupReads";
+
+/** Every change of a group's owner, code or members holds its row. Lock any user first. */
+export async function lockGroup(tx: Tx, viewerId: string, id: string): Promise<GroupRow> {
+  const [group] = await tx
+    .select()
+    .from(groups)
+    .where(and(eq(groups.id, id), hasMember(viewerId)))
+    .for("no key update");
+  if (!group) throw notFound("group");
+  return group;
+}
+
+export async function lockOwnGroup(tx: Tx, viewerId: string, id: string): Promise<GroupRow> {
+  const group = await lockGroup(tx, viewerId, id);
+  if (group.ownerId !== viewerId)
+    throw new Refusal("forbidden", "Only the group's owner can do that.");
+  return group;
+}

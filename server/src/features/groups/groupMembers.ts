@@ -1,0 +1,50 @@
+import { and, eq, type SQL } from "drizzle-orm";
+import { Refusal } from "@/core/api/errors";
+import type { Context } from "../../context";
+import type { Tx } from "../../db/database";
+import { groupRemovals, memberships } from "../../db/tables/groups";
+import { spots } from "../../db/tables/spots";
+import { users } from "../../db/tables/users";
+import { enforceTierLimit } from "../../policy/tiers";
+import type { UserTurn } from "../../policy/userLock";
+import { lockGroup, lockOwnGroup } from "./groupLocks";
+
+export function isMembership(groupId: string, userId: string): SQL | undefined {
+  return and(eq(memberships.groupId, groupId), eq(memberships.userId, userId));
+}
+
+export async function addMember(turn: UserTurn, groupId: string): Promise<void> {
+  const { tx, user, now } = turn;
+  const added = await tx
+    .insert(memberships)
+    .values({ groupId, userId: user.id, joinedAt: now })
+    .onConflictDoNothing()
+    .returning();
+  if (added.length === 0) return;
+  enforceTierLimit(turn, "groups", await tx.$count(memberships, eq(memberships.userId, user.id)));
+}
+
+export async function makeSpotsPrivate(tx: Tx, where: SQL | undefined, now: Date): Promise<void> {
+  await tx.update(spots).set({ visibility: "private", groupId: null, updatedAt: now }).where(where);
+}
+
+export function removeMember(
+  { db, now }: Context,
+  viewerId: string,
+  groupId: string,
+  userId: string,
+): Promise<void> {
+  const isLeaving = userId === viewerId;
+  return db.transaction(async (tx) => {
+    // Taking the member's turn, not the caller's, keeps them from saving a spot here meanwhile.
+    await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for("no key update");
+    const group = await (isLeaving ? lockGroup : lockOwnGroup)(tx, viewerId, groupId);
+    if (group.ownerId === userId)
+      throw new Refusal("conflict", "Hand the group to another member first, or delete it.");
+
+    const ended = await tx.delete(memberships).where(isMembership(groupId, userId)).returning();
+    if (ended.length === 0) return;
+    await makeSpotsPrivate(tx, and(eq(spots.groupId, groupId), eq(spots.authorId, userId)), now());
+    if (!isLeaving) await tx.insert(groupRemovals).values({ groupId, userId });
+  });
+}

@@ -1,0 +1,81 @@
+import { eq } from "drizzle-orm";
+import { notFound } from "@/core/api/errors";
+import type { Group } from "@/core/api/groups";
+import type { Context } from "../../context";
+import { groups, memberships } from "../../db/tables/groups";
+import { spots } from "../../db/tables/spots";
+import { drawOnQuota } from "../../policy/quotas";
+import { inUserTurn, type UserTurn } from "../../policy/userLock";
+import { newInviteCode } from "./groupInvites";
+import { lockOwnGroup } from "./groupLocks";
+import { addMember, isMembership, makeSpotsPrivate } from "./groupMembers";
+import { getGroup, hasMember } from "./groupReads";
+
+export function createGroup(context: Context, ownerId: string, name: string): Promise<Group> {
+  return inUserTurn(context, ownerId, async (turn) => {
+    const [{ id }] = await turn.tx
+      .insert(groups)
+      .values({ ownerId, name, inviteCode: newInviteCode(), createdAt: turn.now })
+      .returning({ id: groups.id });
+    await addMember(turn, id);
+    await drawOnQuota(turn, "groups", context.settings);
+    return getGroup(turn.tx, ownerId, id);
+  });
+}
+
+export function handOverGroup(
+  context: Context,
+  ownerId: string,
+  id: string,
+  heirId: string,
+): Promise<Group> {
+  return inUserTurn(context, ownerId, async ({ tx }) => {
+    await lockOwnGroup(tx, ownerId, id);
+    if (!(await tx.$count(memberships, isMembership(id, heirId)))) throw notFound("member");
+    await tx.update(groups).set({ ownerId: heirId }).where(eq(groups.id, id));
+    return getGroup(tx, ownerId, id);
+  });
+}
+
+async function dissolveGroup({ tx, now }: UserTurn, id: string): Promise<void> {
+  // An edit locks its spot and then its author's membership, so the same order avoids a deadlock.
+  // The second pass takes the spots that were saved while the memberships still stood.
+  await makeSpotsPrivate(tx, eq(spots.groupId, id), now);
+  await tx.delete(memberships).where(eq(memberships.groupId, id));
+  await makeSpotsPrivate(tx, eq(spots.groupId, id), now);
+  await tx.delete(groups).where(eq(groups.id, id));
+}
+
+export function deleteGroup(context: Context, ownerId: string, id: string): Promise<void> {
+  return inUserTurn(context, ownerId, async (turn) => {
+    await lockOwnGroup(turn.tx, ownerId, id);
+    await dissolveGroup(turn, id);
+  });
+}
+
+/**
+ * The first step of deleting an account. Each group that it owns passes to the longest-standing
+ * member, or is deleted if there is none.
+ */
+export async function leaveEveryGroup(turn: UserTurn): Promise<void> {
+  const { tx, user } = turn;
+  // Groups of others are held too, so that none is handed to this user as they go.
+  const joined = await tx
+    .select()
+    .from(groups)
+    .where(hasMember(user.id))
+    .orderBy(groups.id)
+    .for("no key update");
+  await tx.delete(memberships).where(eq(memberships.userId, user.id));
+
+  for (const { id } of joined.filter(({ ownerId }) => ownerId === user.id)) {
+    const [heir] = await tx
+      .select()
+      .from(memberships)
+      .where(eq(memberships.groupId, id))
+      .orderBy(memberships.joinedAt, memberships.userId)
+      .limit(1);
+    if (heir) await tx.update(groups).set({ ownerId: heir.userId }).where(eq(groups.id, id));
+    else await dissolveGroup(turn, id);
+  }
+}
