@@ -1,15 +1,20 @@
 import { accountFeature } from "./account/accountFeature";
 import { authFeature } from "./auth/authFeature";
 import { commentsFeature } from "./comments/commentsFeature";
+import { feedFeature } from "./feed/feedFeature";
+import { followsFeature } from "./follows/followsFeature";
 import { groupsFeature } from "./groups/groupsFeature";
 import { harvestsFeature } from "./harvests/harvestsFeature";
 import { healthFeature } from "./health/healthFeature";
+import { leaderboardsFeature } from "./leaderboards/leaderboardsFeature";
 import { likesFeature } from "./likes/likesFeature";
 import { moderationFeature } from "./moderation/moderationFeature";
 import { photosFeature } from "./photos/photosFeature";
 import { placesFeature } from "./places/placesFeature";
+import { profilesFeature } from "./profiles/profilesFeature";
 import { ratingsFeature } from "./ratings/ratingsFeature";
 import { remindersFeature } from "./reminders/remindersFeature";
+import { shopFeature } from "./shop/shopFeature";
 import { spotsFeature } from "./spots/spotsFeature";
 import { zonesFeature } from "./zones/zonesFeature";
 
@@ -17,15 +22,20 @@ export const FEATURES = [
   accountFeature,
   authFeature,
   commentsFeature,
+  feedFeature,
+  followsFeature,
   groupsFeature,
   harvestsFeature,
   healthFeature,
+  leaderboardsFeature,
   likesFeature,
   moderationFeature,
   photosFeature,
   placesFeature,
+  profilesFeature,
   ratingsFeature,
   remindersFeature,
+  shopFeature,
   spotsFeature,
   zonesFeature,
 ];

@@ -6,6 +6,7 @@ import type { Tx } from "../../db/database";
 import { positionColumns } from "../../db/spotGrid";
 import { photos } from "../../db/tables/photos";
 import { comments, likes, ratings } from "../../db/tables/reactions";
+import { reports } from "../../db/tables/reports";
 import { spotAnnouncements, spots, type SpotRow } from "../../db/tables/spots";
 import { reverseGrant } from "../../policy/ledger";
 import { inUserTurn, type UserTurn } from "../../policy/userLock";
@@ -19,7 +20,7 @@ export async function eraseSpot(tx: Tx, id: string, now: Date): Promise<void> {
     .update(spots)
     .set({ ...blank, status: "deleted", visibility: "private", groupId: null, updatedAt: now })
     .where(eq(spots.id, id));
-  for (const table of [photos, comments, likes, ratings, spotAnnouncements]) {
+  for (const table of [photos, comments, likes, ratings, reports, spotAnnouncements]) {
     await tx.delete(table).where(eq(table.spotId, id));
   }
 }

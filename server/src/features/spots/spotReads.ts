@@ -14,13 +14,15 @@ interface SpotSearch {
   where: SQL | undefined;
   orderBy?: SQL[];
   limit: number;
+  /** Set only by the admins' review list, which has a rule of its own. */
+  sight?: SQL;
 }
 
 /** Every whole spot that leaves the server is read here, under the visibility rule. */
 export async function listSpots(
   db: Db,
   viewerId: string | null,
-  { where, orderBy = [], limit }: SpotSearch,
+  { where, orderBy = [], limit, sight = canSeeSpot(viewerId) }: SpotSearch,
 ): Promise<Spot[]> {
   const rows = await db
     .select({
@@ -37,7 +39,7 @@ export async function listSpots(
     })
     .from(spots)
     .leftJoin(users, eq(users.id, spots.authorId))
-    .where(and(where, canSeeSpot(viewerId)))
+    .where(and(where, sight))
     .orderBy(...orderBy)
     .limit(limit);
 

@@ -76,10 +76,14 @@ export function createSpot(
   });
 }
 
+export function requireAuthor(spot: Pick<Spot, "authorId">, userId: string): void {
+  if (spot.authorId !== userId)
+    throw new Refusal("forbidden", "Only its author can change a spot.");
+}
+
 export async function lockOwnSpot({ tx, user }: UserTurn, id: string): Promise<SpotRow> {
   const spot = await lockSpot(tx, user.id, id);
-  if (spot.authorId !== user.id)
-    throw new Refusal("forbidden", "Only its author can change a spot.");
+  requireAuthor(spot, user.id);
   return spot;
 }
 

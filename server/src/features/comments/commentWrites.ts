@@ -1,0 +1,77 @@
+import { randomUUID } from "node:crypto";
+import { and, eq, exists, or } from "drizzle-orm";
+import type { NewComment, SpotComment } from "@/core/api/comments";
+import { fieldRefusal, notFound, Refusal } from "@/core/api/errors";
+import type { Context } from "../../context";
+import { comments } from "../../db/tables/reactions";
+import { blocks } from "../../db/tables/social";
+import { spots, type SpotRow } from "../../db/tables/spots";
+import { isFirstDelivery } from "../../policy/clientWrites";
+import { drawOnQuota } from "../../policy/quotas";
+import { canSeeSpot } from "../../policy/spotSight";
+import { inUserTurn, type UserTurn } from "../../policy/userLock";
+import { lockSpot } from "../spots/spotReads";
+import { getComment } from "./commentReads";
+
+async function insertComment(
+  { tx, user, now }: UserTurn,
+  spot: SpotRow,
+  comment: Required<NewComment>,
+): Promise<void> {
+  const isBlocked =
+    spot.authorId &&
+    (await tx.$count(
+      blocks,
+      and(eq(blocks.blockerId, spot.authorId), eq(blocks.blockedId, user.id)),
+    ));
+  if (isBlocked) throw new Refusal("forbidden", "You can't comment on this spot.");
+
+  const inserted = await tx
+    .insert(comments)
+    .values({
+      ...comment,
+      spotId: spot.id,
+      userId: user.id,
+      audience: spot.visibility,
+      audienceGroupId: spot.groupId,
+      createdAt: now,
+    })
+    .onConflictDoNothing()
+    .returning({ id: comments.id });
+  if (inserted.length === 0) throw fieldRefusal("id", "That id is already in use.", "conflict");
+}
+
+export function createComment(
+  context: Context,
+  userId: string,
+  spotId: string,
+  { id = randomUUID(), text }: NewComment,
+): Promise<SpotComment> {
+  return inUserTurn(context, userId, async (turn) => {
+    const spot = await lockSpot(turn.tx, userId, spotId);
+    if (await isFirstDelivery(turn, id)) {
+      await drawOnQuota(turn, "comments", context.settings);
+      await insertComment(turn, spot, { id, text });
+    }
+    const comment = await getComment(turn.tx, userId, id);
+    // A deleted comment's id may since have been taken by someone else.
+    if (comment.userId !== userId) throw notFound("comment");
+    return comment;
+  });
+}
+
+/** A spot's author may also delete a comment that they no longer see for having blocked its writer. */
+export async function deleteComment({ db }: Context, userId: string, id: string): Promise<void> {
+  const isEntitled = or(eq(comments.userId, userId), eq(spots.authorId, userId));
+  const entitlingSpot = db
+    .select({ id: spots.id })
+    .from(spots)
+    .where(and(eq(spots.id, comments.spotId), canSeeSpot(userId), isEntitled));
+  const deleted = await db
+    .delete(comments)
+    .where(and(eq(comments.id, id), exists(entitlingSpot)))
+    .returning({ id: comments.id });
+  if (deleted.length > 0) return;
+  await getComment(db, userId, id);
+  throw new Refusal("forbidden", "Only its writer or the spot's author can delete a comment.");
+}

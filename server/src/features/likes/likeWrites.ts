@@ -1,0 +1,36 @@
+import { and, eq, inArray, sql } from "drizzle-orm";
+import type { Spot } from "@/core/api/spots";
+import type { Context } from "../../context";
+import { likes } from "../../db/tables/reactions";
+import { spots } from "../../db/tables/spots";
+import { inUserTurn, type UserTurn } from "../../policy/userLock";
+import { getSpot, lockSpot } from "../spots/spotReads";
+
+export function setLike(
+  context: Context,
+  userId: string,
+  spotId: string,
+  isLiked: boolean,
+): Promise<Spot> {
+  return inUserTurn(context, userId, async ({ tx }) => {
+    const spot = await lockSpot(tx, userId, spotId);
+    const change = isLiked
+      ? tx.insert(likes).values({ spotId, userId }).onConflictDoNothing()
+      : tx.delete(likes).where(and(eq(likes.spotId, spotId), eq(likes.userId, userId)));
+    if ((await change.returning()).length > 0) {
+      const likeCount = spot.likeCount + (isLiked ? 1 : -1);
+      await tx.update(spots).set({ likeCount }).where(eq(spots.id, spotId));
+    }
+    return getSpot(tx, userId, spotId);
+  });
+}
+
+/** Takes back every like of an account that is being deleted, so that the spots' counts follow. */
+export async function withdrawLikes({ tx, user }: UserTurn): Promise<void> {
+  const isByUser = eq(likes.userId, user.id);
+  await tx
+    .update(spots)
+    .set({ likeCount: sql`${spots.likeCount} - 1` })
+    .where(inArray(spots.id, tx.select({ id: likes.spotId }).from(likes).where(isByUser)));
+  await tx.delete(likes).where(isByUser);
+}

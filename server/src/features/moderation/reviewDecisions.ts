@@ -1,0 +1,58 @@
+import { and, eq, exists, or } from "drizzle-orm";
+import { notFound } from "@/core/api/errors";
+import type { ReportTarget } from "@/core/api/reports";
+import type { Context } from "../../context";
+import { comments } from "../../db/tables/reactions";
+import { reports } from "../../db/tables/reports";
+import { spots } from "../../db/tables/spots";
+import { users } from "../../db/tables/users";
+import { isReviewable } from "../../policy/reviewSight";
+import { eraseSpot, reverseRecentPin } from "../spots/spotDeletion";
+import { isOpenReportOf } from "./reportWrites";
+
+/** Closed reports stay, so that those who made them cannot hide the spot a second time. */
+export function dismissCase({ db }: Context, target: ReportTarget): Promise<void> {
+  return db.transaction(async (tx) => {
+    if (target.kind === "spot") {
+      const restored = await tx
+        .update(spots)
+        .set({ status: "active" })
+        .where(and(eq(spots.id, target.id), isReviewable()))
+        .returning({ id: spots.id });
+      if (restored.length === 0) throw notFound("spot");
+    }
+    await tx.update(reports).set({ isOpen: false }).where(isOpenReportOf(target));
+  });
+}
+
+export function removeSpot({ db, now }: Context, id: string): Promise<void> {
+  return db.transaction(async (tx) => {
+    // The author is locked before the spot, as in their own writes. An imported spot has none.
+    const authorId = tx.select({ id: spots.authorId }).from(spots).where(eq(spots.id, id));
+    const [user] = await tx.select().from(users).where(eq(users.id, authorId)).for("no key update");
+    const [spot] = await tx
+      .select()
+      .from(spots)
+      .where(and(eq(spots.id, id), isReviewable()))
+      .for("no key update");
+    if (!spot) throw notFound("spot");
+    await eraseSpot(tx, id, now());
+    if (user) await reverseRecentPin({ tx, user, now: now() }, spot);
+  });
+}
+
+export async function removeComment({ db }: Context, id: string): Promise<void> {
+  const itsSpot = db
+    .select()
+    .from(spots)
+    .where(and(eq(spots.id, comments.spotId), isReviewable()));
+  const itsReports = db
+    .select()
+    .from(reports)
+    .where(isOpenReportOf({ kind: "comment", id }));
+  const removed = await db
+    .delete(comments)
+    .where(and(eq(comments.id, id), or(exists(itsSpot), exists(itsReports))))
+    .returning({ id: comments.id });
+  if (removed.length === 0) throw notFound("comment");
+}

@@ -1,0 +1,82 @@
+import { and, count, eq, inArray, isNull, or, sql } from "drizzle-orm";
+import type { Page, PageQuery } from "@/core/api/paging";
+import type { ReviewCase } from "@/core/api/review";
+import type { Db } from "../../db/database";
+import { foragerColumns, toForager } from "../../db/foragerView";
+import { afterTimeCursor, timeKey, toPage } from "../../db/paging";
+import { comments } from "../../db/tables/reactions";
+import { reports } from "../../db/tables/reports";
+import { spots } from "../../db/tables/spots";
+import { users } from "../../db/tables/users";
+import { isReviewable } from "../../policy/reviewSight";
+import { canSeeSpot } from "../../policy/spotSight";
+import { listSpots } from "../spots/spotReads";
+
+const REASONS_SHOWN = 10;
+
+export async function listCases(
+  db: Db,
+  adminId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<ReviewCase>> {
+  const { id, reason, createdAt, spotId, commentId, reportedUserId } = reports;
+  const cases = db
+    .select({
+      firstReportId: sql`(array_agg(${id} order by ${createdAt}, ${id}))[1]`.as("first_report_id"),
+      reportCount: count().as("report_count"),
+      reasons: sql<
+        string[]
+      >`(array_agg(${reason} order by ${createdAt} desc))[:${REASONS_SHOWN}]`.as("reasons"),
+    })
+    .from(reports)
+    .where(eq(reports.isOpen, true))
+    .groupBy(spotId, commentId, reportedUserId)
+    .as("cases");
+
+  const rows = await db
+    .select({
+      id: sql<string>`coalesce(${spotId}, ${commentId}, ${reportedUserId})`,
+      firstReport: { id, createdAt, spotId },
+      reportCount: cases.reportCount,
+      reasons: cases.reasons,
+      comment: { text: comments.text, spotId: comments.spotId },
+      isSpotInSight: canSeeSpot(adminId).mapWith(Boolean),
+      user: { ...foragerColumns, suspendedAt: users.suspendedAt },
+    })
+    .from(cases)
+    .innerJoin(reports, eq(id, cases.firstReportId))
+    .leftJoin(comments, eq(comments.id, commentId))
+    .leftJoin(spots, eq(spots.id, sql`coalesce(${spotId}, ${comments.spotId})`))
+    .leftJoin(
+      users,
+      eq(
+        users.id,
+        sql`case when ${spotId} is null
+        then coalesce(${comments.userId}, ${reportedUserId}) else ${spots.authorId} end`,
+      ),
+    )
+    .where(
+      and(or(isNull(spotId), isReviewable()), afterTimeCursor(cursor, reports, "oldest first")),
+    )
+    .orderBy(createdAt, id)
+    .limit(limit + 1);
+
+  const { items, nextCursor } = toPage(rows, limit, ({ firstReport }) => timeKey(firstReport));
+  const where = inArray(
+    spots.id,
+    items.flatMap(({ firstReport }) => firstReport.spotId ?? []),
+  );
+  const reportedSpots = await listSpots(db, adminId, { where, limit, sight: isReviewable() });
+  return {
+    nextCursor,
+    items: items.map(({ firstReport, comment, isSpotInSight, user, ...reported }) => ({
+      ...reported,
+      kind: firstReport.spotId ? "spot" : comment ? "comment" : "user",
+      createdAt: firstReport.createdAt.toISOString(),
+      forager: user && toForager(user),
+      isSuspended: Boolean(user?.suspendedAt),
+      spot: reportedSpots.find((spot) => spot.id === firstReport.spotId) ?? null,
+      comment: comment && { text: comment.text, spotId: isSpotInSight ? comment.spotId : null },
+    })),
+  };
+}

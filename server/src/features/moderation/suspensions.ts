@@ -1,0 +1,44 @@
+import { and, desc, eq, isNotNull } from "drizzle-orm";
+import { notFound, Refusal } from "@/core/api/errors";
+import type { Page, PageQuery } from "@/core/api/paging";
+import type { Suspension } from "@/core/api/review";
+import type { Context } from "../../context";
+import { foragerColumns, toForager } from "../../db/foragerView";
+import { afterTimeCursor, timeKey, toPage } from "../../db/paging";
+import { users } from "../../db/tables/users";
+import { isAdmin } from "../account/accountQueries";
+
+export async function listSuspensions(
+  { db }: Context,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Suspension>> {
+  const isAfterCursor = afterTimeCursor(cursor, { createdAt: users.suspendedAt, id: users.id });
+  const rows = await db
+    .select({ ...foragerColumns, suspendedAt: users.suspendedAt })
+    .from(users)
+    .where(and(isNotNull(users.suspendedAt), isAfterCursor))
+    .orderBy(desc(users.suspendedAt), desc(users.id))
+    .limit(limit + 1);
+  const suspensions = rows.flatMap((user) =>
+    user.suspendedAt
+      ? { forager: toForager(user), suspendedAt: user.suspendedAt.toISOString() }
+      : [],
+  );
+  return toPage(suspensions, limit, ({ forager, suspendedAt }) =>
+    timeKey({ createdAt: suspendedAt, id: forager.id }),
+  );
+}
+
+export async function setSuspension(
+  { db, now, settings }: Context,
+  userId: string,
+  isSuspended: boolean,
+): Promise<void> {
+  const [user] = await db.select().from(users).where(eq(users.id, userId));
+  if (!user?.handle) throw notFound("forager");
+  if (isSuspended && isAdmin(user, settings)) {
+    throw new Refusal("forbidden", "An admin can't be suspended.");
+  }
+  const suspendedAt = isSuspended ? (user.suspendedAt ?? now()) : null;
+  await db.update(users).set({ suspendedAt }).where(eq(users.id, userId));
+}

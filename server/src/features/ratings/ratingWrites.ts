@@ -1,0 +1,49 @@
+import { and, eq } from "drizzle-orm";
+import { Refusal } from "@/core/api/errors";
+import type { NewRating } from "@/core/api/ratings";
+import type { Spot } from "@/core/api/spots";
+import type { Context } from "../../context";
+import { ratings } from "../../db/tables/reactions";
+import { spots, type SpotRow } from "../../db/tables/spots";
+import { isFirstDelivery } from "../../policy/clientWrites";
+import { grant, grantedFor } from "../../policy/ledger";
+import { inUserTurn, type UserTurn } from "../../policy/userLock";
+import { getSpot, lockSpot } from "../spots/spotReads";
+
+/** Returns what it earned: only a user's first rating of a spot pays. */
+async function saveRating(
+  turn: UserTurn,
+  spot: SpotRow,
+  { id, stars }: NewRating,
+): Promise<number> {
+  const { tx, user, now } = turn;
+  const [earlier] = await tx
+    .delete(ratings)
+    .where(and(eq(ratings.spotId, spot.id), eq(ratings.userId, user.id)))
+    .returning();
+  await tx.insert(ratings).values({ spotId: spot.id, userId: user.id, stars, createdAt: now });
+  await tx
+    .update(spots)
+    .set({
+      ratingSum: spot.ratingSum + stars - (earlier?.stars ?? 0),
+      ratingCount: spot.ratingCount + (earlier ? 0 : 1),
+    })
+    .where(eq(spots.id, spot.id));
+  return earlier ? 0 : grant(turn, "rating", id);
+}
+
+export function rateSpot(
+  context: Context,
+  userId: string,
+  spotId: string,
+  rating: NewRating,
+): Promise<Spot & { earned: number }> {
+  return inUserTurn(context, userId, async (turn) => {
+    const spot = await lockSpot(turn.tx, userId, spotId);
+    if (spot.authorId === userId) throw new Refusal("forbidden", "You can't rate your own spot.");
+    const earned = (await isFirstDelivery(turn, rating.id))
+      ? await saveRating(turn, spot, rating)
+      : await grantedFor(turn, "rating", rating.id);
+    return { ...(await getSpot(turn.tx, userId, spotId)), earned };
+  });
+}
