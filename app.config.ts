@@ -43,12 +43,11 @@ const config: ExpoConfig = {
     // A backup would hold the bearer token.
     allowBackup: false,
     predictiveBackGestureEnabled: false,
-    // Expo's template and libraries ask for these. The system's photo picker needs none of them.
+    // Expo's template asks for these. The system's photo picker needs no permission.
     blockedPermissions: [
-      "READ_EXTERNAL_STORAGE",
-      "WRITE_EXTERNAL_STORAGE",
-      "SYSTEM_ALERT_WINDOW",
-    ].map((name) => `android.permission.${name}`),
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+    ],
     intentFilters: linkHost
       ? [
           {

@@ -87,3 +87,10 @@ export function toSeasonMask(months: readonly number[]): number {
 export function fromSeasonMask(mask: number): number[] {
   return MONTHS.filter((month) => mask & (1 << (month - 1)));
 }
+
+/** The month in which the season next starts, or next month for one that is unknown or all year. */
+export function nextSeasonStart(months: readonly number[], thisMonth: number): number {
+  const starts = seasonRuns(months).map(({ first }) => first);
+  const comingMonths = MONTHS.map((ahead) => addMonths(thisMonth, ahead));
+  return comingMonths.find((month) => starts.includes(month)) ?? comingMonths[0];
+}

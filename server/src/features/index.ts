@@ -7,6 +7,7 @@ import { groupsFeature } from "./groups/groupsFeature";
 import { harvestsFeature } from "./harvests/harvestsFeature";
 import { healthFeature } from "./health/healthFeature";
 import { leaderboardsFeature } from "./leaderboards/leaderboardsFeature";
+import { legalFeature } from "./legal/legalFeature";
 import { likesFeature } from "./likes/likesFeature";
 import { moderationFeature } from "./moderation/moderationFeature";
 import { photosFeature } from "./photos/photosFeature";
@@ -14,6 +15,7 @@ import { placesFeature } from "./places/placesFeature";
 import { profilesFeature } from "./profiles/profilesFeature";
 import { ratingsFeature } from "./ratings/ratingsFeature";
 import { remindersFeature } from "./reminders/remindersFeature";
+import { shareFeature } from "./share/shareFeature";
 import { shopFeature } from "./shop/shopFeature";
 import { spotsFeature } from "./spots/spotsFeature";
 import { zonesFeature } from "./zones/zonesFeature";
@@ -28,6 +30,7 @@ export const FEATURES = [
   harvestsFeature,
   healthFeature,
   leaderboardsFeature,
+  legalFeature,
   likesFeature,
   moderationFeature,
   photosFeature,
@@ -35,6 +38,7 @@ export const FEATURES = [
   profilesFeature,
   ratingsFeature,
   remindersFeature,
+  shareFeature,
   shopFeature,
   spotsFeature,
   zonesFeature,

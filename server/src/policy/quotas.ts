@@ -15,6 +15,7 @@ export const DAILY_QUOTAS = {
   collections: 200,
   groups: 100,
   zones: 100,
+  reminders: 500,
 } as const;
 
 export async function drawOnQuota(

@@ -11,6 +11,7 @@ import type { Viewer } from "../../http/route";
 import { isPremium } from "../../policy/tiers";
 import { inUserTurn } from "../../policy/userLock";
 import type { Settings } from "../../settings";
+import { discardHeldAlertsOfUser } from "../zones/zoneAlerts";
 
 const RESERVED_HANDLES = ["admin", "plumward", "former_forager"];
 
@@ -62,6 +63,7 @@ export async function updateUser(
       .update(users)
       .set({ ...changes, termsAcceptedAt })
       .where(eq(users.id, user.id));
+    if (changes.wantsZoneAlerts === false) await discardHeldAlertsOfUser(tx, user.id);
     if (pushId !== undefined) {
       await tx.update(sessions).set({ pushId }).where(eq(sessions.tokenHash, viewer.tokenHash));
     }

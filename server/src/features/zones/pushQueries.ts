@@ -1,0 +1,83 @@
+import { and, desc, eq, lt, sql } from "drizzle-orm";
+import { notFound } from "@/core/api/errors";
+import type { Page, PageQuery } from "@/core/api/paging";
+import type { Spot } from "@/core/api/spots";
+import type { Push } from "@/core/api/zones";
+import type { SnackType } from "@/core/snacks";
+import { DAY_MS, shiftedBy } from "@/core/time";
+import type { Context } from "../../context";
+import type { Db } from "../../db/database";
+import { afterTimeCursor, timeKey, toPage } from "../../db/paging";
+import { spots } from "../../db/tables/spots";
+import { pushes, watchZones } from "../../db/tables/zones";
+import { canSeeSpot } from "../../policy/spotSight";
+import { listSpots } from "../spots/spotReads";
+
+const KEPT_FOR_MS = 30 * DAY_MS;
+
+/** A device may collect a push long after it was made, so sight is checked here once more. */
+export async function listPushes(
+  db: Db,
+  userId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Push>> {
+  const visible = db
+    .select({
+      spotIds: sql<
+        string[]
+      >`array_agg(${spots.id}::text order by ${spots.createdAt}, ${spots.id})`.as("visible_ids"),
+      snackTypes: sql<SnackType[]>`array_agg(distinct ${spots.snackType}::text)`.as("snack_types"),
+    })
+    .from(spots)
+    .where(and(sql`${spots.id} = any(${pushes.spotIds})`, canSeeSpot(userId)))
+    .having(sql`count(*) > 0`)
+    .as("visible");
+  const rows = await db
+    .select({
+      id: pushes.id,
+      zoneId: pushes.zoneId,
+      zoneName: watchZones.name,
+      spotIds: visible.spotIds,
+      snackTypes: visible.snackTypes,
+      createdAt: pushes.createdAt,
+    })
+    .from(pushes)
+    .innerJoin(watchZones, eq(watchZones.id, pushes.zoneId))
+    .crossJoinLateral(visible)
+    .where(and(eq(pushes.userId, userId), afterTimeCursor(cursor, pushes)))
+    .orderBy(desc(pushes.createdAt), desc(pushes.id))
+    .limit(limit + 1);
+
+  const items = rows.map(({ snackTypes, createdAt, ...push }) => ({
+    ...push,
+    snackType: snackTypes.length === 1 ? snackTypes[0] : null,
+    createdAt: createdAt.toISOString(),
+  }));
+  return toPage(items, limit, timeKey);
+}
+
+export async function listPushSpots(
+  db: Db,
+  userId: string,
+  id: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Spot>> {
+  const [push] = await db
+    .select()
+    .from(pushes)
+    .where(and(eq(pushes.id, id), eq(pushes.userId, userId)));
+  if (!push) throw notFound("alert");
+  const found = await listSpots(db, userId, {
+    where: and(
+      sql`${spots.id} = any(${sql.param(push.spotIds)}::uuid[])`,
+      afterTimeCursor(cursor, spots),
+    ),
+    orderBy: [desc(spots.createdAt), desc(spots.id)],
+    limit: limit + 1,
+  });
+  return toPage(found, limit, timeKey);
+}
+
+export async function deleteOldPushes({ db, now }: Context): Promise<void> {
+  await db.delete(pushes).where(lt(pushes.createdAt, shiftedBy(now(), -KEPT_FOR_MS)));
+}
