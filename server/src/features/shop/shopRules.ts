@@ -1,0 +1,78 @@
+import { and, eq } from "drizzle-orm";
+import { notFound, Refusal } from "@/core/api/errors";
+import type { Page } from "@/core/api/paging";
+import type { ShopItem } from "@/core/api/shop";
+import {
+  COSMETICS,
+  findCosmetic,
+  isWorn,
+  MAX_WORN_BADGES,
+  type Cosmetic,
+  type Outfit,
+} from "@/core/cosmetics";
+import type { Db } from "../../db/database";
+import { ownerships } from "../../db/tables/ownerships";
+import { users } from "../../db/tables/users";
+import { spend } from "../../policy/ledger";
+import { isPremium } from "../../policy/tiers";
+import type { UserTurn } from "../../policy/userLock";
+
+export async function listCosmetics(db: Db, userId: string): Promise<Page<ShopItem>> {
+  const owned = await db.select().from(ownerships).where(eq(ownerships.userId, userId));
+  const ownedIds = new Set(owned.map(({ cosmeticId }) => cosmeticId));
+  const items = COSMETICS.map((cosmetic) => ({ ...cosmetic, isOwned: ownedIds.has(cosmetic.id) }));
+  return { items, nextCursor: null };
+}
+
+export function getCosmetic(id: string): Cosmetic {
+  const cosmetic = findCosmetic(id);
+  if (!cosmetic) throw notFound("item");
+  return cosmetic;
+}
+
+function refuseIfLocked({ user, now }: UserTurn, { name, exclusive }: Cosmetic): void {
+  if (exclusive && !isPremium(user, now)) throw new Refusal("forbidden", `${name} needs Premium.`);
+}
+
+async function owns({ tx, user }: UserTurn, { id }: Cosmetic): Promise<boolean> {
+  const ownership = and(eq(ownerships.userId, user.id), eq(ownerships.cosmeticId, id));
+  return (await tx.$count(ownerships, ownership)) > 0;
+}
+
+async function changeOutfit({ tx, user }: UserTurn, changes: Partial<Outfit>): Promise<void> {
+  await tx.update(users).set(changes).where(eq(users.id, user.id));
+}
+
+export async function buyCosmetic(turn: UserTurn, cosmetic: Cosmetic): Promise<void> {
+  const { tx, user, now } = turn;
+  refuseIfLocked(turn, cosmetic);
+  if (await owns(turn, cosmetic)) return;
+  await spend(turn, cosmetic.price, cosmetic.id);
+  await tx.insert(ownerships).values({ userId: user.id, cosmeticId: cosmetic.id, acquiredAt: now });
+}
+
+export async function equipCosmetic(turn: UserTurn, cosmetic: Cosmetic): Promise<void> {
+  const { id, kind, name } = cosmetic;
+  const { badgeIds } = turn.user;
+  if (isWorn(turn.user, id)) return;
+  refuseIfLocked(turn, cosmetic);
+  if (!(await owns(turn, cosmetic))) throw new Refusal("forbidden", `Buy ${name} first.`);
+  if (kind === "badge" && badgeIds.length >= MAX_WORN_BADGES)
+    throw new Refusal("conflict", `You can wear ${MAX_WORN_BADGES} badges. Take one off first.`);
+
+  const changesByKind = {
+    frame: { avatarFrameId: id },
+    title: { titleId: id },
+    badge: { badgeIds: [...badgeIds, id] },
+  };
+  await changeOutfit(turn, changesByKind[kind]);
+}
+
+export function unequipCosmetic(turn: UserTurn, { id }: Cosmetic): Promise<void> {
+  const { avatarFrameId, titleId, badgeIds } = turn.user;
+  return changeOutfit(turn, {
+    avatarFrameId: avatarFrameId === id ? null : avatarFrameId,
+    titleId: titleId === id ? null : titleId,
+    badgeIds: badgeIds.filter((worn) => worn !== id),
+  });
+}
