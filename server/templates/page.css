@@ -129,7 +129,7 @@ footer a {
 
 .button {
   display: grid;
-  flex: 1 1 150px;
+  flex: 1 1 130px;
   place-items: center;
   min-height: 52px;
   padding: 6px 12px;
@@ -146,6 +146,11 @@ footer a {
   flex-basis: 100%;
   background: var(--action);
   color: var(--surface);
+}
+.button.plain {
+  flex-basis: 100%;
+  background: none;
+  font-size: 0.875rem;
 }
 
 .caution {
