@@ -1,0 +1,46 @@
+/** Many short texts as UTF-8 in one buffer, at a fraction of the memory of as many strings. */
+export interface PackedTexts {
+  bytes: Buffer;
+  /** Text `n` runs from `starts[n]` to `starts[n + 1]`. */
+  starts: Uint32Array;
+}
+
+export function packTexts(texts: readonly string[]): PackedTexts {
+  const starts = new Uint32Array(texts.length + 1);
+  texts.forEach((text, index) => (starts[index + 1] = starts[index] + Buffer.byteLength(text)));
+  return { bytes: Buffer.from(texts.join("")), starts };
+}
+
+export function textAt({ bytes, starts }: PackedTexts, index: number): string {
+  return bytes.toString("utf8", starts[index], starts[index + 1]);
+}
+
+/** Zero when the text starts with the prefix. */
+function compareToPrefix({ bytes, starts }: PackedTexts, index: number, prefix: Buffer): number {
+  const start = starts[index];
+  const length = starts[index + 1] - start;
+  for (let at = 0; at < prefix.length; at++) {
+    if (at === length) return -1;
+    if (bytes[start + at] !== prefix[at]) return bytes[start + at] - prefix[at];
+  }
+  return 0;
+}
+
+/** Visits the texts that start with `prefix`. They must be packed in the order of their bytes. */
+export function forEachWithPrefix(
+  texts: PackedTexts,
+  prefix: Buffer,
+  visit: (index: number, isWhole: boolean) => void,
+): void {
+  const { starts } = texts;
+  const count = starts.length - 1;
+  let index = 0;
+  for (let end = count; index < end;) {
+    const middle = (index + end) >> 1;
+    if (compareToPrefix(texts, middle, prefix) < 0) index = middle + 1;
+    else end = middle;
+  }
+  for (; index < count && compareToPrefix(texts, index, prefix) === 0; index++) {
+    visit(index, starts[index + 1] - starts[index] === prefix.length);
+  }
+}

@@ -1,0 +1,51 @@
+import { bboxAround, distanceM, type LatLng } from "@/core/geo";
+import type { Region } from "../../routing/Region";
+import type { GazetteerEntry } from "./gazetteerData";
+import { regionPlaces } from "./regionPlaces";
+import { leastBy, worldTowns } from "./worldTowns";
+
+const BESIDE_STREET_M = 75;
+const IN_LOCALITY_M = 1_000;
+const NEAR_TOWN_M = 30_000;
+
+/** The list has only a point for each town, so its extent is guessed from its population. */
+function radiusM({ population }: GazetteerEntry): number {
+  return Math.max(IN_LOCALITY_M, 11 * Math.sqrt(population));
+}
+
+function worldTownAt(position: LatLng): { name: string; isInside: boolean } | undefined {
+  const towns = worldTowns()
+    .around(position, NEAR_TOWN_M)
+    .filter((town) => town.kind === "town");
+  const enclosing = leastBy(
+    towns.filter((town) => distanceM(position, town) <= radiusM(town)),
+    (town) => distanceM(position, town) / radiusM(town),
+  );
+  const town = enclosing ?? leastBy(towns, (each) => distanceM(position, each) - radiusM(each));
+  return town && { name: town.name, isInside: town === enclosing };
+}
+
+/** The town of the nearest named place, so that a street has the same one here as in search. */
+function localityAt(regions: readonly Region[], position: LatLng): string | null | undefined {
+  const places = regionPlaces(regions).flatMap((each) => each.around(position, IN_LOCALITY_M));
+  const nearest = leastBy(places, (place) => distanceM(position, place));
+  return nearest?.kind === "town" ? nearest.name : nearest?.surroundings.area;
+}
+
+function regionsAround(regions: readonly Region[], position: LatLng): Region[] {
+  const [west, south, east, north] = bboxAround(position, BESIDE_STREET_M);
+  return regions.filter(
+    ({ bbox }) => bbox[0] <= east && bbox[1] <= north && bbox[2] >= west && bbox[3] >= south,
+  );
+}
+
+/** "Kiln Lane, Vaduz" in a prepared region, else "Vaduz" or "Near Vaduz". Null in the wilds. */
+export function namePlace(allRegions: readonly Region[], position: LatLng): string | null {
+  const regions = regionsAround(allRegions, position);
+  const street = regions.map((region) => region.nameAt(position, BESIDE_STREET_M)).find(Boolean);
+  const locality = localityAt(regions, position);
+  const town = locality ? { name: locality, isInside: true } : worldTownAt(position);
+  if (!town) return street ?? null;
+  if (street) return `${street}, ${town.name}`;
+  return town.isInside ? town.name : `Near ${town.name}`;
+}
