@@ -1,10 +1,40 @@
+import { useRoute } from "@react-navigation/native";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 import { useIsOffline } from "@/hooks/use-is-offline";
+import { useOutboxItems } from "@/hooks/use-outbox";
+import { refusedMessage } from "@/lib/outbox/outboxMessages";
 import { Notice } from "./Notice";
 
+function openOutbox(): void {
+  router.push("/outbox");
+}
+
+/** Says that the app is offline or, once it is not, that the server has refused something queued. */
 export function OfflineBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
+  const isOffline = useIsOffline();
+  const items = useOutboxItems();
+  const leadsToOutbox = useRoute().name !== "outbox" && items.length > 0;
+  const refusedCount = items.filter(({ refusal }) => refusal).length;
+
+  if (isOffline) {
+    const action = leadsToOutbox
+      ? { label: `${items.length} in Outbox`, onPress: openOutbox }
+      : undefined;
+    return (
+      <Notice text="Offline" icon="cloud-offline-outline" isBold action={action} style={style} />
+    );
+  }
+  if (!leadsToOutbox || refusedCount === 0) return null;
   return (
-    useIsOffline() && <Notice text="Offline" icon="cloud-offline-outline" isBold style={style} />
+    <Notice
+      text={refusedMessage(refusedCount)}
+      icon="alert-circle-outline"
+      tone="error"
+      isBold
+      action={{ label: "Open Outbox", onPress: openOutbox }}
+      style={style}
+    />
   );
 }

@@ -1,0 +1,55 @@
+import type { AnyInput } from "@/core/api/endpoint";
+import { groupsApi, type Group } from "@/core/api/groups";
+import { mapApi, type MapAnswer } from "@/core/api/map";
+import type { Page } from "@/core/api/paging";
+import { spotsApi, type Spot } from "@/core/api/spots";
+import { bboxContains } from "@/core/geo";
+import { toApiError } from "../api/apiError";
+import { queryClient } from "../api/queryCache";
+import { currentAccountId } from "../session/sessionStore";
+import { cachedSpots, keepSpots } from "./spotCache";
+import { forgetGroupSpots, forgetSpot, forgetSpotsThat } from "./spotForgetting";
+
+function noteMap({ query }: AnyInput, { clusters, spots }: MapAnswer): void {
+  const { bbox, types, month, minRating, radiusM, groupId } = mapApi.getMap.query.parse(query);
+  const isFiltered = [types?.[0], month, minRating, radiusM, groupId].some(
+    (filter) => filter !== undefined,
+  );
+  if (isFiltered || clusters.length > 0) return;
+  const shownIds = new Set(spots.map(({ id }) => id));
+  forgetSpotsThat((spot) => bboxContains(bbox, spot) && !shownIds.has(spot.id));
+}
+
+function noteGroups(answer: Page<Group> | { pages: Page<Group>[] }): void {
+  const pages = "pages" in answer ? answer.pages : [answer];
+  if (pages.at(-1)?.nextCursor) return;
+  const groupIds = new Set(pages.flatMap(({ items }) => items.map(({ id }) => id)));
+  forgetSpotsThat(({ groupId }) => Boolean(groupId && !groupIds.has(groupId)));
+}
+
+function noteSpot(spot: Spot): void {
+  const spots = cachedSpots();
+  const cached = spots.find(({ id }) => id === spot.id);
+  if (!cached || JSON.stringify(cached) === JSON.stringify(spot)) return;
+  keepSpots(spots.map((other) => (other === cached ? spot : other)));
+}
+
+/** Keeps what is cached true to each new answer, whichever screen asked for it. Returns a stop. */
+export function watchAnswers(): () => void {
+  return queryClient.getQueryCache().subscribe((event) => {
+    if (event.type !== "updated") return;
+    const { action, query } = event;
+    const [accountId, path, input] = query.queryKey as [string | null, string, AnyInput];
+    if (accountId !== currentAccountId()) return;
+
+    if (action.type === "success" && !action.manual) {
+      if (path === mapApi.getMap.path) noteMap(input, action.data);
+      if (path === groupsApi.listGroups.path) noteGroups(action.data);
+      if (path === spotsApi.getSpot.path) noteSpot(action.data);
+    }
+    if (action.type === "error" && toApiError(action.error).kind === "not_found") {
+      if (path === spotsApi.getSpot.path) forgetSpot(String(input.params?.id));
+      if (path === groupsApi.getGroup.path) forgetGroupSpots(String(input.params?.id));
+    }
+  });
+}

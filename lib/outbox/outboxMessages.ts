@@ -1,0 +1,53 @@
+import { DAILY_GRANT_CAP, GRANTS } from "@/core/snackberries";
+import { countOf } from "@/core/text";
+import type { Receipt } from "./delivery";
+import type { OutboxKind } from "./outboxItem";
+
+const FULL_GRANTS: Record<OutboxKind, number> = {
+  spot: GRANTS.pin,
+  photo: 0,
+  rating: GRANTS.rating,
+  harvest: GRANTS.harvest,
+};
+
+export const KIND_LABELS: Record<OutboxKind, string> = {
+  spot: "Spot",
+  photo: "Photo",
+  rating: "Rating",
+  harvest: "Harvest",
+};
+
+export interface Accepted {
+  kind: OutboxKind;
+  earned: number;
+}
+
+function withEarnings(news: string, earned: number, isCapped: boolean): string {
+  const paid = earned > 0 ? `${news} · +${countOf(earned, "Snackberry", "Snackberries")}` : news;
+  return isCapped
+    ? `${paid}. You've reached today's limit of ${DAILY_GRANT_CAP} Snackberries.`
+    : paid;
+}
+
+/** `earns` is false for an edit or a second rating, which are not paid. */
+export function savedMessage(kind: OutboxKind, receipt: Receipt | null, earns: boolean): string {
+  const news = `${KIND_LABELS[kind]} saved`;
+  if (!receipt) return `${news} on this device. It will sync by itself.`;
+  return withEarnings(news, receipt.earned, earns && receipt.earned < FULL_GRANTS[kind]);
+}
+
+export function syncedMessage(accepted: Accepted[]): string {
+  const [{ kind }] = accepted;
+  const noun = accepted.every((item) => item.kind === kind) ? kind : "item";
+  const subject = accepted.length === 1 ? KIND_LABELS[kind] : countOf(accepted.length, noun);
+  const earned = accepted.reduce((sum, item) => sum + item.earned, 0);
+  // A rating that earns nothing may just be a second one.
+  const isCapped = accepted.some(
+    (item) => item.kind !== "rating" && item.earned < FULL_GRANTS[item.kind],
+  );
+  return withEarnings(`${subject} synced`, earned, isCapped);
+}
+
+export function refusedMessage(count: number): string {
+  return `${countOf(count, "item")} could not be synced`;
+}
