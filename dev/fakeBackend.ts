@@ -4,6 +4,7 @@ import type { AddressInfo } from "node:net";
 import express, { type RequestHandler } from "express";
 import { API_PREFIX } from "@/core/api/endpoint";
 import type { LatLng } from "@/core/geo";
+import { buildPlaces } from "@/scripts/buildPlaces";
 import type { Context } from "@/server/src/context";
 import type { Database } from "@/server/src/db/database";
 import type { Job } from "@/server/src/jobs";
@@ -61,6 +62,7 @@ export async function startFakeBackend(
     standInPosition,
   }: FakeBackendOptions = {},
 ): Promise<FakeBackend> {
+  buildPlaces();
   const outer = express();
   const server = createServer(outer).listen(port, host);
   await once(server, "listening");

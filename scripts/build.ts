@@ -1,7 +1,10 @@
 import path from "node:path";
 import { build } from "esbuild";
 import { packageFile } from "@/server/src/packageFiles";
+import { buildPlaces } from "./buildPlaces";
 import { exportApp } from "./expoCommand";
+
+buildPlaces();
 
 await build({
   entryPoints: [packageFile("server/src/cli.ts")],

@@ -1,16 +1,17 @@
 import { sql } from "drizzle-orm";
+import type { MigrationConfig } from "drizzle-orm/migrator";
 import { drizzle } from "drizzle-orm/node-postgres";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
 import pg from "pg";
 import { DRIZZLE_OPTIONS, type Database } from "./database";
 import { MIGRATIONS, refuseNewerDatabase } from "./migrations";
 
-async function migrateInTurn(pool: pg.Pool): Promise<void> {
+async function migrateInTurn(pool: pg.Pool, migrations: MigrationConfig): Promise<void> {
   const client = await pool.connect();
   try {
     const db = drizzle(client, DRIZZLE_OPTIONS);
     await db.execute(sql`select pg_advisory_lock(hashtext('plumward migrations'))`);
-    await migrate(db, MIGRATIONS);
+    await migrate(db, migrations);
     await refuseNewerDatabase(db);
   } finally {
     // Ending the connection frees the lock.
@@ -18,7 +19,10 @@ async function migrateInTurn(pool: pg.Pool): Promise<void> {
   }
 }
 
-export async function openPostgres(url: string): Promise<Database> {
+export async function openPostgres(
+  url: string,
+  migrations: MigrationConfig | null = MIGRATIONS,
+): Promise<Database> {
   const pool = new pg.Pool({
     connectionString: url,
     connectionTimeoutMillis: 10_000,
@@ -30,7 +34,7 @@ export async function openPostgres(url: string): Promise<Database> {
   pool.on("error", () => {});
   pool.on("connect", (client) => client.on("error", () => {}));
   try {
-    await migrateInTurn(pool);
+    if (migrations) await migrateInTurn(pool, migrations);
   } catch (error) {
     await pool.end();
     throw error;
