@@ -1,9 +1,19 @@
 CREATE TYPE "public"."harvest_unit" AS ENUM('g', 'kg', 'pieces', 'cups');--> statement-breakpoint
 CREATE TYPE "public"."currency_reason" AS ENUM('pin', 'harvest', 'rating', 'purchase', 'reversal');--> statement-breakpoint
+CREATE TYPE "public"."travel_mode" AS ENUM('walk', 'cycle', 'drive');--> statement-breakpoint
 CREATE TYPE "public"."snack_type" AS ENUM('apple', 'pear', 'plum', 'cherry', 'fig', 'blackberry', 'raspberry', 'blueberry', 'mulberry', 'elderberry', 'nut', 'herb', 'mushroom', 'other');--> statement-breakpoint
 CREATE TYPE "public"."spot_status" AS ENUM('active', 'hidden', 'deleted');--> statement-breakpoint
 CREATE TYPE "public"."spot_yield" AS ENUM('small', 'medium', 'large');--> statement-breakpoint
 CREATE TYPE "public"."visibility" AS ENUM('public', 'private', 'group');--> statement-breakpoint
+CREATE TABLE "collections" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"is_public" boolean DEFAULT false NOT NULL,
+	"spot_ids" uuid[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "group_removals" (
 	"group_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -136,6 +146,16 @@ CREATE TABLE "reports" (
 	CONSTRAINT "reports_have_one_target" CHECK (num_nonnulls(spot_id, comment_id, reported_user_id) = 1)
 );
 --> statement-breakpoint
+CREATE TABLE "routes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"mode" "travel_mode" NOT NULL,
+	"round_trip" boolean DEFAULT false NOT NULL,
+	"stop_spot_ids" uuid[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -254,6 +274,7 @@ CREATE TABLE "watch_zones" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "collections" ADD CONSTRAINT "collections_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_removals" ADD CONSTRAINT "group_removals_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_removals" ADD CONSTRAINT "group_removals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "groups" ADD CONSTRAINT "groups_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -279,6 +300,7 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_user_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "reports" ADD CONSTRAINT "reports_spot_id_spots_id_fk" FOREIGN KEY ("spot_id") REFERENCES "public"."spots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_comment_id_comments_id_fk" FOREIGN KEY ("comment_id") REFERENCES "public"."comments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reported_user_id_users_id_fk" FOREIGN KEY ("reported_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "routes" ADD CONSTRAINT "routes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -294,6 +316,7 @@ ALTER TABLE "held_alerts" ADD CONSTRAINT "held_alerts_spot_id_spots_id_fk" FOREI
 ALTER TABLE "pushes" ADD CONSTRAINT "pushes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pushes" ADD CONSTRAINT "pushes_zone_id_watch_zones_id_fk" FOREIGN KEY ("zone_id") REFERENCES "public"."watch_zones"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "watch_zones" ADD CONSTRAINT "watch_zones_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "collections_by_owner" ON "collections" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "group_removals_by_user" ON "group_removals" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "groups_by_owner" ON "groups" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "memberships_by_group" ON "memberships" USING btree ("group_id","joined_at","user_id");--> statement-breakpoint
@@ -315,6 +338,7 @@ CREATE UNIQUE INDEX "reports_of_comment" ON "reports" USING btree ("comment_id",
 CREATE UNIQUE INDEX "reports_of_user" ON "reports" USING btree ("reported_user_id","user_id");--> statement-breakpoint
 CREATE INDEX "reports_by_user" ON "reports" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "reports_open" ON "reports" USING btree ("created_at") WHERE is_open;--> statement-breakpoint
+CREATE INDEX "routes_by_user" ON "routes" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "blocks_by_blocked" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "follows_by_followee" ON "follows" USING btree ("followee_id","created_at","follower_id");--> statement-breakpoint
