@@ -85,6 +85,34 @@ CREATE TABLE "daily_usage" (
 	CONSTRAINT "daily_usage_user_id_quota_pk" PRIMARY KEY("user_id","quota")
 );
 --> statement-breakpoint
+CREATE TABLE "map_changes" (
+	"cell" bigint NOT NULL,
+	"x" integer NOT NULL,
+	"y" integer NOT NULL,
+	"snack_type" "snack_type" NOT NULL,
+	"season_mask" smallint NOT NULL,
+	"rating_band" smallint NOT NULL,
+	"sign" smallint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "map_squares" (
+	"id" bigint PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"sum_x" double precision NOT NULL,
+	"sum_y" double precision NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "map_tallies" (
+	"square_id" bigint NOT NULL,
+	"snack_type" "snack_type" NOT NULL,
+	"month" smallint NOT NULL,
+	"rating_band" smallint NOT NULL,
+	"count" integer NOT NULL,
+	"sum_x" double precision NOT NULL,
+	"sum_y" double precision NOT NULL,
+	CONSTRAINT "map_tallies_square_id_month_snack_type_rating_band_pk" PRIMARY KEY("square_id","month","snack_type","rating_band")
+);
+--> statement-breakpoint
 CREATE TABLE "ownerships" (
 	"user_id" uuid NOT NULL,
 	"cosmetic_id" text NOT NULL,
