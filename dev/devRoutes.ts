@@ -4,6 +4,7 @@ import type { Context } from "@/server/src/context";
 import { faultSchema, type Faults } from "./faults";
 import type { Mailbox } from "./mailbox";
 import { signInForTesting, testLoginSchema } from "./testLogins";
+import { causeZoneAlert } from "./testZoneAlert";
 
 interface DevParts {
   context: Context;
@@ -30,6 +31,10 @@ export function devRoutes({ context, mailbox, faults, standInPosition }: DevPart
         .type("text")
         .set("Refresh", "3")
         .send(mails.join("\n----\n\n") || "No mail yet.");
+    })
+    .post("/zone-alert", async (request, response) => {
+      await causeZoneAlert(context, (request.body as { userId: string }).userId);
+      response.status(204).end();
     })
     .put("/fault", (request, response) => {
       faults.set(faultSchema.parse(request.body));

@@ -1,6 +1,6 @@
 import { useEffect } from "react";
-import { AppState } from "react-native";
 import { refreshUser } from "@/lib/api/queryCache";
+import { onForeground } from "@/lib/appForeground";
 import { showToast } from "@/lib/feedback/toast";
 import { onAccountChange } from "@/lib/session/sessionStore";
 import { requireForager } from "@/lib/session/signInGate";
@@ -15,10 +15,7 @@ export function useSessionUpkeep(): void {
     if (isOffline) return;
     void refreshUser();
     void revokeOldTokens();
-    const subscription = AppState.addEventListener("change", (state) => {
-      if (state === "active") void refreshUser();
-    });
-    return () => subscription.remove();
+    return onForeground(refreshUser);
   }, [isOffline]);
 
   useEffect(

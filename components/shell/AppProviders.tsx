@@ -8,6 +8,7 @@ import { queryClient } from "@/lib/api/queryCache";
 import { queryPersistence } from "@/lib/api/queryPersistence";
 import { navigationTheme, paperTheme } from "@/lib/theme/libraryThemes";
 import { wiring } from "@/lib/wiring";
+import { InAppAlert } from "../notifications/InAppAlert";
 import { BackgroundWork } from "./BackgroundWork";
 import { ConfirmDialog } from "./ConfirmDialog";
 import { ToastHost } from "./ToastHost";
@@ -27,6 +28,7 @@ export function AppProviders({ children }: PropsWithChildren): ReactNode {
           </PaperProvider>
         </ThemeProvider>
       </PersistQueryClientProvider>
+      <InAppAlert />
       <ToastHost />
     </GestureHandlerRootView>
   );

@@ -1,4 +1,7 @@
 import { useEffect } from "react";
+import { useOfflineUpkeep } from "@/hooks/use-outbox";
+import { usePushes } from "@/hooks/use-pushes";
+import { useReminderSchedule } from "@/hooks/use-reminder-schedule";
 import { useSessionUpkeep } from "@/hooks/use-session-upkeep";
 import { watchConnection } from "@/lib/network/connection";
 
@@ -6,5 +9,8 @@ import { watchConnection } from "@/lib/network/connection";
 export function BackgroundWork(): null {
   useEffect(() => watchConnection(), []);
   useSessionUpkeep();
+  useOfflineUpkeep();
+  usePushes();
+  useReminderSchedule();
   return null;
 }

@@ -3,6 +3,7 @@ import type { SignedIn } from "@/core/api/auth";
 import { startSession } from "@/lib/session/sessionStore";
 import { TEST_ACCOUNTS } from "../testAccounts";
 import { devServer } from "./devServer";
+import { triggerTestPush } from "./localPushGateway";
 
 interface DevTools {
   title: string;
@@ -16,6 +17,7 @@ const testLogins = Object.entries(TEST_ACCOUNTS).map(([label, account]) => [
 
 /** By the path of the screen that offers them. */
 export const DEV_TOOLS: Record<string, DevTools | undefined> = {
+  "/watch-zones": { title: "Local push", actions: { "Send a test alert": triggerTestPush } },
   "/sign-in": {
     title: "Test logins",
     actions: {

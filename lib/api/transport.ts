@@ -58,7 +58,12 @@ export async function sendCall<E extends Endpoint>(
     clearTimeout(timer);
   }
 
-  if (!response.headers[API_MARK_HEADER]) throw unreachableError();
+  if (!response.headers[API_MARK_HEADER]) {
+    // A proxy refuses a large photo by itself, and sending it again would never help.
+    if (response.status === 413)
+      throw new ApiError("too_large", "That is too large for the server to take.");
+    throw unreachableError();
+  }
   const file = endpoint.download && new Uint8Array(response.data as ArrayBuffer);
   if (response.status < 400) return (file || response.data) as ResponseOf<E>;
   throw errorFromBody(file ? JSON.parse(new TextDecoder().decode(file)) : response.data);

@@ -1,0 +1,40 @@
+import { SECOND_MS } from "@/core/time";
+import { onForeground } from "../appForeground";
+import { newClientId } from "../clientId";
+import { notifier } from "../notifications/notifier";
+import { createStoredState } from "../storage/storedState";
+import { collectPushesInBackground } from "./backgroundCollection";
+import { collectPushes } from "./pushCollection";
+import type { PushGateway } from "./pushGateway";
+
+const COLLECT_EVERY_MS = 30 * SECOND_MS;
+
+const usePushDevice = createStoredState<{ pushId: string | null }>("pushDevice", { pushId: null });
+
+/** Uses no vendor: it collects pushes from the server and shows them as local notifications. */
+export const devicePushGateway: PushGateway = {
+  async register() {
+    if ((await notifier.getPermission()) !== "granted") return null;
+    await collectPushesInBackground();
+    usePushDevice.setState(({ pushId }) => ({ pushId: pushId ?? newClientId() }));
+    return usePushDevice.getState().pushId;
+  },
+
+  onReceive(handler) {
+    // What one collection misses, the next one brings.
+    const collect = (): void =>
+      void collectPushes().then(
+        (pushes) => pushes.forEach(handler),
+        () => {},
+      );
+    const timer = setInterval(collect, COLLECT_EVERY_MS);
+    const stopOnForeground = onForeground(collect);
+    collect();
+    return () => {
+      clearInterval(timer);
+      stopOnForeground();
+    };
+  },
+
+  onOpen: notifier.onTap,
+};
