@@ -1,14 +1,5 @@
 import * as Location from "expo-location";
-import type { Fix, Locator } from "./locator";
-
-function toFix({ coords, timestamp }: Location.LocationObject): Fix {
-  return {
-    lat: coords.latitude,
-    lng: coords.longitude,
-    accuracyM: coords.accuracy,
-    takenAtMs: timestamp,
-  };
-}
+import { toFix, type Locator } from "./locator";
 
 export const deviceLocator: Locator = {
   requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).granted,

@@ -13,3 +13,17 @@ export interface Locator {
   /** Resolves to a stop. */
   watch(onFix: (fix: Fix) => void): Promise<() => void>;
 }
+
+interface Reading {
+  coords: { latitude: number; longitude: number; accuracy: number | null };
+  timestamp: number;
+}
+
+export function toFix({ coords, timestamp }: Reading): Fix {
+  return {
+    lat: coords.latitude,
+    lng: coords.longitude,
+    accuracyM: coords.accuracy,
+    takenAtMs: timestamp,
+  };
+}

@@ -1,0 +1,106 @@
+import { useEffect, useImperativeHandle, useState, type ReactNode, type Ref } from "react";
+import { Dimensions, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import type { LatLng } from "@/core/geo";
+import { useSteadyHandler, useSteadyValue } from "@/hooks/use-steady";
+import {
+  cameraFitting,
+  clampZoom,
+  NO_PADDING,
+  sizeWithin,
+  viewOf,
+  WORLD_CAMERA,
+  type Camera,
+  type MapView,
+  type Padding,
+  type Size,
+} from "@/lib/map/camera";
+import { colors } from "@/lib/theme/tokens";
+import { MapCanvas } from "./MapCanvas";
+import type { MapContent } from "./mapProps";
+
+export interface MapHandle {
+  /** Keeps the zoom when given none. */
+  moveTo(centre: LatLng, zoom?: number): void;
+  zoomBy(steps: number): void;
+}
+
+export interface MapSurfaceProps extends MapContent {
+  /** Where the map opens. It moves whenever these numbers change, and the user is free to pan away. */
+  camera?: Camera;
+  /** In place of `camera`, unless empty. It fits again when the points or the room for them change. */
+  fit?: readonly LatLng[];
+  /** The edges that headers and panels cover. The centre, a fit and the credit stay clear of them. */
+  padding?: Partial<Padding>;
+  /** On opening, and each time the map comes to rest. */
+  onViewChange?: (view: MapView) => void;
+  /** It fills its parent by default. */
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<MapHandle>;
+}
+
+/** Every map in the app. */
+export function MapSurface({
+  camera = WORLD_CAMERA,
+  fit,
+  padding: givenPadding,
+  onViewChange,
+  style = StyleSheet.absoluteFill,
+  ref,
+  ...content
+}: MapSurfaceProps): ReactNode {
+  const [measured, setMeasured] = useState<Size>(() => Dimensions.get("window"));
+  const size = useSteadyValue({ width: measured.width, height: measured.height });
+  const padding = useSteadyValue({ ...NO_PADDING, ...givenPadding });
+  const wanted = useSteadyValue(
+    fit?.length
+      ? cameraFitting(fit, sizeWithin(size, padding))
+      : cameraAt(camera.centre, camera.zoom),
+  );
+  const [followed, setFollowed] = useState(wanted);
+  const [destination, setDestination] = useState(wanted);
+  const [current, setCurrent] = useState(wanted);
+
+  // The view is reported as the move starts, so that its markers load on the way.
+  const goTo = (next: Camera): void => {
+    setDestination(next);
+    setCurrent(next);
+  };
+  if (wanted !== followed) {
+    setFollowed(wanted);
+    goTo(wanted);
+  }
+  useImperativeHandle(ref, () => ({
+    moveTo: (centre, zoom) => goTo(cameraAt(centre, zoom ?? current.zoom)),
+    zoomBy: (steps) => goTo(cameraAt(current.centre, Math.round(current.zoom) + steps)),
+  }));
+
+  const reportView = useSteadyHandler(onViewChange);
+  useEffect(() => {
+    reportView(viewOf(current, size, padding));
+  }, [reportView, current, size, padding]);
+
+  return (
+    <View
+      style={[styles.surface, content.isStill && styles.still, style]}
+      // In a browser, a screen that is out of view has no size.
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setMeasured(layout)}
+    >
+      <MapCanvas
+        {...content}
+        destination={destination}
+        size={size}
+        padding={padding}
+        onCameraChange={setCurrent}
+      />
+    </View>
+  );
+}
+
+function cameraAt({ lat, lng }: LatLng, zoom: number): Camera {
+  return { centre: { lat, lng }, zoom: clampZoom(zoom) };
+}
+
+const styles = StyleSheet.create({
+  surface: { overflow: "hidden", backgroundColor: colors.page },
+  still: { pointerEvents: "none" },
+});

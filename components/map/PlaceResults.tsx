@@ -1,0 +1,101 @@
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { placeWhereabouts, type Place } from "@/core/api/places";
+import type { PlaceSearchState } from "@/hooks/use-place-search";
+import { colors, radii, shadows, space } from "@/lib/theme/tokens";
+import { AppText } from "../ui/AppText";
+import { Icon, type IconName } from "../ui/Icon";
+import { Notice } from "../ui/Notice";
+import { Touchable } from "../ui/Touchable";
+
+const ICONS: Record<Place["kind"], IconName> = {
+  town: "business-outline",
+  street: "trail-sign-outline",
+  park: "leaf-outline",
+  coordinates: "location-outline",
+};
+
+interface PlaceResultsProps {
+  search: PlaceSearchState;
+  onChoose: (place: Place) => void;
+}
+
+export function PlaceResults({
+  search: { places, error, retry },
+  onChoose,
+}: PlaceResultsProps): ReactNode {
+  if (error && !places) {
+    return (
+      <Notice
+        tone="error"
+        icon="alert-circle-outline"
+        text={error.message}
+        action={{ label: "Retry", onPress: retry }}
+        style={styles.drop}
+      />
+    );
+  }
+  return (
+    <View style={[styles.drop, styles.card]}>
+      <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
+        {places?.map((place) => (
+          <Touchable
+            key={`${place.name} ${place.lat} ${place.lng}`}
+            aria-label={[place.name, placeWhereabouts(place)].filter(Boolean).join(", ")}
+            onPress={() => onChoose(place)}
+            style={styles.row}
+          >
+            <View style={styles.tile}>
+              <Icon name={ICONS[place.kind]} size={17} color="action" />
+            </View>
+            <View style={styles.names}>
+              <AppText variant="label" numberOfLines={2}>
+                {place.name}
+              </AppText>
+              <AppText variant="caption" color="softInk">
+                {placeWhereabouts(place) || "At sea"}
+              </AppText>
+            </View>
+          </Touchable>
+        ))}
+        <AppText
+          aria-live="polite"
+          variant={places?.length ? "caption" : "secondary"}
+          color="softInk"
+          style={styles.note}
+        >
+          {places?.length
+            ? "Places: GeoNames (CC BY 4.0), OpenStreetMap"
+            : "No place by that name. Try a town, or coordinates such as 48.3001, 14.2940."}
+        </AppText>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  drop: { marginTop: 8, boxShadow: shadows.raised },
+  card: {
+    flexShrink: 1,
+    paddingVertical: space.xs,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    paddingHorizontal: 12,
+    paddingVertical: space.xs,
+  },
+  tile: {
+    width: 34,
+    height: 34,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.control,
+    backgroundColor: colors.actionTint,
+  },
+  names: { flex: 1 },
+  note: { paddingHorizontal: 12, paddingVertical: space.xs },
+});

@@ -1,0 +1,136 @@
+import { useEffect, useRef, useState, type ReactNode } from "react";
+import { StyleSheet, TextInput, View } from "react-native";
+import { MAX_PLACE_QUERY_LENGTH, type Place } from "@/core/api/places";
+import type { LatLng } from "@/core/geo";
+import { useIsOffline } from "@/hooks/use-is-offline";
+import { usePlaceSearch } from "@/hooks/use-place-search";
+import { colors, radii, shadows, space, textStyles, TOUCH_SIZE } from "@/lib/theme/tokens";
+import { Icon } from "../ui/Icon";
+import { IconButton } from "../ui/IconButton";
+import { Row } from "../ui/Row";
+import { Spinner } from "../ui/Spinner";
+import { PlaceResults } from "./PlaceResults";
+
+interface PlaceSearchProps {
+  onChoose: (place: Place) => void;
+  /** Places near here come first. */
+  near?: LatLng | null;
+  /** Takes the keyboard when this turns true. */
+  isReady?: boolean;
+  /** A control inside the field, which Clear replaces while there is text. */
+  trailing?: ReactNode;
+  /** A control next to the field. */
+  beside?: ReactNode;
+  /** Stands under the field, and gives way to the results. */
+  children?: ReactNode;
+}
+
+export function PlaceSearch({
+  onChoose,
+  near,
+  isReady,
+  trailing,
+  beside,
+  children,
+}: PlaceSearchProps): ReactNode {
+  const isOffline = useIsOffline();
+  const field = useRef<TextInput>(null);
+  const [typed, setTyped] = useState("");
+  const [isFocused, setIsFocused] = useState(false);
+  const text = isOffline ? "" : typed;
+  const search = usePlaceSearch(text, near);
+
+  useEffect(() => {
+    if (isReady) field.current?.focus();
+  }, [isReady]);
+
+  const choose = (place: Place): void => {
+    setTyped("");
+    field.current?.blur();
+    onChoose(place);
+  };
+  const chooseFirst = (): void => {
+    const first = search.places?.[0];
+    if (first && !search.isSearching) choose(first);
+  };
+
+  return (
+    <View style={styles.search}>
+      <Row gap={space.sm}>
+        <Row gap={0} style={[styles.field, isFocused && styles.focused]}>
+          {search.isSearching ? (
+            <Spinner size={20} />
+          ) : (
+            <Icon name="search-outline" color={isOffline ? "softInk" : "action"} />
+          )}
+          <TextInput
+            ref={field}
+            role="searchbox"
+            aria-label="Search a place"
+            aria-disabled={isOffline}
+            placeholder={isOffline ? "Search needs a signal" : "Search a place"}
+            placeholderTextColor={colors.softInk}
+            cursorColor={colors.action}
+            value={text}
+            onChangeText={setTyped}
+            onSubmitEditing={chooseFirst}
+            onKeyPress={({ nativeEvent }) => nativeEvent.key === "Escape" && setTyped("")}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
+            editable={!isOffline}
+            maxLength={MAX_PLACE_QUERY_LENGTH}
+            enterKeyHint="search"
+            autoComplete="off"
+            autoCorrect={false}
+            style={styles.input}
+          />
+          {text ? (
+            <IconButton
+              icon="close-circle"
+              label="Clear search"
+              color="softInk"
+              onPress={() => setTyped("")}
+            />
+          ) : (
+            trailing
+          )}
+        </Row>
+        {beside}
+      </Row>
+      {search.places || search.error ? (
+        <PlaceResults search={search} onChoose={choose} />
+      ) : (
+        children
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { flexShrink: 1, pointerEvents: "box-none" },
+  field: {
+    flex: 1,
+    paddingLeft: 11,
+    borderRadius: radii.floating,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.soft,
+  },
+  focused: {
+    borderColor: colors.action,
+    outlineColor: colors.action,
+    outlineStyle: "solid",
+    outlineWidth: 1,
+  },
+  input: {
+    ...textStyles.input,
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_SIZE,
+    paddingHorizontal: 8,
+    color: colors.ink,
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
+});

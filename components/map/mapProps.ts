@@ -1,0 +1,51 @@
+import type { Cluster } from "@/core/api/map";
+import type { LatLng } from "@/core/geo";
+import type { SnackType } from "@/core/snacks";
+import type { Camera, Padding, Size } from "@/lib/map/camera";
+import type { MarkedSpot } from "@/lib/map/markers";
+
+export interface MapPin extends LatLng {
+  /** A plain pin without one. */
+  snackType?: SnackType | null;
+}
+
+export interface MapCircle {
+  centre: LatLng;
+  radiusM: number;
+  /** Six digits. The action colour by default. */
+  color?: string;
+  isDashed?: boolean;
+}
+
+export interface MapLine {
+  points: readonly LatLng[];
+  isDashed?: boolean;
+}
+
+/** What a map shows and reports, the same on phones and in a browser. */
+export interface MapContent {
+  spots?: readonly MarkedSpot[];
+  clusters?: readonly Cluster[];
+  pin?: MapPin | null;
+  circles?: readonly MapCircle[];
+  lines?: readonly MapLine[];
+  userPosition?: LatLng | null;
+  /** A picture: it takes no gestures and lets the page scroll. */
+  isStill?: boolean;
+  /** Phones only. */
+  isSatellite?: boolean;
+  onSpotPress?: (spotId: string) => void;
+  onClusterPress?: (cluster: Cluster) => void;
+  /** Makes the pin draggable. */
+  onPinMove?: (position: LatLng) => void;
+  onPress?: (position: LatLng) => void;
+  onLongPress?: (position: LatLng) => void;
+}
+
+export interface MapCanvasProps extends MapContent {
+  /** The map opens here, and moves here whenever this is a new object. */
+  destination: Camera;
+  size: Size;
+  padding: Padding;
+  onCameraChange: (camera: Camera) => void;
+}

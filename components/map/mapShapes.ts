@@ -1,0 +1,19 @@
+import { offsetBy, type LatLng } from "@/core/geo";
+import type { MapCircle } from "./mapProps";
+
+export const LINE_WIDTHS = { casing: 10, solid: 6, dashed: 4, circle: 1.5 };
+/** Dash, then gap, in points. */
+export const DASHES = { line: [7, 6], circle: [4, 3] };
+
+/** Which lies on which. A badge takes the level above its marker's. */
+export const MARKER_LEVELS = { user: 1, spot: 2, cluster: 4, stop: 5, pin: 7 };
+
+const CIRCLE_SIDES = 72;
+
+/** A closed ring. */
+export function outlineOf({ centre, radiusM }: MapCircle): LatLng[] {
+  return Array.from({ length: CIRCLE_SIDES + 1 }, (_, corner) => {
+    const angle = (2 * Math.PI * (corner % CIRCLE_SIDES)) / CIRCLE_SIDES;
+    return offsetBy(centre, radiusM * Math.sin(angle), radiusM * Math.cos(angle));
+  });
+}

@@ -1,0 +1,115 @@
+import { memo, type ReactNode } from "react";
+import { SNACK_TYPES } from "@/core/snacks";
+import {
+  badgeOf,
+  BADGES,
+  clusterName,
+  clusterSize,
+  clusterText,
+  clusterTextSize,
+  MARKER_SIZES,
+  spotMarkerName,
+} from "@/lib/map/markers";
+import { colors, snackColors } from "@/lib/theme/tokens";
+import { SnackGlyph } from "../../spots/SnackGlyph";
+import { Icon } from "../../ui/Icon";
+import type { MapContent } from "../mapProps";
+import { MARKER_LEVELS } from "../mapShapes";
+import { MarkerList, type ClusterMarkerProps, type SpotMarkerProps } from "../MarkerList";
+import { WebMarker } from "./WebMarker";
+import { WebPin } from "./WebPin";
+
+interface TargetProps {
+  name: string;
+  onPress?: () => void;
+  children: ReactNode;
+}
+
+function Target({ name, onPress, children }: TargetProps): ReactNode {
+  return onPress ? (
+    <button className="marker" aria-label={name} onClick={onPress}>
+      {children}
+    </button>
+  ) : (
+    <div className="marker" role="img" aria-label={name}>
+      {children}
+    </div>
+  );
+}
+
+const SpotMarker = memo(function SpotMarker({ onPress, ...spot }: SpotMarkerProps): ReactNode {
+  const { id, lat, lng, snackType, isWaiting, stopNumber } = spot;
+  const badge = badgeOf(spot);
+  return (
+    <WebMarker lat={lat} lng={lng} level={stopNumber ? MARKER_LEVELS.stop : MARKER_LEVELS.spot}>
+      <Target name={spotMarkerName(spot)} onPress={onPress && (() => onPress(id))}>
+        <svg
+          className="marker-disc"
+          style={{ color: snackColors[snackType], borderStyle: isWaiting ? "dashed" : "solid" }}
+          aria-hidden
+        >
+          <use href={`#glyph-${snackType}`} />
+        </svg>
+        {badge && (
+          <span className="marker-badge">
+            <Icon name={BADGES[badge].icon} size={11} color="surface" />
+          </span>
+        )}
+        {stopNumber !== undefined && (
+          <span
+            className="marker-badge marker-stop"
+            style={{ background: stopNumber === 1 ? colors.night : colors.action }}
+          >
+            {stopNumber}
+          </span>
+        )}
+      </Target>
+    </WebMarker>
+  );
+});
+
+const ClusterMarker = memo(function ClusterMarker({
+  onPress,
+  ...cluster
+}: ClusterMarkerProps): ReactNode {
+  const { lat, lng, count } = cluster;
+  const size = clusterSize(count);
+  return (
+    <WebMarker lat={lat} lng={lng} level={MARKER_LEVELS.cluster}>
+      <Target name={clusterName(count)} onPress={onPress && (() => onPress(cluster))}>
+        <span
+          className="marker-cluster"
+          style={{ width: size, height: size, fontSize: clusterTextSize(count) }}
+        >
+          {clusterText(count)}
+        </span>
+      </Target>
+    </WebMarker>
+  );
+});
+
+/** Each glyph is built once, and every marker of its type refers to it. */
+const GLYPHS = (
+  <svg display="none">
+    {SNACK_TYPES.map((snackType) => (
+      <symbol key={snackType} id={`glyph-${snackType}`}>
+        <SnackGlyph snackType={snackType} size={MARKER_SIZES.glyph} />
+      </symbol>
+    ))}
+  </svg>
+);
+
+export function WebMarkers({ pin, onPinMove, userPosition, ...content }: MapContent): ReactNode {
+  return (
+    <>
+      {GLYPHS}
+      {userPosition && (
+        <WebMarker lat={userPosition.lat} lng={userPosition.lng} level={MARKER_LEVELS.user}>
+          <div className="marker-user" role="img" aria-label="Your position" />
+        </WebMarker>
+      )}
+      <MarkerList {...content} SpotMarker={SpotMarker} ClusterMarker={ClusterMarker} />
+      {pin && <WebPin pin={pin} onMove={onPinMove} />}
+    </>
+  );
+}

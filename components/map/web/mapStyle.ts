@@ -1,0 +1,133 @@
+import type { StyleSpecification } from "maplibre-gl";
+import { MAX_TILE_ZOOM, TILES_PATH } from "@/core/tiles";
+import { SERVER_URL } from "@/lib/api/serverUrl";
+import { fonts } from "@/lib/theme/tokens";
+import { SHAPE_LAYERS, SHAPE_SOURCE } from "./shapeLayers";
+import { area, byClass, byZoom, label, line, TILE_SOURCE } from "./styleParts";
+
+const PAINTS = {
+  land: "#F1EDE4",
+  water: "#B9D9E8",
+  park: "#D2E7C4",
+  grass: "#DFEBD0",
+  orchard: "#DBE8C0",
+  wood: "#C6DFB7",
+  building: "#E6E0D3",
+  border: "#C9BFAC",
+  rail: "#CFC8BA",
+  street: "#FFFFFF",
+  streetEdge: "#E2DBCC",
+  mainRoad: "#FEF4D6",
+  mainRoadEdge: "#EBDBAB",
+  motorway: "#FBE5B0",
+  streetName: "#75694F",
+  parkName: "#47703D",
+  waterName: "#3F6F8A",
+  placeName: "#4A4538",
+};
+
+/** In points at MapLibre's zooms 7, 12, 15 and 19. */
+const ROAD_WIDTHS = {
+  motorway: [0.8, 3.2, 12, 60],
+  primary: [0.5, 2.8, 11, 56],
+  secondary: [0, 2.2, 10, 50],
+  tertiary: [0, 1.8, 8.5, 46],
+  street: [0, 0.7, 6.5, 38],
+  pedestrian: [0, 0.4, 4.5, 28],
+  service: [0, 0, 2.8, 20],
+};
+
+function roadWidth(edge: number): ReturnType<typeof byZoom> {
+  const at = (step: number, extra: number) =>
+    byClass(
+      Object.fromEntries(
+        Object.entries(ROAD_WIDTHS).map(([road, widths]) => [road, widths[step] + extra]),
+      ),
+      0,
+    );
+  return byZoom({
+    7: at(0, edge / 3),
+    12: at(1, edge / 2),
+    15: at(2, edge),
+    19: at(3, 1.5 * edge),
+  });
+}
+
+const { mainRoad, mainRoadEdge, motorway, park, orchard, wood } = PAINTS;
+const ALONG_LINE = { "symbol-placement": "line", "symbol-spacing": 320 } as const;
+
+export const MAP_STYLE: StyleSpecification = {
+  version: 8,
+  sources: {
+    [TILE_SOURCE]: {
+      type: "vector",
+      tiles: [`${SERVER_URL}${TILES_PATH}/{z}/{x}/{y}`],
+      maxzoom: MAX_TILE_ZOOM,
+    },
+    [SHAPE_SOURCE]: {
+      type: "geojson",
+      data: { type: "FeatureCollection", features: [] },
+      maxzoom: 19,
+      tolerance: 0.1,
+    },
+  },
+  layers: [
+    { id: "land", type: "background", paint: { "background-color": PAINTS.land } },
+    area("green", byClass({ park, orchard, wood }, PAINTS.grass)),
+    area("sea", PAINTS.water),
+    line("border", "border", { "line-color": PAINTS.border, "line-width": 0.8 }),
+    line("waterway", "waterway", {
+      "line-color": PAINTS.water,
+      "line-width": byZoom({ 9: byClass({ river: 1 }, 0.3), 19: byClass({ river: 50 }, 10) }),
+    }),
+    area("water", PAINTS.water),
+    area("building", PAINTS.building),
+    line("ferry", "ferry", {
+      "line-color": PAINTS.waterName,
+      "line-opacity": 0.25,
+      "line-dasharray": [4, 4],
+    }),
+    line("rail", "rail", {
+      "line-color": PAINTS.rail,
+      "line-width": byZoom({ 9: 0.6, 15: 1.4, 19: 4 }),
+    }),
+    line("path", "path", {
+      "line-color": PAINTS.street,
+      "line-opacity": 0.8,
+      "line-width": byZoom({ 13: 0.7, 15: 1.8, 19: 10 }),
+    }),
+    line("road edge", "road", {
+      "line-color": byClass(
+        { motorway: mainRoadEdge, primary: mainRoadEdge, secondary: mainRoadEdge },
+        PAINTS.streetEdge,
+      ),
+      "line-width": roadWidth(2),
+    }),
+    line(
+      "road",
+      "road",
+      {
+        "line-color": byClass({ motorway, primary: mainRoad, secondary: mainRoad }, PAINTS.street),
+        "line-width": roadWidth(0),
+      },
+      { "line-sort-key": byClass({ motorway: 3, primary: 2, secondary: 1 }, 0) },
+    ),
+    label("waterway", 12, PAINTS.waterName, { ...ALONG_LINE, "text-letter-spacing": 0.08 }),
+    label("path", 16, PAINTS.streetName, ALONG_LINE),
+    label("road", 13.5, PAINTS.streetName, { ...ALONG_LINE, "text-letter-spacing": 0.03 }),
+    label("areaName", 12, byClass({ water: PAINTS.waterName }, PAINTS.parkName)),
+    label("country", 1.5, PAINTS.streetName, {
+      "text-transform": "uppercase",
+      "text-letter-spacing": 0.08,
+      "text-padding": 6,
+    }),
+    {
+      ...label("place", 0, PAINTS.placeName, {
+        "text-font": [fonts.bold],
+        "text-size": byClass({ city: 14, town: 13, village: 12 }, 11),
+      }),
+      maxzoom: 15,
+    },
+    ...SHAPE_LAYERS,
+  ],
+};

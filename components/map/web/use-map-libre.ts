@@ -1,0 +1,89 @@
+import { Map as MapLibre } from "maplibre-gl";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { MAX_ZOOM } from "@/core/api/map";
+import { useIsOffline } from "@/hooks/use-is-offline";
+import { MOTION_MS } from "@/lib/theme/tokens";
+import type { MapCanvasProps } from "../mapProps";
+import { fromLngLat } from "./lngLat";
+import { MAP_STYLE } from "./mapStyle";
+import { TILE_SOURCE } from "./styleParts";
+
+/** MapLibre's tiles are 512 wide, so its zooms are one below the app's. */
+const ZOOM_OFFSET = 1;
+const MAX_GLIDE_ZOOM_STEPS = 4;
+
+interface HostedMap {
+  attach: (container: HTMLDivElement | null) => void;
+  map: MapLibre | null;
+  isUnsupported: boolean;
+}
+
+function createMap(container: HTMLElement, props: MapCanvasProps): MapLibre | null {
+  try {
+    const map = new MapLibre({
+      container,
+      style: MAP_STYLE,
+      validateStyle: false,
+      center: props.destination.centre,
+      zoom: props.destination.zoom - ZOOM_OFFSET,
+      maxZoom: MAX_ZOOM - ZOOM_OFFSET,
+      interactive: !props.isStill,
+      attributionControl: false,
+      dragRotate: false,
+      touchPitch: false,
+      maxPitch: 0,
+      locale: { "Map.Title": "Street map" },
+    });
+    map.touchZoomRotate.disableRotation();
+    map.keyboard.disableRotation();
+    // A tile that fails leaves the wider one under it on show, and is asked for again when online.
+    map.on("error", () => {});
+    return map.setPadding(props.padding);
+  } catch {
+    return null;
+  }
+}
+
+/** Keeps a MapLibre map in a container, with its camera following the props. */
+export function useMapLibre(props: MapCanvasProps): HostedMap {
+  const { destination, padding, isStill, onCameraChange } = props;
+  const [container, attach] = useState<HTMLDivElement | null>(null);
+  const [map, setMap] = useState<MapLibre | null>();
+  const reached = useRef(destination);
+
+  const open = useEffectEvent((element: HTMLElement) => {
+    const opened = createMap(element, props);
+    reached.current = destination;
+    setMap(opened);
+    return () => opened?.remove();
+  });
+  useEffect(() => (container ? open(container) : undefined), [container]);
+
+  useEffect(() => {
+    if (!map) return;
+    const target = { center: destination.centre, zoom: destination.zoom - ZOOM_OFFSET, padding };
+    const isNear =
+      Math.abs(map.getZoom() - target.zoom) <= MAX_GLIDE_ZOOM_STEPS &&
+      map.getBounds().contains(target.center);
+    if (reached.current === destination) map.easeTo({ padding, duration: MOTION_MS });
+    else map.easeTo({ ...target, duration: isNear && !isStill ? 2 * MOTION_MS : 0 });
+
+    const rest = (): void => {
+      reached.current = destination;
+      onCameraChange({ centre: fromLngLat(map.getCenter()), zoom: map.getZoom() + ZOOM_OFFSET });
+    };
+    // Listening starts after the move does, since that ends the one before it half way.
+    if (!map.isMoving()) rest();
+    return map.on("moveend", rest).unsubscribe;
+  }, [map, destination, padding, isStill, onCameraChange]);
+
+  const isOffline = useIsOffline();
+  const hasMissedTiles = useRef(false);
+  useEffect(() => {
+    if (!isOffline && hasMissedTiles.current && map?.getSource(TILE_SOURCE))
+      map.refreshTiles(TILE_SOURCE);
+    hasMissedTiles.current = isOffline;
+  }, [map, isOffline]);
+
+  return { attach, map: map ?? null, isUnsupported: map === null };
+}

@@ -1,0 +1,45 @@
+import type { Feature, Position } from "geojson";
+import type { GeoJSONSource, Map as MapLibre } from "maplibre-gl";
+import { useEffect } from "react";
+import type { LatLng } from "@/core/geo";
+import { colors } from "@/lib/theme/tokens";
+import type { MapCircle, MapContent, MapLine } from "../mapProps";
+import { outlineOf } from "../mapShapes";
+import { SHAPE_SOURCE } from "./shapeLayers";
+
+/** Carries on past ±180, so that a line over the antimeridian does not go round the world. */
+function toPositions(points: readonly LatLng[]): Position[] {
+  return points.map(({ lat, lng }) => [lng - 360 * Math.round((lng - points[0].lng) / 360), lat]);
+}
+
+function circleFeature(circle: MapCircle): Feature {
+  return {
+    type: "Feature",
+    geometry: { type: "Polygon", coordinates: [toPositions(outlineOf(circle))] },
+    properties: {
+      shape: circle.isDashed ? "dashed circle" : "circle",
+      color: circle.color ?? colors.action,
+    },
+  };
+}
+
+function lineFeature({ points, isDashed }: MapLine): Feature {
+  return {
+    type: "Feature",
+    geometry: { type: "LineString", coordinates: toPositions(points) },
+    properties: { shape: isDashed ? "dashed line" : "line" },
+  };
+}
+
+export function useMapShapes(map: MapLibre | null, { circles, lines }: MapContent): void {
+  useEffect(() => {
+    if (!map) return;
+    const features = [...(circles ?? []).map(circleFeature), ...(lines ?? []).map(lineFeature)];
+    const draw = (): void =>
+      void map
+        .getSource<GeoJSONSource>(SHAPE_SOURCE)
+        ?.setData({ type: "FeatureCollection", features });
+    draw();
+    return map.on("style.load", draw).unsubscribe;
+  }, [map, circles, lines]);
+}

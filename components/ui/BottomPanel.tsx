@@ -1,0 +1,79 @@
+import BottomSheet from "@gorhom/bottom-sheet";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Easing, type SharedValue } from "react-native-reanimated";
+import { colors, MOTION_MS, radii, shadows } from "@/lib/theme/tokens";
+
+export const PANEL_HANDLE_HEIGHT = 14;
+
+const MOTION = { duration: MOTION_MS, easing: Easing.out(Easing.cubic) };
+
+interface BottomPanelProps {
+  /** The heights at which it rests, in points and rising. */
+  heights: number[];
+  /** Which of them it rests at. Give the user a button that changes it, too. */
+  step: number;
+  onStepChange: (step: number) => void;
+  /** Follows the panel's top edge, measured from its parent's. */
+  top?: SharedValue<number>;
+  /** False leaves dragging to the handle, for content with drags of its own. */
+  dragsByContent?: boolean;
+  /** What scrolls in it is a `BottomSheetFlatList` or `BottomSheetScrollView`. */
+  children: ReactNode;
+}
+
+/** A panel that is dragged up over a map. It takes its room from its parent. */
+export function BottomPanel({
+  heights,
+  step,
+  onStepChange,
+  top,
+  dragsByContent = true,
+  children,
+}: BottomPanelProps): ReactNode {
+  return (
+    <BottomSheet
+      snapPoints={heights}
+      index={step}
+      onChange={(index) => index >= 0 && onStepChange(index)}
+      animatedPosition={top}
+      animationConfigs={MOTION}
+      animateOnMount={false}
+      enableDynamicSizing={false}
+      enableOverDrag={false}
+      enableContentPanningGesture={dragsByContent}
+      handleComponent={Handle}
+      backgroundComponent={Background}
+      // By default the whole panel is one slider to a screen reader, which hides what is in it.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    >
+      {children}
+    </BottomSheet>
+  );
+}
+
+function Handle(): ReactNode {
+  return (
+    <View style={styles.handle}>
+      <View style={styles.grip} />
+    </View>
+  );
+}
+
+function Background(): ReactNode {
+  return <View style={[StyleSheet.absoluteFill, styles.background]} />;
+}
+
+const styles = StyleSheet.create({
+  handle: { height: PANEL_HANDLE_HEIGHT, alignItems: "center", justifyContent: "flex-end" },
+  grip: { width: 40, height: 4, borderRadius: radii.pill, backgroundColor: colors.muted },
+  background: {
+    borderTopLeftRadius: radii.panel,
+    borderTopRightRadius: radii.panel,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.raised,
+    pointerEvents: "none",
+  },
+});

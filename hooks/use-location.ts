@@ -1,0 +1,24 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect } from "react";
+import {
+  askForLocation,
+  followLocation,
+  useWhereabouts,
+  type Whereabouts,
+} from "@/lib/location/locationStore";
+
+export { freshFix } from "@/lib/location/locationStore";
+
+/** Follows the device while this screen is in view, asking for permission the first time. */
+export function useLocation(): Whereabouts {
+  const whereabouts = useWhereabouts();
+  const { status } = whereabouts;
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    if (!isFocused) return;
+    if (status === "unknown") void askForLocation();
+    if (status === "granted") return followLocation();
+  }, [isFocused, status]);
+  return whereabouts;
+}

@@ -1,0 +1,76 @@
+import type { Visibility } from "@/core/api/spots";
+import type { LatLng } from "@/core/geo";
+import { snackLabel, type SnackType } from "@/core/snacks";
+
+export interface MarkedSpot extends LatLng {
+  id: string;
+  snackType: SnackType;
+  visibility?: Visibility;
+  isWaiting?: boolean;
+  /** Its place in a route, from 1. */
+  stopNumber?: number;
+}
+
+/** In points, for the phones' pictures and the browser's markers alike. */
+export const MARKER_SIZES = {
+  disc: 34,
+  ring: 2,
+  glyph: 22,
+  badge: 19,
+  stopBadge: 20,
+  /** From the disc's middle to a badge's, along each axis. */
+  badgeOffset: 14,
+  halo: 5,
+};
+
+/** Its tip is at the middle of its bottom edge, and its face is a circle. */
+export const PIN_SHAPE = {
+  width: 48,
+  height: 62,
+  face: { x: 24, y: 24, radius: 17 },
+  glyph: 26,
+  outline: "M24 60.5C17 50 1.5 39 1.5 24a22.5 22.5 0 0 1 45 0C46.5 39 31 50 24 60.5Z",
+};
+
+export const BADGES = {
+  private: { icon: "lock-closed", label: "private" },
+  group: { icon: "people", label: "group" },
+  waiting: { icon: "time", label: "waiting to sync" },
+} as const;
+
+export type Badge = keyof typeof BADGES;
+
+type SpotLook = Omit<MarkedSpot, "id" | "lat" | "lng">;
+
+export function badgeOf({ visibility, isWaiting }: SpotLook): Badge | undefined {
+  if (isWaiting) return "waiting";
+  return visibility === "public" ? undefined : visibility;
+}
+
+/** "Plum spot", "Fig spot, private", "Apple spot, stop 2". */
+export function spotMarkerName(spot: SpotLook): string {
+  const badge = badgeOf(spot);
+  const stop = spot.stopNumber && `stop ${spot.stopNumber}`;
+  return [`${snackLabel(spot.snackType)} spot`, badge && BADGES[badge].label, stop]
+    .filter(Boolean)
+    .join(", ");
+}
+
+export function clusterName(count: number): string {
+  return `Cluster of ${count} ${count === 1 ? "spot" : "spots"}`;
+}
+
+export function clusterText(count: number): string {
+  if (count >= 10_000) return "10k+";
+  if (count >= 1000) return "1k+";
+  return count >= 100 ? "100+" : String(count);
+}
+
+export function clusterSize(count: number): number {
+  if (count >= 100) return 48;
+  return count >= 10 ? 40 : 34;
+}
+
+export function clusterTextSize(count: number): number {
+  return count >= 100 ? 14 : 15;
+}

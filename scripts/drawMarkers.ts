@@ -1,0 +1,174 @@
+// Draws the phones' map markers into assets/markers, since Android clips markers made of views.
+// Run with `npx tsx scripts/drawMarkers.ts` after a change to a glyph, a colour or lib/map/markers.ts.
+import { mkdir, readFile, rm, writeFile } from "node:fs/promises";
+import { createRequire } from "node:module";
+import sharp, { type OverlayOptions } from "sharp";
+import { SNACK_TYPES, type SnackType } from "@/core/snacks";
+import { TIER_LIMITS } from "@/core/tierLimits";
+import {
+  BADGES,
+  clusterSize,
+  clusterText,
+  clusterTextSize,
+  MARKER_SIZES,
+  PIN_SHAPE,
+} from "@/lib/map/markers";
+import { colors, snackColors, tintOf } from "@/lib/theme/colors";
+
+interface Lettering {
+  text: string;
+  font: { family: string; file: string };
+  size: number;
+  color: string;
+  x: number;
+  y: number;
+}
+
+interface Picture {
+  name: string;
+  shapes: string;
+  lettering?: Lettering;
+  width: number;
+  height: number;
+}
+
+const require = createRequire(import.meta.url);
+const FOLDER = "assets/markers";
+/** Phones scale this one density to their own. */
+const SCALE = 3;
+const ICONS = "@expo/vector-icons/build/vendor/react-native-vector-icons";
+const ICON_CODES = require(`${ICONS}/glyphmaps/Ionicons.json`) as Record<string, number>;
+const ICON_FONT = { family: "Ionicons", file: require.resolve(`${ICONS}/Fonts/Ionicons.ttf`) };
+const NUMBER_FONT = {
+  family: "Inter Ultra-Bold",
+  file: require.resolve("@expo-google-fonts/inter/800ExtraBold/Inter_800ExtraBold.ttf"),
+};
+const { disc, ring, glyph, badge, stopBadge, badgeOffset, halo } = MARKER_SIZES;
+
+const upTo = (last: number): number[] => Array.from({ length: last }, (_, index) => index + 1);
+
+function circle(size: number, fill: string, stroke = "none", more = ""): string {
+  return `<circle r="${(size - ring) / 2}" fill="${fill}" stroke="${stroke}" stroke-width="${ring}" ${more}/>`;
+}
+
+async function glyphOf(snackType: SnackType, size: number): Promise<string> {
+  const drawing = await readFile(`assets/glyphs/${snackType}.svg`, "utf8");
+  const frame = `x="${-size / 2}" y="${-size / 2}" width="${size}" height="${size}"`;
+  return drawing.replace("<svg ", `<svg ${frame} `);
+}
+
+/** Every picture is drawn around its middle, so a badge's lies right when put on its disc's point. */
+function square(name: string, side: number, shapes: string, lettering?: Lettering): Picture {
+  return { name, shapes, lettering, width: side, height: side };
+}
+
+async function discOf(snackType: SnackType, isWaiting: boolean): Promise<Picture> {
+  const shapes = [
+    circle(disc, colors.surface, colors.surface, 'filter="url(#shadow)"'),
+    circle(disc, "none", snackColors[snackType], isWaiting ? 'stroke-dasharray="4.2 2.08"' : ""),
+    await glyphOf(snackType, glyph),
+  ];
+  return square(`${isWaiting ? "waiting" : "spot"}_${snackType}`, 44, shapes.join(""));
+}
+
+async function pinOf(snackType: SnackType | null): Promise<Picture> {
+  const { width, height, face, outline } = PIN_SHAPE;
+  const fill = snackType ? snackColors[snackType] : colors.action;
+  const shapes = `<g transform="translate(${-width / 2} ${-height / 2})">
+    <path d="${outline}" fill="${fill}" stroke="${colors.surface}" stroke-width="${ring}" stroke-linejoin="round"/>
+    <g transform="translate(${face.x} ${face.y})">
+      <circle r="${snackType ? face.radius : face.radius / 2}" fill="${colors.surface}"/>
+      ${snackType ? await glyphOf(snackType, PIN_SHAPE.glyph) : ""}
+    </g></g>`;
+  return { name: `pin_${snackType ?? "plain"}`, shapes, width, height };
+}
+
+function badgePicture(name: string, size: number, fill: string, lettering: Lettering): Picture {
+  const place = `cx="${lettering.x}" cy="${lettering.y}"`;
+  const side = 2 * badgeOffset + stopBadge + 2 * ring;
+  return square(name, side, circle(size + ring, fill, colors.surface, place), lettering);
+}
+
+const onBadge = { color: colors.surface, size: 11, x: badgeOffset };
+
+const pictures: Picture[] = await Promise.all([
+  ...SNACK_TYPES.flatMap((snackType) => [discOf(snackType, false), discOf(snackType, true)]),
+  ...[...SNACK_TYPES, null].map(pinOf),
+  ...Object.entries(BADGES).map(([name, { icon }]) =>
+    badgePicture(`badge_${name}`, badge, colors.night, {
+      ...onBadge,
+      text: String.fromCodePoint(ICON_CODES[icon]),
+      font: ICON_FONT,
+      y: badgeOffset,
+    }),
+  ),
+  // A route that starts from the user's position has one number more than it has stops.
+  ...upTo(TIER_LIMITS.routeStops.premium + 1).map((number) =>
+    badgePicture(`stop_${number}`, stopBadge, number === 1 ? colors.night : colors.action, {
+      ...onBadge,
+      text: String(number),
+      font: NUMBER_FONT,
+      y: -badgeOffset,
+    }),
+  ),
+  ...[...upTo(100), 1000, 10_000].map((count) => {
+    const [size, text] = [clusterSize(count), clusterText(count)];
+    const side = size + 2 * halo;
+    return square(
+      `cluster_${text.replace("+", "")}`,
+      side,
+      circle(side + ring, colors.halo) + circle(size, colors.surface, colors.action),
+      { text, font: NUMBER_FONT, size: clusterTextSize(count), color: colors.action, x: 0, y: 0 },
+    );
+  }),
+  square(
+    "user",
+    48,
+    circle(48, tintOf(colors.location)) +
+      circle(22, colors.surface, colors.surface, 'filter="url(#shadow)"') +
+      circle(18, colors.location),
+  ),
+]);
+
+async function letter({ width, height }: Picture, lettering: Lettering): Promise<OverlayOptions> {
+  const { text, font, size, color, x, y } = lettering;
+  const { data, info } = await sharp({
+    text: {
+      text: `<span foreground="${color}">${text}</span>`,
+      font: `${font.family} ${size}`,
+      fontfile: font.file,
+      dpi: 72 * SCALE,
+      rgba: true,
+    },
+  })
+    .png()
+    .toBuffer({ resolveWithObject: true });
+  return {
+    input: data,
+    left: Math.round((width / 2 + x) * SCALE - info.width / 2),
+    top: Math.round((height / 2 + y) * SCALE - info.height / 2),
+  };
+}
+
+await rm(FOLDER, { recursive: true, force: true });
+await mkdir(FOLDER);
+for (const picture of pictures) {
+  const { name, shapes, lettering, width, height } = picture;
+  const drawing = `<svg xmlns="http://www.w3.org/2000/svg" width="${width * SCALE}" height="${height * SCALE}" viewBox="${-width / 2} ${-height / 2} ${width} ${height}">
+    <filter id="shadow" x="-30%" y="-30%" width="160%" height="160%"><feDropShadow dx="0" dy="1.5" stdDeviation="1.3" flood-opacity="0.22"/></filter>
+    ${shapes}</svg>`;
+  await sharp(Buffer.from(drawing))
+    .composite(lettering ? [await letter(picture, lettering)] : [])
+    .png({ palette: true, quality: 80, dither: 0 })
+    .toFile(`${FOLDER}/${name}@${SCALE}x.png`);
+}
+
+await writeFile(
+  `${FOLDER}/index.ts`,
+  [
+    "// Written by scripts/drawMarkers.ts.",
+    "export const MARKER_PICTURES: Record<string, number> = {",
+    ...pictures.map(({ name }) => `  ${name}: require("./${name}.png"),`),
+    "};\n",
+  ].join("\n"),
+);
