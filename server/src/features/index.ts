@@ -1,5 +1,6 @@
 import { accountFeature } from "./account/accountFeature";
 import { authFeature } from "./auth/authFeature";
+import { collectionsFeature } from "./collections/collectionsFeature";
 import { commentsFeature } from "./comments/commentsFeature";
 import { feedFeature } from "./feed/feedFeature";
 import { followsFeature } from "./follows/followsFeature";
@@ -9,12 +10,14 @@ import { healthFeature } from "./health/healthFeature";
 import { leaderboardsFeature } from "./leaderboards/leaderboardsFeature";
 import { legalFeature } from "./legal/legalFeature";
 import { likesFeature } from "./likes/likesFeature";
+import { mapFeature } from "./map/mapFeature";
 import { moderationFeature } from "./moderation/moderationFeature";
 import { photosFeature } from "./photos/photosFeature";
 import { placesFeature } from "./places/placesFeature";
 import { profilesFeature } from "./profiles/profilesFeature";
 import { ratingsFeature } from "./ratings/ratingsFeature";
 import { remindersFeature } from "./reminders/remindersFeature";
+import { routesFeature } from "./routes/routesFeature";
 import { shareFeature } from "./share/shareFeature";
 import { shopFeature } from "./shop/shopFeature";
 import { spotsFeature } from "./spots/spotsFeature";
@@ -23,6 +26,7 @@ import { zonesFeature } from "./zones/zonesFeature";
 export const FEATURES = [
   accountFeature,
   authFeature,
+  collectionsFeature,
   commentsFeature,
   feedFeature,
   followsFeature,
@@ -32,12 +36,14 @@ export const FEATURES = [
   leaderboardsFeature,
   legalFeature,
   likesFeature,
+  mapFeature,
   moderationFeature,
   photosFeature,
   placesFeature,
   profilesFeature,
   ratingsFeature,
   remindersFeature,
+  routesFeature,
   shareFeature,
   shopFeature,
   spotsFeature,

@@ -1,0 +1,195 @@
+import { z } from "zod";
+import { userText } from "../text";
+import { TIER_LIMITS } from "../tierLimits";
+import { TRAVEL_MODES } from "../travelModes";
+import type { Endpoints } from "./endpoint";
+import { idField, idParams, positionSchema, timeField } from "./fields";
+import { pageOf, pageQuery } from "./paging";
+import { legSchema, planSchema } from "./plans";
+import { spotSchema } from "./spots";
+
+export const MIN_STOPS = 2;
+export const MAX_STOPS = TIER_LIMITS.routeStops.premium;
+export const MAX_ROUTE_NAME_LENGTH = 40;
+export const GPX_MEDIA_TYPE = "application/gpx+xml";
+
+export const TOO_FEW_STOPS = `A route needs at least ${MIN_STOPS} stops.`;
+export const TOO_MANY_STOPS = `A route can have at most ${MAX_STOPS} stops.`;
+const REPEATED_STOP = "A spot can be in a route only once.";
+const STOPS_MISSING = "List the route's stops.";
+
+function areDistinct(ids: string[]): boolean {
+  return new Set(ids).size === ids.length;
+}
+
+const modeField = z.enum(TRAVEL_MODES, "The mode must be walk, cycle or drive.");
+const switchField = (name: string): z.ZodOptional<z.ZodBoolean> =>
+  z.boolean(`${name} must be true or false.`).optional();
+
+const planStopSchema = z.union(
+  [z.object({ spotId: idField }), positionSchema],
+  "A stop is a spotId, or a lat within ±90 and a lng within ±180.",
+);
+
+export function spotIdsAmong(stops: z.output<typeof planStopSchema>[]): string[] {
+  return stops.filter((stop) => "spotId" in stop).map((stop) => stop.spotId);
+}
+
+const planRequestSchema = z.object({
+  mode: modeField,
+  stops: z
+    .array(planStopSchema, STOPS_MISSING)
+    .min(MIN_STOPS, TOO_FEW_STOPS)
+    .max(MAX_STOPS, TOO_MANY_STOPS)
+    .refine((stops) => areDistinct(spotIdsAmong(stops)), REPEATED_STOP),
+  optimise: switchField("optimise"),
+  start: positionSchema.optional().describe("A fixed place before the first stop. Never stored"),
+  roundTrip: switchField("roundTrip"),
+  steps: switchField("steps"),
+});
+
+export type PlanRequest = z.output<typeof planRequestSchema>;
+
+const stopSpotIdsField = z
+  .array(idField, STOPS_MISSING)
+  .max(MAX_STOPS, TOO_MANY_STOPS)
+  .refine(areDistinct, REPEATED_STOP);
+
+const itineraryRequestSchema = planRequestSchema
+  .omit({ stops: true, steps: true })
+  .extend({ stopSpotIds: stopSpotIdsField });
+
+export type ItineraryRequest = z.output<typeof itineraryRequestSchema>;
+
+export const stopSpotSchema = spotSchema.pick({
+  id: true,
+  lat: true,
+  lng: true,
+  snackType: true,
+  plantName: true,
+  description: true,
+  seasonMonths: true,
+  visibility: true,
+  groupId: true,
+});
+
+export type StopSpot = z.output<typeof stopSpotSchema>;
+
+const stopSchema = z.object({
+  spotId: idField,
+  spot: stopSpotSchema.nullable().describe("Null when the spot is unavailable"),
+});
+
+export type Stop = z.output<typeof stopSchema>;
+
+export function availableSpots(stops: Stop[]): StopSpot[] {
+  return stops.flatMap(({ spot }) => spot ?? []);
+}
+
+const itinerarySchema = z.object({
+  stops: z.array(stopSchema),
+  legs: z.array(legSchema).describe("Between the available stops. Empty with fewer than 2 of them"),
+  distanceM: z.number().nullable(),
+  durationS: z.number().nullable(),
+});
+
+/** Stops in the order of visiting, as they are now, with the way between them. */
+export type Itinerary = z.output<typeof itinerarySchema>;
+
+export const routeNameSchema = z.object({ name: userText("The name", 1, MAX_ROUTE_NAME_LENGTH) });
+
+const newRouteSchema = routeNameSchema.extend({
+  mode: modeField,
+  stopSpotIds: stopSpotIdsField.min(MIN_STOPS, TOO_FEW_STOPS),
+  roundTrip: switchField("roundTrip"),
+});
+
+export type NewRoute = z.output<typeof newRouteSchema>;
+
+const savedRouteSchema = itinerarySchema
+  .extend({
+    id: idField,
+    name: z.string(),
+    mode: modeField,
+    stopSpotIds: z.array(idField),
+    roundTrip: z.boolean(),
+    createdAt: timeField,
+  })
+  .meta({ id: "Route" });
+
+export type SavedRoute = z.output<typeof savedRouteSchema>;
+
+export const routesApi = {
+  planRoute: {
+    method: "post",
+    path: "/routes/plan",
+    summary: "The way through some stops, in their given or their fastest order",
+    access: "forager",
+    body: planRequestSchema,
+    response: planSchema,
+  },
+  planItinerary: {
+    method: "post",
+    path: "/routes/itinerary",
+    summary: "A plan with directions and each stop's spot, which passes over unavailable spots",
+    access: "forager",
+    body: itineraryRequestSchema,
+    response: itinerarySchema.extend(planSchema.pick({ givenOrderDurationS: true }).shape),
+  },
+  exportItinerary: {
+    method: "post",
+    path: "/routes/itinerary/gpx",
+    summary: "A route that has not been saved, as GPX 1.1",
+    access: "forager",
+    body: itineraryRequestSchema.extend(routeNameSchema.shape),
+    download: GPX_MEDIA_TYPE,
+  },
+  listRoutes: {
+    method: "get",
+    path: "/routes",
+    summary: "One's own saved routes, newest first, each whole and at most 10 a page",
+    access: "forager",
+    query: pageQuery,
+    response: pageOf(savedRouteSchema),
+  },
+  createRoute: {
+    method: "post",
+    path: "/routes",
+    summary: "Save a route",
+    access: "forager",
+    body: newRouteSchema,
+    response: savedRouteSchema,
+  },
+  getRoute: {
+    method: "get",
+    path: "/routes/:id",
+    summary: "One's own saved route, worked out afresh",
+    access: "forager",
+    params: idParams,
+    response: savedRouteSchema,
+  },
+  updateRoute: {
+    method: "patch",
+    path: "/routes/:id",
+    summary: "Rename or change one's own saved route",
+    access: "forager",
+    params: idParams,
+    body: newRouteSchema.partial(),
+    response: savedRouteSchema,
+  },
+  deleteRoute: {
+    method: "delete",
+    path: "/routes/:id",
+    summary: "Delete one's own saved route",
+    access: "forager",
+    params: idParams,
+  },
+  exportRoute: {
+    method: "get",
+    path: "/routes/:id/gpx",
+    summary: "One's own saved route as GPX 1.1",
+    access: "forager",
+    params: idParams,
+    download: GPX_MEDIA_TYPE,
+  },
+} as const satisfies Endpoints;

@@ -1,0 +1,32 @@
+import type { Plan } from "@/core/api/plans";
+import {
+  availableSpots,
+  MIN_STOPS,
+  stopSpotSchema,
+  type Itinerary,
+  type ItineraryRequest,
+} from "@/core/api/routes";
+import type { Context } from "../../context";
+import { planRoute } from "../../routing/planRoute";
+import { findSpots } from "../spots/spotReads";
+
+/** An unavailable stop keeps its place in the list, and has no part in anything else. */
+export async function planItinerary(
+  { db, regionStore }: Context,
+  viewerId: string,
+  { stopSpotIds, ...options }: ItineraryRequest,
+): Promise<Itinerary & Pick<Plan, "givenOrderDurationS">> {
+  const found = await findSpots(db, viewerId, stopSpotIds);
+  const stops = stopSpotIds.map((spotId) => ({
+    spotId,
+    spot: found.has(spotId) ? stopSpotSchema.parse(found.get(spotId)) : null,
+  }));
+  const spots = availableSpots(stops);
+  if (spots.length < MIN_STOPS) return { stops, legs: [], distanceM: null, durationS: null };
+
+  const request = { ...options, stops: spots, steps: true };
+  const { order, ...plan } = planRoute(regionStore.regions(), request);
+  const visits = order.map((index) => ({ spotId: spots[index].id, spot: spots[index] }));
+  let visited = 0;
+  return { ...plan, stops: stops.map((stop) => (stop.spot ? visits[visited++] : stop)) };
+}

@@ -1,0 +1,105 @@
+import { and, desc, eq, type SQL } from "drizzle-orm";
+import { notFound } from "@/core/api/errors";
+import type { Page, PageQuery } from "@/core/api/paging";
+import type { NewRoute, SavedRoute } from "@/core/api/routes";
+import type { Context } from "../../context";
+import type { Db } from "../../db/database";
+import { afterTimeCursor, timeKey, toPage } from "../../db/paging";
+import { routes, type RouteRow } from "../../db/tables/routes";
+import { drawOnQuota } from "../../policy/quotas";
+import { enforceTierLimit } from "../../policy/tiers";
+import { inUserTurn, type UserTurn } from "../../policy/userLock";
+import { findSpots } from "../spots/spotReads";
+import { planItinerary } from "./itinerary";
+
+/** Each route of a page is planned and sent whole, for the app to keep. */
+const MAX_ROUTES_PER_PAGE = 10;
+
+function isOwnRoute(userId: string, id: string): SQL | undefined {
+  return and(eq(routes.id, id), eq(routes.userId, userId));
+}
+
+async function getRouteRow(db: Db, userId: string, id: string): Promise<RouteRow> {
+  const [row] = await db.select().from(routes).where(isOwnRoute(userId, id));
+  if (!row) throw notFound("route");
+  return row;
+}
+
+async function toSavedRoute(
+  context: Context,
+  { id, userId, name, createdAt, ...request }: RouteRow,
+): Promise<SavedRoute> {
+  const itinerary = await planItinerary(context, userId, request);
+  return { id, name, ...request, ...itinerary, createdAt: createdAt.toISOString() };
+}
+
+/** Stops that a route already has may stay, even past the tier's limit or out of sight. */
+async function admitStops(turn: UserTurn, spotIds: string[], held: string[] = []): Promise<void> {
+  const added = spotIds.filter((spotId) => !held.includes(spotId));
+  if (added.length === 0) return;
+  enforceTierLimit(turn, "routeStops", spotIds.length);
+  const visible = await findSpots(turn.tx, turn.user.id, added);
+  if (visible.size < added.length) throw notFound("spot");
+}
+
+export async function listRoutes(
+  context: Context,
+  userId: string,
+  query: PageQuery,
+): Promise<Page<SavedRoute>> {
+  const limit = Math.min(query.limit, MAX_ROUTES_PER_PAGE);
+  const rows = await context.db
+    .select()
+    .from(routes)
+    .where(and(eq(routes.userId, userId), afterTimeCursor(query.cursor, routes)))
+    .orderBy(desc(routes.createdAt), desc(routes.id))
+    .limit(limit + 1);
+  const { items, nextCursor } = toPage(rows, limit, timeKey);
+  return { items: await Promise.all(items.map((row) => toSavedRoute(context, row))), nextCursor };
+}
+
+export async function getRoute(context: Context, userId: string, id: string): Promise<SavedRoute> {
+  return toSavedRoute(context, await getRouteRow(context.db, userId, id));
+}
+
+export async function createRoute(
+  context: Context,
+  userId: string,
+  route: NewRoute,
+): Promise<SavedRoute> {
+  const [row] = await inUserTurn(context, userId, async (turn) => {
+    await admitStops(turn, route.stopSpotIds);
+    await drawOnQuota(turn, "routes", context.settings);
+    return turn.tx
+      .insert(routes)
+      .values({ ...route, userId, createdAt: turn.now })
+      .returning();
+  });
+  return toSavedRoute(context, row);
+}
+
+export async function updateRoute(
+  context: Context,
+  userId: string,
+  id: string,
+  changes: Partial<NewRoute>,
+): Promise<SavedRoute> {
+  const [row] = await inUserTurn(context, userId, async (turn) => {
+    const before = await getRouteRow(turn.tx, userId, id);
+    const { stopSpotIds = before.stopSpotIds } = changes;
+    await admitStops(turn, stopSpotIds, before.stopSpotIds);
+    return turn.tx
+      .update(routes)
+      .set({ ...changes, stopSpotIds })
+      .where(eq(routes.id, id))
+      .returning();
+  });
+  return toSavedRoute(context, row);
+}
+
+export function deleteRoute(context: Context, userId: string, id: string): Promise<void> {
+  return inUserTurn(context, userId, async ({ tx }) => {
+    const deleted = await tx.delete(routes).where(isOwnRoute(userId, id)).returning();
+    if (deleted.length === 0) throw notFound("route");
+  });
+}

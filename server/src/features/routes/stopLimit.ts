@@ -1,0 +1,23 @@
+import { and, arrayContains, eq } from "drizzle-orm";
+import { tierAllowance } from "@/core/tierLimits";
+import type { Context } from "../../context";
+import { routes } from "../../db/tables/routes";
+import type { Viewer } from "../../http/route";
+import { enforceTierLimit, isPremium } from "../../policy/tiers";
+
+/** Refuses a plan past the viewer's tier, unless its stops all come from one route that they saved. */
+export async function enforceStopLimit(
+  { db, now }: Context,
+  viewer: Viewer,
+  spotIds: string[],
+  stopCount: number = spotIds.length,
+): Promise<void> {
+  if (stopCount <= tierAllowance("routeStops", isPremium(viewer, now()))) return;
+  const isSaved =
+    spotIds.length === stopCount &&
+    (await db.$count(
+      routes,
+      and(eq(routes.userId, viewer.id), arrayContains(routes.stopSpotIds, spotIds)),
+    )) > 0;
+  if (!isSaved) enforceTierLimit({ user: viewer, now: now() }, "routeStops", stopCount);
+}
