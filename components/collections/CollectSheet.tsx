@@ -1,0 +1,91 @@
+import { useState, type ReactNode } from "react";
+import { collectionsApi, type Collection } from "@/core/api/collections";
+import { useApiPages } from "@/hooks/use-api-query";
+import { useApiWrite } from "@/hooks/use-api-write";
+import { useIsOffline } from "@/hooks/use-is-offline";
+import { AppText } from "../ui/AppText";
+import { Button } from "../ui/Button";
+import { ForagersOnly } from "../ui/ForagersOnly";
+import { Icon } from "../ui/Icon";
+import { OfflineBanner } from "../ui/OfflineBanner";
+import { QueryState } from "../ui/QueryState";
+import { Sheet, type SheetProps } from "../ui/Sheet";
+import { ShowMore } from "../ui/ShowMore";
+import { Touchable } from "../ui/Touchable";
+import { CollectionForm } from "./CollectionForm";
+import { COLLECTIONS_PITCH } from "./collectionsPitch";
+import { CollectionSummary } from "./CollectionSummary";
+
+function Choice({ collection, spotId }: { collection: Collection; spotId: string }): ReactNode {
+  const add = useApiWrite(collectionsApi.addCollectionSpot);
+  const remove = useApiWrite(collectionsApi.removeCollectionSpot);
+  const isBusy = add.isPending || remove.isPending;
+  const isChosen = isBusy ? add.isPending : collection.spotIds.includes(spotId);
+  const params = { id: collection.id, spotId };
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={collection.name}
+      aria-checked={isChosen}
+      disabled={useIsOffline()}
+      onPress={() => isBusy || (isChosen ? remove : add).send({ params })}
+    >
+      <CollectionSummary
+        collection={collection}
+        trailing={
+          <Icon
+            name={isChosen ? "checkmark-circle" : "ellipse-outline"}
+            size={28}
+            color={isChosen ? "action" : "fieldEdge"}
+          />
+        }
+      />
+    </Touchable>
+  );
+}
+
+interface CollectSheetProps extends Pick<SheetProps, "isOpen" | "onClose"> {
+  spotId: string;
+}
+
+/** Puts a spot into the user's collections, or takes it out. */
+export function CollectSheet({ spotId, isOpen, onClose }: CollectSheetProps): ReactNode {
+  const isOffline = useIsOffline();
+  const [isCreating, setIsCreating] = useState(false);
+  const query = useApiPages(collectionsApi.listCollections, {}, { enabled: isOpen });
+  const stopCreating = (): void => setIsCreating(false);
+
+  if (isCreating) {
+    return (
+      <Sheet title="New collection" isOpen={isOpen} onClose={stopCreating}>
+        <CollectionForm firstSpotId={spotId} onSaved={stopCreating} />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet title="Add to a collection" isOpen={isOpen} onClose={onClose}>
+      <ForagersOnly {...COLLECTIONS_PITCH}>
+        <OfflineBanner />
+        <QueryState query={query}>
+          {(collections) =>
+            collections.length === 0 ? (
+              <AppText color="softInk">{COLLECTIONS_PITCH.message}</AppText>
+            ) : (
+              collections.map((collection) => (
+                <Choice key={collection.id} collection={collection} spotId={spotId} />
+              ))
+            )
+          }
+        </QueryState>
+        <ShowMore query={query} />
+        <Button
+          label="New collection"
+          icon="add"
+          tone="tinted"
+          disabled={isOffline}
+          onPress={() => setIsCreating(true)}
+        />
+      </ForagersOnly>
+    </Sheet>
+  );
+}

@@ -1,0 +1,82 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactNode } from "react";
+import { Controller, useForm } from "react-hook-form";
+import {
+  collectionsApi,
+  MAX_COLLECTION_NAME_LENGTH,
+  newCollectionSchema,
+  type Collection,
+} from "@/core/api/collections";
+import { useApiWrite } from "@/hooks/use-api-write";
+import { showFormFailure } from "@/lib/feedback/failures";
+import { Button } from "../ui/Button";
+import { Field } from "../ui/Field";
+import { SegmentedControl, type Segment } from "../ui/SegmentedControl";
+import { TextField } from "../ui/TextField";
+
+const AUDIENCES: Segment<boolean>[] = [
+  { value: false, label: "Private", icon: "lock-closed-outline" },
+  { value: true, label: "Public", icon: "globe-outline" },
+];
+
+interface CollectionFormProps {
+  /** The collection to change. Without it the form makes a new one. */
+  collection?: Collection;
+  firstSpotId?: string;
+  onSaved: () => void;
+}
+
+export function CollectionForm({
+  collection,
+  firstSpotId,
+  onSaved,
+}: CollectionFormProps): ReactNode {
+  const form = useForm({
+    resolver: zodResolver(newCollectionSchema),
+    defaultValues: { name: collection?.name ?? "", isPublic: collection?.isPublic ?? false },
+  });
+  const outcome = { onSuccess: onSaved, onError: (error: unknown) => showFormFailure(form, error) };
+  const create = useApiWrite(collectionsApi.createCollection, outcome);
+  const update = useApiWrite(collectionsApi.updateCollection, outcome);
+  const isBusy = create.isPending || update.isPending;
+  const submit = form.handleSubmit((body) => {
+    if (isBusy) return;
+    if (collection) update.send({ params: { id: collection.id }, body });
+    else create.send({ body: { ...body, firstSpotId } });
+  });
+
+  return (
+    <>
+      <TextField
+        control={form.control}
+        name="name"
+        label="Name"
+        countsTo={MAX_COLLECTION_NAME_LENGTH}
+        autoFocus={!collection}
+        onSubmitEditing={submit}
+      />
+      <Controller
+        control={form.control}
+        name="isPublic"
+        render={({ field }) => (
+          <Field
+            label="Who can see it"
+            summary={field.value ? "Anyone, from your profile" : "Only you"}
+          >
+            <SegmentedControl
+              label="Who can see it"
+              segments={AUDIENCES}
+              value={field.value === true}
+              onChange={field.onChange}
+            />
+          </Field>
+        )}
+      />
+      <Button
+        label={collection ? "Save changes" : "Create collection"}
+        onPress={submit}
+        isBusy={isBusy}
+      />
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { TOO_MANY_STOPS, type StopSpot } from "@/core/api/routes";
+import { tierAllowance } from "@/core/tierLimits";
+import { tick } from "../feedback/haptics";
+import { showToast } from "../feedback/toast";
+import { showUpgradePrompt } from "../feedback/upgradePrompt";
+import { useConnection } from "../network/connection";
+import { useSession } from "../session/sessionStore";
+import { requireForager } from "../session/signInGate";
+import { editDraft, removeStop, useDraft } from "./draftStore";
+
+/** A whole spot, or the little that a marker knows: the server fills in the rest. */
+export type AddableSpot = Pick<StopSpot, "id" | "lat" | "lng" | "snackType" | "visibility"> &
+  Partial<StopSpot> & { isWaiting?: boolean };
+
+function isPremium(): boolean {
+  return useSession.getState().user?.isPremium ?? false;
+}
+
+export function stopAllowance(): number {
+  return tierAllowance("routeStops", isPremium());
+}
+
+export function showStopLimit(): void {
+  if (isPremium()) showToast(TOO_MANY_STOPS, "info");
+  else showUpgradePrompt("routeStops");
+}
+
+function requireConnection(): boolean {
+  const { isOffline } = useConnection.getState();
+  if (isOffline) showToast("You're offline. Planning a route needs a connection.", "info");
+  return !isOffline;
+}
+
+/** Resolves to whether the spot is in the route afterwards, having told the user why not. */
+export async function addToRoute(given: AddableSpot): Promise<boolean> {
+  if (!requireConnection() || !(await requireForager())) return false;
+  const { stops } = useDraft.getState();
+  if (stops.some(({ spotId }) => spotId === given.id)) return true;
+  if (given.isWaiting) {
+    showToast("This spot can join a route once it has synced.", "info");
+    return false;
+  }
+  if (stops.length >= stopAllowance()) {
+    showStopLimit();
+    return false;
+  }
+  const spot = { plantName: null, description: "", seasonMonths: [], groupId: null, ...given };
+  editDraft({ stops: [...stops, { spotId: spot.id, spot }] });
+  tick();
+  return true;
+}
+
+export function removeFromRoute(spotId: string): void {
+  if (requireConnection()) removeStop(spotId);
+}

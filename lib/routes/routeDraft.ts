@@ -1,0 +1,54 @@
+import type { Itinerary, ItineraryRequest, NewRoute, SavedRoute } from "@/core/api/routes";
+import type { LatLng } from "@/core/geo";
+import type { TravelMode } from "@/core/travelModes";
+
+/** The route in the planner. Its legs and totals are always those of its present stops, or absent. */
+export interface RouteDraft extends Itinerary {
+  mode: TravelMode;
+  roundTrip: boolean;
+  /** Where the user stood, while "Start from here" is on. */
+  start: LatLng | null;
+  /** The saved route that it was opened from, as it is saved. */
+  saved: Omit<SavedRoute, keyof Itinerary | "createdAt"> | null;
+  /** What the last Optimise gained, until the next edit. */
+  optimisation: { savedS: number; previousSpotIds: string[] } | null;
+  /** On a trip that goes stop by stop: the keys of the visits handed to navigation so far. */
+  handedOver: string[];
+}
+
+export const UNPLANNED: Omit<Itinerary, "stops"> = { legs: [], distanceM: null, durationS: null };
+
+export const EMPTY_DRAFT: RouteDraft = {
+  ...UNPLANNED,
+  stops: [],
+  mode: "walk",
+  roundTrip: false,
+  start: null,
+  saved: null,
+  optimisation: null,
+  handedOver: [],
+};
+
+/** What a saved route keeps of a draft. */
+export function savableFields({
+  mode,
+  roundTrip,
+  stops,
+}: RouteDraft): Required<Omit<NewRoute, "name">> {
+  return { mode, roundTrip, stopSpotIds: stops.map(({ spotId }) => spotId) };
+}
+
+export function itineraryRequestOf(draft: RouteDraft): ItineraryRequest {
+  return { ...savableFields(draft), start: draft.start ?? undefined };
+}
+
+export function hasUnsavedChanges(draft: RouteDraft): boolean {
+  const { saved } = draft;
+  const { mode, roundTrip, stopSpotIds } = savableFields(draft);
+  if (stopSpotIds.length === 0) return false;
+  return (
+    mode !== saved?.mode ||
+    roundTrip !== saved.roundTrip ||
+    stopSpotIds.join() !== saved.stopSpotIds.join()
+  );
+}
