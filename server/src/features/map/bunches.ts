@@ -1,0 +1,84 @@
+import type { Bbox } from "@/core/geo";
+import { boxTouches, joinBounds } from "./boxes";
+import { sideAt } from "./squares";
+
+/** Some spots, added up. One of a single spot becomes a marker, and any other a cluster. */
+export interface Bunch {
+  count: number;
+  sumX: number;
+  sumY: number;
+  bounds: Bbox;
+}
+
+/** The map gathers spots by squares this wide on the screen. */
+export const SQUARE_POINTS = 64;
+
+/** Markers whose centres are nearer than this would overlap. */
+export const OVERLAP_POINTS = 42;
+
+/** A bunch's fate depends on nothing beyond three overlaps, so with this margin panning never changes it. */
+export const MARGIN_SQUARES = Math.ceil((3 * OVERLAP_POINTS) / SQUARE_POINTS);
+
+export function joinBunches(a: Bunch, b: Bunch): Bunch {
+  return {
+    count: a.count + b.count,
+    sumX: a.sumX + b.sumX,
+    sumY: a.sumY + b.sumY,
+    bounds: joinBounds(a.bounds, b.bounds),
+  };
+}
+
+export function totalCount(bunches: Bunch[]): number {
+  return bunches.reduce((total, { count }) => total + count, 0);
+}
+
+function addTo(bunches: Map<number, Bunch>, place: number, bunch: Bunch): void {
+  const known = bunches.get(place);
+  bunches.set(place, known ? joinBunches(known, bunch) : bunch);
+}
+
+function gapSquared(a: Bunch, b: Bunch): number {
+  return (a.sumX / a.count - b.sumX / b.count) ** 2 + (a.sumY / a.count - b.sumY / b.count) ** 2;
+}
+
+/**
+ * What a view shows: one bunch for each square of the level, with each joined to the largest
+ * neighbour that it would overlap, unless that one has itself joined another.
+ */
+export function gather(parts: Bunch[], level: number, view: Bbox): Bunch[] {
+  const side = sideAt(level);
+  const across = 1 << level;
+  const overlap = (side * OVERLAP_POINTS) / SQUARE_POINTS;
+  const neighbourSteps = [-across - 1, -across, -across + 1, -1, 1, across - 1, across, across + 1];
+
+  const bySquare = new Map<number, Bunch>();
+  for (const part of parts) {
+    const indexOf = (sum: number): number => Math.floor(sum / part.count / side);
+    addTo(bySquare, indexOf(part.sumY) * across + indexOf(part.sumX), part);
+  }
+
+  const leaders = new Map<number, number>();
+  for (const [place, bunch] of bySquare) {
+    let leader = place;
+    let leaderCount = bunch.count;
+    for (const step of neighbourSteps) {
+      const other = bySquare.get(place + step);
+      if (!other || gapSquared(bunch, other) >= overlap ** 2) continue;
+      if (other.count > leaderCount || (other.count === leaderCount && place + step < leader)) {
+        leader = place + step;
+        leaderCount = other.count;
+      }
+    }
+    leaders.set(place, leader);
+  }
+
+  const joined = new Map<number, Bunch>();
+  const inView = new Set<number>();
+  for (const [place, bunch] of bySquare) {
+    const leader = leaders.get(place) ?? place;
+    const home = leaders.get(leader) === leader ? leader : place;
+    addTo(joined, home, bunch);
+    if (boxTouches(view, bunch.bounds)) inView.add(home);
+  }
+  return [...joined].filter(([place]) => inView.has(place)).map(([, bunch]) => bunch);
+}

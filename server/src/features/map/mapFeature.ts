@@ -1,0 +1,38 @@
+import { notFound } from "@/core/api/errors";
+import { mapApi } from "@/core/api/map";
+import { SECOND_MS } from "@/core/time";
+import type { Context } from "../../context";
+import type { Feature } from "../../http/feature";
+import { route } from "../../http/route";
+import { requireMembership } from "../../policy/membership";
+import { openMapIndex } from "./mapIndex";
+import { foldMapChanges } from "./mapUpkeep";
+import { getMap } from "./mapView";
+import { listNearby } from "./nearbyList";
+
+export function mapFeature({ db }: Context): Feature {
+  const index = openMapIndex(db);
+
+  async function checkGroup(viewerId: string | null, groupId: string | undefined): Promise<void> {
+    if (groupId === undefined) return;
+    if (viewerId === null) throw notFound("group");
+    await requireMembership(db, groupId, viewerId);
+  }
+
+  return {
+    routes: [
+      route(mapApi.getMap, async ({ viewerId, query: { bbox, zoom, lat, lng, ...filters } }) => {
+        await checkGroup(viewerId, filters.groupId);
+        const origin = lat === undefined || lng === undefined ? undefined : { lat, lng };
+        return getMap(index, { ...filters, viewerId, origin }, bbox, zoom);
+      }),
+      route(mapApi.listNearby, async ({ viewerId, query }) => {
+        const { lat, lng, cursor, limit, ...filters } = query;
+        await checkGroup(viewerId, filters.groupId);
+        const search = { ...filters, viewerId, origin: { lat, lng } };
+        return listNearby(db, index, search, { cursor, limit });
+      }),
+    ],
+    jobs: [{ name: "fold map changes", everyMs: 5 * SECOND_MS, run: () => foldMapChanges(db) }],
+  };
+}

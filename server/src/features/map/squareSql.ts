@@ -1,0 +1,38 @@
+import { sql, type SQL } from "drizzle-orm";
+import { mapSquares } from "../../db/tables/mapCounts";
+import { sideAt } from "./squares";
+
+// The arithmetic of `squareId` in squares.ts, for the database.
+
+/** Half the number of keys in a square of this level. */
+export function halfRangeAt(level: number): number {
+  return sideAt(level) ** 2 / 2;
+}
+
+export function halfRangeOf(squareId: SQL): SQL {
+  return sql`(${squareId} & -${squareId})`;
+}
+
+/** Also true of the id of any square within, since that is one of its keys. */
+export function isInSquare(key: SQL, squareId: SQL): SQL {
+  const half = halfRangeOf(squareId);
+  return sql`(${key} >= ${squareId} - ${half} and ${key} < ${squareId} + ${half})`;
+}
+
+export function squareAround(key: SQL, halfRange: SQL): SQL {
+  return sql`(${key} & (-2 * ${halfRange}) | ${halfRange})`;
+}
+
+/** A table named `quarter` of four ids. */
+export function quarterIds(squareId: SQL): SQL {
+  return sql`lateral (select ${squareId} + step * (${halfRangeOf(squareId)} / 4) as id
+    from (values (-3), (-1), (1), (3)) steps (step)) quarter`;
+}
+
+export function isTallied(squareId: SQL): SQL {
+  return sql`exists (select from ${mapSquares} where ${mapSquares.id} = ${squareId})`;
+}
+
+export function keyArray(keys: number[]): SQL {
+  return sql`${sql.param(keys)}::int8[]`;
+}
