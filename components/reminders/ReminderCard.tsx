@@ -1,0 +1,76 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { remindersApi, type Reminder } from "@/core/api/reminders";
+import { monthName } from "@/core/seasons";
+import { spotTitle } from "@/core/snacks";
+import { useApiWrite } from "@/hooks/use-api-write";
+import { useIsOffline } from "@/hooks/use-is-offline";
+import { showToast } from "@/lib/feedback/toast";
+import { space } from "@/lib/theme/tokens";
+import { GlyphTile } from "../spots/GlyphTile";
+import { AppText } from "../ui/AppText";
+import { Card } from "../ui/Card";
+import { IconButton } from "../ui/IconButton";
+import { Toggle } from "../ui/Toggle";
+import { Touchable } from "../ui/Touchable";
+
+export function ReminderCard({ reminder }: { reminder: Reminder }): ReactNode {
+  const { spot, snackType, month, enabled } = reminder;
+  const isOffline = useIsOffline();
+  const update = useApiWrite(remindersApi.updateReminder);
+  const deletion = useApiWrite(remindersApi.deleteReminder, {
+    onSuccess: () => showToast("Reminder deleted"),
+  });
+  const title = spotTitle(spot ?? reminder);
+  const name = `${title} reminder for ${monthName(month)}`;
+
+  const summary = (
+    <>
+      <GlyphTile snackType={snackType} size={48} />
+      <View style={styles.text}>
+        <AppText variant="label" numberOfLines={2}>
+          {title}
+        </AppText>
+        <AppText variant="secondary" color="softInk">
+          Every 1 {monthName(month)}
+        </AppText>
+        {spot && (
+          <AppText variant="caption" color="softInk" numberOfLines={1}>
+            {spot.description}
+          </AppText>
+        )}
+      </View>
+    </>
+  );
+  return (
+    <Card style={styles.card}>
+      {spot ? (
+        <Touchable onPress={() => router.push(`/spot/${spot.id}`)} style={styles.summary}>
+          {summary}
+        </Touchable>
+      ) : (
+        <View style={styles.summary}>{summary}</View>
+      )}
+      <Toggle
+        label={name}
+        isOn={update.pendingInput?.body.enabled ?? enabled}
+        disabled={isOffline}
+        onChange={(isOn) => update.send({ params: reminder, body: { enabled: isOn } })}
+      />
+      <IconButton
+        icon="trash-outline"
+        label={`Delete ${name}`}
+        color="softInk"
+        disabled={isOffline || deletion.isPending}
+        onPress={() => deletion.send({ params: reminder })}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", gap: 0, padding: space.sm, paddingRight: 2 },
+  summary: { flex: 1, flexDirection: "row", alignItems: "center", gap: 12, marginRight: space.xs },
+  text: { flex: 1 },
+});

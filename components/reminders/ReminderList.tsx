@@ -1,0 +1,39 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { remindersApi } from "@/core/api/reminders";
+import { useApiPages } from "@/hooks/use-api-query";
+import { notifier } from "@/lib/notifications/notifier";
+import { SilencedBanner } from "../notifications/SilencedBanner";
+import { Notice } from "../ui/Notice";
+import { PagedList } from "../ui/PagedList";
+import { ReminderCard } from "./ReminderCard";
+
+export const REMINDERS_PITCH = {
+  icon: "notifications-outline",
+  title: "Set one from any spot",
+  message: "A reminder tells you each year when a favourite comes into season.",
+} as const;
+
+export function ReminderList(): ReactNode {
+  const banner = notifier.scheduleYearly ? (
+    <SilencedBanner kind="wantsSeasonReminders" />
+  ) : (
+    <Notice
+      tone="action"
+      icon="phone-portrait-outline"
+      text="Reminders ring in the phone app, not in a browser."
+    />
+  );
+  return (
+    <PagedList
+      query={useApiPages(remindersApi.listReminders, {})}
+      header={banner}
+      keyOf={(reminder) => reminder.id}
+      renderItem={(reminder) => <ReminderCard reminder={reminder} />}
+      empty={{
+        ...REMINDERS_PITCH,
+        action: { label: "Open the map", onPress: () => router.dismissTo("/") },
+      }}
+    />
+  );
+}

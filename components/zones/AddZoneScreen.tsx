@@ -1,0 +1,69 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { MAX_ZONE_NAME_LENGTH, UNNAMED_ZONE } from "@/core/api/zones";
+import { offsetBy } from "@/core/geo";
+import { useZoneForm } from "@/hooks/use-zone-form";
+import { radii } from "@/lib/theme/tokens";
+import { MapSurface } from "../map/MapSurface";
+import { PlaceSearch } from "../map/PlaceSearch";
+import { AppText } from "../ui/AppText";
+import { Button } from "../ui/Button";
+import { Card } from "../ui/Card";
+import { IconButton } from "../ui/IconButton";
+import { Screen } from "../ui/Screen";
+import { TextField } from "../ui/TextField";
+import { RadiusSlider } from "./RadiusSlider";
+
+export function AddZoneScreen(): ReactNode {
+  const { control, centre, setCentre, centreOnUser, radiusM, setRadiusM, save, isSaving } =
+    useZoneForm();
+  return (
+    <Screen
+      title="Add a watch zone"
+      footer={<Button label="Save zone" onPress={save} isBusy={isSaving} disabled={!centre} />}
+    >
+      <PlaceSearch
+        onChoose={setCentre}
+        near={centre}
+        beside={
+          <IconButton
+            icon="locate-outline"
+            label="Use my location"
+            look="floating"
+            color="action"
+            onPress={centreOnUser}
+          />
+        }
+      />
+      <MapSurface
+        fit={
+          centre ? [offsetBy(centre, radiusM, radiusM), offsetBy(centre, -radiusM, -radiusM)] : []
+        }
+        pin={centre}
+        circles={centre ? [{ centre, radiusM }] : []}
+        onPinMove={setCentre}
+        onPress={setCentre}
+        style={styles.map}
+      />
+      {!centre && (
+        <AppText color="softInk">Search for a place, or tap the map, to set the centre.</AppText>
+      )}
+      <Card style={styles.card}>
+        <RadiusSlider radiusM={radiusM} onChange={setRadiusM} />
+        <TextField
+          control={control}
+          name="name"
+          label="Name"
+          placeholder={UNNAMED_ZONE}
+          countsTo={MAX_ZONE_NAME_LENGTH}
+          onSubmitEditing={save}
+        />
+      </Card>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { height: 300, borderRadius: radii.card },
+  card: { gap: 18, padding: 20 },
+});

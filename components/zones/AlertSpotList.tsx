@@ -1,0 +1,22 @@
+import type { ReactNode } from "react";
+import { zonesApi } from "@/core/api/zones";
+import { useApiPages } from "@/hooks/use-api-query";
+import { SpotCard } from "../spots/SpotCard";
+import { PagedList } from "../ui/PagedList";
+
+const GONE = {
+  icon: "eye-off-outline",
+  title: "These spots are unavailable",
+  message: "They have been removed since the alert was sent.",
+} as const;
+
+export function AlertSpotList({ pushId }: { pushId: string }): ReactNode {
+  return (
+    <PagedList
+      query={useApiPages(zonesApi.listPushSpots, { params: { id: pushId } })}
+      keyOf={(spot) => spot.id}
+      renderItem={(spot) => <SpotCard spot={spot} />}
+      empty={GONE}
+    />
+  );
+}

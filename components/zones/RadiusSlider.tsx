@@ -1,0 +1,60 @@
+import Slider from "@react-native-community/slider";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { ZONE_RADIUS_M } from "@/core/api/zones";
+import { useDistanceFormat } from "@/hooks/use-distance-format";
+import { colors, TOUCH_SIZE } from "@/lib/theme/tokens";
+import { Field } from "../ui/Field";
+import { IconButton } from "../ui/IconButton";
+import { Row } from "../ui/Row";
+
+const STEP_M = 500;
+
+export function RadiusSlider({
+  radiusM,
+  onChange,
+}: {
+  radiusM: number;
+  onChange: (radiusM: number) => void;
+}): ReactNode {
+  const radius = useDistanceFormat()(radiusM);
+  const { min, max } = ZONE_RADIUS_M;
+  return (
+    <Field label="Radius" summary={radius}>
+      <Row gap={12}>
+        <IconButton
+          icon="remove"
+          label="Smaller radius"
+          look="tinted"
+          disabled={radiusM <= min}
+          onPress={() => onChange(radiusM - STEP_M)}
+        />
+        <Slider
+          aria-label="Radius"
+          aria-valuemin={min}
+          aria-valuemax={max}
+          aria-valuenow={radiusM}
+          aria-valuetext={radius}
+          minimumValue={min}
+          maximumValue={max}
+          step={STEP_M}
+          value={radiusM}
+          onValueChange={(value) => onChange(Math.round(value))}
+          minimumTrackTintColor={colors.action}
+          maximumTrackTintColor={colors.muted}
+          thumbTintColor={colors.action}
+          style={styles.slider}
+        />
+        <IconButton
+          icon="add"
+          label="Larger radius"
+          look="tinted"
+          disabled={radiusM >= max}
+          onPress={() => onChange(radiusM + STEP_M)}
+        />
+      </Row>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({ slider: { flex: 1, height: TOUCH_SIZE } });

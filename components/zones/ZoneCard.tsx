@@ -1,0 +1,64 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { placesApi } from "@/core/api/places";
+import { zonesApi, type Zone } from "@/core/api/zones";
+import { formatCoordinates } from "@/core/geo";
+import { useApiQuery } from "@/hooks/use-api-query";
+import { useApiWrite } from "@/hooks/use-api-write";
+import { useDistanceFormat } from "@/hooks/use-distance-format";
+import { useIsOffline } from "@/hooks/use-is-offline";
+import { askToConfirm } from "@/lib/feedback/confirmation";
+import { space } from "@/lib/theme/tokens";
+import { Card } from "../ui/Card";
+import { IconButton } from "../ui/IconButton";
+import { MenuRow } from "../ui/MenuRow";
+import { Row } from "../ui/Row";
+import { Toggle } from "../ui/Toggle";
+
+export function ZoneCard({ zone }: { zone: Zone }): ReactNode {
+  const isOffline = useIsOffline();
+  const formatDistance = useDistanceFormat();
+  const place = useApiQuery(placesApi.namePlace, { query: { lat: zone.lat, lng: zone.lng } });
+  const update = useApiWrite(zonesApi.updateZone);
+  const deletion = useApiWrite(zonesApi.deleteZone);
+
+  const askToDelete = async (): Promise<void> => {
+    const isConfirmed = await askToConfirm({
+      title: `Delete “${zone.name}”?`,
+      message: "You will no longer hear about new spots there.",
+      confirmLabel: "Delete zone",
+      isDestructive: true,
+    });
+    if (isConfirmed) deletion.send({ params: zone });
+  };
+  const controls = (
+    <Row gap={0}>
+      <Toggle
+        label={`Alerts for ${zone.name}`}
+        isOn={update.pendingInput?.body?.active ?? zone.active}
+        disabled={isOffline}
+        onChange={(active) => update.send({ params: zone, body: { active } })}
+      />
+      <IconButton
+        icon="trash-outline"
+        label={`Delete ${zone.name}`}
+        color="softInk"
+        disabled={isOffline || deletion.isPending}
+        onPress={askToDelete}
+      />
+    </Row>
+  );
+
+  return (
+    <Card style={styles.card}>
+      <MenuRow
+        icon="radio-outline"
+        title={zone.name}
+        subtitle={`${formatDistance(zone.radiusM)} around ${place.data?.name ?? formatCoordinates(zone)}`}
+        trailing={controls}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { padding: space.sm, paddingRight: 2 } });

@@ -1,0 +1,28 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { zonesApi } from "@/core/api/zones";
+import { useApiPages } from "@/hooks/use-api-query";
+import { SilencedBanner } from "../notifications/SilencedBanner";
+import { PagedList } from "../ui/PagedList";
+import { ZoneCard } from "./ZoneCard";
+
+export const ZONES_PITCH = {
+  icon: "radio-outline",
+  title: "Hear about new spots nearby",
+  message: "Watch the area around your home or work, and get an alert when someone adds a spot.",
+} as const;
+
+export function ZoneList(): ReactNode {
+  return (
+    <PagedList
+      query={useApiPages(zonesApi.listZones, {})}
+      header={<SilencedBanner kind="wantsZoneAlerts" />}
+      keyOf={(zone) => zone.id}
+      renderItem={(zone) => <ZoneCard zone={zone} />}
+      empty={{
+        ...ZONES_PITCH,
+        action: { label: "Add a zone", onPress: () => router.push("/zone/new") },
+      }}
+    />
+  );
+}
