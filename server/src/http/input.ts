@@ -4,7 +4,19 @@ import type { z } from "zod";
 import type { Endpoint } from "@/core/api/endpoint";
 import { Refusal } from "@/core/api/errors";
 
-export const MAX_JSON_BYTES = 100_000;
+const MAX_JSON_BYTES = 100_000;
+const MAX_JSON_DEPTH = 8;
+const MAX_LIST_LENGTH = 2000;
+
+function refuseOversizedShape(value: unknown, depth: number = 1): void {
+  if (typeof value !== "object" || value === null) return;
+  if (depth > MAX_JSON_DEPTH)
+    throw new Refusal("too_large", `A request can nest at most ${MAX_JSON_DEPTH} levels deep.`);
+  const items = Object.values(value);
+  if (items.length > MAX_LIST_LENGTH)
+    throw new Refusal("too_large", `A list can hold at most ${MAX_LIST_LENGTH} items.`);
+  for (const item of items) refuseOversizedShape(item, depth + 1);
+}
 
 /** Parses one part of a request, or refuses it with the first message for each field. */
 export function parseInput(schema: z.ZodType | undefined, input: unknown): unknown {
@@ -38,6 +50,8 @@ export function bodyReader({
         ? new Refusal("too_large", tooLarge)
         : new Refusal("invalid", unreadable);
     });
-    return upload ? (request.body ?? Buffer.alloc(0)) : parseInput(body, request.body ?? {});
+    if (upload) return request.body ?? Buffer.alloc(0);
+    refuseOversizedShape(request.body);
+    return parseInput(body, request.body ?? {});
   };
 }
