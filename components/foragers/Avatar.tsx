@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import type { Forager } from "@/core/api/foragers";
 import { colors, fonts, radii, snackColors } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
+import { CosmeticArt } from "./CosmeticArt";
 
 // Each carries white text at a contrast of 4.5 or more.
 const FILLS = [
@@ -12,6 +13,9 @@ const FILLS = [
   snackColors.plum,
   snackColors.nut,
 ];
+
+// A frame hangs over the edge, so that framed and bare avatars line up.
+const FRAME_SCALE = 1.32;
 
 /** `forager` is null for a deleted account. */
 export function Avatar({
@@ -33,10 +37,14 @@ export function Avatar({
       >
         {forager?.handle[0].toUpperCase() ?? "?"}
       </AppText>
+      {forager && (
+        <CosmeticArt id={forager.avatarFrameId} size={size * FRAME_SCALE} style={styles.frame} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   disc: { alignItems: "center", justifyContent: "center", borderRadius: radii.pill },
+  frame: { position: "absolute" },
 });

@@ -17,6 +17,7 @@ const groupSchema = z
     ownerId: idField,
     name: z.string(),
     inviteCode: z.string().nullable().describe("Null for everyone but the owner"),
+    inviteLink: z.string().nullable(),
     role: roleField.describe("The caller's"),
     memberCount: z.int(),
     spotCount: z.int(),

@@ -76,7 +76,7 @@ export function previewInvite(
 export function joinGroup(context: Context, userId: string, inviteCode: string): Promise<Group> {
   return withInvitedGroup(context, userId, inviteCode, async (turn, { id }) => {
     await addMember(turn, id);
-    return getGroup(turn.tx, userId, id);
+    return getGroup({ ...context, db: turn.tx }, userId, id);
   });
 }
 
@@ -85,6 +85,6 @@ export function regenerateCode(context: Context, ownerId: string, id: string): P
     await lockOwnGroup(tx, ownerId, id);
     await tx.update(groups).set({ inviteCode: newInviteCode() }).where(eq(groups.id, id));
     await tx.delete(groupRemovals).where(eq(groupRemovals.groupId, id));
-    return getGroup(tx, ownerId, id);
+    return getGroup({ ...context, db: tx }, ownerId, id);
   });
 }

@@ -19,7 +19,7 @@ export function createGroup(context: Context, ownerId: string, name: string): Pr
       .returning({ id: groups.id });
     await addMember(turn, id);
     await drawOnQuota(turn, "groups", context.settings);
-    return getGroup(turn.tx, ownerId, id);
+    return getGroup({ ...context, db: turn.tx }, ownerId, id);
   });
 }
 
@@ -33,7 +33,7 @@ export function handOverGroup(
     await lockOwnGroup(tx, ownerId, id);
     if (!(await tx.$count(memberships, isMembership(id, heirId)))) throw notFound("member");
     await tx.update(groups).set({ ownerId: heirId }).where(eq(groups.id, id));
-    return getGroup(tx, ownerId, id);
+    return getGroup({ ...context, db: tx }, ownerId, id);
   });
 }
 

@@ -4,6 +4,7 @@ import type { Group, Member } from "@/core/api/groups";
 import type { Page, PageQuery } from "@/core/api/paging";
 import type { Spot } from "@/core/api/spots";
 import type { LatLng } from "@/core/geo";
+import type { Context } from "../../context";
 import type { Db } from "../../db/database";
 import { foragerColumns, toForager } from "../../db/foragerView";
 import { afterTimeCursor, timeKey, toPage } from "../../db/paging";
@@ -13,6 +14,7 @@ import { users } from "../../db/tables/users";
 import { requireMembership } from "../../policy/membership";
 import { canSeeSpot, groupIdsOf } from "../../policy/spotSight";
 import { listNewestSpots } from "../spots/newestSpots";
+import { inviteLink } from "./invitePage";
 
 /** True of the rows of `groups` that the user belongs to. */
 export function hasMember(userId: string): SQL {
@@ -20,7 +22,7 @@ export function hasMember(userId: string): SQL {
 }
 
 async function findGroups(
-  db: Db,
+  { db, settings }: Context,
   viewerId: string,
   where: SQL | undefined,
   limit: number,
@@ -52,27 +54,28 @@ async function findGroups(
     .orderBy(desc(groups.createdAt), desc(groups.id))
     .limit(limit);
 
-  return rows.map(({ group, corners, ...counts }) => ({
+  return rows.map(({ group: { inviteCode, ...group }, corners, ...counts }) => ({
     ...group,
     ...counts,
-    inviteCode: group.ownerId === viewerId ? group.inviteCode : null,
-    role: group.ownerId === viewerId ? "owner" : "member",
+    ...(group.ownerId === viewerId
+      ? { role: "owner", inviteCode, inviteLink: inviteLink(settings, inviteCode) }
+      : { role: "member", inviteCode: null, inviteLink: null }),
     corners: counts.spotCount > 0 ? corners : [],
     createdAt: group.createdAt.toISOString(),
   }));
 }
 
 export async function listGroups(
-  db: Db,
+  context: Context,
   viewerId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Group>> {
-  const found = await findGroups(db, viewerId, afterTimeCursor(cursor, groups), limit + 1);
+  const found = await findGroups(context, viewerId, afterTimeCursor(cursor, groups), limit + 1);
   return toPage(found, limit, timeKey);
 }
 
-export async function getGroup(db: Db, viewerId: string, id: string): Promise<Group> {
-  const [group] = await findGroups(db, viewerId, eq(groups.id, id), 1);
+export async function getGroup(context: Context, viewerId: string, id: string): Promise<Group> {
+  const [group] = await findGroups(context, viewerId, eq(groups.id, id), 1);
   if (!group) throw notFound("group");
   return group;
 }

@@ -6,12 +6,14 @@ import { joinGroup, previewInvite, regenerateCode } from "./groupInvites";
 import { removeMember } from "./groupMembers";
 import { createGroup, deleteGroup, handOverGroup } from "./groupOwnership";
 import { getGroup, listGroups, listGroupSpots, listMembers } from "./groupReads";
+import { invitePage } from "./invitePage";
 
 export function groupsFeature(context: Context): Feature {
   const { db } = context;
   return {
+    pages: invitePage(context.settings),
     routes: [
-      route(groupsApi.listGroups, ({ viewerId, query }) => listGroups(db, viewerId, query)),
+      route(groupsApi.listGroups, ({ viewerId, query }) => listGroups(context, viewerId, query)),
       route(groupsApi.createGroup, ({ viewerId, body }) =>
         createGroup(context, viewerId, body.name),
       ),
@@ -21,7 +23,7 @@ export function groupsFeature(context: Context): Feature {
       route(groupsApi.joinGroup, ({ viewerId, body }) =>
         joinGroup(context, viewerId, body.inviteCode),
       ),
-      route(groupsApi.getGroup, ({ viewerId, params }) => getGroup(db, viewerId, params.id)),
+      route(groupsApi.getGroup, ({ viewerId, params }) => getGroup(context, viewerId, params.id)),
       route(groupsApi.deleteGroup, ({ viewerId, params }) =>
         deleteGroup(context, viewerId, params.id),
       ),

@@ -1,7 +1,7 @@
 import { and, desc, eq, gt, isNull, sql } from "drizzle-orm";
 import { z } from "zod";
-import type { LeaderboardQuery, Standing } from "@/core/api/leaderboards";
 import { idField } from "@/core/api/fields";
+import type { LeaderboardQuery, Standing } from "@/core/api/leaderboards";
 import type { Page } from "@/core/api/paging";
 import { utcMonthOf } from "@/core/time";
 import type { Context } from "../../context";

@@ -1,0 +1,56 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { feedApi, type FeedItem } from "@/core/api/feed";
+import { useApiPages } from "@/hooks/use-api-query";
+import { formatAge } from "@/lib/format/dates";
+import { colors, radii, space } from "@/lib/theme/tokens";
+import { ForagerName } from "../foragers/ForagerName";
+import { SpotRow } from "../spots/SpotRow";
+import { AppText } from "../ui/AppText";
+import { Card } from "../ui/Card";
+import { PagedList } from "../ui/PagedList";
+
+const DEEDS = { spot: "pinned a spot", comment: "commented" };
+
+function FeedCard({
+  item: { kind, author, spot, text, createdAt },
+}: {
+  item: FeedItem;
+}): ReactNode {
+  return (
+    <Card style={styles.card}>
+      <ForagerName forager={author} detail={`${DEEDS[kind]} · ${formatAge(createdAt)}`} />
+      {text !== null && <AppText style={styles.comment}>{text}</AppText>}
+      <SpotRow spot={spot} />
+    </Card>
+  );
+}
+
+export function Feed({ onOpenLeaderboards }: { onOpenLeaderboards: () => void }): ReactNode {
+  return (
+    <PagedList
+      query={useApiPages(feedApi.listFeed, {})}
+      keyOf={({ kind, id }) => kind + id}
+      renderItem={(item) => <FeedCard item={item} />}
+      empty={{
+        icon: "newspaper-outline",
+        title: "Follow foragers to see their finds",
+        message: "Their new spots and comments will show here.",
+        action: { label: "See the leaderboards", onPress: onOpenLeaderboards },
+        secondAction: { label: "Search by handle", onPress: () => router.push("/foragers") },
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 2, paddingTop: space.sm, paddingBottom: 4, paddingHorizontal: 14 },
+  comment: {
+    marginTop: 4,
+    paddingVertical: 8,
+    paddingHorizontal: 12,
+    borderRadius: radii.control,
+    backgroundColor: colors.page,
+  },
+});

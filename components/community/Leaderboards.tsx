@@ -1,0 +1,65 @@
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { leaderboardsApi, type LeaderboardQuery } from "@/core/api/leaderboards";
+import { useApiPages } from "@/hooks/use-api-query";
+import { useIsOffline } from "@/hooks/use-is-offline";
+import { formatAge } from "@/lib/format/dates";
+import { space } from "@/lib/theme/tokens";
+import { AppText } from "../ui/AppText";
+import { PagedList } from "../ui/PagedList";
+import { Row } from "../ui/Row";
+import { SegmentedControl } from "../ui/SegmentedControl";
+import { StandingCard } from "./StandingCard";
+
+const PERIODS = [
+  { value: "month", label: "This month" },
+  { value: "allTime", label: "All time" },
+] as const;
+
+const SCOPES = [
+  { value: "global", label: "Global" },
+  { value: "followed", label: "Following" },
+] as const;
+
+export function Leaderboards(): ReactNode {
+  const isOffline = useIsOffline();
+  const [period, setPeriod] = useState<LeaderboardQuery["period"]>("month");
+  const [scope, setScope] = useState<LeaderboardQuery["scope"]>("global");
+  const standings = useApiPages(leaderboardsApi.listStandings, { query: { period, scope } });
+
+  const header = (
+    <Row wraps style={styles.switches}>
+      <View style={styles.switch}>
+        <SegmentedControl label="Period" segments={PERIODS} value={period} onChange={setPeriod} />
+      </View>
+      <View style={styles.switch}>
+        <SegmentedControl label="Scope" segments={SCOPES} value={scope} onChange={setScope} />
+      </View>
+      {isOffline && standings.data && (
+        <AppText variant="secondary" color="softInk" style={styles.age}>
+          Updated {formatAge(standings.dataUpdatedAt)}
+        </AppText>
+      )}
+    </Row>
+  );
+  return (
+    <PagedList
+      query={standings}
+      header={header}
+      // Someone who loses Snackberries between two pages can be on both.
+      keyOf={({ forager, earned }) => `${forager.id} ${earned}`}
+      renderItem={(standing) => <StandingCard standing={standing} />}
+      empty={{
+        icon: "trophy-outline",
+        title: "No Snackberries earned yet",
+        message: "Pin a spot, rate one or log a harvest to take first place.",
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  switches: { rowGap: space.xs },
+  switch: { flexGrow: 1, maxWidth: "100%" },
+  age: { width: "100%" },
+});

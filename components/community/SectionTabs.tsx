@@ -1,0 +1,55 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { colors, space } from "@/lib/theme/tokens";
+import { AppText } from "../ui/AppText";
+import { Row } from "../ui/Row";
+import { Touchable } from "../ui/Touchable";
+
+interface SectionTabsProps<Section> {
+  sections: readonly Section[];
+  chosen: Section;
+  onChoose: (section: Section) => void;
+}
+
+export function SectionTabs<Section extends string>({
+  sections,
+  chosen,
+  onChoose,
+}: SectionTabsProps<Section>): ReactNode {
+  return (
+    <Row role="tablist" gap={0} wraps style={styles.tabs}>
+      {sections.map((section) => (
+        <Touchable
+          key={section}
+          role="tab"
+          aria-selected={section === chosen}
+          onPress={() => onChoose(section)}
+          style={[styles.tab, section === chosen && styles.chosen]}
+        >
+          <AppText variant="label" color={section === chosen ? "action" : "softInk"}>
+            {section}
+          </AppText>
+        </Touchable>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: {
+    marginBottom: space.xs,
+    paddingHorizontal: space.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+  },
+  tab: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    marginBottom: -1,
+    paddingHorizontal: space.xs,
+    borderBottomWidth: 3,
+    borderBottomColor: "transparent",
+  },
+  chosen: { borderBottomColor: colors.action },
+});

@@ -1,0 +1,19 @@
+import type { ReactNode } from "react";
+import { followsApi } from "@/core/api/follows";
+import { useApiPages } from "@/hooks/use-api-query";
+import { ForagerList } from "./ForagerList";
+import { UnblockButton } from "./UnblockButton";
+
+export function BlockedList(): ReactNode {
+  return (
+    <ForagerList
+      query={useApiPages(followsApi.listBlocked, {})}
+      trailingOf={(forager) => <UnblockButton forager={forager} />}
+      empty={{
+        icon: "ban-outline",
+        title: "You haven't blocked anyone",
+        message: "You can block a forager from the menu on their profile.",
+      }}
+    />
+  );
+}

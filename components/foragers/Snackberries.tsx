@@ -1,0 +1,28 @@
+import type { ReactNode } from "react";
+import Snackberry from "@/assets/snackberry.svg";
+import { countOf } from "@/core/text";
+import { textStyles } from "@/lib/theme/tokens";
+import { AppText } from "../ui/AppText";
+import { Row } from "../ui/Row";
+
+interface SnackberriesProps {
+  amount: number;
+  variant?: "label" | "panelTitle" | "screenTitle";
+}
+
+export function Snackberries({ amount, variant = "label" }: SnackberriesProps): ReactNode {
+  const size = textStyles[variant].fontSize;
+  return (
+    <Row
+      accessible
+      role="img"
+      aria-label={countOf(amount, "Snackberry", "Snackberries")}
+      gap={size / 4}
+    >
+      <Snackberry width={size} height={size} />
+      <AppText variant={variant} color="berry">
+        {amount.toLocaleString("en")}
+      </AppText>
+    </Row>
+  );
+}

@@ -1,0 +1,66 @@
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { groupsApi, type Group, type Member } from "@/core/api/groups";
+import type { Spot } from "@/core/api/spots";
+import { useApiPages } from "@/hooks/use-api-query";
+import { useGroupActions } from "@/hooks/use-group-actions";
+import { space } from "@/lib/theme/tokens";
+import { SpotCard } from "../spots/SpotCard";
+import { BandPage } from "../ui/BandPage";
+import { OfflineBanner } from "../ui/OfflineBanner";
+import { PagedList } from "../ui/PagedList";
+import { SegmentedControl } from "../ui/SegmentedControl";
+import { GroupCover } from "./GroupCover";
+import { GroupMenu } from "./GroupMenu";
+import { InviteCard } from "./InviteCard";
+import { MemberCard } from "./MemberCard";
+
+const LISTS = [
+  { value: "spots", label: "Spots", icon: "location-outline" },
+  { value: "members", label: "Members", icon: "people-outline" },
+] as const;
+
+export function GroupDetail({ group }: { group: Group }): ReactNode {
+  const [shown, setShown] = useState<"spots" | "members">("spots");
+  const actions = useGroupActions(group);
+  const input = { params: { id: group.id } };
+  const spots = useApiPages(groupsApi.listGroupSpots, input);
+  const members = useApiPages(groupsApi.listMembers, input);
+
+  const header = (
+    <View style={styles.header}>
+      <GroupCover
+        group={group}
+        menu={
+          <GroupMenu group={group} actions={actions} onShowMembers={() => setShown("members")} />
+        }
+      />
+      <OfflineBanner />
+      <InviteCard group={group} />
+      <SegmentedControl label="List" segments={LISTS} value={shown} onChange={setShown} />
+    </View>
+  );
+  return (
+    <BandPage statusBarColor="page">
+      <PagedList<Spot | Member>
+        query={shown === "spots" ? spots : members}
+        header={header}
+        keyOf={({ id }) => id}
+        renderItem={(item) =>
+          "handle" in item ? (
+            <MemberCard member={item} actions={group.role === "owner" ? actions : null} />
+          ) : (
+            <SpotCard spot={item} />
+          )
+        }
+        empty={{
+          icon: "location-outline",
+          title: "No group spots yet",
+          message: "When you add or edit a spot, choose Group under “Who can see it”.",
+        }}
+      />
+    </BandPage>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: space.sm } });

@@ -1,0 +1,75 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { groupsApi } from "@/core/api/groups";
+import { useApiQuery } from "@/hooks/use-api-query";
+import { useApiWrite } from "@/hooks/use-api-write";
+import { useIsOffline } from "@/hooks/use-is-offline";
+import { showToast } from "@/lib/feedback/toast";
+import { goBack } from "@/lib/navigation";
+import { ForagerName } from "../foragers/ForagerName";
+import { AppText } from "../ui/AppText";
+import { Button } from "../ui/Button";
+import { Card } from "../ui/Card";
+import { EmptyState } from "../ui/EmptyState";
+import { QueryState } from "../ui/QueryState";
+import { GroupSummary } from "./GroupSummary";
+
+/** Shows what an invite leads to, and asks before joining. */
+export function InvitePrompt({ inviteCode }: { inviteCode: string }): ReactNode {
+  const isOffline = useIsOffline();
+  const input = { body: { inviteCode } };
+  const preview = useApiQuery(groupsApi.previewInvite, input, { isKeptOffline: false });
+  const join = useApiWrite(groupsApi.joinGroup, {
+    onSuccess: ({ id, name }) => {
+      router.replace(`/group/${id}`);
+      showToast(`You have joined ${name}.`);
+    },
+  });
+
+  if (preview.error && !preview.error.isPassing) {
+    return (
+      <EmptyState
+        icon="key-outline"
+        title="This invite can't be used"
+        message={preview.error.message}
+        action={{ label: "Open the map", onPress: () => router.dismissTo("/") }}
+      />
+    );
+  }
+  return (
+    <QueryState query={preview} skeletons={1}>
+      {(invite) => (
+        <Card style={styles.card}>
+          <GroupSummary group={invite} isHeading />
+          <ForagerName forager={invite.owner} detail="Owner" />
+          {invite.isMember ? (
+            <>
+              <AppText color="softInk">You are a member already.</AppText>
+              <Button
+                label="Open group"
+                onPress={() => router.replace(`/group/${invite.groupId}`)}
+              />
+            </>
+          ) : (
+            <>
+              <AppText color="softInk">
+                Members see each other and the spots shared with the group. Your private spots stay
+                private.
+              </AppText>
+              <Button
+                label="Join group"
+                isBusy={join.isPending}
+                disabled={isOffline}
+                onPress={() => join.send(input)}
+              />
+              <Button label="Not now" tone="plain" isCompact onPress={goBack} />
+            </>
+          )}
+        </Card>
+      )}
+    </QueryState>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: 12, padding: 20 } });

@@ -1,0 +1,56 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { colors, space } from "@/lib/theme/tokens";
+import { Snackberries } from "../foragers/Snackberries";
+import { AppText } from "../ui/AppText";
+import { Row } from "../ui/Row";
+import { Touchable } from "../ui/Touchable";
+
+interface ProfileFiguresProps {
+  id: string;
+  balance: number;
+  /** Left out until they are known. */
+  followerCount?: number;
+  followingCount?: number;
+}
+
+export function ProfileFigures({
+  id,
+  balance,
+  followerCount,
+  followingCount,
+}: ProfileFiguresProps): ReactNode {
+  const lists = [
+    { label: "Followers", count: followerCount, href: `/forager/${id}/followers` },
+    { label: "Following", count: followingCount, href: `/forager/${id}/following` },
+  ] as const;
+  return (
+    <Row gap={0} wraps style={styles.strip}>
+      <View style={styles.figure}>
+        <Snackberries amount={balance} variant="panelTitle" />
+        <AppText aria-hidden variant="caption" color="softInk">
+          Snackberries
+        </AppText>
+      </View>
+      {lists.map(({ label, count, href }) => (
+        <Touchable key={label} onPress={() => router.push(href)} style={styles.figure}>
+          <AppText variant="panelTitle">{count?.toLocaleString("en") ?? "–"}</AppText>
+          <AppText variant="caption" color="softInk">
+            {label}
+          </AppText>
+        </Touchable>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    marginBottom: -space.xs,
+    paddingTop: 12,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
+  figure: { flexGrow: 1, minWidth: "33%", alignItems: "center", justifyContent: "center" },
+});

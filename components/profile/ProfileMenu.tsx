@@ -1,0 +1,56 @@
+import { router, type Href } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { countOf } from "@/core/text";
+import { useOutboxItems } from "@/hooks/use-outbox";
+import { useUser } from "@/hooks/use-user";
+import { space } from "@/lib/theme/tokens";
+import { Card } from "../ui/Card";
+import { MenuRow, type MenuRowProps } from "../ui/MenuRow";
+import { Pill } from "../ui/Pill";
+
+function MenuLink({ href, ...row }: MenuRowProps & { href: Href }): ReactNode {
+  return <MenuRow {...row} onPress={() => router.push(href)} />;
+}
+
+export function ProfileMenu(): ReactNode {
+  const user = useUser();
+  const unsent = useOutboxItems().length;
+  return (
+    <>
+      {user && (
+        <Card style={styles.group}>
+          <MenuLink href="/collections" icon="bookmark-outline" title="Collections" />
+          <MenuLink href="/watch-zones" icon="radio-outline" title="Watch zones" />
+          <MenuLink href="/reminders" icon="notifications-outline" title="Reminders" />
+          <MenuLink
+            href="/outbox"
+            icon="cloud-upload-outline"
+            title="Outbox"
+            trailing={
+              unsent > 0 ? <Pill label={countOf(unsent, "item")} tone="caution" /> : undefined
+            }
+          />
+        </Card>
+      )}
+      <Card style={styles.group}>
+        {user && <MenuLink href="/shop" icon="storefront-outline" title="Shop" />}
+        {user && (
+          <MenuLink
+            href="/upgrade"
+            icon="sparkles-outline"
+            title={user.isPremium ? "Your Premium" : "Upgrade"}
+          />
+        )}
+        {user?.isAdmin && (
+          <MenuLink href="/review" icon="shield-checkmark-outline" title="Review reports" />
+        )}
+        <MenuLink href="/settings" icon="settings-outline" title="Settings" />
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: 0, paddingVertical: space.xs, paddingHorizontal: 12 },
+});

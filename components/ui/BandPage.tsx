@@ -1,0 +1,64 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { use, type PropsWithChildren, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { goBack } from "@/lib/navigation";
+import { colors, space, TOUCH_SIZE, type ColorName } from "@/lib/theme/tokens";
+import { AppText } from "./AppText";
+import { IconButton } from "./IconButton";
+import { Row } from "./Row";
+
+function useIsTab(): boolean {
+  return use(BottomTabBarHeightContext) !== undefined;
+}
+
+/** Holds a scrolling page that starts with a band or cover, and keeps the status bar legible over it. */
+export function BandPage({
+  statusBarColor = "action",
+  children,
+}: PropsWithChildren<{ statusBarColor?: ColorName }>): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.page, { paddingBottom: useIsTab() ? 0 : insets.bottom }]}>
+      {children}
+      <View
+        style={[styles.statusBar, { height: insets.top, backgroundColor: colors[statusBarColor] }]}
+      />
+    </View>
+  );
+}
+
+/** A band's heading: a way back, the title and at most one button. */
+export function BandTitle({ title, action }: { title: string; action?: ReactNode }): ReactNode {
+  return (
+    <Row style={styles.heading}>
+      {!useIsTab() && (
+        <IconButton
+          icon="arrow-back"
+          label="Back"
+          color="surface"
+          onPress={goBack}
+          style={styles.back}
+        />
+      )}
+      <AppText
+        role="heading"
+        variant="screenTitle"
+        color="surface"
+        maxFontSizeMultiplier={1.4}
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+      {action}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
+  statusBar: { position: "absolute", width: "100%" },
+  heading: { minHeight: TOUCH_SIZE },
+  back: { marginLeft: -space.sm },
+  title: { flex: 1 },
+});
