@@ -9,6 +9,7 @@ import {
 } from "@/lib/outbox/outboxItem";
 import { useOutboxState } from "@/lib/outbox/outboxState";
 import { runOutbox } from "@/lib/outbox/outboxStore";
+import { useIsOffline } from "./use-is-offline";
 
 /** Sends the outbox and keeps the offline cache true, for as long as the app is open. */
 export function useOfflineUpkeep(): void {
@@ -27,4 +28,10 @@ export function useQueued<Kind extends OutboxKind>(kind: Kind): ItemOfKind<Kind>
 
 export function useIsOutboxLoaded(): boolean {
   return useOutboxState(({ isLoaded }) => isLoaded);
+}
+
+/** True while offline if `editedId` names something that has synced, whose edits are not queued. */
+export function useNeedsConnection(editedId: string | undefined): boolean {
+  const isQueued = useOutboxItems().some(({ body }) => body.id === editedId);
+  return useIsOffline() && editedId !== undefined && !isQueued;
 }

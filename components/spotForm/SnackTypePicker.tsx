@@ -20,13 +20,23 @@ export function SnackTypePicker({ value, onChange, error }: SnackTypePickerProps
   const [isGridOpen, setIsGridOpen] = useState(false);
   // A type that was not chosen in the strip leads it, so that the choice is in view.
   const [leader, setLeader] = useState(value);
+  const [inView, setInView] = useState(value);
+  const [tapped, setTapped] = useState<SnackType>();
+  if (value !== inView) {
+    setInView(value);
+    if (value !== tapped) setLeader(value);
+  }
   const stripOrder = leader
     ? [leader, ...SNACK_TYPES.filter((type) => type !== leader)]
     : SNACK_TYPES;
 
   const chooseInGrid = (snackType: SnackType): void => {
     setIsGridOpen(false);
-    setLeader(snackType);
+    setTapped(undefined);
+    onChange(snackType);
+  };
+  const chooseInStrip = (snackType: SnackType): void => {
+    setTapped(snackType);
     onChange(snackType);
   };
   const tile = (snackType: SnackType, isInGrid: boolean): ReactNode => (
@@ -35,7 +45,7 @@ export function SnackTypePicker({ value, onChange, error }: SnackTypePickerProps
       role="radio"
       label={snackLabel(snackType)}
       isChosen={snackType === value}
-      onPress={() => (isInGrid ? chooseInGrid : onChange)(snackType)}
+      onPress={() => (isInGrid ? chooseInGrid : chooseInStrip)(snackType)}
       style={[styles.tile, isInGrid && styles.gridTile]}
     >
       <SnackGlyph snackType={snackType} size={34} />

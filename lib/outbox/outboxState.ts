@@ -1,6 +1,6 @@
 import { create } from "zustand";
 import type { Spot } from "@/core/api/spots";
-import type { OutboxItem } from "./outboxItem";
+import { itemsOfKind, type OutboxItem } from "./outboxItem";
 
 interface OutboxState {
   isLoaded: boolean;
@@ -23,3 +23,13 @@ export const EMPTY_OUTBOX: OutboxState = {
 
 /** The signed-in account's outbox, as the screens see it. */
 export const useOutboxState = create(() => EMPTY_OUTBOX);
+
+export function isQueued(id: string): boolean {
+  return useOutboxState.getState().items.some(({ body }) => body.id === id);
+}
+
+export function queuedPhotoIds(spotId: string): string[] {
+  return itemsOfKind(useOutboxState.getState().items, "photo")
+    .filter(({ body }) => body.spotId === spotId)
+    .map(({ body }) => body.id);
+}

@@ -5,6 +5,7 @@ import { callApiUntil } from "../api/client";
 import { showFailure } from "../feedback/failures";
 import { useConnection } from "../network/connection";
 import { currentAccountId, onAccountChange } from "../session/sessionStore";
+import { requireForager } from "../session/signInGate";
 import type { Receipt } from "./delivery";
 import { Outbox, type Submission } from "./Outbox";
 import { createOutboxListener } from "./outboxListener";
@@ -66,7 +67,13 @@ export async function submit(
   submission: Submission,
   waitMs: number = SAVE_WAIT_MS,
 ): Promise<Receipt | null> {
-  return opened().outbox.submit(submission, useConnection.getState().isOffline ? 0 : waitMs);
+  const receipt = await opened().outbox.submit(
+    submission,
+    useConnection.getState().isOffline ? 0 : waitMs,
+  );
+  // If the sign-in turned out to have ended, its screen now covers the form that is about to close.
+  await requireForager();
+  return receipt;
 }
 
 export function retryItem(id: string): Promise<void> {

@@ -1,0 +1,1 @@
+export { NewSpot as default } from "@/components/spotForm/NewSpot";

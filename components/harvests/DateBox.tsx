@@ -1,0 +1,60 @@
+import DateTimePicker, {
+  DateTimePickerAndroid,
+  type DateTimePickerEvent,
+} from "@react-native-community/datetimepicker";
+import { useState, type ReactNode } from "react";
+import { Keyboard, Platform, StyleSheet } from "react-native";
+import { dateOf, formatDay, localNoon } from "@/lib/harvests/calendar";
+import { colors } from "@/lib/theme/tokens";
+import { Button } from "../ui/Button";
+import { Sheet } from "../ui/Sheet";
+import { PickerBox } from "./PickerBox";
+
+export interface DateBoxProps {
+  label: string;
+  date: string;
+  onChange: (date: string) => void;
+}
+
+export function DateBox({ label, date, onChange }: DateBoxProps): ReactNode {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const picker = {
+    mode: "date" as const,
+    value: localNoon(date),
+    onChange: ({ type }: DateTimePickerEvent, picked?: Date) => {
+      if (type === "set" && picked) onChange(dateOf(picked));
+    },
+  };
+  const open = (): void => {
+    Keyboard.dismiss();
+    if (Platform.OS === "android") DateTimePickerAndroid.open(picker);
+    else setIsSheetOpen(true);
+  };
+  const close = (): void => setIsSheetOpen(false);
+  return (
+    <>
+      <PickerBox
+        label={label}
+        icon="calendar-outline"
+        value={formatDay(date, "dddd, D MMMM YYYY")}
+        onPress={open}
+      />
+      <Sheet
+        title={label}
+        isOpen={isSheetOpen}
+        onClose={close}
+        footer={<Button label="Done" onPress={close} />}
+      >
+        <DateTimePicker
+          {...picker}
+          display="inline"
+          themeVariant="light"
+          accentColor={colors.action}
+          style={styles.picker}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ picker: { alignSelf: "center" } });

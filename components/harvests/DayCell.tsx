@@ -1,0 +1,88 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { snackLabel, type SnackType } from "@/core/snacks";
+import { formatDay } from "@/lib/harvests/calendar";
+import { colors, radii } from "@/lib/theme/tokens";
+import { SnackGlyph } from "../spots/SnackGlyph";
+import { AppText } from "../ui/AppText";
+import { Row } from "../ui/Row";
+import { Touchable } from "../ui/Touchable";
+
+const MAX_GLYPHS = 3;
+
+/** Seven days must fit across, whatever the text size. */
+export const MAX_CALENDAR_TEXT_SCALE = 1.4;
+
+interface DayCellProps {
+  date: string;
+  picked?: SnackType[];
+  isToday: boolean;
+  isChosen: boolean;
+  onPress: () => void;
+}
+
+export function DayCell({
+  date,
+  picked = [],
+  isToday,
+  isChosen,
+  onPress,
+}: DayCellProps): ReactNode {
+  const label = [
+    formatDay(date, "D MMMM"),
+    ...(isToday ? ["today"] : []),
+    ...picked.map(snackLabel),
+  ];
+  const hasHarvests = picked.length > 0;
+  const ink = hasHarvests ? "ink" : "softInk";
+  return (
+    <Touchable
+      role="radio"
+      aria-label={label.join(", ")}
+      aria-checked={isChosen}
+      onPress={onPress}
+      style={[styles.cell, isChosen && styles.chosen]}
+    >
+      <View style={[styles.number, isToday && styles.today]}>
+        <AppText
+          variant={hasHarvests || isToday ? "strong" : "secondary"}
+          color={isToday ? "surface" : ink}
+          maxFontSizeMultiplier={MAX_CALENDAR_TEXT_SCALE}
+        >
+          {formatDay(date, "D")}
+        </AppText>
+      </View>
+      <Row gap={0} style={styles.glyphs}>
+        {picked.slice(0, MAX_GLYPHS).map((snackType) => (
+          <SnackGlyph
+            key={snackType}
+            snackType={snackType}
+            size={picked.length < MAX_GLYPHS ? 17 : 12}
+          />
+        ))}
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {
+    minWidth: 0,
+    alignItems: "center",
+    paddingVertical: 2,
+    borderRadius: radii.control,
+    borderWidth: 2,
+    borderColor: "transparent",
+  },
+  chosen: { borderColor: colors.action, backgroundColor: colors.actionTint },
+  number: {
+    minWidth: 22,
+    minHeight: 22,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: 2,
+    borderRadius: radii.pill,
+  },
+  today: { backgroundColor: colors.action },
+  glyphs: { height: 18 },
+});

@@ -1,0 +1,21 @@
+import type { ReactNode } from "react";
+import { useFirstValue } from "@/hooks/use-first-value";
+import { useHarvest } from "@/hooks/use-harvests";
+import { draftOfHarvest } from "@/lib/harvests/harvestDraft";
+import { QueryState } from "../ui/QueryState";
+import { Screen } from "../ui/Screen";
+import { HarvestersOnly } from "./HarvestersOnly";
+import { HarvestForm } from "./HarvestForm";
+
+export function EditHarvest({ id }: { id: string }): ReactNode {
+  const query = useHarvest(id);
+  const start = useFirstValue(query.data && draftOfHarvest(query.data));
+  if (start) return <HarvestForm start={start} isNew={false} />;
+  return (
+    <Screen title="Edit harvest">
+      <HarvestersOnly>
+        <QueryState query={query}>{() => null}</QueryState>
+      </HarvestersOnly>
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import type { ReactNode } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+import { useHarvestMonth } from "@/hooks/use-harvests";
+import { useToday } from "@/hooks/use-today";
+import { formatDay, formatMonth, monthOf } from "@/lib/harvests/calendar";
+import { logHarvest, showDate, useCalendarView } from "@/lib/harvests/calendarStore";
+import { space, TOUCH_SIZE } from "@/lib/theme/tokens";
+import { AppText } from "../ui/AppText";
+import { Button } from "../ui/Button";
+import { EmptyState } from "../ui/EmptyState";
+import { QueryState } from "../ui/QueryState";
+import { Row } from "../ui/Row";
+import { HarvestRow } from "./HarvestRow";
+import { MonthCard } from "./MonthCard";
+import { MonthTotals } from "./MonthTotals";
+
+/** A month's grid over its totals and entries, or over the entries of the day that was tapped. */
+export function HarvestCalendar(): ReactNode {
+  const today = useToday();
+  const { month: chosenMonth, date } = useCalendarView();
+  const month = chosenMonth ?? monthOf(date ?? today);
+  const { stats, snackTypesByDay, entries } = useHarvestMonth(month);
+  const listed = date ? entries.filter((harvest) => harvest.date === date) : entries;
+
+  const empty = (
+    <EmptyState
+      icon="basket-outline"
+      title={`Nothing picked ${date ? `on ${formatDay(date, "D MMMM")}` : `in ${formatMonth(month, "MMMM")}`}`}
+      message="Log what you bring home, and it adds up here."
+      action={{ label: "Log a harvest", onPress: logHarvest }}
+    />
+  );
+  const header = (
+    <View style={styles.header}>
+      <MonthCard month={month} today={today} chosenDate={date} snackTypesByDay={snackTypesByDay} />
+      {date && (
+        <Row spreads wraps style={styles.dayHeading}>
+          <AppText role="heading" variant="panelTitle">
+            {formatDay(date, "dddd, D MMMM")}
+          </AppText>
+          <Button
+            label="Whole month"
+            tone="plain"
+            isCompact
+            onPress={() => showDate(null)}
+            style={styles.wholeMonth}
+          />
+        </Row>
+      )}
+      <QueryState query={stats} skeletons={2}>
+        {(data) =>
+          listed.length === 0 ? empty : !date && <MonthTotals month={month} stats={data} />
+        }
+      </QueryState>
+    </View>
+  );
+  return (
+    <FlatList
+      data={listed}
+      renderItem={({ item }) => <HarvestRow harvest={item} />}
+      keyExtractor={({ id }) => id}
+      ListHeaderComponent={header}
+      windowSize={5}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.sm, padding: space.md, paddingTop: space.xs },
+  header: { gap: space.sm },
+  dayHeading: { minHeight: TOUCH_SIZE, marginBottom: -space.xs },
+  wholeMonth: { paddingHorizontal: 0 },
+});

@@ -1,0 +1,96 @@
+import type { ReactNode } from "react";
+import { useController, type DefaultValues } from "react-hook-form";
+import { StyleSheet } from "react-native";
+import { MAX_NOTE_LENGTH } from "@/core/api/harvests";
+import { HARVEST_UNITS } from "@/core/quantities";
+import { useHarvestForm } from "@/hooks/use-harvest-form";
+import { useNeedsConnection } from "@/hooks/use-outbox";
+import type { HarvestDraft } from "@/lib/harvests/harvestDraft";
+import { space } from "@/lib/theme/tokens";
+import { SaveNotice } from "../outbox/SaveNotice";
+import { SnackTypePicker } from "../spotForm/SnackTypePicker";
+import { Button } from "../ui/Button";
+import { Card } from "../ui/Card";
+import { Field } from "../ui/Field";
+import { IconButton } from "../ui/IconButton";
+import { Screen } from "../ui/Screen";
+import { SegmentedControl } from "../ui/SegmentedControl";
+import { TextField } from "../ui/TextField";
+import { DateBox } from "./DateBox";
+import { SpotField } from "./SpotField";
+
+const UNIT_SEGMENTS = HARVEST_UNITS.map((unit) => ({ value: unit, label: unit }));
+
+interface HarvestFormProps {
+  start: DefaultValues<HarvestDraft>;
+  isNew: boolean;
+}
+
+export function HarvestForm({ start, isNew }: HarvestFormProps): ReactNode {
+  const { form, isSaving, save, confirmDelete } = useHarvestForm(start, isNew);
+  const { control } = form;
+  const snackType = useController({ control, name: "snackType" });
+  const date = useController({ control, name: "date" });
+  const { value: unit, onChange: setUnit } = useController({ control, name: "unit" }).field;
+  const needsConnection = useNeedsConnection(isNew ? undefined : start.id);
+
+  return (
+    <Screen
+      title={isNew ? "Log a harvest" : "Edit harvest"}
+      actions={
+        !isNew && (
+          <IconButton
+            icon="trash-outline"
+            label="Delete harvest"
+            color="error"
+            disabled={needsConnection}
+            onPress={confirmDelete}
+          />
+        )
+      }
+      footer={
+        <>
+          <SaveNotice needsConnection={needsConnection} />
+          <Button
+            label="Save harvest"
+            onPress={save}
+            isBusy={isSaving}
+            disabled={needsConnection}
+          />
+        </>
+      }
+    >
+      <Card style={styles.card}>
+        <SnackTypePicker
+          value={snackType.field.value}
+          onChange={snackType.field.onChange}
+          error={snackType.fieldState.error?.message}
+        />
+        <TextField
+          control={control}
+          name="quantity"
+          label="Quantity"
+          placeholder="How much did you pick?"
+          inputMode="decimal"
+        />
+        <Field label="Unit">
+          <SegmentedControl label="Unit" segments={UNIT_SEGMENTS} value={unit} onChange={setUnit} />
+        </Field>
+        <Field label="Date" error={date.fieldState.error?.message}>
+          <DateBox label="Date" date={date.field.value} onChange={date.field.onChange} />
+        </Field>
+        <SpotField form={form} />
+        <TextField
+          control={control}
+          name="note"
+          label="Note"
+          placeholder="Optional"
+          countsTo={MAX_NOTE_LENGTH}
+          multiline
+        />
+      </Card>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: space.md } });

@@ -1,0 +1,28 @@
+import type { UseInfiniteQueryResult } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { harvestsApi } from "@/core/api/harvests";
+import { useApiPages } from "@/hooks/use-api-query";
+import { useQueuedHarvests } from "@/hooks/use-harvests";
+import { logHarvest } from "@/lib/harvests/calendarStore";
+import { queuedThenSynced, type ShownHarvest } from "@/lib/harvests/shownHarvests";
+import { PagedList } from "../ui/PagedList";
+import { HarvestRow } from "./HarvestRow";
+
+export function HarvestHistory(): ReactNode {
+  const synced = useApiPages(harvestsApi.listHarvests, {});
+  const queued = useQueuedHarvests();
+  const data = queued.length > 0 ? queuedThenSynced(queued, synced.data) : synced.data;
+  return (
+    <PagedList
+      query={{ ...synced, data } as UseInfiniteQueryResult<ShownHarvest[]>}
+      renderItem={(harvest) => <HarvestRow harvest={harvest} />}
+      keyOf={({ id }) => id}
+      empty={{
+        icon: "basket-outline",
+        title: "No harvests yet",
+        message: "Everything that you log becomes your foraging history.",
+        action: { label: "Log a harvest", onPress: logHarvest },
+      }}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { snackLabel } from "@/core/snacks";
+import { unreachableError } from "@/lib/api/apiError";
+import { showFailure } from "@/lib/feedback/failures";
+import { formatQuantity } from "@/lib/format/quantity";
+import { formatDay } from "@/lib/harvests/calendar";
+import { harvestPlace, type ShownHarvest } from "@/lib/harvests/shownHarvests";
+import { useConnection } from "@/lib/network/connection";
+import { space } from "@/lib/theme/tokens";
+import { ItemStatus } from "../outbox/ItemStatus";
+import { GlyphTile } from "../spots/GlyphTile";
+import { AppText } from "../ui/AppText";
+import { Card } from "../ui/Card";
+import { Icon } from "../ui/Icon";
+import { Row } from "../ui/Row";
+import { Touchable } from "../ui/Touchable";
+
+function edit({ id, queueState }: ShownHarvest): void {
+  if (!queueState && useConnection.getState().isOffline) showFailure(unreachableError());
+  else router.push(`/harvest/${id}`);
+}
+
+export function HarvestRow({ harvest }: { harvest: ShownHarvest }): ReactNode {
+  const { snackType, date, note, queueState } = harvest;
+  return (
+    <Touchable onPress={() => edit(harvest)}>
+      <Card style={styles.card}>
+        <GlyphTile snackType={snackType} />
+        <View style={styles.text}>
+          <Row wraps>
+            <AppText variant="label">
+              {snackLabel(snackType)} · {formatQuantity(harvest)}
+            </AppText>
+            {queueState && <ItemStatus isRefused={queueState === "refused"} />}
+          </Row>
+          <AppText variant="secondary" color="softInk" numberOfLines={2}>
+            {[formatDay(date), harvestPlace(harvest)].filter(Boolean).join(" · ")}
+          </AppText>
+          {note ? <AppText variant="secondary">{note}</AppText> : null}
+        </View>
+        <Icon name="chevron-forward" size={18} color="softInk" />
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", alignItems: "center", gap: 12, padding: space.sm },
+  text: { flex: 1, gap: 1 },
+});

@@ -1,0 +1,67 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import type { HarvestStats } from "@/core/api/harvests";
+import type { Amount } from "@/core/quantities";
+import { snackLabel } from "@/core/snacks";
+import { countOf } from "@/core/text";
+import { formatTotal } from "@/lib/format/quantity";
+import { formatMonth } from "@/lib/harvests/calendar";
+import { usePreferences } from "@/lib/preferences/preferencesStore";
+import { colors, radii, snackColors, space } from "@/lib/theme/tokens";
+import { GlyphTile } from "../spots/GlyphTile";
+import { AppText } from "../ui/AppText";
+import { Card } from "../ui/Card";
+import { Field } from "../ui/Field";
+import { Row } from "../ui/Row";
+
+/** Weights, pieces and cups can't be compared, so each bar is a share of its own unit's largest. */
+function percentOfLargest({ quantity, unit }: Amount, totals: Amount[]): number {
+  return (
+    (100 * quantity) /
+    Math.max(...totals.filter((total) => total.unit === unit).map((total) => total.quantity))
+  );
+}
+
+export function MonthTotals({ month, stats }: { month: string; stats: HarvestStats }): ReactNode {
+  const units = usePreferences((preferences) => preferences.units);
+  const title = `Picked in ${formatMonth(month, "MMMM")}`;
+  return (
+    <Card role="group" aria-label={title}>
+      <Field
+        label={title}
+        summary={countOf(stats.entryCount, "entry", "entries")}
+        style={styles.totals}
+      >
+        {stats.totals.map((total) => (
+          <Row key={total.snackType + total.unit} gap={space.sm}>
+            <GlyphTile snackType={total.snackType} size={36} />
+            <View style={styles.figure}>
+              <Row spreads wraps>
+                <AppText variant="control">{snackLabel(total.snackType)}</AppText>
+                <AppText variant="strong">{formatTotal(total, units)}</AppText>
+              </Row>
+              <View style={styles.track}>
+                <View
+                  style={[
+                    styles.bar,
+                    {
+                      width: `${percentOfLargest(total, stats.totals)}%`,
+                      backgroundColor: snackColors[total.snackType],
+                    },
+                  ]}
+                />
+              </View>
+            </View>
+          </Row>
+        ))}
+      </Field>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  totals: { gap: 12 },
+  figure: { flex: 1, gap: 5 },
+  track: { borderRadius: radii.pill, backgroundColor: colors.page },
+  bar: { minWidth: 8, height: 8, borderRadius: radii.pill },
+});

@@ -1,0 +1,24 @@
+import { useState, type ReactNode } from "react";
+import type { Spot } from "@/core/api/spots";
+import { useFirstValue } from "@/hooks/use-first-value";
+import { useSpot } from "@/hooks/use-spot";
+import { newHarvestDraft } from "@/lib/harvests/harvestDraft";
+import { QueryState } from "../ui/QueryState";
+import { Screen } from "../ui/Screen";
+import { HarvestForm } from "./HarvestForm";
+
+export function NewHarvest({ spot, date }: { spot?: Spot; date?: string }): ReactNode {
+  const [start] = useState(() => newHarvestDraft(spot, date));
+  return <HarvestForm start={start} isNew />;
+}
+
+export function NewHarvestAtSpot({ spotId }: { spotId: string }): ReactNode {
+  const query = useSpot(spotId);
+  const spot = useFirstValue(query.data);
+  if (spot) return <NewHarvest spot={spot} />;
+  return (
+    <Screen title="Log a harvest">
+      <QueryState query={query}>{() => null}</QueryState>
+    </Screen>
+  );
+}

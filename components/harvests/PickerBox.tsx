@@ -1,0 +1,44 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { colors, radii, space } from "@/lib/theme/tokens";
+import { AppText } from "../ui/AppText";
+import { Icon, type IconName } from "../ui/Icon";
+import { Touchable } from "../ui/Touchable";
+
+export const BOX_FRAME = {
+  minHeight: 52,
+  borderRadius: radii.control,
+  borderWidth: 1,
+  borderColor: colors.fieldEdge,
+  backgroundColor: colors.surface,
+};
+
+interface PickerBoxProps {
+  label: string;
+  value: string;
+  icon: IconName;
+  onPress: () => void;
+}
+
+/** Looks like a text box, and opens a picker. */
+export function PickerBox({ label, value, icon, onPress }: PickerBoxProps): ReactNode {
+  return (
+    <Touchable aria-label={`${label}: ${value}`} onPress={onPress} style={styles.box}>
+      <AppText variant="input" numberOfLines={2} style={styles.value}>
+        {value}
+      </AppText>
+      <Icon name={icon} color="softInk" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    ...BOX_FRAME,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.sm,
+    paddingHorizontal: 14,
+  },
+  value: { flex: 1, paddingVertical: space.xs },
+});

@@ -1,0 +1,30 @@
+import { Image } from "expo-image";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useQueuedPhotos } from "@/hooks/use-queued-photos";
+import type { ItemOfKind, OutboxItem } from "@/lib/outbox/outboxItem";
+import { colors, radii } from "@/lib/theme/tokens";
+import { GlyphTile } from "../spots/GlyphTile";
+import { Icon } from "../ui/Icon";
+
+function Thumbnail({ photo }: { photo: ItemOfKind<"photo">["body"] }): ReactNode {
+  const uri = useQueuedPhotos(photo.spotId).find(({ id }) => id === photo.id)?.uri;
+  return (
+    <Image source={uri} cachePolicy="none" accessibilityLabel="Queued photo" style={styles.tile} />
+  );
+}
+
+export function ItemPicture({ item }: { item: OutboxItem }): ReactNode {
+  if (item.kind === "photo") return <Thumbnail photo={item.body} />;
+  if (item.kind !== "rating") return <GlyphTile snackType={item.body.snackType} />;
+  return (
+    <View style={[styles.tile, styles.rating]}>
+      <Icon name="star" size={28} color="star" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { width: 56, height: 56, borderRadius: radii.floating, backgroundColor: colors.page },
+  rating: { alignItems: "center", justifyContent: "center", backgroundColor: colors.cautionTint },
+});

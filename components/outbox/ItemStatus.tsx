@@ -1,0 +1,34 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { spotNeededBy, type OutboxItem } from "@/lib/outbox/outboxItem";
+import { useOutboxState } from "@/lib/outbox/outboxState";
+import { Notice } from "../ui/Notice";
+import { Pill } from "../ui/Pill";
+
+export function ItemStatus({ isRefused }: { isRefused: boolean }): ReactNode {
+  return isRefused ? (
+    <Pill label="Refused" tone="error" icon="alert-circle-outline" />
+  ) : (
+    <Pill label="Waiting to sync" tone="caution" icon="time-outline" />
+  );
+}
+
+/** Why an item is still here, when it is more than the lack of a signal. */
+export function ItemReason({ item }: { item: OutboxItem }): ReactNode {
+  const setback = useOutboxState(({ items, setbacks }) =>
+    items.some(({ body, refusal }) => refusal && body.id === spotNeededBy(item))
+      ? "It waits for its spot, which was refused."
+      : setbacks[item.body.id],
+  );
+  if (!item.refusal)
+    return setback ? <Notice tone="quiet" icon="hourglass-outline" text={setback} /> : null;
+  const { message, limit } = item.refusal;
+  return (
+    <Notice
+      tone="error"
+      icon="alert-circle-outline"
+      text={message}
+      action={limit && { label: "See Premium", onPress: () => router.push("/upgrade") }}
+    />
+  );
+}

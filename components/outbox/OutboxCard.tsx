@@ -1,0 +1,102 @@
+import { router } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { askToConfirm } from "@/lib/feedback/confirmation";
+import { showToast } from "@/lib/feedback/toast";
+import { formatAge } from "@/lib/format/dates";
+import { useConnection } from "@/lib/network/connection";
+import { describeItem } from "@/lib/outbox/itemDescription";
+import type { OutboxItem } from "@/lib/outbox/outboxItem";
+import { discardItem, retryItem } from "@/lib/outbox/outboxStore";
+import { space } from "@/lib/theme/tokens";
+import { AppText } from "../ui/AppText";
+import { Button } from "../ui/Button";
+import { Card } from "../ui/Card";
+import { IconButton } from "../ui/IconButton";
+import { Row } from "../ui/Row";
+import { ItemPicture } from "./ItemPicture";
+import { ItemReason, ItemStatus } from "./ItemStatus";
+
+async function confirmDiscard({ kind, body }: OutboxItem): Promise<void> {
+  const isConfirmed = await askToConfirm({
+    title: `Discard this ${kind}?`,
+    message:
+      kind === "spot"
+        ? "It has not synced, so it will be gone for good, with its photos."
+        : "It has not synced, so it will be gone for good.",
+    confirmLabel: "Discard",
+    cancelLabel: "Keep it",
+    isDestructive: true,
+  });
+  if (isConfirmed) await discardItem(body.id);
+}
+
+export function OutboxCard({ item }: { item: OutboxItem }): ReactNode {
+  const [isRetrying, setIsRetrying] = useState(false);
+  const { kind, body } = item;
+  const { title, detail } = describeItem(item);
+  const edit = (): void =>
+    router.push(kind === "spot" ? `/spot/edit/${body.id}` : `/harvest/${body.id}`);
+  const retry = async (): Promise<void> => {
+    setIsRetrying(true);
+    await retryItem(body.id);
+    setIsRetrying(false);
+    if (useConnection.getState().isOffline)
+      showToast("Still offline. It will sync by itself.", "info");
+  };
+  return (
+    <Card role="group" aria-label={title} style={styles.card}>
+      <Row gap={12}>
+        <ItemPicture item={item} />
+        <View style={styles.text}>
+          <AppText variant="label" numberOfLines={2}>
+            {title}
+          </AppText>
+          <AppText variant="secondary" color="softInk" numberOfLines={1}>
+            {detail}
+          </AppText>
+          <Row wraps>
+            <ItemStatus isRefused={item.refusal !== null} />
+            <AppText variant="caption" color="softInk">
+              {formatAge(item.queuedAt)}
+            </AppText>
+          </Row>
+        </View>
+      </Row>
+      <ItemReason item={item} />
+      <Row wraps>
+        <Button
+          label="Retry"
+          icon="refresh"
+          tone="tinted"
+          isCompact
+          isBusy={isRetrying}
+          onPress={retry}
+          style={styles.action}
+        />
+        {(kind === "spot" || kind === "harvest") && (
+          <Button
+            label="Edit"
+            icon="create-outline"
+            tone="tinted"
+            isCompact
+            onPress={edit}
+            style={styles.action}
+          />
+        )}
+        <IconButton
+          icon="trash-outline"
+          label={`Discard this ${kind}`}
+          color="error"
+          onPress={() => confirmDiscard(item)}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: space.sm },
+  text: { flex: 1, gap: 2 },
+  action: { flexGrow: 1 },
+});

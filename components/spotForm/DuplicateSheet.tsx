@@ -1,0 +1,33 @@
+import type { ReactNode } from "react";
+import type { Duplicate } from "@/hooks/use-spot-form";
+import { space } from "@/lib/theme/tokens";
+import { SpotRow } from "../spots/SpotRow";
+import { AppText } from "../ui/AppText";
+import { Button } from "../ui/Button";
+import { Card } from "../ui/Card";
+import { Sheet } from "../ui/Sheet";
+
+interface DuplicateSheetProps {
+  duplicate: Duplicate;
+  onSaveAnyway: () => void;
+  onClose: () => void;
+}
+
+export function DuplicateSheet({
+  duplicate,
+  onSaveAnyway,
+  onClose,
+}: DuplicateSheetProps): ReactNode {
+  return (
+    <Sheet title="Possible duplicate" isOpen onClose={onClose}>
+      <AppText color="softInk">
+        This spot is already close to your pin. Open it to see if it is the same plant.
+      </AppText>
+      <Card style={{ paddingHorizontal: space.sm, paddingVertical: 0 }}>
+        <SpotRow {...duplicate} />
+      </Card>
+      <Button label="Save anyway" onPress={onSaveAnyway} />
+      <Button label="Keep editing" tone="tinted" onPress={onClose} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from "react";
+import { useFirstValue } from "@/hooks/use-first-value";
+import { useSpot } from "@/hooks/use-spot";
+import { useAccountId } from "@/hooks/use-user";
+import { draftOf } from "@/lib/spotForm/spotDraft";
+import { EmptyState } from "../ui/EmptyState";
+import { ForagersOnly } from "../ui/ForagersOnly";
+import { QueryState } from "../ui/QueryState";
+import { Screen } from "../ui/Screen";
+import { SpotForm } from "./SpotForm";
+
+const AUTHORS_ONLY = {
+  icon: "lock-closed-outline",
+  title: "Only its author can edit a spot",
+  message: "Anyone signed in can leave a comment with what has changed.",
+} as const;
+
+export function EditSpot({ id }: { id: string }): ReactNode {
+  const accountId = useAccountId();
+  const query = useSpot(id);
+  const { data: spot, isFetching } = query;
+  const isOwn = accountId !== null && spot?.authorId === accountId;
+  const draft = useFirstValue(isOwn && !isFetching ? draftOf(spot) : undefined);
+  if (draft) return <SpotForm start={draft} before={draft} />;
+  return (
+    <Screen title="Edit spot">
+      <ForagersOnly {...AUTHORS_ONLY}>
+        <QueryState query={{ ...query, data: isFetching ? undefined : spot }}>
+          {() => <EmptyState {...AUTHORS_ONLY} />}
+        </QueryState>
+      </ForagersOnly>
+    </Screen>
+  );
+}

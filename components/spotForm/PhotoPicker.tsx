@@ -1,0 +1,83 @@
+import { useState, type ReactNode } from "react";
+import { useWatch, type UseFormReturn } from "react-hook-form";
+import { Keyboard, StyleSheet } from "react-native";
+import { MAX_PHOTOS } from "@/core/api/photos";
+import type { PhotoPicking } from "@/hooks/use-photo-picking";
+import type { SpotDraft } from "@/lib/spotForm/spotDraft";
+import { colors, radii, space } from "@/lib/theme/tokens";
+import { AppText } from "../ui/AppText";
+import { Field } from "../ui/Field";
+import { Icon } from "../ui/Icon";
+import { MenuSheet } from "../ui/MenuSheet";
+import { Row } from "../ui/Row";
+import { Spinner } from "../ui/Spinner";
+import { Touchable } from "../ui/Touchable";
+import { PHOTO_TILE_SIZE, PhotoTile } from "./PhotoTile";
+
+interface PhotoPickerProps {
+  form: UseFormReturn<SpotDraft>;
+  picking: PhotoPicking;
+}
+
+export function PhotoPicker({ form, picking }: PhotoPickerProps): ReactNode {
+  const [spotId, photos] = useWatch({ control: form.control, name: ["id", "photos"] });
+  const [isChoosingSource, setIsChoosingSource] = useState(false);
+  const chooseSource = (): void => {
+    Keyboard.dismiss();
+    setIsChoosingSource(true);
+  };
+  return (
+    <Field
+      label="Photos"
+      summary={photos.length > 0 ? `${photos.length} / ${MAX_PHOTOS}` : "Optional"}
+      error={picking.problem}
+    >
+      <Row gap={space.sm} wraps>
+        {photos.map((photo, index) => (
+          <PhotoTile
+            key={photo.id}
+            spotId={spotId}
+            photo={photo}
+            number={index + 1}
+            onRemove={() => picking.remove(photo.id)}
+          />
+        ))}
+        {picking.isShrinking && <Spinner style={styles.slot} />}
+        {!picking.isShrinking && photos.length < MAX_PHOTOS && (
+          <Touchable aria-label="Add a photo" onPress={chooseSource} style={styles.slot}>
+            <Icon name="camera-outline" size={24} color="action" />
+            <AppText variant="pill" color="action">
+              Add
+            </AppText>
+          </Touchable>
+        )}
+      </Row>
+      <MenuSheet
+        title="Add a photo"
+        isOpen={isChoosingSource}
+        onClose={() => setIsChoosingSource(false)}
+        actions={[
+          { icon: "camera-outline", title: "Take a photo", onPress: () => picking.add("camera") },
+          {
+            icon: "images-outline",
+            title: "Choose from library",
+            onPress: () => picking.add("library"),
+          },
+        ]}
+      />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  slot: {
+    minWidth: PHOTO_TILE_SIZE,
+    minHeight: PHOTO_TILE_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderStyle: "dashed",
+    borderColor: colors.fieldEdge,
+  },
+});

@@ -1,0 +1,94 @@
+import { useRef, useState, type ReactNode } from "react";
+import { useWatch, type UseFormReturn } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { DUPLICATE_RADIUS_M } from "@/core/api/spots";
+import { offsetBy, type LatLng } from "@/core/geo";
+import { useIsKeyboardOpen } from "@/hooks/use-is-keyboard-open";
+import { freshFix } from "@/hooks/use-location";
+import type { PinSource } from "@/hooks/use-pin-origin";
+import { tick } from "@/lib/feedback/haptics";
+import { showToast } from "@/lib/feedback/toast";
+import { ZOOMS } from "@/lib/map/camera";
+import type { SpotDraft } from "@/lib/spotForm/spotDraft";
+import { radii, snackColors, space } from "@/lib/theme/tokens";
+import { MapSurface, type MapHandle } from "../map/MapSurface";
+import { PinControls } from "./PinControls";
+
+const LEAST_HEIGHT = 218;
+const HEIGHT_UNDER_STATUS_BAR = 182;
+const HEADER_HEIGHT = 66;
+
+interface PinMapProps {
+  title: string;
+  form: UseFormReturn<SpotDraft>;
+  accuracyM: number | undefined;
+  onPlaced: (source: PinSource) => void;
+}
+
+/** The form's live map, whose lower edge runs under the panel. It folds to its header while typing. */
+export function PinMap({ title, form, accuracyM, onPlaced }: PinMapProps): ReactNode {
+  const { top } = useSafeAreaInsets();
+  const isFolded = useIsKeyboardOpen();
+  const [lat, lng, snackType] = useWatch({
+    control: form.control,
+    name: ["lat", "lng", "snackType"],
+  });
+  const [camera] = useState({ centre: { lat, lng }, zoom: ZOOMS.tree });
+  const map = useRef<MapHandle>(null);
+  const moveCount = useRef(0);
+
+  const move = (to: LatLng, source: PinSource = { source: "press" }): void => {
+    moveCount.current += 1;
+    form.setValue("lat", to.lat, { shouldDirty: true });
+    form.setValue("lng", to.lng, { shouldDirty: true });
+    map.current?.moveTo(to);
+    onPlaced(source);
+    tick();
+  };
+  const moveToUser = async (): Promise<void> => {
+    const askedAtMove = moveCount.current;
+    const fix = await freshFix();
+    if (moveCount.current !== askedAtMove) return;
+    if (fix) move(fix, { source: "fix", accuracyM: fix.accuracyM ?? undefined });
+    else showToast("Your location isn't available. Move the pin by hand.", "info");
+  };
+
+  const height = Math.max(LEAST_HEIGHT, top + HEIGHT_UNDER_STATUS_BAR) + radii.panel;
+  return (
+    <View style={[styles.frame, { height: isFolded ? top + HEADER_HEIGHT + radii.panel : height }]}>
+      <MapSurface
+        ref={map}
+        camera={camera}
+        padding={{ top: top + HEADER_HEIGHT, bottom: radii.panel }}
+        pin={{ lat, lng, snackType }}
+        circles={[
+          {
+            centre: { lat, lng },
+            radiusM: DUPLICATE_RADIUS_M,
+            color: snackColors[snackType],
+            isDashed: true,
+          },
+        ]}
+        isStill={isFolded}
+        onPinMove={(to) => move(to)}
+        onPress={(to) => move(to)}
+        style={{ height }}
+      />
+      <View style={[styles.controls, { top: top + space.sm }]}>
+        <PinControls
+          title={title}
+          accuracyM={accuracyM}
+          isFolded={isFolded}
+          onLocate={moveToUser}
+          onStep={(northM, eastM) => move(offsetBy({ lat, lng }, northM, eastM))}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { marginBottom: -radii.panel, overflow: "hidden" },
+  controls: { position: "absolute", left: space.md, right: space.md, pointerEvents: "box-none" },
+});

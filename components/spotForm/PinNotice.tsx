@@ -1,0 +1,36 @@
+import type { ReactNode } from "react";
+import { useDistanceFormat } from "@/hooks/use-distance-format";
+import type { PinSource } from "@/hooks/use-pin-origin";
+import { Notice } from "../ui/Notice";
+import { Pill } from "../ui/Pill";
+
+const GOOD_ACCURACY_M = 25;
+
+export function AccuracyPill({ accuracyM }: { accuracyM: number }): ReactNode {
+  const label = `Within ${useDistanceFormat()(accuracyM)}`;
+  return accuracyM > GOOD_ACCURACY_M ? (
+    <Pill label={label} tone="caution" icon="warning" />
+  ) : (
+    <Pill label={label} tone="night" icon="navigate" />
+  );
+}
+
+/** Warns of a pin that may not be where the plant is. */
+export function PinNotice({ source, accuracyM = 0 }: PinSource): ReactNode {
+  if (source === "centre") {
+    return (
+      <Notice
+        icon="locate-outline"
+        text="Your location isn't available, so the pin starts at the map's centre. Move it to the plant."
+      />
+    );
+  }
+  return (
+    accuracyM > GOOD_ACCURACY_M && (
+      <Notice
+        icon="warning-outline"
+        text="Your location is rough. Check that the pin is on the plant."
+      />
+    )
+  );
+}

@@ -1,0 +1,79 @@
+import { useState, type ReactNode } from "react";
+import { useController, type UseFormReturn } from "react-hook-form";
+import { View } from "react-native";
+import { DESCRIPTION_LENGTH } from "@/core/api/spots";
+import { usualSeason } from "@/core/seasons";
+import { YIELD_LABELS, YIELDS, type SnackType, type Yield } from "@/core/snacks";
+import type { ErrorScroll } from "@/hooks/use-error-scroll";
+import type { SpotDraft } from "@/lib/spotForm/spotDraft";
+import { YieldBars } from "../spots/YieldBars";
+import { Field } from "../ui/Field";
+import { SegmentedControl, type Segment } from "../ui/SegmentedControl";
+import { TextField } from "../ui/TextField";
+import { SeasonPicker } from "./SeasonPicker";
+import { SnackTypePicker } from "./SnackTypePicker";
+
+const YIELD_SEGMENTS: Segment<Yield>[] = YIELDS.map((size) => ({
+  value: size,
+  label: YIELD_LABELS[size],
+  icon: (color) => <YieldBars size={size} color={color} />,
+}));
+
+const TWO_LINES_HEIGHT = 70;
+
+interface PlantFieldsProps {
+  form: UseFormReturn<SpotDraft>;
+  isNew: boolean;
+  place: ErrorScroll["place"];
+}
+
+/** What grows there: type, description, yield and season. */
+export function PlantFields({ form, isNew, place }: PlantFieldsProps): ReactNode {
+  const { control } = form;
+  const snackType = useController({ control, name: "snackType" });
+  const { value: size, onChange: setSize } = useController({ control, name: "yield" }).field;
+  const { value: months, onChange: setMonths } = useController({
+    control,
+    name: "seasonMonths",
+  }).field;
+  const [proposesMonths, setProposesMonths] = useState(isNew);
+  const [textHeight, setTextHeight] = useState(0);
+
+  const chooseType = (chosen: SnackType): void => {
+    snackType.field.onChange(chosen);
+    if (proposesMonths) setMonths(usualSeason(chosen, form.getValues("lat")));
+  };
+  const chooseMonths = (chosen: number[]): void => {
+    setProposesMonths(false);
+    setMonths(chosen);
+  };
+
+  return (
+    <>
+      <View onLayout={place("snackType")}>
+        <SnackTypePicker
+          value={snackType.field.value}
+          onChange={chooseType}
+          error={snackType.fieldState.error?.message}
+        />
+      </View>
+      <View onLayout={place("description")}>
+        <TextField
+          control={control}
+          name="description"
+          label="Description"
+          placeholder="Where exactly is it, and how is the picking?"
+          countsTo={DESCRIPTION_LENGTH.max}
+          multiline
+          // A browser's text box does not grow by itself.
+          onContentSizeChange={({ nativeEvent }) => setTextHeight(nativeEvent.contentSize.height)}
+          style={{ minHeight: Math.max(TWO_LINES_HEIGHT, textHeight) }}
+        />
+      </View>
+      <Field label="Yield">
+        <SegmentedControl label="Yield" segments={YIELD_SEGMENTS} value={size} onChange={setSize} />
+      </Field>
+      <SeasonPicker months={months} onChange={chooseMonths} />
+    </>
+  );
+}

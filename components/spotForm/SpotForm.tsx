@@ -1,0 +1,117 @@
+import { useState, type ReactNode } from "react";
+import type { DefaultValues } from "react-hook-form";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useErrorScroll } from "@/hooks/use-error-scroll";
+import { useIsKeyboardOpen } from "@/hooks/use-is-keyboard-open";
+import { useNeedsConnection } from "@/hooks/use-outbox";
+import { usePhotoPicking } from "@/hooks/use-photo-picking";
+import type { PinSource } from "@/hooks/use-pin-origin";
+import { useSpotForm } from "@/hooks/use-spot-form";
+import type { SpotDraft } from "@/lib/spotForm/spotDraft";
+import { colors, radii, space } from "@/lib/theme/tokens";
+import { SaveNotice } from "../outbox/SaveNotice";
+import { Button } from "../ui/Button";
+import { KeyboardRoom } from "../ui/KeyboardRoom";
+import { OfflineBanner } from "../ui/OfflineBanner";
+import { TextField } from "../ui/TextField";
+import { AudiencePicker } from "./AudiencePicker";
+import { DuplicateSheet } from "./DuplicateSheet";
+import { PhotoPicker } from "./PhotoPicker";
+import { PinMap } from "./PinMap";
+import { PinNotice } from "./PinNotice";
+import { PlantFields } from "./PlantFields";
+
+interface SpotFormProps {
+  start: DefaultValues<SpotDraft>;
+  /** The spot as it was, when one is being edited. */
+  before?: SpotDraft;
+  origin?: PinSource;
+}
+
+export function SpotForm({
+  start,
+  before,
+  origin = { source: "press" },
+}: SpotFormProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const bottomInset = useIsKeyboardOpen() ? 0 : insets.bottom;
+  const { form, isSaving, duplicate, checkAndSave, saveAnyway, dismissDuplicate } = useSpotForm(
+    start,
+    before,
+  );
+  const picking = usePhotoPicking(form);
+  const { attach, place, showFirst } = useErrorScroll();
+  const [pinSource, setPinSource] = useState(origin);
+  const needsConnection = useNeedsConnection(before?.id);
+
+  return (
+    <KeyboardRoom style={styles.screen}>
+      <PinMap
+        title={before ? "Edit spot" : "Add spot"}
+        form={form}
+        accuracyM={pinSource.accuracyM}
+        onPlaced={setPinSource}
+      />
+      <View style={styles.panel}>
+        <ScrollView
+          ref={attach}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.fields}
+        >
+          <OfflineBanner />
+          <PinNotice {...pinSource} />
+          <PlantFields form={form} isNew={!before} place={place} />
+          <View onLayout={place("groupId")}>
+            <AudiencePicker control={form.control} />
+          </View>
+          <View onLayout={place("plantName")}>
+            <TextField
+              control={form.control}
+              name="plantName"
+              label="Plant name"
+              summary="Optional"
+              placeholder="Such as Walnut or Wild garlic"
+            />
+          </View>
+          <PhotoPicker form={form} picking={picking} />
+        </ScrollView>
+      </View>
+      <View style={[styles.footer, { paddingBottom: bottomInset + space.sm }]}>
+        <SaveNotice needsConnection={needsConnection} />
+        <Button
+          label="Save spot"
+          onPress={form.handleSubmit(checkAndSave, showFirst)}
+          isBusy={isSaving || picking.isShrinking}
+          disabled={needsConnection}
+        />
+      </View>
+      {duplicate && (
+        <DuplicateSheet
+          duplicate={duplicate}
+          onSaveAnyway={saveAnyway}
+          onClose={dismissDuplicate}
+        />
+      )}
+    </KeyboardRoom>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { backgroundColor: colors.surface },
+  panel: {
+    flex: 1,
+    overflow: "hidden",
+    borderTopLeftRadius: radii.panel,
+    borderTopRightRadius: radii.panel,
+    backgroundColor: colors.surface,
+  },
+  fields: { gap: space.md, padding: space.md, paddingTop: 18 },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingTop: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
+});

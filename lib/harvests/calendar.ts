@@ -1,0 +1,47 @@
+import dayjs, { type Dayjs } from "dayjs";
+
+// A date is "2027-05-31" and a month "2027-05". Neither goes through UTC, which would shift them.
+
+/** Noon, since a change of the clocks can skip a day's midnight. */
+export function localNoon(date: string): Date {
+  return new Date(`${date}T12:00:00`);
+}
+
+export function dateOf(time: Date | Dayjs): string {
+  return dayjs(time).format("YYYY-MM-DD");
+}
+
+export function today(): string {
+  return dateOf(new Date());
+}
+
+export function monthOf(date: string): string {
+  return date.slice(0, 7);
+}
+
+function firstOf(month: string): Dayjs {
+  return dayjs(localNoon(`${month}-01`));
+}
+
+export function shiftMonth(month: string, count: number): string {
+  return firstOf(month).add(count, "month").format("YYYY-MM");
+}
+
+export function formatMonth(month: string, pattern: string = "MMMM YYYY"): string {
+  return firstOf(month).format(pattern);
+}
+
+export function formatDay(date: string, pattern: string = "D MMM YYYY"): string {
+  return dayjs(localNoon(date)).format(pattern);
+}
+
+/** The whole weeks that cover a month. `firstWeekday` is 0 for Sunday. */
+export function weeksOf(month: string, firstWeekday: number): string[][] {
+  const first = firstOf(month);
+  const daysBefore = (first.day() - firstWeekday + 7) % 7;
+  return Array.from({ length: Math.ceil((daysBefore + first.daysInMonth()) / 7) }, (_, week) =>
+    Array.from({ length: 7 }, (_, weekday) =>
+      dateOf(first.add(week * 7 + weekday - daysBefore, "day")),
+    ),
+  );
+}

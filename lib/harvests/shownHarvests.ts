@@ -1,0 +1,38 @@
+import type { Harvest } from "@/core/api/harvests";
+import type { ItemOfKind } from "../outbox/outboxItem";
+
+/** A harvest from the server, or one that is still in the outbox. */
+export type ShownHarvest = Omit<Harvest, "userId"> & { queueState?: "waiting" | "refused" };
+
+export function toShownHarvest({
+  body,
+  spotTitle,
+  queuedAt,
+  refusal,
+}: ItemOfKind<"harvest">): ShownHarvest {
+  return {
+    ...body,
+    spotId: body.spotId ?? null,
+    spotTitle,
+    note: body.note ?? null,
+    createdAt: queuedAt,
+    queueState: refusal ? "refused" : "waiting",
+  };
+}
+
+/** The queued ones lead. One whose answer was lost is in both lists, and shows once. */
+export function queuedThenSynced(queued: ShownHarvest[], synced: Harvest[] = []): ShownHarvest[] {
+  const queuedIds = new Set(queued.map(({ id }) => id));
+  return [...queued, ...synced.filter(({ id }) => !queuedIds.has(id))];
+}
+
+export function harvestPlace({
+  spotId,
+  spotTitle,
+}: {
+  spotId?: string | null;
+  spotTitle: string | null;
+}): string | null {
+  if (!spotId) return null;
+  return spotTitle ? `${spotTitle} spot` : "Spot unavailable";
+}

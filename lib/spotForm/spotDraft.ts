@@ -1,0 +1,57 @@
+import type { DefaultValues } from "react-hook-form";
+import { z } from "zod";
+import { newSpotSchema, type NewSpot, type Spot } from "@/core/api/spots";
+import type { LatLng } from "@/core/geo";
+import { newClientId } from "../clientId";
+import { queuedPhotoIds } from "../outbox/outboxState";
+import { currentAccountId, onAccountChange } from "../session/sessionStore";
+import { createStoredState } from "../storage/storedState";
+
+/** Only a photo picked in this form has a `uri`. */
+const photoSchema = z.object({ id: z.string(), uri: z.string().optional() });
+export type DraftPhoto = z.output<typeof photoSchema>;
+
+export const spotDraftSchema = newSpotSchema.safeExtend({ photos: z.array(photoSchema) });
+export type SpotDraft = z.output<typeof spotDraftSchema>;
+
+type Audience = Pick<NewSpot, "visibility" | "groupId">;
+
+const useLastAudiences = createStoredState<Record<string, Audience | undefined>>(
+  "lastAudiences",
+  {},
+);
+
+export function noteAudience({ visibility, groupId }: Audience): void {
+  const accountId = currentAccountId();
+  if (accountId) useLastAudiences.setState({ [accountId]: { visibility, groupId } });
+}
+
+onAccountChange((_accountId, { accountId, end }) => {
+  if (accountId && end === "account deleted") useLastAudiences.setState({ [accountId]: undefined });
+});
+
+export function draftAt({ lat, lng }: LatLng): DefaultValues<SpotDraft> {
+  return {
+    id: newClientId(),
+    lat,
+    lng,
+    snackType: undefined,
+    description: "",
+    yield: "medium",
+    seasonMonths: [],
+    visibility: "public",
+    groupId: null,
+    ...useLastAudiences.getState()[currentAccountId() ?? ""],
+    plantName: "",
+    photos: [],
+  };
+}
+
+export function draftOf(spot: Spot): SpotDraft {
+  const photoIds = new Set([...spot.photoIds, ...queuedPhotoIds(spot.id)]);
+  return {
+    ...newSpotSchema.parse(spot),
+    plantName: spot.plantName ?? "",
+    photos: [...photoIds].map((id) => ({ id })),
+  };
+}
