@@ -1,5 +1,4 @@
 import type { SavedRoute, StopSpot } from "@/core/api/routes";
-import { onAccountChange } from "../session/sessionStore";
 import { createStoredState } from "../storage/storedState";
 import { EMPTY_DRAFT, UNPLANNED, type RouteDraft } from "./routeDraft";
 
@@ -42,7 +41,3 @@ export function loadSavedRoute(route: SavedRoute): void {
   reviseDraft({ ...EMPTY_DRAFT, stops, legs, distanceM, durationS, mode, roundTrip });
   noteDraftSaved(route);
 }
-
-onAccountChange((_accountId, previous) => {
-  if (previous.accountId !== null) reviseDraft(EMPTY_DRAFT);
-});

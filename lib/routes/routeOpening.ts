@@ -1,0 +1,45 @@
+import { router } from "expo-router";
+import type { SavedRoute, StopSpot } from "@/core/api/routes";
+import { askToConfirm } from "../feedback/confirmation";
+import { showStopLimit, stopAllowance } from "./draftActions";
+import { loadSavedRoute, restartDraft, useDraft } from "./draftStore";
+import { hasUnsavedChanges } from "./routeDraft";
+
+async function mayDropDraft(verb: "Replace" | "Clear"): Promise<boolean> {
+  const draft = useDraft.getState();
+  const isUnsaved = hasUnsavedChanges(draft);
+  if (!isUnsaved && draft.handedOver.length === 0) return true;
+  return askToConfirm({
+    title: `${verb} the route in the planner?`,
+    message: isUnsaved ? "It has changes that are not saved." : "You are partway through it.",
+    confirmLabel: verb,
+    cancelLabel: "Keep it",
+    isDestructive: true,
+  });
+}
+
+function showPlanner(): void {
+  router.dismissTo("/routes");
+}
+
+export async function clearDraft(): Promise<void> {
+  if (await mayDropDraft("Clear")) restartDraft();
+}
+
+export async function openSavedRoute(route: SavedRoute): Promise<void> {
+  const draft = useDraft.getState();
+  const isBeingFollowed = draft.saved?.id === route.id && draft.handedOver.length > 0;
+  if (!isBeingFollowed) {
+    if (!(await mayDropDraft("Replace"))) return;
+    loadSavedRoute(route);
+  }
+  showPlanner();
+}
+
+/** Begins a route through as many of the spots as the user's tier allows, and says if that is not all. */
+export async function planRouteThrough(spots: StopSpot[]): Promise<void> {
+  if (!(await mayDropDraft("Replace"))) return;
+  restartDraft(spots.slice(0, stopAllowance()));
+  showPlanner();
+  if (spots.length > stopAllowance()) showStopLimit();
+}

@@ -1,0 +1,25 @@
+import { placesPerLink } from "../directions/navigationLinks";
+import { openDirections, thisDevice } from "../directions/openDirections";
+import { useDraft } from "./draftStore";
+import { tripProgress, visitsOf } from "./visits";
+
+export async function goToNextStop(): Promise<void> {
+  const draft = useDraft.getState();
+  const { next } = tripProgress(draft);
+  // A stop counts as handed over only once an app has taken it.
+  if (next && (await openDirections(next.position, draft.mode))) {
+    useDraft.setState({ handedOver: [...draft.handedOver, next.key] });
+  }
+}
+
+/** Hands the whole route to navigation if one link can carry it, and otherwise its first stop. */
+export async function startTrip(): Promise<void> {
+  const draft = useDraft.getState();
+  const places = visitsOf(draft).map(({ position }) => position);
+  if (places.length > placesPerLink(thisDevice(), draft.mode)) await goToNextStop();
+  else await openDirections(places, draft.mode);
+}
+
+export function endTrip(): void {
+  useDraft.setState({ handedOver: [] });
+}

@@ -1,0 +1,48 @@
+import type { Leg } from "@/core/api/plans";
+import { availableSpots, MIN_STOPS, type StopSpot } from "@/core/api/routes";
+import type { LatLng } from "@/core/geo";
+import { spotTitle } from "@/core/snacks";
+import type { RouteDraft } from "./routeDraft";
+
+/** A place that the route calls at: an available stop, or the start again on a round trip. */
+export interface Visit {
+  /** The spot's id, or `RETURN_KEY`. */
+  key: string;
+  position: LatLng;
+  stop?: { number: number; spot: StopSpot };
+  /** The leg that leads here, once it is worked out. The starting point has none. */
+  leg?: Leg;
+}
+
+export const RETURN_KEY = "return";
+
+export function canBeTravelled({ stops }: RouteDraft): boolean {
+  return availableSpots(stops).length >= MIN_STOPS;
+}
+
+export function visitsOf(draft: RouteDraft): Visit[] {
+  const { stops, start, roundTrip, legs } = draft;
+  const visits = availableSpots(stops).map((spot, index): Visit => ({
+    key: spot.id,
+    position: spot,
+    stop: { number: index + 1, spot },
+  }));
+  if (roundTrip && canBeTravelled(draft)) {
+    visits.push({ key: RETURN_KEY, position: start ?? visits[0].position });
+  }
+  return visits.map((visit, index) => ({ ...visit, leg: legs[start ? index : index - 1] }));
+}
+
+/** "stop 2, Plum" or "the start". */
+export function visitName({ stop }: Visit): string {
+  return stop ? `stop ${stop.number}, ${spotTitle(stop.spot)}` : "the start";
+}
+
+/** Progress is kept by key, so that removing or reordering stops on the way skips none. */
+export function tripProgress(draft: RouteDraft): { current?: Visit; next?: Visit } {
+  const visits = visitsOf(draft);
+  return {
+    current: visits.find(({ key }) => key === draft.handedOver.at(-1)),
+    next: visits.find(({ key }) => !draft.handedOver.includes(key)),
+  };
+}
