@@ -1,0 +1,40 @@
+import type { Pair } from "./coordinateSystem";
+
+const NUMBER = /-?\d+(?:\.\d+)?(?:e[+-]?\d+)?/gi;
+const NUMBER_WITH_COMMA = /-?\d+(?:,\d+)?/g;
+
+/** Reads "48.3", "48,3", "14.29° W" and "5.351.763,2". NaN for anything else. */
+export function parseCoordinate(cell: string): number {
+  const written = /^([+\-−]?)([\d.,]+(?:e[+-]?\d+)?)°?([NSEW]?)$/i.exec(
+    cell.replace(/[\s'’]/g, ""),
+  );
+  if (!written) return NaN;
+  const [, sign, digits, side] = written;
+  const marks = digits.match(/[.,]/g) ?? [];
+  const areAllGrouping = marks.length > 1 && marks[0] === marks.at(-1);
+  const plain = digits.replace(areAllGrouping ? /[.,]/g : /[.,](?=.*[.,])/g, "").replace(",", ".");
+  return /[-−SW]/i.test(sign + side) ? -Number(plain) : Number(plain);
+}
+
+export function couldBeDegrees([x, y]: Pair): boolean {
+  return Math.abs(x) <= 180 && Math.abs(y) <= 180;
+}
+
+/** Inventories put zeros where a tree was never surveyed. */
+export function toPair(x: number, y: number): Pair | undefined {
+  return Number.isFinite(x) && Number.isFinite(y) && (x !== 0 || y !== 0) ? [x, y] : undefined;
+}
+
+/** A GeoJSON or WKT point, or two bare numbers, of which degrees have latitude first by custom. */
+export function parsePoint(cell: string, isEastFirst: boolean): Pair | undefined {
+  const isGeometry = /point/i.test(cell) || cell.startsWith("[");
+  if (!isGeometry && /[a-z]/i.test(cell)) return undefined;
+  const coordinates = isGeometry ? (/[[(][^a-df-z}]*/i.exec(cell)?.[0] ?? "") : cell;
+  const hasDecimalCommas = !isGeometry && /\d,\d+[;, ]+-?\d+,\d/.test(cell);
+  const numbers = coordinates.match(hasDecimalCommas ? NUMBER_WITH_COMMA : NUMBER) ?? [];
+  // A third number is a height.
+  if (numbers.length > 3) return undefined;
+  const [first, second] = numbers.map(parseCoordinate);
+  const isLatFirst = !isGeometry && !isEastFirst && couldBeDegrees([first, second]);
+  return isLatFirst ? toPair(second, first) : toPair(first, second);
+}
