@@ -1,4 +1,7 @@
+import { backupCommand } from "./backupCommand";
 import { regionsCommand } from "./regionsCommand";
+import { restoreCommand } from "./restoreCommand";
 import { serveCommand } from "./serveCommand";
+import { spotsCommand } from "./spotsCommand";
 
-export const COMMANDS = [regionsCommand, serveCommand];
+export const COMMANDS = [backupCommand, regionsCommand, restoreCommand, serveCommand, spotsCommand];
