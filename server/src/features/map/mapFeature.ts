@@ -1,12 +1,11 @@
 import { notFound } from "@/core/api/errors";
 import { mapApi } from "@/core/api/map";
-import { SECOND_MS } from "@/core/time";
 import type { Context } from "../../context";
 import type { Feature } from "../../http/feature";
 import { route } from "../../http/route";
 import { requireMembership } from "../../policy/membership";
 import { openMapIndex } from "./mapIndex";
-import { foldMapChanges } from "./mapUpkeep";
+import { FOLD_EVERY_MS, foldMapChanges } from "./mapUpkeep";
 import { getMap } from "./mapView";
 import { listNearby } from "./nearbyList";
 
@@ -33,6 +32,6 @@ export function mapFeature({ db }: Context): Feature {
         return listNearby(db, index, search, { cursor, limit });
       }),
     ],
-    jobs: [{ name: "fold map changes", everyMs: 5 * SECOND_MS, run: () => foldMapChanges(db) }],
+    jobs: [{ name: "fold map changes", everyMs: FOLD_EVERY_MS, run: () => foldMapChanges(db) }],
   };
 }
