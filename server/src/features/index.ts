@@ -21,6 +21,7 @@ import { routesFeature } from "./routes/routesFeature";
 import { shareFeature } from "./share/shareFeature";
 import { shopFeature } from "./shop/shopFeature";
 import { spotsFeature } from "./spots/spotsFeature";
+import { tilesFeature } from "./tiles/tilesFeature";
 import { zonesFeature } from "./zones/zonesFeature";
 
 export const FEATURES = [
@@ -47,5 +48,6 @@ export const FEATURES = [
   shareFeature,
   shopFeature,
   spotsFeature,
+  tilesFeature,
   zonesFeature,
 ];
