@@ -67,16 +67,17 @@ export function useApiQuery<E extends Endpoint>(
 
 export type ItemOf<E extends Endpoint> = ResponseOf<E> extends Page<infer Item> ? Item : never;
 
-function joinPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
-  return pages.flatMap((page) => page.items);
+function joinPages<Item>({ pages }: InfiniteData<unknown>): Item[] {
+  return pages.flatMap((page) => (page as Page<Item>).items);
 }
 
-/** Like `useApiQuery` for a paged list. `data` holds the items of every page loaded so far. */
-export function useApiPages<E extends Endpoint>(
+/** Like `useApiQuery` for a paged list. `data` is what `select` makes of the pages loaded so far. */
+export function useApiPagesAs<E extends Endpoint, Data>(
+  select: (loaded: InfiniteData<ResponseOf<E>>) => Data,
   endpoint: E,
   input: InputOf<E>,
   options: ReadOptions = {},
-): UseInfiniteQueryResult<ItemOf<E>[]> {
+): UseInfiniteQueryResult<Data> {
   const shared = useSharedOptions(endpoint, input, options);
   return useInfiniteQuery({
     ...shared,
@@ -84,10 +85,19 @@ export function useApiPages<E extends Endpoint>(
     queryFn: ({ signal, pageParam: cursor }) => {
       const given = input as AnyInput;
       const pageInput = { ...given, query: { ...given.query, cursor } } as InputOf<E>;
-      return callApiUntil(signal, endpoint, pageInput) as Promise<Page<ItemOf<E>>>;
+      return callApiUntil(signal, endpoint, pageInput);
     },
     initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: joinPages,
+    getNextPageParam: (page) => (page as Page<unknown>).nextCursor,
+    select,
   });
+}
+
+/** A paged list whose `data` holds the items of every page loaded so far. */
+export function useApiPages<E extends Endpoint>(
+  endpoint: E,
+  input: InputOf<E>,
+  options: ReadOptions = {},
+): UseInfiniteQueryResult<ItemOf<E>[]> {
+  return useApiPagesAs(joinPages<ItemOf<E>>, endpoint, input, options);
 }

@@ -1,6 +1,1 @@
-import type { ReactNode } from "react";
-import { Screen } from "@/components/ui/Screen";
-
-export default function MapTab(): ReactNode {
-  return <Screen title="Map">{null}</Screen>;
-}
+export { MapScreen as default } from "@/components/home/MapScreen";

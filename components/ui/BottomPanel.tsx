@@ -8,7 +8,7 @@ export const PANEL_HANDLE_HEIGHT = 14;
 
 const MOTION = { duration: MOTION_MS, easing: Easing.out(Easing.cubic) };
 
-interface BottomPanelProps {
+export interface BottomPanelProps {
   /** The heights at which it rests, in points and rising. */
   heights: number[];
   /** Which of them it rests at. Give the user a button that changes it, too. */

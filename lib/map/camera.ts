@@ -26,7 +26,7 @@ export interface Padding {
   left: number;
 }
 
-export const ZOOMS = { world: 1, town: 13, neighbourhood: 16, street: 17, tree: 18 };
+export const ZOOMS = { world: 1, country: 4, town: 13, neighbourhood: 16, street: 17, tree: 18 };
 export const WORLD_CAMERA: Camera = { centre: { lat: 30, lng: 0 }, zoom: ZOOMS.world };
 export const NO_PADDING: Padding = { top: 0, right: 0, bottom: 0, left: 0 };
 
@@ -98,4 +98,15 @@ export function cameraFitting(points: readonly LatLng[], size: Size): Camera {
   );
   const { lat, lng } = fromWorld({ x: across.middle, y: down.middle });
   return { centre: { lat, lng: wrapLng(lng) }, zoom: clampZoom(zoom) };
+}
+
+export function middleOf([west, south, east, north]: Bbox): LatLng {
+  return { lat: (south + north) / 2, lng: wrapLng((west + east + (east < west ? 360 : 0)) / 2) };
+}
+
+/** Whether the two would look like the same view. */
+export function isAlike(one: Camera, other: Camera): boolean {
+  const [from, to] = [toWorld(one.centre), toWorld(other.centre)];
+  const pointsApart = Math.hypot(to.x - from.x, to.y - from.y) * worldSizeAt(one.zoom);
+  return pointsApart < FIT_MARGIN && Math.abs(one.zoom - other.zoom) < 0.5;
 }

@@ -10,10 +10,7 @@ export interface MapMarks {
   clusters: Cluster[];
 }
 
-export type SpotIndex = Supercluster<MarkedSpot>;
-
-/** Clusters on the device, for when the server cannot. */
-export function indexSpots(spots: readonly MarkedSpot[]): SpotIndex {
+function indexSpots(spots: readonly MarkedSpot[]): Supercluster<MarkedSpot> {
   const options = { extent: worldSizeAt(0), radius: clusterSize(Infinity), maxZoom: MAX_ZOOM };
   return new Supercluster<MarkedSpot>(options).load(
     spots.map((spot) => ({
@@ -29,7 +26,9 @@ function boundsOf(spots: MarkedSpot[]): Bbox {
   return [Math.min(...lngs), Math.min(...lats), Math.max(...lngs), Math.max(...lats)];
 }
 
-export function marksIn(index: SpotIndex, { bbox, zoom }: MapArea): MapMarks {
+/** Clusters on the device, for when the server cannot. */
+export function marksIn(spots: readonly MarkedSpot[], { bbox, zoom }: MapArea): MapMarks {
+  const index = indexSpots(spots);
   const marks: MapMarks = { spots: [], clusters: [] };
   for (const { properties, geometry } of index.getClusters(bbox, zoom)) {
     if (!("cluster" in properties)) {

@@ -72,9 +72,20 @@ export const MAP_STYLE: StyleSpecification = {
     },
   },
   layers: [
-    { id: "land", type: "background", paint: { "background-color": PAINTS.land } },
-    area("green", byClass({ park, orchard, wood }, PAINTS.grass)),
+    { id: "unknown", type: "background", paint: { "background-color": PAINTS.land } },
+    area("ocean", PAINTS.water),
+    area("continent", PAINTS.land),
+    // Keeps streets dry where the world outline is rough and the extract has no coast of its own.
+    {
+      ...line("verge", "road", {
+        "line-color": PAINTS.land,
+        "line-width": byZoom({ 6: 3, 11: 36 }),
+      }),
+      maxzoom: 11,
+    },
     area("sea", PAINTS.water),
+    area("land", PAINTS.land),
+    area("green", byClass({ park, orchard, wood }, PAINTS.grass)),
     line("border", "border", { "line-color": PAINTS.border, "line-width": 0.8 }),
     line("waterway", "waterway", {
       "line-color": PAINTS.water,

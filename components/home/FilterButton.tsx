@@ -1,0 +1,48 @@
+import { useState, type ReactNode } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { countFilters, useMapFilters } from "@/lib/map/mapFilters";
+import { colors, radii } from "@/lib/theme/tokens";
+import { AppText } from "../ui/AppText";
+import { IconButton } from "../ui/IconButton";
+import { FilterSheet } from "./FilterSheet";
+
+export function FilterButton(): ReactNode {
+  const count = useMapFilters(countFilters);
+  const [isOpen, setIsOpen] = useState(false);
+  const open = (): void => {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  };
+  return (
+    <View>
+      <IconButton
+        icon="options-outline"
+        label={count > 0 ? `Filters, ${count} on` : "Filters"}
+        onPress={open}
+      />
+      {count > 0 && (
+        <View aria-hidden style={styles.badge}>
+          <AppText variant="pill" color="surface" maxFontSizeMultiplier={1.2}>
+            {count}
+          </AppText>
+        </View>
+      )}
+      <FilterSheet isOpen={isOpen} onClose={() => setIsOpen(false)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    position: "absolute",
+    top: 2,
+    right: 3,
+    minWidth: 20,
+    alignItems: "center",
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.action,
+    pointerEvents: "none",
+  },
+});

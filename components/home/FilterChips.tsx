@@ -1,0 +1,53 @@
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { SNACK_TYPES, snackLabel, type SnackType } from "@/core/snacks";
+import { setFilters, toggleType, useMapFilters } from "@/lib/map/mapFilters";
+import { space } from "@/lib/theme/tokens";
+import { SnackGlyph } from "../spots/SnackGlyph";
+import { Chip } from "../ui/Chip";
+import { Icon } from "../ui/Icon";
+
+export function SnackChip({ snackType }: { snackType: SnackType }): ReactNode {
+  return (
+    <Chip
+      label={snackLabel(snackType)}
+      leading={<SnackGlyph snackType={snackType} size={16} />}
+      isChosen={useMapFilters(({ types }) => types.includes(snackType))}
+      onPress={() => toggleType(snackType)}
+    />
+  );
+}
+
+function SeasonChip(): ReactNode {
+  const isInSeason = useMapFilters((filters) => filters.isInSeason);
+  return (
+    <Chip
+      label="In season now"
+      leading={<Icon name="sunny-outline" size={16} color="action" />}
+      isChosen={isInSeason}
+      onPress={() => setFilters({ isInSeason: !isInSeason })}
+    />
+  );
+}
+
+export function FilterChips(): ReactNode {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.chips}
+    >
+      <SeasonChip />
+      {SNACK_TYPES.map((snackType) => (
+        <SnackChip key={snackType} snackType={snackType} />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0, marginTop: 4, marginHorizontal: -space.md },
+  chips: { gap: space.xs, paddingHorizontal: space.md },
+});

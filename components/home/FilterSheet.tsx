@@ -1,0 +1,103 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { monthName } from "@/core/seasons";
+import { SNACK_TYPES } from "@/core/snacks";
+import { FILTER_RADII_M } from "@/core/spotFilters";
+import { useDistanceFormat } from "@/hooks/use-distance-format";
+import { currentMonth } from "@/lib/format/dates";
+import { useWhereabouts } from "@/lib/location/locationStore";
+import { clearFilters, countFilters, setFilters, useMapFilters } from "@/lib/map/mapFilters";
+import { space } from "@/lib/theme/tokens";
+import { AppText } from "../ui/AppText";
+import { Button } from "../ui/Button";
+import { Field } from "../ui/Field";
+import { Row } from "../ui/Row";
+import { SegmentedControl } from "../ui/SegmentedControl";
+import { Sheet, type SheetProps } from "../ui/Sheet";
+import { Toggle } from "../ui/Toggle";
+import { SnackChip } from "./FilterChips";
+
+const ANY = { value: undefined, label: "Any" };
+const RATINGS = [1, 2, 3, 4, 5].map((stars) => ({
+  value: stars,
+  label: stars < 5 ? `${stars}+` : "5",
+}));
+
+export function FilterSheet({
+  isOpen,
+  onClose,
+}: Pick<SheetProps, "isOpen" | "onClose">): ReactNode {
+  const isFiltered = useMapFilters(countFilters) > 0;
+  const footer = (
+    <Row gap={space.sm} wraps>
+      <Button
+        label="Clear filters"
+        tone="tinted"
+        disabled={!isFiltered}
+        onPress={clearFilters}
+        style={styles.grows}
+      />
+      <Button label="Show spots" onPress={onClose} style={styles.grows} />
+    </Row>
+  );
+  return (
+    <Sheet title="Filters" isOpen={isOpen} onClose={onClose} footer={footer}>
+      <FilterFields />
+    </Sheet>
+  );
+}
+
+function FilterFields(): ReactNode {
+  const { types, isInSeason, minRating, radiusM } = useMapFilters();
+  const hasFix = useWhereabouts(({ fix }) => fix !== null);
+  const formatDistance = useDistanceFormat();
+  return (
+    <>
+      <Row gap={space.sm}>
+        <AppText variant="label" style={styles.title}>
+          In season now
+        </AppText>
+        <AppText variant="secondary" color="softInk">
+          {monthName(currentMonth())}
+        </AppText>
+        <Toggle
+          label="In season now"
+          isOn={isInSeason}
+          onChange={(isOn) => setFilters({ isInSeason: isOn })}
+        />
+      </Row>
+      <Field label="Snack type" summary={types.length > 0 ? `${types.length} chosen` : "All"}>
+        <Row wraps style={styles.chips}>
+          {SNACK_TYPES.map((snackType) => (
+            <SnackChip key={snackType} snackType={snackType} />
+          ))}
+        </Row>
+      </Field>
+      <Field label="Minimum rating" summary={minRating ? "Leaves out unrated spots" : "In stars"}>
+        <SegmentedControl
+          label="Minimum rating in stars"
+          segments={[ANY, ...RATINGS]}
+          value={minRating}
+          onChange={(stars) => setFilters({ minRating: stars })}
+        />
+      </Field>
+      <Field label="Distance" summary={hasFix ? "From you" : "From the map centre"}>
+        <SegmentedControl
+          label="Distance"
+          segments={[
+            ANY,
+            ...FILTER_RADII_M.map((value) => ({ value, label: formatDistance(value) })),
+          ]}
+          value={radiusM}
+          onChange={(metres) => setFilters({ radiusM: metres })}
+        />
+      </Field>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grows: { flexGrow: 1 },
+  title: { flex: 1 },
+  chips: { rowGap: 0 },
+});

@@ -1,0 +1,73 @@
+import type { ReactNode } from "react";
+import { Platform, StyleSheet } from "react-native";
+import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated";
+import { colors, radii, shadows, space } from "@/lib/theme/tokens";
+import { Button } from "../ui/Button";
+import { IconButton } from "../ui/IconButton";
+import { Row } from "../ui/Row";
+
+interface MapButtonsProps {
+  panelTop: SharedValue<number>;
+  isSatellite: boolean;
+  isPinning: boolean;
+  onSatelliteChange: (isSatellite: boolean) => void;
+  onZoom: (steps: number) => void;
+  onPin: () => void;
+}
+
+/** Rides on the panel's top edge, within reach of a thumb. */
+export function MapButtons({
+  panelTop,
+  isSatellite,
+  isPinning,
+  onSatelliteChange,
+  onZoom,
+  onPin,
+}: MapButtonsProps): ReactNode {
+  const onPanel = useAnimatedStyle(() => ({ transform: [{ translateY: panelTop.get() }] }));
+  return (
+    <Animated.View style={[styles.bar, onPanel]}>
+      <Row spreads style={styles.buttons}>
+        <Row gap={0} style={styles.tools}>
+          <IconButton icon="remove" label="Zoom out" onPress={() => onZoom(-1)} />
+          <IconButton icon="add" label="Zoom in" onPress={() => onZoom(1)} />
+          {Platform.OS !== "web" && (
+            <IconButton
+              role="switch"
+              aria-checked={isSatellite}
+              icon={isSatellite ? "earth" : "earth-outline"}
+              label="Satellite view"
+              color={isSatellite ? "action" : "ink"}
+              onPress={() => onSatelliteChange(!isSatellite)}
+            />
+          )}
+        </Row>
+        <Button
+          label="Pin here"
+          icon="location"
+          isBusy={isPinning}
+          onPress={onPin}
+          style={styles.pin}
+        />
+      </Row>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { position: "absolute", bottom: "100%", left: 0, right: 0, pointerEvents: "box-none" },
+  buttons: {
+    alignItems: "flex-end",
+    paddingHorizontal: space.md,
+    paddingBottom: 14,
+    pointerEvents: "box-none",
+  },
+  // Leaves room under it for the map's logo and credit.
+  tools: {
+    marginBottom: space.md,
+    borderRadius: radii.floating,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.soft,
+  },
+  pin: { flexShrink: 1, minHeight: 48, borderRadius: radii.pill, boxShadow: shadows.raised },
+});

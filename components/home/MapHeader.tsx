@@ -1,0 +1,77 @@
+import { useIsFocused } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
+import type { Place } from "@/core/api/places";
+import type { LatLng } from "@/core/geo";
+import { colors, shadows, space } from "@/lib/theme/tokens";
+import { PlaceSearch } from "../map/PlaceSearch";
+import { IconButton } from "../ui/IconButton";
+import { OfflineBanner } from "../ui/OfflineBanner";
+import { FilterButton } from "./FilterButton";
+import { FilterChips } from "./FilterChips";
+
+/** Down to the foot of the chips, below the status bar. */
+export const MAP_HEADER_HEIGHT = 100;
+
+interface MapHeaderProps {
+  near: LatLng | null;
+  isSearchReady: boolean;
+  onChoosePlace: (place: Place) => void;
+  onLocate: () => void;
+}
+
+export function MapHeader({
+  near,
+  isSearchReady,
+  onChoosePlace,
+  onLocate,
+}: MapHeaderProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const isInView = useIsFocused();
+  return (
+    <View style={[styles.header, { paddingTop: insets.top + space.sm }]}>
+      <View style={[styles.fade, { height: insets.top + space.xl }]}>
+        <Svg width="100%" height="100%" aria-hidden>
+          <Defs>
+            <LinearGradient id="statusBarFade" x1="0" y1="0" x2="0" y2="1">
+              <Stop offset="0" stopColor={colors.page} stopOpacity={0.95} />
+              <Stop offset="1" stopColor={colors.page} stopOpacity={0} />
+            </LinearGradient>
+          </Defs>
+          <Rect width="100%" height="100%" fill="url(#statusBarFade)" />
+        </Svg>
+      </View>
+      <PlaceSearch
+        near={near}
+        isReady={isSearchReady && isInView && near === null}
+        onChoose={onChoosePlace}
+        trailing={<FilterButton />}
+        beside={
+          <IconButton
+            icon="locate-outline"
+            label="Show my position"
+            look="floating"
+            color="action"
+            onPress={() => onLocate()}
+          />
+        }
+      >
+        <FilterChips />
+        <OfflineBanner style={styles.banner} />
+      </PlaceSearch>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    ...StyleSheet.absoluteFillObject,
+    zIndex: 2,
+    padding: space.md,
+    pointerEvents: "box-none",
+  },
+  fade: { position: "absolute", top: 0, left: 0, right: 0, pointerEvents: "none" },
+  banner: { marginTop: 4, boxShadow: shadows.soft },
+});

@@ -1,0 +1,92 @@
+import { router } from "expo-router";
+import { useRef, useState, type ReactNode } from "react";
+import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSharedValue } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import type { LatLng } from "@/core/geo";
+import { useClusterOpening } from "@/hooks/use-cluster-opening";
+import { useHomeCamera } from "@/hooks/use-home-camera";
+import { useHomeChoice } from "@/hooks/use-home-choice";
+import { useMapSpots, useRestingView } from "@/hooks/use-map-spots";
+import { useKeepSpotsNear } from "@/hooks/use-offline-spots";
+import { usePinDrop } from "@/hooks/use-pin-drop";
+import { ZOOMS } from "@/lib/map/camera";
+import { ClusterSheet } from "../map/ClusterSheet";
+import { MapSurface, type MapHandle } from "../map/MapSurface";
+import { MapButtons } from "./MapButtons";
+import { MAP_HEADER_HEIGHT, MapHeader } from "./MapHeader";
+import { NearbyPanel, nearbyPanelHeights } from "./NearbyPanel";
+
+export function MapScreen(): ReactNode {
+  const map = useRef<MapHandle>(null);
+  const moveTo = (centre: LatLng, zoom: number): void => map.current?.moveTo(centre, zoom);
+  const { opening, view, noteView, fix, isLost, locate } = useHomeCamera(moveTo);
+  const resting = useRestingView(view);
+  const choice = useHomeChoice(fix, (resting ?? opening).centre);
+  const marks = useMapSpots(view, choice);
+  const clusters = useClusterOpening(view, moveTo);
+  const { pinAt, pinHere, isWaitingForFix } = usePinDrop((view ?? opening).centre);
+  const placeInView = resting && resting.zoom >= ZOOMS.country ? resting.centre : null;
+  useKeepSpotsNear(placeInView);
+
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const panelHeights = nearbyPanelHeights(height);
+  const panelTop = useSharedValue(height);
+  const [panelStep, setPanelStep] = useState(1);
+  const [isSatellite, setIsSatellite] = useState(false);
+
+  // The map comes last, so that a keyboard or screen reader reaches the controls before its markers.
+  return (
+    <View style={styles.screen}>
+      <MapHeader
+        near={placeInView}
+        isSearchReady={isLost}
+        onChoosePlace={(place) => moveTo(place, place.zoom)}
+        onLocate={locate}
+      />
+      <View style={styles.overMap}>
+        <MapButtons
+          panelTop={panelTop}
+          isSatellite={isSatellite}
+          isPinning={isWaitingForFix}
+          onSatelliteChange={setIsSatellite}
+          onZoom={(steps) => map.current?.zoomBy(steps)}
+          onPin={pinHere}
+        />
+        <NearbyPanel
+          heights={panelHeights}
+          step={panelStep}
+          onStepChange={setPanelStep}
+          top={panelTop}
+          view={resting}
+          choice={choice}
+          fix={fix}
+          marks={marks}
+          onPin={pinHere}
+          onShow={(spot) => moveTo(spot, ZOOMS.neighbourhood)}
+        />
+      </View>
+      <MapSurface
+        ref={map}
+        camera={opening}
+        padding={{ top: insets.top + MAP_HEADER_HEIGHT, bottom: panelHeights[panelStep] }}
+        spots={marks.spots}
+        clusters={marks.clusters}
+        userPosition={fix}
+        isSatellite={isSatellite}
+        onViewChange={noteView}
+        onSpotPress={(id) => router.navigate(`/spot/${id}`)}
+        onClusterPress={clusters.open}
+        onPress={() => Keyboard.dismiss()}
+        onLongPress={pinAt}
+      />
+      <ClusterSheet cluster={clusters.listed} choice={choice} onClose={clusters.closeList} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: "hidden" },
+  overMap: { ...StyleSheet.absoluteFillObject, zIndex: 1, pointerEvents: "box-none" },
+});

@@ -1,0 +1,57 @@
+import { BottomSheetFlatList } from "@gorhom/bottom-sheet";
+import { useFocusEffect } from "@react-navigation/native";
+import { useDeferredValue, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { distanceM, type LatLng } from "@/core/geo";
+import type { ShownSpot } from "@/lib/offline/shownSpots";
+import { colors, space } from "@/lib/theme/tokens";
+import { AddToRouteButton } from "../routes/AddToRouteButton";
+import { SpotRow } from "../spots/SpotRow";
+
+interface NearbyListProps {
+  spots: ShownSpot[];
+  origin: LatLng;
+  empty: ReactElement | null;
+  onEndReached?: () => void;
+}
+
+export function NearbyList({ spots, origin, empty, onEndReached }: NearbyListProps): ReactNode {
+  // New rows arrive after every pan, and must not hold up the next one.
+  const rows = useDeferredValue(spots);
+  return (
+    <BottomSheetFlatList
+      data={rows}
+      keyExtractor={({ id }: ShownSpot) => id}
+      renderItem={({ item }: { item: ShownSpot }) => <NearbyRow spot={item} origin={origin} />}
+      ItemSeparatorComponent={Hairline}
+      ListEmptyComponent={spots.length === 0 ? empty : null}
+      onEndReached={onEndReached}
+      initialNumToRender={6}
+      maxToRenderPerBatch={3}
+      windowSize={3}
+      focusHook={useFocusEffect}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      testID="nearby"
+    />
+  );
+}
+
+function NearbyRow({ spot, origin }: { spot: ShownSpot; origin: LatLng }): ReactNode {
+  return (
+    <SpotRow
+      spot={spot}
+      distanceM={distanceM(origin, spot)}
+      trailing={!spot.isWaiting && <AddToRouteButton spot={spot} />}
+    />
+  );
+}
+
+function Hairline(): ReactNode {
+  return <View style={styles.hairline} />;
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.md },
+  hairline: { height: 1, backgroundColor: colors.hairline },
+});

@@ -1,0 +1,57 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import type { Cluster } from "@/core/api/map";
+import { useNearbySpots } from "@/hooks/use-nearby-spots";
+import type { SpotChoice } from "@/lib/map/spotChoice";
+import { AddToRouteButton } from "../routes/AddToRouteButton";
+import { SpotRow } from "../spots/SpotRow";
+import { Button } from "../ui/Button";
+import { Notice } from "../ui/Notice";
+import { Sheet } from "../ui/Sheet";
+import { Spinner } from "../ui/Spinner";
+
+interface ClusterSheetProps {
+  cluster: Cluster | null;
+  /** The same as the map's. */
+  choice?: SpotChoice;
+  onClose: () => void;
+}
+
+/** Lists the spots of a cluster that no zoom can part. */
+export function ClusterSheet({ cluster, ...props }: ClusterSheetProps): ReactNode {
+  return cluster && <OpenClusterSheet cluster={cluster} {...props} />;
+}
+
+function OpenClusterSheet({
+  cluster,
+  choice,
+  onClose,
+}: ClusterSheetProps & { cluster: Cluster }): ReactNode {
+  const { spots, total, isLoading, error, retry, loadMore } = useNearbySpots({
+    origin: cluster,
+    ...choice,
+    bbox: cluster.bounds,
+  });
+  return (
+    <Sheet title={`${total > 1 ? total : cluster.count} spots here`} isOpen onClose={onClose}>
+      <View>
+        {spots.map((spot) => (
+          <SpotRow key={spot.id} spot={spot} trailing={<AddToRouteButton spot={spot} />} />
+        ))}
+      </View>
+      {error && (
+        <Notice
+          tone="error"
+          icon="alert-circle-outline"
+          text={error.message}
+          action={{ label: "Retry", onPress: retry }}
+        />
+      )}
+      {isLoading ? (
+        <Spinner />
+      ) : (
+        loadMore && <Button label="Show more" tone="tinted" onPress={loadMore} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,16 @@
+import type { Spot } from "@/core/api/spots";
+import type { LatLng } from "@/core/geo";
+import { passesFilters, type SpotFilters } from "@/core/spotFilters";
+
+/** Which spots a map or its list is to show. */
+export interface SpotChoice {
+  filters?: SpotFilters;
+  /** Where the distance filter runs from. */
+  origin?: LatLng;
+  /** Only this group's spots. */
+  groupId?: string;
+}
+
+export function isChosen(spot: Spot, { filters = {}, origin, groupId }: SpotChoice): boolean {
+  return passesFilters(spot, filters, origin) && (!groupId || spot.groupId === groupId);
+}
