@@ -3,6 +3,8 @@ import type { Endpoints } from "./endpoint";
 import { idField, idParams, wholeNumberWithin } from "./fields";
 import { earnedField, spotSchema } from "./spots";
 
+export const OWN_SPOT_MESSAGE = "You can't rate your own spot.";
+
 export const newRatingSchema = z.object({
   id: idField,
   stars: wholeNumberWithin(1, 5, "Give 1 to 5 stars."),

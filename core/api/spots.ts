@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { YIELDS } from "../snacks";
 import { optionalUserText, userText } from "../text";
+import { DAY_MS } from "../time";
 import type { Endpoints } from "./endpoint";
 import {
   idField,
@@ -19,6 +20,9 @@ export type Visibility = (typeof VISIBILITIES)[number];
 export const DESCRIPTION_LENGTH = { min: 10, max: 500 };
 export const MAX_PLANT_NAME_LENGTH = 60;
 export const DUPLICATE_RADIUS_M = 15;
+
+/** A spot deleted sooner than this after its acceptance loses what it earned. */
+export const PIN_REVERSAL_MS = DAY_MS;
 
 export const visibilityField = z.enum(VISIBILITIES, "Choose who can see the spot.");
 const yieldField = z.enum(YIELDS, "Choose a small, medium or large yield.");

@@ -57,6 +57,7 @@ main,
 }
 
 footer {
+  text-wrap: balance;
   padding: 30px 0 16px;
   color: var(--soft-ink);
   font-size: 0.8125rem;
@@ -87,6 +88,7 @@ footer a {
   background: var(--surface);
 }
 .centred {
+  text-wrap: balance;
   align-items: center;
   padding-top: 30px;
   text-align: center;
@@ -185,6 +187,9 @@ footer a {
   display: flex;
   align-items: center;
   gap: 14px;
+}
+.heading h1 {
+  font-size: 1.5rem;
 }
 
 .facts {

@@ -1,6 +1,6 @@
 import { and, eq } from "drizzle-orm";
 import { Refusal } from "@/core/api/errors";
-import type { NewRating } from "@/core/api/ratings";
+import { OWN_SPOT_MESSAGE, type NewRating } from "@/core/api/ratings";
 import type { Spot } from "@/core/api/spots";
 import type { Context } from "../../context";
 import { ratings } from "../../db/tables/reactions";
@@ -40,7 +40,7 @@ export function rateSpot(
 ): Promise<Spot & { earned: number }> {
   return inUserTurn(context, userId, async (turn) => {
     const spot = await lockSpot(turn.tx, userId, spotId);
-    if (spot.authorId === userId) throw new Refusal("forbidden", "You can't rate your own spot.");
+    if (spot.authorId === userId) throw new Refusal("forbidden", OWN_SPOT_MESSAGE);
     const earned = (await isFirstDelivery(turn, rating.id))
       ? await saveRating(turn, spot, rating)
       : await grantedFor(turn, "rating", rating.id);

@@ -1,6 +1,5 @@
 import { eq } from "drizzle-orm";
-import type { Spot } from "@/core/api/spots";
-import { DAY_MS } from "@/core/time";
+import { PIN_REVERSAL_MS, type Spot } from "@/core/api/spots";
 import type { Context } from "../../context";
 import type { Tx } from "../../db/database";
 import { positionColumns } from "../../db/spotGrid";
@@ -25,10 +24,9 @@ export async function eraseSpot(tx: Tx, id: string, now: Date): Promise<void> {
   }
 }
 
-/** A spot deleted within a day of its acceptance loses what it earned. */
 export async function reverseRecentPin(authorTurn: UserTurn, spot: SpotRow): Promise<void> {
   const ageMs = authorTurn.now.getTime() - spot.createdAt.getTime();
-  if (ageMs < DAY_MS) await reverseGrant(authorTurn, "pin", spot.id);
+  if (ageMs < PIN_REVERSAL_MS) await reverseGrant(authorTurn, "pin", spot.id);
 }
 
 export function deleteSpot(context: Context, authorId: string, id: string): Promise<Spot> {

@@ -1,0 +1,49 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import type { Forager } from "@/core/api/foragers";
+import { reviewApi } from "@/core/api/review";
+import { useApiWrite } from "@/hooks/use-api-write";
+import { askToConfirm } from "@/lib/feedback/confirmation";
+import { showToast } from "@/lib/feedback/toast";
+import { ForagerName } from "../foragers/ForagerName";
+import { Button } from "../ui/Button";
+import { Row } from "../ui/Row";
+
+interface AccountRowProps {
+  forager: Forager;
+  isSuspended: boolean;
+  detail?: string;
+}
+
+/** A forager, with the button that suspends them or lifts their suspension. */
+export function AccountRow({ forager, isSuspended, detail }: AccountRowProps): ReactNode {
+  const write = useApiWrite(isSuspended ? reviewApi.liftSuspension : reviewApi.suspendUser, {
+    onSuccess: () => showToast(isSuspended ? "Suspension lifted." : "Account suspended."),
+  });
+  const change = async (): Promise<void> => {
+    const isSure =
+      isSuspended ||
+      (await askToConfirm({
+        title: `Suspend @${forager.handle}?`,
+        message: "They can only browse as a guest until you lift it. What they posted stays.",
+        confirmLabel: "Suspend account",
+        isDestructive: true,
+      }));
+    if (isSure) write.send({ params: { id: forager.id } });
+  };
+  return (
+    <Row spreads wraps>
+      <ForagerName forager={forager} detail={detail} />
+      <Button
+        label={isSuspended ? "Lift suspension" : "Suspend"}
+        tone="plain"
+        isCompact
+        isBusy={write.isPending}
+        onPress={change}
+        style={styles.button}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ button: { paddingHorizontal: 0 } });

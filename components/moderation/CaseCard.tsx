@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import type { ReviewCase } from "@/core/api/review";
+import { countOf } from "@/core/text";
+import { formatAge } from "@/lib/format/dates";
+import { colors, radii, space } from "@/lib/theme/tokens";
+import { AppText } from "../ui/AppText";
+import { Card } from "../ui/Card";
+import { Pill } from "../ui/Pill";
+import { Row } from "../ui/Row";
+import { AccountRow } from "./AccountRow";
+import { CaseDecisions } from "./CaseDecisions";
+import { ReportedComment, ReportedSpot } from "./ReportedContent";
+
+const KIND_LABELS = { spot: "Spot", comment: "Comment", user: "Forager" };
+
+export function CaseCard({ reported }: { reported: ReviewCase }): ReactNode {
+  const { kind, spot, comment, forager } = reported;
+  return (
+    <Card>
+      <Row spreads wraps>
+        {spot?.status === "hidden" ? (
+          <Pill label="Hidden spot" tone="error" icon="eye-off" />
+        ) : (
+          <Pill label={KIND_LABELS[kind]} />
+        )}
+        <AppText variant="secondary" color="softInk">
+          {countOf(reported.reportCount, "report")} · {formatAge(reported.createdAt)}
+        </AppText>
+      </Row>
+      {spot && <ReportedSpot spot={spot} />}
+      {comment && <ReportedComment {...comment} />}
+      {forager && <AccountRow forager={forager} isSuspended={reported.isSuspended} />}
+      <View style={styles.reasons}>
+        {[...new Set(reported.reasons)].map((reason) => (
+          <AppText key={reason} variant="secondary" color="caution">
+            “{reason}”
+          </AppText>
+        ))}
+      </View>
+      <CaseDecisions reported={reported} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  reasons: {
+    gap: 4,
+    paddingHorizontal: 12,
+    paddingVertical: space.sm,
+    borderRadius: radii.control,
+    backgroundColor: colors.cautionTint,
+  },
+});

@@ -1,0 +1,62 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { reviewApi, type ReviewCase } from "@/core/api/review";
+import type { Spot } from "@/core/api/spots";
+import { useApiWrite } from "@/hooks/use-api-write";
+import { useDeleteComment, useDeleteSpot } from "@/hooks/use-deletion";
+import { showToast } from "@/lib/feedback/toast";
+import { Button } from "../ui/Button";
+import { Row } from "../ui/Row";
+
+function DeleteSpot({ spot }: { spot: Spot }): ReactNode {
+  const deleteSpot = useDeleteSpot(spot);
+  return (
+    <Button
+      label="Delete spot"
+      tone="danger"
+      isCompact
+      onPress={deleteSpot}
+      style={styles.button}
+    />
+  );
+}
+
+function DeleteComment({ id }: { id: string }): ReactNode {
+  const deleteComment = useDeleteComment(id, { asAdmin: true });
+  return (
+    <Button
+      label="Delete comment"
+      tone="danger"
+      isCompact
+      onPress={deleteComment}
+      style={styles.button}
+    />
+  );
+}
+
+export function CaseDecisions({
+  reported: { kind, id, spot },
+}: {
+  reported: ReviewCase;
+}): ReactNode {
+  const isHidden = spot?.status === "hidden";
+  const dismiss = useApiWrite(reviewApi.dismissCase, {
+    onSuccess: () => showToast(isHidden ? "Spot restored." : "Reports dismissed."),
+  });
+  return (
+    <Row gap={8} wraps>
+      <Button
+        label={isHidden ? "Restore" : "Dismiss"}
+        tone="tinted"
+        isCompact
+        isBusy={dismiss.isPending}
+        onPress={() => dismiss.send({ params: { kind, id } })}
+        style={styles.button}
+      />
+      {spot && <DeleteSpot spot={spot} />}
+      {kind === "comment" && <DeleteComment id={id} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: "40%" } });

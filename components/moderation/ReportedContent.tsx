@@ -1,0 +1,72 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import type { ReviewCase } from "@/core/api/review";
+import type { Spot } from "@/core/api/spots";
+import { formatCoordinates } from "@/core/geo";
+import { spotTitle } from "@/core/snacks";
+import { colors, radii, space } from "@/lib/theme/tokens";
+import { CoverPhoto } from "../spotDetail/CoverPhoto";
+import { GlyphTile } from "../spots/GlyphTile";
+import { AppText } from "../ui/AppText";
+import { IconButton } from "../ui/IconButton";
+import { Row } from "../ui/Row";
+
+function OpenSpotButton({ id }: { id: string }): ReactNode {
+  return (
+    <IconButton
+      icon="arrow-forward"
+      label="Open the spot"
+      look="tinted"
+      onPress={() => router.push(`/spot/${id}`)}
+    />
+  );
+}
+
+/** Shown whole, since an admin cannot open a hidden spot anywhere else. */
+export function ReportedSpot({ spot }: { spot: Spot }): ReactNode {
+  return (
+    <>
+      <Row gap={12}>
+        <GlyphTile snackType={spot.snackType} size={44} />
+        <View style={styles.fill}>
+          <AppText variant="label">{spotTitle(spot)}</AppText>
+          <AppText variant="secondary" color="softInk" selectable>
+            {formatCoordinates(spot)}
+          </AppText>
+        </View>
+        {spot.status === "active" && <OpenSpotButton id={spot.id} />}
+      </Row>
+      <AppText>{spot.description}</AppText>
+      {spot.photoIds.length > 0 && (
+        <Row>
+          {spot.photoIds.map((id, index) => (
+            <View key={id} style={styles.photo}>
+              <CoverPhoto spot={spot} photo={{ id }} label={`Photo ${index + 1}`} />
+            </View>
+          ))}
+        </Row>
+      )}
+    </>
+  );
+}
+
+export function ReportedComment({ text, spotId }: NonNullable<ReviewCase["comment"]>): ReactNode {
+  return (
+    <Row gap={space.sm}>
+      <AppText style={styles.fill}>{text}</AppText>
+      {spotId !== null && <OpenSpotButton id={spotId} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  photo: {
+    width: 72,
+    height: 72,
+    overflow: "hidden",
+    borderRadius: radii.control,
+    backgroundColor: colors.page,
+  },
+});

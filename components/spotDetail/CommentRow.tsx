@@ -1,0 +1,72 @@
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import type { SpotComment } from "@/core/api/comments";
+import { FORMER_FORAGER } from "@/core/api/foragers";
+import type { Spot } from "@/core/api/spots";
+import { useBlock } from "@/hooks/use-block";
+import { useDeleteComment } from "@/hooks/use-deletion";
+import { useUser } from "@/hooks/use-user";
+import { formatAge } from "@/lib/format/dates";
+import { ForagerName } from "../foragers/ForagerName";
+import { ReportSheet } from "../moderation/ReportSheet";
+import { AppText } from "../ui/AppText";
+import { IconButton } from "../ui/IconButton";
+import { MenuSheet } from "../ui/MenuSheet";
+import { Row } from "../ui/Row";
+
+export function CommentRow({ comment, spot }: { comment: SpotComment; spot: Spot }): ReactNode {
+  const [sheet, setSheet] = useState<"menu" | "report" | null>(null);
+  const user = useUser();
+  const block = useBlock();
+  const { author } = comment;
+  const isOwn = user?.id === comment.userId;
+  const isEntitled = isOwn || user?.id === spot.authorId;
+  const mayDelete = isEntitled || (user?.isAdmin === true && spot.visibility === "public");
+  const deleteComment = useDeleteComment(comment.id, { asAdmin: !isEntitled });
+  const title = `Comment by ${author ? `@${author.handle}` : `a ${FORMER_FORAGER}`}`;
+  const close = (): void => setSheet(null);
+
+  return (
+    <View>
+      <Row spreads>
+        <ForagerName forager={author} detail={formatAge(comment.createdAt)} />
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={`${title}: more`}
+          color="softInk"
+          onPress={() => setSheet("menu")}
+          style={styles.more}
+        />
+      </Row>
+      <AppText selectable style={styles.text}>
+        {comment.text}
+      </AppText>
+      <MenuSheet
+        title={title}
+        isOpen={sheet === "menu"}
+        onClose={close}
+        actions={[
+          !isOwn && { icon: "flag-outline", title: "Report", onPress: () => setSheet("report") },
+          !isOwn &&
+            author !== null && {
+              icon: "ban-outline",
+              title: `Block @${author.handle}`,
+              onPress: () => block(author),
+            },
+          mayDelete && {
+            icon: "trash-outline",
+            title: isEntitled ? "Delete" : "Delete as admin",
+            isDestructive: true,
+            onPress: deleteComment,
+          },
+        ]}
+      />
+      <ReportSheet kind="comment" id={comment.id} isOpen={sheet === "report"} onClose={close} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  more: { marginRight: -12 },
+  text: { marginTop: -6, marginLeft: 44, marginBottom: 2 },
+});

@@ -1,0 +1,47 @@
+import { Image, type ImageProps } from "expo-image";
+import { useState, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import type { Spot } from "@/core/api/spots";
+import { colors, radii } from "@/lib/theme/tokens";
+import { SpotPhoto } from "../spots/SpotPhoto";
+import { Icon } from "../ui/Icon";
+import { Sheet } from "../ui/Sheet";
+import { Touchable } from "../ui/Touchable";
+
+interface CoverPhotoProps {
+  spot: Spot;
+  /** It has a `uri` while it is still only on this device. */
+  photo: { id: string; uri?: string };
+  label: string;
+}
+
+/** A photo cropped to fill its parent, which a tap shows whole. */
+export function CoverPhoto({ spot, photo: { id, uri }, label }: CoverPhotoProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  const draw = (look: Pick<ImageProps, "style" | "contentFit">): ReactNode =>
+    uri ? (
+      <Image source={{ uri }} accessibilityLabel={label} {...look} />
+    ) : (
+      <SpotPhoto spot={spot} photoId={id} label={label} {...look} />
+    );
+  return (
+    <>
+      <Touchable
+        aria-label={`Enlarge ${label.toLowerCase()}`}
+        onPress={() => setIsOpen(true)}
+        style={styles.frame}
+      >
+        <Icon name="image-outline" size={32} color="fieldEdge" />
+        {draw({ style: StyleSheet.absoluteFill })}
+      </Touchable>
+      <Sheet title={label} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+        {draw({ style: styles.whole, contentFit: "contain" })}
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, alignItems: "center", justifyContent: "center" },
+  whole: { aspectRatio: 3 / 4, borderRadius: radii.card, backgroundColor: colors.night },
+});

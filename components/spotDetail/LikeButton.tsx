@@ -1,0 +1,43 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { likesApi } from "@/core/api/likes";
+import type { Spot } from "@/core/api/spots";
+import { countOf } from "@/core/text";
+import { useApiWrite } from "@/hooks/use-api-write";
+import { tick } from "@/lib/feedback/haptics";
+import { AppText } from "../ui/AppText";
+import { Icon } from "../ui/Icon";
+import { Touchable } from "../ui/Touchable";
+
+export function LikeButton({ spot }: { spot: Spot }): ReactNode {
+  const like = useApiWrite(likesApi.likeSpot);
+  const unlike = useApiWrite(likesApi.unlikeSpot);
+  const isSending = like.isPending || unlike.isPending;
+  const isLiked = isSending ? like.isPending : spot.likedByMe;
+  const count = spot.likeCount + Number(isLiked) - Number(spot.likedByMe);
+
+  const toggle = (): void => {
+    if (isSending) return;
+    tick();
+    (isLiked ? unlike : like).send({ params: { id: spot.id } });
+  };
+
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={`Like, ${countOf(count, "like")}`}
+      aria-checked={isLiked}
+      onPress={toggle}
+      style={styles.heart}
+    >
+      <Icon name={isLiked ? "heart" : "heart-outline"} size={26} color="berry" />
+      <AppText variant="pill" color="berry">
+        {count}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  heart: { alignItems: "center", marginHorizontal: -10, paddingTop: 2 },
+});

@@ -1,0 +1,60 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { OWN_SPOT_MESSAGE } from "@/core/api/ratings";
+import type { Spot } from "@/core/api/spots";
+import { countOf } from "@/core/text";
+import { useRateSpot } from "@/hooks/use-rate-spot";
+import { useUser } from "@/hooks/use-user";
+import { colors, space } from "@/lib/theme/tokens";
+import { AppText } from "../ui/AppText";
+import { Icon } from "../ui/Icon";
+import { Row } from "../ui/Row";
+import { Touchable } from "../ui/Touchable";
+
+const STARS = [1, 2, 3, 4, 5];
+
+export function RatingControl({ spot }: { spot: Spot }): ReactNode {
+  const { myStars, isWaiting, rate } = useRateSpot(spot);
+  const isAuthor = useUser()?.id === spot.authorId;
+  return (
+    <View style={styles.control}>
+      <Row spreads wraps>
+        <AppText variant="label" style={styles.label}>
+          Your rating
+        </AppText>
+        <Row gap={0} role="radiogroup" aria-label="Your rating" style={styles.stars}>
+          {STARS.map((stars) => (
+            <Touchable
+              key={stars}
+              role="radio"
+              aria-label={countOf(stars, "star")}
+              aria-checked={stars === myStars}
+              disabled={isAuthor}
+              onPress={() => stars === myStars || rate(stars)}
+              style={styles.star}
+            >
+              <Icon
+                name={stars <= (myStars ?? 0) ? "star" : "star-outline"}
+                size={28}
+                color="star"
+              />
+            </Touchable>
+          ))}
+        </Row>
+      </Row>
+      {(isAuthor || isWaiting) && (
+        <AppText variant="secondary" color="softInk" style={styles.note}>
+          {isAuthor ? OWN_SPOT_MESSAGE : "Your rating is waiting to sync."}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: { paddingTop: 4, borderTopWidth: 1, borderTopColor: colors.hairline },
+  label: { paddingVertical: 4 },
+  stars: { marginHorizontal: -8 },
+  star: { alignItems: "center", justifyContent: "center" },
+  note: { paddingBottom: space.xs },
+});

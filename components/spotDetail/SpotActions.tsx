@@ -1,0 +1,53 @@
+import { router } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useRouteDraft } from "@/hooks/use-route-draft";
+import type { ShownSpot } from "@/lib/offline/shownSpots";
+import { requireForager } from "@/lib/session/signInGate";
+import { CollectSheet } from "../collections/CollectSheet";
+import { RemindSheet } from "../reminders/RemindSheet";
+import { ActionTile } from "./ActionTile";
+
+function asForager(act: () => void): () => Promise<void> {
+  return async () => {
+    if (await requireForager()) act();
+  };
+}
+
+export function SpotActions({ spot }: { spot: ShownSpot }): ReactNode {
+  const [sheet, setSheet] = useState<"collect" | "remind" | null>(null);
+  const route = useRouteDraft();
+  const isInRoute = route.isInRoute(spot.id);
+  const close = (): void => setSheet(null);
+  return (
+    <View style={styles.tiles}>
+      <ActionTile
+        isFilled
+        icon={isInRoute ? "checkmark-circle" : "trail-sign-outline"}
+        label={isInRoute ? "In route" : "Add to route"}
+        onPress={() => (isInRoute ? route.remove(spot.id) : route.add(spot))}
+      />
+      <ActionTile
+        icon="basket-outline"
+        label="Harvest"
+        onPress={asForager(() => router.push(`/harvest/new?spotId=${spot.id}`))}
+      />
+      <ActionTile
+        icon="bookmark-outline"
+        label="Collect"
+        disabled={spot.isWaiting}
+        onPress={asForager(() => setSheet("collect"))}
+      />
+      <ActionTile
+        icon="notifications-outline"
+        label="Remind"
+        disabled={spot.isWaiting}
+        onPress={asForager(() => setSheet("remind"))}
+      />
+      <CollectSheet spotId={spot.id} isOpen={sheet === "collect"} onClose={close} />
+      <RemindSheet spot={spot} isOpen={sheet === "remind"} onClose={close} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ tiles: { flexDirection: "row", flexWrap: "wrap", gap: 8 } });

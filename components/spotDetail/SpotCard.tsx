@@ -1,0 +1,83 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { snackLabel, spotTitle, YIELD_LABELS } from "@/core/snacks";
+import type { ShownSpot } from "@/lib/offline/shownSpots";
+import { colors, radii, shadows, space, TOUCH_SIZE } from "@/lib/theme/tokens";
+import { ForagerName } from "../foragers/ForagerName";
+import { GlyphTile } from "../spots/GlyphTile";
+import { SpotPills } from "../spots/SpotPills";
+import { YieldBars } from "../spots/YieldBars";
+import { AppText } from "../ui/AppText";
+import { Card } from "../ui/Card";
+import { Pill } from "../ui/Pill";
+import { Row } from "../ui/Row";
+import { LikeButton } from "./LikeButton";
+import { SpotFigures } from "./SpotFigures";
+import { SpotPlace } from "./SpotPlace";
+
+const LONG_TITLE_LENGTH = 14;
+
+export function SpotCard({ spot }: { spot: ShownSpot }): ReactNode {
+  const title = spotTitle(spot);
+  const type = snackLabel(spot.snackType);
+  return (
+    <Card style={styles.card}>
+      <Row gap={12} style={styles.heading}>
+        <View style={styles.tile}>
+          <GlyphTile snackType={spot.snackType} size={76} />
+        </View>
+        <View style={styles.titles}>
+          <Row wraps gap={8}>
+            <AppText
+              role="heading"
+              variant={title.length > LONG_TITLE_LENGTH ? "panelTitle" : "cardTitle"}
+              style={styles.title}
+            >
+              {title}
+            </AppText>
+            {title !== type && <Pill label={type} tone="quiet" />}
+            <SpotPills spot={spot} />
+          </Row>
+          <SpotFigures spot={spot} />
+        </View>
+        {!spot.isWaiting && <LikeButton spot={spot} />}
+      </Row>
+      <AppText selectable>{spot.description}</AppText>
+      <SpotPlace spot={spot} />
+      <Row spreads wraps gap={12} style={styles.origin}>
+        {spot.credit ? (
+          <AppText variant="secondary" color="softInk" style={styles.credit}>
+            Source: {spot.credit}
+          </AppText>
+        ) : (
+          <ForagerName forager={spot.author} detail={spot.author?.rank} avatarSize={26} />
+        )}
+        <Row>
+          <YieldBars size={spot.yield} />
+          <AppText variant="strong">{YIELD_LABELS[spot.yield]} yield</AppText>
+        </Row>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 8, paddingTop: 12, paddingBottom: space.xs, boxShadow: shadows.soft },
+  heading: { alignItems: "flex-start" },
+  tile: {
+    marginTop: -34,
+    padding: 3,
+    borderRadius: radii.card + 4,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.soft,
+  },
+  titles: { flex: 1, gap: 2 },
+  title: { maxWidth: "100%" },
+  origin: {
+    minHeight: TOUCH_SIZE,
+    alignContent: "center",
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
+  credit: { flex: 1, paddingVertical: space.xs },
+});

@@ -1,0 +1,57 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useQueuedPhotos } from "@/hooks/use-queued-photos";
+import { ZOOMS } from "@/lib/map/camera";
+import { showSpotOnMap } from "@/lib/map/mapFocus";
+import type { ShownSpot } from "@/lib/offline/shownSpots";
+import { MapSurface } from "../map/MapSurface";
+import { Touchable } from "../ui/Touchable";
+import { CoverPager } from "./CoverPager";
+import { CoverPhoto } from "./CoverPhoto";
+
+/** How much of the cover lies under the card. */
+export const COVER_OVERLAP = 48;
+
+const HEIGHTS = { map: 184, photos: 280 };
+/** The pin stands on the map's centre, so it needs this much more room above than below. */
+const PIN_ROOM = 56;
+
+/** The spot's photos, and after them its place on the map. */
+export function SpotCover({ spot }: { spot: ShownSpot }): ReactNode {
+  const insets = useSafeAreaInsets();
+  const queued = useQueuedPhotos(spot.id).filter(({ id }) => !spot.photoIds.includes(id));
+  const photos = [...spot.photoIds.map((id) => ({ id })), ...queued.filter(({ uri }) => uri)];
+  const { lat, lng, snackType } = spot;
+
+  const openMap = (): void => {
+    showSpotOnMap(spot);
+    router.dismissTo("/");
+  };
+
+  return (
+    <CoverPager
+      height={insets.top + (photos.length > 0 ? HEIGHTS.photos : HEIGHTS.map)}
+      coveredBottom={COVER_OVERLAP}
+      pages={[
+        ...photos.map((photo, index) => (
+          <CoverPhoto key={photo.id} spot={spot} photo={photo} label={`Photo ${index + 1}`} />
+        )),
+        <View key="map" style={StyleSheet.absoluteFill}>
+          <MapSurface
+            isStill
+            camera={{ centre: { lat, lng }, zoom: ZOOMS.street }}
+            pin={{ lat, lng, snackType }}
+            padding={{ top: insets.top + PIN_ROOM, bottom: COVER_OVERLAP }}
+          />
+          <Touchable
+            aria-label="Show on the map"
+            onPress={openMap}
+            style={StyleSheet.absoluteFill}
+          />
+        </View>,
+      ]}
+    />
+  );
+}

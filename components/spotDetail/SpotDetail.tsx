@@ -1,0 +1,58 @@
+import { useRef, useState, type ReactNode } from "react";
+import { FlatList, StyleSheet } from "react-native";
+import type { SpotComment } from "@/core/api/comments";
+import { useComments } from "@/hooks/use-comments";
+import type { ShownSpot } from "@/lib/offline/shownSpots";
+import { colors } from "@/lib/theme/tokens";
+import { KeyboardRoom } from "../ui/KeyboardRoom";
+import { CommentField } from "./CommentField";
+import { CommentRow } from "./CommentRow";
+import { CommentsEnd, CommentsHeading, CommentsSlice } from "./CommentsCard";
+import { SpotOverview } from "./SpotOverview";
+import { SpotTopBar } from "./SpotTopBar";
+
+/** How far the page scrolls before its card would run under the floating buttons. */
+const COVER_CLEARANCE = 40;
+
+export function SpotDetail({ spot }: { spot: ShownSpot }): ReactNode {
+  const comments = useComments(spot);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const list = useRef<FlatList<SpotComment>>(null);
+
+  const showNewestComment = (): void => {
+    if (comments.shown.length === 0) list.current?.scrollToEnd();
+    else list.current?.scrollToIndex({ index: 0, viewPosition: 0.6 });
+  };
+
+  return (
+    <KeyboardRoom style={styles.screen}>
+      <SpotTopBar spot={spot} isSolid={isScrolled} />
+      <FlatList
+        ref={list}
+        data={comments.shown}
+        keyExtractor={({ id }) => id}
+        ListHeaderComponent={
+          <>
+            <SpotOverview spot={spot} />
+            <CommentsHeading total={comments.newest.data?.total} />
+          </>
+        }
+        renderItem={({ item }) => (
+          <CommentsSlice>
+            <CommentRow comment={item} spot={spot} />
+          </CommentsSlice>
+        )}
+        ListFooterComponent={<CommentsEnd {...comments} isWaiting={spot.isWaiting} />}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > COVER_CLEARANCE)}
+        onScrollToIndexFailed={() => list.current?.scrollToEnd()}
+        // Android would otherwise detach the cover's map whenever it scrolls out of view.
+        removeClippedSubviews={false}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+      />
+      <CommentField spot={spot} onPosted={showNewestComment} />
+    </KeyboardRoom>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { backgroundColor: colors.page } });

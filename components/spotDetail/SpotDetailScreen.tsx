@@ -1,0 +1,46 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { idField } from "@/core/api/fields";
+import { useSpotDetail } from "@/hooks/use-spot-detail";
+import { useIsForager } from "@/hooks/use-user";
+import { requireForager } from "@/lib/session/signInGate";
+import { EmptyState } from "../ui/EmptyState";
+import { QueryState } from "../ui/QueryState";
+import { Screen } from "../ui/Screen";
+import { SpotDetail } from "./SpotDetail";
+
+function SpotUnavailable(): ReactNode {
+  const openMap = { label: "Open the map", onPress: () => router.dismissTo("/") };
+  const advice = useIsForager()
+    ? { message: "It has been removed, or is not shared with you.", action: openMap }
+    : {
+        message:
+          "It has been removed, or is not public. If it belongs to one of your groups, sign in to see it.",
+        action: { label: "Sign in", onPress: requireForager },
+        secondAction: openMap,
+      };
+  return (
+    <Screen title="Spot">
+      <EmptyState icon="eye-off-outline" title="Spot unavailable" {...advice} />
+    </Screen>
+  );
+}
+
+function SpotLoader({ id }: { id: string }): ReactNode {
+  const read = useSpotDetail(id);
+  if (read.error?.kind === "not_found") return <SpotUnavailable />;
+  if (read.data) return <SpotDetail spot={read.data} />;
+  return (
+    <Screen title="Spot">
+      <QueryState query={read} skeletons={3}>
+        {() => null}
+      </QueryState>
+    </Screen>
+  );
+}
+
+/** `id` is as a link gave it. */
+export function SpotDetailScreen({ id }: { id: string }): ReactNode {
+  const spotId = idField.safeParse(id).data;
+  return spotId ? <SpotLoader key={spotId} id={spotId} /> : <SpotUnavailable />;
+}

@@ -1,0 +1,73 @@
+import { router } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { formatCoordinates } from "@/core/geo";
+import { spotTitle } from "@/core/snacks";
+import { useBlock } from "@/hooks/use-block";
+import { useDeleteSpot } from "@/hooks/use-deletion";
+import { useUser } from "@/hooks/use-user";
+import { goBack } from "@/lib/navigation";
+import type { ShownSpot } from "@/lib/offline/shownSpots";
+import { copyText } from "@/lib/sharing/shareText";
+import { ReportSheet } from "../moderation/ReportSheet";
+import { IconButton } from "../ui/IconButton";
+import { MenuSheet } from "../ui/MenuSheet";
+
+export function SpotMenu({
+  spot,
+  look,
+}: {
+  spot: ShownSpot;
+  look: "bare" | "floating";
+}): ReactNode {
+  const [sheet, setSheet] = useState<"menu" | "report" | null>(null);
+  const user = useUser();
+  const block = useBlock();
+  const deleteSpot = useDeleteSpot(spot, goBack);
+  const { author } = spot;
+  const isAuthor = user?.id === spot.authorId;
+  const mayDelete = isAuthor || (user?.isAdmin === true && spot.visibility === "public");
+  const close = (): void => setSheet(null);
+
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label="More"
+        look={look}
+        onPress={() => setSheet("menu")}
+      />
+      <MenuSheet
+        title={spotTitle(spot)}
+        isOpen={sheet === "menu"}
+        onClose={close}
+        actions={[
+          isAuthor && {
+            icon: "create-outline",
+            title: "Edit",
+            onPress: () => router.push(`/spot/edit/${spot.id}`),
+          },
+          {
+            icon: "copy-outline",
+            title: "Copy coordinates",
+            subtitle: formatCoordinates(spot),
+            onPress: () => copyText(formatCoordinates(spot)),
+          },
+          !isAuthor && { icon: "flag-outline", title: "Report", onPress: () => setSheet("report") },
+          !isAuthor &&
+            author !== null && {
+              icon: "ban-outline",
+              title: `Block @${author.handle}`,
+              onPress: () => block(author),
+            },
+          mayDelete && {
+            icon: "trash-outline",
+            title: isAuthor ? "Delete" : "Delete as admin",
+            isDestructive: true,
+            onPress: deleteSpot,
+          },
+        ]}
+      />
+      <ReportSheet kind="spot" id={spot.id} isOpen={sheet === "report"} onClose={close} />
+    </>
+  );
+}

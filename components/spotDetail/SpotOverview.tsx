@@ -1,0 +1,48 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { safetyAdvice } from "@/core/snacks";
+import type { ShownSpot } from "@/lib/offline/shownSpots";
+import { space } from "@/lib/theme/tokens";
+import { Notice } from "../ui/Notice";
+import { OfflineBanner } from "../ui/OfflineBanner";
+import { SeasonCard } from "./SeasonCard";
+import { SpotActions } from "./SpotActions";
+import { SpotCard } from "./SpotCard";
+import { COVER_OVERLAP, SpotCover } from "./SpotCover";
+
+/** All of Spot Detail above the comments. */
+export function SpotOverview({ spot }: { spot: ShownSpot }): ReactNode {
+  const isMushroom = spot.snackType === "mushroom";
+  return (
+    <View>
+      <SpotCover spot={spot} />
+      <View style={styles.cards}>
+        <SpotCard spot={spot} />
+        <OfflineBanner />
+        {spot.status === "hidden" && (
+          <Notice
+            tone="error"
+            icon="eye-off-outline"
+            text="This spot was reported, and is hidden from others until an admin has looked at it."
+          />
+        )}
+        <SpotActions spot={spot} />
+        <Notice
+          icon={isMushroom ? "warning" : "leaf-outline"}
+          text={safetyAdvice(spot.snackType)}
+          isBold={isMushroom}
+        />
+        <SeasonCard spot={spot} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: {
+    gap: space.sm,
+    marginTop: -COVER_OVERLAP,
+    marginHorizontal: space.md,
+    marginBottom: space.sm,
+  },
+});

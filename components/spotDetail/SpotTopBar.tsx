@@ -1,0 +1,63 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { spotTitle } from "@/core/snacks";
+import { goBack } from "@/lib/navigation";
+import type { ShownSpot } from "@/lib/offline/shownSpots";
+import { shareText } from "@/lib/sharing/shareText";
+import { spotMessage } from "@/lib/sharing/spotMessage";
+import { colors, shadows, space } from "@/lib/theme/tokens";
+import { AppText } from "../ui/AppText";
+import { IconButton } from "../ui/IconButton";
+import { Row } from "../ui/Row";
+import { SpotMenu } from "./SpotMenu";
+
+/** Buttons that float over the cover, and turn into a solid bar once the page scrolls under them. */
+export function SpotTopBar({ spot, isSolid }: { spot: ShownSpot; isSolid: boolean }): ReactNode {
+  const insets = useSafeAreaInsets();
+  const look = isSolid ? "bare" : "floating";
+  const message = spotMessage(spot);
+  return (
+    <Row
+      gap={space.sm}
+      style={[
+        styles.bar,
+        isSolid && styles.solid,
+        { paddingTop: Math.max(insets.top, space.xs) + 4 },
+      ]}
+    >
+      <IconButton icon="arrow-back" label="Back" look={look} onPress={goBack} />
+      <View style={styles.title}>
+        {isSolid && (
+          <AppText variant="panelTitle" numberOfLines={1} maxFontSizeMultiplier={1.4} aria-hidden>
+            {spotTitle(spot)}
+          </AppText>
+        )}
+      </View>
+      {message !== null && (
+        <IconButton
+          icon="share-outline"
+          label="Share"
+          look={look}
+          onPress={() => shareText(message)}
+        />
+      )}
+      <SpotMenu spot={spot} look={look} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: "absolute",
+    top: 0,
+    left: 0,
+    right: 0,
+    zIndex: 1,
+    paddingHorizontal: space.md,
+    paddingBottom: space.xs,
+    pointerEvents: "box-none",
+  },
+  solid: { backgroundColor: colors.surface, boxShadow: shadows.soft, pointerEvents: "auto" },
+  title: { flex: 1 },
+});

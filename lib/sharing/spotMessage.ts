@@ -1,0 +1,15 @@
+import { formatCoordinates } from "@/core/geo";
+import { snackLabel } from "@/core/snacks";
+import { SERVER_URL } from "../api/serverUrl";
+import type { ShownSpot } from "../offline/shownSpots";
+
+/** What sharing a spot sends, or null when nobody else could open it. */
+export function spotMessage(spot: ShownSpot): string | null {
+  if (spot.visibility === "private" || spot.status === "hidden" || spot.isWaiting) return null;
+  const link = `${SERVER_URL}/s/${spot.id}`;
+  // A message can be forwarded beyond the group.
+  if (spot.visibility === "group") return link;
+  const type = snackLabel(spot.snackType);
+  const name = spot.plantName ? `${spot.plantName} (${type})` : type;
+  return `${name} at ${formatCoordinates(spot)}\n${link}`;
+}
