@@ -16,7 +16,7 @@ export const emailField = z
   .check(z.email({ pattern: z.regexes.html5Email, error: EMAIL_MESSAGE, abort: true }))
   .regex(/@.+\./, EMAIL_MESSAGE);
 
-const codeField = z
+export const codeField = z
   .string(CODE_MESSAGE)
   .overwrite((code) => code.replace(/[\s-]/g, ""))
   .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), CODE_MESSAGE);

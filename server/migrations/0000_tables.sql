@@ -1,5 +1,8 @@
 CREATE TYPE "public"."harvest_unit" AS ENUM('g', 'kg', 'pieces', 'cups');--> statement-breakpoint
+CREATE TYPE "public"."sign_in_provider" AS ENUM('apple', 'google');--> statement-breakpoint
 CREATE TYPE "public"."currency_reason" AS ENUM('pin', 'harvest', 'rating', 'purchase', 'reversal');--> statement-breakpoint
+CREATE TYPE "public"."app_store" AS ENUM('apple', 'google');--> statement-breakpoint
+CREATE TYPE "public"."subscription_status" AS ENUM('active', 'past_due', 'canceled');--> statement-breakpoint
 CREATE TYPE "public"."travel_mode" AS ENUM('walk', 'cycle', 'drive');--> statement-breakpoint
 CREATE TYPE "public"."snack_type" AS ENUM('apple', 'pear', 'plum', 'cherry', 'fig', 'blackberry', 'raspberry', 'blueberry', 'mulberry', 'elderberry', 'nut', 'herb', 'mushroom', 'other');--> statement-breakpoint
 CREATE TYPE "public"."spot_status" AS ENUM('active', 'hidden', 'deleted');--> statement-breakpoint
@@ -47,6 +50,35 @@ CREATE TABLE "harvests" (
 	"note" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "harvests_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "identities" (
+	"provider" "sign_in_provider" NOT NULL,
+	"subject" text NOT NULL,
+	"user_id" uuid,
+	"refresh_token" text,
+	CONSTRAINT "identities_provider_subject_pk" PRIMARY KEY("provider","subject")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_tickets" (
+	"ticket_hash" text PRIMARY KEY NOT NULL,
+	"challenge" text NOT NULL,
+	"provider" "sign_in_provider" NOT NULL,
+	"subject" text NOT NULL,
+	"email" text,
+	"is_email_vouched_for" boolean NOT NULL,
+	"refresh_token" text,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_trips" (
+	"state_hash" text PRIMARY KEY NOT NULL,
+	"provider" "sign_in_provider" NOT NULL,
+	"nonce" text NOT NULL,
+	"pkce_verifier" text NOT NULL,
+	"challenge" text NOT NULL,
+	"return_url" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "currency_events" (
@@ -126,6 +158,21 @@ CREATE TABLE "photos" (
 	"image" "bytea" NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "photos_spot_id_id_pk" PRIMARY KEY("spot_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "premium_gifts" (
+	"email_hash" text PRIMARY KEY NOT NULL,
+	"until" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"store" "app_store" NOT NULL,
+	"provider_ref" text NOT NULL,
+	"user_id" uuid,
+	"status" "subscription_status" NOT NULL,
+	"period_end" timestamp (3) with time zone NOT NULL,
+	"next_check_at" timestamp (3) with time zone,
+	CONSTRAINT "subscriptions_store_provider_ref_pk" PRIMARY KEY("store","provider_ref")
 );
 --> statement-breakpoint
 CREATE TABLE "comments" (
@@ -309,12 +356,14 @@ ALTER TABLE "groups" ADD CONSTRAINT "groups_owner_id_users_id_fk" FOREIGN KEY ("
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "harvests" ADD CONSTRAINT "harvests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "currency_events" ADD CONSTRAINT "currency_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "monthly_earnings" ADD CONSTRAINT "monthly_earnings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "client_writes" ADD CONSTRAINT "client_writes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "daily_usage" ADD CONSTRAINT "daily_usage_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ownerships" ADD CONSTRAINT "ownerships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_spot_id_spots_id_fk" FOREIGN KEY ("spot_id") REFERENCES "public"."spots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_spot_id_spots_id_fk" FOREIGN KEY ("spot_id") REFERENCES "public"."spots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_audience_group_id_groups_id_fk" FOREIGN KEY ("audience_group_id") REFERENCES "public"."groups"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -350,9 +399,12 @@ CREATE INDEX "groups_by_owner" ON "groups" USING btree ("owner_id");--> statemen
 CREATE INDEX "memberships_by_group" ON "memberships" USING btree ("group_id","joined_at","user_id");--> statement-breakpoint
 CREATE INDEX "harvests_by_date" ON "harvests" USING btree ("user_id","date","created_at","id");--> statement-breakpoint
 CREATE INDEX "harvests_by_acceptance" ON "harvests" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "identities_by_user" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "currency_events_by_user" ON "currency_events" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "currency_events_once_each" ON "currency_events" USING btree ("user_id","reason","ref_id") WHERE reason <> 'reversal';--> statement-breakpoint
 CREATE INDEX "monthly_earnings_ranking" ON "monthly_earnings" USING btree ("month","earned","user_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_by_user" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_by_next_check" ON "subscriptions" USING btree ("next_check_at");--> statement-breakpoint
 CREATE INDEX "comments_by_spot" ON "comments" USING btree ("spot_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "comments_by_user" ON "comments" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "comments_by_audience" ON "comments" USING btree ("audience_group_id");--> statement-breakpoint
