@@ -22,5 +22,5 @@ export function useSavedRoutes(): SavedRoutes {
     else keepRoutes(data);
   }, [data, isAtRest, hasNextPage, fetchNextPage]);
 
-  return data || !kept ? query : ({ ...query, data: kept } as SavedRoutes);
+  return { ...query, data: data ?? kept ?? undefined } as SavedRoutes;
 }

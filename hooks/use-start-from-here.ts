@@ -24,7 +24,7 @@ export function useStartFromHere(): StartFromHere {
 
   const moveHere = async (): Promise<void> => {
     setIsLocating(true);
-    const here = await freshFix();
+    const here = fix ?? (await freshFix());
     setIsLocating(false);
     if (here) return editDraft({ start: { lat: here.lat, lng: here.lng } });
     showToast(

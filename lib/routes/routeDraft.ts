@@ -29,17 +29,29 @@ export const EMPTY_DRAFT: RouteDraft = {
   handedOver: [],
 };
 
-/** What a saved route keeps of a draft. */
+export function itineraryRequestOf({
+  mode,
+  roundTrip,
+  start,
+  stops,
+}: RouteDraft): ItineraryRequest {
+  return {
+    mode,
+    roundTrip,
+    start: start ?? undefined,
+    stopSpotIds: stops.map(({ spotId }) => spotId),
+  };
+}
+
+/** What a saved route keeps of a draft. An unavailable stop can stay in one, but not enter it. */
 export function savableFields({
   mode,
   roundTrip,
   stops,
-}: RouteDraft): Required<Omit<NewRoute, "name">> {
-  return { mode, roundTrip, stopSpotIds: stops.map(({ spotId }) => spotId) };
-}
-
-export function itineraryRequestOf(draft: RouteDraft): ItineraryRequest {
-  return { ...savableFields(draft), start: draft.start ?? undefined };
+  saved,
+}: RouteDraft): Omit<NewRoute, "name"> {
+  const kept = stops.filter(({ spot, spotId }) => spot ?? saved?.stopSpotIds.includes(spotId));
+  return { mode, roundTrip, stopSpotIds: kept.map(({ spotId }) => spotId) };
 }
 
 export function hasUnsavedChanges(draft: RouteDraft): boolean {

@@ -1,8 +1,10 @@
 import { router } from "expo-router";
 import type { SavedRoute, StopSpot } from "@/core/api/routes";
 import { askToConfirm } from "../feedback/confirmation";
+import { requireForager } from "../session/signInGate";
 import { showStopLimit, stopAllowance } from "./draftActions";
 import { loadSavedRoute, restartDraft, useDraft } from "./draftStore";
+import { showWholeRoute } from "./plannerView";
 import { hasUnsavedChanges } from "./routeDraft";
 
 async function mayDropDraft(verb: "Replace" | "Clear"): Promise<boolean> {
@@ -18,7 +20,8 @@ async function mayDropDraft(verb: "Replace" | "Clear"): Promise<boolean> {
   });
 }
 
-function showPlanner(): void {
+export function showPlanner(): void {
+  showWholeRoute();
   router.dismissTo("/routes");
 }
 
@@ -38,7 +41,7 @@ export async function openSavedRoute(route: SavedRoute): Promise<void> {
 
 /** Begins a route through as many of the spots as the user's tier allows, and says if that is not all. */
 export async function planRouteThrough(spots: StopSpot[]): Promise<void> {
-  if (!(await mayDropDraft("Replace"))) return;
+  if (!(await requireForager()) || !(await mayDropDraft("Replace"))) return;
   restartDraft(spots.slice(0, stopAllowance()));
   showPlanner();
   if (spots.length > stopAllowance()) showStopLimit();

@@ -4,6 +4,7 @@ import { createStoredState } from "../storage/storedState";
 import { reviseDraft, useDraft } from "./draftStore";
 import { keepRoutes, useKeptRoutes } from "./keptRoutes";
 import { withoutSpots } from "./offlineCopies";
+import { showWholeRoute } from "./plannerView";
 import { EMPTY_DRAFT } from "./routeDraft";
 
 const useRouteOwner = createStoredState("routeOwner", { accountId: null as string | null });
@@ -11,6 +12,7 @@ const useRouteOwner = createStoredState("routeOwner", { accountId: null as strin
 function handRoutesTo(accountId: string | null): void {
   if (useRouteOwner.getState().accountId === accountId) return;
   reviseDraft(EMPTY_DRAFT);
+  showWholeRoute();
   useKeptRoutes.setState({ routes: null });
   useRouteOwner.setState({ accountId });
 }

@@ -1,5 +1,6 @@
 import { placesPerLink } from "../directions/navigationLinks";
 import { openDirections, thisDevice } from "../directions/openDirections";
+import { askToConfirm } from "../feedback/confirmation";
 import { useDraft } from "./draftStore";
 import { tripProgress, visitsOf } from "./visits";
 
@@ -20,6 +21,14 @@ export async function startTrip(): Promise<void> {
   else await openDirections(places, draft.mode);
 }
 
-export function endTrip(): void {
-  useDraft.setState({ handedOver: [] });
+export async function endTrip(): Promise<void> {
+  const mayEnd =
+    !tripProgress(useDraft.getState()).next ||
+    (await askToConfirm({
+      title: "End the trip here?",
+      message: "The route stays, and Start will begin again at its first stop.",
+      confirmLabel: "End it",
+      cancelLabel: "Keep going",
+    }));
+  if (mayEnd) useDraft.setState({ handedOver: [] });
 }

@@ -1,0 +1,1 @@
+export { CollectionList as default } from "@/components/collections/CollectionList";

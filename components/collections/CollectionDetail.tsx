@@ -1,0 +1,93 @@
+import { router } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { collectionsApi, type CollectionEntry } from "@/core/api/collections";
+import { availableSpots, MIN_STOPS } from "@/core/api/routes";
+import { useApiPages, useApiQuery } from "@/hooks/use-api-query";
+import { useIsOffline } from "@/hooks/use-is-offline";
+import { useAccountId } from "@/hooks/use-user";
+import { planRouteThrough } from "@/lib/routes/routeOpening";
+import { ForagerName } from "../foragers/ForagerName";
+import { AddToRouteButton } from "../routes/AddToRouteButton";
+import { Button } from "../ui/Button";
+import type { EmptyStateProps } from "../ui/EmptyState";
+import { IconButton } from "../ui/IconButton";
+import { PagedList } from "../ui/PagedList";
+import { Row } from "../ui/Row";
+import { Screen } from "../ui/Screen";
+import { CollectionMenu } from "./CollectionMenu";
+import { CollectionFacts } from "./CollectionSummary";
+import { EntryMenu, entryTitle } from "./EntryMenu";
+import { EntryRow } from "./EntryRow";
+
+const EMPTY: EmptyStateProps = {
+  icon: "bookmark-outline",
+  title: "No spots here yet",
+  message: "Its owner has added none that you can see.",
+};
+
+const OWN_EMPTY: EmptyStateProps = {
+  ...EMPTY,
+  message: "Open any spot and tap Collect to add it.",
+  action: { label: "Open the map", onPress: () => router.dismissTo("/") },
+};
+
+export function CollectionDetail({ id }: { id: string }): ReactNode {
+  const isOffline = useIsOffline();
+  const accountId = useAccountId();
+  const [menuEntry, setMenuEntry] = useState<CollectionEntry | null>(null);
+  const { data, error } = useApiQuery(collectionsApi.getCollection, { params: { id } });
+  const entries = useApiPages(collectionsApi.listCollectionSpots, { params: { id } });
+  const collection = error?.kind === "not_found" ? undefined : data;
+  const isOwn = collection?.ownerId === accountId;
+  const spots = availableSpots(entries.data ?? []);
+
+  const actionFor = (entry: CollectionEntry): ReactNode =>
+    isOwn ? (
+      <IconButton
+        icon="ellipsis-vertical"
+        label={`Options for ${entryTitle(entry)}`}
+        color="softInk"
+        disabled={isOffline}
+        onPress={() => setMenuEntry(entry)}
+      />
+    ) : (
+      entry.spot && <AddToRouteButton spot={entry.spot} />
+    );
+
+  return (
+    <Screen
+      title={collection?.name ?? "Collection"}
+      scrolls={false}
+      actions={isOwn && <CollectionMenu collection={collection} />}
+      footer={
+        collection &&
+        spots.length >= MIN_STOPS && (
+          <Button
+            label="Plan a route"
+            icon="trail-sign-outline"
+            disabled={isOffline}
+            onPress={() => planRouteThrough(spots)}
+          />
+        )
+      }
+    >
+      <PagedList
+        query={entries}
+        keyOf={(entry) => entry.spotId}
+        header={
+          collection && (
+            <Row spreads wraps>
+              <ForagerName forager={collection.owner} />
+              <CollectionFacts collection={collection} />
+            </Row>
+          )
+        }
+        renderItem={(entry) => <EntryRow entry={entry} trailing={actionFor(entry)} />}
+        empty={isOwn ? OWN_EMPTY : EMPTY}
+      />
+      {isOwn && (
+        <EntryMenu collection={collection} entry={menuEntry} onClose={() => setMenuEntry(null)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,86 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+import type { LegScene } from "@/hooks/use-planner-scene";
+import { showLeg, showWholeRoute } from "@/lib/routes/plannerView";
+import { visitName } from "@/lib/routes/visits";
+import { space } from "@/lib/theme/tokens";
+import { AppText } from "../ui/AppText";
+import { Button } from "../ui/Button";
+import { IconButton } from "../ui/IconButton";
+import { Notice } from "../ui/Notice";
+import { Row } from "../ui/Row";
+import { StepRow } from "./StepRow";
+import { TravelText } from "./TravelText";
+
+/** The written directions of one leg, ending in what its author said about finding the spot. */
+export function LegDirections({ visit, leg, stepIndex, previous, next }: LegScene): ReactNode {
+  const spot = visit.stop?.spot;
+  return (
+    <>
+      <Row gap={0} style={styles.header}>
+        <IconButton icon="arrow-back" label="Back to the stops" onPress={showWholeRoute} />
+        <View style={styles.title}>
+          <AppText role="heading" variant="panelTitle" numberOfLines={1}>
+            To {visitName(visit)}
+          </AppText>
+          <Row wraps>
+            <TravelText {...leg} />
+          </Row>
+        </View>
+        <IconButton
+          icon="chevron-back"
+          label="Previous leg"
+          color="action"
+          disabled={!previous}
+          onPress={() => previous && showLeg(previous.key)}
+        />
+        <IconButton
+          icon="chevron-forward"
+          label="Next leg"
+          color="action"
+          disabled={!next}
+          onPress={() => next && showLeg(next.key)}
+        />
+      </Row>
+      <FlatList
+        key={visit.key}
+        data={leg.steps}
+        renderItem={({ item, index }) => (
+          <StepRow
+            step={item}
+            isShown={index === stepIndex}
+            onPress={() => showLeg(visit.key, index === stepIndex ? undefined : index)}
+          />
+        )}
+        ListEmptyComponent={
+          <Notice
+            tone="quiet"
+            icon="cloud-offline-outline"
+            text="The written directions need a connection."
+            style={styles.inset}
+          />
+        }
+        ListFooterComponent={
+          spot && (
+            <View style={styles.inset}>
+              <AppText color="softInk">{spot.description}</AppText>
+              <Button
+                label="Open spot"
+                tone="tinted"
+                isCompact
+                onPress={() => router.push(`/spot/${spot.id}`)}
+              />
+            </View>
+          )
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { padding: space.xs },
+  title: { flex: 1, marginLeft: 14 },
+  inset: { gap: space.sm, marginHorizontal: space.md, marginBottom: space.sm },
+});

@@ -1,0 +1,47 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useIsOffline } from "@/hooks/use-is-offline";
+import type { PlannerScene } from "@/hooks/use-planner-scene";
+import { useSavedRoutes } from "@/hooks/use-saved-routes";
+import { useStopCountText } from "@/hooks/use-stop-count-text";
+import { showPicker, showWholeRoute } from "@/lib/routes/plannerView";
+import { colors, space } from "@/lib/theme/tokens";
+import { FooterButton } from "./FooterButton";
+import { RouteActions } from "./RouteActions";
+
+/** The planner's main actions, which stay in reach whatever the panel does. */
+export function PlannerFooter({ kind }: Pick<PlannerScene, "kind">): ReactNode {
+  const isOffline = useIsOffline();
+  const stopCount = useStopCountText();
+  const hasSavedRoutes = Boolean(useSavedRoutes().data?.length);
+  return (
+    <View style={styles.footer}>
+      {kind === "empty" && hasSavedRoutes && (
+        <FooterButton
+          label="Saved routes"
+          tone="tinted"
+          onPress={() => router.push("/saved-routes")}
+        />
+      )}
+      {kind === "empty" && (
+        <FooterButton label="Pick spots" icon="add" disabled={isOffline} onPress={showPicker} />
+      )}
+      {kind === "picker" && <FooterButton label={`Done · ${stopCount}`} onPress={showWholeRoute} />}
+      {(kind === "route" || kind === "leg") && <RouteActions />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: space.sm,
+    rowGap: space.xs,
+    paddingHorizontal: space.md,
+    paddingTop: 8,
+    paddingBottom: 12,
+    backgroundColor: colors.surface,
+  },
+});

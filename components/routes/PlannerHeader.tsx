@@ -1,0 +1,60 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import type { DraftSaving } from "@/hooks/use-draft-saving";
+import { useIsOffline } from "@/hooks/use-is-offline";
+import { useStopCountText } from "@/hooks/use-stop-count-text";
+import { useDraft } from "@/lib/routes/draftStore";
+import { showPicker } from "@/lib/routes/plannerView";
+import { colors, radii, shadows, space } from "@/lib/theme/tokens";
+import { AppText } from "../ui/AppText";
+import { Button } from "../ui/Button";
+import { Row } from "../ui/Row";
+import { RouteMenu } from "./RouteMenu";
+
+export function PlannerHeader({ saving }: { saving: DraftSaving }): ReactNode {
+  const isOffline = useIsOffline();
+  const name = useDraft(({ saved }) => saved?.name ?? "Route");
+  const stopCount = useStopCountText();
+  return (
+    <Row gap={space.sm} style={styles.header}>
+      <Row wraps gap={8} style={[styles.floating, styles.title]}>
+        <AppText
+          role="heading"
+          variant="label"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={styles.name}
+        >
+          {name}
+        </AppText>
+        <AppText variant="secondary" color="softInk" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {stopCount}
+        </AppText>
+      </Row>
+      <Button
+        label="Add stop"
+        icon="add"
+        tone="plain"
+        isCompact
+        disabled={isOffline}
+        onPress={showPicker}
+        style={[styles.floating, styles.add]}
+      />
+      <RouteMenu saving={saving} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { pointerEvents: "box-none" },
+  floating: {
+    minHeight: 46,
+    paddingHorizontal: 12,
+    borderRadius: radii.floating,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.soft,
+  },
+  title: { flexShrink: 1, alignContent: "center", rowGap: 0 },
+  name: { maxWidth: "100%" },
+  add: { gap: 4, maxWidth: "40%", marginLeft: "auto" },
+});

@@ -1,0 +1,71 @@
+import type { ReactNode } from "react";
+import { ScrollView } from "react-native";
+import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import { useDraftPlanning } from "@/hooks/use-draft-planning";
+import type { DraftSaving } from "@/hooks/use-draft-saving";
+import { useRestingView } from "@/hooks/use-map-spots";
+import type { PlannerScene } from "@/hooks/use-planner-scene";
+import type { MapView } from "@/lib/map/camera";
+import { BottomPanel, PANEL_HANDLE_HEIGHT, type BottomPanelProps } from "../ui/BottomPanel";
+import { EmptyState } from "../ui/EmptyState";
+import { IconButton } from "../ui/IconButton";
+import { LegDirections } from "./LegDirections";
+import { RouteOverview } from "./RouteOverview";
+import { StopPicker } from "./StopPicker";
+
+interface PlannerPanelProps extends Pick<BottomPanelProps, "heights" | "step" | "onStepChange"> {
+  scene: PlannerScene;
+  view: MapView | null;
+  saving: DraftSaving;
+  /** The height of its parent. */
+  room: number;
+}
+
+export function PlannerPanel({
+  scene,
+  view,
+  saving,
+  room,
+  ...panel
+}: PlannerPanelProps): ReactNode {
+  const planning = useDraftPlanning();
+  const centre = useRestingView(view)?.centre;
+  const top = useSharedValue(room - panel.heights[panel.step]);
+  // The content is only as tall as what shows of the panel, so it scrolls to its end at any height.
+  const shownPart = useAnimatedStyle(() => ({
+    height: Math.max(0, room - top.get() - PANEL_HANDLE_HEIGHT),
+  }));
+
+  const nextStep = (panel.step + 1) % panel.heights.length;
+  const resizeButton = (
+    <IconButton
+      icon={nextStep > 0 ? "chevron-up" : "chevron-down"}
+      label={nextStep > 0 ? "Raise the panel" : "Lower the panel"}
+      color="action"
+      onPress={() => panel.onStepChange(nextStep)}
+    />
+  );
+
+  return (
+    <BottomPanel {...panel} top={top} dragsByContent={false}>
+      <Animated.View style={shownPart}>
+        {scene.kind === "route" && (
+          <RouteOverview planning={planning} saving={saving} resizeButton={resizeButton} />
+        )}
+        {scene.kind === "leg" && <LegDirections {...scene} />}
+        {scene.kind === "picker" && centre && (
+          <StopPicker centre={centre} resizeButton={resizeButton} />
+        )}
+        {scene.kind === "empty" && (
+          <ScrollView>
+            <EmptyState
+              icon="trail-sign-outline"
+              title="Add two spots to plan a route"
+              message="Tap markers on this map, or use Add to route on any spot."
+            />
+          </ScrollView>
+        )}
+      </Animated.View>
+    </BottomPanel>
+  );
+}

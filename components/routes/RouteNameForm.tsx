@@ -1,0 +1,60 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactNode } from "react";
+import { useForm } from "react-hook-form";
+import {
+  MAX_ROUTE_NAME_LENGTH,
+  routeNameSchema,
+  routesApi,
+  type SavedRoute,
+} from "@/core/api/routes";
+import { useApiWrite } from "@/hooks/use-api-write";
+import { showFormFailure } from "@/lib/feedback/failures";
+import { showToast } from "@/lib/feedback/toast";
+import { noteDraftSaved, useDraft } from "@/lib/routes/draftStore";
+import { savableFields } from "@/lib/routes/routeDraft";
+import { Button } from "../ui/Button";
+import { TextField } from "../ui/TextField";
+
+interface RouteNameFormProps {
+  /** The route to rename. Without it the form saves the planner's route as a new one. */
+  route?: SavedRoute;
+  onSaved: () => void;
+}
+
+export function RouteNameForm({ route, onSaved }: RouteNameFormProps): ReactNode {
+  const draft = useDraft();
+  const form = useForm({
+    resolver: zodResolver(routeNameSchema),
+    defaultValues: { name: route?.name ?? "" },
+  });
+  const outcome = {
+    onSuccess: (saved: SavedRoute) => {
+      if (!route || route.id === draft.saved?.id) noteDraftSaved(saved);
+      showToast(route ? "Route renamed" : "Route saved");
+      onSaved();
+    },
+    onError: (error: unknown) => showFormFailure(form, error),
+  };
+  const create = useApiWrite(routesApi.createRoute, outcome);
+  const rename = useApiWrite(routesApi.updateRoute, outcome);
+  const isBusy = create.isPending || rename.isPending;
+  const submit = form.handleSubmit((body) => {
+    if (isBusy) return;
+    if (route) rename.send({ params: { id: route.id }, body });
+    else create.send({ body: { ...body, ...savableFields({ ...draft, saved: null }) } });
+  });
+
+  return (
+    <>
+      <TextField
+        control={form.control}
+        name="name"
+        label="Name"
+        countsTo={MAX_ROUTE_NAME_LENGTH}
+        autoFocus
+        onSubmitEditing={submit}
+      />
+      <Button label="Save" onPress={submit} isBusy={isBusy} />
+    </>
+  );
+}

@@ -1,0 +1,104 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { useDistanceFormat } from "@/hooks/use-distance-format";
+import type { DraftPlanning } from "@/hooks/use-draft-planning";
+import { useIsOffline } from "@/hooks/use-is-offline";
+import { showUpgradePrompt } from "@/lib/feedback/upgradePrompt";
+import { formatDuration } from "@/lib/format/duration";
+import { useDraft } from "@/lib/routes/draftStore";
+import { undoOptimise } from "@/lib/routes/planning";
+import { canBeTravelled } from "@/lib/routes/visits";
+import { fonts, space, TOUCH_SIZE } from "@/lib/theme/tokens";
+import { AppText } from "../ui/AppText";
+import { Notice } from "../ui/Notice";
+import { Pill } from "../ui/Pill";
+import { Row } from "../ui/Row";
+import { Spinner } from "../ui/Spinner";
+import { Touchable } from "../ui/Touchable";
+
+function Saving({ savedS }: { savedS: number }): ReactNode {
+  const isOffline = useIsOffline();
+  if (savedS <= 0) return <Pill label="No faster order found" tone="quiet" />;
+  return (
+    <Row gap={0}>
+      <Pill label={`${savedS < 60 ? `${savedS} s` : formatDuration(savedS)} saved`} tone="ripe" />
+      <Touchable disabled={isOffline} onPress={undoOptimise} style={styles.undo}>
+        <AppText variant="strong" color="action">
+          Undo
+        </AppText>
+      </Touchable>
+    </Row>
+  );
+}
+
+function WhyNoTotals({ error, retry }: DraftPlanning): ReactNode {
+  const isOffline = useIsOffline();
+  if (!useDraft(canBeTravelled)) {
+    return (
+      <Notice
+        tone="action"
+        icon="add-circle-outline"
+        text="A route needs two spots. Add another stop."
+        style={styles.notice}
+      />
+    );
+  }
+  if (isOffline) {
+    return (
+      <Notice
+        tone="quiet"
+        icon="cloud-offline-outline"
+        text="The line and times need a connection."
+        style={styles.notice}
+      />
+    );
+  }
+  if (error) {
+    const { limit } = error.details;
+    return (
+      <Notice
+        tone={limit ? "caution" : "error"}
+        icon="alert-circle-outline"
+        text={error.message}
+        action={
+          limit
+            ? { label: "Upgrade", onPress: () => showUpgradePrompt(limit) }
+            : { label: "Retry", onPress: retry }
+        }
+        style={styles.notice}
+      />
+    );
+  }
+  return (
+    <Row gap={space.sm} style={styles.totals}>
+      <Spinner size={20} />
+      <AppText color="softInk">Finding the way…</AppText>
+    </Row>
+  );
+}
+
+export function RouteTotals({ planning }: { planning: DraftPlanning }): ReactNode {
+  const formatDistance = useDistanceFormat();
+  const { durationS, distanceM, legs, optimisation } = useDraft();
+  if (durationS === null || distanceM === null) return <WhyNoTotals {...planning} />;
+  return (
+    <Row wraps spreads role="group" aria-label="Totals" aria-live="polite" style={styles.totals}>
+      <Row wraps gap={8} style={styles.figures}>
+        <AppText variant="screenTitle">{formatDuration(durationS)}</AppText>
+        <AppText color="softInk" style={styles.distance}>
+          {formatDistance(distanceM)}
+        </AppText>
+      </Row>
+      {optimisation && <Saving savedS={optimisation.savedS} />}
+      {legs.some((leg) => leg.estimated) && <Pill label="Includes an estimate" tone="caution" />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  totals: { minHeight: TOUCH_SIZE, alignContent: "center", marginTop: 4 },
+  notice: { marginTop: 8 },
+  figures: { alignItems: "baseline", flexShrink: 1 },
+  distance: { fontFamily: fonts.semibold },
+  undo: { alignItems: "flex-end", justifyContent: "center" },
+});

@@ -1,0 +1,67 @@
+import { useState, type ReactNode } from "react";
+import { routesApi, type SavedRoute } from "@/core/api/routes";
+import { useApiWrite } from "@/hooks/use-api-write";
+import { useIsOffline } from "@/hooks/use-is-offline";
+import { askToConfirm } from "@/lib/feedback/confirmation";
+import { showToast } from "@/lib/feedback/toast";
+import { noteRouteDeleted } from "@/lib/routes/draftStore";
+import { exportSavedRoute } from "@/lib/routes/gpxExport";
+import { IconButton } from "../ui/IconButton";
+import { MenuSheet } from "../ui/MenuSheet";
+import { Sheet } from "../ui/Sheet";
+import { RouteNameForm } from "./RouteNameForm";
+
+export function SavedRouteMenu({ route }: { route: SavedRoute }): ReactNode {
+  const isOffline = useIsOffline();
+  const [shown, setShown] = useState<"menu" | "name" | null>(null);
+  const close = (): void => setShown(null);
+  const deletion = useApiWrite(routesApi.deleteRoute, {
+    onSuccess: () => {
+      noteRouteDeleted(route.id);
+      showToast("Route deleted");
+    },
+  });
+  const askToDelete = async (): Promise<void> => {
+    const isSure = await askToConfirm({
+      title: "Delete this route?",
+      message: `“${route.name}” will be gone for good. Its spots stay on the map.`,
+      confirmLabel: "Delete",
+      isDestructive: true,
+    });
+    if (isSure) deletion.send({ params: { id: route.id } });
+  };
+
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={`Options for ${route.name}`}
+        color="softInk"
+        disabled={isOffline || deletion.isPending}
+        onPress={() => setShown("menu")}
+      />
+      <MenuSheet
+        title={route.name}
+        isOpen={shown === "menu"}
+        onClose={close}
+        actions={[
+          { icon: "create-outline", title: "Rename", onPress: () => setShown("name") },
+          route.legs.length > 0 && {
+            icon: "share-outline",
+            title: "Export GPX",
+            onPress: () => exportSavedRoute(route),
+          },
+          {
+            icon: "trash-outline",
+            title: "Delete route",
+            isDestructive: true,
+            onPress: askToDelete,
+          },
+        ]}
+      />
+      <Sheet title="Rename route" isOpen={shown === "name"} onClose={close}>
+        <RouteNameForm route={route} onSaved={close} />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { availableSpots, type SavedRoute } from "@/core/api/routes";
+import { countOf } from "@/core/text";
+import { openSavedRoute } from "@/lib/routes/routeOpening";
+import { space } from "@/lib/theme/tokens";
+import { GlyphMosaic } from "../spots/GlyphMosaic";
+import { AppText } from "../ui/AppText";
+import { Card } from "../ui/Card";
+import { Icon } from "../ui/Icon";
+import { Pill } from "../ui/Pill";
+import { Row } from "../ui/Row";
+import { Touchable } from "../ui/Touchable";
+import { SavedRouteMenu } from "./SavedRouteMenu";
+import { TRAVEL_MODE_LOOKS } from "./travelModeLooks";
+import { TravelText } from "./TravelText";
+
+export function SavedRouteRow({ route }: { route: SavedRoute }): ReactNode {
+  const { name, mode, roundTrip, stops, legs, durationS, distanceM } = route;
+  const spots = availableSpots(stops);
+  const unavailableCount = stops.length - spots.length;
+  const { icon, label } = TRAVEL_MODE_LOOKS[mode];
+  return (
+    <Card style={styles.card}>
+      <Touchable onPress={() => openSavedRoute(route)} style={styles.route}>
+        <GlyphMosaic snackTypes={spots.map((spot) => spot.snackType)} emptyIcon="eye-off-outline" />
+        <View style={styles.fill}>
+          <AppText variant="label" numberOfLines={2}>
+            {name}
+          </AppText>
+          <Row gap={4}>
+            <Icon name={icon} size={14} color="softInk" />
+            <AppText variant="secondary" color="softInk" style={styles.fill}>
+              {label} · {countOf(stops.length, "stop")}
+              {roundTrip && " · Round trip"}
+            </AppText>
+          </Row>
+          <Row wraps>
+            {durationS !== null && distanceM !== null && (
+              <TravelText
+                durationS={durationS}
+                distanceM={distanceM}
+                estimated={legs.some((leg) => leg.estimated)}
+              />
+            )}
+            {unavailableCount > 0 && (
+              <Pill label={`${unavailableCount} unavailable`} tone="quiet" />
+            )}
+          </Row>
+        </View>
+      </Touchable>
+      <SavedRouteMenu route={route} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", alignItems: "center", gap: 0, padding: space.sm, paddingRight: 2 },
+  route: { flex: 1, flexDirection: "row", alignItems: "center", gap: 12 },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,32 @@
+import type { ReactNode } from "react";
+import { useDistanceFormat } from "@/hooks/use-distance-format";
+import { useIsOffline } from "@/hooks/use-is-offline";
+import { useStartFromHere } from "@/hooks/use-start-from-here";
+import { Button } from "../ui/Button";
+import { RailRow } from "./RailRow";
+import { RowNote } from "./StopRow";
+
+/** The start stays where it was set, so that a round trip leads back there, until the user moves it. */
+export function StartRow(): ReactNode {
+  const formatDistance = useDistanceFormat();
+  const isOffline = useIsOffline();
+  const { awayM, isLocating, moveHere } = useStartFromHere();
+  const isHere = awayM === null;
+  return (
+    <RailRow
+      isFirst
+      mark="navigate"
+      markColor="location"
+      picture={{ icon: "locate-outline" }}
+      title={isHere ? "Your position" : "Where you started"}
+      trailing={
+        !isHere &&
+        !isOffline && (
+          <Button label="Move here" tone="plain" isCompact isBusy={isLocating} onPress={moveHere} />
+        )
+      }
+    >
+      <RowNote text={isHere ? "Starting point" : `${formatDistance(awayM)} from you`} />
+    </RailRow>
+  );
+}

@@ -1,0 +1,100 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import type { AnimatedRef, default as Animated } from "react-native-reanimated";
+import Sortable from "react-native-sortables";
+import type { Stop } from "@/core/api/routes";
+import { useIsOffline } from "@/hooks/use-is-offline";
+import { useStopMoves } from "@/hooks/use-stop-moves";
+import { removeStop, useDraft } from "@/lib/routes/draftStore";
+import { showLeg } from "@/lib/routes/plannerView";
+import { RETURN_KEY, visitName, visitsOf } from "@/lib/routes/visits";
+import { MOTION_MS } from "@/lib/theme/tokens";
+import { RailRow } from "./RailRow";
+import { StartRow } from "./StartRow";
+import { StopControls } from "./StopControls";
+import { DIRECTIONS_HINT, RowNote, StopRow } from "./StopRow";
+import { TravelText } from "./TravelText";
+
+interface StopListProps {
+  /** What scrolls when a stop is dragged to an edge. */
+  scrollRef: AnimatedRef<Animated.ScrollView>;
+}
+
+export function StopList({ scrollRef }: StopListProps): ReactNode {
+  const draft = useDraft();
+  const isOffline = useIsOffline();
+  const { movedSpotId, move, pressHandle, dragHandlers } = useStopMoves();
+  const { stops, start, handedOver } = draft;
+  const visits = visitsOf(draft);
+  const wayBack = visits.find(({ key }) => key === RETURN_KEY);
+
+  const renderStop = ({
+    item: { spotId, spot },
+    index,
+  }: {
+    item: Stop;
+    index: number;
+  }): ReactNode => {
+    const visit = visits.find(({ key }) => key === spotId);
+    const isLastStop = index === stops.length - 1;
+    return (
+      <StopRow
+        visit={visit}
+        isFirst={index === 0 && !start}
+        isLast={isLastStop && !wayBack}
+        isStart={visit === visits[0] && !start}
+        isPassed={handedOver.slice(0, -1).includes(spotId)}
+        showsDescription={
+          stops.filter((stop) => stop.spot?.snackType === spot?.snackType).length > 1
+        }
+        trailing={
+          !isOffline && (
+            <StopControls
+              name={visit ? visitName(visit) : "the unavailable spot"}
+              isBeingMoved={movedSpotId === spotId}
+              onMoveUp={index === 0 ? undefined : () => move(index, index - 1)}
+              onMoveDown={isLastStop ? undefined : () => move(index, index + 1)}
+              onRemove={() => removeStop(spotId)}
+              onHandlePress={() => pressHandle(spotId)}
+            />
+          )
+        }
+      />
+    );
+  };
+
+  return (
+    <View role="list" aria-label="Stops">
+      {start && <StartRow />}
+      <Sortable.Grid
+        data={stops}
+        keyExtractor={({ spotId }) => spotId}
+        renderItem={renderStop}
+        scrollableRef={scrollRef}
+        customHandle
+        overDrag="vertical"
+        dragActivationDelay={0}
+        dragActivationFailOffset={Infinity}
+        enableActiveItemSnap={false}
+        activeItemScale={1.02}
+        inactiveItemOpacity={1}
+        activationAnimationDuration={MOTION_MS}
+        dropAnimationDuration={MOTION_MS}
+        {...dragHandlers}
+      />
+      {wayBack && (
+        <RailRow
+          isLast
+          mark="flag"
+          markColor="night"
+          picture={{ icon: "repeat" }}
+          title="Back to the start"
+          hint={DIRECTIONS_HINT}
+          onPress={wayBack.leg && (() => showLeg(RETURN_KEY))}
+        >
+          {wayBack.leg ? <TravelText {...wayBack.leg} /> : <RowNote text="–" />}
+        </RailRow>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,75 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { spotTitle } from "@/core/snacks";
+import { currentMonth } from "@/lib/format/dates";
+import { showLeg } from "@/lib/routes/plannerView";
+import type { Visit } from "@/lib/routes/visits";
+import { AppText } from "../ui/AppText";
+import { RailRow, type RailEnds } from "./RailRow";
+import { TravelText } from "./TravelText";
+
+export const DIRECTIONS_HINT = "Shows the directions that lead here";
+
+export function RowNote({ text }: { text: string }): ReactNode {
+  return (
+    <AppText variant="secondary" color="softInk">
+      {text}
+    </AppText>
+  );
+}
+
+interface StopRowProps extends RailEnds {
+  /** Absent for a stop whose spot is unavailable. */
+  visit: Visit | undefined;
+  showsDescription: boolean;
+  isStart: boolean;
+  isPassed: boolean;
+  trailing: ReactNode;
+}
+
+export function StopRow({
+  visit,
+  showsDescription,
+  isStart,
+  isPassed,
+  ...row
+}: StopRowProps): ReactNode {
+  if (!visit?.stop) {
+    return (
+      <RailRow
+        {...row}
+        mark="remove"
+        markColor="fieldEdge"
+        picture={{ icon: "eye-off-outline" }}
+        title="Spot unavailable"
+      >
+        <RowNote text="Left out of the route" />
+      </RailRow>
+    );
+  }
+  const {
+    key,
+    leg,
+    stop: { number, spot },
+  } = visit;
+  const isOutOfSeason = spot.seasonMonths.length > 0 && !spot.seasonMonths.includes(currentMonth());
+  return (
+    <RailRow
+      {...row}
+      mark={isPassed ? "checkmark" : number}
+      markColor={number === 1 ? "night" : "action"}
+      picture={{ snackType: spot.snackType }}
+      title={spotTitle(spot)}
+      aside={showsDescription ? spot.description : undefined}
+      hint={leg ? DIRECTIONS_HINT : "Opens the spot"}
+      onPress={() => (leg ? showLeg(key) : router.push(`/spot/${spot.id}`))}
+    >
+      {leg ? <TravelText {...leg} /> : <RowNote text={isStart ? "Starting point" : "–"} />}
+      {isOutOfSeason && (
+        <AppText variant="pill" color="caution">
+          Out of season
+        </AppText>
+      )}
+    </RailRow>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from "react";
+import { useDistanceFormat } from "@/hooks/use-distance-format";
+import { formatDuration } from "@/lib/format/duration";
+import { AppText } from "../ui/AppText";
+import { Pill } from "../ui/Pill";
+
+interface TravelTextProps {
+  durationS: number;
+  distanceM: number;
+  estimated: boolean;
+}
+
+/** "8 min · 650 m", for a wrapping row. */
+export function TravelText({ durationS, distanceM, estimated }: TravelTextProps): ReactNode {
+  const formatDistance = useDistanceFormat();
+  return (
+    <>
+      <AppText variant="secondary" color="softInk">
+        {formatDuration(durationS)} · {formatDistance(distanceM)}
+      </AppText>
+      {estimated && <Pill label="Estimate" tone="caution" />}
+    </>
+  );
+}

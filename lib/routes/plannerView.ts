@@ -1,0 +1,19 @@
+import { create } from "zustand";
+
+/** What the planner's map and panel show. */
+export type PlannerView =
+  { kind: "route" } | { kind: "picker" } | { kind: "leg"; visitKey: string; stepIndex?: number };
+
+export const usePlannerView = create<PlannerView>(() => ({ kind: "route" }));
+
+export function showWholeRoute(): void {
+  usePlannerView.setState({ kind: "route" }, true);
+}
+
+export function showPicker(): void {
+  usePlannerView.setState({ kind: "picker" }, true);
+}
+
+export function showLeg(visitKey: string, stepIndex?: number): void {
+  usePlannerView.setState({ kind: "leg", visitKey, stepIndex }, true);
+}
