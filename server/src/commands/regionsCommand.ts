@@ -1,4 +1,3 @@
-import { SingleBar } from "cli-progress";
 import { Command } from "commander";
 import type { Progress } from "../routing/prepareRegion";
 import type { Region } from "../routing/Region";
@@ -11,6 +10,7 @@ import {
   withScratchFile,
 } from "../routing/regionFolder";
 import { readSettings, regionsDirectory } from "../settings";
+import { withProgressBar } from "./progressBar";
 import { download } from "./regionsDownload";
 
 type Stage = Progress["stage"] | "download";
@@ -23,30 +23,6 @@ const STAGE_LABELS: Record<Stage, string> = {
   cycle: "Preparing cycling routes (3 of 4)",
   drive: "Preparing driving routes (4 of 4)",
 };
-
-async function withProgressBar<Result>(
-  work: (show: ShowProgress) => Promise<Result>,
-): Promise<Result> {
-  const bar = new SingleBar({
-    format: "{bar} {percentage}% {label}",
-    barsize: 24,
-    clearOnComplete: true,
-    linewrap: true,
-  });
-  let shown: Stage | undefined;
-  try {
-    return await work(({ stage, share }) => {
-      const label = STAGE_LABELS[stage];
-      if (!shown) bar.start(1, share, { label });
-      // The bar draws only on a terminal. A log gets a line for each stage.
-      if (stage !== shown && !process.stderr.isTTY) console.log(label);
-      bar.update(share, { label });
-      shown = stage;
-    });
-  } finally {
-    bar.stop();
-  }
-}
 
 function addFrom(
   source: string,
@@ -72,7 +48,9 @@ function describe({ data, bbox }: Region): string {
 
 async function add(source: string, { name }: { name?: string }): Promise<void> {
   const before = await listRegions(regionsDirectory(readSettings()));
-  const region = await withProgressBar((show) => addFrom(source, name, show));
+  const region = await withProgressBar((show) =>
+    addFrom(source, name, ({ stage, share }) => show(STAGE_LABELS[stage], share)),
+  );
   const verb = before.some((entry) => entry.name === region.name) ? "Replaced" : "Added";
   console.log(
     `${verb} ${region.name}: ${describe(region)}. A running server picks it up by itself.`,

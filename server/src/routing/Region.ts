@@ -28,9 +28,13 @@ export class Region {
     return this.joins.join(stop, this.data.modes[mode]);
   }
 
-  /** What a map shows of `bbox` at this zoom. Features come whole: not clipped, not simplified. */
-  sceneryIn(bbox: Bbox, zoom: number): SceneryFeature[] {
-    return this.scenery.featuresIn(bbox, zoom).map((feature) => this.scenery.toGeoJson(feature));
+  /**
+   * What a map shows of `bbox` at this zoom. Features come whole: not clipped, not simplified.
+   * Beyond `limit`, those that appear at the latest zooms are left out.
+   */
+  sceneryIn(bbox: Bbox, zoom: number, limit: number = Infinity): SceneryFeature[] {
+    const features = this.scenery.featuresIn(bbox, zoom).slice(0, limit);
+    return features.map((feature) => this.scenery.toGeoJson(feature));
   }
 
   /** Worked out on each call, so keep the result. */

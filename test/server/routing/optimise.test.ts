@@ -92,7 +92,7 @@ describe("against an exact solver", () => {
     });
     fc.assert(
       fc.property(tables, (costs) => {
-        const tour = cheapestTour(Float64Array.from(costs.flat()), costs.length);
+        const tour = cheapestTour(costs.flat(), costs.length);
         const total = tour.reduce((sum, from, at) => sum + costs[from][tour[at + 1] ?? 0], 0);
         expect(tour[0]).toBe(0);
         expect(tour.toSorted((a, b) => a - b)).toEqual([...costs.keys()]);

@@ -1,4 +1,5 @@
 import { intList } from "../packed/NumberList";
+import { UNREACHABLE } from "./hierarchy";
 
 /** An arc is four consecutive numbers, at these offsets. `HOPS` counts its original arcs. */
 export const OTHER = 0;
@@ -34,6 +35,15 @@ export class ArcLists {
       hops += this.pool.values[arc + HOPS];
     }
     return hops;
+  }
+
+  leastCostBut(vertex: number, excluded: number): number {
+    const { values } = this.pool;
+    let least = UNREACHABLE;
+    for (let arc = this.start[vertex]; arc < this.end[vertex]; arc += ARC_SIZE) {
+      if (values[arc + OTHER] !== excluded) least = Math.min(least, values[arc + COST]);
+    }
+    return least;
   }
 
   /** Of several arcs between the same two vertices, only the cheapest is kept. */

@@ -1,15 +1,6 @@
 import { intList } from "../packed/NumberList";
-import {
-  climb,
-  COST,
-  PARENT,
-  PIECE,
-  VERTEX,
-  VISIT_SIZE,
-  type SearchTrees,
-  type Seed,
-} from "./climb";
-import { unpack, UNREACHABLE, type Hierarchy } from "./hierarchy";
+import { climb, COST, PARENT, ARC, VERTEX, VISIT_SIZE, type SearchTrees, type Seed } from "./climb";
+import { ARRIVING, LEAVING, unpack, UNREACHABLE, type Hierarchy } from "./hierarchy";
 
 export interface Path<End extends Seed> {
   source: End;
@@ -24,7 +15,10 @@ let firstEntry = new Int32Array();
 /** Triples of target, cost and next entry. */
 const entries = intList();
 
-/** The cheapest paths from every source to every target, at one upward search for each. */
+/**
+ * The cheapest paths from every source to every target, at one upward search for each. Looking no
+ * farther than `maxCost` keeps a search within a town from climbing through a whole country.
+ */
 export class PathTable<End extends Seed> {
   private readonly outward: SearchTrees;
   private readonly inward: SearchTrees;
@@ -36,23 +30,25 @@ export class PathTable<End extends Seed> {
     private readonly hierarchy: Hierarchy,
     private readonly sources: End[][],
     private readonly targets: End[][],
+    private readonly maxCost: number = UNREACHABLE,
   ) {
-    const { leaving, arriving } = hierarchy;
-    this.outward = climb(leaving, arriving, sources);
-    this.inward = climb(arriving, leaving, targets);
+    const vertexCount = hierarchy.firstArc.length >> 1;
+    this.outward = climb(hierarchy, LEAVING, sources, maxCost);
+    this.inward = climb(hierarchy, ARRIVING, targets, maxCost);
     this.costs = new Int32Array(sources.length * targets.length).fill(UNREACHABLE);
     this.summits = new Int32Array(this.costs.length);
-    if (firstEntry.length < leaving.first.length) {
-      firstEntry = new Int32Array(leaving.first.length).fill(NO_ENTRY);
+    if (firstEntry.length < vertexCount) {
+      firstEntry = new Int32Array(vertexCount).fill(NO_ENTRY);
     }
     this.chainTargets();
     this.meetTargets();
     this.clearChains();
   }
 
-  /** `UNREACHABLE` where there is no path. */
+  /** `UNREACHABLE` where there is no path within `maxCost`. */
   cost(source: number, target: number): number {
-    return this.costs[source * this.targets.length + target];
+    const cost = this.costs[source * this.targets.length + target];
+    return cost <= this.maxCost ? cost : UNREACHABLE;
   }
 
   /** Only for a pair that has a path. */
@@ -68,7 +64,7 @@ export class PathTable<End extends Seed> {
     return {
       source: this.sources[source][up.seed],
       target: this.targets[target][down.seed],
-      labels: unpack(this.hierarchy, up.pieces.reverse().concat(down.pieces)),
+      labels: unpack(this.hierarchy, up.arcs.reverse().concat(down.arcs)),
     };
   }
 
@@ -114,11 +110,11 @@ export class PathTable<End extends Seed> {
   }
 }
 
-function traceBack({ visits }: SearchTrees, from: number): { pieces: number[]; seed: number } {
-  const pieces: number[] = [];
+function traceBack({ visits }: SearchTrees, from: number): { arcs: number[]; seed: number } {
+  const arcs: number[] = [];
   let visit = from;
   for (; visits[visit + PARENT] >= 0; visit = visits[visit + PARENT]) {
-    pieces.push(visits[visit + PIECE]);
+    arcs.push(visits[visit + ARC]);
   }
-  return { pieces, seed: ~visits[visit + PARENT] };
+  return { arcs, seed: ~visits[visit + PARENT] };
 }

@@ -4,7 +4,7 @@ import { ARC_SIZE, COST, OTHER, type ArcLists } from "./ArcLists";
 import { UNREACHABLE } from "./hierarchy";
 
 /** A search for a way round gives up here. That adds a needless shortcut, never a wrong one. */
-const MAX_SETTLED = 300;
+const MAX_SETTLED = 1000;
 const NOT_WANTED = -1;
 
 /** Finds the shortcuts that keep all costs the same when a vertex is taken out. */
@@ -14,6 +14,8 @@ export class ShortcutFinder {
   private readonly reachCost: Int32Array;
   /** For a neighbour still in doubt, what it costs through the vertex. */
   private readonly costToBeat: Int32Array;
+  /** For a neighbour, the cost of its cheapest arc from anywhere but the vertex. */
+  private readonly otherWayIn: Int32Array;
   private readonly reached: Int32Array;
   private readonly queue = new MinHeap();
 
@@ -24,6 +26,7 @@ export class ShortcutFinder {
     const vertexCount = leaving.start.length;
     this.reachCost = new Int32Array(vertexCount).fill(UNREACHABLE);
     this.costToBeat = new Int32Array(vertexCount).fill(NOT_WANTED);
+    this.otherWayIn = new Int32Array(vertexCount);
     this.reached = new Int32Array(vertexCount);
   }
 
@@ -34,6 +37,9 @@ export class ShortcutFinder {
     const firstOut = leaving.start[vertex];
     const endOut = leaving.end[vertex];
     found.length = 0;
+    for (let out = firstOut; out < endOut; out += ARC_SIZE) {
+      this.otherWayIn[outs[out + OTHER]] = arriving.leastCostBut(outs[out + OTHER], vertex);
+    }
     for (let into = arriving.start[vertex]; into < arriving.end[vertex]; into += ARC_SIZE) {
       const source = ins[into + OTHER];
       for (let out = firstOut; out < endOut; out += ARC_SIZE) {
@@ -52,7 +58,7 @@ export class ShortcutFinder {
 
   /** Clears `costToBeat` for each neighbour that `source` reaches as cheaply without `avoided`. */
   private searchAround(avoided: number, source: number): void {
-    let horizon = this.highestCostToBeat(avoided);
+    let horizon = this.horizonFor(avoided);
     if (horizon === NOT_WANTED) return;
     const { reachCost, costToBeat, reached, queue } = this;
     const { start, end } = this.leaving;
@@ -66,35 +72,35 @@ export class ShortcutFinder {
 
     for (let settled = 0; queue.size > 0 && settled < MAX_SETTLED;) {
       const cost = queue.lowestPriority;
-      if (cost >= horizon) break;
+      if (cost > horizon) break;
       const vertex = queue.pop();
       if (cost > reachCost[vertex]) continue;
       settled++;
       for (let arc = start[vertex], last = end[vertex]; arc < last; arc += ARC_SIZE) {
         const head = arcs[arc + OTHER];
         const headCost = cost + arcs[arc + COST];
-        if (headCost > horizon || headCost >= reachCost[head]) continue;
+        if (headCost >= reachCost[head]) continue;
+        if (headCost <= costToBeat[head]) {
+          costToBeat[head] = NOT_WANTED;
+          horizon = this.horizonFor(avoided);
+        }
+        if (headCost > horizon) continue;
         if (reachCost[head] === UNREACHABLE) reached[reachedCount++] = head;
         reachCost[head] = headCost;
         queue.push(head, headCost);
-        if (headCost <= costToBeat[head]) {
-          costToBeat[head] = NOT_WANTED;
-          horizon = this.highestCostToBeat(avoided);
-        }
       }
     }
     for (let index = 0; index < reachedCount; index++) reachCost[reached[index]] = UNREACHABLE;
   }
 
-  private highestCostToBeat(vertex: number): number {
-    const { leaving, arriving, costToBeat } = this;
+  /** The most that a vertex can cost and still lead, in one arc, to a neighbour in doubt. */
+  private horizonFor(vertex: number): number {
+    const { leaving, costToBeat, otherWayIn } = this;
     const arcs = leaving.pool.values;
-    let highest = NOT_WANTED;
+    let horizon = NOT_WANTED;
     for (let arc = leaving.start[vertex]; arc < leaving.end[vertex]; arc += ARC_SIZE) {
-      const neighbour = arcs[arc + OTHER];
-      const hasOtherWayIn = arriving.end[neighbour] - arriving.start[neighbour] > ARC_SIZE;
-      if (hasOtherWayIn && costToBeat[neighbour] > highest) highest = costToBeat[neighbour];
+      horizon = Math.max(horizon, costToBeat[arcs[arc + OTHER]] - otherWayIn[arcs[arc + OTHER]]);
     }
-    return highest;
+    return horizon;
   }
 }

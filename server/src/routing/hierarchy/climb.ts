@@ -1,6 +1,6 @@
 import { MinHeap } from "../packed/MinHeap";
-import { intList } from "../packed/NumberList";
-import { UNREACHABLE, type UpwardArcs } from "./hierarchy";
+import { intList, type IntList } from "../packed/NumberList";
+import { UNREACHABLE, type Hierarchy, type Side } from "./hierarchy";
 
 /** A vertex at which a search starts, with the cost already spent. */
 export interface Seed {
@@ -13,8 +13,8 @@ export const VERTEX = 0;
 export const COST = 1;
 /** The offset of the visit before, or `~index` of the seed for a first one. */
 export const PARENT = 2;
-/** The piece that leads here from the visit before. */
-export const PIECE = 3;
+/** The arc that leads here from the visit before. */
+export const ARC = 3;
 export const VISIT_SIZE = 4;
 
 /** Search `s` made the visits from `first[s]` up to `first[s + 1]`. */
@@ -26,68 +26,80 @@ export interface SearchTrees {
 // Searches never overlap, so all hierarchies share one workspace, grown to fit the largest.
 const queue = new MinHeap();
 const visits = intList();
-let reachCost = new Int32Array();
-/** Per vertex reached, its parent and the arc from there. */
-let reachedBy = new Int32Array();
-const reached = intList();
+/** Visits that wait in the queue. Most are never made, because a cheaper one comes first. */
+const offers = intList();
+let leastOffers = new Int32Array();
 
-/** Runs one upward search for each set of seeds. `opposite` holds the arcs of the other side. */
-export function climb(arcs: UpwardArcs, opposite: UpwardArcs, seedSets: Seed[][]): SearchTrees {
-  const vertexCount = arcs.first.length - 1;
-  if (reachCost.length < vertexCount) {
-    reachCost = new Int32Array(vertexCount).fill(UNREACHABLE);
-    reachedBy = new Int32Array(2 * vertexCount);
-  }
+/** Runs one upward search for each set of seeds, along the arcs of one side. */
+export function climb(
+  hierarchy: Hierarchy,
+  side: Side,
+  seedSets: Seed[][],
+  maxCost: number,
+): SearchTrees {
+  const vertexCount = hierarchy.firstArc.length >> 1;
+  if (leastOffers.length < vertexCount) leastOffers = new Int32Array(vertexCount).fill(UNREACHABLE);
   visits.length = 0;
   const first = [0];
   for (const seeds of seedSets) {
     seeds.forEach(({ vertex, cost }, index) => {
-      if (cost < reachCost[vertex]) reach(vertex, cost, ~index, 0);
+      if (cost < leastOffers[vertex]) offer(vertex, cost, ~index, 0);
     });
-    visitAll(arcs, opposite, reachCost);
-    for (let index = 0; index < reached.length; index++) {
-      reachCost[reached.values[index]] = UNREACHABLE;
+    visitAll(hierarchy, side, maxCost);
+    for (let at = 0; at < offers.length; at += VISIT_SIZE) {
+      leastOffers[offers.values[at + VERTEX]] = UNREACHABLE;
     }
-    reached.length = 0;
+    offers.length = 0;
     first.push(visits.length);
   }
   return { first, visits: visits.toArray() };
 }
 
-function reach(vertex: number, cost: number, parent: number, arc: number): void {
-  if (reachCost[vertex] === UNREACHABLE) reached.push(vertex);
-  reachCost[vertex] = cost;
-  reachedBy[2 * vertex] = parent;
-  reachedBy[2 * vertex + 1] = arc;
-  queue.push(vertex, cost);
+function record(list: IntList, vertex: number, cost: number, parent: number, arc: number): number {
+  const at = list.extend(VISIT_SIZE);
+  const { values } = list;
+  values[at + VERTEX] = vertex;
+  values[at + COST] = cost;
+  values[at + PARENT] = parent;
+  values[at + ARC] = arc;
+  return at;
 }
 
-function visitAll(arcs: UpwardArcs, opposite: UpwardArcs, costs: Int32Array): void {
-  const { first, pairs, piece } = arcs;
+function offer(vertex: number, cost: number, parent: number, arc: number): void {
+  leastOffers[vertex] = cost;
+  queue.push(record(offers, vertex, cost, parent, arc), cost);
+}
+
+function visitAll(hierarchy: Hierarchy, side: Side, maxCost: number): void {
+  const { firstArc, arcs } = hierarchy;
+  const costs = leastOffers;
   while (queue.size > 0) {
-    const cost = queue.lowestPriority;
-    const vertex = queue.pop();
-    if (cost > costs[vertex] || isCheaperFromAbove(vertex, opposite, costs)) continue;
-    const visit = visits.extend(VISIT_SIZE);
-    const parent = reachedBy[2 * vertex];
-    visits.values[visit + VERTEX] = vertex;
-    visits.values[visit + COST] = cost;
-    visits.values[visit + PARENT] = parent;
-    if (parent >= 0) visits.values[visit + PIECE] = piece[reachedBy[2 * vertex + 1]];
-    for (let arc = first[vertex], end = first[vertex + 1]; arc < end; arc++) {
-      const head = pairs[2 * arc];
-      const headCost = cost + pairs[2 * arc + 1];
-      if (headCost < costs[head]) reach(head, headCost, visit, arc);
+    const at = queue.pop();
+    const { values } = offers;
+    const vertex = values[at + VERTEX];
+    const cost = values[at + COST];
+    if (cost > costs[vertex] || isCheaperFromAbove(hierarchy, vertex, side, costs)) continue;
+    const visit = record(visits, vertex, cost, values[at + PARENT], values[at + ARC]);
+    const list = 2 * vertex + side;
+    for (let arc = firstArc[list], end = firstArc[list + 1]; arc < end; arc++) {
+      const head = arcs[2 * arc];
+      const headCost = cost + arcs[2 * arc + 1];
+      if (headCost <= maxCost && headCost < costs[head]) offer(head, headCost, visit, arc);
     }
   }
 }
 
 /** If so, no cheapest path climbs through this vertex, and the search need not either. */
-function isCheaperFromAbove(vertex: number, opposite: UpwardArcs, costs: Int32Array): boolean {
-  const { first, pairs } = opposite;
+function isCheaperFromAbove(
+  { firstArc, arcs }: Hierarchy,
+  vertex: number,
+  side: Side,
+  costs: Int32Array,
+): boolean {
   const cost = costs[vertex];
-  for (let at = 2 * first[vertex], end = 2 * first[vertex + 1]; at < end; at += 2) {
-    if (costs[pairs[at]] + pairs[at + 1] < cost) return true;
+  const opposite = 2 * vertex + (1 - side);
+  for (let at = 2 * firstArc[opposite], end = 2 * firstArc[opposite + 1]; at < end; at += 2) {
+    if (costs[arcs[at]] + arcs[at + 1] < cost) return true;
   }
   return false;
 }

@@ -1,10 +1,13 @@
 import { MinHeap } from "../packed/MinHeap";
 import { intList } from "../packed/NumberList";
 import { ARC_SIZE, ArcLists, COST, HOPS, OTHER, PIECE } from "./ArcLists";
-import { UNREACHABLE, type Graph, type Hierarchy, type UpwardArcs } from "./hierarchy";
+import { UNREACHABLE, type Graph, type Hierarchy } from "./hierarchy";
 import { ShortcutFinder } from "./ShortcutFinder";
 
-const PRIORITY_SCALE = 1000;
+/** What makes a vertex important, and so late to be taken out. */
+const WEIGHTS = { depth: 1000, arcs: 400, arcGrowth: 3000, hopGrowth: 3000 };
+/** An order this near to the best costs searches nothing, and spares many assessments. */
+const TOLERANCE = 2000;
 const VERTICES_PER_REPORT = 4096;
 
 export interface Contraction {
@@ -26,7 +29,7 @@ export function contract(graph: Graph, onProgress?: (share: number) => void): Co
     const vertex = queue.pop();
     // Its neighbours may have gone since it was queued, so it is assessed afresh.
     const importance = remaining.assess(vertex);
-    if (queue.size > 0 && importance > queue.lowestPriority) {
+    if (queue.size > 0 && importance > queue.lowestPriority + TOLERANCE) {
       queue.push(vertex, importance);
       continue;
     }
@@ -36,12 +39,7 @@ export function contract(graph: Graph, onProgress?: (share: number) => void): Co
     if ((vertexCount - rank) % VERTICES_PER_REPORT === 0) onProgress?.(rank / vertexCount);
   }
 
-  const hierarchy = {
-    leaving: toUpwardArcs(remaining.leaving, byRank, rankOf),
-    arriving: toUpwardArcs(remaining.arriving, byRank, rankOf),
-    halves: remaining.halves.toArray(),
-  };
-  return { hierarchy, rankOf };
+  return { hierarchy: toHierarchy(remaining, byRank, rankOf), rankOf };
 }
 
 /** A vertex that is taken out keeps its own lists, which are then its arcs in the hierarchy. */
@@ -76,8 +74,12 @@ class RemainingGraph {
     }
     const arcsRemoved = arriving.countOf(vertex) + leaving.countOf(vertex);
     const hopsRemoved = arriving.hopsOf(vertex) + leaving.hopsOf(vertex);
-    const growth = length === 0 ? 0 : length / 2 / arcsRemoved + hopsAdded / hopsRemoved;
-    return Math.round(PRIORITY_SCALE * (this.depth[vertex] + 2 * growth));
+    return Math.round(
+      WEIGHTS.depth * this.depth[vertex] +
+        WEIGHTS.arcs * arcsRemoved +
+        (WEIGHTS.arcGrowth * (length / 2)) / (arcsRemoved || 1) +
+        (WEIGHTS.hopGrowth * hopsAdded) / (hopsRemoved || 1),
+    );
   }
 
   takeOutAssessed(vertex: number): void {
@@ -112,19 +114,28 @@ class RemainingGraph {
   }
 }
 
-function toUpwardArcs(lists: ArcLists, byRank: Int32Array, rankOf: Int32Array): UpwardArcs {
-  const first = new Int32Array(byRank.length + 1);
-  byRank.forEach((vertex, rank) => (first[rank + 1] = first[rank] + lists.countOf(vertex)));
-  const piece = new Int32Array(first[byRank.length]);
-  const pairs = new Int32Array(2 * piece.length);
-  const { values } = lists.pool;
-  byRank.forEach((vertex, rank) => {
-    let from = lists.start[vertex];
-    for (let arc = first[rank]; arc < first[rank + 1]; arc++, from += ARC_SIZE) {
-      pairs[2 * arc] = rankOf[values[from + OTHER]];
-      pairs[2 * arc + 1] = values[from + COST];
-      piece[arc] = values[from + PIECE];
+function toHierarchy(
+  contracted: RemainingGraph,
+  byRank: Int32Array,
+  rankOf: Int32Array,
+): Hierarchy {
+  const [firstArc, arcs, piece] = [intList(), intList(), intList()];
+  const sides = [contracted.leaving, contracted.arriving];
+  for (const vertex of byRank) {
+    for (const { start, end, pool } of sides) {
+      firstArc.push(piece.length);
+      for (let arc = start[vertex]; arc < end[vertex]; arc += ARC_SIZE) {
+        arcs.push(rankOf[pool.values[arc + OTHER]]);
+        arcs.push(pool.values[arc + COST]);
+        piece.push(pool.values[arc + PIECE]);
+      }
     }
-  });
-  return { first, pairs, piece };
+  }
+  firstArc.push(piece.length);
+  return {
+    firstArc: firstArc.toArray(),
+    arcs: arcs.toArray(),
+    piece: piece.toArray(),
+    halves: contracted.halves.toArray(),
+  };
 }

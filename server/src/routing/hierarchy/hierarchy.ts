@@ -1,5 +1,5 @@
 /** More than any path costs, yet two of them add up within 32 bits. */
-export const UNREACHABLE = 2 ** 30 - 1;
+export const UNREACHABLE = 0x3fff_ffff;
 
 /** A directed graph as columns with one row per arc. Costs are positive. */
 export interface Graph {
@@ -11,13 +11,10 @@ export interface Graph {
   labels: Int32Array;
 }
 
-/** Vertex `v` has the arcs from `first[v]` up to `first[v + 1]`, all to vertices above it. */
-export interface UpwardArcs {
-  first: Int32Array;
-  /** Per arc, the vertex at its upper end and then its cost. */
-  pairs: Int32Array;
-  piece: Int32Array;
-}
+/** The two sides of a vertex: the arcs that leave it, and those that arrive at it. */
+export const LEAVING = 0;
+export const ARRIVING = 1;
+export type Side = typeof LEAVING | typeof ARRIVING;
 
 /**
  * A contraction hierarchy: vertices numbered by importance, with shortcuts added so that some
@@ -27,15 +24,19 @@ export interface UpwardArcs {
  * piece `p` is a shortcut, made of the pieces `halves[2p]` and `halves[2p + 1]`.
  */
 export interface Hierarchy {
-  leaving: UpwardArcs;
-  arriving: UpwardArcs;
+  /** The arcs on side `s` of vertex `v`, all with vertices above it, start at `firstArc[2v + s]`. */
+  firstArc: Int32Array;
+  /** Per arc, the vertex at its upper end and then its cost. */
+  arcs: Int32Array;
+  piece: Int32Array;
   halves: Int32Array;
 }
 
-/** The labels of the original arcs that consecutive pieces stand for. */
-export function unpack({ halves }: Hierarchy, pieces: number[]): number[] {
+/** The labels of the original arcs that consecutive arcs stand for. */
+export function unpack(hierarchy: Hierarchy, arcs: number[]): number[] {
   const labels: number[] = [];
-  const waiting = pieces.toReversed();
+  const { halves } = hierarchy;
+  const waiting = arcs.map((arc) => hierarchy.piece[arc]).reverse();
   for (let piece = waiting.pop(); piece !== undefined; piece = waiting.pop()) {
     for (; piece >= 0; piece = halves[2 * piece] as number) waiting.push(halves[2 * piece + 1]);
     labels.push(~piece);

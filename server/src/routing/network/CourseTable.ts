@@ -1,7 +1,7 @@
 import type { Seed } from "../hierarchy/climb";
 import { UNREACHABLE } from "../hierarchy/hierarchy";
 import { PathTable } from "../hierarchy/PathTable";
-import { secondsOfCost } from "./costs";
+import { costOfSeconds, secondsOfCost } from "./costs";
 import type { Course } from "./course";
 import type { Foothold, Join } from "./joins";
 import type { ModeGraph } from "./modeGraph";
@@ -16,16 +16,17 @@ export class CourseTable {
   /** By pair, the courses that stay on one link and so never reach a vertex. */
   private readonly hops = new Map<number, { cost: number; course: Course }>();
 
+  /** `likelyLongestS` is a guess that speeds up the search. A wrong one changes no result. */
   constructor(
     private readonly graph: ModeGraph,
     private readonly joins: (Join | undefined)[],
+    likelyLongestS: number,
   ) {
     const footholds = joins.map((join) => join?.footholds ?? []);
-    this.paths = new PathTable(
-      graph.hierarchy,
-      footholds.map((own) => this.departures(own)),
-      footholds.map((own) => this.approaches(own)),
-    );
+    const sources = footholds.map((own) => this.departures(own));
+    const targets = footholds.map((own) => this.approaches(own));
+    this.paths = new PathTable(graph.hierarchy, sources, targets, costOfSeconds(likelyLongestS));
+    if (this.lacksPath()) this.paths = new PathTable(graph.hierarchy, sources, targets);
     this.findHops(footholds);
   }
 
@@ -42,6 +43,15 @@ export class CourseTable {
     links.unshift(source.foothold.link);
     links.push(target.foothold.link);
     return { from: source.foothold, to: target.foothold, links };
+  }
+
+  private lacksPath(): boolean {
+    const { joins, paths } = this;
+    return joins.some(
+      (start, from) =>
+        start &&
+        joins.some((end, to) => end && from !== to && paths.cost(from, to) === UNREACHABLE),
+    );
   }
 
   private cost(from: number, to: number): number {

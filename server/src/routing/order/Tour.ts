@@ -1,12 +1,14 @@
-/** A closed tour that improves itself by local changes. Place 0 always comes first. */
+import type { Random } from "./seededRandom";
+
+/** A closed tour of up to 31 places that improves itself by local changes. Place 0 comes first. */
 export class Tour {
   /** The places in order, with place 0 again at the end. */
   readonly places: Int32Array;
   private readonly positionOf: Int32Array;
   /** The cost of the tour up to each position. */
-  private readonly costUpTo: Float64Array;
+  private readonly costUpTo: Int32Array;
   /** How much more that same stretch costs when travelled backwards. */
-  private readonly extraBackwards: Float64Array;
+  private readonly extraBackwards: Int32Array;
   /** Per place, a row of all other places from the nearest to the farthest. */
   private readonly nearest: Int32Array;
   private readonly spare: Int32Array;
@@ -14,13 +16,13 @@ export class Tour {
   private unsettled = 0;
 
   constructor(
-    private readonly costs: Float64Array,
+    private readonly costs: Int32Array,
     private readonly size: number,
   ) {
     this.places = new Int32Array(size + 1).map((_, position) => position % size);
     this.positionOf = new Int32Array(size);
-    this.costUpTo = new Float64Array(size + 1);
-    this.extraBackwards = new Float64Array(size + 1);
+    this.costUpTo = new Int32Array(size + 1);
+    this.extraBackwards = new Int32Array(size + 1);
     this.spare = new Int32Array(size);
     this.nearest = sortNeighbours(costs, size);
     this.measureFrom(1);
@@ -36,13 +38,27 @@ export class Tour {
     this.measureFrom(1);
   }
 
-  shuffle(random: () => number): void {
-    const { places, size } = this;
-    for (let position = size - 1; position > 1; position--) {
-      const other = 1 + Math.floor(random() * position);
-      const place = places[other];
-      places[other] = places[position];
-      places[position] = place;
+  /** Starts afresh: takes the places in a random order, and puts each where it adds the least. */
+  rebuild(random: Random): void {
+    const { costs, places, size } = this;
+    for (let placed = 1; placed < size; placed++) {
+      const drawn = placed + Math.floor(random() * (size - placed));
+      const place = places[drawn];
+      places[drawn] = places[placed];
+      places[placed] = 0;
+      let bestCut = 1;
+      let leastAdded = Infinity;
+      for (let cut = 1; cut <= placed; cut++) {
+        const row = places[cut - 1] * size;
+        const added =
+          costs[row + place] + costs[place * size + places[cut]] - costs[row + places[cut]];
+        if (added >= leastAdded) continue;
+        leastAdded = added;
+        bestCut = cut;
+      }
+      for (let position = placed; position > bestCut; position--)
+        places[position] = places[position - 1];
+      places[bestCut] = place;
     }
     this.unsettled = (1 << size) - 1;
     this.measureFrom(1);
@@ -74,13 +90,14 @@ export class Tour {
     this.measureFrom(first);
   }
 
-  /** Applies improving changes until no place that was disturbed has one left. */
-  descend(): void {
-    while (this.unsettled !== 0) {
+  /** Applies improving changes until none is left, or the cost is one known to be a dead end. */
+  descend(deadEndCost?: number): void {
+    while (this.unsettled !== 0 && this.cost !== deadEndCost) {
       const place = 31 - Math.clz32(this.unsettled);
       this.unsettled ^= 1 << place;
       if (!this.improveBySwap(place)) this.improveByReversal(place);
     }
+    this.unsettled = 0;
   }
 
   /** Gives `a` a nearer successor, whose old predecessor `b` then needs one, and likewise `c`. */
@@ -147,7 +164,7 @@ export class Tour {
   }
 }
 
-function sortNeighbours(costs: Float64Array, size: number): Int32Array {
+function sortNeighbours(costs: Int32Array, size: number): Int32Array {
   const nearest = new Int32Array(size * size);
   for (let place = 0, row = 0; place < size; place++, row += size) {
     for (let other = 0, end = row; other < size; other++) {

@@ -1,14 +1,16 @@
 /** Twelve stops and a start. The work more than doubles with each further place. */
 export const MAX_EXACT_PLACES = 13;
 
+const NEVER = 0x3fff_ffff;
+
 /** At `visited * size + last`: the least cost from place 0 through that set, ending at `last`. */
-const least = new Float64Array(MAX_EXACT_PLACES << (MAX_EXACT_PLACES - 1));
+const least = new Int32Array(MAX_EXACT_PLACES << (MAX_EXACT_PLACES - 1));
 const members = new Int32Array(MAX_EXACT_PLACES);
 
 const bitOf = (place: number): number => 1 << (place - 1);
 
 /** Held and Karp's dynamic programme over the sets of places visited, which are bit masks. */
-export function exactTour(costs: Float64Array, size: number): number[] {
+export function exactTour(costs: Int32Array, size: number): number[] {
   const everyPlace = bitOf(size) - 1;
   for (let visited = 1; visited <= everyPlace; visited++) {
     const count = listMembers(visited);
@@ -16,12 +18,13 @@ export function exactTour(costs: Float64Array, size: number): number[] {
       const last = members[index];
       const rowBefore = (visited ^ bitOf(last)) * size;
       // A place cannot come before itself, and this spares the inner loop from asking.
-      least[rowBefore + last] = Infinity;
-      let best = count === 1 ? costs[last] : Infinity;
+      least[rowBefore + last] = NEVER;
+      let best = count === 1 ? costs[last] : NEVER;
       for (let other = 0; other < count; other++) {
         const before = members[other];
-        const cost = least[rowBefore + before] + costs[before * size + last];
-        if (cost < best) best = cost;
+        const excess = least[rowBefore + before] + costs[before * size + last] - best;
+        // Adds the excess only if it is negative. A branch here would be guessed wrong too often.
+        best += excess & (excess >> 31);
       }
       least[visited * size + last] = best;
     }

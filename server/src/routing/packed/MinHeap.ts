@@ -34,7 +34,8 @@ export class MinHeap {
     const priority = pairs[2 * size];
     let hole = 0;
     for (let child = 1; child < size; child = 2 * hole + 1) {
-      if (child + 1 < size && pairs[2 * child + 2] < pairs[2 * child]) child++;
+      // Past the last child lies the item being placed, which ends the loop if it is chosen.
+      child += +(pairs[2 * child + 2] < pairs[2 * child]);
       if (pairs[2 * child] >= priority) break;
       pairs[2 * hole] = pairs[2 * child];
       pairs[2 * hole + 1] = pairs[2 * child + 1];

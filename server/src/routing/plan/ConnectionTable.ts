@@ -6,10 +6,13 @@ import { MAX_GAP_M, type Join } from "../network/joins";
 import type { Region } from "../Region";
 import type { Connection } from "./connection";
 
-const STRAIGHT_LINE_KMH: Record<TravelMode, number> = { walk: 4.5, cycle: 15, drive: 40 };
+export const STRAIGHT_LINE_KMH: Record<TravelMode, number> = { walk: 4.5, cycle: 15, drive: 40 };
 const MAX_STRAIGHT_WALK_M = 100;
 /** Two extracts of one place differ by about this much. A wider gap means that ways are missing. */
 const SAME_GAPS_M = 20;
+
+/** Few routes take longer than this, counted in straight lines at the speeds above. */
+const LIKELY_DETOUR = { factor: 2, extraM: 2000 };
 
 interface RegionRoutes {
   region: Region;
@@ -26,16 +29,25 @@ export class ConnectionTable {
   private readonly routes: RegionRoutes[] = [];
   /** Per stop, how far it is from the nearest way in any region. */
   private readonly gapsM: number[];
+  /** Per stop, how far it is from itself and each stop before it. */
+  private readonly straightM: number[][];
 
   constructor(
     regions: readonly Region[],
     private readonly mode: TravelMode,
     readonly stops: readonly LatLng[],
   ) {
+    this.straightM = stops.map((from, index) =>
+      stops.slice(0, index + 1).map((to) => distanceM(from, to)),
+    );
+    const spanM = Math.max(...this.straightM.map((row) => Math.max(...row)));
+    const likelyLongestM = LIKELY_DETOUR.factor * spanM + LIKELY_DETOUR.extraM;
+    const likelyLongestS = secondsToCover(likelyLongestM, STRAIGHT_LINE_KMH[mode]);
     for (const region of regions) {
       const joins = stops.map((stop) => region.join(stop, mode));
       if (!joins.some(Boolean)) continue;
-      this.routes.push({ region, joins, courses: new CourseTable(region.data.modes[mode], joins) });
+      const courses = new CourseTable(region.data.modes[mode], joins, likelyLongestS);
+      this.routes.push({ region, joins, courses });
     }
     this.gapsM = stops.map((_, stop) =>
       Math.min(...this.routes.map(({ joins }) => joins[stop]?.gapM ?? Infinity)),
@@ -67,16 +79,20 @@ export class ConnectionTable {
     };
   }
 
+  private apartM(from: number, to: number): number {
+    return this.straightM[Math.max(from, to)][Math.min(from, to)];
+  }
+
   private isStraightWalk(from: number, to: number): boolean {
-    const { gapsM, stops } = this;
-    const apartM = distanceM(stops[from], stops[to]);
+    const { gapsM } = this;
+    const apartM = this.apartM(from, to);
     if (apartM > MAX_STRAIGHT_WALK_M) return false;
     const hasRoadData = Math.min(gapsM[from], gapsM[to]) <= MAX_GAP_M;
     return apartM === 0 || (hasRoadData && apartM < gapsM[from] + gapsM[to]);
   }
 
   private straight(kind: "walk" | "estimate", pace: TravelMode, from: number, to: number): Choice {
-    const apartM = distanceM(this.stops[from], this.stops[to]);
+    const apartM = this.apartM(from, to);
     return { kind, durationS: Math.round(secondsToCover(apartM, STRAIGHT_LINE_KMH[pace])) };
   }
 

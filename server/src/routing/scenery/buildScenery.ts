@@ -106,7 +106,8 @@ function indexByZoom(
   minZooms: Int32Array,
 ): SceneryData["tiers"] {
   const { first, members } = groupByKey(minZooms, FULL_DETAIL_ZOOM + 1);
-  return Array.from(new Set(minZooms), (minZoom) => {
+  const widestFirst = [...new Set(minZooms)].sort((a, b) => a - b);
+  return widestFirst.map((minZoom) => {
     const features = members.slice(first[minZoom], first[minZoom + 1]);
     const boxes = buildBoxIndex(points, features.length, (item) => {
       const outline = firstPart[features[item]];
