@@ -3,13 +3,13 @@ import { foldText } from "../../foldText";
 import { BoxIndex } from "../../routing/packed/BoxIndex";
 import { pointAt, UNITS_PER_DEGREE } from "../../routing/packed/points";
 import { ENTRY_KINDS, KEY_ROLE, type GazetteerData, type GazetteerEntry } from "./gazetteerData";
-import { forEachWithPrefix, textAt } from "./packedTexts";
+import { byteLengthAt, rangeWithPrefix, textAt } from "./packedTexts";
 import type { Reading } from "./queryReadings";
 
-// One point of score is worth ten times the population, or a tenth of the distance.
-// These two are by `KEY_ROLE`.
-const WHOLE_KEY_SCORES = [1.5, 0.5, 0];
-const STARTED_KEY_SCORES = [0, -2, -1];
+// A place scores its population, divided by its distance and multiplied by one of these, which
+// are listed by `KEY_ROLE`.
+const WHOLE_KEY_WEIGHTS = [30, 3, 1];
+const STARTED_KEY_WEIGHTS = [1, 0.01, 0.1];
 /** About 2 km. Differences in distance well below it count for little. */
 const NEAR_DEGREES = 0.02;
 
@@ -40,37 +40,44 @@ export class Gazetteer {
   /** Every place that has this whole name, in any language. */
   named(foldedName: string): GazetteerEntry[] {
     const { keys, keyPlaces, keyRoles } = this.data;
+    const name = Buffer.from(foldedName);
+    const [first, end] = rangeWithPrefix(keys, name);
     const entries: GazetteerEntry[] = [];
-    forEachWithPrefix(keys, Buffer.from(foldedName), (key, isWhole) => {
-      if (isWhole && keyRoles[key] !== KEY_ROLE.laterWords)
-        entries.push(this.entryAt(keyPlaces[key]));
-    });
+    for (let key = first; key < end && byteLengthAt(keys, key) === name.length; key++) {
+      if (keyRoles[key] !== KEY_ROLE.laterWords) entries.push(this.entryAt(keyPlaces[key]));
+    }
     return entries;
   }
 
   /** The places that best fit any of the readings, best first. */
   search(readings: readonly Reading[], near: LatLng | undefined, limit: number): Match[] {
-    const { keys, keyPlaces, keyRoles, sizes } = this.data;
-    const remotenessOf = near ? this.remotenessFrom(near) : (): number => 0;
+    const { keys, keyPlaces, keyRoles, populations } = this.data;
+    const remotenessOf = this.remotenessFrom(near);
     let best: { place: number; score: number }[] = [];
-    let scoreToBeat = -Infinity;
+    let scoreToBeat = 0;
+
+    function keep(place: number, score: number): void {
+      if (best.some((other) => other.place === place && other.score >= score)) return;
+      best = [...best.filter((other) => other.place !== place), { place, score }]
+        .sort((a, b) => b.score - a.score)
+        .slice(0, limit);
+      if (best.length === limit) scoreToBeat = best[limit - 1].score;
+    }
 
     for (const { nameStart, qualifiers } of readings) {
-      forEachWithPrefix(keys, nameStart, (key, isWhole) => {
-        const isQualified = qualifiers.length > 0;
-        if (isQualified && !isWhole) return;
+      const isQualified = qualifiers.length > 0;
+      const [first, end] = rangeWithPrefix(keys, nameStart);
+      for (let key = first; key < end; key++) {
+        const isWhole = byteLengthAt(keys, key) === nameStart.length;
+        if (isQualified && !isWhole) break;
         const place = keyPlaces[key];
-        const keyScores = isWhole && !isQualified ? WHOLE_KEY_SCORES : STARTED_KEY_SCORES;
-        const scoreIfHere = sizes[place] + keyScores[keyRoles[key]];
-        if (scoreIfHere <= scoreToBeat || (isQualified && !this.liesIn(place, qualifiers))) return;
-        const score = scoreIfHere - remotenessOf(place);
-        if (score <= scoreToBeat) return;
-        if (best.some((other) => other.place === place && other.score >= score)) return;
-        best = [...best.filter((other) => other.place !== place), { place, score }]
-          .sort((a, b) => b.score - a.score)
-          .slice(0, limit);
-        if (best.length === limit) scoreToBeat = best[limit - 1].score;
-      });
+        const weights = isWhole && !isQualified ? WHOLE_KEY_WEIGHTS : STARTED_KEY_WEIGHTS;
+        const scoreIfHere = populations[place] * weights[keyRoles[key]];
+        if (scoreIfHere <= scoreToBeat || (isQualified && !this.liesIn(place, qualifiers)))
+          continue;
+        const score = scoreIfHere / remotenessOf(place);
+        if (score > scoreToBeat) keep(place, score);
+      }
     }
     return best.map(({ place, score }) => ({ entry: this.entryAt(place), score }));
   }
@@ -81,23 +88,24 @@ export class Gazetteer {
   }
 
   /** Takes the earth as flat, which is enough for ranking and quick enough for one-letter searches. */
-  private remotenessFrom({ lat, lng }: LatLng): (place: number) => number {
+  private remotenessFrom(near: LatLng | undefined): (place: number) => number {
     const { points } = this.data;
-    const eastScale = Math.cos(lat * RADIANS_PER_DEGREE);
+    const eastScale = Math.cos((near?.lat ?? 0) * RADIANS_PER_DEGREE);
     return (place) => {
-      const north = points[2 * place] / UNITS_PER_DEGREE - lat;
-      const east = wrapLng(points[2 * place + 1] / UNITS_PER_DEGREE - lng) * eastScale;
-      return Math.log10(1 + Math.sqrt(north * north + east * east) / NEAR_DEGREES);
+      if (!near) return 1;
+      const north = points[2 * place] / UNITS_PER_DEGREE - near.lat;
+      const east = wrapLng(points[2 * place + 1] / UNITS_PER_DEGREE - near.lng) * eastScale;
+      return 1 + Math.sqrt(north * north + east * east) / NEAR_DEGREES;
     };
   }
 
   private entryAt(place: number): GazetteerEntry {
-    const { names, points, kinds, sizes, surroundings, surroundingsIds } = this.data;
+    const { names, points, kinds, populations, surroundings, surroundingsIds } = this.data;
     const { lat, lng } = pointAt(points, place);
     return {
       name: textAt(names, place),
       kind: ENTRY_KINDS[kinds[place]],
-      population: 10 ** sizes[place],
+      population: populations[place],
       surroundings: surroundings[surroundingsIds[place]],
       lat,
       lng,

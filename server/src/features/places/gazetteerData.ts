@@ -34,8 +34,7 @@ export interface GazetteerData {
   names: PackedTexts;
   points: Points;
   kinds: Uint8Array;
-  /** The common logarithm of the population. */
-  sizes: Float32Array;
+  populations: Uint32Array;
   surroundingsIds: Uint32Array;
   surroundings: Surroundings[];
   boxIndex: Uint8Array;
@@ -79,7 +78,7 @@ export function packGazetteer(entries: readonly GazetteerEntry[]): GazetteerData
     names: packTexts(entries.map(({ name }) => name)),
     points,
     kinds: Uint8Array.from(entries, ({ kind }) => ENTRY_KINDS.indexOf(kind)),
-    sizes: Float32Array.from(entries, ({ population }) => Math.log10(population)),
+    populations: Uint32Array.from(entries, ({ population }) => population),
     surroundingsIds,
     surroundings: Array.from(distinctSurroundings.keys(), (json) => JSON.parse(json)),
     boxIndex: buildBoxIndex(points, entries.length, (place) => [place, place + 1]),

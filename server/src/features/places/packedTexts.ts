@@ -26,21 +26,20 @@ function compareToPrefix({ bytes, starts }: PackedTexts, index: number, prefix: 
   return 0;
 }
 
-/** Visits the texts that start with `prefix`. They must be packed in the order of their bytes. */
-export function forEachWithPrefix(
-  texts: PackedTexts,
-  prefix: Buffer,
-  visit: (index: number, isWhole: boolean) => void,
-): void {
-  const { starts } = texts;
-  const count = starts.length - 1;
-  let index = 0;
-  for (let end = count; index < end;) {
-    const middle = (index + end) >> 1;
-    if (compareToPrefix(texts, middle, prefix) < 0) index = middle + 1;
-    else end = middle;
+export function byteLengthAt({ starts }: PackedTexts, index: number): number {
+  return starts[index + 1] - starts[index];
+}
+
+/** The texts that start with `prefix`. They must be packed in the order of their bytes. */
+export function rangeWithPrefix(texts: PackedTexts, prefix: Buffer): [first: number, end: number] {
+  function firstFrom(index: number, leastComparison: number): number {
+    for (let end = texts.starts.length - 1; index < end;) {
+      const middle = (index + end) >> 1;
+      if (compareToPrefix(texts, middle, prefix) < leastComparison) index = middle + 1;
+      else end = middle;
+    }
+    return index;
   }
-  for (; index < count && compareToPrefix(texts, index, prefix) === 0; index++) {
-    visit(index, starts[index + 1] - starts[index] === prefix.length);
-  }
+  const first = firstFrom(0, 0);
+  return [first, compareToPrefix(texts, first, prefix) === 0 ? firstFrom(first, 1) : first];
 }

@@ -29,26 +29,43 @@ function surroundingsOf(place: NamedPlace): Surroundings {
   return { area: place.locality ?? null, country, codes: ownTown ? ownTown.name : "" };
 }
 
-function toEntry(place: NamedPlace): GazetteerEntry {
-  const { name, kind, locality, lat, lng } = place;
+/** Looks up a town once for its whole neighbourhood, since a region may have 100,000 streets. */
+function surroundingsFinder(): (place: NamedPlace) => Surroundings {
+  const found = new Map<string, Surroundings>();
+  return (place) => {
+    const cellsPerDegree = place.locality ? 10 : 100;
+    const cell = [place.lat, place.lng].map((degrees) => Math.floor(degrees * cellsPerDegree));
+    const key = `${place.locality} ${cell}`;
+    const surroundings = found.get(key) ?? surroundingsOf(place);
+    found.set(key, surroundings);
+    return surroundings;
+  };
+}
+
+function toEntry(
+  { name, kind, locality, lat, lng }: NamedPlace,
+  surroundings: Surroundings,
+): GazetteerEntry {
   const settlementKind = locality ? "district" : "town";
+  const population = RANKS_LIKE_POPULATION[kind];
   return {
     name,
     kind: kind === "settlement" ? settlementKind : kind,
-    population: RANKS_LIKE_POPULATION[kind],
-    surroundings: surroundingsOf(place),
+    population,
+    surroundings,
     lat,
     lng,
   };
 }
 
 function buildGazetteer(region: Region): Gazetteer | undefined {
+  const findSurroundings = surroundingsFinder();
   const entries = region
     .namedPlaces()
     .filter(
       (place) => place.kind !== "settlement" || !worldTownNamed(place.name, place, SAME_TOWN_M),
     )
-    .map(toEntry);
+    .map((place) => toEntry(place, findSurroundings(place)));
   return entries.length > 0 ? new Gazetteer(packGazetteer(entries)) : undefined;
 }
 
