@@ -1,8 +1,10 @@
 import { router } from "expo-router";
 import { useRef, useState, type ReactNode } from "react";
 import type { Group } from "@/core/api/groups";
+import { useClusterOpening } from "@/hooks/use-cluster-opening";
 import { useMapSpots } from "@/hooks/use-map-spots";
-import { ZOOMS, type MapView, type Padding } from "@/lib/map/camera";
+import type { MapView, Padding } from "@/lib/map/camera";
+import { ClusterSheet } from "../map/ClusterSheet";
 import { MapSurface, type MapHandle } from "../map/MapSurface";
 
 export function GroupMap({
@@ -14,17 +16,22 @@ export function GroupMap({
 }): ReactNode {
   const map = useRef<MapHandle>(null);
   const [view, setView] = useState<MapView | null>(null);
-  const { spots, clusters } = useMapSpots(view, { groupId: group.id });
+  const choice = { groupId: group.id };
+  const { spots, clusters } = useMapSpots(view, choice);
+  const opening = useClusterOpening(view, (centre, zoom) => map.current?.moveTo(centre, zoom));
   return (
-    <MapSurface
-      ref={map}
-      fit={group.corners}
-      padding={padding}
-      spots={spots}
-      clusters={clusters}
-      onViewChange={setView}
-      onSpotPress={(id) => router.push(`/spot/${id}`)}
-      onClusterPress={(cluster) => map.current?.moveTo(cluster, ZOOMS.max)}
-    />
+    <>
+      <MapSurface
+        ref={map}
+        fit={group.corners}
+        padding={padding}
+        spots={spots}
+        clusters={clusters}
+        onViewChange={setView}
+        onSpotPress={(id) => router.push(`/spot/${id}`)}
+        onClusterPress={opening.open}
+      />
+      <ClusterSheet cluster={opening.listed} choice={choice} onClose={opening.closeList} />
+    </>
   );
 }
