@@ -12,6 +12,7 @@ import { packageFile } from "@/server/src/packageFiles";
 import { createContext, createService } from "@/server/src/service";
 import { httpUrl, type Environment } from "@/server/src/settings";
 import { devRoutes } from "./devRoutes";
+import { createFakeStores, type FakeStores } from "./fakeStores";
 import { createFaults, type Faults } from "./faults";
 import { startMailbox, type Mailbox } from "./mailbox";
 import { TEST_ACCOUNTS } from "./testAccounts";
@@ -37,6 +38,7 @@ export interface FakeBackend {
   context: Context;
   mailbox: Mailbox;
   faults: Faults;
+  stores: FakeStores;
   clock: MovableClock;
   /** Not started: run them by hand or pass them to `startJobs`. */
   jobs: Job[];
@@ -44,13 +46,17 @@ export interface FakeBackend {
 }
 
 /** Keeps development and tests from ever calling a real store or sign-in provider. */
-const loopbackFetch: typeof fetch = async (input, init) => {
-  const { hostname } = new URL(input instanceof Request ? input.url : input);
-  if (hostname !== "127.0.0.1") throw new Error(`The fake backend does not call ${hostname}.`);
-  return fetch(input, init);
-};
+function localFetch(stores: FakeStores): typeof fetch {
+  return async (input, init) => {
+    const request = new Request(input, init);
+    const { hostname } = new URL(request.url);
+    const response = hostname === "127.0.0.1" ? fetch(request) : stores.answer(request);
+    if (!response) throw new Error(`The fake backend does not call ${hostname}.`);
+    return response;
+  };
+}
 
-/** The real Express app with test logins, a local mailbox, a movable clock and faults on demand. */
+/** The real Express app with test logins, a local mailbox, fake stores, a movable clock and faults on demand. */
 export async function startFakeBackend(
   database: Database,
   {
@@ -69,6 +75,7 @@ export async function startFakeBackend(
   const url = httpUrl("127.0.0.1", (server.address() as AddressInfo).port);
   const mailbox = await startMailbox();
   const faults = createFaults();
+  const stores = await createFakeStores();
   let clockOffsetMs = 0;
 
   const context: Context = {
@@ -79,14 +86,15 @@ export async function startFakeBackend(
       MAIL_FROM: "Plumward <hello@plumward.test>",
       ADMIN_EMAILS: testEmail(TEST_ACCOUNTS.Admin.handle),
       LOG_LEVEL: "error",
+      ...stores.settings,
       ...environment,
     })),
     now: () => new Date(Date.now() + clockOffsetMs),
-    fetch: loopbackFetch,
+    fetch: localFetch(stores),
     ...overrides,
   };
   const { app, jobs } = createService(context, webApp);
-  outer.use("/dev", devRoutes({ context, mailbox, faults, standInPosition }));
+  outer.use("/dev", devRoutes({ context, mailbox, faults, stores, jobs, standInPosition }));
   outer.use(API_PREFIX, faults.middleware);
   outer.use(app);
 
@@ -95,6 +103,7 @@ export async function startFakeBackend(
     context,
     mailbox,
     faults,
+    stores,
     jobs,
     clock: {
       set: (time) => void (clockOffsetMs = new Date(time).getTime() - Date.now()),

@@ -12,14 +12,17 @@ import { legalFeature } from "./legal/legalFeature";
 import { likesFeature } from "./likes/likesFeature";
 import { mapFeature } from "./map/mapFeature";
 import { moderationFeature } from "./moderation/moderationFeature";
+import { ownDataFeature } from "./ownData/ownDataFeature";
 import { photosFeature } from "./photos/photosFeature";
 import { placesFeature } from "./places/placesFeature";
+import { premiumFeature } from "./premium/premiumFeature";
 import { profilesFeature } from "./profiles/profilesFeature";
 import { ratingsFeature } from "./ratings/ratingsFeature";
 import { remindersFeature } from "./reminders/remindersFeature";
 import { routesFeature } from "./routes/routesFeature";
 import { shareFeature } from "./share/shareFeature";
 import { shopFeature } from "./shop/shopFeature";
+import { socialSignInFeature } from "./socialSignIn/socialSignInFeature";
 import { spotsFeature } from "./spots/spotsFeature";
 import { tilesFeature } from "./tiles/tilesFeature";
 import { zonesFeature } from "./zones/zonesFeature";
@@ -39,14 +42,17 @@ export const FEATURES = [
   likesFeature,
   mapFeature,
   moderationFeature,
+  ownDataFeature,
   photosFeature,
   placesFeature,
+  premiumFeature,
   profilesFeature,
   ratingsFeature,
   remindersFeature,
   routesFeature,
   shareFeature,
   shopFeature,
+  socialSignInFeature,
   spotsFeature,
   tilesFeature,
   zonesFeature,

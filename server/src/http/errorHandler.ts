@@ -5,7 +5,13 @@ import { isPassingFailure } from "../db/sqlErrors";
 
 function toRefusal(err: unknown, log: Logger): Refusal {
   if (err instanceof Refusal) return err;
-  if (err instanceof URIError) return new Refusal("invalid", "That address is not valid.");
+  // Express marks what it cannot read, such as a broken address or form, with a status of its own.
+  if (err instanceof Error && "statusCode" in err && Number(err.statusCode) < 500) {
+    return new Refusal(
+      err.statusCode === 413 ? "too_large" : "invalid",
+      "That request cannot be read.",
+    );
+  }
   log.error({ err }, "A request failed");
   return isPassingFailure(err)
     ? new Refusal("unavailable", "Plumward is briefly unavailable. Try again in a moment.", {

@@ -8,6 +8,7 @@ import { users } from "../../db/tables/users";
 import type { FindViewer } from "../../http/apiRouter";
 import { digest } from "../../policy/digest";
 import { getUser, isAdmin } from "../account/accountQueries";
+import { giftedUntil } from "../premium/premiumUntil";
 
 const IDLE_LIMIT_MS = 90 * DAY_MS;
 // Noting every use would turn each read into a write.
@@ -17,7 +18,7 @@ const USE_NOTED_EVERY_MS = HOUR_MS;
 export async function accountIdFor({ db, now }: Context, email: string): Promise<string> {
   const [{ id }] = await db
     .insert(users)
-    .values({ email, createdAt: now() })
+    .values({ email, premiumUntil: giftedUntil(email), createdAt: now() })
     .onConflictDoUpdate({ target: users.email, set: { email } })
     .returning({ id: users.id });
   return id;

@@ -1,0 +1,53 @@
+import { and, eq, inArray, isNull, ne, sql } from "drizzle-orm";
+import type { Context } from "../../context";
+import { identities, signInTickets } from "../../db/tables/identities";
+import { premiumGifts, subscriptions } from "../../db/tables/premium";
+import { likes } from "../../db/tables/reactions";
+import { spots } from "../../db/tables/spots";
+import { users } from "../../db/tables/users";
+import { digest } from "../../policy/digest";
+import { inUserTurn, type UserTurn } from "../../policy/userLock";
+import { leaveEveryGroup } from "../groups/groupOwnership";
+import { eraseSpot } from "../spots/spotDeletion";
+
+async function eraseUnsharedSpots({ tx, user, now }: UserTurn): Promise<void> {
+  const unshared = await tx
+    .select({ id: spots.id })
+    .from(spots)
+    .where(
+      and(eq(spots.authorId, user.id), ne(spots.visibility, "public"), ne(spots.status, "deleted")),
+    );
+  for (const { id } of unshared) await eraseSpot(tx, id, now);
+}
+
+async function uncountLikes({ tx, user }: UserTurn): Promise<void> {
+  const liked = tx.select({ id: likes.spotId }).from(likes).where(eq(likes.userId, user.id));
+  await tx
+    .update(spots)
+    .set({ likeCount: sql`${spots.likeCount} - 1` })
+    .where(inArray(spots.id, liked));
+}
+
+/** Keeps, without the user's id, only what a job still has to cancel at Google or revoke at Apple. */
+async function cutOutsideTies({ tx, user, now }: UserTurn): Promise<void> {
+  const isOwn = eq(subscriptions.userId, user.id);
+  await tx.delete(subscriptions).where(and(isOwn, eq(subscriptions.store, "apple")));
+  await tx.update(subscriptions).set({ nextCheckAt: now }).where(isOwn);
+  await tx
+    .delete(identities)
+    .where(and(eq(identities.userId, user.id), isNull(identities.refreshToken)));
+  if (!user.email) return;
+  await tx.delete(premiumGifts).where(eq(premiumGifts.emailHash, digest(user.email)));
+  await tx.delete(signInTickets).where(eq(signInTickets.email, user.email));
+}
+
+export function deleteAccount(context: Context, userId: string): Promise<void> {
+  return inUserTurn(context, userId, async (turn) => {
+    await leaveEveryGroup(turn);
+    await eraseUnsharedSpots(turn);
+    await uncountLikes(turn);
+    await cutOutsideTies(turn);
+    // Each table's foreign key then erases its rows or takes the name off them.
+    await turn.tx.delete(users).where(eq(users.id, userId));
+  });
+}
