@@ -4,14 +4,15 @@ import { EmailStep } from "@/components/auth/EmailStep";
 import { HandleStep } from "@/components/auth/HandleStep";
 import { SignInFrame } from "@/components/auth/SignInFrame";
 import { useSignIn } from "@/hooks/use-sign-in";
+import type { AwaitedCode } from "@/hooks/use-social-sign-in";
 
 export default function SignInScreen(): ReactNode {
   const { needsHandle } = useSignIn();
-  const [email, setEmail] = useState<string | null>(null);
-  const emailSteps = email ? (
-    <CodeStep email={email} onChangeEmail={() => setEmail(null)} />
+  const [awaited, setAwaited] = useState<AwaitedCode | null>(null);
+  const emailSteps = awaited ? (
+    <CodeStep {...awaited} onChangeEmail={() => setAwaited(null)} />
   ) : (
-    <EmailStep onCodeSent={setEmail} />
+    <EmailStep onCodeSent={setAwaited} />
   );
   return <SignInFrame>{needsHandle ? <HandleStep /> : emailSteps}</SignInFrame>;
 }

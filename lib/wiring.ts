@@ -1,4 +1,5 @@
 import { Fragment, type ComponentType, type PropsWithChildren } from "react";
+import type { Billing } from "./billing/billing";
 import { deviceLocator } from "./location/deviceLocator";
 import type { Locator } from "./location/locator";
 import { devicePushGateway } from "./push/devicePushGateway";
@@ -8,6 +9,8 @@ import type { PushGateway } from "./push/pushGateway";
 export interface Wiring {
   locator: Locator;
   pushGateway: PushGateway;
+  /** Null where nothing can be bought. docs/releasing.md says how a store build sets it. */
+  billing: Billing | null;
   /** Wraps the screens. */
   Frame: ComponentType<PropsWithChildren>;
 }
@@ -15,5 +18,6 @@ export interface Wiring {
 export const wiring: Wiring = {
   locator: deviceLocator,
   pushGateway: devicePushGateway,
+  billing: null,
   Frame: Fragment,
 };

@@ -2,7 +2,9 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { authApi, SIGN_IN_CODE_LENGTH } from "@/core/api/auth";
+import { socialSignInApi } from "@/core/api/socialSignIn";
 import { useApiWrite } from "@/hooks/use-api-write";
+import type { AwaitedCode } from "@/hooks/use-social-sign-in";
 import { showFormFailure } from "@/lib/feedback/failures";
 import { showToast } from "@/lib/feedback/toast";
 import { startSession } from "@/lib/session/sessionStore";
@@ -12,11 +14,9 @@ import { TextField } from "../ui/TextField";
 
 export function CodeStep({
   email,
+  claim,
   onChangeEmail,
-}: {
-  email: string;
-  onChangeEmail: () => void;
-}): ReactNode {
+}: AwaitedCode & { onChangeEmail: () => void }): ReactNode {
   const form = useForm({
     resolver: zodResolver(authApi.verifyCode.body),
     defaultValues: { email, code: "" },
@@ -25,10 +25,16 @@ export function CodeStep({
     onSuccess: startSession,
     onError: (error) => showFormFailure(form, error),
   });
+  const redeem = useApiWrite(socialSignInApi.redeemTicket, {
+    onSuccess: (answer) => "token" in answer && startSession(answer),
+    onError: (error) => showFormFailure(form, error),
+  });
   const resend = useApiWrite(authApi.requestCode, {
     onSuccess: () => showToast("We sent a new code."),
   });
-  const submit = form.handleSubmit((body) => verify.send({ body }));
+  const submit = form.handleSubmit((body) =>
+    claim ? redeem.send({ body: { ...claim, code: body.code } }) : verify.send({ body }),
+  );
 
   return (
     <>
@@ -44,7 +50,7 @@ export function CodeStep({
         autoFocus
         onSubmitEditing={submit}
       />
-      <Button label="Continue" onPress={submit} isBusy={verify.isPending} />
+      <Button label="Continue" onPress={submit} isBusy={verify.isPending || redeem.isPending} />
       <Button
         label="Send a new code"
         tone="tinted"

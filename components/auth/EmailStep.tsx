@@ -4,19 +4,25 @@ import { useForm } from "react-hook-form";
 import { authApi } from "@/core/api/auth";
 import { useApiWrite } from "@/hooks/use-api-write";
 import { useIsOffline } from "@/hooks/use-is-offline";
+import type { AwaitedCode } from "@/hooks/use-social-sign-in";
 import { showFormFailure } from "@/lib/feedback/failures";
 import { goBack } from "@/lib/navigation";
 import { Button } from "../ui/Button";
 import { TextField } from "../ui/TextField";
+import { SocialButtons } from "./SocialButtons";
 
-export function EmailStep({ onCodeSent }: { onCodeSent: (email: string) => void }): ReactNode {
+export function EmailStep({
+  onCodeSent,
+}: {
+  onCodeSent: (awaited: AwaitedCode) => void;
+}): ReactNode {
   const isOffline = useIsOffline();
   const form = useForm({
     resolver: zodResolver(authApi.requestCode.body),
     defaultValues: { email: "" },
   });
   const request = useApiWrite(authApi.requestCode, {
-    onSuccess: (_, { body }) => onCodeSent(body.email),
+    onSuccess: (_, { body }) => onCodeSent(body),
     onError: (error) => showFormFailure(form, error),
   });
   const submit = form.handleSubmit((body) => request.send({ body }));
@@ -42,6 +48,7 @@ export function EmailStep({ onCodeSent }: { onCodeSent: (email: string) => void 
         isBusy={request.isPending}
         disabled={isOffline}
       />
+      <SocialButtons onCodeSent={onCodeSent} />
       <Button label="Browse as guest" tone="plain" isCompact onPress={goBack} />
     </>
   );

@@ -1,11 +1,10 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { openBrowserAsync } from "expo-web-browser";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { accountApi } from "@/core/api/account";
 import { useApiWrite } from "@/hooks/use-api-write";
-import { SERVER_URL } from "@/lib/api/serverUrl";
 import { showFormFailure } from "@/lib/feedback/failures";
+import { openServerPage } from "@/lib/navigation";
 import { updateSessionUser } from "@/lib/session/sessionStore";
 import { signOut } from "@/lib/session/signOut";
 import { AppText } from "../ui/AppText";
@@ -43,7 +42,7 @@ export function HandleStep(): ReactNode {
         tone="quiet"
         icon="document-text-outline"
         text="Choosing a handle accepts the terms of use."
-        action={{ label: "Read the terms", onPress: () => openBrowserAsync(`${SERVER_URL}/terms`) }}
+        action={{ label: "Read the terms", onPress: () => openServerPage("/terms") }}
       />
       <Button label="Start foraging" onPress={submit} isBusy={choose.isPending} />
       <Button label="Sign out" tone="plain" isCompact onPress={signOut} />

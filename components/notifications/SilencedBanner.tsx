@@ -5,17 +5,21 @@ import { useUser } from "@/hooks/use-user";
 import { Notice } from "../ui/Notice";
 import { PermissionBanner } from "./PermissionBanner";
 
-const NAMES = { wantsZoneAlerts: "Zone alerts", wantsSeasonReminders: "Season reminders" };
+export const NOTIFICATION_NAMES = {
+  wantsZoneAlerts: "Zone alerts",
+  wantsSeasonReminders: "Season reminders",
+};
+export type NotificationKind = keyof typeof NOTIFICATION_NAMES;
 
 /** Says why one kind of notification would not arrive: its switch in Settings, or the system. */
-export function SilencedBanner({ kind }: { kind: keyof typeof NAMES }): ReactNode {
+export function SilencedBanner({ kind }: { kind: NotificationKind }): ReactNode {
   const user = useUser();
   const update = useApiWrite(accountApi.updateMe);
   if (user?.[kind] !== false) return <PermissionBanner />;
   return (
     <Notice
       icon="notifications-off-outline"
-      text={`${NAMES[kind]} are switched off in Settings.`}
+      text={`${NOTIFICATION_NAMES[kind]} are switched off in Settings.`}
       action={{ label: "Switch on", onPress: () => update.send({ body: { [kind]: true } }) }}
     />
   );

@@ -27,7 +27,9 @@ export function AppTabs(): ReactNode {
           fontWeight: "normal",
           fontSize: 11,
           lineHeight: 14,
+          // "Community" needs its tab's padding too on the narrowest phones.
           marginHorizontal: -5,
+          maxWidth: 80,
         },
         tabBarStyle: { height: 58 + insets.bottom, paddingTop: 2 },
       }}

@@ -1,0 +1,22 @@
+import type { ReactNode } from "react";
+import { AboutRows } from "@/components/settings/AboutRows";
+import { AccountRows } from "@/components/settings/AccountRows";
+import { ExportRows } from "@/components/settings/ExportRows";
+import { NotificationSwitches } from "@/components/settings/NotificationSwitches";
+import { UnitsChoice } from "@/components/settings/UnitsChoice";
+import { Screen } from "@/components/ui/Screen";
+import { useAccountId, useIsForager } from "@/hooks/use-user";
+
+export default function SettingsScreen(): ReactNode {
+  const hasAccount = useAccountId() !== null;
+  const isForager = useIsForager();
+  return (
+    <Screen title="Settings">
+      {isForager && <NotificationSwitches />}
+      <UnitsChoice />
+      {isForager && <ExportRows title="Your data" />}
+      <AboutRows />
+      {hasAccount && <AccountRows />}
+    </Screen>
+  );
+}

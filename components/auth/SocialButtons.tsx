@@ -1,0 +1,26 @@
+import type { ReactNode } from "react";
+import { useIsOffline } from "@/hooks/use-is-offline";
+import { useSocialSignIn, type AwaitedCode } from "@/hooks/use-social-sign-in";
+import { Button } from "../ui/Button";
+
+const LABELS = { apple: "Continue with Apple", google: "Continue with Google" };
+
+export function SocialButtons({
+  onCodeSent,
+}: {
+  onCodeSent: (awaited: AwaitedCode) => void;
+}): ReactNode {
+  const isOffline = useIsOffline();
+  const { providers, start, pendingProvider } = useSocialSignIn(onCodeSent);
+  return providers.map((provider) => (
+    <Button
+      key={provider}
+      label={LABELS[provider]}
+      icon={`logo-${provider}`}
+      tone="tinted"
+      disabled={isOffline}
+      isBusy={provider === pendingProvider}
+      onPress={() => start(provider)}
+    />
+  ));
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useIsOffline } from "@/hooks/use-is-offline";
+import { useUser } from "@/hooks/use-user";
+import { space } from "@/lib/theme/tokens";
+import { wiring } from "@/lib/wiring";
+import { AppText } from "../ui/AppText";
+import { Band } from "../ui/Band";
+import { BandPage, BandTitle } from "../ui/BandPage";
+import { Notice } from "../ui/Notice";
+import { OfflineBanner } from "../ui/OfflineBanner";
+import { LimitsTable } from "./LimitsTable";
+import { PremiumStatus } from "./PremiumStatus";
+import { PurchaseActions } from "./PurchaseActions";
+
+export function UpgradeScreen(): ReactNode {
+  const isPremium = useUser()?.isPremium;
+  const isOffline = useIsOffline();
+  const heading = (
+    <>
+      <BandTitle title="Premium" />
+      <AppText color="surface">The map is free for everyone. Premium lifts the limits.</AppText>
+    </>
+  );
+  const purchase = wiring.billing ? (
+    <PurchaseActions billing={wiring.billing} />
+  ) : (
+    <Notice
+      tone="action"
+      icon="information-circle-outline"
+      text="Subscriptions are unavailable in this version of the app."
+    />
+  );
+  return (
+    <BandPage>
+      <ScrollView>
+        <Band heading={heading}>
+          <LimitsTable />
+        </Band>
+        <View style={styles.actions}>
+          <OfflineBanner />
+          <PremiumStatus />
+          {!isPremium && !isOffline && purchase}
+        </View>
+      </ScrollView>
+    </BandPage>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { gap: space.sm, padding: space.md } });

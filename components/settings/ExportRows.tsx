@@ -1,0 +1,29 @@
+import type { ReactNode } from "react";
+import { useDataExport, type ExportKind } from "@/hooks/use-data-export";
+import { useIsOffline } from "@/hooks/use-is-offline";
+import { MenuGroup } from "../ui/MenuGroup";
+import { MenuRow } from "../ui/MenuRow";
+import { Spinner } from "../ui/Spinner";
+
+function ExportRow({ kind, format }: { kind: ExportKind; format: string }): ReactNode {
+  const { start, isPending } = useDataExport(kind);
+  return (
+    <MenuRow
+      icon="download-outline"
+      title={`Export my ${kind}`}
+      subtitle={format}
+      disabled={useIsOffline()}
+      trailing={isPending ? <Spinner size={18} /> : undefined}
+      onPress={start}
+    />
+  );
+}
+
+export function ExportRows({ title }: { title: string }): ReactNode {
+  return (
+    <MenuGroup title={title}>
+      <ExportRow kind="spots" format="GeoJSON, for other maps" />
+      <ExportRow kind="harvests" format="CSV, for a spreadsheet" />
+    </MenuGroup>
+  );
+}
