@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useState } from "react";
 import { Linking, Platform } from "react-native";
 import type { LatLng } from "@/core/geo";
 import { askToConfirm } from "@/lib/feedback/confirmation";
@@ -8,6 +8,7 @@ import { isAlike, WORLD_CAMERA, ZOOMS, type Camera, type MapView } from "@/lib/m
 import { lastCamera, rememberCamera } from "@/lib/map/lastCamera";
 import { useMapFocus } from "@/lib/map/mapFocus";
 import { freshFix, useLocation } from "./use-location";
+import { useSteadyHandler } from "./use-steady";
 
 export interface HomeCamera {
   opening: Camera;
@@ -46,19 +47,19 @@ export function useHomeCamera(moveTo: (centre: LatLng, zoom: number) => void): H
     moveTo(position, camera.zoom > ZOOMS.town ? camera.zoom : ZOOMS.neighbourhood);
 
   // A fix that comes late must not take the map from someone who has started to use it.
-  const greetFix = useEffectEvent(() => {
+  const greetFix = useSteadyHandler(() => {
     if (fix && (isOnWorld || isAlike(camera, opening))) showUser(fix);
   });
   const hasFix = fix !== null;
-  useEffect(() => greetFix(), [hasFix]);
+  useEffect(() => greetFix(), [hasFix, greetFix]);
 
-  const showFocus = useEffectEvent((position: LatLng) => {
+  const showFocus = useSteadyHandler((position: LatLng) => {
     moveTo(position, Math.max(camera.zoom, ZOOMS.tree));
     useMapFocus.setState({ focus: null });
   });
   useEffect(() => {
     if (focus) showFocus(focus);
-  }, [focus]);
+  }, [focus, showFocus]);
 
   return {
     opening,

@@ -10,9 +10,9 @@ export function useSteadyValue<Value>(value: Value): Value {
 }
 
 /** One function for the life of a component, which calls the latest handler. */
-export function useSteadyHandler<Argument>(
-  handler: ((argument: Argument) => void) | undefined,
-): (argument: Argument) => void {
+export function useSteadyHandler<Argument = void, Result = void>(
+  handler: ((argument: Argument) => Result) | undefined,
+): (argument: Argument) => Result | undefined {
   const latest = useRef(handler);
   useLayoutEffect(() => {
     latest.current = handler;

@@ -1,7 +1,8 @@
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import MapView from "react-native-maps";
 import { useReducedMotion } from "react-native-reanimated";
+import { useSteadyHandler } from "@/hooks/use-steady";
 import { sizeWithin, type Camera } from "@/lib/map/camera";
 import { fromCoordinate, fromRegion, toRegion } from "@/lib/map/mapRegion";
 import type { MapCanvasProps } from "./mapProps";
@@ -26,14 +27,14 @@ export function MapCanvas(props: MapCanvasProps): ReactNode {
   const clearSize = sizeWithin(size, padding);
   const [initialRegion] = useState(() => toRegion(destination, clearSize));
 
-  const moveTo = useEffectEvent((camera: Camera) => {
+  const moveTo = useSteadyHandler((camera: Camera) => {
     const isAnimated = hasOpened.current && !isStill && !isMotionReduced;
     map.current?.animateToRegion(toRegion(camera, clearSize), isAnimated ? MOVE_MS : 0);
     hasOpened.current = true;
   });
   useEffect(() => {
     if (isReady) moveTo(destination);
-  }, [isReady, destination]);
+  }, [isReady, destination, moveTo]);
 
   return (
     <MapView

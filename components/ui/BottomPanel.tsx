@@ -1,5 +1,5 @@
 import BottomSheet from "@gorhom/bottom-sheet";
-import type { ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Easing, type SharedValue } from "react-native-reanimated";
 import { colors, MOTION_MS, radii, shadows } from "@/lib/theme/tokens";
@@ -31,10 +31,18 @@ export function BottomPanel({
   dragsByContent = true,
   children,
 }: BottomPanelProps): ReactNode {
+  const sheet = useRef<BottomSheet>(null);
+  // Given a new `index`, the library writes to its animation while rendering.
+  const [firstStep] = useState(step);
+  useEffect(() => {
+    sheet.current?.snapToIndex(step);
+  }, [step]);
+
   return (
     <BottomSheet
+      ref={sheet}
       snapPoints={heights}
-      index={step}
+      index={firstStep}
       onChange={(index) => index >= 0 && onStepChange(index)}
       animatedPosition={top}
       animationConfigs={MOTION}

@@ -54,7 +54,11 @@ function roadWidth(edge: number): ReturnType<typeof byZoom> {
 }
 
 const { mainRoad, mainRoadEdge, motorway, park, orchard, wood } = PAINTS;
-const ALONG_LINE = { "symbol-placement": "line", "symbol-spacing": 320 } as const;
+const ALONG_LINE = {
+  "symbol-placement": "line",
+  "symbol-spacing": 400,
+  "text-padding": 22,
+} as const;
 
 export const MAP_STYLE: StyleSpecification = {
   version: 8,

@@ -1,7 +1,8 @@
 import { Map as MapLibre } from "maplibre-gl";
-import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { MAX_ZOOM } from "@/core/api/map";
 import { useIsOffline } from "@/hooks/use-is-offline";
+import { useSteadyHandler } from "@/hooks/use-steady";
 import { MOTION_MS } from "@/lib/theme/tokens";
 import type { MapCanvasProps } from "../mapProps";
 import { fromLngLat } from "./lngLat";
@@ -51,13 +52,13 @@ export function useMapLibre(props: MapCanvasProps): HostedMap {
   const [map, setMap] = useState<MapLibre | null>();
   const reached = useRef(destination);
 
-  const open = useEffectEvent((element: HTMLElement) => {
+  const open = useSteadyHandler((element: HTMLElement) => {
     const opened = createMap(element, props);
     reached.current = destination;
     setMap(opened);
     return () => opened?.remove();
   });
-  useEffect(() => (container ? open(container) : undefined), [container]);
+  useEffect(() => (container ? open(container) : undefined), [container, open]);
 
   useEffect(() => {
     if (!map) return;

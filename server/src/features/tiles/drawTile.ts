@@ -14,11 +14,12 @@ export function drawTile(regions: readonly Region[], tile: TileAddress): Uint8Ar
     .filter(({ properties: { layer } }) =>
       layer === "place" ? tile.z >= MIN_TOWN_ZOOM : layer !== "coastline",
     );
-  const hasStreets = scenery.some(({ properties }) => properties.layer === "road");
+  const has = (layer: string): boolean =>
+    scenery.some(({ properties }) => properties.layer === layer);
   return encodeTile(tile, [
-    ...groundOf(regions, tile, hasStreets),
+    ...groundOf(regions, tile, has("road")),
     ...scenery,
     ...areaLabels(scenery),
-    ...townLabels(regions, bbox, tile.z),
+    ...townLabels(has("place") ? regions : [], bbox, tile.z),
   ]);
 }

@@ -26,11 +26,10 @@ function classOf(population: number): string {
 }
 
 /** The largest of the world's towns in a tile, largest first, which is the order they claim room in. */
-export function townLabels(regions: readonly Region[], bbox: Bbox, zoom: number): Shape[] {
-  const named = zoom >= MIN_TOWN_ZOOM ? regions : [];
+export function townLabels(leftOut: readonly Region[], bbox: Bbox, zoom: number): Shape[] {
   return candidatesIn(bbox, zoom)
     .filter((town) => town.kind === "town" && bboxContains(bbox, town))
-    .filter((town) => !named.some((region) => bboxContains(region.bbox, town)))
+    .filter((town) => !leftOut.some((region) => bboxContains(region.bbox, town)))
     .sort((a, b) => b.population - a.population)
     .slice(0, TOWNS_PER_TILE)
     .map(({ name, population, lat, lng }) =>
