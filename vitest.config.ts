@@ -28,6 +28,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: "system",
+          fileParallelism: false,
           include: ["test/system/**/*.test.ts"],
           testTimeout: 600_000,
           hookTimeout: 900_000,
