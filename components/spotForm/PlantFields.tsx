@@ -2,15 +2,15 @@ import { useState, type ReactNode } from "react";
 import { useController, type UseFormReturn } from "react-hook-form";
 import { View } from "react-native";
 import { DESCRIPTION_LENGTH } from "@/core/api/spots";
-import { usualSeason } from "@/core/seasons";
+import { formatSeason, MONTHS, usualSeason } from "@/core/seasons";
 import { YIELD_LABELS, YIELDS, type SnackType, type Yield } from "@/core/snacks";
 import type { ErrorScroll } from "@/hooks/use-error-scroll";
 import type { SpotDraft } from "@/lib/spotForm/spotDraft";
 import { YieldBars } from "../spots/YieldBars";
 import { Field } from "../ui/Field";
+import { MonthPicker } from "../ui/MonthPicker";
 import { SegmentedControl, type Segment } from "../ui/SegmentedControl";
 import { TextField } from "../ui/TextField";
-import { SeasonPicker } from "./SeasonPicker";
 import { SnackTypePicker } from "./SnackTypePicker";
 
 const YIELD_SEGMENTS: Segment<Yield>[] = YIELDS.map((size) => ({
@@ -43,9 +43,9 @@ export function PlantFields({ form, isNew, place }: PlantFieldsProps): ReactNode
     snackType.field.onChange(chosen);
     if (proposesMonths) setMonths(usualSeason(chosen, form.getValues("lat")));
   };
-  const chooseMonths = (chosen: number[]): void => {
+  const toggleMonth = (toggled: number): void => {
     setProposesMonths(false);
-    setMonths(chosen);
+    setMonths(MONTHS.filter((month) => months.includes(month) !== (month === toggled)));
   };
 
   return (
@@ -73,7 +73,9 @@ export function PlantFields({ form, isNew, place }: PlantFieldsProps): ReactNode
       <Field label="Yield">
         <SegmentedControl label="Yield" segments={YIELD_SEGMENTS} value={size} onChange={setSize} />
       </Field>
-      <SeasonPicker months={months} onChange={chooseMonths} />
+      <Field label="Season" summary={formatSeason(months)}>
+        <MonthPicker role="checkbox" chosen={months} onPress={toggleMonth} />
+      </Field>
     </>
   );
 }

@@ -1,6 +1,7 @@
 import type { Query } from "@tanstack/react-query";
 import type { AnyInput } from "@/core/api/endpoint";
 import { queryClient } from "../api/queryCache";
+import { forgetStopsThat } from "../routes/routeUpkeep";
 import { holdsAny, spotsIn, withoutListed, type SpotTrace } from "./answerContents";
 import { cachedSpots, keepSpots } from "./spotCache";
 
@@ -16,8 +17,9 @@ function purge(query: Query, ids: Set<string>): void {
   else void queryClient.resetQueries({ queryKey: query.queryKey, exact: true });
 }
 
-/** Drops spots from the offline cache and from every answer that the app has kept. */
+/** Drops spots from the offline cache, from routes and from every answer that the app has kept. */
 export function forgetSpotsThat(areGone: (spot: SpotTrace) => boolean): void {
+  forgetStopsThat(areGone);
   const queries = queryClient.getQueryCache().getAll();
   const known = [...cachedSpots(), ...queries.flatMap(({ state }) => spotsIn(state.data))];
   const ids = new Set(known.filter(areGone).map(({ id }) => id));
