@@ -2,7 +2,8 @@ import { useState } from "react";
 import { routesApi } from "@/core/api/routes";
 import { showFailure } from "@/lib/feedback/failures";
 import { showToast } from "@/lib/feedback/toast";
-import { noteDraftSaved, useDraft } from "@/lib/routes/draftStore";
+import { useDraft } from "@/lib/routes/draftStore";
+import { noteRouteChanged } from "@/lib/routes/keptRoutes";
 import { hasUnsavedChanges, savableFields } from "@/lib/routes/routeDraft";
 import { canBeTravelled } from "@/lib/routes/visits";
 import { useApiWrite } from "./use-api-write";
@@ -25,7 +26,7 @@ export function useDraftSaving(): DraftSaving {
   const { saved } = draft;
   const update = useApiWrite(routesApi.updateRoute, {
     onSuccess: (route) => {
-      noteDraftSaved(route);
+      noteRouteChanged(route);
       showToast("Route saved");
     },
     // The route was deleted on another device, so it is saved anew.

@@ -14,7 +14,8 @@ import { RouteActions } from "./RouteActions";
 export function PlannerFooter({ kind }: Pick<PlannerScene, "kind">): ReactNode {
   const isOffline = useIsOffline();
   const stopCount = useStopCountText();
-  const hasSavedRoutes = Boolean(useSavedRoutes().data?.length);
+  // Whole routes are a large download, and this screen is opened at every stop of a trip.
+  const hasSavedRoutes = Boolean(useSavedRoutes("daily").data?.length);
   return (
     <View style={styles.footer}>
       {kind === "empty" && hasSavedRoutes && (

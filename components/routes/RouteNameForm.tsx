@@ -10,7 +10,8 @@ import {
 import { useApiWrite } from "@/hooks/use-api-write";
 import { showFormFailure } from "@/lib/feedback/failures";
 import { showToast } from "@/lib/feedback/toast";
-import { noteDraftSaved, useDraft } from "@/lib/routes/draftStore";
+import { useDraft } from "@/lib/routes/draftStore";
+import { noteRouteChanged, noteRouteCreated } from "@/lib/routes/keptRoutes";
 import { savableFields } from "@/lib/routes/routeDraft";
 import { Button } from "../ui/Button";
 import { TextField } from "../ui/TextField";
@@ -29,7 +30,8 @@ export function RouteNameForm({ route, onSaved }: RouteNameFormProps): ReactNode
   });
   const outcome = {
     onSuccess: (saved: SavedRoute) => {
-      if (!route || route.id === draft.saved?.id) noteDraftSaved(saved);
+      if (route) noteRouteChanged(saved);
+      else noteRouteCreated(saved);
       showToast(route ? "Route renamed" : "Route saved");
       onSaved();
     },

@@ -23,8 +23,20 @@ function areDistinct(ids: string[]): boolean {
 }
 
 const modeField = z.enum(TRAVEL_MODES, "The mode must be walk, cycle or drive.");
-const switchField = (name: string): z.ZodOptional<z.ZodBoolean> =>
-  z.boolean(`${name} must be true or false.`).optional();
+
+/** Clients in many languages write a missing option as null. */
+function option<Value>(
+  schema: z.ZodType<Value, Value>,
+): z.ZodOptional<z.ZodType<Value | undefined, Value | null>> {
+  return schema
+    .nullable()
+    .transform((value) => value ?? undefined)
+    .optional();
+}
+
+function switchField(name: string): ReturnType<typeof option<boolean>> {
+  return option(z.boolean(`${name} must be true or false.`));
+}
 
 const planStopSchema = z.union(
   [z.object({ spotId: idField }), positionSchema],
@@ -43,7 +55,9 @@ const planRequestSchema = z.object({
     .max(MAX_STOPS, TOO_MANY_STOPS)
     .refine((stops) => areDistinct(spotIdsAmong(stops)), REPEATED_STOP),
   optimise: switchField("optimise"),
-  start: positionSchema.optional().describe("A fixed place before the first stop. Never stored"),
+  start: option(z.object(positionSchema.shape, "The start needs a lat and a lng.")).describe(
+    "A fixed place before the first stop. Never stored",
+  ),
   roundTrip: switchField("roundTrip"),
   steps: switchField("steps"),
 });

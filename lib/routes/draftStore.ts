@@ -41,7 +41,3 @@ export function loadSavedRoute(route: SavedRoute): void {
   reviseDraft({ ...EMPTY_DRAFT, stops, legs, distanceM, durationS, mode, roundTrip });
   noteDraftSaved(route);
 }
-
-export function noteRouteDeleted(id: string): void {
-  if (useDraft.getState().saved?.id === id) useDraft.setState({ saved: null });
-}

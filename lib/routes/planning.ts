@@ -1,5 +1,6 @@
 import { routesApi } from "@/core/api/routes";
 import { callApi, callApiUntil } from "../api/client";
+import { forgetSpot } from "../offline/spotForgetting";
 import { editDraft, reviseDraft, useDraft } from "./draftStore";
 import { itineraryRequestOf } from "./routeDraft";
 
@@ -12,7 +13,9 @@ export async function workOutDraft(signal: AbortSignal): Promise<void> {
   const draft = useDraft.getState();
   const body = itineraryRequestOf(draft);
   const itinerary = await callApiUntil(signal, routesApi.planItinerary, { body });
-  if (isCurrent(draft)) useDraft.setState(itinerary);
+  if (!isCurrent(draft)) return;
+  useDraft.setState(itinerary);
+  for (const { spotId, spot } of itinerary.stops) if (!spot) forgetSpot(spotId);
 }
 
 export async function optimiseDraft(): Promise<void> {

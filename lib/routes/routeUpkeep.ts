@@ -2,7 +2,7 @@ import type { StopSpot } from "@/core/api/routes";
 import { currentAccountId, onAccountChange } from "../session/sessionStore";
 import { createStoredState } from "../storage/storedState";
 import { reviseDraft, useDraft } from "./draftStore";
-import { keepRoutes, useKeptRoutes } from "./keptRoutes";
+import { keepRoutes, keptRoutes, NO_KEPT_ROUTES, useKeptRoutes } from "./keptRoutes";
 import { withoutSpots } from "./offlineCopies";
 import { showWholeRoute } from "./plannerView";
 import { EMPTY_DRAFT } from "./routeDraft";
@@ -13,7 +13,7 @@ function handRoutesTo(accountId: string | null): void {
   if (useRouteOwner.getState().accountId === accountId) return;
   reviseDraft(EMPTY_DRAFT);
   showWholeRoute();
-  useKeptRoutes.setState({ routes: null });
+  useKeptRoutes.setState(NO_KEPT_ROUTES);
   useRouteOwner.setState({ accountId });
 }
 
@@ -21,8 +21,8 @@ function handRoutesTo(accountId: string | null): void {
 export function forgetStopsThat(areGone: (spot: StopSpot) => boolean): void {
   const draftLeft = withoutSpots(useDraft.getState(), areGone);
   if (draftLeft) reviseDraft({ ...draftLeft, optimisation: null });
-  const { routes } = useKeptRoutes.getState();
-  if (routes?.some((route) => withoutSpots(route, areGone))) {
+  const routes = keptRoutes();
+  if (routes.some((route) => withoutSpots(route, areGone))) {
     keepRoutes(routes.map((route) => ({ ...route, ...withoutSpots(route, areGone) })));
   }
 }
