@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from "react";
+import { router, useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
 import { GroupList } from "../groups/GroupList";
 import { ForagersOnly } from "../ui/ForagersOnly";
 import { Feed } from "./Feed";
@@ -25,13 +26,18 @@ const PITCHES = {
   },
 } as const;
 
+function showSection(section: (typeof SECTIONS)[number]): void {
+  router.setParams({ section });
+}
+
 export function CommunitySections(): ReactNode {
-  const [section, setSection] = useState<(typeof SECTIONS)[number]>("Feed");
+  const params = useLocalSearchParams();
+  const section = SECTIONS.find((name) => name === params.section) ?? "Feed";
   return (
     <>
-      <SectionTabs sections={SECTIONS} chosen={section} onChoose={setSection} />
+      <SectionTabs sections={SECTIONS} chosen={section} onChoose={showSection} />
       <ForagersOnly {...PITCHES[section]}>
-        {section === "Feed" && <Feed onOpenLeaderboards={() => setSection("Leaderboards")} />}
+        {section === "Feed" && <Feed onOpenLeaderboards={() => showSection("Leaderboards")} />}
         {section === "Leaderboards" && <Leaderboards />}
         {section === "Groups" && <GroupList />}
       </ForagersOnly>

@@ -4,9 +4,11 @@ import type { Group } from "@/core/api/groups";
 import { useClusterOpening } from "@/hooks/use-cluster-opening";
 import { useMapSpots } from "@/hooks/use-map-spots";
 import type { MapView, Padding } from "@/lib/map/camera";
+import { lastCamera } from "@/lib/map/lastCamera";
 import { ClusterSheet } from "../map/ClusterSheet";
 import { MapSurface, type MapHandle } from "../map/MapSurface";
 
+/** Shows the group's spots or, while it has none, where the Map tab was left. */
 export function GroupMap({
   group,
   padding,
@@ -24,6 +26,7 @@ export function GroupMap({
       <MapSurface
         ref={map}
         fit={group.corners}
+        camera={lastCamera() ?? undefined}
         padding={padding}
         spots={spots}
         clusters={clusters}

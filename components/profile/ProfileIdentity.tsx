@@ -29,7 +29,7 @@ export function ProfileIdentity({ forager }: { forager: Forager }): ReactNode {
 
 const styles = StyleSheet.create({
   identity: { alignItems: "center", gap: 8 },
-  avatar: { padding: space.xs },
+  avatar: { padding: space.sm },
   handle: { maxWidth: "100%", textAlign: "center" },
   worn: { justifyContent: "center" },
 });

@@ -1,11 +1,9 @@
 import { router, type Href } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
 import { countOf } from "@/core/text";
 import { useOutboxItems } from "@/hooks/use-outbox";
 import { useUser } from "@/hooks/use-user";
-import { space } from "@/lib/theme/tokens";
-import { Card } from "../ui/Card";
+import { MenuGroup } from "../ui/MenuGroup";
 import { MenuRow, type MenuRowProps } from "../ui/MenuRow";
 import { Pill } from "../ui/Pill";
 
@@ -19,7 +17,7 @@ export function ProfileMenu(): ReactNode {
   return (
     <>
       {user && (
-        <Card style={styles.group}>
+        <MenuGroup>
           <MenuLink href="/collections" icon="bookmark-outline" title="Collections" />
           <MenuLink href="/watch-zones" icon="radio-outline" title="Watch zones" />
           <MenuLink href="/reminders" icon="notifications-outline" title="Reminders" />
@@ -31,9 +29,9 @@ export function ProfileMenu(): ReactNode {
               unsent > 0 ? <Pill label={countOf(unsent, "item")} tone="caution" /> : undefined
             }
           />
-        </Card>
+        </MenuGroup>
       )}
-      <Card style={styles.group}>
+      <MenuGroup>
         {user && <MenuLink href="/shop" icon="storefront-outline" title="Shop" />}
         {user && (
           <MenuLink
@@ -46,11 +44,7 @@ export function ProfileMenu(): ReactNode {
           <MenuLink href="/review" icon="shield-checkmark-outline" title="Review reports" />
         )}
         <MenuLink href="/settings" icon="settings-outline" title="Settings" />
-      </Card>
+      </MenuGroup>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  group: { gap: 0, paddingVertical: space.xs, paddingHorizontal: 12 },
-});
