@@ -2,7 +2,6 @@ import { existsSync } from "node:fs";
 import path from "node:path";
 import { sql } from "drizzle-orm";
 import { queryRows, type Tx } from "../db/database";
-import { embeddedDirectory } from "../db/embedded";
 import { VERSION } from "../packageFiles";
 import {
   BACKUP_FORMAT,
@@ -13,7 +12,7 @@ import {
   type BackupHeading,
 } from "./backupFile";
 import { commaList, listSequences, listTables, migrationLevel, type TableShape } from "./catalogue";
-import { withDatabaseAt, type DatabaseAddress } from "./migrationLevels";
+import { mayExist, withDatabaseAt, type DatabaseAddress } from "./migrationLevels";
 
 const BATCH_ROWS = { plain: 2000, withFiles: 8 };
 
@@ -86,7 +85,7 @@ export async function backUp(
   const missing = new Error(
     `There is no Plumward database ${DATABASE_URL ? "at DATABASE_URL" : `in ${DATA_DIR}`}.`,
   );
-  if (!DATABASE_URL && !existsSync(embeddedDirectory(DATA_DIR))) throw missing;
+  if (!mayExist(address)) throw missing;
 
   return withDatabaseAt(address, null, async ({ db }) => {
     if ((await migrationLevel(db)) === 0) throw missing;

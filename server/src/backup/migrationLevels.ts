@@ -1,11 +1,18 @@
+import { existsSync } from "node:fs";
 import fs from "node:fs/promises";
 import os from "node:os";
 import path from "node:path";
 import type { MigrationConfig } from "drizzle-orm/migrator";
 import type { Database } from "../db/database";
+import { embeddedDirectory } from "../db/embedded";
 import { openDatabase } from "../db/openDatabase";
 
 export type DatabaseAddress = Parameters<typeof openDatabase>[0];
+
+/** False only where opening it would create it. */
+export function mayExist({ DATABASE_URL, DATA_DIR }: DatabaseAddress): boolean {
+  return !!DATABASE_URL || existsSync(embeddedDirectory(DATA_DIR));
+}
 
 /** Opens a database for the length of `work`, after these migrations or, given null, as it is. */
 export async function withDatabaseAt<Result>(

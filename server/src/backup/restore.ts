@@ -4,7 +4,12 @@ import type { Db } from "../db/database";
 import { MIGRATIONS } from "../db/migrations";
 import { readBatches, readHeading, type BackupHeading } from "./backupFile";
 import { migrationLevel } from "./catalogue";
-import { withDatabaseAt, withFirstMigrations, type DatabaseAddress } from "./migrationLevels";
+import {
+  mayExist,
+  withDatabaseAt,
+  withFirstMigrations,
+  type DatabaseAddress,
+} from "./migrationLevels";
 import { loadRows, refuseUsedDatabase } from "./rowLoading";
 
 interface RestoreOptions {
@@ -42,7 +47,9 @@ export async function restore(
     );
   }
   await refuseDamagedFile(file);
-  await withDatabaseAt(address, null, ({ db }) => refuseUnfitTarget(db, heading));
+  if (mayExist(address)) {
+    await withDatabaseAt(address, null, ({ db }) => refuseUnfitTarget(db, heading));
+  }
 
   await withFirstMigrations(migrations, heading.migrationLevel, (first) =>
     withDatabaseAt(address, first, async ({ db }) => {

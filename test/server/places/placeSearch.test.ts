@@ -1,5 +1,3 @@
-import { mkdtempSync, rmSync } from "node:fs";
-import os from "node:os";
 import path from "node:path";
 import fc from "fast-check";
 import { beforeAll, describe, expect, test } from "vitest";
@@ -14,7 +12,9 @@ import { addRegion } from "@/server/src/routing/regionFolder";
 import { openRegionStore } from "@/server/src/routing/regionStore";
 import { regionsDirectory } from "@/server/src/settings";
 import { sampleFileOrSkip } from "@/test/support/sampleFiles";
+import { scratchFolders } from "@/test/support/scratch";
 
+const newFolder = scratchFolders();
 beforeAll(buildPlaces);
 
 describe("the world's towns", () => {
@@ -69,11 +69,10 @@ describe("the world's towns", () => {
 describe("a prepared region", () => {
   let regions: Region[];
   beforeAll(async () => {
-    const folder = mkdtempSync(path.join(os.tmpdir(), "plumward-places-"));
+    const folder = newFolder();
     const extract = path.join(folder, "towns.osm.pbf");
     await writeTown(extract, { townCount: 2, radiusM: 600, hasBuildings: false });
     regions = [await addRegion(folder, extract)];
-    rmSync(folder, { recursive: true });
   });
   const highStreets = () => regions[0].namedPlaces().filter(({ name }) => name === "High Street");
 

@@ -36,10 +36,20 @@ async function* inBatches(rows: AsyncIterable<Row>): AsyncGenerator<Row[]> {
   if (batch.length > 0) yield batch;
 }
 
-function checkedHeader(names: string[], named: NamedColumns): Header {
+function isMisaligned({ cells }: Row, { names }: Header): boolean {
+  return cells.slice(names.length).some((cell) => cell.trim());
+}
+
+function checkedHeader(names: string[], named: NamedColumns, sample: Row[]): Header {
   const header = new Header([...names], named);
   const missing = COLUMN_KINDS.find((kind) => named[kind] && header.columnsOf(kind).length === 0);
   if (missing) throw header.lacks(`column "${named[missing]}"`, "Check its spelling.");
+  const misaligned = sample.filter((row) => isMisaligned(row, header));
+  if (2 * misaligned.length > sample.length) {
+    throw new Error(
+      `Most lines, from line ${misaligned[0].number} on, have more cells than the header has columns. Put quotes around values that hold the separator, such as decimal commas.`,
+    );
+  }
   return header;
 }
 
@@ -53,7 +63,7 @@ export async function* readTrees(
   const idOf = treeIdMaker();
 
   function treeReader(sample: Row[]): (row: Row) => Tree | [] {
-    const header = checkedHeader(table.columns, columns);
+    const header = checkedHeader(table.columns, columns, sample);
     const namesOf = nameReader(header, sample);
     const positionOf = positionReader(header, sample, crs);
     const ripeMonthsOf = ripeMonthsReader(header, sample, dateOrder);
@@ -64,8 +74,7 @@ export async function* readTrees(
         report.noteSkipped(reason, example);
         return [];
       }
-      if (row.cells.slice(header.names.length).some((cell) => cell.trim()))
-        return skip("misaligned");
+      if (isMisaligned(row, header)) return skip("misaligned");
       const judged = judge(namesOf(row));
       if (!judged) return skip("unnamed");
       const { verdict: plant, botanicalName, key } = judged;

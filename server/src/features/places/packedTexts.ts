@@ -30,16 +30,19 @@ export function byteLengthAt({ starts }: PackedTexts, index: number): number {
   return starts[index + 1] - starts[index];
 }
 
+/** The first text from `index` on whose comparison to the prefix is at least `least`. */
+function bisect(texts: PackedTexts, prefix: Buffer, index: number, least: number): number {
+  for (let end = texts.starts.length - 1; index < end;) {
+    const middle = (index + end) >> 1;
+    if (compareToPrefix(texts, middle, prefix) < least) index = middle + 1;
+    else end = middle;
+  }
+  return index;
+}
+
 /** The texts that start with `prefix`. They must be packed in the order of their bytes. */
 export function rangeWithPrefix(texts: PackedTexts, prefix: Buffer): [first: number, end: number] {
-  function firstFrom(index: number, leastComparison: number): number {
-    for (let end = texts.starts.length - 1; index < end;) {
-      const middle = (index + end) >> 1;
-      if (compareToPrefix(texts, middle, prefix) < leastComparison) index = middle + 1;
-      else end = middle;
-    }
-    return index;
-  }
-  const first = firstFrom(0, 0);
-  return [first, compareToPrefix(texts, first, prefix) === 0 ? firstFrom(first, 1) : first];
+  const first = bisect(texts, prefix, 0, 0);
+  const hasAny = first < texts.starts.length - 1 && compareToPrefix(texts, first, prefix) === 0;
+  return [first, hasAny ? bisect(texts, prefix, first, 1) : first];
 }

@@ -1,12 +1,13 @@
 import type { Pair } from "./coordinateSystem";
 
 const NUMBER = /-?\d+(?:\.\d+)?(?:e[+-]?\d+)?/gi;
+const WHOLE_IN_THOUSANDS = /^-?\d{1,3}([.,]\d{3})*$/;
 const NUMBER_WITH_COMMA = /-?\d+(?:,\d+)?/g;
 
 /** Reads "48.3", "48,3", "14.29° W" and "5.351.763,2". NaN for anything else. */
-export function parseCoordinate(cell: string): number {
+function parseCoordinate(cell: string): number {
   const written = /^([+\-−]?)([\d.,]+(?:e[+-]?\d+)?)°?([NSEW]?)$/i.exec(
-    cell.replace(/[\s'’]/g, ""),
+    cell.normalize("NFKC").replace(/[\s'’]/g, ""),
   );
   if (!written) return NaN;
   const [, sign, digits, side] = written;
@@ -21,8 +22,17 @@ export function couldBeDegrees([x, y]: Pair): boolean {
 }
 
 /** Inventories put zeros where a tree was never surveyed. */
-export function toPair(x: number, y: number): Pair | undefined {
+function toPair(x: number, y: number): Pair | undefined {
   return Number.isFinite(x) && Number.isFinite(y) && (x !== 0 || y !== 0) ? [x, y] : undefined;
+}
+
+/** In metres, "513.000" beside "5.404.000" groups thousands, and beside "5404000.25" it does not. */
+export function parseAxes(cells: string[], isDegrees: boolean): Pair | undefined {
+  const areGrouped = !isDegrees && cells.every((cell) => WHOLE_IN_THOUSANDS.test(cell));
+  const [x, y] = cells.map((cell) =>
+    parseCoordinate(areGrouped ? cell.replace(/[.,]/g, "") : cell),
+  );
+  return toPair(x, y);
 }
 
 /** A GeoJSON or WKT point, or two bare numbers, of which degrees have latitude first by custom. */

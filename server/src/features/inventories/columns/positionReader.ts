@@ -1,13 +1,18 @@
 import { bboxContains, type LatLng } from "@/core/geo";
 import { cellOf, shareOf, type Row } from "../files/table";
 import { columnKey, type ColumnKind, type Header } from "./columnNames";
-import { coordinateSystem, PLAIN_DEGREES, type Pair } from "./coordinateSystem";
-import { couldBeDegrees, parseCoordinate, parsePoint, toPair } from "./positionCells";
+import {
+  coordinateSystem,
+  PLAIN_DEGREES,
+  type CoordinateSystem,
+  type Pair,
+} from "./coordinateSystem";
+import { couldBeDegrees, parseAxes, parsePoint } from "./positionCells";
 
 /** One or two columns that may hold the position. */
 interface Source {
   label: string;
-  pairOf(row: Row): Pair | undefined;
+  pairOf(row: Row, isDegrees: boolean): Pair | undefined;
 }
 
 const ADVICE = "Name them with --lng-column (east) and --lat-column (north), or --point-column.";
@@ -19,7 +24,7 @@ function axisSources(header: Header, east: ColumnKind, north: ColumnKind): Sourc
     const y = northColumns[index];
     return {
       label: `${header.names[x]} and ${header.names[y]}`,
-      pairOf: (row) => toPair(parseCoordinate(cellOf(row, x)), parseCoordinate(cellOf(row, y))),
+      pairOf: (row, isDegrees) => parseAxes([cellOf(row, x), cellOf(row, y)], isDegrees),
     };
   });
 }
@@ -32,12 +37,31 @@ function pointSources(header: Header): Source[] {
   });
 }
 
+/** The surest first. */
 function sourcesOf(header: Header): Source[] {
   const { lat, lng, point } = header.named;
   if (point) return pointSources(header);
   const degrees = axisSources(header, "lng", "lat");
   if (lat || lng) return degrees;
   return [...degrees, ...pointSources(header), ...axisSources(header, "x", "y")];
+}
+
+function positionIn(system: CoordinateSystem, pair: Pair | undefined): LatLng | undefined {
+  const position = pair && system.toPosition(pair);
+  return position && bboxContains(system.area, position) ? position : undefined;
+}
+
+/** Why these cannot be positions in this system, as the end of a sentence. */
+function faultOf(pairs: Pair[], system: CoordinateSystem): string | undefined {
+  const lookLikeDegrees = shareOf(pairs, couldBeDegrees) >= 0.5;
+  if (system.isDegrees && !lookLikeDegrees) {
+    return "look like metres or feet, not degrees. Name their coordinate system with --crs EPSG:N.";
+  }
+  if (!system.isDegrees && lookLikeDegrees) {
+    return `look like degrees, which ${system.name} does not use. Leave out --crs, or give EPSG:4326.`;
+  }
+  if (shareOf(pairs, (pair) => positionIn(system, pair)) >= 0.5) return undefined;
+  return `lie outside the area of ${system.name}. Check --crs, and whether the columns are swapped. ${ADVICE}`;
 }
 
 /** Finds where the sample's rows keep their position, and refuses one that cannot be right. */
@@ -47,33 +71,18 @@ export function positionReader(
   crs: string | undefined,
 ): (row: Row) => LatLng | undefined {
   const system = crs ? coordinateSystem(crs) : PLAIN_DEGREES;
-  function positionOf(pair: Pair | undefined): LatLng | undefined {
-    const position = pair && system.toPosition(pair);
-    return position && bboxContains(system.area, position) ? position : undefined;
-  }
-
   const filled = sourcesOf(header)
-    .map((source) => ({ ...source, pairs: sample.map(source.pairOf).filter((pair) => !!pair) }))
-    .filter(({ pairs }) => pairs.length > 0)
-    .sort((a, b) => b.pairs.length - a.pairs.length);
+    .map((source) => {
+      const pairs = sample.map((row) => source.pairOf(row, system.isDegrees));
+      return { ...source, pairs: pairs.filter((pair) => !!pair) };
+    })
+    .filter(({ pairs }, _, all) => all.every((other) => 2 * pairs.length > other.pairs.length));
   if (filled.length === 0) throw header.lacks("columns with positions", ADVICE);
 
-  const source = filled.find(
-    ({ pairs }) => shareOf(pairs, couldBeDegrees) > 0.5 === system.isDegrees,
+  const source = filled.find(({ pairs }) => !faultOf(pairs, system));
+  if (source) return (row) => positionIn(system, source.pairOf(row, system.isDegrees));
+  const [{ label, pairs }] = filled;
+  throw new Error(
+    `The positions in ${label}, such as ${pairs[0].join(", ")}, ${faultOf(pairs, system)}`,
   );
-  const { label, pairs } = source ?? filled[0];
-  const subject = `The positions in ${label}, such as ${pairs[0].join(", ")},`;
-  if (!source) {
-    throw new Error(
-      system.isDegrees
-        ? `${subject} look like metres or feet, not degrees. Name their coordinate system with --crs EPSG:N.`
-        : `${subject} look like degrees, which ${system.name} does not use. Leave out --crs, or save them without thousands separators.`,
-    );
-  }
-  if (shareOf(pairs, positionOf) < 0.5) {
-    throw new Error(
-      `${subject} lie outside the area of ${system.name}. Check --crs, or whether the columns are swapped. ${ADVICE}`,
-    );
-  }
-  return (row) => positionOf(source.pairOf(row));
 }

@@ -1,6 +1,4 @@
-import { createReadStream } from "node:fs";
-import { stat } from "node:fs/promises";
-import { buffer } from "node:stream/consumers";
+import { open, stat } from "node:fs/promises";
 import type { NamedColumns } from "../columns/columnNames";
 import { csvTable } from "./csvTable";
 import { geoJsonTable } from "./geoJsonTable";
@@ -16,10 +14,15 @@ export async function withTable<Result>(
 ): Promise<Result> {
   const found = await stat(file).catch(() => undefined);
   if (!found?.isFile()) throw new Error(`There is no file ${file}.`);
-  const start = await buffer(createReadStream(file, { end: START_BYTES - 1 }));
-  const startText = start.toString();
-  const bytes = createReadStream(file);
+  const handle = await open(file);
+  const bytes = handle.createReadStream({ start: 0 });
   try {
+    const { buffer, bytesRead } = await handle.read({
+      buffer: Buffer.alloc(START_BYTES),
+      position: 0,
+    });
+    const start = buffer.subarray(0, bytesRead);
+    const startText = start.toString();
     const isJson = /^\s*(\{|\[\s*\{)/.test(startText);
     const table = isJson ? geoJsonTable(startText, bytes) : csvTable(start, bytes, named);
     return await work(table, () => bytes.bytesRead / found.size);
