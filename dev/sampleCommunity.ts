@@ -1,0 +1,64 @@
+import { randomUUID } from "node:crypto";
+import { commentsApi } from "@/core/api/comments";
+import { likesApi } from "@/core/api/likes";
+import { ratingsApi } from "@/core/api/ratings";
+import { spotsApi } from "@/core/api/spots";
+import { distanceM, type LatLng } from "@/core/geo";
+import { HOUR_MS } from "@/core/time";
+import { sendCall, type Caller } from "@/lib/api/transport";
+import type { Region } from "@/server/src/routing/Region";
+import type { FakeBackend } from "./fakeBackend";
+import { sampleSpot } from "./sampleSpots";
+import { signInForTesting } from "./testLogins";
+import { Dice } from "./town/Dice";
+import { pointsAlongStreets } from "./town/streetPoints";
+
+const SPOT_COUNT = 120;
+const VISITED_SPOT_COUNT = 16;
+const HOURS_BETWEEN_SPOTS = 5;
+const HANDLES = ["sample_bramble", "sample_sloe", "sample_quince", "sample_hazel"];
+const COMMENTS = [
+  "Plenty left on the far side.",
+  "Worth the detour.",
+  "The lowest branches are picked clean.",
+];
+
+/** Has sample accounts drop spots along the streets over past weeks, and visit the nearest ones. */
+export async function addSampleCommunity(
+  { url, context, clock }: FakeBackend,
+  region: Region,
+  centre: LatLng,
+): Promise<void> {
+  const dice = new Dice(7);
+  const farthestFirst = pointsAlongStreets(region, {
+    count: SPOT_COUNT,
+    seed: 7,
+    centre,
+    radiusM: 1100,
+  }).sort((a, b) => distanceM(centre, b) - distanceM(centre, a));
+  const foragers: Caller[] = [];
+  for (const handle of HANDLES)
+    foragers.push({ serverUrl: url, ...(await signInForTesting(context, { handle })) });
+
+  clock.advance(-SPOT_COUNT * HOURS_BETWEEN_SPOTS * HOUR_MS);
+  for (const [index, position] of farthestFirst.entries()) {
+    const author = dice.pick(foragers);
+    const params = await sendCall(author, spotsApi.createSpot, {
+      body: sampleSpot(position, dice),
+    });
+    const isVisited = index >= SPOT_COUNT - VISITED_SPOT_COUNT;
+    for (const visitor of foragers.filter(
+      (other) => isVisited && other !== author && dice.chance(0.8),
+    )) {
+      await sendCall(visitor, ratingsApi.rateSpot, {
+        params,
+        body: { id: randomUUID(), stars: dice.roll(3, 5) },
+      });
+      if (dice.chance(0.6)) await sendCall(visitor, likesApi.likeSpot, { params });
+      const text = `${dice.pick(COMMENTS)} (Sample comment)`;
+      if (dice.chance(0.4))
+        await sendCall(visitor, commentsApi.createComment, { params, body: { text } });
+    }
+    clock.advance(HOURS_BETWEEN_SPOTS * HOUR_MS);
+  }
+}

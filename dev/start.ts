@@ -1,0 +1,106 @@
+import { networkInterfaces } from "node:os";
+import { setTimeout as sleep } from "node:timers/promises";
+import { parseArgs } from "node:util";
+import { spawnExpo } from "@/scripts/expoCommand";
+import { importInventory } from "@/server/src/features/inventories/inventoryImport";
+import { startJobs } from "@/server/src/jobs";
+import { openRegionStore } from "@/server/src/routing/regionStore";
+import { httpUrl, readSettings, regionsDirectory } from "@/server/src/settings";
+import { startFakeBackend } from "./fakeBackend";
+import { freePort } from "./freePort";
+import { openMemoryDatabase } from "./memoryDatabase";
+import { metroProxy } from "./metroProxy";
+import { dataDirWithRegion } from "./preparedRegions";
+import { addSampleCommunity } from "./sampleCommunity";
+import { sampleFile } from "./sampleData";
+import { chooseExtract } from "./sampleStreets";
+import { busiestPlace } from "./town/streetPoints";
+import { STAND_INS } from "./webBuild";
+
+const LINZ_CREDIT = "Stadt Linz (data.linz.gv.at), CC BY 3.0 AT";
+
+function lanAddress(): string {
+  const found = Object.values(networkInterfaces())
+    .flat()
+    .find((each) => each?.family === "IPv4" && !each.internal);
+  if (!found) throw new Error("--lan needs a network connection.");
+  return found.address;
+}
+
+/** Resolves once Metro has bundled the web app, so that the printed address opens at once. */
+async function startMetro(port: number, serverUrl: string, isOnLan: boolean): Promise<void> {
+  const metro = spawnExpo(
+    ["start", isOnLan ? "--lan" : "--localhost", "--port", String(port)],
+    {
+      ...STAND_INS,
+      EXPO_PUBLIC_SERVER_URL: serverUrl,
+      BROWSER: "none",
+      NODE_OPTIONS: "--dns-result-order=ipv4first",
+    },
+    // On the LAN, Expo's own screen shows the QR code for a phone.
+    isOnLan ? "inherit" : ["ignore", "ignore", "inherit"],
+  );
+  process.on("exit", () => metro.kill());
+  metro.on("exit", (exitCode) => process.exit(exitCode));
+
+  const metroUrl = httpUrl("127.0.0.1", port);
+  let page: Response | undefined;
+  while (!page?.ok)
+    page = await sleep(300).then(() => fetch(`${metroUrl}/?platform=web`).catch(() => undefined));
+  const [, bundlePath] = /<script src="(.+?)"/.exec(await page.text()) ?? [];
+  await (await fetch(metroUrl + bundlePath)).arrayBuffer();
+}
+
+async function startBackend(
+  host: string,
+  port: number,
+  metroPort: number,
+  region: string | undefined,
+): Promise<string> {
+  const DATA_DIR = await dataDirWithRegion(await chooseExtract(region));
+  const [streets] = (await openRegionStore(regionsDirectory({ DATA_DIR }))).regions();
+  const standInPosition = busiestPlace(streets);
+  const backend = await startFakeBackend(await openMemoryDatabase(), {
+    host: host === "127.0.0.1" ? host : "0.0.0.0",
+    port,
+    environment: { DATA_DIR, PUBLIC_URL: httpUrl(host, port) },
+    webApp: metroProxy(httpUrl("127.0.0.1", metroPort)),
+    standInPosition,
+  });
+  const { db, now, log } = backend.context;
+  await addSampleCommunity(backend, streets, standInPosition);
+  const trees = sampleFile("trees/linz-obst-degrees.csv");
+  if (trees) await importInventory(db, trees, { credit: LINZ_CREDIT, now: now() });
+  startJobs(backend.jobs, log);
+  return `sample spots on the streets of ${streets.name}${trees ? ", and the real trees of Linz" : ""}`;
+}
+
+async function start(): Promise<void> {
+  const { values } = parseArgs({
+    options: { region: { type: "string" }, lan: { type: "boolean", default: false } },
+  });
+  const host = values.lan ? lanAddress() : "127.0.0.1";
+  const { PORT } = readSettings({ PORT: process.env.PORT });
+  const url = httpUrl(host, PORT);
+  const metroPort = await freePort();
+
+  console.log("Starting Plumward. The first start takes a minute or two.");
+  const [data] = await Promise.all([
+    startBackend(host, PORT, metroPort, values.region),
+    startMetro(metroPort, url, values.lan),
+  ]);
+  console.log(`
+Plumward is running, with ${data}.
+
+  App      ${url}
+  Mailbox  ${url}/dev/mailbox
+
+The sign-in screen offers test logins. Nothing is kept after you stop with Ctrl+C.`);
+}
+
+for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => process.exit());
+
+await start().catch((error: Error) => {
+  console.error(`Plumward could not start: ${error.message}`);
+  process.exit(1);
+});
