@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import MapView from "react-native-maps";
-import { useReducedMotion } from "react-native-reanimated";
+import { useAccessibility } from "@/hooks/use-accessibility";
 import { useSteadyHandler } from "@/hooks/use-steady";
 import { sizeWithin, type Camera } from "@/lib/map/camera";
 import { fromCoordinate, fromRegion, toRegion } from "@/lib/map/mapRegion";
@@ -23,7 +23,7 @@ export function MapCanvas(props: MapCanvasProps): ReactNode {
   const map = useRef<MapView>(null);
   const hasOpened = useRef(false);
   const [isReady, setIsReady] = useState(false);
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useAccessibility("reduceMotion");
   const clearSize = sizeWithin(size, padding);
   const [initialRegion] = useState(() => toRegion(destination, clearSize));
 

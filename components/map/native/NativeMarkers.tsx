@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from "react";
-import { useIsScreenReaderOn } from "@/hooks/use-screen-reader";
+import { useAccessibility } from "@/hooks/use-accessibility";
 import { fromCoordinate } from "@/lib/map/mapRegion";
 import {
   badgeOf,
@@ -68,7 +68,7 @@ const ClusterMarker = memo(function ClusterMarker({
 
 export function NativeMarkers({ pin, onPinMove, userPosition, ...content }: MapContent): ReactNode {
   return (
-    <TitlesMarkers value={useIsScreenReaderOn()}>
+    <TitlesMarkers value={useAccessibility("screenReader")}>
       {userPosition && (
         <PictureMarker
           lat={userPosition.lat}

@@ -29,6 +29,8 @@ function createMap(container: HTMLElement, props: MapCanvasProps): MapLibre | nu
       zoom: props.destination.zoom - ZOOM_OFFSET,
       maxZoom: MAX_ZOOM - ZOOM_OFFSET,
       interactive: !props.isStill,
+      // It would shrink while its screen is out of view, and then misplace a move.
+      trackResize: false,
       attributionControl: false,
       dragRotate: false,
       touchPitch: false,
@@ -47,7 +49,7 @@ function createMap(container: HTMLElement, props: MapCanvasProps): MapLibre | nu
 
 /** Keeps a MapLibre map in a container, with its camera following the props. */
 export function useMapLibre(props: MapCanvasProps): HostedMap {
-  const { destination, padding, isStill, onCameraChange } = props;
+  const { destination, size, padding, isStill, onCameraChange } = props;
   const [container, attach] = useState<HTMLDivElement | null>(null);
   const [map, setMap] = useState<MapLibre | null>();
   const reached = useRef(destination);
@@ -59,6 +61,8 @@ export function useMapLibre(props: MapCanvasProps): HostedMap {
     return () => opened?.remove();
   });
   useEffect(() => (container ? open(container) : undefined), [container, open]);
+
+  useEffect(() => void map?.resize(), [map, size]);
 
   useEffect(() => {
     if (!map) return;
@@ -76,7 +80,7 @@ export function useMapLibre(props: MapCanvasProps): HostedMap {
     // Listening starts after the move does, since that ends the one before it half way.
     if (!map.isMoving()) rest();
     return map.on("moveend", rest).unsubscribe;
-  }, [map, destination, padding, isStill, onCameraChange]);
+  }, [map, destination, size, padding, isStill, onCameraChange]);
 
   const isOffline = useIsOffline();
   const hasMissedTiles = useRef(false);

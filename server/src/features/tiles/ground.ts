@@ -3,8 +3,8 @@ import type { Bbox } from "@/core/geo";
 import type { Region } from "../../routing/Region";
 import { isClosed, joinPieces, landRings } from "./coast";
 import { bboxOfTile, widenedTo, type TileAddress } from "./tileAddress";
-import { areaShape, encodeTile, extentOf, ringAround, TILE_MARGIN, type Shape } from "./tileShapes";
-import { worldOutlineIn } from "./worldOutline";
+import { areaShape, extentOf, ringAround, TILE_MARGIN, type Shape } from "./tileShapes";
+import { hasLandIn, worldOutlineIn } from "./worldOutline";
 
 const MIN_COAST_ZOOM = 8;
 /** Beyond this, the world outline's errors fill the screen. */
@@ -44,18 +44,20 @@ export function groundOf(
   tile: TileAddress,
   hasStreets: boolean,
 ): Shape[] {
-  const district = widenedTo(MAX_OUTLINE_ZOOM, tile);
-  const surroundings = bboxOfTile(district, 1 / 4);
+  const surroundings = bboxOfTile(widenedTo(MAX_OUTLINE_ZOOM, tile), 1 / 4);
   const coastal =
     tile.z < MIN_COAST_ZOOM
       ? []
       : regions.filter((region) => coastlinesIn(region, surroundings).length > 0);
-  const outline = worldOutlineIn(surroundings, tile.z);
 
   // With no true coast to go by, plain land is better than a tree that stands in the sea.
   const isGuesswork = tile.z > MAX_OUTLINE_ZOOM && coastal.length === 0;
-  if (isGuesswork && (hasStreets || encodeTile(district, outline).length > 0)) return [];
+  if (isGuesswork && (hasStreets || hasLandIn(surroundings))) return [];
 
-  const ocean = areaShape("ocean", [ringAround(bboxOfTile(tile, TILE_MARGIN))]);
-  return [ocean, ...outline, ...coastal.flatMap(shoreOf)];
+  const bbox = bboxOfTile(tile, TILE_MARGIN);
+  return [
+    areaShape("ocean", [ringAround(bbox)]),
+    ...worldOutlineIn(bbox, tile.z),
+    ...coastal.flatMap(shoreOf),
+  ];
 }

@@ -2,8 +2,9 @@ import { createRequire } from "node:module";
 import type { MultiPolygon, Polygon, Position } from "geojson";
 import { feature, mesh } from "topojson-client";
 import type { GeometryCollection, Topology } from "topojson-specification";
-import type { Bbox } from "@/core/geo";
-import { areaShape, extentOf, heartOf, labelShape, type Shape } from "./tileShapes";
+import { bboxContains, type Bbox } from "@/core/geo";
+import { ringContains } from "../../routing/scenery/rings";
+import { areaShape, extentOf, heartOf, labelShape, ringAround, type Shape } from "./tileShapes";
 
 type Atlas = Topology<{
   land: GeometryCollection;
@@ -93,4 +94,16 @@ export function worldOutlineIn([west, south, east, north]: Bbox, zoom: number): 
   return (parts ??= readAtlas())
     .filter(({ extent, zooms }) => zoom >= zooms[0] && zoom <= zooms[1] && touches(extent))
     .map(({ shape }) => shape);
+}
+
+export function hasLandIn(bbox: Bbox): boolean {
+  const rings = worldOutlineIn(bbox, Infinity).flatMap(
+    ({ geometry }) => (geometry as Polygon).coordinates,
+  );
+  const isAshore = ([lng, lat]: Position): boolean =>
+    rings.filter((ring) => ringContains(ring.flat(), lng, lat)).length % 2 === 1;
+  return (
+    rings.some((ring) => ring.some(([lng, lat]) => bboxContains(bbox, { lat, lng }))) ||
+    ringAround(bbox).some(isAshore)
+  );
 }

@@ -1,0 +1,30 @@
+import { beforeEach, expect, test } from "vitest";
+import { offsetBy } from "@/core/geo";
+import { MONTHS } from "@/core/seasons";
+import {
+  clearFilters,
+  clearFiltersHiding,
+  countFilters,
+  setFilters,
+  useMapFilters,
+} from "@/lib/map/mapFilters";
+import { LINZ, newSpot } from "@/test/support/factories";
+
+const ALL_ON = { types: ["plum", "fig"], isInSeason: true, minRating: 4, radiusM: 1000 };
+const unrated = (fields) => ({ ...newSpot(fields), ratingSum: 0, ratingCount: 0 });
+
+beforeEach(clearFilters);
+
+test("filters start off, and any number of types counts as one", () => {
+  expect(countFilters(useMapFilters.getInitialState())).toBe(0);
+  expect(countFilters(ALL_ON)).toBe(4);
+});
+
+test("a new spot clears only the filters that would hide it", () => {
+  setFilters(ALL_ON);
+  clearFiltersHiding(unrated({ snackType: "plum", seasonMonths: MONTHS }), LINZ);
+  expect(useMapFilters.getState()).toEqual({ ...ALL_ON, minRating: undefined });
+
+  clearFiltersHiding(unrated({ snackType: "apple", seasonMonths: [] }), offsetBy(LINZ, 1500, 0));
+  expect(countFilters(useMapFilters.getState())).toBe(0);
+});
