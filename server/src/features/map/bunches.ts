@@ -10,6 +10,9 @@ export interface Bunch {
   bounds: Bbox;
 }
 
+/** The world's width on the screen at zoom 0. */
+export const WORLD_POINTS = 256;
+
 /** The map gathers spots by squares this wide on the screen. */
 export const SQUARE_POINTS = 64;
 
@@ -19,7 +22,7 @@ export const OVERLAP_POINTS = 42;
 /** A bunch's fate depends on nothing beyond three overlaps, so with this margin panning never changes it. */
 export const MARGIN_SQUARES = Math.ceil((3 * OVERLAP_POINTS) / SQUARE_POINTS);
 
-export function joinBunches(a: Bunch, b: Bunch): Bunch {
+function joinBunches(a: Bunch, b: Bunch): Bunch {
   return {
     count: a.count + b.count,
     sumX: a.sumX + b.sumX,
@@ -53,8 +56,9 @@ export function gather(parts: Bunch[], level: number, view: Bbox): Bunch[] {
 
   const bySquare = new Map<number, Bunch>();
   for (const part of parts) {
-    const indexOf = (sum: number): number => Math.floor(sum / part.count / side);
-    addTo(bySquare, indexOf(part.sumY) * across + indexOf(part.sumX), part);
+    const column = Math.floor(part.sumX / part.count / side);
+    const row = Math.floor(part.sumY / part.count / side);
+    addTo(bySquare, row * across + column, part);
   }
 
   const leaders = new Map<number, number>();

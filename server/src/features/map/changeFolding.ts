@@ -7,8 +7,8 @@ import {
   THINNED_SPOTS,
   underEachMonth,
 } from "./crowdedSquares";
-import { BOTTOM_LEVEL, TOP_LEVEL } from "./squares";
-import { halfRangeAt, isTallied, keyArray, squareAround } from "./squareSql";
+import { BOTTOM_LEVEL, halfRangeAt, TOP_LEVEL } from "./squares";
+import { isTallied, keyArray, squareAround } from "./squareSql";
 
 const HALF_RANGES = Array.from({ length: BOTTOM_LEVEL - TOP_LEVEL + 1 }, (_, depth) =>
   halfRangeAt(TOP_LEVEL + depth),

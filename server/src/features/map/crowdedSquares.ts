@@ -2,9 +2,8 @@ import { sql, type SQL } from "drizzle-orm";
 import { queryRows, type Tx } from "../../db/database";
 import { mapChanges, mapSquares, mapTallies } from "../../db/tables/mapCounts";
 import { spots } from "../../db/tables/spots";
-import { BOTTOM_LEVEL } from "./squares";
+import { BOTTOM_LEVEL, halfRangeAt } from "./squares";
 import {
-  halfRangeAt,
   halfRangeOf,
   isInSquare,
   isTallied,

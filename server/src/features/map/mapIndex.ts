@@ -1,14 +1,15 @@
 import type { Db } from "../../db/database";
-import { areaCoverer, type CoverArea } from "./areaCover";
+import { crowdChartOf, type CrowdChart } from "./crowdChart";
 import { rangeScans, type RangeScans } from "./rangeScans";
 import { squareCounter, type CountSquares } from "./squareCounts";
 
 /** The prepared reads from which the map and Nearby are made. */
 export interface MapIndex extends RangeScans {
+  crowdChart: CrowdChart;
   countSquares: CountSquares;
-  coverArea: CoverArea;
 }
 
 export function openMapIndex(db: Db): MapIndex {
-  return { countSquares: squareCounter(db), coverArea: areaCoverer(db), ...rangeScans(db) };
+  const crowdChart = crowdChartOf(db);
+  return { crowdChart, countSquares: squareCounter(db, crowdChart), ...rangeScans(db) };
 }

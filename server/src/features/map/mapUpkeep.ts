@@ -7,7 +7,7 @@ import { mapChanges, mapSquares, mapTallies } from "../../db/tables/mapCounts";
 import { spots } from "../../db/tables/spots";
 import { foldChanges } from "./changeFolding";
 import { tallyCrowdedSquares } from "./crowdedSquares";
-import { squareId, TOP_SQUARES } from "./squares";
+import { TOP_SQUARES } from "./squares";
 
 export const FOLD_EVERY_MS = 5 * SECOND_MS;
 
@@ -35,7 +35,10 @@ export async function foldMapChanges(db: Db): Promise<void> {
 
 async function countAfresh(tx: Tx): Promise<void> {
   for (const table of [mapChanges, mapSquares, mapTallies]) await tx.delete(table);
-  await tallyCrowdedSquares(tx, TOP_SQUARES.map(squareId));
+  await tallyCrowdedSquares(
+    tx,
+    TOP_SQUARES.map(({ id }) => id),
+  );
 }
 
 /**

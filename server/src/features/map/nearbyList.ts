@@ -6,6 +6,7 @@ import { bboxAround } from "@/core/geo";
 import type { Db } from "../../db/database";
 import { readCursor, toPage } from "../../db/paging";
 import { findSpots } from "../spots/spotReads";
+import { countInArea } from "./areaCounts";
 import { totalCount } from "./bunches";
 import type { MapIndex } from "./mapIndex";
 import { findNearestSquares, type NearbySearch } from "./nearestSquares";
@@ -36,7 +37,7 @@ async function countAll(index: MapIndex, search: NearbySearch): Promise<number> 
   const box =
     search.radiusM === undefined ? search.bbox : bboxAround(search.origin, search.radiusM);
   const around = box ? squaresOver(box, finestLevelFor(box, 9), 1) : TOP_SQUARES;
-  return totalCount(await index.countSquares(search, await index.coverArea(search, around)));
+  return totalCount(await countInArea(index, search, around));
 }
 
 export async function listNearby(

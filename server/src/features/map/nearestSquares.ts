@@ -3,7 +3,7 @@ import { greatestDistanceM, leastDistanceM } from "./boxes";
 import type { MapIndex } from "./mapIndex";
 import { areaHolds, areaTouches, type SpotSearch } from "./spotSearch";
 import type { SquareCount } from "./squareCounts";
-import { BOTTOM_LEVEL, boundsOf, quartersOf, TOP_LEVEL, WORLD, type Square } from "./squares";
+import { BOTTOM_LEVEL, boundsOf, quartersOf, TOP_SQUARES, type Square } from "./squares";
 
 export type NearbySearch = SpotSearch & { origin: LatLng };
 
@@ -19,8 +19,8 @@ type CountedCandidate = SquareCount<Candidate>;
 /** Scanning a square of this many spots costs about as much as counting its quarters. */
 const SCANNED_CROWD = 1000;
 
-/** The levels by which one round descends, shared among the squares that it splits. */
-const LEVELS_PER_ROUND = 18;
+/** A square is near when the gap to it is under this share of its own depth. */
+const NEAR_SHARE = 0.1;
 
 /** A distance within which the squares surely hold `wanted` spots. */
 function sureReachM(counted: CountedCandidate[], wanted: number): number {
@@ -42,6 +42,7 @@ export async function findNearestSquares(
   afterM: number,
   wanted: number,
 ): Promise<{ squares: Square[]; reachM: number }> {
+  const crowds = await index.crowdChart.read();
   let reachM = Infinity;
 
   const toCandidates = (square: Square): Candidate[] => {
@@ -51,33 +52,31 @@ export async function findNearestSquares(
     const greatestM = greatestDistanceM(search.origin, bounds);
     if (greatestM < afterM) return [];
     const isWhollyWanted = leastM > afterM && areaHolds(search, bounds);
-    return [{ ...square, leastM, greatestM, isWhollyWanted }];
+    const { level, column, row, id } = square;
+    return [{ level, column, row, id, leastM, greatestM, isWhollyWanted }];
   };
 
-  /** Quarters a square, then its nearest quarter, and so on. */
-  const split = (square: Square, levels: number): Candidate[] =>
-    quartersOf(square)
-      .flatMap(toCandidates)
-      .sort((a, b) => a.leastM - b.leastM)
-      .flatMap((quarter, place) =>
-        quarter.level < TOP_LEVEL || (place === 0 && levels > 1 && quarter.level < BOTTOM_LEVEL)
-          ? split(quarter, place === 0 ? levels - 1 : 1)
-          : quarter,
-      );
+  const isSlowToScan = ({ id, level }: Square): boolean =>
+    search.groupId === undefined && level < BOTTOM_LEVEL && (crowds.get(id) ?? 0) > SCANNED_CROWD;
 
-  const isSlowToScan = ({ square, crowd }: CountedCandidate): boolean =>
-    crowd > SCANNED_CROWD && square.level < BOTTOM_LEVEL;
+  const split = (square: Square): Candidate[] => quartersOf(square).flatMap(toCandidates);
+
+  /** A near square is all but sure to be in reach, so it is split without waiting for its count. */
+  const splitNearest = (square: Candidate): Candidate[] =>
+    isSlowToScan(square) && square.leastM - afterM < NEAR_SHARE * (square.greatestM - square.leastM)
+      ? split(square).flatMap(splitNearest)
+      : [square];
 
   let quick: CountedCandidate[] = [];
-  let slow = [WORLD];
-  while (slow.length > 0) {
-    const levels = Math.floor(LEVELS_PER_ROUND / slow.length);
-    const parts = slow.flatMap((square) => split(square, levels));
-    const counted = [...quick, ...(await index.countSquares(search, parts))];
+  let uncounted = TOP_SQUARES.flatMap(toCandidates).flatMap(splitNearest);
+  while (uncounted.length > 0) {
+    const counted = [...quick, ...(await index.countSquares(search, uncounted, []))];
     reachM = Math.min(reachM, sureReachM(counted, wanted));
     const inReach = counted.filter(({ square }) => square.leastM <= reachM);
-    quick = inReach.filter((candidate) => !isSlowToScan(candidate));
-    slow = inReach.filter(isSlowToScan).map(({ square }) => square);
+    quick = inReach.filter(({ square }) => !isSlowToScan(square));
+    uncounted = inReach
+      .flatMap(({ square }) => (isSlowToScan(square) ? split(square) : []))
+      .flatMap((quarter) => (isSlowToScan(quarter) ? split(quarter) : quarter));
   }
   return { squares: quick.map(({ square }) => square), reachM };
 }

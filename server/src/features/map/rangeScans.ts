@@ -1,4 +1,4 @@
-import { sql } from "drizzle-orm";
+import { sql, type SQL } from "drizzle-orm";
 import type { MapSpot } from "@/core/api/map";
 import type { Db } from "../../db/database";
 import {
@@ -8,9 +8,10 @@ import {
   fromPersonalSpots,
   given,
   isInArea,
-  searchValues,
   unionAll,
+  type SearchShape,
 } from "./searchSql";
+import { searchStatement } from "./searchStatement";
 import type { SpotSearch } from "./spotSearch";
 import type { KeyRange } from "./squares";
 
@@ -26,47 +27,42 @@ export interface RangeScans {
   listNearest(search: SpotSearch, ranges: KeyRange[], after: Rank, limit: number): Promise<Rank[]>;
 }
 
-// Visibility is not in the index of listed spots, and follows from being there.
-const foundSpots = sql`(${unionAll([
-  sql`select listed.* from ${askedRanges}, lateral (
-    select id, lat, lng, snack_type, 'public'::visibility ${fromListedSpots} and ${isInArea} offset 0
-  ) listed`,
-  ...fromPersonalSpots.map((from) => sql`select id, lat, lng, snack_type, visibility ${from}`),
-])}) found`;
+function foundSpots(shape: SearchShape): SQL {
+  // Visibility is not in the index of listed spots, and follows from being there.
+  const listed = sql`select listed.* from ${askedRanges}, lateral (
+    select id, lat, lng, snack_type as "snackType", 'public'::visibility
+    ${fromListedSpots(shape)} and ${isInArea(shape)} offset 0
+  ) listed`;
+  const personal = fromPersonalSpots(shape).map(
+    (fromSpots) => sql`select id, lat, lng, snack_type, visibility ${fromSpots}`,
+  );
+  return sql`${unionAll([listed, ...personal])} found`;
+}
+
+function inOrder(ranges: KeyRange[]): KeyRange[] {
+  return ranges.toSorted((a, b) => a[0] - b[0]);
+}
 
 export function rangeScans(db: Db): RangeScans {
-  const markers = db
-    .select({
-      id: sql<string>`id`,
-      lat: sql<number>`lat`,
-      lng: sql<number>`lng`,
-      snackType: sql<MapSpot["snackType"]>`snack_type`,
-      visibility: sql<MapSpot["visibility"]>`visibility`,
-    })
-    .from(foundSpots)
-    .prepare("list_markers");
-
-  // A limit that the planner cannot see keeps it from planning afresh for each one.
-  const nearest = db
-    .select({ distanceM: sql<number>`distance_m`, id: sql<string>`id` })
-    .from(
-      sql`(select * from (select ${distanceFromOrigin} as distance_m, id from ${foundSpots} offset 0) measured
-        where (distance_m, id) > (${given("distanceM", "float8")}, ${given("id", "uuid")})
-        order by distance_m, id limit (select ${given("limit", "int")})) nearest`,
-    )
-    .orderBy(sql`distance_m, id`)
-    .prepare("list_nearest");
-
-  const valuesFor = (search: SpotSearch, ranges: KeyRange[]): Record<string, unknown> =>
-    searchValues(
-      search,
-      ranges.toSorted((a, b) => a[0] - b[0]),
-    );
-
+  const markers = searchStatement<MapSpot>(
+    db,
+    "list_markers",
+    (shape) => sql`select json_agg(found) from ${foundSpots(shape)}`,
+  );
+  const nearest = searchStatement<Rank>(
+    db,
+    "list_nearest",
+    (shape) => sql`select json_agg(nearest order by "distanceM", id) from (
+      select * from (
+        select ${distanceFromOrigin} as "distanceM", id from ${foundSpots(shape)} offset 0
+      ) measured
+      where ("distanceM", id) > (${given("distanceM", "float8")}, ${given("id", "uuid")})
+      order by "distanceM", id limit ${given("limit", "int")}
+    ) nearest`,
+  );
   return {
-    listMarkers: async (search, ranges) =>
-      ranges.length === 0 ? [] : markers.execute(valuesFor(search, ranges)),
-    listNearest: async (search, ranges, after, limit) =>
-      ranges.length === 0 ? [] : nearest.execute({ ...valuesFor(search, ranges), ...after, limit }),
+    listMarkers: (search, ranges) => markers(search, inOrder(ranges)),
+    listNearest: (search, ranges, after, limit) =>
+      nearest(search, inOrder(ranges), { ...after, limit }),
   };
 }

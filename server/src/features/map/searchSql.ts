@@ -1,68 +1,38 @@
 import { sql, type SQL } from "drizzle-orm";
 import { EARTH_RADIUS_M } from "@/core/geo";
-import { toSeasonMask } from "@/core/seasons";
-import { RADIUS_SLACK_M } from "@/core/spotFilters";
 import { spots } from "../../db/tables/spots";
 import { sightGrounds } from "../../policy/spotSight";
-import type { SpotSearch } from "./spotSearch";
-import type { KeyRange } from "./squares";
 
-// A search as parts of prepared statements. Planning one costs more than running it, so each
-// statement serves every search, and a filter that is off is a null.
+/** All that a statement's text depends on. The rest of a search arrives as values. */
+export interface SearchShape {
+  hasViewer: boolean;
+  hasGroup: boolean;
+  hasFilters: boolean;
+  hasBox: boolean;
+  hasRadius: boolean;
+}
 
+/** A value that the planner cannot see, so that it plans once: planning costs more than running. */
 export function given(name: string, type: string): SQL {
-  return sql`${sql.placeholder(name)}::${sql.raw(type)}`;
+  return sql`((select ${sql.placeholder(name)}::${sql.raw(type)})::${sql.raw(type)})`;
 }
 
-/** The values for the parts below. `ranges` are in order and do not overlap. */
-export function searchValues(search: SpotSearch, ranges: KeyRange[]): Record<string, unknown> {
-  const [west, south, east, north] = search.bbox ?? [null, null, null, null];
-  return {
-    viewerId: search.viewerId,
-    groupId: search.groupId ?? null,
-    types: search.types?.length ? arrayText([...new Set(search.types)]) : null,
-    month: search.month ?? 0,
-    seasonMask: search.month ? toSeasonMask([search.month]) : 0,
-    minRating: search.minRating ?? 0,
-    lat: search.origin?.lat ?? null,
-    lng: search.origin?.lng ?? null,
-    radiusM: search.radiusM === undefined ? null : search.radiusM + RADIUS_SLACK_M,
-    west,
-    south,
-    east,
-    north,
-    edges: arrayText(ranges),
-    firstKey: ranges[0][0],
-    endKey: ranges[ranges.length - 1][1],
-  };
-}
-
-/** A flat SQL array of values that need no quoting. */
-export function arrayText(values: readonly unknown[]): string {
-  return `{${values.join()}}`;
-}
-
-const sight = sightGrounds(given("viewerId", "uuid"));
-const groupId = given("groupId", "uuid");
+const TRUE = sql`true`;
 const types = given("types", "snack_type[]");
-const edges = given("edges", "int8[]");
-const [lat, lng, radiusM, west, south, east, north] = [
-  "lat",
-  "lng",
-  "radiusM",
-  "west",
-  "south",
-  "east",
-  "north",
-].map((name) => given(name, "float8"));
-
-export const wantsListed = sql`${groupId} is null`;
+const [firstKeys, endKeys] = ["firstKeys", "endKeys"].map((name) => given(name, "int8[]"));
+const [lat, lng, radiusM] = ["lat", "lng", "radiusM"].map((name) => given(name, "float8"));
+const [west, south, east, north] = ["west", "south", "east", "north"].map((name) =>
+  given(name, "float8"),
+);
 
 export const passesTypeAndRating = sql`rating_band >= ${given("minRating", "int2")}
-  and (${types} is null or snack_type = any(${types}))`;
+  and coalesce(snack_type = any(${types}), true)`;
 
-export const passesFilters = sql`${passesTypeAndRating}
-  and season_mask & ${given("seasonMask", "int2")} = ${given("seasonMask", "int2")}`;
+/** As one opaque test, or the planner would expect almost no row to pass and sort them all. */
+export function passesFilters({ hasFilters }: SearchShape): SQL {
+  const isInSeason = sql`${given("seasonMask", "int2")} & ~season_mask = 0`;
+  return hasFilters ? sql`coalesce(${isInSeason} and ${passesTypeAndRating}, false)` : TRUE;
+}
 
 // The sum of `distanceM` in core/geo.ts. Counting from the south pole and the antimeridian rounds
 // away an angle such as 1e-200, whose square PostgreSQL would refuse as an underflow.
@@ -71,31 +41,38 @@ export const distanceFromOrigin = sql`${sql.raw(String(2 * EARTH_RADIUS_M))} * a
   + sin(radians(lat + 90)) * sin(radians(${lat} + 90))
     * sin(radians((lng + 180) - (${lng} + 180)) / 2) ^ 2)))`;
 
-export const isInArea = sql`((${west} is null or lat between ${south} and ${north} and case
-    when ${west} <= ${east} then lng between ${west} and ${east}
-    else lng >= ${west} or lng <= ${east} end)
-  and (${radiusM} is null or ${distanceFromOrigin} <= ${radiusM}))`;
+const isInBox = sql`lat between ${south} and ${north} and case when ${west} <= ${east}
+  then lng between ${west} and ${east} else lng >= ${west} or lng <= ${east} end`;
 
-/** A table of the ranges. A range's `edge` is the place of its first key among all their edges. */
-export const askedRanges = sql`(select edge, (${edges})[edge] as first_key, (${edges})[edge + 1] as end_key
-  from generate_series(1, cardinality(${edges}), 2) edge) asked`;
+export function isInArea({ hasBox, hasRadius }: SearchShape): SQL {
+  return sql`(${hasBox ? isInBox : TRUE} and ${hasRadius ? sql`${distanceFromOrigin} <= ${radiusM}` : TRUE})`;
+}
 
-/** The `edge` of the range that holds a row's cell. It is even between two ranges. */
-export const edgeOfCell = sql`width_bucket(cell, ${edges})`;
+/** The place among the asked ranges, from 1, of the last that starts at or before a row's cell. */
+export const rangeOfCell = sql`width_bucket(cell, ${firstKeys})`;
 
 export const isInAnyRange = sql`cell >= ${given("firstKey", "int8")} and cell < ${given("endKey", "int8")}
-  and ${edgeOfCell} % 2 = 1`;
+  and cell < ${endKeys}[${rangeOfCell}]`;
 
-/** The public spots that pass the filters, in one row of `askedRanges`. */
-export const fromListedSpots = sql`from ${spots} where ${wantsListed} and ${sight.listed}
-  and cell >= asked.first_key and cell < asked.end_key and ${passesFilters}`;
+export const askedRanges = sql`unnest(${firstKeys}, ${endKeys}) with ordinality asked (first_key, end_key, place)`;
+
+const viewerId = given("viewerId", "uuid");
+
+/** The public spots that pass the filters in one row of `askedRanges`. */
+export function fromListedSpots(shape: SearchShape): SQL {
+  return sql`from ${spots} where ${shape.hasGroup ? sql`false` : sightGrounds(viewerId).listed}
+    and cell >= asked.first_key and cell < asked.end_key and ${passesFilters(shape)}`;
+}
 
 /** The other spots of the search. A viewer has few, so all ranges share one scan for each ground. */
-export const fromPersonalSpots = sight.personal.map(
-  (ground) => sql`from ${spots} where ${ground} and ${isInAnyRange} and ${passesFilters}
-    and (${groupId} is null or group_id = ${groupId}) and ${isInArea}`,
-);
+export function fromPersonalSpots(shape: SearchShape): SQL[] {
+  const isOfGroup = shape.hasGroup ? sql`group_id = ${given("groupId", "uuid")}` : TRUE;
+  return sightGrounds(shape.hasViewer ? viewerId : null).personal.map(
+    (ground) => sql`from ${spots} where ${ground} and ${isOfGroup} and ${isInAnyRange}
+      and ${passesFilters(shape)} and ${isInArea(shape)}`,
+  );
+}
 
 export function unionAll(selects: SQL[]): SQL {
-  return sql.join(selects, sql` union all `);
+  return sql`(${sql.join(selects, sql` union all `)})`;
 }

@@ -1,121 +1,89 @@
-import { sql } from "drizzle-orm";
-import type { Bbox } from "@/core/geo";
 import type { Db } from "../../db/database";
-import { mapChanges, mapSquares, mapTallies } from "../../db/tables/mapCounts";
-import { joinBunches, type Bunch } from "./bunches";
-import {
-  arrayText,
-  askedRanges,
-  edgeOfCell,
-  fromListedSpots,
-  fromPersonalSpots,
-  given,
-  isInAnyRange,
-  isInArea,
-  passesFilters,
-  passesTypeAndRating,
-  searchValues,
-  unionAll,
-  wantsListed,
-} from "./searchSql";
+import type { Bunch } from "./bunches";
+import type { CrowdChart } from "./crowdChart";
+import { arrayText, searchStatement } from "./searchStatement";
 import type { SpotSearch } from "./spotSearch";
-import { boundsOf, keyRange, type Square } from "./squares";
-
-export interface AskedSquare extends Square {
-  /** The area's edge may run through it, so each of its spots is tested. */
-  isOnRim?: boolean;
-}
+import { boundsOf, halfRangeAt, keyRange, type KeyRange, type Square } from "./squares";
+import { READINGS, selectSquareSums, type SquareSums } from "./squareSumsSql";
 
 export interface SquareCount<Asked> extends Bunch {
   square: Asked;
-  /** About how many spots a scan of the square would pass, or 0 if it is not crowded. */
-  crowd: number;
 }
 
-/** Counts a search's spots in squares that do not overlap, and leaves out the empty ones. */
-export type CountSquares = <Asked extends AskedSquare>(
+/**
+ * Counts a search's spots in squares that do not overlap, and leaves out the empty ones. Only in
+ * those `onRim` are public spots tested against the search's area.
+ */
+export type CountSquares = <Asked extends Square>(
   search: SpotSearch,
-  squares: Asked[],
+  whole: Asked[],
+  onRim: Asked[],
 ) => Promise<SquareCount<Asked>[]>;
 
-const isFiltered = given("isFiltered", "bool");
-const isOnRim = sql`(${given("rims", "bool[]")})[(edge + 1) / 2]`;
+/** Squares of one size whose keys follow on, and which are read the same way. */
+interface Run {
+  range: KeyRange;
+  level: number;
+  reading: number;
+}
 
-const spotSums = sql`count(*)::int, sum(x)::float8, sum(y)::float8, min(lng), min(lat), max(lng), max(lat)`;
-const noBounds = sql`null::float8, null::float8, null::float8, null::float8`;
-
-// The limit keeps the planner from joining the whole of map_squares.
-const listedSums = sql`select edge, tallied.count, sums.* from ${askedRanges}
-  left join lateral (
-    select * from ${mapSquares}
-    where id = (first_key + end_key) / 2 and ${wantsListed} and not ${isOnRim} limit 1
-  ) tallied on true
-  cross join lateral (
-    select tallied.count, tallied.sum_x, tallied.sum_y, ${noBounds}
-    where tallied.id is not null and not ${isFiltered}
-    union all
-    select coalesce(sum(count), 0)::int, coalesce(sum(sum_x), 0), coalesce(sum(sum_y), 0), ${noBounds}
-    from ${mapTallies}
-    where square_id = tallied.id and month = ${given("month", "int2")} and ${passesTypeAndRating}
-    having tallied.id is not null and ${isFiltered}
-    union all
-    select ${spotSums} ${fromListedSpots} and tallied.id is null and (not ${isOnRim} or ${isInArea})
-    having count(*) > 0
-  ) sums`;
-
-const unfoldedSums = sql`select ${edgeOfCell}, null, sum(sign)::int,
-    sum(sign * x)::float8, sum(sign * y)::float8, ${noBounds}
-  from ${mapChanges} where ${isInAnyRange} and ${passesFilters} group by 1`;
-
-const personalSums = fromPersonalSpots.map(
-  (fromSpots) => sql`select ${edgeOfCell}, null, ${spotSums} ${fromSpots} group by 1`,
-);
-
-/** One statement reads tallies, unfolded changes and spots, so a write or a fold never falls between them. */
-export function squareCounter(db: Db): CountSquares {
-  const statement = db
-    .select({
-      edge: sql<number>`edge`,
-      crowd: sql<number | null>`crowd`,
-      count: sql<number>`count`,
-      sumX: sql<number>`sum_x`,
-      sumY: sql<number>`sum_y`,
-      west: sql<number | null>`west`,
-      south: sql<number>`south`,
-      east: sql<number>`east`,
-      north: sql<number>`north`,
-    })
-    .from(
-      sql`(${unionAll([listedSums, unfoldedSums, ...personalSums])})
-        sums (edge, crowd, count, sum_x, sum_y, west, south, east, north)`,
-    )
-    .prepare("count_squares");
-
-  return async <Asked extends AskedSquare>(search: SpotSearch, squares: Asked[]) => {
-    if (squares.length === 0) return [];
-    const asked = squares
-      .map((square) => ({ square, range: keyRange(square) }))
-      .sort((a, b) => a.range[0] - b.range[0]);
-    const rows = await statement.execute({
-      ...searchValues(
-        search,
-        asked.map(({ range }) => range),
-      ),
-      isFiltered: Boolean(search.types?.length || search.month || search.minRating),
-      rims: arrayText(asked.map(({ square }) => (square.isOnRim ? "t" : "f"))),
-    });
-
-    const talliedEdges = new Set(rows.filter((row) => row.crowd !== null).map((row) => row.edge));
-    const counts = new Map<number, SquareCount<Asked>>();
-    for (const { edge, crowd, count, sumX, sumY, west, south, east, north } of rows) {
-      // Where the spots themselves were counted, their changes are already in.
-      if (west === null && !talliedEdges.has(edge)) continue;
-      const { square } = asked[(edge - 1) / 2];
-      const bounds: Bbox = west === null ? boundsOf(square) : [west, south, east, north];
-      const known = counts.get(edge);
-      const counted = { square, crowd: crowd ?? known?.crowd ?? 0, count, sumX, sumY, bounds };
-      counts.set(edge, known ? { ...counted, ...joinBunches(known, counted) } : counted);
+function toRuns(inOrder: { square: Square; reading: number }[]): Run[] {
+  const runs: Run[] = [];
+  for (const { square, reading } of inOrder) {
+    const range = keyRange(square);
+    const last = runs.at(-1);
+    if (last?.range[1] === range[0] && last.level === square.level && last.reading === reading) {
+      last.range[1] = range[1];
+    } else {
+      runs.push({ range, level: square.level, reading });
     }
-    return [...counts.values()].filter(({ count }) => count > 0);
+  }
+  return runs;
+}
+
+export function squareCounter(db: Db, crowdChart: CrowdChart): CountSquares {
+  const readSums = searchStatement<SquareSums>(db, "sum_squares", selectSquareSums);
+
+  const countSquares: CountSquares = async (search, whole, onRim) => {
+    const crowds = await crowdChart.read();
+    const readingOf = ({ id }: Square): number =>
+      search.groupId === undefined && crowds.has(id) ? READINGS.tally : READINGS.scan;
+    const asked = [
+      ...whole.map((square) => ({ square, reading: readingOf(square) })),
+      ...onRim.map((square) => ({ square, reading: READINGS.rim })),
+    ].sort((a, b) => a.square.id - b.square.id);
+    const tallied = asked.filter(({ reading }) => reading === READINGS.tally);
+    const runs = toRuns(asked);
+
+    const rows = await readSums(
+      search,
+      runs.map(({ range }) => range),
+      {
+        halfRanges: arrayText(runs.map(({ level }) => halfRangeAt(level))),
+        readings: arrayText(runs.map(({ reading }) => reading)),
+        talliedIds: arrayText(tallied.map(({ square }) => square.id)),
+      },
+    );
+    if (rows.filter(([, talliesFound]) => talliesFound).length < tallied.length) {
+      // A square has thinned out and lost its tally since the chart was read.
+      crowdChart.forget();
+      return countSquares(search, whole, onRim);
+    }
+
+    let place = 0;
+    return rows
+      .filter(([, , count]) => count > 0)
+      .map(([id, talliesFound, count, sumX, sumY, ...scannedBounds]) => {
+        while (asked[place].square.id < id) place++;
+        const { square } = asked[place];
+        return {
+          count,
+          sumX,
+          sumY,
+          bounds: talliesFound ? boundsOf(square) : scannedBounds,
+          square,
+        };
+      });
   };
+  return countSquares;
 }

@@ -1,19 +1,12 @@
 import { sql, type SQL } from "drizzle-orm";
 import { mapSquares } from "../../db/tables/mapCounts";
-import { sideAt } from "./squares";
 
-// The arithmetic of `squareId` in squares.ts, for the database.
-
-/** Half the number of keys in a square of this level. */
-export function halfRangeAt(level: number): number {
-  return sideAt(level) ** 2 / 2;
-}
+// The arithmetic of a square's id (see squares.ts), for the database.
 
 export function halfRangeOf(squareId: SQL): SQL {
   return sql`(${squareId} & -${squareId})`;
 }
 
-/** Also true of the id of any square within, since that is one of its keys. */
 export function isInSquare(key: SQL, squareId: SQL): SQL {
   const half = halfRangeOf(squareId);
   return sql`(${key} >= ${squareId} - ${half} and ${key} < ${squareId} + ${half})`;

@@ -8,6 +8,8 @@ export interface Square {
   level: number;
   column: number;
   row: number;
+  /** The key in the middle of its range. The lowest set bit is half the range, so it tells the size too. */
+  id: number;
 }
 
 /** The `cell` keys from `first` up to but not including `end`. */
@@ -17,34 +19,31 @@ export type KeyRange = [first: number, end: number];
 export const TOP_LEVEL = 2;
 export const BOTTOM_LEVEL = 22;
 
-export const WORLD: Square = { level: 0, column: 0, row: 0 };
-
 /** A square's side, in steps of a spot's `x` and `y`. */
 export function sideAt(level: number): number {
   return 1 << (GRID_BITS - level);
 }
 
-export function keyRange({ level, column, row }: Square): KeyRange {
-  const keyCount = sideAt(level) * sideAt(level);
-  const first = mortonKey(column, row) * keyCount;
-  return [first, first + keyCount];
+/** Half the number of keys in a square. */
+export function halfRangeAt(level: number): number {
+  return (sideAt(level) * sideAt(level)) / 2;
 }
 
-/** The key in the middle of a square's range. Its lowest set bit is half the range, so it tells the size too. */
-export function squareId(square: Square): number {
-  const [first, end] = keyRange(square);
-  return (first + end) / 2;
+function squareAt(level: number, column: number, row: number): Square {
+  return { level, column, row, id: (2 * mortonKey(column, row) + 1) * halfRangeAt(level) };
+}
+
+export function keyRange({ level, id }: Square): KeyRange {
+  return [id - halfRangeAt(level), id + halfRangeAt(level)];
 }
 
 export function quartersOf({ level, column, row }: Square): Square[] {
-  return [0, 1, 2, 3].map((quarter) => ({
-    level: level + 1,
-    column: 2 * column + (quarter & 1),
-    row: 2 * row + (quarter >> 1),
-  }));
+  return [0, 1, 2, 3].map((quarter) =>
+    squareAt(level + 1, 2 * column + (quarter & 1), 2 * row + (quarter >> 1)),
+  );
 }
 
-export const TOP_SQUARES = quartersOf(WORLD).flatMap(quartersOf);
+export const TOP_SQUARES = quartersOf(squareAt(0, 0, 0)).flatMap(quartersOf);
 
 // Rounding in the projection can put a spot this far beyond its square.
 const EDGE_SLACK_DEGREES = 1e-9;
@@ -80,7 +79,7 @@ export function squaresOver(
   const squares: Square[] = [];
   for (let row = Math.max(0, indexOf(northWest.y) - margin); row <= lastRow; row++) {
     for (let step = 0; step < columnCount; step++) {
-      squares.push({ level, column: (firstColumn + step + across) % across, row });
+      squares.push(squareAt(level, (firstColumn + step + across) % across, row));
     }
   }
   return squares;

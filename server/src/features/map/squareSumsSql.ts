@@ -1,0 +1,86 @@
+import { sql, type SQL } from "drizzle-orm";
+import { mapChanges, mapSquares, mapTallies } from "../../db/tables/mapCounts";
+import {
+  askedRanges,
+  fromListedSpots,
+  fromPersonalSpots,
+  given,
+  isInAnyRange,
+  isInArea,
+  passesFilters,
+  passesTypeAndRating,
+  rangeOfCell,
+  unionAll,
+  type SearchShape,
+} from "./searchSql";
+import { squareAround } from "./squareSql";
+
+/** How the public spots of a range are counted. On the area's rim, each is also tested against it. */
+export const READINGS = { tally: 0, scan: 1, rim: 2 } as const;
+
+/** The bounds leave out what a tally counted. */
+export type SquareSums = [
+  id: number,
+  talliesFound: number,
+  count: number,
+  sumX: number,
+  sumY: number,
+  west: number,
+  south: number,
+  east: number,
+  north: number,
+];
+
+const halfRanges = given("halfRanges", "int8[]");
+const squareOfCell = squareAround(sql`cell`, sql`${halfRanges}[${rangeOfCell}]`);
+const noBounds = sql`null::float8, null::float8, null::float8, null::float8`;
+
+function isReadBy(reading: keyof typeof READINGS, place: SQL): SQL {
+  return sql`(${given("readings", "int[]")}[${place}] = ${sql.raw(String(READINGS[reading]))})`;
+}
+
+function scannedSums(shape: SearchShape): SQL {
+  // Each `offset 0` keeps its subquery apart, so that a range is one scan and its values are read once.
+  const listed = sql`select listed.* from (
+      select *, -2 * ${halfRanges}[place] as key_mask, ${halfRanges}[place] as half_range,
+        ${isReadBy("scan", sql`place`)} as is_inside
+      from ${askedRanges} where not ${isReadBy("tally", sql`place`)} offset 0
+    ) asked, lateral (
+      select cell & key_mask | half_range as id, x, y, lat, lng
+      ${fromListedSpots(shape)} and (is_inside or ${isInArea(shape)}) offset 0
+    ) listed`;
+  const personal = fromPersonalSpots(shape).map(
+    (fromSpots) => sql`select ${squareOfCell} as id, x, y, lat, lng ${fromSpots}`,
+  );
+  return unionAll(
+    [listed, ...personal].map(
+      (found) => sql`select id, 0, count(*)::float8, sum(x)::float8, sum(y)::float8,
+        min(lng), min(lat), max(lng), max(lat) from (${found}) found group by 1`,
+    ),
+  );
+}
+
+function talliedSums({ hasFilters }: SearchShape): SQL {
+  const sums = hasFilters
+    ? sql`select sum(count) as count, sum(sum_x) as sum_x, sum(sum_y) as sum_y from ${mapTallies}
+      where square_id = square.id and month = ${given("month", "int2")} and ${passesTypeAndRating}`
+    : sql`select count, sum_x, sum_y`;
+  return sql`select id, 1, sums.*, ${noBounds} from ${mapSquares} square, lateral (${sums}) sums
+    where id = any(${given("talliedIds", "int8[]")})`;
+}
+
+function unfoldedSums(shape: SearchShape): SQL {
+  return sql`select ${squareOfCell}, 0, sign, sign * x, sign * y, ${noBounds} from ${mapChanges}
+    where ${isInAnyRange} and ${isReadBy("tally", rangeOfCell)} and ${passesFilters(shape)}`;
+}
+
+/** One statement reads spots, tallies and unfolded changes, so no write or fold falls between them. */
+export function selectSquareSums(shape: SearchShape): SQL {
+  return sql`select to_json(array_agg(sums)) from (
+    select array[id, sum(tallies), coalesce(sum(count), 0), sum(sum_x), sum(sum_y),
+      min(west), min(south), max(east), max(north)] as sums
+    from ${unionAll([scannedSums(shape), talliedSums(shape), unfoldedSums(shape)])}
+      parts (id, tallies, count, sum_x, sum_y, west, south, east, north)
+    group by id order by id
+  ) squares`;
+}
