@@ -1,11 +1,8 @@
-import { useState } from "react";
 import { useWindowDimensions } from "react-native";
 
 const LOWEST_KEYBOARD = 150;
 
-/** A browser shows its keyboard only by making the page's visible part shorter. */
+/** A browser shows its keyboard only by making the page's visible part shorter than the page. */
 export function useIsKeyboardOpen(): boolean {
-  const { height } = useWindowDimensions();
-  const [firstHeight] = useState(height);
-  return height < firstHeight - LOWEST_KEYBOARD;
+  return useWindowDimensions().height < document.documentElement.clientHeight - LOWEST_KEYBOARD;
 }

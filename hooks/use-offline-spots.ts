@@ -39,7 +39,7 @@ export function useOfflineSpots(): ShownSpot[] {
 export function useKeepSpotsNear(centre: LatLng | null): void {
   // To about 100 m, so that a nudge of the map fetches nothing.
   const rounded = centre && `${centre.lat.toFixed(3)},${centre.lng.toFixed(3)}`;
-  const settled = useDebounced(rounded, VIEW_SETTLES_MS);
+  const settled = useDebounced(rounded, VIEW_SETTLES_MS) ?? rounded;
   const [lat, lng] = (settled ?? "0,0").split(",");
   const { data } = useApiQuery(
     mapApi.listNearby,

@@ -2,6 +2,7 @@ import { useState } from "react";
 import type { UseFormReturn } from "react-hook-form";
 import { MAX_PHOTOS } from "@/core/api/photos";
 import { newClientId } from "@/lib/clientId";
+import { showToast } from "@/lib/feedback/toast";
 import { pickPhotos, shrinkPhoto, type PhotoSource } from "@/lib/spotForm/photoPicking";
 import type { DraftPhoto, SpotDraft } from "@/lib/spotForm/spotDraft";
 
@@ -9,14 +10,12 @@ const UNREADABLE = "That file could not be opened as a picture.";
 
 export interface PhotoPicking {
   isShrinking: boolean;
-  problem: string | undefined;
   add: (source: PhotoSource) => void;
   remove: (id: string) => void;
 }
 
 export function usePhotoPicking(form: UseFormReturn<SpotDraft>): PhotoPicking {
   const [isShrinking, setIsShrinking] = useState(false);
-  const [problem, setProblem] = useState<string>();
   const photos = (): DraftPhoto[] => form.getValues("photos");
   const setPhotos = (next: DraftPhoto[]): void =>
     form.setValue("photos", next, { shouldDirty: true });
@@ -25,18 +24,14 @@ export function usePhotoPicking(form: UseFormReturn<SpotDraft>): PhotoPicking {
     const room = MAX_PHOTOS - photos().length;
     const picked = await pickPhotos(source, room);
     if (!picked)
-      return setProblem("Plumward may not use the camera. Allow it in the phone's settings.");
-    setProblem(
-      picked.length > room
-        ? `A spot has room for ${MAX_PHOTOS} photos, so the rest were left out.`
-        : undefined,
-    );
+      return showToast("Allow the camera in the phone's settings to take a photo.", "info");
+    if (picked.length > room) showToast(`A spot has room for ${MAX_PHOTOS} photos.`, "info");
     setIsShrinking(true);
     // One at a time: a full-size picture takes tens of megabytes once decoded.
     for (const asset of picked.slice(0, room)) {
       await shrinkPhoto(asset).then(
         (uri) => setPhotos([...photos(), { id: newClientId(), uri }]),
-        () => setProblem(UNREADABLE),
+        () => showToast(UNREADABLE, "danger"),
       );
     }
     setIsShrinking(false);
@@ -44,14 +39,10 @@ export function usePhotoPicking(form: UseFormReturn<SpotDraft>): PhotoPicking {
 
   return {
     isShrinking,
-    problem,
     add: (source) =>
       void add(source).catch(() =>
-        setProblem(source === "camera" ? "The camera isn't available." : UNREADABLE),
+        showToast(source === "camera" ? "The camera isn't available." : UNREADABLE, "danger"),
       ),
-    remove(id) {
-      setProblem(undefined);
-      setPhotos(photos().filter((photo) => photo.id !== id));
-    },
+    remove: (id) => setPhotos(photos().filter((photo) => photo.id !== id)),
   };
 }

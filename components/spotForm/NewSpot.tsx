@@ -1,5 +1,6 @@
 import { Redirect } from "expo-router";
 import { useState, type ReactNode } from "react";
+import { useKeepSpotsNear } from "@/hooks/use-offline-spots";
 import { usePinOrigin } from "@/hooks/use-pin-origin";
 import { draftAt } from "@/lib/spotForm/spotDraft";
 import { SpotForm } from "./SpotForm";
@@ -7,5 +8,7 @@ import { SpotForm } from "./SpotForm";
 export function NewSpot(): ReactNode {
   const origin = usePinOrigin();
   const [start] = useState(() => origin && draftAt(origin));
+  // So that the duplicate check still works if the signal goes while the form is being filled.
+  useKeepSpotsNear(origin ?? null);
   return start ? <SpotForm start={start} origin={origin} /> : <Redirect href="/" />;
 }

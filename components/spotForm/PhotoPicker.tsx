@@ -30,7 +30,6 @@ export function PhotoPicker({ form, picking }: PhotoPickerProps): ReactNode {
     <Field
       label="Photos"
       summary={photos.length > 0 ? `${photos.length} / ${MAX_PHOTOS}` : "Optional"}
-      error={picking.problem}
     >
       <Row gap={space.sm} wraps>
         {photos.map((photo, index) => (

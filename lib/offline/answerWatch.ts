@@ -6,6 +6,7 @@ import { spotsApi, type Spot } from "@/core/api/spots";
 import { bboxContains } from "@/core/geo";
 import { toApiError } from "../api/apiError";
 import { queryClient } from "../api/queryCache";
+import { isQueued } from "../outbox/outboxState";
 import { currentAccountId } from "../session/sessionStore";
 import { cachedSpots, keepSpots } from "./spotCache";
 import { forgetGroupSpots, forgetSpot, forgetSpotsThat } from "./spotForgetting";
@@ -17,7 +18,9 @@ function noteMap({ query }: AnyInput, { clusters, spots }: MapAnswer): void {
   );
   if (isFiltered || clusters.length > 0) return;
   const shownIds = new Set(spots.map(({ id }) => id));
-  forgetSpotsThat((spot) => bboxContains(bbox, spot) && !shownIds.has(spot.id));
+  forgetSpotsThat(
+    (spot) => bboxContains(bbox, spot) && !shownIds.has(spot.id) && !isQueued(spot.id),
+  );
 }
 
 function noteGroups(answer: Page<Group> | { pages: Page<Group>[] }): void {

@@ -3,6 +3,7 @@ import { spotsApi, type Spot } from "@/core/api/spots";
 import { queryClient, queryKeyOf } from "../api/queryCache";
 import { currentAccountId, onAccountChange } from "../session/sessionStore";
 import { createStoredState } from "../storage/storedState";
+import { mergeSpots } from "./shownSpots";
 
 export const CACHED_SPOT_COUNT = MAX_NEARBY_PAGE_SIZE;
 
@@ -40,13 +41,18 @@ export function keepSpots(spots: Spot[]): void {
   });
 }
 
-/** Shows a spot at once, and offline, as a write has just left it. */
-export function rememberSpot(spot: Spot): void {
+/** Adds spots as writes have just left them. Of two with one id, the later wins. */
+export function addToCache(written: Spot[]): void {
+  const ids = new Set(written.map(({ id }) => id));
+  keepSpots([...mergeSpots([], written), ...cachedSpots().filter(({ id }) => !ids.has(id))]);
+}
+
+/** Has a spot's own screen show it as a write has just left it, with no wait for a reload. */
+export function showWrittenSpot(spot: Spot): void {
   queryClient.setQueryData(
     queryKeyOf(currentAccountId(), spotsApi.getSpot, { params: { id: spot.id } }),
     spot,
   );
-  keepSpots([spot, ...cachedSpots().filter(({ id }) => id !== spot.id)]);
 }
 
 onAccountChange((_accountId, previous) => {

@@ -2,7 +2,7 @@ import { ApiError, toApiError } from "../api/apiError";
 import { deliver, isWorthWaiting, type Receipt } from "./delivery";
 import type { OutboxItem, OutboxWrite } from "./outboxItem";
 import type { Clock, Device, Transport } from "./outboxParts";
-import { inSendingOrder, withDiscard, withRefusal, withWrite } from "./queueRules";
+import { inSendingOrder, withDiscard, withRefusal, withRetry, withWrite } from "./queueRules";
 import { RetrySchedule } from "./RetrySchedule";
 import { StoredQueue, type QueueContents } from "./StoredQueue";
 
@@ -108,7 +108,7 @@ export class Outbox {
   }
 
   async retry(id: string): Promise<void> {
-    await this.queue.change((items) => withRefusal(items, id, null)).catch(deviceFailure);
+    await this.queue.change((items) => withRetry(items, id)).catch(deviceFailure);
     this.schedule.endServerPauses();
     await this.sendNow();
   }
@@ -135,8 +135,7 @@ export class Outbox {
 
   private async sendWhatIsDue(): Promise<void> {
     const { clock, listener } = this.parts;
-    // What the device fails to read stays there, and the next run reads it again.
-    await this.queue.load().catch(() => {});
+    await this.queue.load();
     this.cancelRetry();
     for (let item = this.nextDue(); item;) {
       await this.attempt(item);

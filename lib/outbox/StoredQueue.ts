@@ -22,8 +22,9 @@ export class StoredQueue {
     this.prefix = `plumward.outbox.${device.accountId}.`;
   }
 
+  /** What the device fails to read stays there. The queue shows as empty, and is read again next time. */
   load(): Promise<void> {
-    return this.inTurn(() => this.readOnce());
+    return this.inTurn(() => this.readOnce().catch(() => this.publish(this.contents)));
   }
 
   /** `edit` returns the same object for each item that it leaves alone. */

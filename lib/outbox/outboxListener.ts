@@ -1,10 +1,23 @@
+import type { Spot } from "@/core/api/spots";
 import { refreshAfterWrite } from "../api/queryCache";
 import { showToast } from "../feedback/toast";
-import { rememberSpot } from "../offline/spotCache";
+import { addToCache, showWrittenSpot } from "../offline/spotCache";
 import { forgetSpot } from "../offline/spotForgetting";
 import type { OutboxListener } from "./Outbox";
 import { refusedMessage, syncedMessage, type Accepted } from "./outboxMessages";
 import { useOutboxState } from "./outboxState";
+
+/** What has happened since the last lull. */
+interface Burst {
+  isAnswered: boolean;
+  written: Spot[];
+  untold: Accepted[];
+  refusedCount: number;
+}
+
+function newBurst(): Burst {
+  return { isAnswered: false, written: [], untold: [], refusedCount: 0 };
+}
 
 async function showSyncedData(): Promise<void> {
   const shownByThen = useOutboxState.getState().justSynced;
@@ -16,7 +29,7 @@ async function showSyncedData(): Promise<void> {
 
 /** Carries what the outbox does into the caches, the screens and one toast for each burst. */
 export function createOutboxListener(): OutboxListener {
-  let burst = { hasAccepted: false, untold: [] as Accepted[], refusedCount: 0 };
+  let burst = newBurst();
   return {
     onChange({ items, unreadableIds }) {
       useOutboxState.setState({
@@ -32,6 +45,8 @@ export function createOutboxListener(): OutboxListener {
       useOutboxState.setState(({ setbacks }) => ({
         setbacks: { ...setbacks, [body.id]: setback },
       }));
+      // A refusal too shows that the screens are behind: a group was left, or a spot has gone.
+      burst.isAnswered ||= outcome.state !== "waiting";
       const isNews = !isAwaited && revision !== "discarded";
 
       if (outcome.state === "refused") {
@@ -40,20 +55,22 @@ export function createOutboxListener(): OutboxListener {
       }
       if (outcome.state !== "accepted") return;
       const { earned, spot } = outcome.receipt;
-      burst.hasAccepted = true;
       if (isNews && kind !== "photo") burst.untold.push({ kind, earned });
-      if (spot) rememberSpot(spot);
-      if (spot && kind === "spot") {
+      if (!spot) return;
+      burst.written.push(spot);
+      showWrittenSpot(spot);
+      if (kind === "spot") {
         useOutboxState.setState(({ justSynced }) => ({ justSynced: [...justSynced, spot] }));
       }
     },
 
     onLull() {
-      const { hasAccepted, untold, refusedCount } = burst;
-      burst = { hasAccepted: false, untold: [], refusedCount: 0 };
+      const { isAnswered, written, untold, refusedCount } = burst;
+      burst = newBurst();
+      if (written.length > 0) addToCache(written);
       if (refusedCount > 0) showToast(`${refusedMessage(refusedCount)}. See the Outbox.`, "danger");
       else if (untold.length > 0) showToast(syncedMessage(untold));
-      if (hasAccepted) void showSyncedData();
+      if (isAnswered) void showSyncedData();
     },
   };
 }

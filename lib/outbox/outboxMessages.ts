@@ -32,7 +32,7 @@ function withEarnings(news: string, earned: number, isCapped: boolean): string {
 /** `earns` is false for an edit or a second rating, which are not paid. */
 export function savedMessage(kind: OutboxKind, receipt: Receipt | null, earns: boolean): string {
   const news = `${KIND_LABELS[kind]} saved`;
-  if (!receipt) return `${news} on this device. It will sync by itself.`;
+  if (!receipt) return `${news} on this device, waiting to sync`;
   return withEarnings(news, receipt.earned, earns && receipt.earned < FULL_GRANTS[kind]);
 }
 

@@ -26,6 +26,14 @@ export function withRefusal(
   return items.map((item) => (item.body.id === id ? { ...item, refusal } : item));
 }
 
+/** Lifts an item's refusal, or that of the spot which it waits for. */
+export function withRetry(items: OutboxItem[], id: string): OutboxItem[] {
+  const ids = [id, ...items.filter(({ body }) => body.id === id).map(spotNeededBy)];
+  return items.map((item) =>
+    item.refusal && ids.includes(item.body.id) ? { ...item, refusal: null } : item,
+  );
+}
+
 /** A discarded spot takes its photos with it. Its harvests stay, with no spot. */
 export function withDiscard(items: OutboxItem[], id: string): OutboxItem[] {
   return items.flatMap((item): OutboxItem | OutboxItem[] => {

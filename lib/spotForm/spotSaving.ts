@@ -3,7 +3,7 @@ import { spotsApi, type NewSpot } from "@/core/api/spots";
 import { spotTitle } from "@/core/snacks";
 import { callApi } from "../api/client";
 import { refreshAfterWrite } from "../api/queryCache";
-import { rememberSpot } from "../offline/spotCache";
+import { addToCache, showWrittenSpot } from "../offline/spotCache";
 import type { Receipt } from "../outbox/delivery";
 import type { Submission } from "../outbox/Outbox";
 import { isQueued, queuedPhotoIds } from "../outbox/outboxState";
@@ -52,7 +52,8 @@ export async function saveSpot(
   }
 
   const spot = await callApi(spotsApi.updateSpot, { params: { id: body.id }, body });
-  rememberSpot(spot);
+  showWrittenSpot(spot);
+  addToCache([spot]);
   void refreshAfterWrite();
   if (newPhotos.writes.length > 0) await submit(newPhotos, 0);
   return { earned: 0, spot };

@@ -1,0 +1,154 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import androidDialog from "@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import dayjs from "dayjs";
+import { getCurrentPositionAsync } from "expo-location";
+import { DeviceEventEmitter, Platform } from "react-native";
+import { offsetBy } from "@/core/geo";
+import { keepSpots } from "@/lib/offline/spotCache";
+import { endSession, startSession } from "@/lib/session/sessionStore";
+import { harvestsOf } from "@/test/support/harvestActs";
+import { spotsSeenBy } from "@/test/support/nearbySpots";
+import { dragPinTo, setPhonePosition } from "./support/mapActions";
+import { clearFolder, filesIn, resizes } from "./support/phonePhotos";
+import { renderApp, server, setAirplaneMode } from "./support/renderApp";
+
+const picker = jest.requireMock("expo-image-picker");
+const HOBART = { lat: -42.88, lng: Platform.OS === "ios" ? 147.3 : 147.4 };
+
+const press = async (name) => fireEvent.press(await screen.findByLabelText(name));
+const pressText = async (text) => fireEvent.press(await screen.findByText(text));
+const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+const openForm = ({ lat, lng }, forager, more = "") =>
+  renderApp(`/spot/new?lat=${lat}&lng=${lng}${more}`, forager);
+
+async function queueSpotWithPhotos(position, forager) {
+  await openForm(position, forager);
+  await setAirplaneMode(true);
+  await press("Fig");
+  type("Description", "Against the south wall");
+  picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  picker.launchCameraAsync.mockResolvedValue({
+    assets: [{ uri: "tall.heic", width: 3024, height: 4032 }],
+  });
+  picker.launchImageLibraryAsync.mockResolvedValue({
+    assets: [{ uri: "small.png", width: 800, height: 600 }],
+  });
+  for (const [index, source] of ["Take a photo", "Choose from library"].entries()) {
+    await press("Add a photo");
+    await pressText(source);
+    await screen.findByLabelText(`Remove photo ${index + 1}`);
+  }
+  await press("Save spot");
+  await screen.findByLabelText("Fig spot, waiting to sync");
+}
+
+test("photos are shrunk and kept as files that outlast the system's cache, until they are sent", async () => {
+  const forager = await server.forager();
+  await queueSpotWithPhotos(HOBART, forager);
+  expect(resizes()).toEqual([["tall.heic", { height: 1600 }]]);
+  expect(picker.launchImageLibraryAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ selectionLimit: 2 }),
+  );
+
+  await pressText("3 in Outbox");
+  await screen.findByText("Fig spot");
+  clearFolder("file:///cache");
+  await setAirplaneMode(false);
+  await screen.findByText("Everything is synced");
+  const [spot] = await spotsSeenBy(forager, HOBART);
+  expect(spot.photoIds).toHaveLength(2);
+  expect(spot.seasonMonths).toEqual([2, 3, 4]);
+  expect(filesIn("file:///documents")).toEqual([]);
+});
+
+test("signing out keeps the queue, and deleting the account erases it", async () => {
+  const forager = await server.forager();
+  const traces = async () =>
+    [...(await AsyncStorage.getAllKeys()), ...filesIn("file:///documents")].filter((name) =>
+      name.includes(forager.id),
+    );
+  await queueSpotWithPhotos(offsetBy(HOBART, 5000, 0), forager);
+  await act(async () => endSession("signed out"));
+  expect(screen.queryByLabelText("Fig spot, waiting to sync")).toBeNull();
+  expect(await traces()).toHaveLength(5);
+
+  await act(async () => startSession(forager));
+  await screen.findByText("3 in Outbox");
+  await act(async () => endSession("account deleted"));
+  await waitFor(async () => expect(await traces()).toEqual([]));
+});
+
+test("a rough fix is flagged, no later fix moves a dragged pin, and touched months stay", async () => {
+  const forager = await server.forager();
+  const fix = offsetBy(HOBART, 10_000, 0);
+  const dragged = offsetBy(fix, 30, 0);
+  setPhonePosition(fix, { ageMs: 60_000 });
+  await openForm(fix, forager, "&source=fix&accuracyM=40");
+  expect(screen.getByText(/Your location is rough/)).toBeOnTheScreen();
+
+  let giveFix;
+  jest
+    .mocked(getCurrentPositionAsync)
+    .mockImplementation(() => new Promise((resolve) => (giveFix = resolve)));
+  await press("Move the pin to my location");
+  await waitFor(() => expect(giveFix).toBeDefined());
+  dragPinTo(dragged);
+  await act(async () =>
+    giveFix({
+      coords: { latitude: fix.lat, longitude: fix.lng, accuracy: 5 },
+      timestamp: Date.now(),
+    }),
+  );
+  expect(screen.queryByText(/Your location is rough/)).toBeNull();
+
+  const keyboard = { endCoordinates: { screenY: 500, height: 344 } };
+  await act(async () =>
+    DeviceEventEmitter.emit(
+      Platform.OS === "ios" ? "keyboardWillShow" : "keyboardDidShow",
+      keyboard,
+    ),
+  );
+  expect(screen.queryByText("Drag to adjust")).toBeNull();
+  type("Description", "Too short");
+  await press("Save spot");
+  await screen.findByText("The description needs at least 10 characters.");
+  expect(screen.getByText("Choose a snack type.")).toBeOnTheScreen();
+
+  type("Description", "Long enough now");
+  await press("May");
+  await press("Cherry");
+  await press("Save spot");
+  await screen.findByText(/\+10 Snackberries/);
+  expect(await spotsSeenBy(forager, fix)).toMatchObject([{ ...dragged, seasonMonths: [5] }]);
+});
+
+test("a harvest takes the day picked on the device, and its type from the chosen spot", async () => {
+  const forager = await server.forager();
+  const spot = await forager.dropSpot({ ...offsetBy(HOBART, 15_000, 0), snackType: "nut" });
+  await renderApp("/harvests", forager);
+  act(() => keepSpots([spot]));
+  await press("Log a harvest");
+  await press("Spot: No spot");
+  await pressText(spot.description);
+  type("Quantity", "250");
+
+  const timestamp = new Date(2026, 4, 31, 23, 59).getTime();
+  androidDialog.open.mockResolvedValue({ action: "dateSetAction", timestamp });
+  await press(`Date: ${dayjs().format("dddd, D MMMM YYYY")}`);
+  if (Platform.OS === "ios") {
+    await screen.findByLabelText("Done");
+    fireEvent(screen.UNSAFE_getByType("RNDateTimePicker"), "change", {
+      nativeEvent: { timestamp },
+    });
+    await press("Done");
+  }
+  await screen.findByText("Sunday, 31 May 2026");
+  await press("Save harvest");
+  await screen.findByText("Picked in May");
+  await waitFor(async () =>
+    expect(await harvestsOf(forager)).toMatchObject([
+      { date: "2026-05-31", snackType: "nut", spotId: spot.id },
+    ]),
+  );
+});

@@ -1,0 +1,128 @@
+import { randomUUID } from "node:crypto";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { Platform } from "react-native";
+import { groupsApi } from "@/core/api/groups";
+import { mapApi } from "@/core/api/map";
+import { spotsApi } from "@/core/api/spots";
+import { bboxAround, offsetBy } from "@/core/geo";
+import { callApi } from "@/lib/api/client";
+import { queryClient, queryKeyOf } from "@/lib/api/queryCache";
+import { noteReachability } from "@/lib/network/connection";
+import { watchAnswers } from "@/lib/offline/answerWatch";
+import { cachedSpots, keepSpots } from "@/lib/offline/spotCache";
+import { endSession, startSession } from "@/lib/session/sessionStore";
+import { findDuplicate } from "@/lib/spotForm/duplicateCheck";
+import { storedStateLoaded } from "@/lib/storage/storedState";
+import { callersOf } from "@/test/support/apiClient";
+import { at, deleteSpot, editSpot, shareAmong } from "@/test/support/spotActs";
+
+const server = callersOf(process.env.EXPO_PUBLIC_SERVER_URL);
+let here = { lat: -41.4, lng: Platform.OS === "ios" ? 146 : 147 };
+let author, reader, gone, kept;
+
+const read = (endpoint, input) =>
+  queryClient.prefetchQuery({
+    queryKey: queryKeyOf(reader.id, endpoint, input),
+    queryFn: () => callApi(endpoint, input),
+    staleTime: 0,
+  });
+const readMap = (query) =>
+  read(mapApi.getMap, { query: { bbox: bboxAround(here, 300), zoom: 18, ...query } });
+const everythingKept = () =>
+  JSON.stringify([cachedSpots(), queryClient.getQueriesData({}).map(([, data]) => data)]);
+
+async function cacheSpots(fields = {}) {
+  gone = await author.dropSpot({ ...here, ...fields, description: "Soon out of sight" });
+  kept = await author.dropSpot(offsetBy(here, 100, 0));
+  keepSpots([gone, kept]);
+  await read(mapApi.listNearby, { query: { ...here, radiusM: 300 } });
+  await read(spotsApi.getSpot, at(gone));
+}
+
+function expectForgotten() {
+  expect(cachedSpots()).toEqual([kept]);
+  expect(everythingKept()).not.toContain(gone.description);
+  expect(everythingKept().split(kept.description)).toHaveLength(3);
+}
+
+watchAnswers();
+beforeEach(async () => {
+  here = offsetBy(here, 5000, 0);
+  [author, reader] = [await server.forager(), await server.forager()];
+  await storedStateLoaded();
+  startSession(reader);
+  noteReachability(true);
+});
+
+test("a spot is dropped from every cache once the server answers 404 for it", async () => {
+  await cacheSpots();
+  await deleteSpot(author, gone);
+  await read(spotsApi.getSpot, at(gone));
+  expectForgotten();
+});
+
+test("only an unfiltered, unclustered answer for its area drops a spot that it omits", async () => {
+  await cacheSpots();
+  await author.dropSpot(offsetBy(here, -100, 0));
+  await editSpot(author, gone, { visibility: "private" });
+  await readMap({ types: ["pear"] });
+  await readMap({ zoom: 8 });
+  await readMap({ bbox: bboxAround(offsetBy(here, 1000, 0), 300) });
+  expect(cachedSpots()).toHaveLength(2);
+  await readMap({ types: [] });
+  expectForgotten();
+});
+
+test("a group's spots go once the list of groups no longer has it", async () => {
+  const inGroup = await shareAmong(author, reader);
+  await cacheSpots(inGroup);
+  await read(groupsApi.listGroups, {});
+  expect(cachedSpots()).toHaveLength(2);
+  await author.call(groupsApi.removeMember, { params: { id: inGroup.groupId, userId: reader.id } });
+  await read(groupsApi.listGroups, {});
+  expectForgotten();
+});
+
+test("an ended sign-in takes the cache off the device", async () => {
+  await cacheSpots();
+  expect(await AsyncStorage.getItem("plumward.spots")).toContain(gone.id);
+  endSession("expired");
+  expect(await AsyncStorage.getItem("plumward.spots")).not.toContain(gone.id);
+});
+
+test("500 spots with the longest texts fit in a value that Android can read back", async () => {
+  const spot = await author.dropSpot({
+    ...here,
+    plantName: "🍐".repeat(60),
+    description: "🍐".repeat(500),
+  });
+  const storedBytes = async (fields) => {
+    keepSpots(Array.from({ length: 500 }, () => ({ ...spot, ...fields, id: randomUUID() })));
+    return Buffer.byteLength(await AsyncStorage.getItem("plumward.spots"));
+  };
+  expect(await storedBytes({ credit: "©".repeat(2000) })).toBeLessThan(2_000_000);
+  expect(await storedBytes({})).toBeLessThan(2_000_000);
+  expect(cachedSpots()).toHaveLength(500);
+});
+
+test.each([
+  ["the server's spots", true],
+  ["those on the device when offline", false],
+])("a duplicate is the nearest other of its type within 15 m, among %s", async (_, isOnline) => {
+  const drop = (northM, fields = {}) =>
+    author.dropSpot({ ...offsetBy(here, northM, 0), ...fields });
+  const [near, far, pear] = [await drop(5), await drop(15), await drop(0, { snackType: "pear" })];
+  await drop(1, { visibility: "private" });
+  noteReachability(isOnline);
+  const duplicateAt = async (northM, id = randomUUID()) =>
+    (
+      await findDuplicate(
+        { ...offsetBy(here, northM, 0), id, snackType: "apple" },
+        isOnline ? [] : [far, near, pear],
+      )
+    )?.id;
+
+  expect(await duplicateAt(0)).toBe(near.id);
+  expect(await duplicateAt(0, near.id)).toBe(far.id);
+  expect(await duplicateAt(30.1)).toBeUndefined();
+});
