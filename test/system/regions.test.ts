@@ -45,7 +45,7 @@ const oneLineFailure = (reason: string) => ({
 
 test("a running server routes on a region once it is added, and stops once it is removed", async () => {
   const { DATA_DIR, extract, regions } = await operator();
-  const server = await startRealServer(DATA_DIR);
+  const server = await startRealServer({ DATA_DIR });
   onTestFinished(async () => void (await server.stop()));
   async function isEstimated() {
     const body = { mode: "cycle", stops: [TOWN_CENTRE, offsetBy(TOWN_CENTRE, 300, 300)] };

@@ -12,6 +12,7 @@ import { NameCollector } from "./packed/names";
 import { UNITS_PER_DEGREE } from "./packed/points";
 import { perMode } from "./profiles/profiles";
 import type { RegionData } from "./regionData";
+import { refuseIfTooLarge } from "./regionFile";
 import { buildScenery } from "./scenery/buildScenery";
 import { SceneryCollector } from "./scenery/SceneryCollector";
 
@@ -20,6 +21,9 @@ export interface Progress {
   /** How much of this stage is done, from 0 to 1. */
   share: number;
 }
+
+/** Real regions take 500 or more, so this spares a hopeless one the long wait. */
+const LEAST_BYTES_PER_EDGE = 400;
 
 export async function prepareRegion(
   extractPath: string,
@@ -35,6 +39,7 @@ export async function prepareRegion(
   if (network.kind.every((kind) => EDGE_KINDS[kind] === "ferry")) {
     throw new ExtractError("has no roads or paths.");
   }
+  refuseIfTooLarge(network.kind.length * LEAST_BYTES_PER_EDGE);
   return {
     bbox: boxAroundLand(network),
     names: names.toNames(),

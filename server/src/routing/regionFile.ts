@@ -1,4 +1,5 @@
 import { crc32 } from "node:zlib";
+import { ExtractError } from "./osm/elements";
 import { REGION_FORMAT, type RegionData } from "./regionData";
 
 /*
@@ -9,6 +10,8 @@ import { REGION_FORMAT, type RegionData } from "./regionData";
 const SIGNATURE = "PLUMWARD MAP";
 const [FORMAT_AT, CHECKSUM_AT, OUTLINE_LENGTH_AT, OUTLINE_AT] = [12, 16, 20, 24];
 const ALIGNMENT = 8;
+/** The most that Node reads in one piece. */
+const MAX_FILE_BYTES = 2 ** 31 - 1;
 
 const ARRAY_TYPES = { Uint8Array, Int32Array, Float32Array };
 
@@ -19,6 +22,12 @@ interface ArrayReference {
 }
 
 const paddingAfter = (byteLength: number): number => -byteLength & (ALIGNMENT - 1);
+
+export function refuseIfTooLarge(fileBytes: number): void {
+  if (fileBytes > MAX_FILE_BYTES) {
+    throw new ExtractError("would be over 2 GB once prepared. Add its parts as separate regions.");
+  }
+}
 
 /** The file's bytes, in pieces to be written one after another. */
 export function encodeRegion(data: RegionData): Uint8Array[] {
@@ -36,6 +45,7 @@ export function encodeRegion(data: RegionData): Uint8Array[] {
   const body = [outline, ...arrays]
     .flatMap((bytes) => [bytes, new Uint8Array(paddingAfter(bytes.length))])
     .filter((bytes) => bytes.length > 0);
+  refuseIfTooLarge(body.reduce((total, bytes) => total + bytes.length, OUTLINE_AT));
 
   const head = Buffer.alloc(OUTLINE_AT);
   head.write(SIGNATURE);

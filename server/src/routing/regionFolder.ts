@@ -47,14 +47,15 @@ export async function addRegion(
   const regionName = regionNameFrom(name);
   if (!(await stat(file).catch(ignoreMissing))?.isFile())
     throw new Error(`There is no file ${source}.`);
-  const data = await prepareRegion(file, onProgress).catch((error: unknown) => {
-    throw error instanceof ExtractError ? new Error(`${source} ${error.message}`) : error;
-  });
-  await withScratchFile(directory, async (scratch) => {
+  // The folder is made first, so that a wrong DATA_DIR fails before the long work.
+  return withScratchFile(directory, async (scratch) => {
+    const data = await prepareRegion(file, onProgress);
     await writeFile(scratch, encodeRegion(data), { flush: true });
     await rename(scratch, pathOf(directory, regionName));
+    return new Region(regionName, data);
+  }).catch((error: unknown) => {
+    throw error instanceof ExtractError ? new Error(`${source} ${error.message}`) : error;
   });
-  return new Region(regionName, data);
 }
 
 export async function removeRegion(directory: string, name: string): Promise<void> {

@@ -46,6 +46,11 @@ test("smaller things appear as the zoom grows, and buried or unclosed ones never
   expect(kindsAt(14)).toBe("building park path primary street town village water");
 });
 
+test("a limit keeps what appears first", () => {
+  const kept = map.region.sceneryIn(map.region.bbox, 14, 1);
+  expect(kept.map(({ properties }) => properties.class)).toEqual(["primary"]);
+});
+
 test("only what touches the box is given", () => {
   expect(kindsAt(14, 100)).toBe("street");
   expect(map.region.sceneryIn([170, -90, -170, 90], 14)).toEqual([]);

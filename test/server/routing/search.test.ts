@@ -43,22 +43,28 @@ const graphs = fc
 
 test("the hierarchy finds Dijkstra's cost between any two vertices, and a real path of that cost", () => {
   fc.assert(
-    fc.property(graphs, ({ graph, arcs, expected }) => {
-      const { hierarchy, rankOf } = contract(graph);
-      const ends = Array.from(rankOf, (vertex) => [{ vertex, cost: 0 }]);
-      const table = new PathTable(hierarchy, ends, ends);
-      function walkedCost(from: number, to: number) {
-        if (table.cost(from, to) === UNREACHABLE) return Infinity;
-        let [at, total] = [from, 0];
-        for (const [tail, head, cost] of table.path(from, to).labels.map((label) => arcs[label])) {
-          [at, total] = [tail === at ? head : NaN, total + cost];
+    fc.property(
+      graphs,
+      fc.constantFrom(undefined, 4, 1500),
+      ({ graph, arcs, expected }, maxCost) => {
+        const { hierarchy, rankOf } = contract(graph);
+        const ends = Array.from(rankOf, (vertex) => [{ vertex, cost: 0 }]);
+        const table = new PathTable(hierarchy, ends, ends, maxCost);
+        function walkedCost(from: number, to: number) {
+          if (table.cost(from, to) === UNREACHABLE) return Infinity;
+          let [at, total] = [from, 0];
+          for (const [tail, head, cost] of table
+            .path(from, to)
+            .labels.map((label) => arcs[label])) {
+            [at, total] = [tail === at ? head : NaN, total + cost];
+          }
+          return at === to && total === table.cost(from, to) ? total : "a broken path";
         }
-        return at === to && total === table.cost(from, to) ? total : "a broken path";
-      }
-      expect(expected.map((row, from) => row.map((_, to) => walkedCost(from, to)))).toEqual(
-        expected,
-      );
-    }),
+        expect(expected.map((row, from) => row.map((_, to) => walkedCost(from, to)))).toEqual(
+          expected.map((row) => row.map((cost) => (cost > (maxCost ?? cost) ? Infinity : cost))),
+        );
+      },
+    ),
     { seed: 1, numRuns: 150 },
   );
 });

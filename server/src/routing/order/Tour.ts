@@ -4,10 +4,11 @@ import type { Random } from "./seededRandom";
 export class Tour {
   /** The places in order, with place 0 again at the end. */
   readonly places: Int32Array;
+  cost = 0;
   private readonly positionOf: Int32Array;
-  /** The cost of the tour up to each position. */
-  private readonly costUpTo: Int32Array;
-  /** How much more that same stretch costs when travelled backwards. */
+  /** The cost of the leg that ends at each position. */
+  private readonly legCost: Int32Array;
+  /** How much more the tour up to each position costs when travelled backwards. */
   private readonly extraBackwards: Int32Array;
   /** Per place, a row of all other places from the nearest to the farthest. */
   private readonly nearest: Int32Array;
@@ -21,15 +22,11 @@ export class Tour {
   ) {
     this.places = new Int32Array(size + 1).map((_, position) => position % size);
     this.positionOf = new Int32Array(size);
-    this.costUpTo = new Int32Array(size + 1);
+    this.legCost = new Int32Array(size + 1);
     this.extraBackwards = new Int32Array(size + 1);
     this.spare = new Int32Array(size);
     this.nearest = sortNeighbours(costs, size);
     this.measureFrom(1);
-  }
-
-  get cost(): number {
-    return this.costUpTo[this.size];
   }
 
   /** Goes back to an order that was already as good as local changes could make it. */
@@ -100,51 +97,56 @@ export class Tour {
     this.unsettled = 0;
   }
 
-  /** Gives `a` a nearer successor, whose old predecessor `b` then needs one, and likewise `c`. */
+  /** Gives `a` a nearer successor, whose old predecessor `b` then takes that of some `c`. */
   private improveBySwap(a: number): boolean {
-    const { costs, size, places, positionOf, nearest } = this;
+    const { costs, size, places, positionOf, nearest, legCost } = this;
     const cutA = positionOf[a] + 1;
     const afterA = places[cutA];
-    for (let nearA = a * size; ; nearA++) {
-      const afterB = nearest[nearA];
-      const gainAtA = costs[a * size + afterA] - costs[a * size + afterB];
+    for (let near = a * size; ; near++) {
+      const gainAtA = legCost[cutA] - costs[a * size + nearest[near]];
       if (gainAtA <= 0) return false;
-      const cutB = positionOf[afterB] || size;
-      const b = places[cutB - 1];
-      const budget = gainAtA + costs[b * size + afterB];
-      const roundToB = cutB < cutA ? cutB + size : cutB;
-      for (let nearB = b * size, end = nearB + size - 1; nearB < end; nearB++) {
-        const afterC = nearest[nearB];
-        const gainAtB = budget - costs[b * size + afterC];
-        if (gainAtB <= 0) break;
-        const cutC = positionOf[afterC] || size;
-        if ((cutC < cutA ? cutC + size : cutC) <= roundToB) continue;
-        const c = places[cutC - 1];
-        if (gainAtB + costs[c * size + afterC] <= costs[c * size + afterA]) continue;
-        const first = Math.min(cutA, cutB, cutC);
-        const last = Math.max(cutA, cutB, cutC);
-        this.swap(first, cutA + cutB + cutC - first - last, last);
-        return true;
+      const cutB = positionOf[nearest[near]] || size;
+      const rowB = places[cutB - 1] * size;
+      const budget = gainAtA + legCost[cutB];
+      let c = places[cutB];
+      for (let cutC = cutB + 1; c !== a; cutC++) {
+        if (cutC > size) cutC = 1;
+        const afterC = places[cutC];
+        if (costs[rowB + afterC] + costs[c * size + afterA] < budget + legCost[cutC]) {
+          const first = Math.min(cutA, cutB, cutC);
+          const last = Math.max(cutA, cutB, cutC);
+          this.swap(first, cutA + cutB + cutC - first - last, last);
+          return true;
+        }
+        c = afterC;
       }
     }
   }
 
-  /** Looks at every stretch that begins or ends just after `place`. */
-  private improveByReversal(place: number): void {
-    const { costs, size, places, costUpTo, extraBackwards } = this;
-    const cut = this.positionOf[place] + 1;
-    for (let other = 1; other <= size; other++) {
-      const first = Math.min(cut, other);
-      const end = Math.max(cut, other);
-      if (end - first < 2) continue;
-      const removed = costUpTo[first] - costUpTo[first - 1] + costUpTo[end] - costUpTo[end - 1];
-      const added =
-        costs[places[first - 1] * size + places[end - 1]] +
-        costs[places[first] * size + places[end]];
-      if (added + extraBackwards[end - 1] - extraBackwards[first] < removed) {
-        return this.reverse(first, end);
-      }
+  /** Turns around whichever stretch gains the most, of those that begin or end just after `a`. */
+  private improveByReversal(a: number): void {
+    const { costs, size, places, legCost, extraBackwards } = this;
+    const cutA = this.positionOf[a] + 1;
+    const afterA = places[cutA];
+    const extraAtA = extraBackwards[cutA - 1];
+    const extraAfterA = extraBackwards[cutA];
+    let bestCut = cutA;
+    let least = legCost[cutA];
+    for (let cut = 1; cut < cutA - 1; cut++) {
+      const added = costs[places[cut - 1] * size + a] + costs[places[cut] * size + afterA];
+      const cost = added - legCost[cut] + extraAtA - extraBackwards[cut];
+      if (cost >= least) continue;
+      least = cost;
+      bestCut = cut;
     }
+    for (let cut = cutA + 2; cut <= size; cut++) {
+      const added = costs[a * size + places[cut - 1]] + costs[afterA * size + places[cut]];
+      const cost = added - legCost[cut] + extraBackwards[cut - 1] - extraAfterA;
+      if (cost >= least) continue;
+      least = cost;
+      bestCut = cut;
+    }
+    if (bestCut !== cutA) this.reverse(Math.min(cutA, bestCut), Math.max(cutA, bestCut));
   }
 
   private unsettleAt(cut: number): void {
@@ -152,15 +154,21 @@ export class Tour {
   }
 
   private measureFrom(first: number): void {
-    const { costs, size, places, positionOf, costUpTo, extraBackwards } = this;
+    const { costs, size, places, positionOf, legCost, extraBackwards } = this;
+    let from = places[first - 1];
+    let extra = extraBackwards[first - 1];
+    let total = this.cost;
     for (let position = first; position <= size; position++) {
-      const from = places[position - 1];
       const to = places[position];
       const cost = costs[from * size + to];
+      total += cost - legCost[position];
+      extra += costs[to * size + from] - cost;
       positionOf[from] = position - 1;
-      costUpTo[position] = costUpTo[position - 1] + cost;
-      extraBackwards[position] = extraBackwards[position - 1] + costs[to * size + from] - cost;
+      legCost[position] = cost;
+      extraBackwards[position] = extra;
+      from = to;
     }
+    this.cost = total;
   }
 }
 

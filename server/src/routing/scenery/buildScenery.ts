@@ -65,7 +65,9 @@ export function buildScenery(collected: SceneryCollector, shapes: WayShapes): Sc
     for (const outline of wound(outerRings, 1)) {
       const sideDegrees = Math.sqrt(signedArea(outline)) / UNITS_PER_DEGREE;
       const zoomForSize = Math.ceil(Math.log2((360 * MIN_SHARE_OF_TILE) / sideDegrees));
-      const own = holes.filter(([lat, lng]) => ringContains(outline, lat, lng));
+      const own = holes.filter(
+        ([lat, lng]) => outerRings.length === 1 || ringContains(outline, lat, lng),
+      );
       if (sideDegrees > 0) add(sight, [outline, ...own], zoomForSize);
     }
   }

@@ -1,6 +1,6 @@
 import { bboxAround, distanceM, type LatLng } from "@/core/geo";
 import { BoxIndex, buildBoxIndex, extentOf } from "../packed/BoxIndex";
-import { pointAt, UNITS_PER_DEGREE } from "../packed/points";
+import { pointAt, toUnits, UNITS_PER_DEGREE } from "../packed/points";
 import type { Scenery } from "./Scenery";
 import type { SceneryLayer } from "./sceneryKinds";
 
@@ -43,12 +43,22 @@ export function namedPlacesOf(scenery: Scenery): NamedPlace[] {
 
   return [...groups.values()].flatMap((byLocality) => {
     const largestFirst = [...byLocality.values()].sort((a, b) => b.length - a.length);
-    const distinct: NamedPlace[] = [];
-    for (const place of largestFirst.map(mostCentral)) {
-      if (distinct.every((other) => distanceM(place, other) > SAME_PLACE_M)) distinct.push(place);
-    }
-    return distinct;
+    return withoutNeighbours(largestFirst.map(mostCentral));
   });
+}
+
+/** Leaves out each place that lies close to an earlier one. */
+function withoutNeighbours(places: NamedPlace[]): NamedPlace[] {
+  if (places.length === 1) return places;
+  const index = indexOfPositions(places);
+  return places.filter((place, at) =>
+    index.itemsIn(bboxAround(place, SAME_PLACE_M)).every((other) => other >= at),
+  );
+}
+
+function indexOfPositions(positions: LatLng[]): BoxIndex {
+  const points = Int32Array.from(positions.flatMap(({ lat, lng }) => [toUnits(lat), toUnits(lng)]));
+  return new BoxIndex(buildBoxIndex(points, positions.length, (item) => [item, item + 1]));
 }
 
 function reachOf(scenery: Scenery, feature: number): number {
@@ -56,23 +66,20 @@ function reachOf(scenery: Scenery, feature: number): number {
 }
 
 function localityFinder(scenery: Scenery): (position: LatLng) => string | undefined {
-  const localities: number[] = [];
+  const localities: (LatLng & { name?: string; reachM: number })[] = [];
   for (let feature = 0; feature < scenery.featureCount; feature++) {
-    if (reachOf(scenery, feature)) localities.push(feature);
+    const reachM = reachOf(scenery, feature);
+    if (reachM)
+      localities.push({ ...middleOf(scenery, feature), name: scenery.nameOf(feature), reachM });
   }
   if (localities.length === 0) return () => undefined;
-  const centres = Int32Array.from(
-    localities.flatMap((feature) => [...scenery.partsOf(feature)[0]]),
-  );
-  const names = localities.map((feature) => scenery.nameOf(feature));
-  const index = new BoxIndex(buildBoxIndex(centres, localities.length, (item) => [item, item + 1]));
+  const index = indexOfPositions(localities);
   return (position) => {
     let nearest: string | undefined;
     let leastShare = 1;
     for (const item of index.itemsIn(bboxAround(position, LONGEST_REACH_M))) {
-      const share =
-        distanceM(position, pointAt(centres, item)) / reachOf(scenery, localities[item]);
-      if (share < leastShare) [nearest, leastShare] = [names[item], share];
+      const share = distanceM(position, localities[item]) / localities[item].reachM;
+      if (share < leastShare) [nearest, leastShare] = [localities[item].name, share];
     }
     return nearest;
   };
