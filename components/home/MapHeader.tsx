@@ -2,11 +2,11 @@ import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
 import type { Place } from "@/core/api/places";
 import type { LatLng } from "@/core/geo";
-import { colors, shadows, space } from "@/lib/theme/tokens";
+import { shadows, space } from "@/lib/theme/tokens";
 import { PlaceSearch } from "../map/PlaceSearch";
+import { StatusBarFade } from "../map/StatusBarFade";
 import { IconButton } from "../ui/IconButton";
 import { OfflineBanner } from "../ui/OfflineBanner";
 import { FilterButton } from "./FilterButton";
@@ -32,17 +32,7 @@ export function MapHeader({
   const isInView = useIsFocused();
   return (
     <View style={[styles.header, { paddingTop: insets.top + space.sm }]}>
-      <View style={[styles.fade, { height: insets.top + space.xl }]}>
-        <Svg width="100%" height="100%" aria-hidden>
-          <Defs>
-            <LinearGradient id="statusBarFade" x1="0" y1="0" x2="0" y2="1">
-              <Stop offset="0" stopColor={colors.page} stopOpacity={0.95} />
-              <Stop offset="1" stopColor={colors.page} stopOpacity={0} />
-            </LinearGradient>
-          </Defs>
-          <Rect width="100%" height="100%" fill="url(#statusBarFade)" />
-        </Svg>
-      </View>
+      <StatusBarFade />
       <PlaceSearch
         near={near}
         isReady={isSearchReady && isInView && near === null}
@@ -72,6 +62,5 @@ const styles = StyleSheet.create({
     padding: space.md,
     pointerEvents: "box-none",
   },
-  fade: { position: "absolute", top: 0, left: 0, right: 0, pointerEvents: "none" },
   banner: { marginTop: 4, boxShadow: shadows.soft },
 });

@@ -1,3 +1,9 @@
+/* The navigator takes a covered screen out of the layout, and a panel over its map then loses its height. */
+[aria-hidden="true"]:has(.map) {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .map,
 .map > .maplibregl-map {
   position: absolute;

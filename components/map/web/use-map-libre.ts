@@ -29,7 +29,7 @@ function createMap(container: HTMLElement, props: MapCanvasProps): MapLibre | nu
       zoom: props.destination.zoom - ZOOM_OFFSET,
       maxZoom: MAX_ZOOM - ZOOM_OFFSET,
       interactive: !props.isStill,
-      // It would shrink while its screen is out of view, and then misplace a move.
+      // A resize of its own could come in the middle of a move, and misplace it.
       trackResize: false,
       attributionControl: false,
       dragRotate: false,

@@ -1,0 +1,113 @@
+import AxeBuilder from "@axe-core/playwright";
+import { distanceM, offsetBy } from "@/core/geo";
+import { LINZ } from "../support/factories";
+import { button, expect, openAs, test, text } from "./fixtures";
+import { countOnMap, drawnOnMap, longPressMap, mapOf, marker } from "./mapActions";
+
+async function dropCherryAndNut(server) {
+  const author = await server.forager();
+  await author.dropSpot({
+    ...offsetBy(LINZ, 0, -90),
+    snackType: "cherry",
+    seasonMonths: [6, 7, 8],
+  });
+  await author.dropSpot({ ...offsetBy(LINZ, 0, 110), snackType: "nut", seasonMonths: [10] });
+  return author;
+}
+
+test("acceptance check 4: In-season filter", async ({ page, server }) => {
+  await dropCherryAndNut(server);
+  // Already July in the phone's time zone, though still June in UTC.
+  await page.clock.setSystemTime("2027-06-30T23:00:00Z");
+  await page.goto("/");
+  await expect.poll(() => countOnMap(page)).toBe(2);
+
+  const filtered = page.waitForRequest(/\/map\?.*month=7/);
+  await page.getByRole("checkbox", { name: "In season now" }).click();
+  await filtered;
+  await expect(marker(page, "Nut spot")).toHaveCount(0);
+  await expect(marker(page, "Cherry spot")).toBeVisible();
+  await expect(text(page, "1 spot, nearest first")).toBeVisible();
+
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  expect(violations.filter(({ impact }) => impact === "serious" || impact === "critical")).toEqual(
+    [],
+  );
+});
+
+test("a guest's long press asks for sign-in and then opens the same pin", async ({ page }) => {
+  await page.goto("/");
+  await expect(text(page, "No spots here yet")).toBeVisible();
+  await marker(page, "Your position").hover();
+  const dot = await marker(page, "Your position").boundingBox();
+  await longPressMap(page, { x: dot.x + dot.width / 2 + 100, y: dot.y + dot.height / 2 });
+  await button(page, "Free").click();
+
+  await expect(marker(page, "Pin")).toBeVisible();
+  const { pin } = await drawnOnMap(page);
+  expect(distanceM(pin, offsetBy(LINZ, 0, 159))).toBeLessThan(5);
+});
+
+test("a mouse can hold to pin, and the keyboard can move the pin and open a marker", async ({
+  page,
+  server,
+}) => {
+  await openAs(page, await dropCherryAndNut(server));
+  await expect(text(page, "2 spots, nearest first")).toBeVisible();
+  const panelHeader = await button(page, /^Nearby/).boundingBox();
+  await marker(page, "Nut spot").press("Enter");
+  await expect(text(page, /Identify the plant/)).toBeVisible();
+  await page.goBack();
+  await expect.poll(() => button(page, /^Nearby/).boundingBox()).toEqual(panelHeader);
+
+  await mapOf(page).hover({ position: { x: 100, y: 200 } });
+  await page.mouse.down();
+  await expect(marker(page, "Pin")).toBeVisible();
+  await page.mouse.up();
+  const { pin } = await drawnOnMap(page);
+  await marker(page, "Pin").press("ArrowUp");
+  await expect.poll(async () => (await drawnOnMap(page)).pin.lat).toBeGreaterThan(pin.lat);
+});
+
+test("a failed load offers Retry, and a restart shows the cached map before any answer", async ({
+  page,
+  server,
+}) => {
+  await dropCherryAndNut(server);
+  server.faults.set({ kind: "fail", only: "GET /map" });
+  await page.goto("/");
+  await expect(button(page, "Retry")).toBeVisible();
+  await page.waitForFunction(() => localStorage.getItem("plumward.spots")?.includes("cherry"));
+  server.faults.set(null);
+  await button(page, "Retry").click();
+  await expect(button(page, "Retry")).toHaveCount(0);
+
+  server.faults.set({ kind: "delay", delayMs: 120_000 });
+  await page.reload();
+  await expect(marker(page, "Cherry spot")).toBeVisible();
+  await expect(text(page, "2 spots, nearest first")).toBeVisible();
+});
+
+test.describe("with no location and no last view", () => {
+  test.use({ position: null });
+
+  test("the map opens on the world with the search ready, and asks no other host", async ({
+    page,
+    server,
+  }) => {
+    const hosts = new Set();
+    page.on("request", (request) => hosts.add(new URL(request.url()).origin));
+    const worldTile = page.waitForResponse(/\/tiles\/[01]\//);
+    await page.goto("/");
+    expect((await worldTile).ok()).toBe(true);
+    await expect(page.getByRole("searchbox")).toBeFocused();
+
+    await page.keyboard.type("zurich");
+    const townTile = page.waitForResponse(/\/tiles\/1\d\//);
+    await button(page, /^Zürich, .*Switzerland$/)
+      .first()
+      .click();
+    await townTile;
+    expect([...hosts]).toEqual([server.url]);
+  });
+});
