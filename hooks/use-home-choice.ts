@@ -1,4 +1,4 @@
-import { useState, useSyncExternalStore } from "react";
+import { useDeferredValue, useState, useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 import { distanceM, type LatLng } from "@/core/geo";
 import type { SpotFilters } from "@/core/spotFilters";
@@ -19,7 +19,8 @@ export function useHomeChoice(
   centre: LatLng,
 ): { filters: SpotFilters; origin: LatLng } {
   const month = useSyncExternalStore(onAppStateChange, currentMonth);
-  const filters = toSpotFilters(useMapFilters(), month);
+  // The chip that was tapped is drawn first, and the map follows.
+  const filters = toSpotFilters(useDeferredValue(useMapFilters()), month);
   const [standing, setStanding] = useState(fix);
   if (fix && standing ? distanceM(fix, standing) > RELOAD_AFTER_M : fix !== standing)
     setStanding(fix);

@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { useDeferredValue, type ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { SNACK_TYPES, snackLabel, type SnackType } from "@/core/snacks";
 import { setFilters, toggleType, useMapFilters } from "@/lib/map/mapFilters";
 import { space } from "@/lib/theme/tokens";
@@ -7,11 +7,19 @@ import { SnackGlyph } from "../spots/SnackGlyph";
 import { Chip } from "../ui/Chip";
 import { Icon } from "../ui/Icon";
 
+const GLYPH_SIZE = 16;
+
 export function SnackChip({ snackType }: { snackType: SnackType }): ReactNode {
+  // Fourteen glyphs are slow to build, so they come a frame after their chips.
+  const hasGlyph = useDeferredValue(true, false);
   return (
     <Chip
       label={snackLabel(snackType)}
-      leading={<SnackGlyph snackType={snackType} size={16} />}
+      leading={
+        <View style={styles.glyph}>
+          {hasGlyph && <SnackGlyph snackType={snackType} size={GLYPH_SIZE} />}
+        </View>
+      }
       isChosen={useMapFilters(({ types }) => types.includes(snackType))}
       onPress={() => toggleType(snackType)}
     />
@@ -49,5 +57,6 @@ export function FilterChips(): ReactNode {
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0, marginTop: 4, marginHorizontal: -space.md },
+  glyph: { width: GLYPH_SIZE, height: GLYPH_SIZE },
   chips: { gap: space.xs, paddingHorizontal: space.md },
 });

@@ -1,5 +1,4 @@
 import { BottomSheetFlatList } from "@gorhom/bottom-sheet";
-import { useFocusEffect } from "@react-navigation/native";
 import { useDeferredValue, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { distanceM, type LatLng } from "@/core/geo";
@@ -29,7 +28,6 @@ export function NearbyList({ spots, origin, empty, onEndReached }: NearbyListPro
       initialNumToRender={6}
       maxToRenderPerBatch={3}
       windowSize={3}
-      focusHook={useFocusEffect}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       testID="nearby"

@@ -4,11 +4,12 @@ import type { LatLng } from "@/core/geo";
 import type { MapSpots } from "@/hooks/use-map-spots";
 import { useNearbySpots, type NearbySearch } from "@/hooks/use-nearby-spots";
 import type { MapView } from "@/lib/map/camera";
+import { areaToList } from "@/lib/map/mapArea";
 import { space, TOUCH_SIZE } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import { BottomPanel, PANEL_HANDLE_HEIGHT, type BottomPanelProps } from "../ui/BottomPanel";
 import { Icon } from "../ui/Icon";
-import { Notice } from "../ui/Notice";
+import { RetryNotice } from "../ui/RetryNotice";
 import { Row } from "../ui/Row";
 import { Spinner } from "../ui/Spinner";
 import { Touchable } from "../ui/Touchable";
@@ -39,7 +40,7 @@ function summaryOf(total: number, hasFix: boolean): string {
   return `${count}, ${hasFix ? "nearest first" : "distances from the map centre"}`;
 }
 
-/** Lists the spots in view or, under a distance filter, all those within that distance. */
+/** Lists the spots in and around the view or, under a distance filter, all those within that distance. */
 export function NearbyPanel({
   view,
   choice,
@@ -49,7 +50,7 @@ export function NearbyPanel({
   onShow,
   ...panel
 }: NearbyPanelProps): ReactNode {
-  const bbox = choice.filters?.radiusM ? undefined : view?.bbox;
+  const bbox = view && !choice.filters?.radiusM ? areaToList(view) : undefined;
   const nearby = useNearbySpots({ ...choice, bbox }, view !== null);
   const error = nearby.error ?? marks.error;
   const nextStep = (panel.step + 1) % panel.heights.length;
@@ -77,15 +78,7 @@ export function NearbyPanel({
           <Icon name={nextStep > 0 ? "chevron-up" : "chevron-down"} color="action" />
         )}
       </Touchable>
-      {error && (
-        <Notice
-          tone="error"
-          icon="alert-circle-outline"
-          text={error.message}
-          action={{ label: "Retry", onPress: retry }}
-          style={styles.failure}
-        />
-      )}
+      {error && <RetryNotice error={error} onRetry={retry} style={styles.failure} />}
       <NearbyList
         spots={nearby.spots}
         origin={fix ?? choice.origin}

@@ -6,7 +6,7 @@ import type { SpotChoice } from "@/lib/map/spotChoice";
 import { AddToRouteButton } from "../routes/AddToRouteButton";
 import { SpotRow } from "../spots/SpotRow";
 import { Button } from "../ui/Button";
-import { Notice } from "../ui/Notice";
+import { RetryNotice } from "../ui/RetryNotice";
 import { Sheet } from "../ui/Sheet";
 import { Spinner } from "../ui/Spinner";
 
@@ -39,14 +39,7 @@ function OpenClusterSheet({
           <SpotRow key={spot.id} spot={spot} trailing={<AddToRouteButton spot={spot} />} />
         ))}
       </View>
-      {error && (
-        <Notice
-          tone="error"
-          icon="alert-circle-outline"
-          text={error.message}
-          action={{ label: "Retry", onPress: retry }}
-        />
-      )}
+      {error && <RetryNotice error={error} onRetry={retry} />}
       {isLoading ? (
         <Spinner />
       ) : (

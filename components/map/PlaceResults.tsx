@@ -5,7 +5,7 @@ import type { PlaceSearchState } from "@/hooks/use-place-search";
 import { colors, radii, shadows, space } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import { Icon, type IconName } from "../ui/Icon";
-import { Notice } from "../ui/Notice";
+import { RetryNotice } from "../ui/RetryNotice";
 import { Touchable } from "../ui/Touchable";
 
 const ICONS: Record<Place["kind"], IconName> = {
@@ -25,15 +25,7 @@ export function PlaceResults({
   onChoose,
 }: PlaceResultsProps): ReactNode {
   if (error && !places) {
-    return (
-      <Notice
-        tone="error"
-        icon="alert-circle-outline"
-        text={error.message}
-        action={{ label: "Retry", onPress: retry }}
-        style={styles.drop}
-      />
-    );
+    return <RetryNotice error={error} onRetry={retry} style={styles.drop} />;
   }
   return (
     <View style={[styles.drop, styles.card]}>

@@ -15,7 +15,7 @@ interface PlaceSearchProps {
   onChoose: (place: Place) => void;
   /** Places near here come first. */
   near?: LatLng | null;
-  /** Takes the keyboard when this turns true. */
+  /** Takes the keyboard the first time this is true. */
   isReady?: boolean;
   /** A control inside the field, which Clear replaces while there is text. */
   trailing?: ReactNode;
@@ -40,8 +40,11 @@ export function PlaceSearch({
   const text = isOffline ? "" : typed;
   const search = usePlaceSearch(text, near);
 
+  const wasReady = useRef(false);
   useEffect(() => {
-    if (isReady) field.current?.focus();
+    if (!isReady || wasReady.current) return;
+    wasReady.current = true;
+    field.current?.focus();
   }, [isReady]);
 
   const choose = (place: Place): void => {

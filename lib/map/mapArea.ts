@@ -1,4 +1,4 @@
-import type { Bbox } from "@/core/geo";
+import { bboxAround, bboxContains, type Bbox } from "@/core/geo";
 import { toWorld } from "@/core/mercator";
 import { bboxBetween, worldSizeAt, type MapView } from "./camera";
 
@@ -8,6 +8,7 @@ export interface MapArea {
 }
 
 const GRID_POINTS = 128;
+const SHORT_WALK_M = 1000;
 /** A phone's map may come to rest just short of the zoom that it was sent to. */
 const ZOOM_SLACK = 0.2;
 
@@ -20,4 +21,11 @@ export function areaToLoad({ bbox: [west, south, east, north], ...view }: MapVie
   const first = toWorld({ lat: north, lng: west });
   const last = toWorld({ lat: south, lng: east < west ? east + 360 : east });
   return { bbox: bboxBetween(down(first.x), down(first.y), up(last.x), up(last.y)), zoom };
+}
+
+/** The view, but never less than a short walk around its centre. */
+export function areaToList({ bbox, centre }: MapView): Bbox {
+  const walk = bboxAround(centre, SHORT_WALK_M);
+  const [west, , east] = bboxContains(bbox, { lat: centre.lat, lng: walk[0] }) ? bbox : walk;
+  return [west, Math.min(bbox[1], walk[1]), east, Math.max(bbox[3], walk[3])];
 }

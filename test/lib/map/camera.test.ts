@@ -1,9 +1,9 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { mapApi } from "@/core/api/map";
-import { bboxContains } from "@/core/geo";
+import { bboxAround, bboxContains } from "@/core/geo";
 import { cameraFitting, middleOf, viewOf } from "@/lib/map/camera";
-import { areaToLoad } from "@/lib/map/mapArea";
+import { areaToList, areaToLoad } from "@/lib/map/mapArea";
 import { fromRegion, toRegion } from "@/lib/map/mapRegion";
 
 const PHONE = { width: 390, height: 700 };
@@ -39,6 +39,13 @@ test("the area asked of the server is a valid query that holds the whole view", 
         expect(bboxContains(bbox, point)).toBe(true);
     }),
   );
+});
+
+test("Nearby covers a wide view, and a kilometre around a close one", () => {
+  const centre = { lat: 48, lng: 14 };
+  const wide = viewOf({ centre, zoom: 12 }, PHONE);
+  expect(areaToList(wide)).toEqual(wide.bbox);
+  expect(areaToList(viewOf({ centre, zoom: 18 }, PHONE))).toEqual(bboxAround(centre, 1000));
 });
 
 test("a fit shows every point", () => {
