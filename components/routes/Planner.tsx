@@ -1,12 +1,13 @@
 import { useRef, useState, type ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useDraftSaving } from "@/hooks/use-draft-saving";
-import { usePlannerScene } from "@/hooks/use-planner-scene";
+import { usePlannerScene, type PlannerScene } from "@/hooks/use-planner-scene";
 import type { MapView } from "@/lib/map/camera";
 import { space } from "@/lib/theme/tokens";
 import type { MapHandle } from "../map/MapSurface";
 import { PlaceSearch } from "../map/PlaceSearch";
+import { StatusBarFade } from "../map/StatusBarFade";
 import { OfflineBanner } from "../ui/OfflineBanner";
 import { panelHeights, RESTING_STEP } from "./panelHeights";
 import { PlannerFooter } from "./PlannerFooter";
@@ -14,8 +15,20 @@ import { PlannerHeader } from "./PlannerHeader";
 import { PlannerMap } from "./PlannerMap";
 import { PlannerPanel } from "./PlannerPanel";
 
-/** About what the tab bar and the footer take, until the room is measured. */
-const BARS_HEIGHT = 130;
+/** At the usual text size, until they are measured. */
+const USUAL_HEIGHTS = { header: 56, footerAndTabs: 130 };
+
+function useHeight(usual: number): [number, (event: LayoutChangeEvent) => void] {
+  const [measured, setMeasured] = useState(0);
+  return [measured || usual, ({ nativeEvent }) => setMeasured(nativeEvent.layout.height)];
+}
+
+/** Each scene opens with the panel at rest. */
+function usePanelStep(kind: PlannerScene["kind"]): [number, (step: number) => void] {
+  const [chosen, setChosen] = useState({ kind, step: RESTING_STEP });
+  if (chosen.kind !== kind) setChosen({ kind, step: RESTING_STEP });
+  return [chosen.step, (step) => setChosen({ kind, step })];
+}
 
 export function Planner(): ReactNode {
   const scene = usePlannerScene();
@@ -25,29 +38,19 @@ export function Planner(): ReactNode {
 
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const [room, setRoom] = useState(height - insets.bottom - BARS_HEIGHT);
-  const [headerHeight, setHeaderHeight] = useState(insets.top + 56);
-  const [step, setStep] = useState(RESTING_STEP);
-  const [stepKind, setStepKind] = useState(scene.kind);
-  if (stepKind !== scene.kind) {
-    setStepKind(scene.kind);
-    setStep(RESTING_STEP);
-  }
+  const [room, measureRoom] = useHeight(height - insets.bottom - USUAL_HEIGHTS.footerAndTabs);
+  const [headerHeight, measureHeader] = useHeight(insets.top + USUAL_HEIGHTS.header);
+  const [step, setStep] = usePanelStep(scene.kind);
   const heights = panelHeights(scene.kind, room - headerHeight);
 
   // The map comes last, so that a keyboard or screen reader reaches the stops before its markers.
   return (
     <>
-      <View
-        style={styles.room}
-        // In a browser, a screen that is out of view has no size.
-        onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setRoom(layout.height)}
-      >
+      <View style={styles.room} onLayout={measureRoom}>
         <View
           style={[styles.header, { paddingTop: insets.top + space.sm }]}
-          onLayout={({ nativeEvent: { layout } }) =>
-            layout.height > 0 && scene.kind !== "picker" && setHeaderHeight(layout.height)
-          }
+          // Search results lie over the map, and take no room from it.
+          onLayout={(event) => scene.kind !== "picker" && measureHeader(event)}
         >
           {scene.kind === "picker" ? (
             <PlaceSearch
@@ -60,6 +63,7 @@ export function Planner(): ReactNode {
           <OfflineBanner />
         </View>
         <View style={styles.overMap}>
+          <StatusBarFade />
           <PlannerPanel
             scene={scene}
             view={view}

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { DraftSaving } from "@/hooks/use-draft-saving";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { useStopCountText } from "@/hooks/use-stop-count-text";
@@ -31,15 +31,17 @@ export function PlannerHeader({ saving }: { saving: DraftSaving }): ReactNode {
           {stopCount}
         </AppText>
       </Row>
-      <Button
-        label="Add stop"
-        icon="add"
-        tone="plain"
-        isCompact
-        disabled={isOffline}
-        onPress={showPicker}
-        style={[styles.floating, styles.add]}
-      />
+      <View style={[styles.floating, styles.addSeat]}>
+        <Button
+          label="Add stop"
+          icon="add"
+          tone="plain"
+          isCompact
+          disabled={isOffline}
+          onPress={showPicker}
+          style={styles.add}
+        />
+      </View>
       <RouteMenu saving={saving} />
     </Row>
   );
@@ -49,12 +51,12 @@ const styles = StyleSheet.create({
   header: { pointerEvents: "box-none" },
   floating: {
     minHeight: 46,
-    paddingHorizontal: 12,
     borderRadius: radii.floating,
     backgroundColor: colors.surface,
     boxShadow: shadows.soft,
   },
-  title: { flexShrink: 1, alignContent: "center", rowGap: 0 },
+  title: { flexShrink: 1, alignContent: "center", rowGap: 0, paddingHorizontal: 12 },
   name: { maxWidth: "100%" },
-  add: { gap: 4, maxWidth: "40%", marginLeft: "auto" },
+  addSeat: { maxWidth: "40%", marginLeft: "auto" },
+  add: { flexGrow: 1, gap: 4, paddingHorizontal: 12 },
 });

@@ -5,25 +5,17 @@ import type { LatLng } from "@/core/geo";
 import { useClusterOpening } from "@/hooks/use-cluster-opening";
 import { useLocation } from "@/hooks/use-location";
 import { useMapSpots } from "@/hooks/use-map-spots";
+import { useBrowsingCamera, useRouteExtent } from "@/hooks/use-planner-camera";
 import type { PlannerScene } from "@/hooks/use-planner-scene";
-import { WORLD_CAMERA, ZOOMS, type Camera, type MapView } from "@/lib/map/camera";
-import { lastCamera } from "@/lib/map/lastCamera";
+import { ZOOMS, type MapView } from "@/lib/map/camera";
 import { addToRoute, removeFromRoute } from "@/lib/routes/draftActions";
 import { useDraft } from "@/lib/routes/draftStore";
-import { linesOf } from "@/lib/routes/legLines";
-import { showLeg, showPicker } from "@/lib/routes/plannerView";
+import { linesOf, pointsOf } from "@/lib/routes/legLines";
+import { showPicker } from "@/lib/routes/plannerView";
 import { ClusterSheet } from "../map/ClusterSheet";
 import { MapSurface, type MapHandle, type MapSurfaceProps } from "../map/MapSurface";
 
 const STEP_RING_RADIUS_M = 9;
-
-/** Looks at `anchor` as it is when browsing begins, so that adding a stop does not move the map. */
-function useBrowsingCamera(isBrowsing: boolean, anchor: LatLng | null): Camera {
-  const [held, setHeld] = useState<LatLng | null>(null);
-  if (isBrowsing && anchor && !held) setHeld(anchor);
-  if (!isBrowsing && held) setHeld(null);
-  return held ? { centre: held, zoom: ZOOMS.neighbourhood } : (lastCamera() ?? WORLD_CAMERA);
-}
 
 interface PlannerMapProps extends Pick<MapSurfaceProps, "padding" | "onViewChange"> {
   scene: PlannerScene;
@@ -42,15 +34,19 @@ export function PlannerMap({ scene, view, mapRef, ...surface }: PlannerMapProps)
   const isStop = (id: string): boolean => stopMarks.some((stop) => stop.id === id);
 
   const isBrowsing = scene.kind === "picker" || scene.kind === "empty";
-  const camera = useBrowsingCamera(isBrowsing, stopMarks.at(-1) ?? fix);
+  const anchor = stopMarks.at(0) ?? fix;
+  const camera = useBrowsingCamera(
+    isBrowsing,
+    stopMarks.length > 1 ? view : anchor && { centre: anchor, zoom: ZOOMS.neighbourhood },
+  );
   const around = useMapSpots(isBrowsing ? view : null);
   const clusters = useClusterOpening(view, (centre, zoom) => mapRef.current?.moveTo(centre, zoom));
 
   const shownLeg = scene.kind === "leg" ? scene.leg : undefined;
   const step = scene.kind === "leg" ? scene.leg.steps?.[scene.stepIndex ?? -1] : undefined;
   const lines = (shownLeg ? [shownLeg] : legs).flatMap(linesOf);
-  const linePoints = lines.flatMap(({ points }) => points);
-  const routePoints = linePoints.length > 0 ? linePoints : stopMarks;
+  const extent = useRouteExtent(stopMarks, legs);
+  const closeUp = step ? [step] : shownLeg && pointsOf(shownLeg);
 
   const pick = (id: string): void => {
     if (isStop(id)) return removeFromRoute(id);
@@ -76,7 +72,7 @@ export function PlannerMap({ scene, view, mapRef, ...surface }: PlannerMapProps)
             }
           : {
               spots: stopMarks,
-              fit: step ? [step] : routePoints,
+              fit: closeUp ?? extent,
               circles: step && [{ centre: step, radiusM: STEP_RING_RADIUS_M }],
               onSpotPress: (id: string) => router.push(`/spot/${id}`),
             })}

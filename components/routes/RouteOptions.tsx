@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { useStartFromHere } from "@/hooks/use-start-from-here";
 import { editDraft, useDraft } from "@/lib/routes/draftStore";
+import { space } from "@/lib/theme/tokens";
 import { Chip } from "../ui/Chip";
 import { Icon } from "../ui/Icon";
 import { Row } from "../ui/Row";
@@ -38,4 +39,4 @@ export function RouteOptions(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ options: { flex: 1 } });
+const styles = StyleSheet.create({ options: { flex: 1, marginRight: -space.sm } });

@@ -32,7 +32,7 @@ export function RouteOverview({ planning, saving, resizeButton }: RouteOverviewP
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const mode = useDraft((draft) => draft.mode);
   return (
-    <Animated.ScrollView ref={scrollRef}>
+    <Animated.ScrollView ref={scrollRef} style={styles.scroll}>
       <View style={styles.controls}>
         <SegmentedControl
           label="Mode"
@@ -72,7 +72,8 @@ export function RouteOverview({ planning, saving, resizeButton }: RouteOverviewP
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: space.md, paddingTop: space.sm },
-  options: { marginRight: -space.sm, marginBottom: 2 },
+  scroll: { marginTop: space.xs },
+  controls: { paddingHorizontal: space.md, paddingTop: 4 },
+  options: { alignItems: "flex-start", marginRight: -space.sm, marginBottom: 2 },
   credit: { alignSelf: "center", justifyContent: "center", paddingHorizontal: space.md },
 });

@@ -7,9 +7,14 @@ interface LinePart {
   isDashed: boolean;
 }
 
+export function pointsOf({ line }: Leg): LatLng[] {
+  return polyline.decode(line, LINE_PRECISION).map(([lat, lng]) => ({ lat, lng }));
+}
+
 /** A leg as it is drawn: solid along the ways, and dashed off them or where it is an estimate. */
-export function linesOf({ line, estimated, startsOffRoad, endsOffRoad }: Leg): LinePart[] {
-  const points = polyline.decode(line, LINE_PRECISION).map(([lat, lng]) => ({ lat, lng }));
+export function linesOf(leg: Leg): LinePart[] {
+  const { estimated, startsOffRoad, endsOffRoad } = leg;
+  const points = pointsOf(leg);
   const onWays = points.slice(startsOffRoad ? 1 : 0, endsOffRoad ? -1 : undefined);
   if (estimated || onWays.length < 2) return [{ points, isDashed: true }];
   return [

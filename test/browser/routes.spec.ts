@@ -112,6 +112,7 @@ test("offline, a saved route that was never opened here is read and started, but
   await button(page, "Saved routes").click();
   await button(page, /^Sunday round/).click();
   await expectOrder(page, ["Apple", "Pear", "Plum", "Cherry"]);
+  await expect(stops(page).last()).toBeInViewport();
   expect(await minutes(page)).toBeGreaterThan(0);
   const solidLines = async () => (await drawnLines(page)).filter((line) => !line.isDashed);
   await expect.poll(solidLines).toHaveLength(3);
