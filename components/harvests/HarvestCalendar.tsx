@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { useRef, useState, type ReactNode } from "react";
+import { FlatList, StyleSheet, View, type LayoutChangeEvent } from "react-native";
 import { useHarvestMonth } from "@/hooks/use-harvests";
 import { useToday } from "@/hooks/use-today";
 import { formatDay, formatMonth, monthOf } from "@/lib/harvests/calendar";
@@ -14,6 +14,8 @@ import { HarvestRow } from "./HarvestRow";
 import { MonthCard } from "./MonthCard";
 import { MonthTotals } from "./MonthTotals";
 
+const HEADING_AND_ROW_HEIGHT = 140;
+
 /** A month's grid over its totals and entries, or over the entries of the day that was tapped. */
 export function HarvestCalendar(): ReactNode {
   const today = useToday();
@@ -21,6 +23,14 @@ export function HarvestCalendar(): ReactNode {
   const month = chosenMonth ?? monthOf(date ?? today);
   const { stats, snackTypesByDay, entries } = useHarvestMonth(month);
   const listed = date ? entries.filter((harvest) => harvest.date === date) : entries;
+  const list = useRef<FlatList>(null);
+  const [listHeight, setListHeight] = useState(0);
+
+  // On a small phone the grid fills the screen, and a tapped day's entries would go unseen.
+  const revealDay = ({ nativeEvent }: LayoutChangeEvent): void => {
+    const offset = nativeEvent.layout.y + HEADING_AND_ROW_HEIGHT - listHeight;
+    if (offset > 0 && listHeight > 0) list.current?.scrollToOffset({ offset });
+  };
 
   const empty = (
     <EmptyState
@@ -34,7 +44,7 @@ export function HarvestCalendar(): ReactNode {
     <View style={styles.header}>
       <MonthCard month={month} today={today} chosenDate={date} snackTypesByDay={snackTypesByDay} />
       {date && (
-        <Row spreads wraps style={styles.dayHeading}>
+        <Row key={date} spreads wraps onLayout={revealDay} style={styles.dayHeading}>
           <AppText role="heading" variant="panelTitle">
             {formatDay(date, "dddd, D MMMM")}
           </AppText>
@@ -56,6 +66,8 @@ export function HarvestCalendar(): ReactNode {
   );
   return (
     <FlatList
+      ref={list}
+      onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
       data={listed}
       renderItem={({ item }) => <HarvestRow harvest={item} />}
       keyExtractor={({ id }) => id}

@@ -61,13 +61,13 @@ const ACTS = {
 
 const steps = fc.array(
   fc.record({
-    act: fc.constantFrom("spot", ...Object.keys(ACTS)),
+    act: fc.constantFrom("spot", "edit", "changeAccount", ...Object.keys(ACTS)),
     choice: fc.nat(99),
     link: fc.constantFrom(null, "unreachable", "login-page", "lose-reply", "lose-reply", "fail"),
-    /** Whether the phone is slow to hear the answer, so that the next act comes first. */
-    isAnswerLate: fc.boolean(),
+    /** The link returns just before, and the act lands while the first answer is on its way. */
+    isMidSync: fc.constantFrom(false, false, true),
   }),
-  { minLength: 10, maxLength: 20 },
+  { minLength: 20, maxLength: 20 },
 );
 
 async function expectServerToHold(forager, meant, ratedId) {
@@ -108,28 +108,29 @@ async function live(history) {
   const phone = new TestPhone(server.url);
   await phone.open(foragers[0]);
 
-  let lateAnswers = [];
-  for (const { act, choice, link, isAnswerLate } of history) {
+  for (const { act, choice, link, isMidSync } of history) {
+    const heldAnswers = [];
+    if (isMidSync) {
+      server.faults.set(null);
+      phone.onAnswer = () => new Promise((hear) => heldAnswers.push(hear));
+      void phone.outbox.sendNow();
+      await phone.callsAnswered();
+      phone.onAnswer = async () => {};
+    }
     server.faults.set(link && { kind: link });
     const meant = meantBy.get(phone.forager);
+    const other = foragers.find((forager) => forager !== phone.forager);
     const save = (...writes) => {
       for (const write of writes) meant.set(write.body.id, write);
       void phone.save(writes);
     };
-    const earlierAnswers = lateAnswers;
-    lateAnswers = [];
-    phone.onAnswer = () => new Promise((hear) => (isAnswerLate ? lateAnswers.push(hear) : hear()));
-    void ACTS[act](
-      { phone, save, meant, ratedId, other: foragers.find((one) => one !== phone.forager) },
-      choice,
-    );
+    void ACTS[act]({ phone, save, meant, ratedId, other }, choice);
     await setImmediate();
-    for (const hear of earlierAnswers) hear();
+    for (const hear of heldAnswers) hear();
     await phone.callsAnswered();
   }
 
   server.faults.set(null);
-  phone.onAnswer = async () => {};
   for (const forager of foragers) await phone.open(forager);
   expect([phone.entries.size, phone.files.size]).toEqual([0, 0]);
   for (const [forager, meant] of meantBy) await expectServerToHold(forager, meant, ratedId);
@@ -139,6 +140,7 @@ test("over a link that breaks at random, nothing is lost, doubled or sent as som
   await fc.assert(fc.asyncProperty(steps, live), {
     seed: 20270503,
     numRuns: 20,
+    unbiased: true,
     endOnFailure: true,
   });
 });
