@@ -3,7 +3,6 @@ import type { DefaultValues } from "react-hook-form";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useErrorScroll } from "@/hooks/use-error-scroll";
-import { useIsKeyboardOpen } from "@/hooks/use-is-keyboard-open";
 import { useNeedsConnection } from "@/hooks/use-outbox";
 import { usePhotoPicking } from "@/hooks/use-photo-picking";
 import type { PinSource } from "@/hooks/use-pin-origin";
@@ -12,6 +11,7 @@ import type { SpotDraft } from "@/lib/spotForm/spotDraft";
 import { colors, radii, space } from "@/lib/theme/tokens";
 import { SaveNotice } from "../outbox/SaveNotice";
 import { Button } from "../ui/Button";
+import { Footer } from "../ui/Footer";
 import { KeyboardRoom } from "../ui/KeyboardRoom";
 import { OfflineBanner } from "../ui/OfflineBanner";
 import { TextField } from "../ui/TextField";
@@ -35,7 +35,6 @@ export function SpotForm({
   origin = { source: "press" },
 }: SpotFormProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const bottomInset = useIsKeyboardOpen() ? 0 : insets.bottom;
   const { form, isSaving, duplicate, checkAndSave, saveAnyway, dismissDuplicate } = useSpotForm(
     start,
     before,
@@ -77,7 +76,7 @@ export function SpotForm({
           <PhotoPicker form={form} picking={picking} />
         </ScrollView>
       </View>
-      <View style={[styles.footer, { paddingBottom: bottomInset + space.sm }]}>
+      <Footer bottomInset={insets.bottom}>
         <SaveNotice needsConnection={needsConnection} />
         <Button
           label="Save spot"
@@ -85,7 +84,7 @@ export function SpotForm({
           isBusy={isSaving || picking.isShrinking}
           disabled={needsConnection}
         />
-      </View>
+      </Footer>
       {duplicate && (
         <DuplicateSheet
           duplicate={duplicate}
@@ -107,11 +106,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   fields: { gap: space.md, padding: space.md, paddingTop: 18 },
-  footer: {
-    gap: space.sm,
-    paddingHorizontal: space.md,
-    paddingTop: space.sm,
-    borderTopWidth: 1,
-    borderTopColor: colors.hairline,
-  },
 });
