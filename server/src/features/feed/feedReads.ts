@@ -14,31 +14,37 @@ import { findSpots } from "../spots/spotReads";
 
 /** The followed forager whose entries are being read. */
 const AUTHOR_ID = sql`author.id`;
+const NEWEST_FIRST = sql`order by created_at desc, id desc`;
 
 function spotEntries(viewerId: string, cursor: string | undefined): SQL {
   return sql`select 'spot' as kind, ${spots.id}, ${spots.createdAt}, ${spots.id} as spot_id, null as text
     from ${spots}
-    where ${and(eq(spots.authorId, AUTHOR_ID), afterTimeCursor(cursor, spots), canSeeSpot(viewerId))}
-    order by ${spots.createdAt} desc, ${spots.id} desc`;
+    where ${and(eq(spots.authorId, AUTHOR_ID), afterTimeCursor(cursor, spots), canSeeSpot(viewerId))}`;
 }
 
 function commentEntries(viewerId: string, cursor: string | undefined): SQL {
+  // As a join, this would be checked for all of an author's comments before they are sorted.
+  const isSeen = sql`(select ${canSeeComment(viewerId)} from ${spots} where ${spots.id} = ${comments.spotId})`;
   return sql`select 'comment' as kind, ${comments.id}, ${comments.createdAt}, ${comments.spotId}, ${comments.text}
-    from ${comments} join ${spots} on ${spots.id} = ${comments.spotId}
-    where ${and(eq(comments.userId, AUTHOR_ID), afterTimeCursor(cursor, comments), canSeeComment(viewerId))}
-    order by ${comments.createdAt} desc, ${comments.id} desc`;
+    from ${comments}
+    where ${and(eq(comments.userId, AUTHOR_ID), afterTimeCursor(cursor, comments), isSeen)}`;
 }
 
 /**
- * The newest `count` entries can come only from the `count` authors who wrote last. So each
- * followed forager costs one index probe, however much they have written.
+ * The newest `count` entries can come only from the `count` authors who wrote last, and none is
+ * older than the last of those authors' latest. So a followed forager costs about one index probe,
+ * however much they have written.
  */
 function ofLatestAuthors(viewerId: string, entries: SQL, count: number): SQL {
-  return sql`select author.id as author_id, entry.* from (
-      select author.id
-      from unnest(${followeeIdsOf(viewerId)}) author(id), lateral (${entries} limit 1) latest
-      order by latest.created_at desc, latest.id desc limit ${count}
-    ) author, lateral (${entries} limit ${count}) entry`;
+  const latestAuthors = sql`select author.id, latest.created_at
+    from unnest(${followeeIdsOf(viewerId)}) author(id), lateral (${entries} ${NEWEST_FIRST} limit 1) latest
+    order by latest.created_at desc, latest.id desc limit ${count}`;
+  const since = sql`case when count(*) over () = ${count} then min(created_at) over () else '-infinity' end`;
+  // Given a plain number as this limit, the planner expects an average author and sorts all of
+  // their entries. Given a subquery, it reads the index in order.
+  return sql`select author.id as author_id, entry.*
+    from (select id, ${since} as since from (${latestAuthors}) latest) author,
+    lateral (${entries} and created_at >= author.since ${NEWEST_FIRST} limit (select ${count}::int)) entry`;
 }
 
 export async function listFeed(
@@ -60,7 +66,7 @@ export async function listFeed(
     })
     .from(
       sql`(${sql.join(candidates, sql` union all `)}
-      order by created_at desc, id desc limit ${limit + 1}) entry`,
+      ${NEWEST_FIRST} limit ${limit + 1}) entry`,
     )
     .innerJoin(users, eq(users.id, sql`entry.author_id`))
     .orderBy(sql`entry.created_at desc, entry.id desc`);
