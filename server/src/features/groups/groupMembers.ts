@@ -1,5 +1,5 @@
 import { and, eq, type SQL } from "drizzle-orm";
-import { Refusal } from "@/core/api/errors";
+import { notFound, Refusal } from "@/core/api/errors";
 import type { Context } from "../../context";
 import type { Tx } from "../../db/database";
 import { groupRemovals, memberships } from "../../db/tables/groups";
@@ -43,7 +43,7 @@ export function removeMember(
       throw new Refusal("conflict", "Hand the group to another member first, or delete it.");
 
     const ended = await tx.delete(memberships).where(isMembership(groupId, userId)).returning();
-    if (ended.length === 0) return;
+    if (ended.length === 0) throw notFound("member");
     await makeSpotsPrivate(tx, and(eq(spots.groupId, groupId), eq(spots.authorId, userId)), now());
     if (!isLeaving) await tx.insert(groupRemovals).values({ groupId, userId });
   });

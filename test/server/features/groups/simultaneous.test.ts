@@ -101,7 +101,7 @@ describe("requests to a group at the same moment", () => {
         join(member, group),
         remove(owner, group, member),
       ]);
-      expect([outcomes[0], outcomes[2]]).toEqual(["ok", "ok"]);
+      expect([outcomes[0], outcomes[2]].sort()).toEqual(["not_found", "ok"]);
       expect(await readAll(member, groupsApi.listGroups)).toEqual([]);
     }));
 });
