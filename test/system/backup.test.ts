@@ -2,7 +2,7 @@ import fs from "node:fs";
 import path from "node:path";
 import { gzipSync } from "node:zlib";
 import { sql } from "drizzle-orm";
-import { beforeAll, describe, expect, test } from "vitest";
+import { beforeAll, describe, expect, test, vi } from "vitest";
 import { writeInventory } from "@/dev/madeUpInventory";
 import { runPlumward } from "@/dev/serverProcess";
 import { listForeignKeys, listTables } from "@/server/src/backup/catalogue";
@@ -66,7 +66,7 @@ async function livedIn(engine: "embedded" | "PostgreSQL") {
 }
 
 /** This release's migrations and one more, as a later release would have them. */
-function laterMigrations() {
+function laterMigrationsFolder() {
   const migrationsFolder = newFolder();
   fs.cpSync(MIGRATIONS.migrationsFolder, migrationsFolder, { recursive: true });
   const journalFile = path.join(migrationsFolder, "meta/_journal.json");
@@ -78,7 +78,7 @@ function laterMigrations() {
     `alter table spot_sources rename credit to attribution;--> statement-breakpoint
      update spot_sources set attribution = upper(attribution);`,
   );
-  return { migrationsFolder };
+  return migrationsFolder;
 }
 
 test.each([
@@ -181,7 +181,9 @@ describe("given a backup", () => {
 
   test("a later release restores and upgrades it, and this one refuses that release's", async () => {
     const later = await rig.installation("PostgreSQL");
-    await restore(later, backup, { migrations: laterMigrations() });
+    const laterFolder = laterMigrationsFolder();
+    const asLater = vi.spyOn(MIGRATIONS, "migrationsFolder", "get").mockReturnValue(laterFolder);
+    await restore(later, backup).finally(() => asLater.mockRestore());
     expect((await contentsOf(later)).tables.spot_sources).toEqual(['(1,"MADE UP")']);
     await expectRefusal(
       ["restore", await backupOf(later)],

@@ -1,5 +1,5 @@
 import { sql } from "drizzle-orm";
-import { readMigrationFiles, type MigrationConfig } from "drizzle-orm/migrator";
+import { readMigrationFiles } from "drizzle-orm/migrator";
 import type { Db } from "../db/database";
 import { MIGRATIONS } from "../db/migrations";
 import { readBatches, readHeading, type BackupHeading } from "./backupFile";
@@ -11,11 +11,6 @@ import {
   type DatabaseAddress,
 } from "./migrationLevels";
 import { loadRows, refuseUsedDatabase } from "./rowLoading";
-
-interface RestoreOptions {
-  onProgress?: (share: number) => void;
-  migrations?: MigrationConfig;
-}
 
 async function refuseDamagedFile(file: string): Promise<void> {
   const batches = readBatches(file);
@@ -37,10 +32,10 @@ async function refuseUnfitTarget(db: Db, heading: BackupHeading): Promise<void> 
 export async function restore(
   address: DatabaseAddress,
   file: string,
-  { onProgress = () => {}, migrations = MIGRATIONS }: RestoreOptions = {},
+  onProgress: (share: number) => void = () => {},
 ): Promise<BackupHeading> {
   const heading = await readHeading(file);
-  const ownLevel = readMigrationFiles(migrations).length;
+  const ownLevel = readMigrationFiles(MIGRATIONS).length;
   if (heading.migrationLevel > ownLevel) {
     throw new Error(
       `${file} is from a newer release of Plumward (${heading.release}). Restore it with that release.`,
@@ -51,12 +46,12 @@ export async function restore(
     await withDatabaseAt(address, null, ({ db }) => refuseUnfitTarget(db, heading));
   }
 
-  await withFirstMigrations(migrations, heading.migrationLevel, (first) =>
+  await withFirstMigrations(MIGRATIONS, heading.migrationLevel, (first) =>
     withDatabaseAt(address, first, async ({ db }) => {
       await db.transaction((tx) => loadRows(tx, file, heading, onProgress));
       await db.execute(sql`vacuum analyze`);
     }),
   );
-  if (heading.migrationLevel < ownLevel) await withDatabaseAt(address, migrations, async () => {});
+  if (heading.migrationLevel < ownLevel) await withDatabaseAt(address, MIGRATIONS, async () => {});
   return heading;
 }

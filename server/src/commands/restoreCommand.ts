@@ -7,7 +7,7 @@ import { withProgressBar } from "./progressBar";
 
 async function load(file: string): Promise<void> {
   const heading = await withProgressBar((show) =>
-    restore(readSettings(), file, { onProgress: (share) => show("Restoring the database", share) }),
+    restore(readSettings(), file, (share) => show("Restoring the database", share)),
   );
   console.log(`Restored ${countOf(rowCountOf(heading), "row")}, as saved at ${heading.madeAt}.`);
 }

@@ -65,6 +65,13 @@ describe("layouts", () => {
     ]);
   });
 
+  test("beside whole botanical names, a species column is read as common names", async () => {
+    const { trees } = await read(
+      "Species,Latin name,lat,lng\nFig,Ficus carica,1,1\nPlum,Prunus,1,1",
+    );
+    expect(trees.map(({ plant }) => plant.snackType)).toEqual(["fig", "plum"]);
+  });
+
   test("columns can be named", async () => {
     const { trees } = await read("a,b,c\nFicus carica,14.29,48.3", {
       columns: { botanical: "A", lng: "b", lat: "c" },
@@ -195,6 +202,12 @@ Tilia cordata,48.3,14.29,,,`);
 
 test.each([
   ["metres without --crs", "Gattung;XPos;YPos\nMalus;71333;351763", {}, "look like metres"],
+  [
+    "metres beside a crown's size",
+    "Gattung;Länge;Breite;X;Y\nMalus;8;6,5;71333;351763",
+    {},
+    "look like metres",
+  ],
   ["degrees with --crs", "genus,lat,lng\nMalus,48.3,14.29", { crs: "31255" }, "look like degrees"],
   ["the wrong --crs", "genus,x,y\nMalus,71333,351763", { crs: "25832" }, "outside the area"],
   ["swapped columns", "genus,lat,lng\nMalus,-122.4,37.7", {}, "swapped"],

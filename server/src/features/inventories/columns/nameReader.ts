@@ -60,9 +60,14 @@ function botanicalColumns(
 export function nameReader(header: Header, sample: readonly Row[]): (row: Row) => PlantNames {
   const { whole, genus } = botanicalColumns(header, sample);
   const isFree = (column: number): boolean => !whole.includes(column) && !genus.includes(column);
-  const species = [...header.columnsOf("species"), ...header.columnsOf("botanical")].filter(isFree);
+  const unused = [...header.columnsOf("species"), ...header.columnsOf("botanical")].filter(isFree);
+  // Beside a genus, a species column completes the name. Beside whole names, it holds common ones.
+  const isSplit = genus.length > 0 || !sample.some((row) => firstCellOf(row, whole).includes(" "));
+  const species = isSplit ? unused : [];
   const cultivar = header.columnsOf("cultivar").filter(isFree);
-  const common = [...header.columnsOf("common"), ...header.columnsOf("name")].filter(isFree);
+  const common = [...header.columnsOf("common"), ...header.columnsOf("name"), ...unused].filter(
+    isFree,
+  );
 
   return (row) => {
     const name = firstCellOf(row, whole) || firstCellOf(row, genus);

@@ -39,7 +39,9 @@ export function parseAxes(cells: string[], isDegrees: boolean): Pair | undefined
 export function parsePoint(cell: string, isEastFirst: boolean): Pair | undefined {
   const isGeometry = /point/i.test(cell) || cell.startsWith("[");
   if (!isGeometry && /[a-z]/i.test(cell)) return undefined;
-  const coordinates = isGeometry ? (/[[(][^a-df-z}]*/i.exec(cell)?.[0] ?? "") : cell;
+  const coordinates = isGeometry
+    ? (/[[(][^a-df-z}]*/i.exec(cell.replace(/^.*coordinates/s, ""))?.[0] ?? "")
+    : cell;
   const hasDecimalCommas = !isGeometry && /\d,\d+[;, ]+-?\d+,\d/.test(cell);
   const numbers = coordinates.match(hasDecimalCommas ? NUMBER_WITH_COMMA : NUMBER) ?? [];
   // A third number is a height.

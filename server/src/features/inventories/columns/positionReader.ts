@@ -1,4 +1,5 @@
 import { bboxContains, type LatLng } from "@/core/geo";
+import { foldText } from "../../../foldText";
 import { cellOf, shareOf, type Row } from "../files/table";
 import { columnKey, type ColumnKind, type Header } from "./columnNames";
 import {
@@ -51,6 +52,12 @@ function positionIn(system: CoordinateSystem, pair: Pair | undefined): LatLng | 
   return position && bboxContains(system.area, position) ? position : undefined;
 }
 
+/** "Länge" may be a crown's length, and "position" a number in a row. Those have few decimals. */
+function isMeasurement(label: string, pairs: Pair[]): boolean {
+  const hasOtherMeanings = /^(lae?nge|e|position|location)\b/.test(foldText(label));
+  return hasOtherMeanings && shareOf(pairs, (pair) => /\d{3}|\.\d\d/.test(pair.join())) < 0.5;
+}
+
 /** Why these cannot be positions in this system, as the end of a sentence. */
 function faultOf(pairs: Pair[], system: CoordinateSystem): string | undefined {
   const lookLikeDegrees = shareOf(pairs, couldBeDegrees) >= 0.5;
@@ -76,6 +83,7 @@ export function positionReader(
       const pairs = sample.map((row) => source.pairOf(row, system.isDegrees));
       return { ...source, pairs: pairs.filter((pair) => !!pair) };
     })
+    .filter(({ label, pairs }) => !isMeasurement(label, pairs))
     .filter(({ pairs }, _, all) => all.every((other) => 2 * pairs.length > other.pairs.length));
   if (filled.length === 0) throw header.lacks("columns with positions", ADVICE);
 
