@@ -5,7 +5,7 @@ import type { Spot } from "@/core/api/spots";
 import { useApiPages } from "@/hooks/use-api-query";
 import { useGroupActions } from "@/hooks/use-group-actions";
 import { space } from "@/lib/theme/tokens";
-import { SpotCard } from "../spots/SpotCard";
+import { SpotRowCard } from "../spots/SpotRowCard";
 import { BandPage } from "../ui/BandPage";
 import { OfflineBanner } from "../ui/OfflineBanner";
 import { PagedList } from "../ui/PagedList";
@@ -50,7 +50,7 @@ export function GroupDetail({ group }: { group: Group }): ReactNode {
           "handle" in item ? (
             <MemberCard member={item} actions={group.role === "owner" ? actions : null} />
           ) : (
-            <SpotCard spot={item} />
+            <SpotRowCard spot={item} />
           )
         }
         empty={{

@@ -6,7 +6,7 @@ import { useApiPages } from "@/hooks/use-api-query";
 import { useAccountId } from "@/hooks/use-user";
 import { space } from "@/lib/theme/tokens";
 import { PublicCollections } from "../collections/PublicCollections";
-import { SpotCard } from "../spots/SpotCard";
+import { SpotRowCard } from "../spots/SpotRowCard";
 import { AppText } from "../ui/AppText";
 import { Band } from "../ui/Band";
 import { BandPage, BandTitle } from "../ui/BandPage";
@@ -77,7 +77,7 @@ function ProfileSpots({ foragerId, top }: { foragerId: string; top: ReactNode })
       query={spots}
       header={header}
       keyOf={({ id }) => id}
-      renderItem={(spot) => <SpotCard spot={spot} />}
+      renderItem={(spot) => <SpotRowCard spot={spot} />}
       empty={isOwn ? NO_OWN_SPOTS : NO_PUBLIC_SPOTS}
     />
   );

@@ -1,5 +1,5 @@
 import { groupsApi } from "@/core/api/groups";
-import { createGroup, foragers, join } from "../support/communityActs";
+import { createGroup, foragers } from "../support/communityActs";
 import { LINZ } from "../support/factories";
 import { at } from "../support/spotActs";
 import { button, expect, openAs, test, text } from "./fixtures";
