@@ -33,7 +33,7 @@ export function AccountRow({ forager, isSuspended, detail }: AccountRowProps): R
   };
   return (
     <Row spreads wraps>
-      <ForagerName forager={forager} detail={detail} />
+      <ForagerName forager={forager} detail={detail} style={styles.name} />
       <Button
         label={isSuspended ? "Lift suspension" : "Suspend"}
         tone="plain"
@@ -46,4 +46,7 @@ export function AccountRow({ forager, isSuspended, detail }: AccountRowProps): R
   );
 }
 
-const styles = StyleSheet.create({ button: { paddingHorizontal: 0 } });
+const styles = StyleSheet.create({
+  name: { flex: 1, minWidth: 130 },
+  button: { paddingHorizontal: 0 },
+});

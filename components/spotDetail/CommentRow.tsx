@@ -68,5 +68,5 @@ export function CommentRow({ comment, spot }: { comment: SpotComment; spot: Spot
 
 const styles = StyleSheet.create({
   more: { marginRight: -12 },
-  text: { marginTop: -6, marginLeft: 44, marginBottom: 2 },
+  text: { marginTop: -4, marginLeft: 44, marginBottom: 6 },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { snackLabel, spotTitle, YIELD_LABELS } from "@/core/snacks";
 import type { ShownSpot } from "@/lib/offline/shownSpots";
 import { colors, radii, shadows, space, TOUCH_SIZE } from "@/lib/theme/tokens";
@@ -16,15 +16,17 @@ import { SpotFigures } from "./SpotFigures";
 import { SpotPlace } from "./SpotPlace";
 
 const LONG_TITLE_LENGTH = 14;
+const NARROW_WIDTH = 360;
 
 export function SpotCard({ spot }: { spot: ShownSpot }): ReactNode {
   const title = spotTitle(spot);
   const type = snackLabel(spot.snackType);
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
   return (
     <Card style={styles.card}>
       <Row gap={12} style={styles.heading}>
         <View style={styles.tile}>
-          <GlyphTile snackType={spot.snackType} size={76} />
+          <GlyphTile snackType={spot.snackType} size={isNarrow ? 54 : 76} />
         </View>
         <View style={styles.titles}>
           <Row wraps gap={8}>
@@ -46,11 +48,16 @@ export function SpotCard({ spot }: { spot: ShownSpot }): ReactNode {
       <SpotPlace spot={spot} />
       <Row spreads wraps gap={12} style={styles.origin}>
         {spot.credit ? (
-          <AppText variant="secondary" color="softInk" style={styles.credit}>
+          <AppText variant="secondary" color="softInk" style={[styles.source, styles.credit]}>
             Source: {spot.credit}
           </AppText>
         ) : (
-          <ForagerName forager={spot.author} detail={spot.author?.rank} avatarSize={26} />
+          <ForagerName
+            forager={spot.author}
+            detail={spot.author?.rank}
+            avatarSize={26}
+            style={styles.source}
+          />
         )}
         <Row>
           <YieldBars size={spot.yield} />
@@ -79,5 +86,6 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.hairline,
   },
-  credit: { flex: 1, paddingVertical: space.xs },
+  source: { flex: 1, minWidth: 120 },
+  credit: { paddingVertical: space.xs },
 });

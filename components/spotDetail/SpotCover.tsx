@@ -16,7 +16,9 @@ export const COVER_OVERLAP = 48;
 
 const HEIGHTS = { map: 184, photos: 280 };
 /** The pin stands on the map's centre, so it needs this much more room above than below. */
-const PIN_ROOM = 56;
+const PIN_ROOM = 52;
+/** Keeps the map's credit clear of the card's raised tile. */
+const TILE_ROOM = 114;
 
 /** The spot's photos, and after them its place on the map. */
 export function SpotCover({ spot }: { spot: ShownSpot }): ReactNode {
@@ -43,7 +45,12 @@ export function SpotCover({ spot }: { spot: ShownSpot }): ReactNode {
             isStill
             camera={{ centre: { lat, lng }, zoom: ZOOMS.street }}
             pin={{ lat, lng, snackType }}
-            padding={{ top: insets.top + PIN_ROOM, bottom: COVER_OVERLAP }}
+            padding={{
+              top: insets.top + PIN_ROOM,
+              bottom: COVER_OVERLAP,
+              left: TILE_ROOM,
+              right: TILE_ROOM,
+            }}
           />
           <Touchable
             aria-label="Show on the map"

@@ -22,7 +22,6 @@ export function SpotPhoto({ spot, photoId, label, ...props }: SpotPhotoProps): R
       source={{ uri, headers: token ? { Authorization: `Bearer ${token}` } : undefined }}
       // The disk cache outlives a sign-out, so only what anyone may see goes there.
       cachePolicy={spot.visibility === "public" ? "memory-disk" : "memory"}
-      alt={label}
       accessibilityLabel={label}
       {...props}
     />

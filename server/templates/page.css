@@ -99,6 +99,10 @@ footer a {
 .small {
   font-size: 0.8125rem;
 }
+.credits {
+  text-align: center;
+  text-wrap: balance;
+}
 .typed {
   white-space: pre-line;
 }

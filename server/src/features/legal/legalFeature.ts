@@ -34,8 +34,8 @@ export function legalFeature({ environment, settings }: Context): Feature {
         ownText: existsSync(ownFile) ? await readFile(ownFile, "utf8") : null,
         operator: OPERATOR_NAME,
         email: CONTACT_EMAIL,
-        webLink: "/settings",
-        appLink: appLink("/settings"),
+        webLink: "/account/delete",
+        appLink: appLink("/account/delete"),
       });
     });
   }

@@ -1,9 +1,9 @@
-import { and, eq, inArray, sql } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import type { Spot } from "@/core/api/spots";
 import type { Context } from "../../context";
 import { likes } from "../../db/tables/reactions";
 import { spots } from "../../db/tables/spots";
-import { inUserTurn, type UserTurn } from "../../policy/userLock";
+import { inUserTurn } from "../../policy/userLock";
 import { getSpot, lockSpot } from "../spots/spotReads";
 
 export function setLike(
@@ -23,14 +23,4 @@ export function setLike(
     }
     return getSpot(tx, userId, spotId);
   });
-}
-
-/** Takes back every like of an account that is being deleted, so that the spots' counts follow. */
-export async function withdrawLikes({ tx, user }: UserTurn): Promise<void> {
-  const isByUser = eq(likes.userId, user.id);
-  await tx
-    .update(spots)
-    .set({ likeCount: sql`${spots.likeCount} - 1` })
-    .where(inArray(spots.id, tx.select({ id: likes.spotId }).from(likes).where(isByUser)));
-  await tx.delete(likes).where(isByUser);
 }

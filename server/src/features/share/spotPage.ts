@@ -38,6 +38,7 @@ export function spotPage(
       url: `${settings.PUBLIC_URL}/s/${id}`,
     },
     name,
+    place,
     subtitle: [spot.plantName && snackLabel(snackType), place].filter(Boolean).join(" · "),
     snackType,
     description,

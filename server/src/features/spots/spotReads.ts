@@ -1,14 +1,11 @@
 import { and, eq, sql, type SQL } from "drizzle-orm";
 import { notFound } from "@/core/api/errors";
 import type { Spot } from "@/core/api/spots";
-import { fromSeasonMask } from "@/core/seasons";
 import type { Db, Tx } from "../../db/database";
-import { foragerColumns, toForager } from "../../db/foragerView";
-import { photos } from "../../db/tables/photos";
-import { likes, ratings } from "../../db/tables/reactions";
-import { spots, spotSources, type SpotRow } from "../../db/tables/spots";
+import { spots, type SpotRow } from "../../db/tables/spots";
 import { users } from "../../db/tables/users";
 import { canSeeSpot } from "../../policy/spotSight";
+import { spotSelection, toSpot } from "./spotView";
 
 interface SpotSearch {
   where: SQL | undefined;
@@ -18,54 +15,39 @@ interface SpotSearch {
   sight?: SQL;
 }
 
-/** Every whole spot that leaves the server is read here, under the visibility rule. */
+/** The matching spots that the viewer can see. */
 export async function listSpots(
   db: Db,
   viewerId: string | null,
   { where, orderBy = [], limit, sight = canSeeSpot(viewerId) }: SpotSearch,
 ): Promise<Spot[]> {
   const rows = await db
-    .select({
-      spot: spots,
-      author: foragerColumns,
-      credit: sql<string | null>`(select ${spotSources.credit} from ${spotSources}
-        where ${spotSources.id} = ${spots.sourceId})`,
-      photoIds: sql<string[]>`array(select ${photos.id}::text from ${photos}
-        where ${photos.spotId} = ${spots.id} order by ${photos.createdAt}, ${photos.id})`,
-      myStars: sql<number | null>`(select ${ratings.stars} from ${ratings}
-        where ${ratings.spotId} = ${spots.id} and ${ratings.userId} = ${viewerId})`,
-      likedByMe: sql<boolean>`exists (select from ${likes}
-        where ${likes.spotId} = ${spots.id} and ${likes.userId} = ${viewerId})`,
-    })
+    .select(spotSelection(viewerId))
     .from(spots)
     .leftJoin(users, eq(users.id, spots.authorId))
     .where(and(where, sight))
     .orderBy(...orderBy)
     .limit(limit);
-
-  return rows.map(({ spot, author, ...extras }) => ({
-    id: spot.id,
-    lat: spot.lat,
-    lng: spot.lng,
-    snackType: spot.snackType,
-    plantName: spot.plantName,
-    description: spot.description,
-    yield: spot.yield,
-    seasonMonths: fromSeasonMask(spot.seasonMask),
-    seasonIsUsual: spot.seasonIsUsual,
-    visibility: spot.visibility,
-    groupId: spot.groupId,
-    status: spot.status === "hidden" ? "hidden" : "active",
-    authorId: spot.authorId,
-    author: author && toForager(author),
-    ratingSum: spot.ratingSum,
-    ratingCount: spot.ratingCount,
-    likeCount: spot.likeCount,
-    ...extras,
-    createdAt: spot.createdAt.toISOString(),
-    updatedAt: spot.updatedAt.toISOString(),
-  }));
+  return rows.map(toSpot);
 }
+
+type SpotFinder = (viewerId: string | null, ids: string[]) => Promise<Spot[]>;
+
+/** Building and planning this read costs several times as much as running it. */
+function prepareFinder(db: Db): SpotFinder {
+  // The subselects hide the values from the planner, so that PostgreSQL keeps one plan.
+  const viewer = sql`(select ${sql.placeholder("viewerId")}::uuid)`;
+  const isWanted = sql`${spots.id} = any((select ${sql.placeholder("ids")}::uuid[])::uuid[])`;
+  const query = db
+    .select(spotSelection(viewer))
+    .from(spots)
+    .leftJoin(users, eq(users.id, spots.authorId))
+    .where(and(isWanted, canSeeSpot(viewer)))
+    .prepare("find_spots");
+  return async (viewerId, ids) => (await query.execute({ viewerId, ids })).map(toSpot);
+}
+
+const finders = new WeakMap<Db, SpotFinder>();
 
 /** Those of `ids` that the viewer can see. */
 export async function findSpots(
@@ -74,13 +56,13 @@ export async function findSpots(
   ids: string[],
 ): Promise<Map<string, Spot>> {
   if (ids.length === 0) return new Map();
-  const where = sql`${spots.id} = any(${sql.param(ids)}::uuid[])`;
-  const found = await listSpots(db, viewerId, { where, limit: ids.length });
-  return new Map(found.map((spot) => [spot.id, spot]));
+  const find = finders.get(db) ?? prepareFinder(db);
+  finders.set(db, find);
+  return new Map((await find(viewerId, ids)).map((spot) => [spot.id, spot]));
 }
 
 export async function getSpot(db: Db, viewerId: string | null, id: string): Promise<Spot> {
-  const [spot] = await listSpots(db, viewerId, { where: eq(spots.id, id), limit: 1 });
+  const [spot] = (await findSpots(db, viewerId, [id])).values();
   if (!spot) throw notFound("spot");
   return spot;
 }
