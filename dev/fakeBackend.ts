@@ -71,6 +71,8 @@ export async function startFakeBackend(
   buildPlaces();
   const outer = express();
   const server = createServer(outer).listen(port, host);
+  // A busy test would otherwise reuse a connection just as it is closed.
+  server.keepAliveTimeout = 0;
   await once(server, "listening");
   const url = httpUrl("127.0.0.1", (server.address() as AddressInfo).port);
   const mailbox = await startMailbox();

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { goBack } from "@/lib/navigation";
 import { colors, space } from "@/lib/theme/tokens";
 import { AppText } from "./AppText";
+import { Footer } from "./Footer";
 import { IconButton } from "./IconButton";
 import { KeyboardRoom } from "./KeyboardRoom";
 import { OfflineBanner } from "./OfflineBanner";
@@ -59,9 +60,7 @@ export function Screen({
           children
         )}
       </View>
-      {footer && (
-        <View style={[styles.footer, { paddingBottom: bottomInset + space.sm }]}>{footer}</View>
-      )}
+      {footer && <Footer bottomInset={bottomInset}>{footer}</Footer>}
     </KeyboardRoom>
   );
 }
@@ -74,12 +73,4 @@ const styles = StyleSheet.create({
   banner: { marginHorizontal: space.md, marginBottom: space.xs },
   body: { flex: 1 },
   content: { gap: space.md, padding: space.md, paddingTop: space.xs },
-  footer: {
-    gap: space.sm,
-    paddingHorizontal: space.md,
-    paddingTop: space.sm,
-    borderTopWidth: 1,
-    borderTopColor: colors.hairline,
-    backgroundColor: colors.surface,
-  },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { zonesApi } from "@/core/api/zones";
 import { useApiPages } from "@/hooks/use-api-query";
-import { SpotCard } from "../spots/SpotCard";
+import { SpotRowCard } from "../spots/SpotRowCard";
 import { PagedList } from "../ui/PagedList";
 
 const GONE = {
@@ -15,7 +15,7 @@ export function AlertSpotList({ pushId }: { pushId: string }): ReactNode {
     <PagedList
       query={useApiPages(zonesApi.listPushSpots, { params: { id: pushId } })}
       keyOf={(spot) => spot.id}
-      renderItem={(spot) => <SpotCard spot={spot} />}
+      renderItem={(spot) => <SpotRowCard spot={spot} />}
       empty={GONE}
     />
   );

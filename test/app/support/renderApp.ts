@@ -16,11 +16,14 @@ configure({ asyncUtilTimeout: 20_000 });
 export const server = callersOf(process.env.EXPO_PUBLIC_SERVER_URL);
 
 let isInAirplaneMode = false;
-axios.interceptors.request.use((request) => {
+
+function cutOffInAirplaneMode(request) {
   // Only the app's own calls carry a signal: a test can still reach the server.
   if (isInAirplaneMode && request.signal) throw new Error("Network Error");
   return request;
-});
+}
+axios.interceptors.request.use(cutOffInAirplaneMode);
+axios.interceptors.response.use((response) => cutOffInAirplaneMode(response.config) && response);
 
 export async function setAirplaneMode(isOn: boolean) {
   isInAirplaneMode = isOn;

@@ -1,0 +1,44 @@
+import { offsetBy } from "@/core/geo";
+import { LINZ } from "../support/factories";
+import { button, expect, openAs, test, text } from "./fixtures";
+
+const returnToApp = (page) =>
+  Promise.all([
+    page.waitForResponse(/\/pushes\?/),
+    page.evaluate(() => document.dispatchEvent(new Event("visibilitychange"))),
+  ]);
+
+test("acceptance check 7: watch zone alert", async ({ page, server }) => {
+  await openAs(page, await server.forager("watcher"), "/watch-zones");
+  await button(page, "Add a zone").click();
+  await page.getByLabel("Name").fill("Home");
+  await button(page, "Save zone").click();
+  await expect(text(page, /^1 km around/)).toBeVisible();
+
+  const spot = await (await server.forager("finder")).dropSpot(offsetBy(LINZ, 400, 0));
+  await server.runJobs();
+  await returnToApp(page);
+  await returnToApp(page);
+  const alert = button(page, /A new apple spot was added/);
+  await alert.click();
+
+  await expect(page).toHaveURL(`/spot/${spot.id}`);
+  await expect(text(page, spot.description)).toBeVisible();
+  await expect(alert).toHaveCount(0);
+});
+
+test("a reminder for a snack type can be set, switched off and deleted", async ({
+  page,
+  server,
+}) => {
+  await openAs(page, await server.forager(), "/reminders");
+  await button(page, "Add").click();
+  await page.getByRole("radio", { name: "Cherry" }).click();
+  await button(page, "Set reminder").click();
+
+  const toggle = page.getByRole("switch", { name: "Cherry reminder for June" });
+  await toggle.click();
+  await expect(toggle).not.toBeChecked();
+  await button(page, "Delete Cherry reminder for June").click();
+  await expect(text(page, "Set one from any spot")).toBeVisible();
+});
