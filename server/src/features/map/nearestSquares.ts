@@ -17,10 +17,13 @@ interface Candidate extends Square {
 type CountedCandidate = SquareCount<Candidate>;
 
 /** Scanning a square of this many spots costs about as much as counting its quarters. */
-const SCANNED_CROWD = 1000;
+const SCANNED_CROWD = 500;
 
 /** A square is near when the gap to it is under this share of its own depth. */
 const NEAR_SHARE = 0.1;
+
+/** The nearest few squares usually put all the rest out of reach, uncounted. */
+const FIRST_BATCH_SIZE = 8;
 
 /** A distance within which the squares surely hold `wanted` spots. */
 function sureReachM(counted: CountedCandidate[], wanted: number): number {
@@ -69,14 +72,16 @@ export async function findNearestSquares(
 
   let quick: CountedCandidate[] = [];
   let uncounted = TOP_SQUARES.flatMap(toCandidates).flatMap(splitNearest);
-  while (uncounted.length > 0) {
-    const counted = [...quick, ...(await index.countSquares(search, uncounted, []))];
+  for (let batchSize = FIRST_BATCH_SIZE; uncounted.length > 0; batchSize *= 4) {
+    const nearest = uncounted.sort((a, b) => a.leastM - b.leastM).splice(0, batchSize);
+    const counted = [...quick, ...(await index.countSquares(search, nearest, []))];
     reachM = Math.min(reachM, sureReachM(counted, wanted));
     const inReach = counted.filter(({ square }) => square.leastM <= reachM);
     quick = inReach.filter(({ square }) => !isSlowToScan(square));
-    uncounted = inReach
-      .flatMap(({ square }) => (isSlowToScan(square) ? split(square) : []))
-      .flatMap((quarter) => (isSlowToScan(quarter) ? split(quarter) : quarter));
+    uncounted = [
+      ...uncounted.filter(({ leastM }) => leastM <= reachM),
+      ...inReach.flatMap(({ square }) => (isSlowToScan(square) ? split(square) : [])),
+    ];
   }
   return { squares: quick.map(({ square }) => square), reachM };
 }
