@@ -6,10 +6,7 @@ import { dropRow, saveRoute } from "../support/routeActs";
 import { button, expect, openAs, test, text } from "./fixtures";
 import { drawnLines, marker } from "./mapActions";
 
-test.use({
-  position: TOWN_CENTRE,
-  extract: async ({}, provide) => provide(await townExtract()),
-});
+test.use({ position: TOWN_CENTRE, extract: await townExtract() });
 
 /** Apple, Pear, Plum and Cherry, in an order that crosses the town three times. */
 const POOR_ORDER = [-210, 210, -70, 70];

@@ -1,0 +1,59 @@
+import { afterAll, afterEach, beforeAll } from "vitest";
+import { accountApi } from "@/core/api/account";
+import { authApi } from "@/core/api/auth";
+import { startMailbox, type Mailbox } from "@/dev/mailbox";
+import {
+  createScratchDatabase,
+  startScratchPostgres,
+  type ScratchPostgres,
+} from "@/dev/scratchPostgres";
+import { startServerProcess, type ServerProcess } from "@/dev/serverProcess";
+import { testEmail } from "@/dev/testLogins";
+import { apiClient } from "./apiClient";
+import { scratchFolders } from "./scratch";
+
+/** What a file needs to test real `plumward serve` processes: mail, PostgreSQL and clean-up. */
+export function realServers() {
+  const newFolder = scratchFolders();
+  const running: ServerProcess[] = [];
+  const rig = {
+    mailbox: undefined as Mailbox,
+    postgres: undefined as ScratchPostgres,
+
+    /** The settings of a new, empty installation. */
+    async installation(engine: "embedded" | "PostgreSQL") {
+      return {
+        DATA_DIR: newFolder(),
+        DATABASE_URL: engine === "embedded" ? "" : await createScratchDatabase(rig.postgres.url),
+        SMTP_URL: rig.mailbox.smtpUrl,
+        MAIL_FROM: "hello@plumward.test",
+      };
+    },
+
+    async serve(settings, command?: string) {
+      const server = await startServerProcess(settings, command);
+      running.push(server);
+      return server;
+    },
+
+    async signIn(url: string, handle: string) {
+      const email = testEmail(handle);
+      await apiClient(url).call(authApi.requestCode, { body: { email } });
+      const code = rig.mailbox.latestCode(email);
+      const { token } = await apiClient(url).call(authApi.verifyCode, { body: { email, code } });
+      await apiClient(url, token).call(accountApi.updateMe, { body: { handle } });
+      return { ...apiClient(url, token), token };
+    },
+  };
+
+  beforeAll(async () => {
+    rig.mailbox = await startMailbox();
+    rig.postgres = await startScratchPostgres();
+  });
+  afterEach(() => Promise.all(running.splice(0).map((server) => server.stop("SIGKILL"))));
+  afterAll(async () => {
+    rig.postgres.remove();
+    await rig.mailbox.close();
+  });
+  return rig;
+}

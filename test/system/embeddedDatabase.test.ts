@@ -1,0 +1,55 @@
+import { once } from "node:events";
+import fs from "node:fs";
+import path from "node:path";
+import { sql } from "drizzle-orm";
+import { expect, test, vi } from "vitest";
+import { healthApi } from "@/core/api/health";
+import { runPlumward, spawnPlumward } from "@/dev/serverProcess";
+import { queryRows } from "@/server/src/db/database";
+import { openEmbedded } from "@/server/src/db/embedded";
+import { apiClient } from "../support/apiClient";
+import { realServers } from "../support/realServer";
+
+const rig = realServers();
+
+test("a second server on the same data folder is refused in one line", async () => {
+  const settings = await rig.installation("embedded");
+  const first = await rig.serve(settings);
+  const second = await runPlumward(["serve"], { ...settings, PORT: "0" });
+  expect(second.exitCode).toBe(1);
+  expect(second.stderr).toMatch(/^plumward: Another Plumward process .* Stop it first\.\n$/);
+  await expect(apiClient(first.url).call(healthApi.getHealth)).resolves.toBeUndefined();
+});
+
+test("a kill while the first start writes its files leaves a folder that starts", async () => {
+  const settings = await rig.installation("embedded");
+  const child = spawnPlumward(["serve"], { ...settings, PORT: "0" });
+  await vi.waitUntil(() => fs.existsSync(path.join(settings.DATA_DIR, "database.new/base")), {
+    interval: 2,
+    timeout: 120_000,
+  });
+  child.kill("SIGKILL");
+  await once(child, "exit");
+  const { url } = await rig.serve(settings);
+  await expect(apiClient(url).call(healthApi.getHealth)).resolves.toBeUndefined();
+});
+
+test("every commit is synced to the disk, and upkeep stops updates from growing the files", async () => {
+  const { db, maintain, close } = await openEmbedded((await rig.installation("embedded")).DATA_DIR);
+  await db.execute(sql`create table counters as select 0 as count from generate_series(1, 2000)`);
+  const fsync = vi.spyOn(fs, "fsyncSync");
+  const sizes = [];
+  for (let round = 0; round < 4; round++) {
+    fsync.mockClear();
+    for (let commit = 0; commit < 20; commit++)
+      await db.execute(sql`update counters set count = count + 1`);
+    expect(fsync.mock.calls.length).toBeGreaterThanOrEqual(20);
+    await maintain();
+    sizes.push(
+      (await queryRows(db, sql`select pg_relation_size('counters')::int as size`))[0].size,
+    );
+  }
+  fsync.mockRestore();
+  await close();
+  expect(sizes[3]).toBeLessThan(1.2 * sizes[0]);
+});
