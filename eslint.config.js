@@ -67,6 +67,8 @@ export default defineConfig([
       "@typescript-eslint/ban-ts-comment": "error",
     },
   },
+  // These run in Node, where nothing inlines the environment.
+  { files: ["app.config.ts", "scripts/**"], rules: { "expo/no-env-var-destructuring": "off" } },
   { files: ["**/*.cjs"], languageOptions: { globals: { __dirname: "readonly" } } },
   {
     files: ["core/**"],

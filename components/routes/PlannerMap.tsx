@@ -1,7 +1,6 @@
 import { router } from "expo-router";
-import { useState, type ReactNode, type RefObject } from "react";
+import { type ReactNode, type RefObject } from "react";
 import { availableSpots } from "@/core/api/routes";
-import type { LatLng } from "@/core/geo";
 import { useClusterOpening } from "@/hooks/use-cluster-opening";
 import { useLocation } from "@/hooks/use-location";
 import { useMapSpots } from "@/hooks/use-map-spots";

@@ -1,8 +1,8 @@
+import type { Push } from "@/core/api/zones";
+import { showToast } from "@/lib/feedback/toast";
 import { devicePushGateway } from "@/lib/push/devicePushGateway";
 import { collectPushes } from "@/lib/push/pushCollection";
 import type { PushGateway } from "@/lib/push/pushGateway";
-import type { Push } from "@/core/api/zones";
-import { showToast } from "@/lib/feedback/toast";
 import { currentAccountId } from "@/lib/session/sessionStore";
 import { devServer } from "./devServer";
 

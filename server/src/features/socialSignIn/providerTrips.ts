@@ -39,16 +39,14 @@ export async function beginTrip(
       oidc.randomNonce(),
       oidc.randomPKCECodeVerifier(),
     ];
-    await db
-      .insert(signInTrips)
-      .values({
-        ...start,
-        stateHash: digest(state),
-        nonce,
-        pkceVerifier,
-        returnUrl,
-        expiresAt: shiftedBy(now(), LIFE_MS),
-      });
+    await db.insert(signInTrips).values({
+      ...start,
+      stateHash: digest(state),
+      nonce,
+      pkceVerifier,
+      returnUrl,
+      expiresAt: shiftedBy(now(), LIFE_MS),
+    });
     const pkce = {
       code_challenge: await oidc.calculatePKCECodeChallenge(pkceVerifier),
       code_challenge_method: "S256",
