@@ -1,15 +1,10 @@
-import { useEffect, useRef, useState, type ReactNode } from "react";
+import { useRef, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import MapView from "react-native-maps";
-import { useAccessibility } from "@/hooks/use-accessibility";
-import { useSteadyHandler } from "@/hooks/use-steady";
-import { sizeWithin, type Camera } from "@/lib/map/camera";
-import { fromCoordinate, fromRegion, toRegion } from "@/lib/map/mapRegion";
+import { fromCoordinate } from "@/lib/map/mapRegion";
 import type { MapCanvasProps } from "./mapProps";
-import { NativeMarkers } from "./native/NativeMarkers";
-import { NativeShapes } from "./native/NativeShapes";
-
-const MOVE_MS = 400;
+import { NativeFeatures } from "./native/NativeFeatures";
+import { useNativeCamera } from "./native/use-native-camera";
 
 /** Google's own markers for shops and sights would be taken for ours. */
 const GOOGLE_STYLE = [
@@ -19,31 +14,17 @@ const GOOGLE_STYLE = [
 
 /** The phones' map: Apple's on iOS and Google's on Android. */
 export function MapCanvas(props: MapCanvasProps): ReactNode {
-  const { destination, size, padding, isStill = false, onPress, onLongPress } = props;
+  const { isStill = false, onPress, onLongPress } = props;
   const map = useRef<MapView>(null);
-  const hasOpened = useRef(false);
-  const [isReady, setIsReady] = useState(false);
-  const isMotionReduced = useAccessibility("reduceMotion");
-  const clearSize = sizeWithin(size, padding);
-  const [initialRegion] = useState(() => toRegion(destination, clearSize));
-
-  const moveTo = useSteadyHandler((camera: Camera) => {
-    const isAnimated = hasOpened.current && !isStill && !isMotionReduced;
-    map.current?.animateToRegion(toRegion(camera, clearSize), isAnimated ? MOVE_MS : 0);
-    hasOpened.current = true;
-  });
-  useEffect(() => {
-    if (isReady) moveTo(destination);
-  }, [isReady, destination, moveTo]);
+  const { key, cameraProps } = useNativeCamera(map, props);
 
   return (
     <MapView
+      key={key}
+      {...cameraProps}
       ref={map}
       testID="map"
       style={StyleSheet.absoluteFill}
-      initialRegion={initialRegion}
-      // Android applies padding to a map that may not exist yet.
-      mapPadding={isReady ? padding : undefined}
       mapType={props.isSatellite ? "hybrid" : "standard"}
       customMapStyle={GOOGLE_STYLE}
       userInterfaceStyle="light"
@@ -54,18 +35,15 @@ export function MapCanvas(props: MapCanvasProps): ReactNode {
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       showsPointsOfInterests={false}
+      // Google's map would keep a tap on a park's name to itself.
+      poiClickEnabled={false}
       showsIndoors={false}
-      onMapReady={() => setIsReady(true)}
-      onRegionChangeComplete={(region) =>
-        hasOpened.current && props.onCameraChange(fromRegion(region, clearSize))
-      }
       onPress={({ nativeEvent: { action, coordinate } }) =>
         action !== "marker-press" && onPress?.(fromCoordinate(coordinate))
       }
       onLongPress={({ nativeEvent }) => onLongPress?.(fromCoordinate(nativeEvent.coordinate))}
     >
-      <NativeShapes circles={props.circles} lines={props.lines} />
-      <NativeMarkers {...props} />
+      <NativeFeatures {...props} />
     </MapView>
   );
 }

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from "react";
-import { useAccessibility } from "@/hooks/use-accessibility";
+import type { LatLng } from "@/core/geo";
 import { fromCoordinate } from "@/lib/map/mapRegion";
 import {
   badgeOf,
@@ -9,15 +9,18 @@ import {
   PIN_SHAPE,
   spotMarkerName,
 } from "@/lib/map/markers";
-import type { MapContent } from "../mapProps";
+import type { MapContent, MapPin } from "../mapProps";
 import { MARKER_LEVELS } from "../mapShapes";
-import { MarkerList, type ClusterMarkerProps, type SpotMarkerProps } from "../MarkerList";
-import { PictureMarker, TitlesMarkers } from "./PictureMarker";
+import type { ClusterMarkerProps, SpotMarkerProps } from "../MarkerList";
+import { PictureMarker } from "./PictureMarker";
 
 /** Google's map takes the anchor and Apple's the offset. */
 const ON_ITS_TIP = { anchor: { x: 0.5, y: 1 }, centerOffset: { x: 0, y: -PIN_SHAPE.height / 2 } };
 
-const SpotMarker = memo(function SpotMarker({ onPress, ...spot }: SpotMarkerProps): ReactNode {
+export const SpotMarker = memo(function SpotMarker({
+  onPress,
+  ...spot
+}: SpotMarkerProps): ReactNode {
   const { id, lat, lng, snackType, isWaiting, stopNumber } = spot;
   const badge = badgeOf(spot);
   const level = stopNumber ? MARKER_LEVELS.stop : MARKER_LEVELS.spot;
@@ -50,7 +53,7 @@ const SpotMarker = memo(function SpotMarker({ onPress, ...spot }: SpotMarkerProp
   );
 });
 
-const ClusterMarker = memo(function ClusterMarker({
+export const ClusterMarker = memo(function ClusterMarker({
   onPress,
   ...cluster
 }: ClusterMarkerProps): ReactNode {
@@ -66,31 +69,29 @@ const ClusterMarker = memo(function ClusterMarker({
   );
 });
 
-export function NativeMarkers({ pin, onPinMove, userPosition, ...content }: MapContent): ReactNode {
+export function UserMarker(position: LatLng): ReactNode {
   return (
-    <TitlesMarkers value={useAccessibility("screenReader")}>
-      {userPosition && (
-        <PictureMarker
-          lat={userPosition.lat}
-          lng={userPosition.lng}
-          picture="user"
-          name="Your position"
-          zIndex={MARKER_LEVELS.user}
-        />
-      )}
-      <MarkerList {...content} SpotMarker={SpotMarker} ClusterMarker={ClusterMarker} />
-      {pin && (
-        <PictureMarker
-          {...ON_ITS_TIP}
-          lat={pin.lat}
-          lng={pin.lng}
-          picture={`pin_${pin.snackType ?? "plain"}`}
-          name="Pin"
-          zIndex={MARKER_LEVELS.pin}
-          draggable={Boolean(onPinMove)}
-          onDragEnd={({ nativeEvent }) => onPinMove?.(fromCoordinate(nativeEvent.coordinate))}
-        />
-      )}
-    </TitlesMarkers>
+    <PictureMarker {...position} picture="user" name="Your position" zIndex={MARKER_LEVELS.user} />
+  );
+}
+
+export function PinMarker({
+  pin,
+  onMove,
+}: {
+  pin: MapPin;
+  onMove: MapContent["onPinMove"];
+}): ReactNode {
+  return (
+    <PictureMarker
+      {...ON_ITS_TIP}
+      lat={pin.lat}
+      lng={pin.lng}
+      picture={`pin_${pin.snackType ?? "plain"}`}
+      name="Pin"
+      zIndex={MARKER_LEVELS.pin}
+      draggable={Boolean(onMove)}
+      onDragEnd={({ nativeEvent }) => onMove?.(fromCoordinate(nativeEvent.coordinate))}
+    />
   );
 }

@@ -5,6 +5,9 @@ import { toCoordinate } from "@/lib/map/mapRegion";
 import { colors, tintOf } from "@/lib/theme/tokens";
 import type { MapContent } from "../mapProps";
 import { DASHES, LINE_WIDTHS, outlineOf } from "../mapShapes";
+import { UNSORTED } from "./InArrivalOrder";
+
+type Shapes = Pick<MapContent, "circles" | "lines">;
 
 /** Android counts dashes in pixels, and turns them into dots under a round cap. */
 function dashed(pattern: number[]): { lineDashPattern: number[]; lineCap: "butt" } {
@@ -12,10 +15,15 @@ function dashed(pattern: number[]): { lineDashPattern: number[]; lineCap: "butt"
   return { lineDashPattern: pattern.map((length) => length * scale), lineCap: "butt" };
 }
 
-export function NativeShapes({
-  circles = [],
-  lines = [],
-}: Pick<MapContent, "circles" | "lines">): ReactNode {
+/** A key that has all shapes added again together, as Apple's map stacks them in that order. */
+export function shapeKindsOf({ circles = [], lines = [] }: Shapes): string {
+  const drawnLines = lines.filter(({ points }) => points.length > 1);
+  return [circles, drawnLines]
+    .map((shapes) => shapes.map(({ isDashed }) => (isDashed ? "dashed" : "solid")))
+    .join(" circles, ");
+}
+
+export function NativeShapes({ circles = [], lines = [] }: Shapes): ReactNode {
   const courses = (isDashed: boolean) =>
     lines
       .filter((line) => Boolean(line.isDashed) === isDashed && line.points.length > 1)
@@ -25,7 +33,7 @@ export function NativeShapes({
   return (
     <>
       {circles.map(({ color = colors.action, ...circle }, index) => (
-        <Fragment key={`${index} ${circle.isDashed}`}>
+        <Fragment key={index}>
           <Circle
             center={toCoordinate(circle.centre)}
             radius={circle.radiusM}
@@ -41,28 +49,27 @@ export function NativeShapes({
           />
         </Fragment>
       ))}
-      {/* Apple's map stacks lines in the order they were added, so all are added again together. */}
-      <Fragment key={solid.length}>
-        {solid.map((coordinates, index) => (
-          <Polyline
-            key={`casing ${index}`}
-            coordinates={coordinates}
-            strokeColor={colors.surface}
-            strokeWidth={LINE_WIDTHS.casing}
-            zIndex={1}
-          />
-        ))}
-        {solid.map((coordinates, index) => (
-          <Polyline
-            key={index}
-            testID="solid line"
-            coordinates={coordinates}
-            strokeColor={colors.action}
-            strokeWidth={LINE_WIDTHS.solid}
-            zIndex={2}
-          />
-        ))}
-      </Fragment>
+      {solid.map((coordinates, index) => (
+        <Polyline
+          key={`casing ${index}`}
+          coordinates={coordinates}
+          strokeColor={colors.surface}
+          strokeWidth={LINE_WIDTHS.casing}
+          zIndex={1}
+          style={UNSORTED}
+        />
+      ))}
+      {solid.map((coordinates, index) => (
+        <Polyline
+          key={index}
+          testID="solid line"
+          coordinates={coordinates}
+          strokeColor={colors.action}
+          strokeWidth={LINE_WIDTHS.solid}
+          zIndex={2}
+          style={UNSORTED}
+        />
+      ))}
       {courses(true).map((coordinates, index) => (
         <Polyline
           key={index}
@@ -71,6 +78,7 @@ export function NativeShapes({
           strokeColor={colors.action}
           strokeWidth={LINE_WIDTHS.dashed}
           zIndex={2}
+          style={UNSORTED}
           {...dashed(DASHES.line)}
         />
       ))}

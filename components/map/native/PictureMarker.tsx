@@ -3,6 +3,7 @@ import { Marker, type MapMarkerProps } from "react-native-maps";
 import { MARKER_PICTURES } from "@/assets/markers";
 import type { LatLng } from "@/core/geo";
 import { toCoordinate } from "@/lib/map/mapRegion";
+import { UNSORTED } from "./InArrivalOrder";
 
 /** Google's map reads out only a marker's title, but a title also opens a bubble on every tap. */
 export const TitlesMarkers = createContext(false);
@@ -30,6 +31,7 @@ export function PictureMarker({
       accessibilityLabel={name}
       tracksViewChanges={false}
       stopPropagation
+      style={UNSORTED}
       {...props}
     />
   );
