@@ -1,17 +1,26 @@
 import { useEffect, useState } from "react";
-import { Keyboard, Platform } from "react-native";
+import { Keyboard, Platform, type KeyboardEvent } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-// Only iOS gives notice before the keyboard moves.
-const WHEN = Platform.OS === "ios" ? "Will" : "Did";
-
-export function useIsKeyboardOpen(): boolean {
-  const [isOpen, setIsOpen] = useState(false);
+/** How much of the window's foot the keyboard covers. */
+export function useKeyboardHeight(): number {
+  const insets = useSafeAreaInsets();
+  const [height, setHeight] = useState(() => Keyboard.metrics()?.height);
   useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener(`keyboard${WHEN}Show`, () => setIsOpen(true)),
-      Keyboard.addListener(`keyboard${WHEN}Hide`, () => setIsOpen(false)),
-    ];
+    const show = ({ endCoordinates }: KeyboardEvent): void => setHeight(endCoordinates.height);
+    const hide = (): void => setHeight(undefined);
+    // Only iOS gives notice before the keyboard moves.
+    const subscriptions = (["Will", "Did"] as const).flatMap((when) => [
+      Keyboard.addListener(`keyboard${when}Show`, show),
+      Keyboard.addListener(`keyboard${when}Hide`, hide),
+    ]);
     return () => subscriptions.forEach((subscription) => subscription.remove());
   }, []);
-  return isOpen;
+  if (height === undefined) return 0;
+  // Android leaves the navigation bar out of the height.
+  return height + (Platform.OS === "android" ? insets.bottom : 0);
+}
+
+export function useIsKeyboardOpen(): boolean {
+  return useKeyboardHeight() > 0;
 }

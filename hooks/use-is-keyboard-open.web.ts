@@ -6,3 +6,8 @@ const LOWEST_KEYBOARD = 150;
 export function useIsKeyboardOpen(): boolean {
   return useWindowDimensions().height < document.documentElement.clientHeight - LOWEST_KEYBOARD;
 }
+
+/** The window ends where the keyboard starts, so none of it is covered. */
+export function useKeyboardHeight(): number {
+  return 0;
+}
