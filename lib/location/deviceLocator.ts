@@ -1,13 +1,21 @@
 import * as Location from "expo-location";
 import { toFix, type Locator } from "./locator";
 
+// Android's settings dialog asks for Google's network location at every call, and a refusal
+// withholds GPS too. So it shows only when a fix is asked for with location switched off.
 export const deviceLocator: Locator = {
   requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).granted,
+  hasPermission: async () => (await Location.getForegroundPermissionsAsync()).granted,
   currentFix: async () =>
-    toFix(await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })),
+    toFix(
+      await Location.getCurrentPositionAsync({
+        accuracy: Location.Accuracy.High,
+        mayShowUserSettingsDialog: !(await Location.hasServicesEnabledAsync()),
+      }),
+    ),
   async watch(onFix) {
     const subscription = await Location.watchPositionAsync(
-      { accuracy: Location.Accuracy.High, distanceInterval: 5 },
+      { accuracy: Location.Accuracy.High, distanceInterval: 5, mayShowUserSettingsDialog: false },
       (location) => onFix(toFix(location)),
     );
     return () => subscription.remove();

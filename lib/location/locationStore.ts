@@ -1,5 +1,6 @@
 import { create } from "zustand";
 import { SECOND_MS } from "@/core/time";
+import { onForeground } from "../appForeground";
 import { wiring } from "../wiring";
 import type { Fix } from "./locator";
 
@@ -27,6 +28,16 @@ export function askForLocation(): Promise<boolean> {
     });
   return asking;
 }
+
+/** The user may have been to the system's settings, and "allow once" runs out. */
+async function checkPermission(): Promise<void> {
+  const isGranted = await wiring.locator.hasPermission?.();
+  const { status } = useWhereabouts.getState();
+  if (isGranted && status === "denied") useWhereabouts.setState({ status: "granted" });
+  if (isGranted === false && status === "granted")
+    useWhereabouts.setState({ status: "unknown", fix: null });
+}
+onForeground(checkPermission);
 
 function noteFix(fix: Fix): void {
   useWhereabouts.setState({ fix });

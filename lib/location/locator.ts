@@ -9,6 +9,8 @@ export interface Fix extends LatLng {
 export interface Locator {
   /** Asks the user if they have not been asked yet. */
   requestPermission(): Promise<boolean>;
+  /** Never asks. Left out where the answer cannot change behind the app's back. */
+  hasPermission?(): Promise<boolean>;
   currentFix(): Promise<Fix>;
   /** Resolves to a stop. */
   watch(onFix: (fix: Fix) => void): Promise<() => void>;
