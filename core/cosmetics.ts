@@ -32,8 +32,6 @@ export const COSMETICS = [
   { id: "hedgerow-royal", kind: "title", name: "Hedgerow Royal", price: 200, exclusive: true },
 ] as const satisfies Cosmetic[];
 
-export type CosmeticId = (typeof COSMETICS)[number]["id"];
-
 export function findCosmetic(id: string | null): (typeof COSMETICS)[number] | undefined {
   return COSMETICS.find((cosmetic) => cosmetic.id === id);
 }

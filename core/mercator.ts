@@ -6,8 +6,6 @@ export interface WorldPoint {
   y: number;
 }
 
-export const MAX_MERCATOR_LAT = 85.0511287798066;
-
 /** Latitudes beyond ±85.05° land on the map's edge. */
 export function toWorld({ lat, lng }: LatLng): WorldPoint {
   const sinLat = Math.sin(lat * RADIANS_PER_DEGREE);

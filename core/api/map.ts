@@ -55,8 +55,6 @@ const mapQuerySchema = z
     { path: ["radiusM"], error: "A distance needs the lat and lng that it runs from." },
   );
 
-export type MapQuery = z.output<typeof mapQuerySchema>;
-
 const nearbyQuerySchema = pageQuery.extend({
   lat: urlNumber(latField),
   lng: urlNumber(lngField),
@@ -66,8 +64,6 @@ const nearbyQuerySchema = pageQuery.extend({
     wholeNumberWithin(1, MAX_NEARBY_PAGE_SIZE, `A page holds 1 to ${MAX_NEARBY_PAGE_SIZE} spots.`),
   ).default(DEFAULT_PAGE_SIZE),
 });
-
-export type NearbyQuery = z.output<typeof nearbyQuerySchema>;
 
 const mapSpotSchema = spotSchema
   .pick({ id: true, lat: true, lng: true, snackType: true, visibility: true })
