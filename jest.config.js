@@ -16,13 +16,23 @@ const TRANSFORMED_PACKAGES = [
   "kdbush",
 ];
 
+/** These have Flow types, which only Babel reads. */
+const FLOW_PACKAGES = ["react-native", "@react-native", "@react-native-community/datetimepicker"];
+
 function projectFor(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   return {
     ...preset,
     roots: ["app", "components", "hooks", "lib", "test/app"].map((folder) => `<rootDir>/${folder}`),
-    testMatch: ["<rootDir>/test/app/**/*.test.{ts,tsx}"],
+    testMatch: ["<rootDir>/test/app/*.test.ts"],
     setupFilesAfterEnv: ["<rootDir>/test/app/support/setup.ts"],
+    transform: {
+      [`^(?!.*/node_modules/(${FLOW_PACKAGES.join("|")})/).*\\.[jt]sx?$`]: [
+        "<rootDir>/test/app/support/esbuildTransform.cjs",
+        { platform },
+      ],
+      ...preset.transform,
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSFORMED_PACKAGES.join("|")}))`,
       "/node_modules/react-native-(reanimated|worklets)/plugin/",
@@ -40,7 +50,7 @@ export default {
   projects: [projectFor("ios"), projectFor("android")],
   globalSetup: "<rootDir>/test/app/support/startBackend.cjs",
   globalTeardown: "<rootDir>/test/app/support/stopBackend.cjs",
-  testTimeout: 120_000,
+  testTimeout: 60_000,
   // The query cache holds timers that run for weeks.
   forceExit: true,
 };

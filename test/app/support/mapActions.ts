@@ -4,19 +4,27 @@ import type { LatLng } from "@/core/geo";
 import { useWhereabouts } from "@/lib/location/locationStore";
 import { fromCoordinate, toCoordinate } from "@/lib/map/mapRegion";
 
-/** Call it before `renderApp`, or later to move the phone. Null denies the permission. */
-export function setPhonePosition(position: LatLng | null, { accuracyM = 8, ageMs = 0 } = {}) {
+const watch = jest.mocked(Location.watchPositionAsync);
+
+/** Changes what the system would answer, unknown to the app. Null denies the permission. */
+export function answerLocation(position: LatLng | null, { accuracyM = 8, ageMs = 0 } = {}) {
   const reading = position && {
     coords: { ...toCoordinate(position), accuracy: accuracyM },
     timestamp: Date.now() - ageMs,
   };
-  const watch = jest.mocked(Location.watchPositionAsync);
   jest.mocked(Location.requestForegroundPermissionsAsync).mockResolvedValue({ granted: !!reading });
+  jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValue({ granted: !!reading });
   jest.mocked(Location.getCurrentPositionAsync).mockResolvedValue(reading);
   watch.mockImplementation(async (_options, onReading) => {
     onReading(reading);
     return { remove() {} };
   });
+  return reading;
+}
+
+/** Call it before `renderApp`, or later to move the phone. */
+export function setPhonePosition(position: LatLng | null, options = {}) {
+  const reading = answerLocation(position, options);
   act(() => {
     if (reading && useWhereabouts.getState().fix) watch.mock.lastCall?.[1](reading);
     else useWhereabouts.setState(useWhereabouts.getInitialState());
@@ -35,11 +43,16 @@ export function longPressMap(position: LatLng) {
 }
 
 export function panMapTo(centre: LatLng, deltas = {}) {
-  fireEvent(nativeMap(), "rest", {
-    ...nativeMap().props.region,
-    ...toCoordinate(centre),
-    ...deltas,
-  });
+  fireEvent(
+    nativeMap(),
+    "rest",
+    {
+      ...nativeMap().props.region,
+      ...toCoordinate(centre),
+      ...deltas,
+    },
+    "pan",
+  );
 }
 
 /** By its name: "Plum spot", "Fig spot, private", "Cluster of 3 spots". */

@@ -5,15 +5,24 @@ import { ExpoRoot } from "expo-router";
 import { getMockContext } from "expo-router/testing-library";
 import { createElement } from "react";
 import { queryClient } from "@/lib/api/queryCache";
+import { useConfirmation } from "@/lib/feedback/confirmation";
+import { closeUpgradePrompt } from "@/lib/feedback/upgradePrompt";
+import { clearFilters } from "@/lib/map/mapFilters";
 import { noteReachability } from "@/lib/network/connection";
 import { endSession, startSession } from "@/lib/session/sessionStore";
 import { storedStateLoaded } from "@/lib/storage/storedState";
 import { callersOf, type TestForager } from "@/test/support/apiClient";
+import { setPhonePosition } from "./mapActions";
+import { closeKeyboard } from "./systemActions";
 
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: 10_000 });
 
-/** Shared by every test file and both platforms, so use new foragers and a place of your own. */
+/** Shared by every test and both platforms, so use new foragers and a place of your own. */
 export const server = callersOf(process.env.EXPO_PUBLIC_SERVER_URL);
+
+export const routeFiles = getMockContext("./app");
+// Loaded before any test, while stacks are deep enough for jest-expo to find its mocks by them.
+for (const file of routeFiles.keys()) routeFiles(file);
 
 let isInAirplaneMode = false;
 
@@ -32,6 +41,16 @@ export async function setAirplaneMode(isOn: boolean) {
   );
 }
 
+/** Undoes what the test before may have left in the phone and in the app's stores. */
+export async function resetPhone() {
+  isInAirplaneMode = false;
+  setPhonePosition(null);
+  clearFilters();
+  closeUpgradePrompt();
+  useConfirmation.getState().answer?.(false);
+  await closeKeyboard();
+}
+
 /** Draws the whole app at a path, as a guest or as a forager from `server.forager()`. */
 export async function renderApp(path: string, forager?: TestForager) {
   // Answers from a real server arrive at any moment, so updates outside act() are expected.
@@ -42,6 +61,7 @@ export async function renderApp(path: string, forager?: TestForager) {
   queryClient.clear();
   if (forager) startSession(forager);
   else endSession("signed out");
+  // Given the same context again, Android would go back to the screen that it last showed.
   render(createElement(ExpoRoot, { context: getMockContext("./app"), location: path }));
   await waitFor(() => expect(screen.queryAllByText(/./).length).toBeGreaterThan(0));
 }

@@ -1,8 +1,11 @@
 import "react-native-gesture-handler/jestSetup";
 import { readdirSync } from "node:fs";
 
-// Each file there stands in for the native side of one library, or a few.
+// Most files there stand in for the native side of one library, or a few.
 for (const file of readdirSync(`${__dirname}/mocks`)) jest.requireActual(`./mocks/${file}`);
+
+// React records a stack for every element, and Jest would have each be 100 calls deep.
+beforeAll(() => void (Error.stackTraceLimit = 3));
 
 const complaints: unknown[] = [];
 for (const level of ["error", "warn"]) console[level] = (...parts) => complaints.push(parts);

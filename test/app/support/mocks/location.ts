@@ -1,7 +1,9 @@
-// Denied, until a test calls `setPhonePosition`.
+// `setPhonePosition` gives these their answers.
 jest.mock("expo-location", () => ({
   Accuracy: { High: 4 },
-  requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
+  requestForegroundPermissionsAsync: jest.fn(),
+  getForegroundPermissionsAsync: jest.fn(),
+  hasServicesEnabledAsync: jest.fn(async () => true),
   getCurrentPositionAsync: jest.fn(),
   watchPositionAsync: jest.fn(),
 }));

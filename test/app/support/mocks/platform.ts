@@ -14,3 +14,9 @@ jest.mock("expo-font", () => ({
   useFonts: () => [true, null],
   isLoaded: () => true,
 }));
+jest.mock("react-native/Libraries/AppState/AppState", () => {
+  const { DeviceEventEmitter } = jest.requireActual("react-native");
+  const addEventListener = (type, listener) =>
+    DeviceEventEmitter.addListener(`appState ${type}`, listener);
+  return { __esModule: true, default: { currentState: "active", addEventListener } };
+});

@@ -6,7 +6,7 @@ import { accountApi } from "@/core/api/account";
 import { remindersApi } from "@/core/api/reminders";
 import { zonesApi } from "@/core/api/zones";
 import { signOut } from "@/lib/session/signOut";
-import { renderApp, server } from "./support/renderApp";
+import { renderApp, server } from "../support/renderApp";
 
 const system = jest.mocked(Notifications);
 const PLACE = { lat: 61.5, lng: process.env.EXPO_OS === "ios" ? 23.7 : 25.7 };

@@ -5,7 +5,6 @@ import { shareAsync } from "expo-sharing";
 import { Linking, Platform } from "react-native";
 import { routesApi } from "@/core/api/routes";
 import { offsetBy } from "@/core/geo";
-import { closeUpgradePrompt } from "@/lib/feedback/upgradePrompt";
 import { forgetGroupSpots } from "@/lib/offline/spotForgetting";
 import { addToRoute } from "@/lib/routes/draftActions";
 import { editDraft, loadSavedRoute, useDraft } from "@/lib/routes/draftStore";
@@ -15,16 +14,14 @@ import { EMPTY_DRAFT } from "@/lib/routes/routeDraft";
 import { endSession, startSession } from "@/lib/session/sessionStore";
 import { createCollection, dropRow, evenly, saveRoute } from "@/test/support/routeActs";
 import { deleteSpot, shareAmong } from "@/test/support/spotActs";
-import { drawnLines, setPhonePosition } from "./support/mapActions";
-import { renderApp, server, setAirplaneMode } from "./support/renderApp";
-
-jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));
+import { drawnLines, setPhonePosition } from "../support/mapActions";
+import { renderApp, server, setAirplaneMode } from "../support/renderApp";
+import { press } from "../support/screenActions";
 
 const ORCHARD = { lat: -41.25, lng: 173.1 };
 const openURL = jest.mocked(Linking.openURL);
 
 const control = (name) => screen.getByLabelText(name);
-const press = async (name) => fireEvent.press(await screen.findByLabelText(name));
 const pair = ({ lat, lng }) => `${lat.toFixed(6)},${lng.toFixed(6)}`;
 const openedLinks = () => openURL.mock.calls.map(([url]) => decodeURIComponent(url));
 const handedPlaces = () => openedLinks().map((url) => url.match(/-?\d+\.\d+,-?\d+\.\d+/g));
@@ -58,8 +55,6 @@ async function restart(forager) {
 beforeEach(() => {
   openURL.mockReset().mockResolvedValue(true);
   setOsVersion(Platform.OS === "ios" ? "18.4" : 35);
-  setPhonePosition(null);
-  closeUpgradePrompt();
 });
 
 test("a short route is handed over whole, as coordinates and a mode with no spot's text", async () => {
@@ -161,7 +156,6 @@ test("an answer for an earlier route never replaces a later change", async () =>
 });
 
 test("a route is saved under a new name, and shared as a GPX file", async () => {
-  const write = jest.spyOn(File.prototype, "write");
   const { forager } = await planRow(2);
   await press("Route menu");
   fireEvent.press(await screen.findByText("Save as a new route"));
@@ -178,7 +172,8 @@ test("a route is saved under a new name, and shared as a GPX file", async () => 
       expect.objectContaining({ mimeType: "application/gpx+xml" }),
     ),
   );
-  expect(Buffer.from(write.mock.lastCall[0]).toString()).toContain("<name>Plums / pears</name>");
+  const shared = new File(jest.mocked(shareAsync).mock.lastCall[0]);
+  expect(Buffer.from(await shared.bytes()).toString()).toContain("<name>Plums / pears</name>");
 });
 
 test("a guest reads a public collection, and is asked to sign in to plan a route from it", async () => {

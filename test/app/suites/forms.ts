@@ -3,22 +3,21 @@ import androidDialog from "@react-native-community/datetimepicker/src/specs/Nati
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import dayjs from "dayjs";
 import { getCurrentPositionAsync } from "expo-location";
-import { DeviceEventEmitter, Platform } from "react-native";
+import { Platform } from "react-native";
 import { offsetBy } from "@/core/geo";
 import { keepSpots } from "@/lib/offline/spotCache";
 import { endSession, startSession } from "@/lib/session/sessionStore";
 import { harvestsOf } from "@/test/support/harvestActs";
 import { spotsSeenBy } from "@/test/support/nearbySpots";
-import { dragPinTo, setPhonePosition } from "./support/mapActions";
-import { clearFolder, filesIn, resizes } from "./support/phonePhotos";
-import { renderApp, server, setAirplaneMode } from "./support/renderApp";
+import { dragPinTo, setPhonePosition } from "../support/mapActions";
+import { clearFolder, filesIn, resize } from "../support/phoneFiles";
+import { renderApp, server, setAirplaneMode } from "../support/renderApp";
+import { press, pressText, type } from "../support/screenActions";
+import { openKeyboard } from "../support/systemActions";
 
 const picker = jest.requireMock("expo-image-picker");
 const HOBART = { lat: -42.88, lng: Platform.OS === "ios" ? 147.3 : 147.4 };
 
-const press = async (name) => fireEvent.press(await screen.findByLabelText(name));
-const pressText = async (text) => fireEvent.press(await screen.findByText(text));
-const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 const openForm = ({ lat, lng }, forager, more = "") =>
   renderApp(`/spot/new?lat=${lat}&lng=${lng}${more}`, forager);
 
@@ -46,7 +45,7 @@ async function queueSpotWithPhotos(position, forager) {
 test("photos are shrunk and kept as files that outlast the system's cache, until they are sent", async () => {
   const forager = await server.forager();
   await queueSpotWithPhotos(HOBART, forager);
-  expect(resizes()).toEqual([["tall.heic", { height: 1600 }]]);
+  expect(resize.mock.calls).toEqual([["tall.heic", { height: 1600 }]]);
   expect(picker.launchImageLibraryAsync).toHaveBeenCalledWith(
     expect.objectContaining({ selectionLimit: 2 }),
   );
@@ -102,14 +101,9 @@ test("a rough fix is flagged, no later fix moves a dragged pin, and touched mont
   );
   expect(screen.queryByText(/Your location is rough/)).toBeNull();
 
-  const keyboard = { endCoordinates: { screenY: 500, height: 344 } };
-  await act(async () =>
-    DeviceEventEmitter.emit(
-      Platform.OS === "ios" ? "keyboardWillShow" : "keyboardDidShow",
-      keyboard,
-    ),
-  );
-  expect(screen.queryByText("Drag to adjust")).toBeNull();
+  expect(screen.getByText(/^(Drag to adjust|Hold to drag)$/)).toBeOnTheScreen();
+  await openKeyboard(344);
+  expect(screen.queryByText(/^(Drag to adjust|Hold to drag)$/)).toBeNull();
   type("Description", "Too short");
   await press("Save spot");
   await screen.findByText("The description needs at least 10 characters.");

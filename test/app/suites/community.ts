@@ -1,16 +1,12 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Share } from "react-native";
 import { groupsApi } from "@/core/api/groups";
-import { block, createGroup, earn, follow, foragers, join } from "../support/communityActs";
-import { comment } from "../support/spotActs";
-import { renderApp, server, setAirplaneMode } from "./support/renderApp";
+import { block, createGroup, earn, follow, foragers, join } from "@/test/support/communityActs";
+import { comment } from "@/test/support/spotActs";
+import { renderApp, server, setAirplaneMode } from "../support/renderApp";
+import { press, pressText, see } from "../support/screenActions";
 
 const TARTU = { lat: 58.378, lng: 26.729 };
-
-// A handler's own promise is dropped, since it may be waiting for the next press.
-const press = async (label) => void fireEvent.press(await screen.findByLabelText(label));
-const pressText = async (text) => void fireEvent.press(await screen.findByText(text));
-const see = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 
 test("a guest is told what each screen is for, and still reaches Settings", async () => {
   const id = crypto.randomUUID();

@@ -3,9 +3,9 @@ import axios from "axios";
 import { authApi } from "@/core/api/auth";
 import { SERVER_URL } from "@/lib/api/serverUrl";
 import { useSession } from "@/lib/session/sessionStore";
-import { renderApp, server, setAirplaneMode } from "./support/renderApp";
+import { renderApp, server, setAirplaneMode } from "../support/renderApp";
 
-const press = (name) => fireEvent.press(screen.getByRole("button", { name }));
+const press = (name) => void fireEvent.press(screen.getByRole("button", { name }));
 
 test("a newcomer signs in with the mailed code and chooses a handle", async () => {
   const handle = `new_${process.env.EXPO_OS}`;
@@ -21,7 +21,7 @@ test("a newcomer signs in with the mailed code and chooses a handle", async () =
   fireEvent.changeText(await screen.findByLabelText("Handle"), handle);
   press("Start foraging");
 
-  await waitFor(() => expect(screen.queryByText("Sign in to Plumward")).toBeNull());
+  await waitFor(() => expect(screen.queryAllByText("Sign in to Plumward").length).toBe(0));
   expect(useSession.getState().user.handle).toBe(handle);
 });
 

@@ -13,10 +13,9 @@ import { cachedSpots, keepSpots } from "@/lib/offline/spotCache";
 import { endSession, startSession } from "@/lib/session/sessionStore";
 import { findDuplicate } from "@/lib/spotForm/duplicateCheck";
 import { storedStateLoaded } from "@/lib/storage/storedState";
-import { callersOf } from "@/test/support/apiClient";
 import { at, deleteSpot, editSpot, shareAmong } from "@/test/support/spotActs";
+import { server } from "../support/renderApp";
 
-const server = callersOf(process.env.EXPO_PUBLIC_SERVER_URL);
 let here = { lat: -41.4, lng: Platform.OS === "ios" ? 146 : 147 };
 let author, reader, gone, kept;
 
@@ -45,7 +44,9 @@ function expectForgotten() {
   expect(everythingKept().split(kept.description)).toHaveLength(3);
 }
 
-watchAnswers();
+let stopWatching;
+beforeAll(() => void (stopWatching = watchAnswers()));
+afterAll(() => stopWatching());
 beforeEach(async () => {
   here = offsetBy(here, 5000, 0);
   [author, reader] = [await server.forager(), await server.forager()];

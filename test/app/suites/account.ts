@@ -5,7 +5,7 @@ import { subscriptionApi } from "@/core/api/subscription";
 import { localBilling } from "@/dev/app/localBilling";
 import { usePreferences } from "@/lib/preferences/preferencesStore";
 import { useSession } from "@/lib/session/sessionStore";
-import { renderApp, server, setAirplaneMode } from "./support/renderApp";
+import { renderApp, server, setAirplaneMode } from "../support/renderApp";
 
 async function subscriber() {
   const forager = await server.forager();

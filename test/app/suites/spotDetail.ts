@@ -3,12 +3,11 @@ import { Linking, Share } from "react-native";
 import { SERVER_URL } from "@/lib/api/serverUrl";
 import { startSession } from "@/lib/session/sessionStore";
 import { comment, readSpot, shareAmong } from "@/test/support/spotActs";
-import { renderApp, server, setAirplaneMode } from "./support/renderApp";
+import { renderApp, server, setAirplaneMode } from "../support/renderApp";
+import { press } from "../support/screenActions";
 
 const HOBART = { lat: -42.8821, lng: 147.3272 };
 const DESCRIPTION = "Old tree by the path";
-
-const press = async (name) => fireEvent.press(await screen.findByLabelText(name));
 
 let author;
 beforeEach(async () => {

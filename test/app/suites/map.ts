@@ -4,7 +4,6 @@ import { Dimensions, Linking, Platform } from "react-native";
 import { MARKER_PICTURES } from "@/assets/markers";
 import { distanceM, offsetBy } from "@/core/geo";
 import { MONTHS } from "@/core/seasons";
-import { clearFilters } from "@/lib/map/mapFilters";
 import { showSpotOnMap } from "@/lib/map/mapFocus";
 import { fromCoordinate, fromRegion } from "@/lib/map/mapRegion";
 import { cachedSpots } from "@/lib/offline/spotCache";
@@ -16,14 +15,14 @@ import {
   panMapTo,
   pressMarker,
   setPhonePosition,
-} from "./support/mapActions";
-import { renderApp, server, setAirplaneMode } from "./support/renderApp";
+} from "../support/mapActions";
+import { renderApp, server, setAirplaneMode } from "../support/renderApp";
 
 const LAT = Platform.OS === "ios" ? -52 : -54;
 let nextLng = -150;
 
 const press = async (name, role = "button") =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+  void fireEvent.press(await screen.findByRole(role, { name }));
 const markerNames = () =>
   within(nativeMap())
     .queryAllByLabelText(/ spot/)
@@ -42,7 +41,6 @@ async function openMapAmong(spots, fixOptions = {}) {
   const dropped = [];
   for (const { northM, ...fields } of spots)
     dropped.push(await forager.dropSpot({ ...offsetBy(here, northM, 0), ...fields }));
-  clearFilters();
   usePreferences.setState({ units: "metric" });
   setPhonePosition(fixOptions && here, fixOptions ?? {});
   await renderApp("/", forager);

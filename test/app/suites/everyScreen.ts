@@ -1,0 +1,96 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { Platform } from "react-native";
+import { remindersApi } from "@/core/api/reminders";
+import { zonesApi } from "@/core/api/zones";
+import { queryClient } from "@/lib/api/queryCache";
+import { dateOf } from "@/lib/harvests/calendar";
+import { block, createGroup, follow, foragers } from "@/test/support/communityActs";
+import { logHarvest } from "@/test/support/harvestActs";
+import { createCollection, dropRow, saveRoute } from "@/test/support/routeActs";
+import { comment, report } from "@/test/support/spotActs";
+import { setPhonePosition } from "../support/mapActions";
+import { renderApp, routeFiles, server } from "../support/renderApp";
+
+const PLACE = { lat: 64.1, lng: Platform.OS === "ios" ? -21.9 : -20.9 };
+
+/** By route file: a text that it shows once loaded, and what its parameter names. */
+const SCREENS = {
+  "(tabs)/index": ["Bramley"],
+  "(tabs)/routes": ["Add two spots to plan a route"],
+  "(tabs)/harvests": [/For jam/],
+  "(tabs)/community": ["Ripe now"],
+  "(tabs)/profile": ["Russet"],
+  "+not-found": ["That link leads nowhere"],
+  "account/delete": ["Delete account"],
+  "alert/[id]": ["Bramley", "push"],
+  blocked: ["Unblock"],
+  "collection/[id]": ["Bramley", "collection"],
+  collections: ["Best apples"],
+  credits: ["Data credits"],
+  "forager/[id]/followers": [/^@user_/, "friend"],
+  "forager/[id]/following": [/^@user_/, "friend"],
+  "forager/[id]/index": ["Bramley", "friend"],
+  foragers: ["Find a forager"],
+  "group/[id]": ["No group spots yet", "group"],
+  "harvest/[id]": ["Save harvest", "harvest"],
+  "harvest/new": ["Save harvest"],
+  "invite/[code]": ["Join group", "invite"],
+  "join/[code]": ["Join group", "invite"],
+  outbox: ["Everything is synced"],
+  reminders: ["Plum"],
+  review: [/Not an apple/],
+  "s/[id]": ["Ripe now", "spot"],
+  "saved-routes": ["Apple round"],
+  settings: ["Sign out"],
+  shop: ["Willow Wreath"],
+  "sign-in": ["Email me a code"],
+  "spot/[id]": ["Ripe now", "spot"],
+  "spot/edit/[id]": ["Save spot", "ownSpot"],
+  "spot/new": ["Save spot"],
+  upgrade: ["Route stops"],
+  "watch-zones": ["Harbour"],
+  "zone/new": ["Save zone"],
+};
+
+let forager, visitors, ids;
+
+beforeAll(async () => {
+  const [friend, pest] = await foragers(server, 2);
+  forager = await server.forager();
+  visitors = { review: await server.admin(), "sign-in": undefined };
+  await forager.call(zonesApi.createZone, { body: { name: "Harbour", ...PLACE, radiusM: 1000 } });
+  await forager.call(remindersApi.createReminder, { body: { snackType: "plum", month: 8 } });
+  await Promise.all([follow(forager, friend), follow(friend, forager), block(forager, pest)]);
+  const spots = await dropRow(friend, PLACE, [50, 250], { plantName: "Bramley" });
+  await comment(friend, spots[0], "Ripe now");
+  await report(pest, "spot", spots[1], "Not an apple");
+  await saveRoute(forager, spots, { name: "Apple round" });
+  ids = {
+    friend: friend.id,
+    spot: spots[0].id,
+    ownSpot: (await forager.dropSpot({ ...PLACE, plantName: "Russet" })).id,
+    collection: (await createCollection(forager, { name: "Best apples" }, spots)).id,
+    group: (await createGroup(forager)).id,
+    invite: (await createGroup(friend)).inviteCode,
+    harvest: (await logHarvest(forager, { note: "For jam", date: dateOf(new Date()) })).id,
+    push: await waitFor(async () => (await forager.call(zonesApi.listPushes)).items[0].id),
+  };
+});
+
+test("the list has each route file", () => {
+  const files = routeFiles.keys().filter((file) => !/_layout|\+native-intent/.test(file));
+  expect(
+    Object.keys(SCREENS)
+      .map((route) => `./${route}.tsx`)
+      .sort(),
+  ).toEqual(files.sort());
+});
+
+test.each(Object.entries(SCREENS))("%s opens from a cold start", async (route, [text, subject]) => {
+  const path = route.replace(/\(tabs\)\/|\/?index$/g, "").replace(/\[\w+\]/, ids[subject]);
+  const query = route === "spot/new" ? `?lat=${PLACE.lat}&lng=${PLACE.lng}` : "";
+  setPhonePosition(PLACE);
+  await renderApp(`/${path}${query}`, route in visitors ? visitors[route] : forager);
+  await screen.findAllByText(text);
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+});
