@@ -7,7 +7,7 @@ import { reports } from "../../db/tables/reports";
 import { spots } from "../../db/tables/spots";
 import { users } from "../../db/tables/users";
 import { isReviewable } from "../../policy/reviewSight";
-import { eraseSpot, reverseRecentPin } from "../spots/spotDeletion";
+import { eraseSpots, reverseRecentPin } from "../spots/spotDeletion";
 import { isOpenReportOf } from "./reportWrites";
 
 /** Closed reports stay, so that those who made them cannot hide the spot a second time. */
@@ -36,7 +36,7 @@ export function removeSpot({ db, now }: Context, id: string): Promise<void> {
       .where(and(eq(spots.id, id), isReviewable()))
       .for("no key update");
     if (!spot) throw notFound("spot");
-    await eraseSpot(tx, id, now());
+    await eraseSpots(tx, [id], now());
     if (user) await reverseRecentPin({ tx, user, now: now() }, spot);
   });
 }

@@ -8,7 +8,7 @@ import { users } from "../../db/tables/users";
 import { digest } from "../../policy/digest";
 import { inUserTurn, type UserTurn } from "../../policy/userLock";
 import { leaveEveryGroup } from "../groups/groupOwnership";
-import { eraseSpot } from "../spots/spotDeletion";
+import { eraseSpots } from "../spots/spotDeletion";
 
 async function eraseUnsharedSpots({ tx, user, now }: UserTurn): Promise<void> {
   const unshared = await tx
@@ -17,7 +17,8 @@ async function eraseUnsharedSpots({ tx, user, now }: UserTurn): Promise<void> {
     .where(
       and(eq(spots.authorId, user.id), ne(spots.visibility, "public"), ne(spots.status, "deleted")),
     );
-  for (const { id } of unshared) await eraseSpot(tx, id, now);
+  const ids = unshared.map(({ id }) => id);
+  await eraseSpots(tx, ids, now);
 }
 
 async function uncountLikes({ tx, user }: UserTurn): Promise<void> {

@@ -1,60 +1,67 @@
 import { setImmediate as letRequestsIn } from "node:timers/promises";
 import { stringify } from "csv-stringify/sync";
-import { and, asc, eq } from "drizzle-orm";
-import type { Spot } from "@/core/api/spots";
+import { and, eq } from "drizzle-orm";
+import { fromSeasonMask } from "@/core/seasons";
 import type { Db } from "../../db/database";
 import { afterTimeCursor, timeKey, toPage } from "../../db/paging";
 import { harvests } from "../../db/tables/harvests";
-import { spots } from "../../db/tables/spots";
+import { spots, type SpotRow } from "../../db/tables/spots";
 import { canSeeSpot } from "../../policy/spotSight";
-import { listSpots } from "../spots/spotReads";
 
-const SPOTS_PER_READ = 1000;
+const SPOTS_PER_READ = 500;
 
-function toFeature({ id, lat, lng, ...spot }: Spot): object {
-  const {
-    snackType,
-    plantName,
-    description,
-    seasonMonths,
-    visibility,
-    ratingSum,
-    ratingCount,
-    createdAt,
-  } = spot;
-  return {
+const EXPORTED_COLUMNS = {
+  id: spots.id,
+  lat: spots.lat,
+  lng: spots.lng,
+  snackType: spots.snackType,
+  plantName: spots.plantName,
+  description: spots.description,
+  yield: spots.yield,
+  seasonMask: spots.seasonMask,
+  visibility: spots.visibility,
+  ratingSum: spots.ratingSum,
+  ratingCount: spots.ratingCount,
+  createdAt: spots.createdAt,
+};
+
+function featureJson({
+  id,
+  lat,
+  lng,
+  seasonMask,
+  ...properties
+}: Pick<SpotRow, keyof typeof EXPORTED_COLUMNS>): string {
+  return JSON.stringify({
     type: "Feature",
     id,
     geometry: { type: "Point", coordinates: [lng, lat] },
-    properties: {
-      snackType,
-      plantName,
-      description,
-      yield: spot.yield,
-      seasonMonths,
-      visibility,
-      ratingSum,
-      ratingCount,
-      createdAt,
-    },
-  };
+    properties: Object.assign(properties, { seasonMonths: fromSeasonMask(seasonMask) }),
+  });
 }
 
 export async function exportSpots(db: Db, userId: string): Promise<string> {
-  const features: object[] = [];
+  const features: string[] = [];
   let cursor: string | undefined;
   do {
-    const found = await listSpots(db, userId, {
-      where: and(eq(spots.authorId, userId), afterTimeCursor(cursor, spots, "oldest first")),
-      orderBy: [asc(spots.createdAt), asc(spots.id)],
-      limit: SPOTS_PER_READ + 1,
-    });
+    const found = await db
+      .select(EXPORTED_COLUMNS)
+      .from(spots)
+      .where(
+        and(
+          eq(spots.authorId, userId),
+          afterTimeCursor(cursor, spots, "oldest first"),
+          canSeeSpot(userId),
+        ),
+      )
+      .orderBy(spots.createdAt, spots.id)
+      .limit(SPOTS_PER_READ + 1);
     const page = toPage(found, SPOTS_PER_READ, timeKey);
-    features.push(...page.items.map(toFeature));
+    features.push(...page.items.map(featureJson));
     cursor = page.nextCursor ?? undefined;
     await letRequestsIn();
   } while (cursor);
-  return JSON.stringify({ type: "FeatureCollection", features });
+  return `{"type":"FeatureCollection","features":[${features.join()}]}`;
 }
 
 export async function exportHarvests(db: Db, userId: string): Promise<string> {

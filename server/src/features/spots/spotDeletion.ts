@@ -1,4 +1,4 @@
-import { eq } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 import { PIN_REVERSAL_MS, type Spot } from "@/core/api/spots";
 import type { Context } from "../../context";
 import type { Tx } from "../../db/database";
@@ -12,15 +12,16 @@ import { inUserTurn, type UserTurn } from "../../policy/userLock";
 import { getSpot } from "./spotReads";
 import { lockOwnSpot } from "./spotWrites";
 
-/** Erases what the spot said and where it was. Its id stays taken, so that no retry revives it. */
-export async function eraseSpot(tx: Tx, id: string, now: Date): Promise<void> {
+/** Erases what the spots said and where they were. Their ids stay taken, so that no retry revives one. */
+export async function eraseSpots(tx: Tx, ids: string[], now: Date): Promise<void> {
+  const anyId = sql`any(${sql.param(ids)}::uuid[])`;
   const blank = { ...positionColumns({ lat: 0, lng: 0 }), description: "", plantName: null };
   await tx
     .update(spots)
     .set({ ...blank, status: "deleted", visibility: "private", groupId: null, updatedAt: now })
-    .where(eq(spots.id, id));
+    .where(sql`${spots.id} = ${anyId}`);
   for (const table of [photos, comments, likes, ratings, reports, spotAnnouncements]) {
-    await tx.delete(table).where(eq(table.spotId, id));
+    await tx.delete(table).where(sql`${table.spotId} = ${anyId}`);
   }
 }
 
@@ -33,7 +34,7 @@ export function deleteSpot(context: Context, authorId: string, id: string): Prom
   return inUserTurn(context, authorId, async (turn) => {
     const row = await lockOwnSpot(turn, id);
     const spot = await getSpot(turn.tx, authorId, id);
-    await eraseSpot(turn.tx, id, turn.now);
+    await eraseSpots(turn.tx, [id], turn.now);
     await reverseRecentPin(turn, row);
     return spot;
   });
