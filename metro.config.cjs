@@ -4,8 +4,10 @@ const LEFT_OUT_MODULES = [
   // Registers the phone with a push vendor as soon as expo-notifications is imported.
   /DevicePushTokenAutoRegistration\.fx$/,
   // Icon sets that libraries fall back on. The app gives them Ionicons.
-  /^@expo\/vector-icons\/MaterialCommunityIcons$/,
+  /vector-icons\/MaterialCommunityIcons$/,
   /^expo-symbols$/,
+  // zod's messages in every language but English.
+  /^\.\.\/locales\/index\.c?js$/,
 ];
 
 const config = getDefaultConfig(__dirname);

@@ -78,6 +78,8 @@ test("native projects ask only for the permissions that the app uses, each with 
   ])
     expect(manifest).toContain(part);
 
+  expect(read("android/gradle.properties")).toContain("AsyncStorage_db_size_in_MB=50");
+
   const reasons = [
     ...read("ios/Plumward/Info.plist").matchAll(
       /<key>NS(\w+)UsageDescription<\/key>\s*<string>(\S+)/g,
