@@ -1,12 +1,12 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { goBack } from "@/lib/navigation";
 import { colors, radii, space } from "@/lib/theme/tokens";
 import { SnackGlyph } from "../spots/SnackGlyph";
 import { AppText } from "../ui/AppText";
 import { Band } from "../ui/Band";
 import { IconButton } from "../ui/IconButton";
-import { KeyboardRoom } from "../ui/KeyboardRoom";
+import { FieldScroll, KeyboardRoom } from "../ui/KeyboardRoom";
 import { OfflineBanner } from "../ui/OfflineBanner";
 
 export function SignInFrame({ children }: PropsWithChildren): ReactNode {
@@ -30,12 +30,12 @@ export function SignInFrame({ children }: PropsWithChildren): ReactNode {
   );
   return (
     <KeyboardRoom>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <FieldScroll contentContainerStyle={styles.content}>
         <Band heading={heading}>
           <OfflineBanner />
           {children}
         </Band>
-      </ScrollView>
+      </FieldScroll>
     </KeyboardRoom>
   );
 }

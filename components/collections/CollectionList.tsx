@@ -2,9 +2,8 @@ import { useState, type ReactNode } from "react";
 import { collectionsApi } from "@/core/api/collections";
 import { useApiPages } from "@/hooks/use-api-query";
 import { useIsOffline } from "@/hooks/use-is-offline";
-import { useIsForager } from "@/hooks/use-user";
+import { AddButton } from "../ui/AddButton";
 import { ForagersOnly } from "../ui/ForagersOnly";
-import { IconButton } from "../ui/IconButton";
 import { PagedList } from "../ui/PagedList";
 import { Screen } from "../ui/Screen";
 import { Sheet } from "../ui/Sheet";
@@ -14,27 +13,12 @@ import { COLLECTIONS_PITCH } from "./collectionsPitch";
 
 export function CollectionList(): ReactNode {
   const isOffline = useIsOffline();
-  const isForager = useIsForager();
   const [isCreating, setIsCreating] = useState(false);
   const query = useApiPages(collectionsApi.listCollections, {});
   const create = (): void => setIsCreating(true);
   const stopCreating = (): void => setIsCreating(false);
   return (
-    <Screen
-      title="Collections"
-      scrolls={false}
-      actions={
-        isForager && (
-          <IconButton
-            icon="add"
-            label="New collection"
-            look="tinted"
-            disabled={isOffline}
-            onPress={create}
-          />
-        )
-      }
-    >
+    <Screen title="Collections" scrolls={false} actions={<AddButton onPress={create} />}>
       <ForagersOnly {...COLLECTIONS_PITCH}>
         <PagedList
           query={query}

@@ -1,6 +1,6 @@
 import { useCalendars } from "expo-localization";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { HarvestStats } from "@/core/api/harvests";
 import { formatDay, formatMonth, monthOf, shiftMonth, weeksOf } from "@/lib/harvests/calendar";
 import { showDate, showMonth } from "@/lib/harvests/calendarStore";
@@ -15,6 +15,9 @@ import { DayCell, MAX_CALENDAR_TEXT_SCALE } from "./DayCell";
 /** As the device counts weekdays, from 1 for Sunday. */
 const MONDAY = 2;
 
+/** On a narrower phone, seven days a thumb wide fit only in a card that reaches into the gutters. */
+const ROOMY_WIDTH = 354;
+
 interface MonthCardProps extends Pick<HarvestStats, "snackTypesByDay"> {
   month: string;
   today: string;
@@ -28,8 +31,9 @@ export function MonthCard({
   snackTypesByDay,
 }: MonthCardProps): ReactNode {
   const weeks = weeksOf(month, (useCalendars()[0]?.firstWeekday ?? MONDAY) - 1);
+  const isNarrow = useWindowDimensions().width < ROOMY_WIDTH;
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isNarrow && styles.widened]}>
       <Row gap={0}>
         <AppText role="heading" aria-live="polite" variant="panelTitle" style={styles.title}>
           {formatMonth(month)}
@@ -92,6 +96,7 @@ export function MonthCard({
 
 const styles = StyleSheet.create({
   card: { gap: space.xs, padding: space.xs },
+  widened: { marginHorizontal: 5 - space.md, paddingHorizontal: 0 },
   title: { flex: 1, paddingLeft: space.sm },
   today: { paddingHorizontal: space.xs },
   weekday: { flex: 1, textAlign: "center" },

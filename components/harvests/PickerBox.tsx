@@ -40,5 +40,5 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingHorizontal: 14,
   },
-  value: { flex: 1, paddingVertical: space.xs },
+  value: { flex: 1, marginVertical: space.xs },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ComponentProps, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { TIER_LIMITS } from "@/core/tierLimits";
 import { colors } from "@/lib/theme/tokens";
@@ -14,31 +14,36 @@ const ROWS = [
   ["Exclusive cosmetics", "No", "Yes"],
 ];
 
+/** Three columns must fit across, whatever the text size. */
+function Cell(props: ComponentProps<typeof AppText>): ReactNode {
+  return <AppText maxFontSizeMultiplier={1.3} {...props} />;
+}
+
 export function LimitsTable(): ReactNode {
   return (
     <View role="table" aria-label="Free and Premium compared">
       <Row role="row" style={styles.head}>
-        <AppText role="columnheader" variant="pill" color="softInk" style={styles.name}>
+        <Cell role="columnheader" variant="pill" color="softInk" style={styles.name}>
           What you get
-        </AppText>
-        <AppText role="columnheader" variant="pill" color="softInk" style={styles.free}>
+        </Cell>
+        <Cell role="columnheader" variant="pill" color="softInk" style={styles.free}>
           Free
-        </AppText>
-        <AppText role="columnheader" variant="pill" color="action" style={styles.premium}>
+        </Cell>
+        <Cell role="columnheader" variant="pill" color="action" style={styles.premium}>
           Premium
-        </AppText>
+        </Cell>
       </Row>
       {ROWS.map(([label, free, premium]) => (
         <Row key={label} role="row" style={styles.row}>
-          <AppText role="rowheader" style={styles.name}>
+          <Cell role="rowheader" style={styles.name}>
             {label}
-          </AppText>
-          <AppText role="cell" color="softInk" style={styles.free}>
+          </Cell>
+          <Cell role="cell" color="softInk" style={styles.free}>
             {free}
-          </AppText>
-          <AppText role="cell" variant="label" color="action" style={styles.premium}>
+          </Cell>
+          <Cell role="cell" variant="label" color="action" style={styles.premium}>
             {premium}
-          </AppText>
+          </Cell>
         </Row>
       ))}
     </View>

@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { useEffect, type ReactNode } from "react";
+import { Keyboard, ScrollView, StyleSheet } from "react-native";
 import { Dialog, Portal } from "react-native-paper";
 import { useConfirmation } from "@/lib/feedback/confirmation";
 import { radii, space } from "@/lib/theme/tokens";
@@ -9,6 +9,10 @@ import { Button } from "../ui/Button";
 /** Shows the question put by `askToConfirm`. */
 export function ConfirmDialog(): ReactNode {
   const { question, answer } = useConfirmation();
+  // The dialog is centred in the whole window, where a keyboard would cover its buttons.
+  useEffect(() => {
+    if (question) Keyboard.dismiss();
+  }, [question]);
   if (!question || !answer) return null;
   return (
     <Portal>

@@ -8,8 +8,9 @@ import { useDiscardGuard } from "@/hooks/use-discard-guard";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { newClientId } from "@/lib/clientId";
 import type { ShownSpot } from "@/lib/offline/shownSpots";
-import { colors, space } from "@/lib/theme/tokens";
+import { space } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
+import { Footer } from "../ui/Footer";
 import { IconButton } from "../ui/IconButton";
 import { Row } from "../ui/Row";
 import { Spinner } from "../ui/Spinner";
@@ -47,7 +48,7 @@ export function CommentField({
 
   if (spot.isWaiting) return <View style={{ height: insets.bottom }} />;
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom + space.sm }]}>
+    <Footer bottomInset={insets.bottom}>
       {length > 0 && problem !== undefined && (
         <AppText role="alert" variant="secondary" color="error">
           {problem} ({length} / {MAX_COMMENT_LENGTH})
@@ -80,19 +81,11 @@ export function CommentField({
           />
         )}
       </Row>
-    </View>
+    </Footer>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    gap: space.xs,
-    paddingHorizontal: space.md,
-    paddingTop: space.sm,
-    borderTopWidth: 1,
-    borderTopColor: colors.hairline,
-    backgroundColor: colors.surface,
-  },
   row: { alignItems: "flex-end" },
   box: { flex: 1, minHeight: FIELD_HEIGHT, maxHeight: 134 },
   send: { width: FIELD_HEIGHT, height: FIELD_HEIGHT },

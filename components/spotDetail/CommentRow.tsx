@@ -13,6 +13,7 @@ import { AppText } from "../ui/AppText";
 import { IconButton } from "../ui/IconButton";
 import { MenuSheet } from "../ui/MenuSheet";
 import { Row } from "../ui/Row";
+import { objectionActions } from "./objectionActions";
 
 export function CommentRow({ comment, spot }: { comment: SpotComment; spot: Spot }): ReactNode {
   const [sheet, setSheet] = useState<"menu" | "report" | null>(null);
@@ -46,13 +47,7 @@ export function CommentRow({ comment, spot }: { comment: SpotComment; spot: Spot
         isOpen={sheet === "menu"}
         onClose={close}
         actions={[
-          !isOwn && { icon: "flag-outline", title: "Report", onPress: () => setSheet("report") },
-          !isOwn &&
-            author !== null && {
-              icon: "ban-outline",
-              title: `Block @${author.handle}`,
-              onPress: () => block(author),
-            },
+          ...(isOwn ? [] : objectionActions(author, () => setSheet("report"), block)),
           mayDelete && {
             icon: "trash-outline",
             title: isEntitled ? "Delete" : "Delete as admin",

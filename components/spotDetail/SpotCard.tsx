@@ -33,6 +33,7 @@ export function SpotCard({ spot }: { spot: ShownSpot }): ReactNode {
             <AppText
               role="heading"
               variant={title.length > LONG_TITLE_LENGTH ? "panelTitle" : "cardTitle"}
+              maxFontSizeMultiplier={1.4}
               style={styles.title}
             >
               {title}

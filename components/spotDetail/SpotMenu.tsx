@@ -11,6 +11,7 @@ import { copyText } from "@/lib/sharing/shareText";
 import { ReportSheet } from "../moderation/ReportSheet";
 import { IconButton } from "../ui/IconButton";
 import { MenuSheet } from "../ui/MenuSheet";
+import { objectionActions } from "./objectionActions";
 
 export function SpotMenu({
   spot,
@@ -52,13 +53,7 @@ export function SpotMenu({
             subtitle: formatCoordinates(spot),
             onPress: () => copyText(formatCoordinates(spot)),
           },
-          !isAuthor && { icon: "flag-outline", title: "Report", onPress: () => setSheet("report") },
-          !isAuthor &&
-            author !== null && {
-              icon: "ban-outline",
-              title: `Block @${author.handle}`,
-              onPress: () => block(author),
-            },
+          ...(isAuthor ? [] : objectionActions(author, () => setSheet("report"), block)),
           mayDelete && {
             icon: "trash-outline",
             title: isAuthor ? "Delete" : "Delete as admin",

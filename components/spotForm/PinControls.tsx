@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { goBack } from "@/lib/navigation";
 import { colors, radii, shadows, space } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
@@ -12,6 +12,9 @@ import { AccuracyPill } from "./PinNotice";
 
 /** The map has no room for text any larger. */
 const MAX_TEXT_SCALE = 1.3;
+
+/** The phones' maps start a marker's drag only after a long press. */
+const DRAG_HINT = Platform.OS === "web" ? "Drag to adjust" : "Hold to drag";
 
 interface PinControlsProps {
   title: string;
@@ -58,7 +61,7 @@ export function PinControls({
             {accuracyM !== undefined && <AccuracyPill accuracyM={accuracyM} />}
           </View>
           <Touchable
-            aria-label="Drag to adjust, or use arrows"
+            aria-label={`${DRAG_HINT}, or use arrows`}
             aria-expanded={showsArrows}
             onPress={() => setShowsArrows(!showsArrows)}
             style={styles.hintTarget}
@@ -66,7 +69,7 @@ export function PinControls({
             <Row gap={5} style={styles.hint}>
               <Icon name="move" size={14} color="surface" />
               <AppText variant="pill" color="surface" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-                Drag to adjust
+                {DRAG_HINT}
               </AppText>
             </Row>
           </Touchable>

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import type { DefaultValues } from "react-hook-form";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useErrorScroll } from "@/hooks/use-error-scroll";
 import { useNeedsConnection } from "@/hooks/use-outbox";
@@ -12,7 +12,7 @@ import { colors, radii, space } from "@/lib/theme/tokens";
 import { SaveNotice } from "../outbox/SaveNotice";
 import { Button } from "../ui/Button";
 import { Footer } from "../ui/Footer";
-import { KeyboardRoom } from "../ui/KeyboardRoom";
+import { FieldScroll, KeyboardRoom } from "../ui/KeyboardRoom";
 import { OfflineBanner } from "../ui/OfflineBanner";
 import { TextField } from "../ui/TextField";
 import { AudiencePicker } from "./AudiencePicker";
@@ -53,11 +53,7 @@ export function SpotForm({
         onPlaced={setPinSource}
       />
       <View style={styles.panel}>
-        <ScrollView
-          ref={attach}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.fields}
-        >
+        <FieldScroll ref={attach} contentContainerStyle={styles.fields}>
           <OfflineBanner />
           <PinNotice {...pinSource} />
           <PlantFields form={form} isNew={!before} place={place} />
@@ -74,7 +70,7 @@ export function SpotForm({
             />
           </View>
           <PhotoPicker form={form} picking={picking} />
-        </ScrollView>
+        </FieldScroll>
       </View>
       <Footer bottomInset={insets.bottom}>
         <SaveNotice needsConnection={needsConnection} />

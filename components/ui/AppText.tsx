@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Text, type TextProps } from "react-native";
+import { StyleSheet, Text, type TextProps } from "react-native";
 import { colors, textStyles, type ColorName, type TextVariant } from "@/lib/theme/tokens";
 
 interface AppTextProps extends TextProps {
@@ -13,5 +13,10 @@ export function AppText({
   style,
   ...props
 }: AppTextProps): ReactNode {
-  return <Text style={[textStyles[variant], { color: colors[color] }, style]} {...props} />;
+  return (
+    <Text style={[styles.text, textStyles[variant], { color: colors[color] }, style]} {...props} />
+  );
 }
+
+// In a browser, a long word would otherwise push its neighbours out of their row.
+const styles = StyleSheet.create({ text: { minWidth: 0 } });

@@ -4,8 +4,8 @@ import { FlatList, StyleSheet } from "react-native";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { space } from "@/lib/theme/tokens";
 import { EmptyState, type EmptyStateProps } from "./EmptyState";
-import { Notice } from "./Notice";
 import { QueryState } from "./QueryState";
+import { RetryNotice } from "./RetryNotice";
 import { Spinner } from "./Spinner";
 
 interface PagedListProps<Item> {
@@ -38,12 +38,7 @@ export function PagedList<Item>({
     void refetch().then(() => setIsPulled(false));
   };
   const failure = items && error && !isFetching && !isOffline && (
-    <Notice
-      tone="error"
-      icon="alert-circle-outline"
-      text={error.message}
-      action={{ label: "Retry", onPress: query.isFetchNextPageError ? fetchNextPage : refetch }}
-    />
+    <RetryNotice error={error} onRetry={query.isFetchNextPageError ? fetchNextPage : refetch} />
   );
 
   return (

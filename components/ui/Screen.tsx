@@ -1,13 +1,13 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { use, type ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { goBack } from "@/lib/navigation";
 import { colors, space } from "@/lib/theme/tokens";
 import { AppText } from "./AppText";
 import { Footer } from "./Footer";
 import { IconButton } from "./IconButton";
-import { KeyboardRoom } from "./KeyboardRoom";
+import { FieldScroll, KeyboardRoom } from "./KeyboardRoom";
 import { OfflineBanner } from "./OfflineBanner";
 import { Row } from "./Row";
 
@@ -53,9 +53,7 @@ export function Screen({
       <OfflineBanner style={styles.banner} />
       <View style={[styles.body, !footer && { paddingBottom: bottomInset }]}>
         {scrolls ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <FieldScroll contentContainerStyle={styles.content}>{children}</FieldScroll>
         ) : (
           children
         )}

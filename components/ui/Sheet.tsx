@@ -1,12 +1,13 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Modal, Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useKeyboardHeight } from "@/hooks/use-is-keyboard-open";
 import { colors, radii, space } from "@/lib/theme/tokens";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
-import { KeyboardRoom } from "./KeyboardRoom";
+import { FieldScroll } from "./KeyboardRoom";
 import { Row } from "./Row";
 
 export interface SheetProps {
@@ -19,11 +20,17 @@ export interface SheetProps {
 }
 
 /** A bottom sheet over a scrim. It steps aside while another screen covers its own. */
-export function Sheet({ title, isOpen, onClose, children, footer }: SheetProps): ReactNode {
-  const insets = useSafeAreaInsets();
+export function Sheet({ isOpen, ...sheet }: SheetProps): ReactNode {
   const isScreenInView = useIsFocused();
   // Portals stack in the order they mount, so the sheet opened last lies on top.
-  if (!isOpen || !isScreenInView) return null;
+  return isOpen && isScreenInView ? <OpenSheet {...sheet} /> : null;
+}
+
+function OpenSheet({ title, onClose, children, footer }: Omit<SheetProps, "isOpen">): ReactNode {
+  const insets = useSafeAreaInsets();
+  const paddingBottom = Math.max(insets.bottom, useKeyboardHeight());
+  // On iOS, Paper's modal gives its content no height to flex within.
+  const maxHeight = useWindowDimensions().height - insets.top - space.xl;
   return (
     <Portal>
       <Modal
@@ -31,37 +38,26 @@ export function Sheet({ title, isOpen, onClose, children, footer }: SheetProps):
         onDismiss={onClose}
         overlayAccessibilityLabel="Dismiss"
         style={styles.modal}
-        contentContainerStyle={styles.stage}
+        contentContainerStyle={styles.sheet}
       >
-        <KeyboardRoom style={[styles.stage, { paddingTop: insets.top + space.xl }]}>
-          <View
-            role="dialog"
-            aria-modal
-            aria-label={title}
-            style={[styles.sheet, { paddingBottom: insets.bottom }]}
-          >
-            <Row style={styles.header}>
-              <AppText role="heading" variant="panelTitle" style={styles.title}>
-                {title}
-              </AppText>
-              <IconButton icon="close" label="Close" color="softInk" onPress={onClose} />
-            </Row>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-            {footer && <View style={styles.content}>{footer}</View>}
-          </View>
-        </KeyboardRoom>
+        <View role="dialog" aria-modal aria-label={title} style={{ maxHeight, paddingBottom }}>
+          <Row style={styles.header}>
+            <AppText role="heading" variant="panelTitle" style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton icon="close" label="Close" color="softInk" onPress={onClose} />
+          </Row>
+          <FieldScroll contentContainerStyle={styles.content}>{children}</FieldScroll>
+          {footer && <View style={styles.content}>{footer}</View>}
+        </View>
       </Modal>
     </Portal>
   );
 }
 
 const styles = StyleSheet.create({
-  modal: { marginTop: 0, marginBottom: 0 },
-  stage: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
+  modal: { marginTop: 0, marginBottom: 0, justifyContent: "flex-end" },
   sheet: {
-    flexShrink: 1,
     borderTopLeftRadius: radii.panel,
     borderTopRightRadius: radii.panel,
     backgroundColor: colors.surface,

@@ -1,6 +1,6 @@
 import type { AnyInput } from "@/core/api/endpoint";
 import { groupsApi, type Group } from "@/core/api/groups";
-import { mapApi, type MapAnswer } from "@/core/api/map";
+import { mapApi, type MapAnswer, type NearbyPage } from "@/core/api/map";
 import type { Page } from "@/core/api/paging";
 import { spotsApi, type Spot } from "@/core/api/spots";
 import { bboxContains } from "@/core/geo";
@@ -8,7 +8,7 @@ import { toApiError } from "../api/apiError";
 import { queryClient } from "../api/queryCache";
 import { isQueued } from "../outbox/outboxState";
 import { currentAccountId } from "../session/sessionStore";
-import { cachedSpots, keepSpots } from "./spotCache";
+import { addToCache, cachedSpots, keepSpots } from "./spotCache";
 import { forgetGroupSpots, forgetSpot, forgetSpotsThat } from "./spotForgetting";
 
 function noteMap({ query }: AnyInput, { clusters, spots }: MapAnswer): void {
@@ -30,6 +30,13 @@ function noteGroups(answer: Page<Group> | { pages: Page<Group>[] }): void {
   forgetSpotsThat(({ groupId }) => Boolean(groupId && !groupIds.has(groupId)));
 }
 
+/** On a weak signal the list's short pages can arrive where the long read that fills the cache does not. */
+function noteNearby({ pages = [] }: { pages?: NearbyPage[] }): void {
+  const cachedIds = new Set(cachedSpots().map(({ id }) => id));
+  const missing = pages[0]?.items.filter(({ id }) => !cachedIds.has(id)) ?? [];
+  if (missing.length > 0) addToCache(missing.map(({ distanceM, ...spot }) => spot));
+}
+
 function noteSpot(spot: Spot): void {
   const spots = cachedSpots();
   const cached = spots.find(({ id }) => id === spot.id);
@@ -47,6 +54,7 @@ export function watchAnswers(): () => void {
 
     if (action.type === "success" && !action.manual) {
       if (path === mapApi.getMap.path) noteMap(input, action.data);
+      if (path === mapApi.listNearby.path) noteNearby(action.data);
       if (path === groupsApi.listGroups.path) noteGroups(action.data);
       if (path === spotsApi.getSpot.path) noteSpot(action.data);
     }

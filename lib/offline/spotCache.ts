@@ -41,7 +41,7 @@ export function keepSpots(spots: Spot[]): void {
   });
 }
 
-/** Adds spots as writes have just left them. Of two with one id, the later wins. */
+/** Adds spots ahead of those already kept. Of two with one id, the later wins. */
 export function addToCache(written: Spot[]): void {
   const ids = new Set(written.map(({ id }) => id));
   keepSpots([...mergeSpots([], written), ...cachedSpots().filter(({ id }) => !ids.has(id))]);

@@ -8,7 +8,7 @@ test("acceptance check 5: collection limit", async ({ page, server }) => {
   const forager = await server.forager();
   for (const name of ["Jam", "Cider", "Nuts"]) await createCollection(forager, { name });
   await openAs(page, forager, "/collections");
-  await button(page, "New collection").click();
+  await button(page, "Add").click();
   const nameField = page.getByLabel("Name", { exact: true });
   await nameField.fill("One too many");
   await button(page, "Create collection").click();

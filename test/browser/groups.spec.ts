@@ -4,8 +4,7 @@ import { LINZ } from "../support/factories";
 import { at } from "../support/spotActs";
 import { button, expect, openAs, test, text } from "./fixtures";
 import { countOnMap, marker } from "./mapActions";
-
-const openTab = (page, name) => page.getByRole("tab", { name }).click();
+import { openTab, signUp } from "./userSteps";
 
 test("acceptance check 6: group visibility", async ({ page, server }) => {
   const [owner, viewer] = await foragers(server, 2);
@@ -49,14 +48,7 @@ test("an invite link survives sign-in and asks before joining", async ({ page, s
   await page.getByRole("link", { name: "Open it in the browser" }).click();
 
   await button(page, "Sign in").click();
-  await page.getByLabel("Email", { exact: true }).fill("new@plumward.test");
-  await button(page, "Email me a code").click();
-  const codeField = page.getByLabel("Code", { exact: true });
-  await codeField.waitFor();
-  await codeField.fill(server.mailbox.latestCode("new@plumward.test"));
-  await button(page, "Continue").click();
-  await page.getByLabel("Handle").fill("sloe_walker");
-  await button(page, "Start foraging").click();
+  await signUp(page, server.mailbox, "sloe_walker");
 
   await expect(page.getByRole("heading", { name: "Sunday pickers" })).toBeVisible();
   await expect(text(page, "@bramble")).toBeVisible();

@@ -90,6 +90,22 @@ test("a spot never opened can be read and rated after an offline restart", async
   expect(await readSpot(rater, spot)).toMatchObject({ myStars: 4 });
 });
 
+test("listed spots stay on the map when the signal goes before the cache has filled", async ({
+  page,
+  context,
+  server,
+}) => {
+  await (await server.forager()).dropSpot({ description: "Russets along the towpath" });
+  await page.route(/nearby.*limit=500/, () => {});
+  await page.goto("/");
+  await text(page, "Russets along the towpath").waitFor();
+
+  await context.setOffline(true);
+  await text(page, /^Offline$/).waitFor();
+  await expect(text(page, "1 spot, nearest first")).toBeVisible();
+  await expect(marker(page, "Apple spot")).toBeVisible();
+});
+
 test("after removal from a group, its spots leave the device and those queued for it are refused", async ({
   page,
   context,

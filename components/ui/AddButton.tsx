@@ -1,0 +1,13 @@
+import type { ReactNode } from "react";
+import { useIsOffline } from "@/hooks/use-is-offline";
+import { useIsForager } from "@/hooks/use-user";
+import { Button } from "./Button";
+
+/** A list's header button, for what only a forager with a connection can add. */
+export function AddButton({ onPress }: { onPress: () => void }): ReactNode {
+  const isOffline = useIsOffline();
+  if (!useIsForager()) return null;
+  return (
+    <Button label="Add" icon="add" tone="tinted" isCompact disabled={isOffline} onPress={onPress} />
+  );
+}
