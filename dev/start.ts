@@ -2,22 +2,11 @@ import { networkInterfaces } from "node:os";
 import { setTimeout as sleep } from "node:timers/promises";
 import { parseArgs } from "node:util";
 import { spawnExpo } from "@/scripts/expoCommand";
-import { importInventory } from "@/server/src/features/inventories/inventoryImport";
-import { startJobs } from "@/server/src/jobs";
-import { openRegionStore } from "@/server/src/routing/regionStore";
-import { httpUrl, readSettings, regionsDirectory } from "@/server/src/settings";
-import { startFakeBackend } from "./fakeBackend";
+import { httpUrl, readSettings } from "@/server/src/settings";
 import { freePort } from "./freePort";
-import { openMemoryDatabase } from "./memoryDatabase";
 import { metroProxy } from "./metroProxy";
-import { dataDirWithRegion } from "./preparedRegions";
-import { addSampleCommunity } from "./sampleCommunity";
-import { sampleFile } from "./sampleData";
-import { chooseExtract } from "./sampleStreets";
-import { busiestPlace } from "./town/streetPoints";
+import { startSampleBackend } from "./sampleBackend";
 import { STAND_INS } from "./webBuild";
-
-const LINZ_CREDIT = "Stadt Linz (data.linz.gv.at), CC BY 3.0 AT";
 
 function lanAddress(): string {
   const found = Object.values(networkInterfaces())
@@ -51,30 +40,6 @@ async function startMetro(port: number, serverUrl: string, isOnLan: boolean): Pr
   await (await fetch(metroUrl + bundlePath)).arrayBuffer();
 }
 
-async function startBackend(
-  host: string,
-  port: number,
-  metroPort: number,
-  region: string | undefined,
-): Promise<string> {
-  const DATA_DIR = await dataDirWithRegion(await chooseExtract(region));
-  const [streets] = (await openRegionStore(regionsDirectory({ DATA_DIR }))).regions();
-  const standInPosition = busiestPlace(streets);
-  const backend = await startFakeBackend(await openMemoryDatabase(), {
-    host: host === "127.0.0.1" ? host : "0.0.0.0",
-    port,
-    environment: { DATA_DIR, PUBLIC_URL: httpUrl(host, port) },
-    webApp: metroProxy(httpUrl("127.0.0.1", metroPort)),
-    standInPosition,
-  });
-  const { db, now, log } = backend.context;
-  await addSampleCommunity(backend, streets, standInPosition);
-  const trees = sampleFile("trees/linz-obst-degrees.csv");
-  if (trees) await importInventory(db, trees, { credit: LINZ_CREDIT, now: now() });
-  startJobs(backend.jobs, log);
-  return `sample spots on the streets of ${streets.name}${trees ? ", and the real trees of Linz" : ""}`;
-}
-
 async function start(): Promise<void> {
   const { values } = parseArgs({
     options: { region: { type: "string" }, lan: { type: "boolean", default: false } },
@@ -85,12 +50,17 @@ async function start(): Promise<void> {
   const metroPort = await freePort();
 
   console.log("Starting Plumward. The first start takes a minute or two.");
-  const [data] = await Promise.all([
-    startBackend(host, PORT, metroPort, values.region),
+  const [{ contents }] = await Promise.all([
+    startSampleBackend(values.region, {
+      host: values.lan ? "0.0.0.0" : host,
+      port: PORT,
+      environment: { PUBLIC_URL: url },
+      webApp: metroProxy(httpUrl("127.0.0.1", metroPort)),
+    }),
     startMetro(metroPort, url, values.lan),
   ]);
   console.log(`
-Plumward is running, with ${data}.
+Plumward is running, with ${contents}.
 
   App      ${url}
   Mailbox  ${url}/dev/mailbox

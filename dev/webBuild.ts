@@ -13,6 +13,7 @@ const APP_SOURCES = [
   "dev/app",
   "hooks",
   "lib",
+  "public",
   "app.config.ts",
   "babel.config.js",
   "metro.config.cjs",
