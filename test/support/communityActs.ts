@@ -1,7 +1,5 @@
-import { randomUUID } from "node:crypto";
 import { followsApi } from "@/core/api/follows";
 import { groupsApi } from "@/core/api/groups";
-import { harvestsApi } from "@/core/api/harvests";
 import { shopApi } from "@/core/api/shop";
 import { GRANTS } from "@/core/snackberries";
 
@@ -35,11 +33,6 @@ export async function earn(forager, amount: number) {
   for (let earned = 0; earned < amount; earned += GRANTS.pin)
     await forager.dropSpot({ visibility: "private" });
 }
-
-export const logHarvest = (forager) =>
-  forager.call(harvestsApi.createHarvest, {
-    body: { id: randomUUID(), snackType: "plum", quantity: 1, unit: "kg", date: "2027-05-01" },
-  });
 
 /** The items of a list, read `limit` at a time. */
 export async function readAll(reader, endpoint, { params = {}, query = {}, limit = 2 } = {}) {

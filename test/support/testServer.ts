@@ -1,5 +1,5 @@
 import { sql } from "drizzle-orm";
-import { startFakeBackend, type FakeBackendOptions } from "@/dev/fakeBackend";
+import { startFakeBackend, type FakeBackend, type FakeBackendOptions } from "@/dev/fakeBackend";
 import { openMemoryDatabase } from "@/dev/memoryDatabase";
 import { createScratchDatabase } from "@/dev/scratchPostgres";
 import type { Database } from "@/server/src/db/database";
@@ -27,7 +27,10 @@ end $$`;
 export async function startTestServer(options: FakeBackendOptions = {}) {
   const database = await (sharedDatabase ??= openTestDatabase());
   await database.db.execute(EMPTY_EVERY_TABLE);
-  const backend = await startFakeBackend(database, options);
+  return testServerOf(await startFakeBackend(database, options), database);
+}
+
+export function testServerOf(backend: FakeBackend, database: Database) {
   return {
     ...backend,
     ...callersOf(backend.url),

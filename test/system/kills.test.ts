@@ -1,7 +1,6 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { sql } from "drizzle-orm";
 import { expect, test } from "vitest";
-import { mapApi } from "@/core/api/map";
 import { spotsApi } from "@/core/api/spots";
 import { Dice } from "@/dev/town/Dice";
 import { queryRows } from "@/server/src/db/database";
@@ -9,6 +8,7 @@ import { openDatabase } from "@/server/src/db/openDatabase";
 import { apiClient } from "../support/apiClient";
 import { newSpot } from "../support/factories";
 import { realServers } from "../support/realServer";
+import { countOnWorldMap } from "../support/worldCount";
 
 const KILLS = 20;
 const WRITERS = 4;
@@ -58,12 +58,7 @@ test.each(["embedded", "PostgreSQL"])(
     }
 
     const server = await restart();
-    const { clusters, spots } = await apiClient(server.url).call(mapApi.getMap, {
-      query: { bbox: [-180, -90, 180, 90], zoom: 1 },
-    });
-    expect(clusters.reduce((total, { count }) => total + count, spots.length)).toBe(
-      acknowledged.length,
-    );
+    expect(await countOnWorldMap(apiClient(server.url))).toBe(acknowledged.length);
     expect(acknowledged.length).toBeGreaterThan(KILLS * WRITERS);
     await server.stop();
 

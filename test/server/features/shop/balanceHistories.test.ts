@@ -7,7 +7,8 @@ import { shopApi } from "@/core/api/shop";
 import { COSMETICS } from "@/core/cosmetics";
 import { DAY_MS, HOUR_MS, startOfUtcDay, utcMonthOf } from "@/core/time";
 import { currencyEvents } from "@/server/src/db/tables/ledger";
-import { buy, logHarvest } from "@/test/support/communityActs";
+import { buy } from "@/test/support/communityActs";
+import { logHarvest } from "@/test/support/harvestActs";
 import { serverPerTest } from "@/test/support/serverPerTest";
 import { at, deleteSpot, me, rate } from "@/test/support/spotActs";
 
