@@ -1,4 +1,4 @@
-import { fireEvent, fireEventAsync, render, screen, waitFor } from "@testing-library/react-native";
+import { fireEventAsync, render, screen, waitFor } from "@testing-library/react-native";
 import * as Location from "expo-location";
 import { createElement, createRef } from "react";
 import { Keyboard, KeyboardAvoidingView, Linking, Platform, TextInput } from "react-native";

@@ -1,6 +1,5 @@
 import { Duplex, pipeline, type Readable } from "node:stream";
 import { TextDecoderStream } from "node:stream/web";
-import { TextDecoderStream } from "node:stream/web";
 import { pick } from "stream-json/filters/pick.js";
 import { streamArray } from "stream-json/streamers/stream-array.js";
 import type { Row, Table } from "./table";
