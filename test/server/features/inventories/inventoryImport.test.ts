@@ -6,7 +6,7 @@ import { writeInventory } from "@/dev/madeUpInventory";
 import { currencyEvents } from "@/server/src/db/tables/ledger";
 import { spotAnnouncements, spots, spotSources } from "@/server/src/db/tables/spots";
 import { importInventory } from "@/server/src/features/inventories/inventoryImport";
-import { eraseSpot } from "@/server/src/features/spots/spotDeletion";
+import { eraseSpots } from "@/server/src/features/spots/spotDeletion";
 import { LINZ } from "@/test/support/factories";
 import { sampleFileOrSkip } from "@/test/support/sampleFiles";
 import { scratchFolders } from "@/test/support/scratch";
@@ -68,7 +68,7 @@ test("trees on one point all count, and a later file adds only its new ones", as
 test("a deleted spot does not come back", async () => {
   await importRows("Malus,48.3,14.29");
   const [{ id }] = await nearby();
-  await server.db.transaction((tx) => eraseSpot(tx, id, server.context.now()));
+  await server.db.transaction((tx) => eraseSpots(tx, [id], server.context.now()));
   expect((await importFile(file)).added).toBe(0);
   expect(await nearby()).toEqual([]);
 });

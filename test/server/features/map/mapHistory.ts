@@ -9,7 +9,7 @@ import { positionColumns } from "@/server/src/db/spotGrid";
 import { groups, memberships } from "@/server/src/db/tables/groups";
 import { spots } from "@/server/src/db/tables/spots";
 import { users } from "@/server/src/db/tables/users";
-import { eraseSpot } from "@/server/src/features/spots/spotDeletion";
+import { eraseSpots } from "@/server/src/features/spots/spotDeletion";
 import { LINZ } from "../../../support/factories";
 import { referenceFor } from "./mapReference";
 import { plant, scatter } from "./mapSupport";
@@ -75,7 +75,7 @@ export async function startHistory(db: Db, dice: Dice) {
     () => change(rating()),
     () => change(sharing()),
     () => change({ status: dice.pick(["hidden", "active", "active"] as const) }),
-    () => db.transaction((tx) => eraseSpot(tx, dice.pick(dice.pick(batches)), now)),
+    () => db.transaction((tx) => eraseSpots(tx, [dice.pick(dice.pick(batches))], now)),
     () => db.delete(spots).where(inArray(spots.id, someSpots().slice(0, 100))),
     () =>
       db
