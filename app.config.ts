@@ -3,6 +3,9 @@ import type { ExpoConfig } from "expo/config";
 const PAGE_COLOR = "#F7F5F0";
 const LINK_PATHS = ["/s/", "/join/"];
 
+/** With no id at all, Expo would stop before the release plugin can name the missing setting. */
+const UNSET_APP_ID = "invalid.plumward.app";
+
 const {
   EXPO_PUBLIC_SERVER_URL,
   IOS_BUNDLE_ID,
@@ -27,14 +30,14 @@ const config: ExpoConfig = {
   backgroundColor: PAGE_COLOR,
   icon: "./assets/brand/icon.png",
   ios: {
-    bundleIdentifier: IOS_BUNDLE_ID,
+    bundleIdentifier: IOS_BUNDLE_ID || UNSET_APP_ID,
     appleTeamId: IOS_TEAM_ID,
     buildNumber: BUILD_NUMBER,
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
     config: { usesNonExemptEncryption: false },
   },
   android: {
-    package: ANDROID_PACKAGE,
+    package: ANDROID_PACKAGE || UNSET_APP_ID,
     versionCode: Number(BUILD_NUMBER),
     adaptiveIcon: {
       foregroundImage: "./assets/brand/adaptive-icon.png",
