@@ -45,6 +45,8 @@ await button(/In season.*\d\.\d ?\(\d\)/).click();
 await shoot();
 
 await button("Back").click();
+await page.getByText("In season now").click();
+await page.waitForTimeout(MAP_DRAWING_MS);
 for (const row of [4, 1, 3, 0])
   await page
     .getByRole("button", { name: /^Add .* to route$/ })
