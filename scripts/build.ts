@@ -1,3 +1,4 @@
+import { rmSync } from "node:fs";
 import path from "node:path";
 import { build } from "esbuild";
 import { packageFile } from "@/server/src/packageFiles";
@@ -6,9 +7,12 @@ import { exportApp } from "./expoCommand";
 
 buildPlaces();
 
+rmSync(packageFile("dist/server"), { recursive: true, force: true });
 await build({
-  entryPoints: [packageFile("server/src/cli.ts")],
-  outfile: packageFile("dist/plumward.js"),
+  entryPoints: { plumward: packageFile("server/src/cli.ts") },
+  outdir: packageFile("dist"),
+  splitting: true,
+  chunkNames: "server/[name]-[hash]",
   bundle: true,
   packages: "external",
   platform: "node",

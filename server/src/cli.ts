@@ -1,6 +1,5 @@
 import { Command } from "commander";
-import { COMMANDS } from "./commands";
-import { driverError, errorCode } from "./db/sqlErrors";
+import { loadCommands } from "./commands";
 import { VERSION } from "./packageFiles";
 
 const program = new Command("plumward")
@@ -8,11 +7,12 @@ const program = new Command("plumward")
     "The server of Plumward, a community map of free fruit. Settings come from the environment.",
   )
   .version(VERSION);
-for (const command of COMMANDS) program.addCommand(command);
+for (const command of await loadCommands(process.argv[2])) program.addCommand(command);
 
 try {
   await program.parseAsync();
 } catch (thrown) {
+  const { driverError, errorCode } = await import("./db/sqlErrors");
   const error = driverError(thrown);
   const reason = (error instanceof Error && error.message) || errorCode(error) || String(error);
   console.error(`plumward: ${reason.split("\n")[0]}`);
