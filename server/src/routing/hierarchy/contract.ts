@@ -1,4 +1,3 @@
-import { MinHeap } from "../packed/MinHeap";
 import { intList } from "../packed/NumberList";
 import { ARC_SIZE, ArcLists, COST, HOPS, OTHER, PIECE } from "./ArcLists";
 import { UNREACHABLE, type Graph, type Hierarchy } from "./hierarchy";
@@ -8,6 +7,8 @@ import { ShortcutFinder } from "./ShortcutFinder";
 const WEIGHTS = { depth: 1000, arcs: 400, arcGrowth: 3000, hopGrowth: 3000 };
 /** An order this near to the best costs searches nothing, and spares many assessments. */
 const TOLERANCE = 2000;
+/** A round takes its vertices in stored order, which keeps a large graph in the processor's cache. */
+const IMPORTANCE_PER_ROUND = 1000;
 const VERTICES_PER_REPORT = 4096;
 
 export interface Contraction {
@@ -20,23 +21,26 @@ export interface Contraction {
 export function contract(graph: Graph, onProgress?: (share: number) => void): Contraction {
   const { vertexCount } = graph;
   const remaining = new RemainingGraph(graph);
-  const queue = new MinHeap();
-  for (let vertex = 0; vertex < vertexCount; vertex++) queue.push(vertex, remaining.assess(vertex));
+  const rounds: number[][] = [];
+  const postpone = (vertex: number, importance: number): number =>
+    (rounds[Math.floor(importance / IMPORTANCE_PER_ROUND)] ??= []).push(vertex);
+  for (let vertex = 0; vertex < vertexCount; vertex++) postpone(vertex, remaining.assess(vertex));
 
   const rankOf = new Int32Array(vertexCount);
   const byRank = new Int32Array(vertexCount);
-  for (let rank = 0; rank < vertexCount;) {
-    const vertex = queue.pop();
-    // Its neighbours may have gone since it was queued, so it is assessed afresh.
-    const importance = remaining.assess(vertex);
-    if (queue.size > 0 && importance > queue.lowestPriority + TOLERANCE) {
-      queue.push(vertex, importance);
-      continue;
+  for (let round = 0, rank = 0; round < rounds.length; round++) {
+    for (const vertex of Int32Array.from(rounds[round]?.splice(0) ?? []).sort()) {
+      // Its neighbours may have gone since it was queued, so it is assessed afresh.
+      const importance = remaining.assess(vertex);
+      if (importance > round * IMPORTANCE_PER_ROUND + TOLERANCE) {
+        postpone(vertex, importance);
+        continue;
+      }
+      remaining.takeOutAssessed(vertex);
+      rankOf[vertex] = rank;
+      byRank[rank++] = vertex;
+      if ((vertexCount - rank) % VERTICES_PER_REPORT === 0) onProgress?.(rank / vertexCount);
     }
-    remaining.takeOutAssessed(vertex);
-    rankOf[vertex] = rank;
-    byRank[rank++] = vertex;
-    if ((vertexCount - rank) % VERTICES_PER_REPORT === 0) onProgress?.(rank / vertexCount);
   }
 
   return { hierarchy: toHierarchy(remaining, byRank, rankOf), rankOf };
