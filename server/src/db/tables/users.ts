@@ -34,6 +34,9 @@ export const users = pgTable(
   (user) => [
     uniqueIndex("users_handle").on(sql`lower(${user.handle}) text_pattern_ops`),
     index("users_by_earnings").on(user.earnedTotal, user.id),
+    index("users_suspended")
+      .on(user.suspendedAt, user.id)
+      .where(sql`suspended_at is not null`),
     check("users_balance_not_negative", sql`${user.balance} >= 0`),
   ],
 );

@@ -1,0 +1,1 @@
+CREATE INDEX "users_suspended" ON "users" USING btree ("suspended_at","id") WHERE suspended_at is not null;
