@@ -7,6 +7,7 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
+import { useDeferredValue } from "react";
 import type { AnyInput, Endpoint, InputOf, ResponseOf } from "@/core/api/endpoint";
 import type { Page } from "@/core/api/paging";
 import { MINUTE_MS } from "@/core/time";
@@ -44,8 +45,8 @@ function useSharedOptions<E extends Endpoint>(
   return {
     queryKey: queryKeyOf(accountId, endpoint, input),
     enabled: enabled && mayRead,
-    // A screen that is out of view loads nothing, and catches up when it is shown again.
-    subscribed: useIsFocused(),
+    // A screen that is out of view loads nothing, and catches up once it has been drawn again.
+    subscribed: useDeferredValue(useIsFocused()),
     gcTime: isKeptOffline ? CACHE_LIFE_MS : MINUTE_MS,
     meta: { isKeptOffline },
     placeholderData: (previous, query) =>

@@ -1,6 +1,7 @@
-import { useDeferredValue, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { SNACK_TYPES, snackLabel, type SnackType } from "@/core/snacks";
+import { useIsPastFirstFrame } from "@/hooks/use-first-frame";
 import { setFilters, toggleType, useMapFilters } from "@/lib/map/mapFilters";
 import { space } from "@/lib/theme/tokens";
 import { SnackGlyph } from "../spots/SnackGlyph";
@@ -11,7 +12,7 @@ const GLYPH_SIZE = 16;
 
 export function SnackChip({ snackType }: { snackType: SnackType }): ReactNode {
   // Fourteen glyphs are slow to build, so they come a frame after their chips.
-  const hasGlyph = useDeferredValue(true, false);
+  const hasGlyph = useIsPastFirstFrame();
   return (
     <Chip
       label={snackLabel(snackType)}

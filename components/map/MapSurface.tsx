@@ -1,6 +1,7 @@
 import { useEffect, useImperativeHandle, useState, type ReactNode, type Ref } from "react";
 import { Dimensions, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import type { LatLng } from "@/core/geo";
+import { useIsPastFirstFrame } from "@/hooks/use-first-frame";
 import { useSteadyHandler, useSteadyValue } from "@/hooks/use-steady";
 import {
   cameraFitting,
@@ -74,6 +75,7 @@ export function MapSurface({
     zoomBy: (steps) => goTo(cameraAt(current.centre, Math.round(current.zoom) + steps)),
   }));
 
+  const isPastFirstFrame = useIsPastFirstFrame();
   const reportView = useSteadyHandler(onViewChange);
   useEffect(() => {
     reportView(viewOf(current, size, padding));
@@ -85,13 +87,15 @@ export function MapSurface({
       // In a browser, a screen that is out of view has no size.
       onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setMeasured(layout)}
     >
-      <MapCanvas
-        {...content}
-        destination={destination}
-        size={size}
-        padding={padding}
-        onCameraChange={setCurrent}
-      />
+      {isPastFirstFrame && (
+        <MapCanvas
+          {...content}
+          destination={destination}
+          size={size}
+          padding={padding}
+          onCameraChange={setCurrent}
+        />
+      )}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { useRef, useState, type ReactNode } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import type { SpotComment } from "@/core/api/comments";
 import { useComments } from "@/hooks/use-comments";
+import { useIsPastFirstFrame } from "@/hooks/use-first-frame";
 import type { ShownSpot } from "@/lib/offline/shownSpots";
 import { colors } from "@/lib/theme/tokens";
 import { KeyboardRoom } from "../ui/KeyboardRoom";
@@ -16,6 +17,7 @@ const COVER_CLEARANCE = 40;
 
 export function SpotDetail({ spot }: { spot: ShownSpot }): ReactNode {
   const comments = useComments(spot);
+  const isWhole = useIsPastFirstFrame();
   const [isScrolled, setIsScrolled] = useState(false);
   const list = useRef<FlatList<SpotComment>>(null);
 
@@ -29,12 +31,12 @@ export function SpotDetail({ spot }: { spot: ShownSpot }): ReactNode {
       <SpotTopBar spot={spot} isSolid={isScrolled} />
       <FlatList
         ref={list}
-        data={comments.shown}
+        data={isWhole ? comments.shown : null}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={
           <>
-            <SpotOverview spot={spot} />
-            <CommentsHeading total={comments.newest.data?.total} />
+            <SpotOverview spot={spot} isWhole={isWhole} />
+            {isWhole && <CommentsHeading total={comments.newest.data?.total} />}
           </>
         }
         renderItem={({ item }) => (
@@ -42,7 +44,9 @@ export function SpotDetail({ spot }: { spot: ShownSpot }): ReactNode {
             <CommentRow comment={item} spot={spot} />
           </CommentsSlice>
         )}
-        ListFooterComponent={<CommentsEnd {...comments} isWaiting={spot.isWaiting} />}
+        ListFooterComponent={
+          isWhole ? <CommentsEnd {...comments} isWaiting={spot.isWaiting} /> : null
+        }
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > COVER_CLEARANCE)}
         onScrollToIndexFailed={() => list.current?.scrollToEnd()}
         // Android would otherwise detach the cover's map whenever it scrolls out of view.
@@ -50,7 +54,7 @@ export function SpotDetail({ spot }: { spot: ShownSpot }): ReactNode {
         windowSize={5}
         keyboardShouldPersistTaps="handled"
       />
-      <CommentField spot={spot} onPosted={showNewestComment} />
+      {isWhole && <CommentField spot={spot} onPosted={showNewestComment} />}
     </KeyboardRoom>
   );
 }

@@ -10,31 +10,39 @@ import { SpotActions } from "./SpotActions";
 import { SpotCard } from "./SpotCard";
 import { COVER_OVERLAP, SpotCover } from "./SpotCover";
 
-/** All of Spot Detail above the comments. */
-export function SpotOverview({ spot }: { spot: ShownSpot }): ReactNode {
-  const isMushroom = spot.snackType === "mushroom";
+/** All of Spot Detail above the comments. Until `isWhole`, it ends with the spot's card. */
+export function SpotOverview({ spot, isWhole }: { spot: ShownSpot; isWhole: boolean }): ReactNode {
   return (
     <View>
       <SpotCover spot={spot} />
       <View style={styles.cards}>
         <SpotCard spot={spot} />
-        <OfflineBanner />
-        {spot.status === "hidden" && (
-          <Notice
-            tone="error"
-            icon="eye-off-outline"
-            text="This spot was reported, and is hidden from others until an admin has looked at it."
-          />
-        )}
-        <SpotActions spot={spot} />
-        <Notice
-          icon={isMushroom ? "warning" : "leaf-outline"}
-          text={safetyAdvice(spot.snackType)}
-          isBold={isMushroom}
-        />
-        <SeasonCard spot={spot} />
+        {isWhole && <BelowCard spot={spot} />}
       </View>
     </View>
+  );
+}
+
+function BelowCard({ spot }: { spot: ShownSpot }): ReactNode {
+  const isMushroom = spot.snackType === "mushroom";
+  return (
+    <>
+      <OfflineBanner />
+      {spot.status === "hidden" && (
+        <Notice
+          tone="error"
+          icon="eye-off-outline"
+          text="This spot was reported, and is hidden from others until an admin has looked at it."
+        />
+      )}
+      <SpotActions spot={spot} />
+      <Notice
+        icon={isMushroom ? "warning" : "leaf-outline"}
+        text={safetyAdvice(spot.snackType)}
+        isBold={isMushroom}
+      />
+      <SeasonCard spot={spot} />
+    </>
   );
 }
 

@@ -13,10 +13,15 @@ export function AppText({
   style,
   ...props
 }: AppTextProps): ReactNode {
-  return (
-    <Text style={[styles.text, textStyles[variant], { color: colors[color] }, style]} {...props} />
-  );
+  return <Text style={[styles.text, styles[variant], inks[color], style]} {...props} />;
 }
 
-// In a browser, a long word would otherwise push its neighbours out of their row.
-const styles = StyleSheet.create({ text: { minWidth: 0 } });
+const styles = StyleSheet.create({
+  // In a browser, a long word would otherwise push its neighbours out of their row.
+  text: { minWidth: 0 },
+  ...textStyles,
+});
+
+const inks = StyleSheet.create(
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);

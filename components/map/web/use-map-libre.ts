@@ -58,7 +58,8 @@ export function useMapLibre(props: MapCanvasProps): HostedMap {
     const opened = createMap(element, props);
     reached.current = destination;
     setMap(opened);
-    return () => opened?.remove();
+    // Freeing WebGL is slow, so it waits until the next screen shows.
+    return () => void setTimeout(() => opened?.remove(), MOTION_MS);
   });
   useEffect(() => (container ? open(container) : undefined), [container, open]);
 
