@@ -21,6 +21,13 @@ const FORBIDDEN_IMPORTS = [
   { target: "dev", from: ["test", "bench"] },
 ];
 
+/** The compiler knows a browser's thousand globals, and import/no-cycle would copy them at every import. */
+function withGlobalsForJavaScriptOnly(config) {
+  const { languageOptions, ...rest } = config;
+  if (!("window" in (languageOptions?.globals ?? {}))) return config;
+  return [rest, { files: ["**/*.js", "**/*.cjs"], languageOptions }];
+}
+
 export default defineConfig([
   globalIgnores([
     "dist",
@@ -32,7 +39,7 @@ export default defineConfig([
     "test-results",
     "expo-env.d.ts",
   ]),
-  expo,
+  expo.flatMap(withGlobalsForJavaScriptOnly),
   {
     settings: {
       "import/resolver": { typescript: { project: "tsconfig.json" } },

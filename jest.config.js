@@ -50,6 +50,7 @@ export default {
   projects: [projectFor("ios"), projectFor("android")],
   globalSetup: "<rootDir>/test/app/support/startBackend.cjs",
   globalTeardown: "<rootDir>/test/app/support/stopBackend.cjs",
+  maxWorkers: 2,
   testTimeout: 60_000,
   // The query cache holds timers that run for weeks.
   forceExit: true,

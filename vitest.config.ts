@@ -1,8 +1,11 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "vitest/config";
 
 export default defineConfig({
   resolve: { alias: { "@": import.meta.dirname } },
   test: {
+    // Each worker holds a database in memory.
+    maxWorkers: Math.min(8, availableParallelism()),
     testTimeout: 60_000,
     hookTimeout: 120_000,
     projects: [

@@ -4,6 +4,9 @@ import { readdirSync } from "node:fs";
 // Most files there stand in for the native side of one library, or a few.
 for (const file of readdirSync(`${__dirname}/mocks`)) jest.requireActual(`./mocks/${file}`);
 
+// Otherwise every test would race a screen's second frame. The browser tests draw both.
+jest.mock("@/hooks/use-first-frame", () => ({ useIsPastFirstFrame: () => true }));
+
 // React records a stack for every element, and Jest would have each be 100 calls deep.
 beforeAll(() => void (Error.stackTraceLimit = 3));
 
