@@ -144,6 +144,18 @@ describe("who may pass a node, as walk, cycle and drive", () => {
   });
 });
 
+test.each<[TravelMode, string, number[]]>([
+  ["drive", "highway=traffic_signals", [3, 3]],
+  ["cycle", "highway=traffic_signals, traffic_signals:direction=forward", [3, 0]],
+  ["drive", "highway=traffic_signals, direction=backward", [0, 3]],
+  ["walk", "highway=traffic_signals", [0, 0]],
+])("to %s through %s takes %j s more, there and back", async (mode, node, waits) => {
+  const [lit, plain] = [await shortCut("name=Lit", node), await shortCut("name=Plain")];
+  const waitS = (from, to) =>
+    lit.leg(mode, from, to).durationS - plain.leg(mode, from, to).durationS;
+  expect([waitS([-1, 0], [201, 0]), waitS([201, 0], [-1, 0])]).toEqual(waits);
+});
+
 describe("speeds", () => {
   async function secondsAcross(mode: TravelMode, way: string) {
     const { leg } = await shortCut(way);

@@ -44,6 +44,8 @@ export class RoadCollector implements Collector {
   readonly restrictions: OsmRelation[] = [];
   /** The nodes that each mode cannot pass. */
   readonly barriers = perMode(() => new Set<number>());
+  /** The traffic lights that one faces when following a way's nodes, and when going against them. */
+  readonly signals = { forward: new Set<number>(), backward: new Set<number>() };
 
   constructor(private readonly names: NameCollector) {}
 
@@ -72,6 +74,10 @@ export class RoadCollector implements Collector {
     for (const mode of TRAVEL_MODES) {
       if (isStoppedAt(PROFILES[mode], tags)) this.barriers[mode].add(node);
     }
+    if (tags.highway !== "traffic_signals") return;
+    const direction = tags["traffic_signals:direction"] ?? tags.direction;
+    if (direction !== "backward") this.signals.forward.add(node);
+    if (direction !== "forward") this.signals.backward.add(node);
   }
 }
 

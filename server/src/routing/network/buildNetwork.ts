@@ -12,13 +12,15 @@ export interface Survey extends Pick<RoadCollector, "roads" | "restrictions" | "
   firstEdge: Int32Array;
   /** Per junction, its node in `shapes`. */
   junctionNodes: Int32Array;
+  /** Per link, the traffic lights along it and at its end. */
+  signalCount: Int32Array;
 }
 
 export function buildNetwork(collected: RoadCollector, shapes: WayShapes): Survey {
-  const { roads, restrictions, barriers } = collected;
+  const { roads, restrictions, barriers, signals } = collected;
   const isJunction = findJunctions(collected, shapes);
   const [points, firstPoint, firstEdge] = [intList(), intList(), intList()];
-  const [startJunction, junctionNodes] = [intList(), intList()];
+  const [startJunction, junctionNodes, signalCount] = [intList(), intList(), intList()];
   const junctionOfNode = new Int32Array(shapes.nodeCount).fill(-1);
 
   function addEnd(node: number): void {
@@ -32,6 +34,8 @@ export function buildNetwork(collected: RoadCollector, shapes: WayShapes): Surve
   function addEdge(nodes: number[]): void {
     addEnd(nodes[0]);
     addEnd(nodes[nodes.length - 1]);
+    signalCount.push(nodes.slice(1).filter((node) => signals.forward.has(node)).length);
+    signalCount.push(nodes.slice(0, -1).filter((node) => signals.backward.has(node)).length);
     for (const node of nodes) {
       points.push(shapes.points[2 * node]);
       points.push(shapes.points[2 * node + 1]);
@@ -77,6 +81,7 @@ export function buildNetwork(collected: RoadCollector, shapes: WayShapes): Surve
     shapes,
     firstEdge: firstEdge.toArray(),
     junctionNodes: junctionNodes.toArray(),
+    signalCount: signalCount.toArray(),
   };
 }
 

@@ -1,5 +1,6 @@
 import type { TravelMode } from "@/core/travelModes";
 import type { Profile } from "../profiles/profile";
+import { PROFILES } from "../profiles/profiles";
 import type { Survey } from "./buildNetwork";
 import { costOfSeconds, LOCAL_ENTRY_COST, secondsToCover } from "./costs";
 import { edgeOf, isBackward, reverseOf, startBearing, turnAngle, type Network } from "./network";
@@ -16,7 +17,10 @@ export interface LinkPrices {
   isLocalOnly: Uint8Array;
 }
 
-export function priceLinks({ network, roads, firstEdge }: Survey, mode: TravelMode): LinkPrices {
+export function priceLinks(
+  { network, roads, firstEdge, signalCount }: Survey,
+  mode: TravelMode,
+): LinkPrices {
   const { lengthM } = network;
   const linkCost = new Int32Array(2 * lengthM.length);
   const isLocalOnly = new Uint8Array(lengthM.length);
@@ -29,8 +33,9 @@ export function priceLinks({ network, roads, firstEdge }: Survey, mode: TravelMo
     for (let link = 2 * first; link < 2 * end; link++) {
       const speedKmh = isBackward(link) ? passage.backwardKmh : passage.forwardKmh;
       if (!speedKmh) continue;
-      const seconds = lengthM[edgeOf(link)] * (timetabledSPerM ?? secondsToCover(1, speedKmh));
-      linkCost[link] = costOfSeconds(Math.min(seconds, LONGEST_LINK_S)) || 1;
+      const movingS = lengthM[edgeOf(link)] * (timetabledSPerM ?? secondsToCover(1, speedKmh));
+      const waitingS = signalCount[link] * (PROFILES[mode].signalWaitS ?? 0);
+      linkCost[link] = costOfSeconds(Math.min(movingS + waitingS, LONGEST_LINK_S)) || 1;
     }
     if (passage.isLocalOnly) isLocalOnly.fill(1, first, end);
   });

@@ -75,4 +75,5 @@ export const CYCLE: Profile = {
   },
   barriers: WALK.barriers,
   avoidsLocalOnly: false,
+  signalWaitS: 3,
 };

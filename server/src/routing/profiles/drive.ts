@@ -69,5 +69,6 @@ export const DRIVE: Profile = {
     "turnstile",
   ),
   avoidsLocalOnly: true,
+  signalWaitS: 3,
   turning: { rightAngleS: 4, aboutS: 25 },
 };

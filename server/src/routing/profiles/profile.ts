@@ -24,6 +24,8 @@ export interface Profile {
   barriers: TagValues;
   /** Whether `destination` ways are kept for trips that start or end on them. */
   avoidsLocalOnly: boolean;
+  /** Seconds lost at each mapped traffic light. One crossroads often has several. */
+  signalWaitS?: number;
   /** What turning costs in seconds. Without it, turning is free and possible at any junction. */
   turning?: { rightAngleS: number; aboutS: number };
 }
