@@ -51,7 +51,7 @@ export function addMonths(month: number, count: number): number {
 }
 
 /** The season's unbroken runs, by first month. An empty or all-year season has none. */
-export function seasonRuns(months: readonly number[]): { first: number; last: number }[] {
+function seasonRuns(months: readonly number[]): { first: number; last: number }[] {
   const isRipe = (month: number): boolean => months.includes(month);
   return MONTHS.filter((month) => isRipe(month) && !isRipe(addMonths(month, -1))).map((first) => {
     let last = first;

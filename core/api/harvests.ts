@@ -43,7 +43,7 @@ export const harvestSchema = amountSchema
 
 export type Harvest = z.output<typeof harvestSchema>;
 
-export const harvestFields = z.object({
+const harvestFields = z.object({
   snackType: snackTypeField,
   quantity: quantityField,
   unit: unitField,

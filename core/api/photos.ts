@@ -3,7 +3,7 @@ import { idField, idParams } from "./fields";
 import { spotSchema } from "./spots";
 
 export const MAX_PHOTOS = 3;
-export const MAX_PHOTO_MEGABYTES = 10;
+const MAX_PHOTO_MEGABYTES = 10;
 export const MAX_PHOTO_MEGAPIXELS = 50;
 
 /** The longest side that is kept, so there is no use in sending more. */

@@ -24,7 +24,7 @@ export const DUPLICATE_RADIUS_M = 15;
 /** A spot deleted sooner than this after its acceptance loses what it earned. */
 export const PIN_REVERSAL_MS = DAY_MS;
 
-export const visibilityField = z.enum(VISIBILITIES, "Choose who can see the spot.");
+const visibilityField = z.enum(VISIBILITIES, "Choose who can see the spot.");
 const yieldField = z.enum(YIELDS, "Choose a small, medium or large yield.");
 
 export const spotSchema = z

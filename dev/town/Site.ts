@@ -7,7 +7,7 @@ import { createNamer, type Namer } from "./townNames";
 /** So many blocks east and north of the market cross. Junctions lie at whole numbers. */
 export type Plot = [x: number, y: number];
 
-export const BLOCK_M = 95;
+const BLOCK_M = 95;
 /** The river fills the blocks between this row and the next one north. */
 export const SOUTH_BANK = -4;
 

@@ -24,7 +24,7 @@ const ENDINGS = {
 const TOWN_ENDINGS = words("bury wick stow ham bridge");
 const TRIES = 20;
 
-export const TOWN_NAME = "Damsonford";
+const TOWN_NAME = "Damsonford";
 
 /** The first town is always `TOWN_NAME`. */
 export function townName(index: number): string {

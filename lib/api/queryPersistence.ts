@@ -11,7 +11,7 @@ import { CACHE_LIFE_MS } from "./queryCache";
 const MAX_STORED_CHARACTERS = 600_000;
 
 /** Keeps the most recent answers that fit, without the failures that followed them. */
-export function serializeRecent(client: PersistedClient): string {
+function serializeRecent(client: PersistedClient): string {
   let room = MAX_STORED_CHARACTERS;
   const queries = [...client.clientState.queries]
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)

@@ -9,7 +9,7 @@ import {
 } from "@/core/api/endpoint";
 import { ApiError, errorFromBody, unreachableError } from "./apiError";
 
-export const SLOW_CALL_MS = 15_000;
+const SLOW_CALL_MS = 15_000;
 
 export interface Caller {
   serverUrl: string;

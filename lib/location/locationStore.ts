@@ -10,7 +10,7 @@ export interface Whereabouts {
   fix: Fix | null;
 }
 
-export const MAX_FIX_AGE_MS = 30 * SECOND_MS;
+const MAX_FIX_AGE_MS = 30 * SECOND_MS;
 const FIX_WAIT_MS = 4 * SECOND_MS;
 
 export const useWhereabouts = create<Whereabouts>(() => ({ status: "unknown", fix: null }));

@@ -10,7 +10,7 @@ const FULL_GRANTS: Record<OutboxKind, number> = {
   harvest: GRANTS.harvest,
 };
 
-export const KIND_LABELS: Record<OutboxKind, string> = {
+const KIND_LABELS: Record<OutboxKind, string> = {
   spot: "Spot",
   photo: "Photo",
   rating: "Rating",

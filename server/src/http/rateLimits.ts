@@ -5,7 +5,7 @@ import { Refusal } from "@/core/api/errors";
 import { MINUTE_MS } from "@/core/time";
 
 /** Counted by each process. An address has room for a club of 40 that shares it. */
-export const REQUESTS_PER_MINUTE = { address: 12_000, user: 1200 };
+const REQUESTS_PER_MINUTE = { address: 12_000, user: 1200 };
 
 function limiter(perMinute: number, options: Partial<Options> = {}): RequestHandler {
   return rateLimit({

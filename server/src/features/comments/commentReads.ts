@@ -12,7 +12,7 @@ import { canSeeComment } from "../../policy/commentSight";
 import { canSeeSpot } from "../../policy/spotSight";
 
 /** The newest matching comments that the viewer can read. */
-export async function readComments(
+async function readComments(
   db: Db,
   viewerId: string | null,
   where: SQL | undefined,

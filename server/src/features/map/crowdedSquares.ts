@@ -16,7 +16,7 @@ import {
 // upkeep lock.
 
 /** A square of this many public spots gets a tally, so no read scans more for one square. */
-export const CROWDED_SPOTS = 256;
+const CROWDED_SPOTS = 256;
 
 /** A square loses its tally below this. The gap keeps one on the border from going to and fro. */
 export const THINNED_SPOTS = CROWDED_SPOTS / 2;
