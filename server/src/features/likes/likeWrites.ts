@@ -6,13 +6,13 @@ import { spots } from "../../db/tables/spots";
 import { inUserTurn } from "../../policy/userLock";
 import { getSpot, lockSpot } from "../spots/spotReads";
 
-export function setLike(
+export async function setLike(
   context: Context,
   userId: string,
   spotId: string,
   isLiked: boolean,
 ): Promise<Spot> {
-  return inUserTurn(context, userId, async ({ tx }) => {
+  await inUserTurn(context, userId, async ({ tx }) => {
     const spot = await lockSpot(tx, userId, spotId);
     const change = isLiked
       ? tx.insert(likes).values({ spotId, userId }).onConflictDoNothing()
@@ -21,6 +21,6 @@ export function setLike(
       const likeCount = spot.likeCount + (isLiked ? 1 : -1);
       await tx.update(spots).set({ likeCount }).where(eq(spots.id, spotId));
     }
-    return getSpot(tx, userId, spotId);
   });
+  return getSpot(context.db, userId, spotId);
 }

@@ -32,18 +32,18 @@ async function saveRating(
   return earlier ? 0 : grant(turn, "rating", id);
 }
 
-export function rateSpot(
+export async function rateSpot(
   context: Context,
   userId: string,
   spotId: string,
   rating: NewRating,
 ): Promise<Spot & { earned: number }> {
-  return inUserTurn(context, userId, async (turn) => {
+  const earned = await inUserTurn(context, userId, async (turn) => {
     const spot = await lockSpot(turn.tx, userId, spotId);
     if (spot.authorId === userId) throw new Refusal("forbidden", OWN_SPOT_MESSAGE);
-    const earned = (await isFirstDelivery(turn, rating.id))
-      ? await saveRating(turn, spot, rating)
-      : await grantedFor(turn, "rating", rating.id);
-    return { ...(await getSpot(turn.tx, userId, spotId)), earned };
+    return (await isFirstDelivery(turn, rating.id))
+      ? saveRating(turn, spot, rating)
+      : grantedFor(turn, "rating", rating.id);
   });
+  return { ...(await getSpot(context.db, userId, spotId)), earned };
 }

@@ -47,6 +47,7 @@ function prepareFinder(db: Db): SpotFinder {
   return async (viewerId, ids) => (await query.execute({ viewerId, ids })).map(toSpot);
 }
 
+/** Each transaction would prepare its own, so frequent writes read their answer after committing. */
 const finders = new WeakMap<Db, SpotFinder>();
 
 /** Those of `ids` that the viewer can see. */

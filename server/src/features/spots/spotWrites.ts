@@ -54,26 +54,23 @@ async function insertSpot(turn: UserTurn, { seasonMonths, ...fields }: NewSpot):
 }
 
 /** The grant shares the spot's transaction, so a retry can neither pay twice nor miss the pay. */
-export function createSpot(
+export async function createSpot(
   context: Context,
   authorId: string,
   spot: NewSpot,
 ): Promise<CreatedSpot> {
-  return inUserTurn(context, authorId, async (turn) => {
-    const answer = async (earned: number): Promise<CreatedSpot> => ({
-      ...(await getSpot(turn.tx, authorId, spot.id)),
-      earned,
-    });
+  const earned = await inUserTurn(context, authorId, async (turn) => {
     const isRetry = await turn.tx.$count(
       spots,
       and(eq(spots.id, spot.id), eq(spots.authorId, authorId)),
     );
-    if (isRetry) return answer(await grantedFor(turn, "pin", spot.id));
+    if (isRetry) return grantedFor(turn, "pin", spot.id);
 
     await drawOnQuota(turn, "spots", context.settings);
     await insertSpot(turn, spot);
-    return answer(await grant(turn, "pin", spot.id));
+    return grant(turn, "pin", spot.id);
   });
+  return { ...(await getSpot(context.db, authorId, spot.id)), earned };
 }
 
 export function requireAuthor(spot: Pick<Spot, "authorId">, userId: string): void {
