@@ -1,4 +1,5 @@
 import BottomSheet from "@gorhom/bottom-sheet";
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useRef, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Easing, type SharedValue } from "react-native-reanimated";
@@ -23,7 +24,15 @@ export interface BottomPanelProps {
 }
 
 /** A panel that is dragged up over a map. It takes its room from its parent. */
-export function BottomPanel({
+export function BottomPanel(props: BottomPanelProps): ReactNode {
+  const isInView = useIsFocused();
+  const [wasInView, setWasInView] = useState(isInView);
+  if (isInView && !wasInView) setWasInView(true);
+  // In a browser, the screen under a linked one has no height, so its panel would open collapsed.
+  return wasInView && <PlacedPanel {...props} />;
+}
+
+function PlacedPanel({
   heights,
   step,
   onStepChange,

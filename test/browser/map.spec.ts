@@ -88,6 +88,15 @@ test("a failed load offers Retry, and a restart shows the cached map before any 
   await expect(text(page, "2 spots, nearest first")).toBeVisible();
 });
 
+test("going back from a linked spot shows the map with Nearby open", async ({ page, server }) => {
+  const spot = await (await server.forager()).dropSpot({ ...LINZ, snackType: "cherry" });
+  await page.goto(`/spot/${spot.id}`);
+  await expect(button(page, "Add to route")).toBeVisible();
+  await button(page, "Back").click();
+  await expect(button(page, /^Add Cherry.* to route$/)).toBeInViewport({ ratio: 1 });
+  await expect(button(page, /^Nearby/)).toHaveAttribute("aria-expanded", "true");
+});
+
 test.describe("with no location and no last view", () => {
   test.use({ position: null });
 
