@@ -11,7 +11,7 @@ import {
 } from "@/lib/map/markers";
 import type { MapContent, MapPin } from "../mapProps";
 import { MARKER_LEVELS } from "../mapShapes";
-import type { ClusterMarkerProps, SpotMarkerProps } from "../MarkerList";
+import type { ClusterMarkerProps, SpotMarkerProps } from "../use-marker-props";
 import { PictureMarker } from "./PictureMarker";
 
 /** Google's map takes the anchor and Apple's the offset. */

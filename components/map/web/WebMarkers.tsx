@@ -15,7 +15,7 @@ import { SnackGlyph } from "../../spots/SnackGlyph";
 import { Icon } from "../../ui/Icon";
 import type { MapContent } from "../mapProps";
 import { MARKER_LEVELS } from "../mapShapes";
-import { MarkerList, type ClusterMarkerProps, type SpotMarkerProps } from "../MarkerList";
+import { useMarkerProps, type ClusterMarkerProps, type SpotMarkerProps } from "../use-marker-props";
 import { WebMarker } from "./WebMarker";
 import { WebPin } from "./WebPin";
 
@@ -100,6 +100,7 @@ const GLYPHS = (
 );
 
 export function WebMarkers({ pin, onPinMove, userPosition, ...content }: MapContent): ReactNode {
+  const { spots, clusters } = useMarkerProps(content);
   return (
     <>
       {GLYPHS}
@@ -108,7 +109,12 @@ export function WebMarkers({ pin, onPinMove, userPosition, ...content }: MapCont
           <div className="marker-user" role="img" aria-label="Your position" />
         </WebMarker>
       )}
-      <MarkerList {...content} SpotMarker={SpotMarker} ClusterMarker={ClusterMarker} />
+      {spots.map((spot) => (
+        <SpotMarker key={spot.id} {...spot} />
+      ))}
+      {clusters.map((cluster) => (
+        <ClusterMarker key={`${cluster.lat} ${cluster.lng}`} {...cluster} />
+      ))}
       {pin && <WebPin pin={pin} onMove={onPinMove} />}
     </>
   );
