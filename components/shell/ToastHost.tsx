@@ -37,7 +37,8 @@ function Toast({ message: { message, type = "info" } }: MessageComponentProps): 
 export function ToastHost(): ReactNode {
   return (
     <Row style={styles.host}>
-      <FlashMessage position="top" hideOnPress={false} MessageComponent={Toast} />
+      {/* With animation, the library drops a toast that arrives while the last one fades. */}
+      <FlashMessage position="top" animated={false} hideOnPress={false} MessageComponent={Toast} />
     </Row>
   );
 }
