@@ -1,8 +1,11 @@
+import { groupsApi } from "@/core/api/groups";
 import type { Spot } from "@/core/api/spots";
+import { toApiError } from "../api/apiError";
+import { callApi } from "../api/client";
 import { refreshAfterWrite } from "../api/queryCache";
 import { showToast } from "../feedback/toast";
 import { addToCache, showWrittenSpot } from "../offline/spotCache";
-import { forgetSpot } from "../offline/spotForgetting";
+import { forgetGroupSpots, forgetSpot } from "../offline/spotForgetting";
 import type { OutboxListener } from "./Outbox";
 import { refusedMessage, syncedMessage, type Accepted } from "./outboxMessages";
 import { useOutboxState } from "./outboxState";
@@ -25,6 +28,13 @@ async function showSyncedData(): Promise<void> {
   useOutboxState.setState(({ justSynced }) => ({
     justSynced: justSynced.filter((spot) => !shownByThen.includes(spot)),
   }));
+}
+
+/** A spot's refusal does not say whether the group or the spot itself has gone. */
+async function forgetGroupIfLeft(id: string): Promise<void> {
+  await callApi(groupsApi.getGroup, { params: { id } }).catch((error: unknown) => {
+    if (toApiError(error).kind === "not_found") forgetGroupSpots(id);
+  });
 }
 
 /** Carries what the outbox does into the caches, the screens and one toast for each burst. */
@@ -52,6 +62,8 @@ export function createOutboxListener(): OutboxListener {
       if (outcome.state === "refused") {
         if (isNews) burst.refusedCount += 1;
         if (kind === "rating" && outcome.error.kind === "not_found") forgetSpot(body.spotId);
+        if (kind === "spot" && outcome.error.kind === "not_found" && body.groupId)
+          void forgetGroupIfLeft(body.groupId);
       }
       if (outcome.state !== "accepted") return;
       const { earned, spot } = outcome.receipt;

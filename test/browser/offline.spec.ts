@@ -106,37 +106,41 @@ test("listed spots stay on the map when the signal goes before the cache has fil
   await expect(marker(page, "Apple spot")).toBeVisible();
 });
 
-test("after removal from a group, its spots leave the device and those queued for it are refused", async ({
-  page,
-  context,
-  server,
-}) => {
-  const [owner, member] = [await server.forager(), await server.forager()];
-  const inGroup = await shareAmong(owner, member);
-  await owner.dropSpot({ ...inGroup, description: "The family's secret morels" });
-  await openAs(page, member);
-  await expect.poll(() => stored(page)).toMatch(/(?=.*secret morels)(?=.*Family)/);
-  await context.setOffline(true);
-  await startSpot(page, "Plum");
-  await choose(page, "Group");
-  await button(page, "Save spot").click();
-  await startSpot(page, "Pear");
-  await expect(page.getByRole("radio", { name: "Family" })).toBeChecked();
-  await button(page, "Save spot").click();
-  await button(page, "2 in Outbox").waitFor();
+for (const screen of ["the map", "the Outbox"])
+  test(`after removal from a group, its spots leave the device and those queued for it are refused, reconnecting on ${screen}`, async ({
+    page,
+    context,
+    server,
+  }) => {
+    const [owner, member] = [await server.forager(), await server.forager()];
+    const inGroup = await shareAmong(owner, member);
+    await owner.dropSpot({ ...inGroup, description: "The family's secret morels" });
+    await openAs(page, member);
+    await expect.poll(() => stored(page)).toMatch(/(?=.*secret morels)(?=.*Family)/);
+    await context.setOffline(true);
+    await startSpot(page, "Plum");
+    await choose(page, "Group");
+    await button(page, "Save spot").click();
+    await startSpot(page, "Pear");
+    await expect(page.getByRole("radio", { name: "Family" })).toBeChecked();
+    await button(page, "Save spot").click();
+    await button(page, "2 in Outbox").waitFor();
 
-  await owner.call(groupsApi.removeMember, { params: { id: inGroup.groupId, userId: member.id } });
-  await context.setOffline(false);
-  await button(page, "Open Outbox").click();
-  await expect(text(page, "That group is unavailable.")).toHaveCount(2);
-  await expect.poll(() => stored(page)).not.toContain("secret morels");
+    await owner.call(groupsApi.removeMember, {
+      params: { id: inGroup.groupId, userId: member.id },
+    });
+    if (screen === "the Outbox") await button(page, "2 in Outbox").click();
+    await context.setOffline(false);
+    if (screen === "the map") await button(page, "Open Outbox").click();
+    await expect(text(page, "That group is unavailable.")).toHaveCount(2);
+    await expect.poll(() => stored(page)).not.toContain("secret morels");
 
-  await page.getByRole("group", { name: "Pear spot" }).getByLabel("Discard this spot").click();
-  await button(page, "Discard").click();
-  await page.getByRole("group", { name: "Plum spot" }).getByLabel("Edit").click();
-  await choose(page, "Private");
-  await button(page, "Save spot").click();
-  await expect(text(page, "Everything is synced")).toBeVisible();
-  expect(await spotsSeenBy(member)).toMatchObject([{ snackType: "plum", visibility: "private" }]);
-  expect((await me(member)).balance).toBe(10);
-});
+    await page.getByRole("group", { name: "Pear spot" }).getByLabel("Discard this spot").click();
+    await button(page, "Discard").click();
+    await page.getByRole("group", { name: "Plum spot" }).getByLabel("Edit").click();
+    await choose(page, "Private");
+    await button(page, "Save spot").click();
+    await expect(text(page, "Everything is synced")).toBeVisible();
+    expect(await spotsSeenBy(member)).toMatchObject([{ snackType: "plum", visibility: "private" }]);
+    expect((await me(member)).balance).toBe(10);
+  });
