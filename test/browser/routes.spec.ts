@@ -55,7 +55,11 @@ test("stops are reordered by keyboard alone, by taps and by dragging", async ({ 
     await page.keyboard.press("Tab");
     expect(await handle.evaluate((element) => element === document.activeElement)).toBe(true);
   }).toPass({ intervals: [0] });
-  for (const key of ["Enter", "Shift+Tab", "Enter"]) await page.keyboard.press(key);
+  await page.keyboard.press("Enter");
+  await expect(button(page, "Move down")).toBeVisible();
+  await page.keyboard.press("Shift+Tab");
+  await expect(button(page, "Move down")).toBeFocused();
+  await page.keyboard.press("Enter");
   await expectOrder(page, ["Pear", "Apple", "Plum", "Cherry"]);
   await page.keyboard.press("Enter");
   await expectOrder(page, ["Pear", "Plum", "Apple", "Cherry"]);
