@@ -1,7 +1,7 @@
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { AppProviders } from "@/components/shell/AppProviders";
-import { useAppReady } from "@/hooks/use-app-ready";
+import { useAppReady } from "@/hooks/shell/use-app-ready";
 
 export { CrashScreen as ErrorBoundary } from "@/components/shell/CrashScreen";
 

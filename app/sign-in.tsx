@@ -3,8 +3,8 @@ import { CodeStep } from "@/components/auth/CodeStep";
 import { EmailStep } from "@/components/auth/EmailStep";
 import { HandleStep } from "@/components/auth/HandleStep";
 import { SignInFrame } from "@/components/auth/SignInFrame";
-import { useSignIn } from "@/hooks/use-sign-in";
-import type { AwaitedCode } from "@/hooks/use-social-sign-in";
+import { useSignIn } from "@/hooks/auth/use-sign-in";
+import type { AwaitedCode } from "@/hooks/auth/use-social-sign-in";
 
 export default function SignInScreen(): ReactNode {
   const { needsHandle } = useSignIn();

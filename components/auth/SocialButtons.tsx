@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
+import { useSocialSignIn, type AwaitedCode } from "@/hooks/auth/use-social-sign-in";
 import { useIsOffline } from "@/hooks/use-is-offline";
-import { useSocialSignIn, type AwaitedCode } from "@/hooks/use-social-sign-in";
 import { Button } from "../ui/Button";
 
 const LABELS = { apple: "Continue with Apple", google: "Continue with Google" };

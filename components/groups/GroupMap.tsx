@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import { useRef, useState, type ReactNode } from "react";
 import type { Group } from "@/core/api/groups";
-import { useClusterOpening } from "@/hooks/use-cluster-opening";
-import { useMapSpots } from "@/hooks/use-map-spots";
+import { useClusterOpening } from "@/hooks/map/use-cluster-opening";
+import { useMapSpots } from "@/hooks/map/use-map-spots";
 import type { MapView, Padding } from "@/lib/map/camera";
 import { lastCamera } from "@/lib/map/lastCamera";
 import { ClusterSheet } from "../map/ClusterSheet";

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import type { Group } from "@/core/api/groups";
-import type { GroupActions } from "@/hooks/use-group-actions";
+import type { GroupActions } from "@/hooks/groups/use-group-actions";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { showToast } from "@/lib/feedback/toast";
 import { IconButton } from "../ui/IconButton";

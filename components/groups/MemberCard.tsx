@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import type { Member } from "@/core/api/groups";
 import { countOf } from "@/core/text";
-import type { GroupActions } from "@/hooks/use-group-actions";
+import type { GroupActions } from "@/hooks/groups/use-group-actions";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { ForagerCard } from "../foragers/ForagerCard";
 import { IconButton } from "../ui/IconButton";

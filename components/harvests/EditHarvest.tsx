@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
+import { useHarvest } from "@/hooks/harvests/use-harvests";
 import { useFirstValue } from "@/hooks/use-first-value";
-import { useHarvest } from "@/hooks/use-harvests";
 import { draftOfHarvest } from "@/lib/harvests/harvestDraft";
 import { QueryState } from "../ui/QueryState";
 import { Screen } from "../ui/Screen";

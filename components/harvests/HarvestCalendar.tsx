@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactNode } from "react";
 import { FlatList, StyleSheet, View, type LayoutChangeEvent } from "react-native";
-import { useHarvestMonth } from "@/hooks/use-harvests";
+import { useHarvestMonth } from "@/hooks/harvests/use-harvests";
 import { useToday } from "@/hooks/use-today";
 import { formatDay, formatMonth, monthOf } from "@/lib/harvests/calendar";
 import { logHarvest, showDate, useCalendarView } from "@/lib/harvests/calendarStore";

@@ -1,8 +1,8 @@
 import type { UseInfiniteQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { harvestsApi } from "@/core/api/harvests";
+import { useQueuedHarvests } from "@/hooks/harvests/use-harvests";
 import { useApiPages } from "@/hooks/use-api-query";
-import { useQueuedHarvests } from "@/hooks/use-harvests";
 import { logHarvest } from "@/lib/harvests/calendarStore";
 import { queuedThenSynced, type ShownHarvest } from "@/lib/harvests/shownHarvests";
 import { PagedList } from "../ui/PagedList";

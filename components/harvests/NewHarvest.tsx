@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import type { Spot } from "@/core/api/spots";
+import { useSpot } from "@/hooks/spots/use-spot";
 import { useFirstValue } from "@/hooks/use-first-value";
-import { useSpot } from "@/hooks/use-spot";
 import { newHarvestDraft } from "@/lib/harvests/harvestDraft";
 import { QueryState } from "../ui/QueryState";
 import { Screen } from "../ui/Screen";

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { distanceM } from "@/core/geo";
 import { snackLabel } from "@/core/snacks";
-import { useOfflineSpots } from "@/hooks/use-offline-spots";
+import { useOfflineSpots } from "@/hooks/spots/use-offline-spots";
 import { useWhereabouts } from "@/lib/location/locationStore";
 import type { ShownSpot } from "@/lib/offline/shownSpots";
 import { SpotRow } from "../spots/SpotRow";

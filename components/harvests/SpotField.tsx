@@ -2,7 +2,7 @@ import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { Keyboard } from "react-native";
 import { spotTitle } from "@/core/snacks";
-import type { HarvestFormControls } from "@/hooks/use-harvest-form";
+import type { HarvestFormControls } from "@/hooks/harvests/use-harvest-form";
 import { harvestPlace } from "@/lib/harvests/shownHarvests";
 import type { ShownSpot } from "@/lib/offline/shownSpots";
 import { Button } from "../ui/Button";

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { distanceM, type LatLng } from "@/core/geo";
+import { useNearbySpots, type NearbySearch } from "@/hooks/spots/use-nearby-spots";
 import { useDistanceFormat } from "@/hooks/use-distance-format";
 import { useIsOffline } from "@/hooks/use-is-offline";
-import { useNearbySpots, type NearbySearch } from "@/hooks/use-nearby-spots";
 import { clearFilters, countFilters, useMapFilters } from "@/lib/map/mapFilters";
 import { colors, radii, space } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";

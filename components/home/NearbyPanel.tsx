@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import type { LatLng } from "@/core/geo";
-import type { MapSpots } from "@/hooks/use-map-spots";
-import { useNearbySpots, type NearbySearch } from "@/hooks/use-nearby-spots";
+import type { MapSpots } from "@/hooks/map/use-map-spots";
+import { useNearbySpots, type NearbySearch } from "@/hooks/spots/use-nearby-spots";
 import type { MapView } from "@/lib/map/camera";
 import { areaToList } from "@/lib/map/mapArea";
 import { space, TOUCH_SIZE } from "@/lib/theme/tokens";

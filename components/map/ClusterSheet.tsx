@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { Cluster } from "@/core/api/map";
-import { useNearbySpots } from "@/hooks/use-nearby-spots";
+import { useNearbySpots } from "@/hooks/spots/use-nearby-spots";
 import type { SpotChoice } from "@/lib/map/spotChoice";
 import { AddToRouteButton } from "../routes/AddToRouteButton";
 import { SpotRow } from "../spots/SpotRow";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { placeWhereabouts, type Place } from "@/core/api/places";
-import type { PlaceSearchState } from "@/hooks/use-place-search";
+import type { PlaceSearchState } from "@/hooks/map/use-place-search";
 import { colors, radii, shadows, space } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import { Icon, type IconName } from "../ui/Icon";

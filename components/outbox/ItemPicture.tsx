@@ -1,7 +1,7 @@
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useQueuedPhotos } from "@/hooks/use-queued-photos";
+import { useQueuedPhotos } from "@/hooks/spots/use-queued-photos";
 import type { ItemOfKind, OutboxItem } from "@/lib/outbox/outboxItem";
 import { colors, radii } from "@/lib/theme/tokens";
 import { GlyphTile } from "../spots/GlyphTile";

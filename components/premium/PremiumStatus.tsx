@@ -1,7 +1,7 @@
 import dayjs from "dayjs";
 import type { ReactNode } from "react";
+import { manageSubscription, useSubscription } from "@/hooks/premium/use-upgrade";
 import { useIsOffline } from "@/hooks/use-is-offline";
-import { manageSubscription, useSubscription } from "@/hooks/use-upgrade";
 import { useUser } from "@/hooks/use-user";
 import { Button } from "../ui/Button";
 import { Notice } from "../ui/Notice";

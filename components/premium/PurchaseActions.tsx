@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { useUpgrade } from "@/hooks/use-upgrade";
+import { useUpgrade } from "@/hooks/premium/use-upgrade";
 import type { Billing } from "@/lib/billing/billing";
 import { openServerPage } from "@/lib/navigation";
 import { AppText } from "../ui/AppText";

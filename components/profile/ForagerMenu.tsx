@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import type { Profile } from "@/core/api/profiles";
-import { useBlock } from "@/hooks/use-block";
+import { useBlock } from "@/hooks/foragers/use-block";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { ReportSheet } from "../moderation/ReportSheet";
 import { IconButton } from "../ui/IconButton";

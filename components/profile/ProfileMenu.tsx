@@ -1,7 +1,7 @@
 import { router, type Href } from "expo-router";
 import type { ReactNode } from "react";
 import { countOf } from "@/core/text";
-import { useOutboxItems } from "@/hooks/use-outbox";
+import { useOutboxItems } from "@/hooks/outbox/use-outbox";
 import { useUser } from "@/hooks/use-user";
 import { MenuGroup } from "../ui/MenuGroup";
 import { MenuRow, type MenuRowProps } from "../ui/MenuRow";

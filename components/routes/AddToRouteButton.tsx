@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { spotTitle } from "@/core/snacks";
-import { useRouteDraft } from "@/hooks/use-route-draft";
+import { useRouteDraft } from "@/hooks/routes/use-route-draft";
 import type { AddableSpot } from "@/lib/routes/draftActions";
 import { colors, radii } from "@/lib/theme/tokens";
 import { Icon } from "../ui/Icon";

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
-import type { LegScene } from "@/hooks/use-planner-scene";
+import type { LegScene } from "@/hooks/routes/use-planner-scene";
 import { showLeg, showWholeRoute } from "@/lib/routes/plannerView";
 import { visitName } from "@/lib/routes/visits";
 import { space } from "@/lib/theme/tokens";

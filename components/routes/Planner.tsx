@@ -1,8 +1,8 @@
 import { useRef, useState, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useDraftSaving } from "@/hooks/use-draft-saving";
-import { usePlannerScene, type PlannerScene } from "@/hooks/use-planner-scene";
+import { useDraftSaving } from "@/hooks/routes/use-draft-saving";
+import { usePlannerScene, type PlannerScene } from "@/hooks/routes/use-planner-scene";
 import type { MapView } from "@/lib/map/camera";
 import { space } from "@/lib/theme/tokens";
 import type { MapHandle } from "../map/MapSurface";

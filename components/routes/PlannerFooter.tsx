@@ -1,10 +1,10 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import type { PlannerScene } from "@/hooks/routes/use-planner-scene";
+import { useSavedRoutes } from "@/hooks/routes/use-saved-routes";
+import { useStopCountText } from "@/hooks/routes/use-stop-count-text";
 import { useIsOffline } from "@/hooks/use-is-offline";
-import type { PlannerScene } from "@/hooks/use-planner-scene";
-import { useSavedRoutes } from "@/hooks/use-saved-routes";
-import { useStopCountText } from "@/hooks/use-stop-count-text";
 import { showPicker, showWholeRoute } from "@/lib/routes/plannerView";
 import { colors, space } from "@/lib/theme/tokens";
 import { FooterButton } from "./FooterButton";

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import type { DraftSaving } from "@/hooks/use-draft-saving";
+import type { DraftSaving } from "@/hooks/routes/use-draft-saving";
+import { useStopCountText } from "@/hooks/routes/use-stop-count-text";
 import { useIsOffline } from "@/hooks/use-is-offline";
-import { useStopCountText } from "@/hooks/use-stop-count-text";
 import { useDraft } from "@/lib/routes/draftStore";
 import { showPicker } from "@/lib/routes/plannerView";
 import { colors, radii, shadows, space } from "@/lib/theme/tokens";

@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 import { type ReactNode, type RefObject } from "react";
 import { availableSpots } from "@/core/api/routes";
-import { useClusterOpening } from "@/hooks/use-cluster-opening";
+import { useClusterOpening } from "@/hooks/map/use-cluster-opening";
+import { useMapSpots } from "@/hooks/map/use-map-spots";
+import { useBrowsingCamera, useRouteExtent } from "@/hooks/routes/use-planner-camera";
+import type { PlannerScene } from "@/hooks/routes/use-planner-scene";
 import { useLocation } from "@/hooks/use-location";
-import { useMapSpots } from "@/hooks/use-map-spots";
-import { useBrowsingCamera, useRouteExtent } from "@/hooks/use-planner-camera";
-import type { PlannerScene } from "@/hooks/use-planner-scene";
 import { ZOOMS, type MapView } from "@/lib/map/camera";
 import { addToRoute, removeFromRoute } from "@/lib/routes/draftActions";
 import { useDraft } from "@/lib/routes/draftStore";

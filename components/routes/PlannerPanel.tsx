@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { ScrollView } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
-import { useDraftPlanning } from "@/hooks/use-draft-planning";
-import type { DraftSaving } from "@/hooks/use-draft-saving";
-import { useRestingView } from "@/hooks/use-map-spots";
-import type { PlannerScene } from "@/hooks/use-planner-scene";
+import { useRestingView } from "@/hooks/map/use-map-spots";
+import { useDraftPlanning } from "@/hooks/routes/use-draft-planning";
+import type { DraftSaving } from "@/hooks/routes/use-draft-saving";
+import type { PlannerScene } from "@/hooks/routes/use-planner-scene";
 import type { MapView } from "@/lib/map/camera";
 import { BottomPanel, PANEL_HANDLE_HEIGHT, type BottomPanelProps } from "../ui/BottomPanel";
 import { EmptyState } from "../ui/EmptyState";

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
-import type { DraftSaving } from "@/hooks/use-draft-saving";
+import type { DraftSaving } from "@/hooks/routes/use-draft-saving";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { useDraft } from "@/lib/routes/draftStore";
 import { exportDraft } from "@/lib/routes/gpxExport";

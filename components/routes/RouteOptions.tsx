@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { useStartFromHere } from "@/hooks/routes/use-start-from-here";
 import { useIsOffline } from "@/hooks/use-is-offline";
-import { useStartFromHere } from "@/hooks/use-start-from-here";
 import { editDraft, useDraft } from "@/lib/routes/draftStore";
 import { space } from "@/lib/theme/tokens";
 import { Chip } from "../ui/Chip";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import type { DraftPlanning } from "@/hooks/routes/use-draft-planning";
 import { useDistanceFormat } from "@/hooks/use-distance-format";
-import type { DraftPlanning } from "@/hooks/use-draft-planning";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { showUpgradePrompt } from "@/lib/feedback/upgradePrompt";
 import { formatDuration } from "@/lib/format/duration";

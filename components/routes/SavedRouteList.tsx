@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { useSavedRoutes } from "@/hooks/use-saved-routes";
+import { useSavedRoutes } from "@/hooks/routes/use-saved-routes";
 import { showPlanner } from "@/lib/routes/routeOpening";
 import { PagedList } from "../ui/PagedList";
 import { SavedRouteRow } from "./SavedRouteRow";

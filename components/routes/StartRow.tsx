@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
+import { useStartFromHere } from "@/hooks/routes/use-start-from-here";
 import { useDistanceFormat } from "@/hooks/use-distance-format";
 import { useIsOffline } from "@/hooks/use-is-offline";
-import { useStartFromHere } from "@/hooks/use-start-from-here";
 import { Button } from "../ui/Button";
 import { RailRow } from "./RailRow";
 import { RowNote } from "./StopRow";

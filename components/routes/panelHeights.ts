@@ -1,4 +1,4 @@
-import type { PlannerScene } from "@/hooks/use-planner-scene";
+import type { PlannerScene } from "@/hooks/routes/use-planner-scene";
 import { space } from "@/lib/theme/tokens";
 
 export const RESTING_STEP = 1;

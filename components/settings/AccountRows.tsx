@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { countOf } from "@/core/text";
+import { useOutboxItems } from "@/hooks/outbox/use-outbox";
 import { useIsOffline } from "@/hooks/use-is-offline";
-import { useOutboxItems } from "@/hooks/use-outbox";
 import { useUser } from "@/hooks/use-user";
 import { askToConfirm } from "@/lib/feedback/confirmation";
 import { showToast } from "@/lib/feedback/toast";

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { useDataExport, type ExportKind } from "@/hooks/use-data-export";
+import { useDataExport, type ExportKind } from "@/hooks/settings/use-data-export";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { MenuGroup } from "../ui/MenuGroup";
 import { MenuRow } from "../ui/MenuRow";

@@ -1,8 +1,8 @@
 import { useEffect } from "react";
-import { useOfflineUpkeep } from "@/hooks/use-outbox";
-import { usePushes } from "@/hooks/use-pushes";
-import { useReminderSchedule } from "@/hooks/use-reminder-schedule";
-import { useSessionUpkeep } from "@/hooks/use-session-upkeep";
+import { usePushes } from "@/hooks/notifications/use-pushes";
+import { useOfflineUpkeep } from "@/hooks/outbox/use-outbox";
+import { useReminderSchedule } from "@/hooks/reminders/use-reminder-schedule";
+import { useSessionUpkeep } from "@/hooks/shell/use-session-upkeep";
 import { watchConnection } from "@/lib/network/connection";
 import { watchRouteOwner } from "@/lib/routes/routeUpkeep";
 

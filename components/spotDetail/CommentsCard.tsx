@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
-import type { Comments } from "@/hooks/use-comments";
+import type { Comments } from "@/hooks/spotDetail/use-comments";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { colors, radii, space } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { OWN_SPOT_MESSAGE } from "@/core/api/ratings";
 import type { Spot } from "@/core/api/spots";
 import { countOf } from "@/core/text";
-import { useRateSpot } from "@/hooks/use-rate-spot";
+import { useRateSpot } from "@/hooks/spotDetail/use-rate-spot";
 import { useUser } from "@/hooks/use-user";
 import { colors, space } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useRouteDraft } from "@/hooks/use-route-draft";
+import { useRouteDraft } from "@/hooks/routes/use-route-draft";
 import type { ShownSpot } from "@/lib/offline/shownSpots";
 import { requireForager } from "@/lib/session/signInGate";
 import { CollectSheet } from "../collections/CollectSheet";

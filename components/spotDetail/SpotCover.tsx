@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useQueuedPhotos } from "@/hooks/use-queued-photos";
+import { useQueuedPhotos } from "@/hooks/spots/use-queued-photos";
 import { ZOOMS } from "@/lib/map/camera";
 import { showSpotOnMap } from "@/lib/map/mapFocus";
 import type { ShownSpot } from "@/lib/offline/shownSpots";

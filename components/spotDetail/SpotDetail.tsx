@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactNode } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import type { SpotComment } from "@/core/api/comments";
-import { useComments } from "@/hooks/use-comments";
+import { useComments } from "@/hooks/spotDetail/use-comments";
 import { useIsPastFirstFrame } from "@/hooks/use-first-frame";
 import type { ShownSpot } from "@/lib/offline/shownSpots";
 import { colors } from "@/lib/theme/tokens";

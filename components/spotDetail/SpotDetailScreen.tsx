@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { idField } from "@/core/api/fields";
-import { useSpotDetail } from "@/hooks/use-spot-detail";
+import { useSpotDetail } from "@/hooks/spotDetail/use-spot-detail";
 import { useIsForager } from "@/hooks/use-user";
 import { requireForager } from "@/lib/session/signInGate";
 import { EmptyState } from "../ui/EmptyState";

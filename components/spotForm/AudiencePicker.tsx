@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from "react";
 import { useController, type Control } from "react-hook-form";
 import type { Visibility } from "@/core/api/spots";
-import { useGroupChoices } from "@/hooks/use-group-choices";
+import { useGroupChoices } from "@/hooks/groups/use-group-choices";
 import { useIsForager } from "@/hooks/use-user";
 import { requireForager } from "@/lib/session/signInGate";
 import type { SpotDraft } from "@/lib/spotForm/spotDraft";

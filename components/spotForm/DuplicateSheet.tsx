@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import type { Duplicate } from "@/hooks/use-spot-form";
+import type { Duplicate } from "@/hooks/spotForm/use-spot-form";
 import { space } from "@/lib/theme/tokens";
 import { SpotRow } from "../spots/SpotRow";
 import { AppText } from "../ui/AppText";

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
+import { useSpot } from "@/hooks/spots/use-spot";
 import { useFirstValue } from "@/hooks/use-first-value";
-import { useSpot } from "@/hooks/use-spot";
 import { useAccountId } from "@/hooks/use-user";
 import { draftOf } from "@/lib/spotForm/spotDraft";
 import { EmptyState } from "../ui/EmptyState";

@@ -1,7 +1,7 @@
 import { Redirect } from "expo-router";
 import { useState, type ReactNode } from "react";
-import { useKeepSpotsNear } from "@/hooks/use-offline-spots";
-import { usePinOrigin } from "@/hooks/use-pin-origin";
+import { usePinOrigin } from "@/hooks/spotForm/use-pin-origin";
+import { useKeepSpotsNear } from "@/hooks/spots/use-offline-spots";
 import { draftAt } from "@/lib/spotForm/spotDraft";
 import { SpotForm } from "./SpotForm";
 

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from "react";
 import { useWatch, type UseFormReturn } from "react-hook-form";
 import { Keyboard, StyleSheet } from "react-native";
 import { MAX_PHOTOS } from "@/core/api/photos";
-import type { PhotoPicking } from "@/hooks/use-photo-picking";
+import type { PhotoPicking } from "@/hooks/spotForm/use-photo-picking";
 import type { SpotDraft } from "@/lib/spotForm/spotDraft";
 import { colors, radii, space } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";

@@ -1,7 +1,7 @@
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useQueuedPhotos } from "@/hooks/use-queued-photos";
+import { useQueuedPhotos } from "@/hooks/spots/use-queued-photos";
 import type { DraftPhoto } from "@/lib/spotForm/spotDraft";
 import { colors, radii } from "@/lib/theme/tokens";
 import { SpotPhoto } from "../spots/SpotPhoto";

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
+import type { PinSource } from "@/hooks/spotForm/use-pin-origin";
 import { useDistanceFormat } from "@/hooks/use-distance-format";
-import type { PinSource } from "@/hooks/use-pin-origin";
 import { Notice } from "../ui/Notice";
 import { Pill } from "../ui/Pill";
 

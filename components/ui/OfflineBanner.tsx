@@ -2,8 +2,8 @@ import { useRoute } from "@react-navigation/native";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
+import { useOutboxItems } from "@/hooks/outbox/use-outbox";
 import { useIsOffline } from "@/hooks/use-is-offline";
-import { useOutboxItems } from "@/hooks/use-outbox";
 import { refusedMessage } from "@/lib/outbox/outboxMessages";
 import { Notice } from "./Notice";
 

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { MAX_ZONE_NAME_LENGTH, UNNAMED_ZONE } from "@/core/api/zones";
 import { offsetBy } from "@/core/geo";
-import { useZoneForm } from "@/hooks/use-zone-form";
+import { useZoneForm } from "@/hooks/zones/use-zone-form";
 import { radii } from "@/lib/theme/tokens";
 import { MapSurface } from "../map/MapSurface";
 import { PlaceSearch } from "../map/PlaceSearch";

@@ -1,0 +1,61 @@
+import { groupsApi, type Group, type Member } from "@/core/api/groups";
+import { askToConfirm } from "@/lib/feedback/confirmation";
+import { showToast } from "@/lib/feedback/toast";
+import {
+  deleteQuestion,
+  handOverQuestion,
+  leaveQuestion,
+  NEW_CODE_QUESTION,
+  removeQuestion,
+} from "@/lib/groups/groupQuestions";
+import { goBack } from "@/lib/navigation";
+import { forgetGroupSpots } from "@/lib/offline/spotForgetting";
+import { useApiWrite } from "../use-api-write";
+import { useAccountId } from "../use-user";
+
+/** Each asks before it acts. */
+export interface GroupActions {
+  leave: () => Promise<void>;
+  deleteGroup: () => Promise<void>;
+  regenerateCode: () => Promise<void>;
+  remove: (member: Member) => Promise<void>;
+  handOverTo: (member: Member) => Promise<void>;
+}
+
+export function useGroupActions(group: Group): GroupActions {
+  const { id, name } = group;
+  const userId = useAccountId() ?? "";
+  const announcing = (message: string) => ({ onSuccess: () => showToast(message) });
+  const departing = (message: string) => ({
+    onSuccess: () => {
+      goBack();
+      forgetGroupSpots(id);
+      showToast(message);
+    },
+  });
+  const leave = useApiWrite(groupsApi.removeMember, departing(`You have left ${name}.`));
+  const deletion = useApiWrite(groupsApi.deleteGroup, departing("Group deleted."));
+  const newCode = useApiWrite(groupsApi.regenerateCode, announcing("The group has a new code."));
+  const removal = useApiWrite(groupsApi.removeMember, announcing("Member removed."));
+  const handOver = useApiWrite(groupsApi.handOverGroup, announcing("The group has a new owner."));
+
+  return {
+    async leave() {
+      if (await askToConfirm(leaveQuestion(group))) leave.send({ params: { id, userId } });
+    },
+    async deleteGroup() {
+      if (await askToConfirm(deleteQuestion(group))) deletion.send({ params: { id } });
+    },
+    async regenerateCode() {
+      if (await askToConfirm(NEW_CODE_QUESTION)) newCode.send({ params: { id } });
+    },
+    async remove(member) {
+      if (await askToConfirm(removeQuestion(member)))
+        removal.send({ params: { id, userId: member.id } });
+    },
+    async handOverTo(member) {
+      if (await askToConfirm(handOverQuestion(member)))
+        handOver.send({ params: { id }, body: { userId: member.id } });
+    },
+  };
+}

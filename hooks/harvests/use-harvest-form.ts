@@ -1,0 +1,99 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useForm, useFormState, type DefaultValues, type UseFormReturn } from "react-hook-form";
+import { Keyboard } from "react-native";
+import { harvestsApi } from "@/core/api/harvests";
+import { callApi } from "@/lib/api/client";
+import { refreshAfterWrite } from "@/lib/api/queryCache";
+import { askToConfirm } from "@/lib/feedback/confirmation";
+import { showFailure, showFormFailure } from "@/lib/feedback/failures";
+import { tick } from "@/lib/feedback/haptics";
+import { showToast } from "@/lib/feedback/toast";
+import { monthOf } from "@/lib/harvests/calendar";
+import { showMonth } from "@/lib/harvests/calendarStore";
+import {
+  harvestDraftSchema,
+  type CheckedHarvest,
+  type HarvestDraft,
+} from "@/lib/harvests/harvestDraft";
+import { goBack } from "@/lib/navigation";
+import { savedMessage } from "@/lib/outbox/outboxMessages";
+import { isQueued } from "@/lib/outbox/outboxState";
+import { discardItem, submit } from "@/lib/outbox/outboxStore";
+import { requireForager } from "@/lib/session/signInGate";
+import { useDiscardGuard } from "../use-discard-guard";
+
+export type HarvestFormControls = UseFormReturn<HarvestDraft, unknown, CheckedHarvest>;
+
+export interface HarvestFormState {
+  form: HarvestFormControls;
+  isSaving: boolean;
+  save: () => void;
+  confirmDelete: () => void;
+}
+
+/** Resolves to what to tell the user. */
+async function saveHarvest(
+  { spotTitle, ...body }: CheckedHarvest,
+  isNew: boolean,
+): Promise<string> {
+  if (isNew || isQueued(body.id)) {
+    return savedMessage(
+      "harvest",
+      await submit({ writes: [{ kind: "harvest", body, spotTitle }] }),
+      true,
+    );
+  }
+  await callApi(harvestsApi.updateHarvest, { params: { id: body.id }, body });
+  void refreshAfterWrite();
+  return savedMessage("harvest", { earned: 0 }, false);
+}
+
+async function deleteHarvest(id: string): Promise<void> {
+  if (isQueued(id)) return discardItem(id);
+  await callApi(harvestsApi.deleteHarvest, { params: { id } });
+  void refreshAfterWrite();
+}
+
+export function useHarvestForm(
+  defaultValues: DefaultValues<HarvestDraft>,
+  isNew: boolean,
+): HarvestFormState {
+  const form = useForm<HarvestDraft, unknown, CheckedHarvest>({
+    resolver: zodResolver(harvestDraftSchema),
+    defaultValues,
+  });
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const allowLeaving = useDiscardGuard(isDirty);
+
+  const leave = (message: string): void => {
+    tick();
+    showToast(message);
+    allowLeaving();
+    goBack();
+  };
+  return {
+    form,
+    isSaving: isSubmitting,
+    save: form.handleSubmit(async (harvest) => {
+      Keyboard.dismiss();
+      if (!(await requireForager())) return;
+      await saveHarvest(harvest, isNew).then(
+        (message) => {
+          showMonth(monthOf(harvest.date));
+          leave(message);
+        },
+        (error) => showFormFailure(form, error),
+      );
+    }),
+    async confirmDelete() {
+      const isConfirmed = await askToConfirm({
+        title: "Delete this harvest?",
+        message: "Any Snackberries that it earned are taken back.",
+        confirmLabel: "Delete",
+        isDestructive: true,
+      });
+      if (isConfirmed)
+        await deleteHarvest(form.getValues("id")).then(() => leave("Harvest deleted"), showFailure);
+    },
+  };
+}

@@ -1,0 +1,65 @@
+import { mapApi } from "@/core/api/map";
+import type { ApiError } from "@/lib/api/apiError";
+import type { MapView } from "@/lib/map/camera";
+import { marksIn, type MapMarks } from "@/lib/map/localClusters";
+import { areaToLoad, type MapArea } from "@/lib/map/mapArea";
+import { isChosen, type SpotChoice } from "@/lib/map/spotChoice";
+import { useOfflineSpots, useQueuedSpots } from "../spots/use-offline-spots";
+import { useApiQuery } from "../use-api-query";
+import { useDebounced } from "../use-debounced";
+import { useIsOffline } from "../use-is-offline";
+import { useSteadyValue } from "../use-steady";
+
+const PAN_PAUSE_MS = 200;
+const NOWHERE: MapArea = { bbox: [0, 0, 0, 0], zoom: 0 };
+
+export interface MapSpots extends MapMarks {
+  isLoading: boolean;
+  error: ApiError | null;
+  retry: () => void;
+}
+
+/** The view once the map has stayed there for a moment, and the first one at once. */
+export function useRestingView(view: MapView | null): MapView | null {
+  return useDebounced(view, PAN_PAUSE_MS) ?? view;
+}
+
+/**
+ * The markers and clusters of a view. They are the server's, with queued spots laid over them, or
+ * those kept on the device for as long as the server has not answered.
+ */
+export function useMapSpots(view: MapView | null, given: SpotChoice = {}): MapSpots {
+  const resting = useRestingView(view);
+  const area = useSteadyValue(resting ? areaToLoad(resting) : NOWHERE);
+  const choice = useSteadyValue({
+    ...given,
+    origin: given.filters?.radiusM ? given.origin : undefined,
+  });
+  const { filters, origin, groupId } = choice;
+  const isOffline = useIsOffline();
+  const { data, error, isFetching, refetch } = useApiQuery(
+    mapApi.getMap,
+    { query: { ...area, ...filters, lat: origin?.lat, lng: origin?.lng, groupId } },
+    { enabled: resting !== null, keepsPrevious: true, isKeptOffline: false },
+  );
+  const kept = useOfflineSpots();
+  const queued = useQueuedSpots();
+
+  // A queued spot is never clustered, so that its author can see that it is waiting.
+  const isSettled = ({ id }: { id: string }): boolean => !queued.some((spot) => spot.id === id);
+  const marks =
+    data && !isOffline
+      ? data
+      : marksIn(
+          kept.filter((spot) => isSettled(spot) && isChosen(spot, choice)),
+          area,
+        );
+
+  return {
+    spots: [...marks.spots.filter(isSettled), ...queued.filter((spot) => isChosen(spot, choice))],
+    clusters: marks.clusters,
+    isLoading: isFetching,
+    error: isOffline || isFetching ? null : error,
+    retry: () => void refetch(),
+  };
+}

@@ -1,0 +1,67 @@
+import { useMutation, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { openURL } from "expo-linking";
+import { subscriptionApi, type Receipt, type Subscription } from "@/core/api/subscription";
+import { ApiError } from "@/lib/api/apiError";
+import { callApi } from "@/lib/api/client";
+import { refreshAfterWrite } from "@/lib/api/queryCache";
+import { SUBSCRIPTION_PAGES, type Billing, type Offer } from "@/lib/billing/billing";
+import { showFailure } from "@/lib/feedback/failures";
+import { showToast } from "@/lib/feedback/toast";
+import { currentAccountId } from "@/lib/session/sessionStore";
+import { requireForager } from "@/lib/session/signInGate";
+import { wiring } from "@/lib/wiring";
+import { useApiQuery } from "../use-api-query";
+import { useAccountId } from "../use-user";
+
+type StoreAction = "purchase" | "restore";
+
+export function useSubscription(): Subscription | null {
+  return useApiQuery(subscriptionApi.getSubscription, {}).data?.subscription ?? null;
+}
+
+export function manageSubscription({ store }: Subscription): void {
+  (wiring.billing?.manage() ?? openURL(SUBSCRIPTION_PAGES[store])).catch(showFailure);
+}
+
+function storeFailure(): never {
+  throw new ApiError("unavailable", "The store did not answer. Try again.");
+}
+
+async function receiptFrom(billing: Billing, action: StoreAction): Promise<Receipt | null> {
+  const accountId = (await requireForager()) && currentAccountId();
+  if (!accountId) return null;
+  const receipt = await billing[action](accountId).catch(storeFailure);
+  if (!receipt && action === "restore")
+    throw new ApiError("not_found", "This store account has no subscription to restore.");
+  return receipt;
+}
+
+interface Upgrade {
+  offer: UseQueryResult<Offer>;
+  start: (action: StoreAction) => void;
+  pendingAction: StoreAction | undefined;
+  failure: string | undefined;
+}
+
+export function useUpgrade(billing: Billing): Upgrade {
+  const offer = useQuery({
+    queryKey: [useAccountId(), "offer"],
+    queryFn: () => billing.getOffer().catch(storeFailure),
+    meta: { isKeptOffline: false },
+  });
+  const { mutate, isPending, variables, error } = useMutation({
+    async mutationFn(action: StoreAction) {
+      const receipt = await receiptFrom(billing, action);
+      if (!receipt) return;
+      await callApi(subscriptionApi.submitReceipt, { body: receipt });
+      await refreshAfterWrite();
+      showToast("Premium is on. Happy foraging!");
+    },
+  });
+  return {
+    offer,
+    start: mutate,
+    pendingAction: isPending ? variables : undefined,
+    failure: error?.message,
+  };
+}

@@ -1,0 +1,29 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useQuery } from "@tanstack/react-query";
+import { routesApi } from "@/core/api/routes";
+import type { ApiError } from "@/lib/api/apiError";
+import { queryKeyOf } from "@/lib/api/queryCache";
+import { useDraft } from "@/lib/routes/draftStore";
+import { workOutDraft } from "@/lib/routes/planning";
+import { useAccountId } from "../use-user";
+
+export interface DraftPlanning {
+  error: ApiError | null;
+  retry: () => void;
+}
+
+/** Works the route out after each change, and again whenever the planner is shown or reconnects. */
+export function useDraftPlanning(): DraftPlanning {
+  const edition = useDraft((draft) => draft.edition);
+  const { error, isFetching, refetch } = useQuery({
+    queryKey: [...queryKeyOf(useAccountId(), routesApi.planItinerary), { edition }],
+    // The answer goes into the draft, which outlives a restart, so there is nothing to cache.
+    queryFn: ({ signal }) => workOutDraft(signal).then(() => null),
+    enabled: useDraft((draft) => draft.stops.length > 0),
+    subscribed: useIsFocused(),
+    staleTime: 0,
+    gcTime: 0,
+    meta: { isKeptOffline: false },
+  });
+  return { error: isFetching ? null : error, retry: () => void refetch() };
+}

@@ -1,0 +1,50 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect } from "react";
+import { BackHandler, Platform } from "react-native";
+import type { Leg } from "@/core/api/plans";
+import { useDraft } from "@/lib/routes/draftStore";
+import { showWholeRoute, usePlannerView, type PlannerView } from "@/lib/routes/plannerView";
+import type { RouteDraft } from "@/lib/routes/routeDraft";
+import { visitsOf, type Visit } from "@/lib/routes/visits";
+import { useIsOffline } from "../use-is-offline";
+
+export interface LegScene {
+  kind: "leg";
+  visit: Visit;
+  leg: Leg;
+  stepIndex?: number;
+  previous?: Visit;
+  next?: Visit;
+}
+
+export type PlannerScene = { kind: "empty" | "route" | "picker" } | LegScene;
+
+function sceneOf(view: PlannerView, draft: RouteDraft, isOffline: boolean): PlannerScene {
+  if (view.kind === "picker" && !isOffline) return view;
+  if (view.kind === "leg") {
+    const reached = visitsOf(draft).filter(({ leg }) => leg);
+    const at = reached.findIndex(({ key }) => key === view.visitKey);
+    const [previous, visit, next] = [reached[at - 1], reached[at], reached[at + 1]];
+    if (visit?.leg) return { ...view, visit, leg: visit.leg, previous, next };
+  }
+  return { kind: draft.stops.length > 0 ? "route" : "empty" };
+}
+
+/** The planner's view, as far as it can be shown. Android's back button returns to the whole route. */
+export function usePlannerScene(): PlannerScene {
+  const scene = sceneOf(usePlannerView(), useDraft(), useIsOffline());
+  const isFocused = useIsFocused();
+  const isAside = scene.kind === "picker" || scene.kind === "leg";
+
+  useEffect(() => {
+    // A view that lost its leg or its signal must not spring back later.
+    if (!isAside) return showWholeRoute();
+    if (!isFocused || Platform.OS !== "android") return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      showWholeRoute();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isAside, isFocused]);
+  return scene;
+}

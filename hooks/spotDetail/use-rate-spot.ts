@@ -1,0 +1,41 @@
+import type { Spot } from "@/core/api/spots";
+import { spotTitle } from "@/core/snacks";
+import { newClientId } from "@/lib/clientId";
+import { showFailure } from "@/lib/feedback/failures";
+import { tick } from "@/lib/feedback/haptics";
+import { showToast } from "@/lib/feedback/toast";
+import { savedMessage } from "@/lib/outbox/outboxMessages";
+import { submit } from "@/lib/outbox/outboxStore";
+import { requireForager } from "@/lib/session/signInGate";
+import { useQueued } from "../outbox/use-outbox";
+
+export interface SpotRating {
+  /** Those in the outbox, or else those that the server has. */
+  myStars: number | null;
+  isWaiting: boolean;
+  rate: (stars: number) => void;
+}
+
+async function rateSpot(spot: Spot, stars: number): Promise<void> {
+  if (!(await requireForager())) return;
+  tick();
+  const body = { id: newClientId(), spotId: spot.id, stars };
+  const receipt = await submit({ writes: [{ kind: "rating", body, spotTitle: spotTitle(spot) }] });
+  // A guest who has just signed in may have rated it before.
+  const wasFirst = spot.myStars === null && receipt?.spot?.ratingCount !== spot.ratingCount;
+  showToast(savedMessage("rating", receipt, wasFirst));
+}
+
+export function useRateSpot(spot: Spot): SpotRating {
+  const waiting = useQueued("rating").find(
+    ({ body, refusal }) => body.spotId === spot.id && !refusal,
+  );
+  return {
+    myStars: waiting?.body.stars ?? spot.myStars,
+    isWaiting: waiting !== undefined,
+    rate: (stars) =>
+      void rateSpot({ ...spot, myStars: waiting?.body.stars ?? spot.myStars }, stars).catch(
+        showFailure,
+      ),
+  };
+}

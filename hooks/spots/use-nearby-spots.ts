@@ -1,0 +1,66 @@
+import type { InfiniteData } from "@tanstack/react-query";
+import { mapApi, type NearbyPage } from "@/core/api/map";
+import { bboxContains, distanceM, type Bbox, type LatLng } from "@/core/geo";
+import type { ApiError } from "@/lib/api/apiError";
+import { isChosen, type SpotChoice } from "@/lib/map/spotChoice";
+import { mergeSpots, type ShownSpot } from "@/lib/offline/shownSpots";
+import { useApiPagesAs } from "../use-api-query";
+import { useIsOffline } from "../use-is-offline";
+import { useSteadyValue } from "../use-steady";
+import { useOfflineSpots, useQueuedSpots } from "./use-offline-spots";
+
+export interface NearbySearch extends SpotChoice {
+  origin: LatLng;
+  bbox?: Bbox;
+}
+
+interface Listed {
+  spots: ShownSpot[];
+  total: number;
+}
+
+export interface NearbySpots extends Listed {
+  isLoading: boolean;
+  error: ApiError | null;
+  retry: () => void;
+  /** Set while there are more pages. */
+  loadMore?: () => void;
+}
+
+function joinPages({ pages }: InfiniteData<NearbyPage>): Listed {
+  return { spots: pages.flatMap(({ items }) => items), total: pages[0].total };
+}
+
+/** Whole spots, nearest first, from the same sources as `useMapSpots`. */
+export function useNearbySpots(given: NearbySearch, enabled = true): NearbySpots {
+  const search = useSteadyValue(given);
+  const { filters, origin, bbox, groupId } = search;
+  const isOffline = useIsOffline();
+  const { data, error, isFetching, hasNextPage, isPlaceholderData, fetchNextPage, refetch } =
+    useApiPagesAs(
+      joinPages,
+      mapApi.listNearby,
+      { query: { lat: origin.lat, lng: origin.lng, ...filters, bbox, groupId } },
+      { enabled, keepsPrevious: true, isKeptOffline: false },
+    );
+  const kept = useOfflineSpots();
+  const queued = useQueuedSpots();
+
+  const answer = isOffline ? undefined : data;
+  const local = (answer ? queued : kept).filter(
+    (spot) => isChosen(spot, search) && (!bbox || bboxContains(bbox, spot)),
+  );
+  const spots = mergeSpots(answer?.spots ?? [], local).sort(
+    (a, b) => distanceM(origin, a) - distanceM(origin, b),
+  );
+  const hasMore = answer && hasNextPage && !isPlaceholderData;
+
+  return {
+    spots,
+    total: spots.length + (answer ? answer.total - answer.spots.length : 0),
+    isLoading: !isOffline && (isFetching || (!data && !error)),
+    error: isOffline || isFetching ? null : error,
+    retry: () => void refetch(),
+    loadMore: hasMore ? () => void fetchNextPage({ cancelRefetch: false }) : undefined,
+  };
+}
