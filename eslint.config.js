@@ -82,7 +82,14 @@ export default defineConfig([
     rules: {
       "no-restricted-imports": [
         "error",
-        { patterns: [{ regex: "^(?!zod$|\\.)", message: "core/ imports zod alone." }] },
+        {
+          patterns: [
+            {
+              regex: "^(?!zod$|intl-messageformat$|\\.)",
+              message: "core/ imports only zod and the message library.",
+            },
+          ],
+        },
       ],
     },
   },

@@ -12,6 +12,8 @@ const TRANSFORMED_PACKAGES = [
   "@gorhom",
   "standard-navigation",
   "uuid",
+  "intl-messageformat",
+  "@formatjs",
   "supercluster",
   "kdbush",
 ];
