@@ -27,7 +27,7 @@ export function InvitePrompt({ inviteCode }: { inviteCode: string }): ReactNode 
     },
   });
 
-  if (preview.error && !preview.error.isPassing) {
+  if (preview.error && !preview.error.isRetryable) {
     return (
       <EmptyState
         icon="key-outline"

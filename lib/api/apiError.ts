@@ -16,7 +16,7 @@ export class ApiError extends Error {
   }
 
   /** Whether waiting and sending the same call again can help. */
-  get isPassing(): boolean {
+  get isRetryable(): boolean {
     return PASSING_KINDS.includes(this.kind);
   }
 }

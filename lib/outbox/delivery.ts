@@ -14,7 +14,7 @@ export interface Receipt {
 
 /** True of a failure that time or a new sign-in can mend. */
 export function isWorthWaiting(error: ApiError): boolean {
-  return error.isPassing || error.kind === "not_signed_in";
+  return error.isRetryable || error.kind === "not_signed_in";
 }
 
 async function withdraw({ kind, body }: OutboxItem, send: Transport): Promise<Receipt> {

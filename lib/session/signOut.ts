@@ -13,7 +13,7 @@ export async function revokeOldTokens(): Promise<void> {
     try {
       await sendCall({ serverUrl: SERVER_URL, token }, authApi.signOut, undefined);
     } catch (error) {
-      if (toApiError(error).isPassing) return;
+      if (toApiError(error).isRetryable) return;
     }
     useUnrevoked.setState(({ tokens }) => ({ tokens: tokens.filter((kept) => kept !== token) }));
   }

@@ -25,7 +25,7 @@ const PASSING_MESSAGES =
   /^Connection terminated|timeout exceeded when trying to connect|is not queryable/;
 
 /** Whether the same request may well succeed a moment later. */
-export function isPassingFailure(error: unknown): boolean {
+export function isRetryableFailure(error: unknown): boolean {
   const cause = driverError(error);
   return (
     PASSING_CODES.test(errorCode(error) ?? "") ||

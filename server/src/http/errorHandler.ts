@@ -1,7 +1,7 @@
 import type { ErrorRequestHandler } from "express";
 import type { Logger } from "pino";
 import { ERROR_STATUS, Refusal, type ErrorBody } from "@/core/api/errors";
-import { isPassingFailure } from "../db/sqlErrors";
+import { isRetryableFailure } from "../db/sqlErrors";
 
 function toRefusal(err: unknown, log: Logger): Refusal {
   if (err instanceof Refusal) return err;
@@ -13,7 +13,7 @@ function toRefusal(err: unknown, log: Logger): Refusal {
     );
   }
   log.error({ err }, "A request failed");
-  return isPassingFailure(err)
+  return isRetryableFailure(err)
     ? new Refusal("unavailable", "Plumward is briefly unavailable. Try again in a moment.", {
         retryAfterS: 5,
       })

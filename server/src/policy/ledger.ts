@@ -4,7 +4,7 @@ import { DAILY_GRANT_CAP, GRANTS, type GrantReason } from "@/core/snackberries";
 import { startOfUtcDay, utcMonthOf } from "@/core/time";
 import { currencyEvents, monthlyEarnings } from "../db/tables/ledger";
 import { users } from "../db/tables/users";
-import type { UserTurn } from "./userLock";
+import type { UserLock } from "./userLock";
 
 type Event = Pick<typeof currencyEvents.$inferInsert, "amount" | "reason" | "refId">;
 
@@ -17,7 +17,7 @@ interface Posting {
 
 /** The only writer of events, balances and earnings, which keeps them in step. */
 async function post(
-  { tx, user, now }: UserTurn,
+  { tx, user, now }: UserLock,
   { events, earnings, shortfall = 0 }: Posting,
 ): Promise<void> {
   const rows = events
@@ -52,8 +52,8 @@ function isGrantFor(userId: string, reason: GrantReason, refId: string): SQL | u
 }
 
 /** Pays for a new item, as far as the day's cap allows, and returns the amount. */
-export async function grant(turn: UserTurn, reason: GrantReason, refId: string): Promise<number> {
-  const { tx, user, now } = turn;
+export async function grant(lock: UserLock, reason: GrantReason, refId: string): Promise<number> {
+  const { tx, user, now } = lock;
   const [today] = await tx
     .select({ granted: sum(currencyEvents.amount) })
     .from(currencyEvents)
@@ -68,7 +68,7 @@ export async function grant(turn: UserTurn, reason: GrantReason, refId: string):
   if (amount <= 0) return 0;
 
   const repaid = Math.min(amount, user.shortfall);
-  await post(turn, {
+  await post(lock, {
     events: [
       { amount, reason, refId },
       { amount: -repaid, reason: "reversal", refId },
@@ -81,7 +81,7 @@ export async function grant(turn: UserTurn, reason: GrantReason, refId: string):
 
 /** What an item earned when it was first accepted, for the answer to a retry. */
 export async function grantedFor(
-  { tx, user }: UserTurn,
+  { tx, user }: UserLock,
   reason: GrantReason,
   refId: string,
 ): Promise<number> {
@@ -94,26 +94,26 @@ export async function grantedFor(
 
 /** Takes back what an item earned, once. What the balance cannot cover comes out of later grants. */
 export async function reverseGrant(
-  turn: UserTurn,
+  lock: UserLock,
   reason: GrantReason,
   refId: string,
 ): Promise<void> {
-  const [granted] = await turn.tx
+  const [granted] = await lock.tx
     .update(currencyEvents)
     .set({ isReversed: true })
-    .where(and(isGrantFor(turn.user.id, reason, refId), eq(currencyEvents.isReversed, false)))
+    .where(and(isGrantFor(lock.user.id, reason, refId), eq(currencyEvents.isReversed, false)))
     .returning();
   if (!granted) return;
 
-  const taken = Math.min(granted.amount, turn.user.balance);
-  await post(turn, {
+  const taken = Math.min(granted.amount, lock.user.balance);
+  await post(lock, {
     events: [{ amount: -taken, reason: "reversal", refId }],
     earnings: { amount: -granted.amount, grantedAt: granted.createdAt },
     shortfall: granted.amount - taken,
   });
 }
 
-export async function spend(turn: UserTurn, price: number, refId: string): Promise<void> {
-  if (turn.user.balance < price) throw new Refusal("balance_too_low", "Not enough Snackberries");
-  await post(turn, { events: [{ amount: -price, reason: "purchase", refId }] });
+export async function spend(lock: UserLock, price: number, refId: string): Promise<void> {
+  if (lock.user.balance < price) throw new Refusal("balance_too_low", "Not enough Snackberries");
+  await post(lock, { events: [{ amount: -price, reason: "purchase", refId }] });
 }

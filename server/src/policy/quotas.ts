@@ -2,7 +2,7 @@ import { sql } from "drizzle-orm";
 import { Refusal } from "@/core/api/errors";
 import { DAY_MS, SECOND_MS, startOfUtcDay } from "@/core/time";
 import { dailyUsage } from "../db/tables/limits";
-import type { UserTurn } from "./userLock";
+import type { UserLock } from "./userLock";
 
 /** What one user of either tier may add in a UTC day. Set far above real use, against floods. */
 export const DAILY_QUOTAS = {
@@ -19,7 +19,7 @@ export const DAILY_QUOTAS = {
 } as const;
 
 export async function drawOnQuota(
-  { tx, user, now }: UserTurn,
+  { tx, user, now }: UserLock,
   quota: keyof typeof DAILY_QUOTAS,
   settings: { RATE_LIMIT_FACTOR: number },
 ): Promise<void> {

@@ -4,7 +4,7 @@ import type { Db, Tx } from "../db/database";
 import { users, type UserRow } from "../db/tables/users";
 
 /** A transaction that holds one user's row, so that their counts and balance cannot change under it. */
-export interface UserTurn {
+export interface UserLock {
   tx: Tx;
   /** Kept current by the ledger. */
   user: UserRow;
@@ -12,10 +12,10 @@ export interface UserTurn {
 }
 
 /** Runs one user's writes one at a time, in whichever process they arrive. */
-export function inUserTurn<Result>(
+export function withUserLock<Result>(
   context: { db: Db; now: () => Date },
   userId: string,
-  work: (turn: UserTurn) => Promise<Result>,
+  work: (lock: UserLock) => Promise<Result>,
 ): Promise<Result> {
   return context.db.transaction(async (tx) => {
     const [user] = await tx.select().from(users).where(eq(users.id, userId)).for("no key update");

@@ -5,7 +5,7 @@ import { rankFor } from "@/core/snackberries";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/core/time";
 import { currencyEvents } from "@/server/src/db/tables/ledger";
 import { grant, spend } from "@/server/src/policy/ledger";
-import { inUserTurn } from "@/server/src/policy/userLock";
+import { withUserLock } from "@/server/src/policy/userLock";
 import { serverPerTest } from "@/test/support/serverPerTest";
 import { deleteSpot, me, rate, shareAmong } from "@/test/support/spotActs";
 
@@ -17,12 +17,12 @@ describe("Snackberries", () => {
     forager = await server.forager();
   });
 
-  const inTurn = (work) => inUserTurn(server.context, forager.id, work);
-  const buyFor = (price) => inTurn((turn) => spend(turn, price, randomUUID()));
+  const inTurn = (work) => withUserLock(server.context, forager.id, work);
+  const buyFor = (price) => inTurn((lock) => spend(lock, price, randomUUID()));
   const earn95 = () =>
-    inTurn(async (turn) => {
+    inTurn(async (lock) => {
       for (const reason of [...Array(9).fill("pin"), "rating", "harvest"])
-        await grant(turn, reason, randomUUID());
+        await grant(lock, reason, randomUUID());
     });
   async function amounts() {
     const events = await server.db

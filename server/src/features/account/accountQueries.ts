@@ -9,7 +9,7 @@ import { users } from "../../db/tables/users";
 import { admit } from "../../http/access";
 import type { Viewer } from "../../http/route";
 import { isPremium } from "../../policy/tiers";
-import { inUserTurn } from "../../policy/userLock";
+import { withUserLock } from "../../policy/userLock";
 import type { Settings } from "../../settings";
 import { discardHeldAlertsOfUser } from "../zones/zoneAlerts";
 
@@ -56,7 +56,7 @@ export async function updateUser(
   const handleTaken = (): Refusal => fieldRefusal("handle", "That handle is taken.", "conflict");
   if (RESERVED_HANDLES.includes(changes.handle?.toLowerCase() ?? "")) throw handleTaken();
 
-  await inUserTurn(context, viewer.id, async ({ tx, user, now }) => {
+  await withUserLock(context, viewer.id, async ({ tx, user, now }) => {
     // Choosing the first handle is how the terms are accepted.
     const termsAcceptedAt = user.termsAcceptedAt ?? now;
     await tx

@@ -13,7 +13,7 @@ import type { Tx } from "../../db/database";
 import { collections, type CollectionRow } from "../../db/tables/collections";
 import { drawOnQuota } from "../../policy/quotas";
 import { enforceTierLimit } from "../../policy/tiers";
-import { inUserTurn } from "../../policy/userLock";
+import { withUserLock } from "../../policy/userLock";
 import { getSpot } from "../spots/spotReads";
 import { getCollection } from "./collectionReads";
 
@@ -27,7 +27,7 @@ function editCollection(
   id: string,
   changesTo: (spotIds: string[], tx: Tx) => Promise<Partial<CollectionRow>>,
 ): Promise<Collection> {
-  return inUserTurn(context, ownerId, async ({ tx }) => {
+  return withUserLock(context, ownerId, async ({ tx }) => {
     const [row] = await tx.select().from(collections).where(isOwnCollection(ownerId, id));
     if (!row) throw notFound("collection");
     await tx
@@ -43,11 +43,11 @@ export function createCollection(
   ownerId: string,
   { firstSpotId, ...fields }: NewCollection,
 ): Promise<Collection> {
-  return inUserTurn(context, ownerId, async (turn) => {
-    const { tx, now } = turn;
+  return withUserLock(context, ownerId, async (lock) => {
+    const { tx, now } = lock;
     const owned = await tx.$count(collections, eq(collections.ownerId, ownerId));
-    enforceTierLimit(turn, "collections", owned + 1);
-    await drawOnQuota(turn, "collections", context.settings);
+    enforceTierLimit(lock, "collections", owned + 1);
+    await drawOnQuota(lock, "collections", context.settings);
     const spotIds = firstSpotId ? [(await getSpot(tx, ownerId, firstSpotId)).id] : [];
     const [{ id }] = await tx
       .insert(collections)
@@ -67,7 +67,7 @@ export function updateCollection(
 }
 
 export function deleteCollection(context: Context, ownerId: string, id: string): Promise<void> {
-  return inUserTurn(context, ownerId, async ({ tx }) => {
+  return withUserLock(context, ownerId, async ({ tx }) => {
     const deleted = await tx.delete(collections).where(isOwnCollection(ownerId, id)).returning();
     if (deleted.length === 0) throw notFound("collection");
   });

@@ -9,12 +9,12 @@ import { spots, type SpotRow } from "../../db/tables/spots";
 import { isFirstDelivery } from "../../policy/clientWrites";
 import { drawOnQuota } from "../../policy/quotas";
 import { canSeeSpot } from "../../policy/spotSight";
-import { inUserTurn, type UserTurn } from "../../policy/userLock";
+import { withUserLock, type UserLock } from "../../policy/userLock";
 import { lockSpot } from "../spots/spotReads";
 import { getComment } from "./commentReads";
 
 async function insertComment(
-  { tx, user, now }: UserTurn,
+  { tx, user, now }: UserLock,
   spot: SpotRow,
   comment: Required<NewComment>,
 ): Promise<void> {
@@ -47,13 +47,13 @@ export function createComment(
   spotId: string,
   { id = randomUUID(), text }: NewComment,
 ): Promise<SpotComment> {
-  return inUserTurn(context, userId, async (turn) => {
-    const spot = await lockSpot(turn.tx, userId, spotId);
-    if (await isFirstDelivery(turn, id)) {
-      await drawOnQuota(turn, "comments", context.settings);
-      await insertComment(turn, spot, { id, text });
+  return withUserLock(context, userId, async (lock) => {
+    const spot = await lockSpot(lock.tx, userId, spotId);
+    if (await isFirstDelivery(lock, id)) {
+      await drawOnQuota(lock, "comments", context.settings);
+      await insertComment(lock, spot, { id, text });
     }
-    const comment = await getComment(turn.tx, userId, id);
+    const comment = await getComment(lock.tx, userId, id);
     // A deleted comment's id may since have been taken by someone else.
     if (comment.userId !== userId) throw notFound("comment");
     return comment;

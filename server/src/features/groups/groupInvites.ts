@@ -8,7 +8,7 @@ import { foragerColumns, toForager } from "../../db/foragerView";
 import { groupRemovals, groups, memberships, type GroupRow } from "../../db/tables/groups";
 import { users } from "../../db/tables/users";
 import { countAttempt, refundAttempt, type HourlyLimit } from "../../policy/attempts";
-import { inUserTurn, type UserTurn } from "../../policy/userLock";
+import { withUserLock, type UserLock } from "../../policy/userLock";
 import { lockOwnGroup } from "./groupLocks";
 import { addMember, isMembership } from "./groupMembers";
 import { getGroup } from "./groupReads";
@@ -25,15 +25,15 @@ async function withInvitedGroup<Result extends object>(
   context: Context,
   userId: string,
   inviteCode: string,
-  work: (turn: UserTurn, group: GroupRow) => Promise<Result>,
+  work: (lock: UserLock, group: GroupRow) => Promise<Result>,
 ): Promise<Result> {
   const guesses: HourlyLimit = {
     key: `join:${userId}`,
     tries: WRONG_CODES_PER_HOUR,
     message: "Too many wrong invite codes. Try again in an hour.",
   };
-  const result = await inUserTurn(context, userId, async (turn) => {
-    const { tx, now } = turn;
+  const result = await withUserLock(context, userId, async (lock) => {
+    const { tx, now } = lock;
     await countAttempt(tx, guesses, now);
     const [group] = await tx
       .select()
@@ -48,7 +48,7 @@ async function withInvitedGroup<Result extends object>(
       const message = "You were removed from that group. Only a new code lets you back in.";
       throw fieldRefusal("inviteCode", message, "forbidden");
     }
-    return work(turn, group);
+    return work(lock, group);
   });
   if (result) return result;
   // Thrown after the transaction, so that the wrong try stays counted.
@@ -74,14 +74,14 @@ export function previewInvite(
 }
 
 export function joinGroup(context: Context, userId: string, inviteCode: string): Promise<Group> {
-  return withInvitedGroup(context, userId, inviteCode, async (turn, { id }) => {
-    await addMember(turn, id);
-    return getGroup({ ...context, db: turn.tx }, userId, id);
+  return withInvitedGroup(context, userId, inviteCode, async (lock, { id }) => {
+    await addMember(lock, id);
+    return getGroup({ ...context, db: lock.tx }, userId, id);
   });
 }
 
 export function regenerateCode(context: Context, ownerId: string, id: string): Promise<Group> {
-  return inUserTurn(context, ownerId, async ({ tx }) => {
+  return withUserLock(context, ownerId, async ({ tx }) => {
     await lockOwnGroup(tx, ownerId, id);
     await tx.update(groups).set({ inviteCode: newInviteCode() }).where(eq(groups.id, id));
     await tx.delete(groupRemovals).where(eq(groupRemovals.groupId, id));

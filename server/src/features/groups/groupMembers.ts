@@ -6,22 +6,22 @@ import { groupRemovals, memberships } from "../../db/tables/groups";
 import { spots } from "../../db/tables/spots";
 import { users } from "../../db/tables/users";
 import { enforceTierLimit } from "../../policy/tiers";
-import type { UserTurn } from "../../policy/userLock";
+import type { UserLock } from "../../policy/userLock";
 import { lockGroup, lockOwnGroup } from "./groupLocks";
 
 export function isMembership(groupId: string, userId: string): SQL | undefined {
   return and(eq(memberships.groupId, groupId), eq(memberships.userId, userId));
 }
 
-export async function addMember(turn: UserTurn, groupId: string): Promise<void> {
-  const { tx, user, now } = turn;
+export async function addMember(lock: UserLock, groupId: string): Promise<void> {
+  const { tx, user, now } = lock;
   const added = await tx
     .insert(memberships)
     .values({ groupId, userId: user.id, joinedAt: now })
     .onConflictDoNothing()
     .returning();
   if (added.length === 0) return;
-  enforceTierLimit(turn, "groups", await tx.$count(memberships, eq(memberships.userId, user.id)));
+  enforceTierLimit(lock, "groups", await tx.$count(memberships, eq(memberships.userId, user.id)));
 }
 
 export async function makeSpotsPrivate(tx: Tx, where: SQL | undefined, now: Date): Promise<void> {

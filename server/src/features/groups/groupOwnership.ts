@@ -5,21 +5,21 @@ import type { Context } from "../../context";
 import { groups, memberships } from "../../db/tables/groups";
 import { spots } from "../../db/tables/spots";
 import { drawOnQuota } from "../../policy/quotas";
-import { inUserTurn, type UserTurn } from "../../policy/userLock";
+import { withUserLock, type UserLock } from "../../policy/userLock";
 import { newInviteCode } from "./groupInvites";
 import { lockOwnGroup } from "./groupLocks";
 import { addMember, isMembership, makeSpotsPrivate } from "./groupMembers";
 import { getGroup, hasMember } from "./groupReads";
 
 export function createGroup(context: Context, ownerId: string, name: string): Promise<Group> {
-  return inUserTurn(context, ownerId, async (turn) => {
-    const [{ id }] = await turn.tx
+  return withUserLock(context, ownerId, async (lock) => {
+    const [{ id }] = await lock.tx
       .insert(groups)
-      .values({ ownerId, name, inviteCode: newInviteCode(), createdAt: turn.now })
+      .values({ ownerId, name, inviteCode: newInviteCode(), createdAt: lock.now })
       .returning({ id: groups.id });
-    await addMember(turn, id);
-    await drawOnQuota(turn, "groups", context.settings);
-    return getGroup({ ...context, db: turn.tx }, ownerId, id);
+    await addMember(lock, id);
+    await drawOnQuota(lock, "groups", context.settings);
+    return getGroup({ ...context, db: lock.tx }, ownerId, id);
   });
 }
 
@@ -29,7 +29,7 @@ export function handOverGroup(
   id: string,
   heirId: string,
 ): Promise<Group> {
-  return inUserTurn(context, ownerId, async ({ tx }) => {
+  return withUserLock(context, ownerId, async ({ tx }) => {
     await lockOwnGroup(tx, ownerId, id);
     if (!(await tx.$count(memberships, isMembership(id, heirId)))) throw notFound("member");
     await tx.update(groups).set({ ownerId: heirId }).where(eq(groups.id, id));
@@ -37,7 +37,7 @@ export function handOverGroup(
   });
 }
 
-async function dissolveGroup({ tx, now }: UserTurn, id: string): Promise<void> {
+async function dissolveGroup({ tx, now }: UserLock, id: string): Promise<void> {
   // An edit locks its spot and then its author's membership, so the same order avoids a deadlock.
   // The second pass takes the spots that were saved while the memberships still stood.
   await makeSpotsPrivate(tx, eq(spots.groupId, id), now);
@@ -47,9 +47,9 @@ async function dissolveGroup({ tx, now }: UserTurn, id: string): Promise<void> {
 }
 
 export function deleteGroup(context: Context, ownerId: string, id: string): Promise<void> {
-  return inUserTurn(context, ownerId, async (turn) => {
-    await lockOwnGroup(turn.tx, ownerId, id);
-    await dissolveGroup(turn, id);
+  return withUserLock(context, ownerId, async (lock) => {
+    await lockOwnGroup(lock.tx, ownerId, id);
+    await dissolveGroup(lock, id);
   });
 }
 
@@ -57,8 +57,8 @@ export function deleteGroup(context: Context, ownerId: string, id: string): Prom
  * The first step of deleting an account. Each group that it owns passes to the longest-standing
  * member, or is deleted if there is none.
  */
-export async function leaveEveryGroup(turn: UserTurn): Promise<void> {
-  const { tx, user } = turn;
+export async function leaveEveryGroup(lock: UserLock): Promise<void> {
+  const { tx, user } = lock;
   // Groups of others are held too, so that none is handed to this user as they go.
   const joined = await tx
     .select()
@@ -76,6 +76,6 @@ export async function leaveEveryGroup(turn: UserTurn): Promise<void> {
       .orderBy(memberships.joinedAt, memberships.userId)
       .limit(1);
     if (heir) await tx.update(groups).set({ ownerId: heir.userId }).where(eq(groups.id, id));
-    else await dissolveGroup(turn, id);
+    else await dissolveGroup(lock, id);
   }
 }

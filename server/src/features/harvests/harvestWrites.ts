@@ -8,7 +8,7 @@ import { isFirstDelivery } from "../../policy/clientWrites";
 import { grant, grantedFor, reverseGrant } from "../../policy/ledger";
 import { drawOnQuota } from "../../policy/quotas";
 import { enforceTierLimit } from "../../policy/tiers";
-import { inUserTurn } from "../../policy/userLock";
+import { withUserLock } from "../../policy/userLock";
 import { getSpot } from "../spots/spotReads";
 import { getHarvest } from "./harvestReads";
 
@@ -23,14 +23,14 @@ export function createHarvest(
   userId: string,
   harvest: NewHarvest,
 ): Promise<CreatedHarvest> {
-  return inUserTurn(context, userId, async (turn) => {
-    const { tx, now } = turn;
+  return withUserLock(context, userId, async (lock) => {
+    const { tx, now } = lock;
     const answer = async (earned: number): Promise<CreatedHarvest> => ({
       ...(await getHarvest(tx, userId, harvest.id)),
       earned,
     });
-    if (!(await isFirstDelivery(turn, harvest.id))) {
-      return answer(await grantedFor(turn, "harvest", harvest.id));
+    if (!(await isFirstDelivery(lock, harvest.id))) {
+      return answer(await grantedFor(lock, "harvest", harvest.id));
     }
 
     if (harvest.spotId) await getSpot(tx, userId, harvest.spotId);
@@ -38,10 +38,10 @@ export function createHarvest(
       harvests,
       and(eq(harvests.userId, userId), gte(harvests.createdAt, startOfUtcMonth(now))),
     );
-    enforceTierLimit(turn, "harvests", acceptedThisMonth + 1);
-    await drawOnQuota(turn, "harvests", context.settings);
+    enforceTierLimit(lock, "harvests", acceptedThisMonth + 1);
+    await drawOnQuota(lock, "harvests", context.settings);
     await tx.insert(harvests).values({ ...harvest, userId, createdAt: now });
-    return answer(await grant(turn, "harvest", harvest.id));
+    return answer(await grant(lock, "harvest", harvest.id));
   });
 }
 
@@ -51,7 +51,7 @@ export function updateHarvest(
   id: string,
   changes: HarvestChanges,
 ): Promise<Harvest> {
-  return inUserTurn(context, userId, async ({ tx }) => {
+  return withUserLock(context, userId, async ({ tx }) => {
     const before = await getHarvest(tx, userId, id);
     const { spotId = before.spotId } = changes;
     // Only a new link needs sight, so that a harvest whose spot is gone can still be edited.
@@ -65,12 +65,12 @@ export function updateHarvest(
 }
 
 export function deleteHarvest(context: Context, userId: string, id: string): Promise<void> {
-  return inUserTurn(context, userId, async (turn) => {
-    const deleted = await turn.tx
+  return withUserLock(context, userId, async (lock) => {
+    const deleted = await lock.tx
       .delete(harvests)
       .where(isOwnHarvest(userId, id))
       .returning({ id: harvests.id });
     if (deleted.length === 0) throw notFound("harvest");
-    await reverseGrant(turn, "harvest", id);
+    await reverseGrant(lock, "harvest", id);
   });
 }

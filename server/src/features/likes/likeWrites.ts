@@ -3,7 +3,7 @@ import type { Spot } from "@/core/api/spots";
 import type { Context } from "../../context";
 import { likes } from "../../db/tables/reactions";
 import { spots } from "../../db/tables/spots";
-import { inUserTurn } from "../../policy/userLock";
+import { withUserLock } from "../../policy/userLock";
 import { getSpot, lockSpot } from "../spots/spotReads";
 
 export async function setLike(
@@ -12,7 +12,7 @@ export async function setLike(
   spotId: string,
   isLiked: boolean,
 ): Promise<Spot> {
-  await inUserTurn(context, userId, async ({ tx }) => {
+  await withUserLock(context, userId, async ({ tx }) => {
     const spot = await lockSpot(tx, userId, spotId);
     const change = isLiked
       ? tx.insert(likes).values({ spotId, userId }).onConflictDoNothing()

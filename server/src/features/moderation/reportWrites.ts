@@ -8,7 +8,7 @@ import { reports } from "../../db/tables/reports";
 import { spots } from "../../db/tables/spots";
 import { users } from "../../db/tables/users";
 import { drawOnQuota } from "../../policy/quotas";
-import { inUserTurn, type UserTurn } from "../../policy/userLock";
+import { withUserLock, type UserLock } from "../../policy/userLock";
 import { getComment } from "../comments/commentReads";
 import { lockSpot } from "../spots/spotReads";
 
@@ -20,7 +20,7 @@ export function isOpenReportOf({ kind, id }: ReportTarget): SQL | undefined {
 
 /** Holds a target that the reporter can see, and returns whose it is. */
 async function lockTarget(
-  { tx, user }: UserTurn,
+  { tx, user }: UserLock,
   { kind, id }: ReportTarget,
 ): Promise<string | null> {
   if (kind === "spot") return (await lockSpot(tx, user.id, id)).authorId;
@@ -50,16 +50,16 @@ export function createReport(
   target: ReportTarget,
   reason: string,
 ): Promise<void> {
-  return inUserTurn(context, userId, async (turn) => {
-    if ((await lockTarget(turn, target)) === userId) {
+  return withUserLock(context, userId, async (lock) => {
+    if ((await lockTarget(lock, target)) === userId) {
       const what = target.kind === "user" ? "yourself" : `your own ${target.kind}`;
       throw new Refusal("forbidden", `You can't report ${what}.`);
     }
-    await drawOnQuota(turn, "reports", context.settings);
-    await turn.tx
+    await drawOnQuota(lock, "reports", context.settings);
+    await lock.tx
       .insert(reports)
-      .values({ [TARGET_COLUMNS[target.kind]]: target.id, userId, reason, createdAt: turn.now })
+      .values({ [TARGET_COLUMNS[target.kind]]: target.id, userId, reason, createdAt: lock.now })
       .onConflictDoNothing();
-    if (target.kind === "spot") await hideIfReportedEnough(turn.tx, target);
+    if (target.kind === "spot") await hideIfReportedEnough(lock.tx, target);
   });
 }

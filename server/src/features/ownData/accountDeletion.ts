@@ -6,11 +6,11 @@ import { likes } from "../../db/tables/reactions";
 import { spots } from "../../db/tables/spots";
 import { users } from "../../db/tables/users";
 import { digest } from "../../policy/digest";
-import { inUserTurn, type UserTurn } from "../../policy/userLock";
+import { withUserLock, type UserLock } from "../../policy/userLock";
 import { leaveEveryGroup } from "../groups/groupOwnership";
 import { eraseSpots } from "../spots/spotDeletion";
 
-async function eraseUnsharedSpots({ tx, user, now }: UserTurn): Promise<void> {
+async function eraseUnsharedSpots({ tx, user, now }: UserLock): Promise<void> {
   const unshared = await tx
     .select({ id: spots.id })
     .from(spots)
@@ -21,7 +21,7 @@ async function eraseUnsharedSpots({ tx, user, now }: UserTurn): Promise<void> {
   await eraseSpots(tx, ids, now);
 }
 
-async function uncountLikes({ tx, user }: UserTurn): Promise<void> {
+async function uncountLikes({ tx, user }: UserLock): Promise<void> {
   const liked = tx.select({ id: likes.spotId }).from(likes).where(eq(likes.userId, user.id));
   await tx
     .update(spots)
@@ -30,7 +30,7 @@ async function uncountLikes({ tx, user }: UserTurn): Promise<void> {
 }
 
 /** Keeps, without the user's id, only what a job still has to cancel at Google or revoke at Apple. */
-async function cutOutsideTies({ tx, user, now }: UserTurn): Promise<void> {
+async function cutOutsideTies({ tx, user, now }: UserLock): Promise<void> {
   const isOwn = eq(subscriptions.userId, user.id);
   await tx.delete(subscriptions).where(and(isOwn, eq(subscriptions.store, "apple")));
   await tx.update(subscriptions).set({ nextCheckAt: now }).where(isOwn);
@@ -43,12 +43,12 @@ async function cutOutsideTies({ tx, user, now }: UserTurn): Promise<void> {
 }
 
 export function deleteAccount(context: Context, userId: string): Promise<void> {
-  return inUserTurn(context, userId, async (turn) => {
-    await leaveEveryGroup(turn);
-    await eraseUnsharedSpots(turn);
-    await uncountLikes(turn);
-    await cutOutsideTies(turn);
+  return withUserLock(context, userId, async (lock) => {
+    await leaveEveryGroup(lock);
+    await eraseUnsharedSpots(lock);
+    await uncountLikes(lock);
+    await cutOutsideTies(lock);
     // Each table's foreign key then erases its rows or takes the name off them.
-    await turn.tx.delete(users).where(eq(users.id, userId));
+    await lock.tx.delete(users).where(eq(users.id, userId));
   });
 }

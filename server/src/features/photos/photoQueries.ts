@@ -10,7 +10,7 @@ import { isFirstDelivery } from "../../policy/clientWrites";
 import { drawOnQuota } from "../../policy/quotas";
 import { isReviewable } from "../../policy/reviewSight";
 import { canSeeSpot } from "../../policy/spotSight";
-import { inUserTurn } from "../../policy/userLock";
+import { withUserLock } from "../../policy/userLock";
 import { getSpot } from "../spots/spotReads";
 import { lockOwnSpot, requireAuthor } from "../spots/spotWrites";
 import { cleanPhoto } from "./cleanPhoto";
@@ -46,14 +46,14 @@ export async function uploadPhoto(
   requireAuthor(await getSpot(context.db, authorId, id), authorId);
   const image = await cleanPhoto(upload);
 
-  return inUserTurn(context, authorId, async (turn) => {
-    const { tx, now } = turn;
-    await lockOwnSpot(turn, id);
-    if (await isFirstDelivery(turn, photoId)) {
+  return withUserLock(context, authorId, async (lock) => {
+    const { tx, now } = lock;
+    await lockOwnSpot(lock, id);
+    if (await isFirstDelivery(lock, photoId)) {
       if ((await tx.$count(photos, eq(photos.spotId, id))) >= MAX_PHOTOS) {
         throw new Refusal("conflict", `A spot can have at most ${MAX_PHOTOS} photos.`);
       }
-      await drawOnQuota(turn, "photos", context.settings);
+      await drawOnQuota(lock, "photos", context.settings);
       await tx.insert(photos).values({ spotId: id, id: photoId, image, createdAt: now });
     }
     return getSpot(tx, authorId, id);
@@ -65,9 +65,9 @@ export function deletePhoto(
   authorId: string,
   { id, photoId }: PhotoAddress,
 ): Promise<Spot> {
-  return inUserTurn(context, authorId, async (turn) => {
-    await lockOwnSpot(turn, id);
-    await turn.tx.delete(photos).where(and(eq(photos.spotId, id), eq(photos.id, photoId)));
-    return getSpot(turn.tx, authorId, id);
+  return withUserLock(context, authorId, async (lock) => {
+    await lockOwnSpot(lock, id);
+    await lock.tx.delete(photos).where(and(eq(photos.spotId, id), eq(photos.id, photoId)));
+    return getSpot(lock.tx, authorId, id);
   });
 }

@@ -6,7 +6,7 @@ import type { Context } from "../../context";
 import type { Db } from "../../db/database";
 import { subscriptions } from "../../db/tables/premium";
 import { users } from "../../db/tables/users";
-import { inUserTurn } from "../../policy/userLock";
+import { withUserLock } from "../../policy/userLock";
 import { refreshPremium } from "./premiumUntil";
 import type { Purchase } from "./stores/store";
 
@@ -35,7 +35,7 @@ export function recordPurchase(
   store: StoreName,
   purchase: Purchase,
 ): Promise<void> {
-  return inUserTurn(context, userId, async ({ tx, user, now }) => {
+  return withUserLock(context, userId, async ({ tx, user, now }) => {
     const { providerRef, status, expiresAt, replacesRef } = purchase;
     const periodEnd = purchase.isEntitled || expiresAt < now ? expiresAt : now;
     const isUrgent = purchase.needsAcknowledging && purchase.isEntitled;

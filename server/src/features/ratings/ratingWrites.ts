@@ -7,16 +7,16 @@ import { ratings } from "../../db/tables/reactions";
 import { spots, type SpotRow } from "../../db/tables/spots";
 import { isFirstDelivery } from "../../policy/clientWrites";
 import { grant, grantedFor } from "../../policy/ledger";
-import { inUserTurn, type UserTurn } from "../../policy/userLock";
+import { withUserLock, type UserLock } from "../../policy/userLock";
 import { getSpot, lockSpot } from "../spots/spotReads";
 
 /** Returns what it earned: only a user's first rating of a spot pays. */
 async function saveRating(
-  turn: UserTurn,
+  lock: UserLock,
   spot: SpotRow,
   { id, stars }: NewRating,
 ): Promise<number> {
-  const { tx, user, now } = turn;
+  const { tx, user, now } = lock;
   const [earlier] = await tx
     .delete(ratings)
     .where(and(eq(ratings.spotId, spot.id), eq(ratings.userId, user.id)))
@@ -29,7 +29,7 @@ async function saveRating(
       ratingCount: spot.ratingCount + (earlier ? 0 : 1),
     })
     .where(eq(spots.id, spot.id));
-  return earlier ? 0 : grant(turn, "rating", id);
+  return earlier ? 0 : grant(lock, "rating", id);
 }
 
 export async function rateSpot(
@@ -38,12 +38,12 @@ export async function rateSpot(
   spotId: string,
   rating: NewRating,
 ): Promise<Spot & { earned: number }> {
-  const earned = await inUserTurn(context, userId, async (turn) => {
-    const spot = await lockSpot(turn.tx, userId, spotId);
+  const earned = await withUserLock(context, userId, async (lock) => {
+    const spot = await lockSpot(lock.tx, userId, spotId);
     if (spot.authorId === userId) throw new Refusal("forbidden", OWN_SPOT_MESSAGE);
-    return (await isFirstDelivery(turn, rating.id))
-      ? saveRating(turn, spot, rating)
-      : grantedFor(turn, "rating", rating.id);
+    return (await isFirstDelivery(lock, rating.id))
+      ? saveRating(lock, spot, rating)
+      : grantedFor(lock, "rating", rating.id);
   });
   return { ...(await getSpot(context.db, userId, spotId)), earned };
 }

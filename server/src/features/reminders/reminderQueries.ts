@@ -8,7 +8,7 @@ import type { Db } from "../../db/database";
 import { afterTimeCursor, timeKey, toPage } from "../../db/paging";
 import { seasonReminders as reminders } from "../../db/tables/reminders";
 import { drawOnQuota } from "../../policy/quotas";
-import { inUserTurn } from "../../policy/userLock";
+import { withUserLock } from "../../policy/userLock";
 import { findSpots, getSpot } from "../spots/spotReads";
 
 /** A reminder whose spot the user can no longer see carries on for its snack type. */
@@ -72,8 +72,8 @@ export function createReminder(
   userId: string,
   { spotId = null, snackType, month }: NewReminder,
 ): Promise<Reminder> {
-  return inUserTurn(context, userId, async (turn) => {
-    const { tx, now } = turn;
+  return withUserLock(context, userId, async (lock) => {
+    const { tx, now } = lock;
     if (spotId) await getSpot(tx, userId, spotId);
     const isSame = and(
       eq(reminders.userId, userId),
@@ -83,7 +83,7 @@ export function createReminder(
     );
     let rows = await tx.update(reminders).set({ enabled: true }).where(isSame).returning();
     if (rows.length === 0) {
-      await drawOnQuota(turn, "reminders", context.settings);
+      await drawOnQuota(lock, "reminders", context.settings);
       rows = await tx
         .insert(reminders)
         .values({ userId, spotId, snackType, month, createdAt: now })

@@ -8,7 +8,7 @@ import { afterTimeCursor, timeKey, toPage } from "../../db/paging";
 import { routes, type RouteRow } from "../../db/tables/routes";
 import { drawOnQuota } from "../../policy/quotas";
 import { enforceTierLimit } from "../../policy/tiers";
-import { inUserTurn, type UserTurn } from "../../policy/userLock";
+import { withUserLock, type UserLock } from "../../policy/userLock";
 import { findSpots } from "../spots/spotReads";
 import { planItinerary } from "./itinerary";
 
@@ -34,11 +34,11 @@ async function toSavedRoute(
 }
 
 /** Stops that a route already has may stay, even past the tier's limit or out of sight. */
-async function admitStops(turn: UserTurn, spotIds: string[], held: string[] = []): Promise<void> {
+async function admitStops(lock: UserLock, spotIds: string[], held: string[] = []): Promise<void> {
   const added = spotIds.filter((spotId) => !held.includes(spotId));
   if (added.length === 0) return;
-  enforceTierLimit(turn, "routeStops", spotIds.length);
-  const visible = await findSpots(turn.tx, turn.user.id, added);
+  enforceTierLimit(lock, "routeStops", spotIds.length);
+  const visible = await findSpots(lock.tx, lock.user.id, added);
   if (visible.size < added.length) throw notFound("spot");
 }
 
@@ -67,12 +67,12 @@ export async function createRoute(
   userId: string,
   route: NewRoute,
 ): Promise<SavedRoute> {
-  const [row] = await inUserTurn(context, userId, async (turn) => {
-    await admitStops(turn, route.stopSpotIds);
-    await drawOnQuota(turn, "routes", context.settings);
-    return turn.tx
+  const [row] = await withUserLock(context, userId, async (lock) => {
+    await admitStops(lock, route.stopSpotIds);
+    await drawOnQuota(lock, "routes", context.settings);
+    return lock.tx
       .insert(routes)
-      .values({ ...route, userId, createdAt: turn.now })
+      .values({ ...route, userId, createdAt: lock.now })
       .returning();
   });
   return toSavedRoute(context, row);
@@ -84,11 +84,11 @@ export async function updateRoute(
   id: string,
   changes: Partial<NewRoute>,
 ): Promise<SavedRoute> {
-  const [row] = await inUserTurn(context, userId, async (turn) => {
-    const before = await getRouteRow(turn.tx, userId, id);
+  const [row] = await withUserLock(context, userId, async (lock) => {
+    const before = await getRouteRow(lock.tx, userId, id);
     const { stopSpotIds = before.stopSpotIds } = changes;
-    await admitStops(turn, stopSpotIds, before.stopSpotIds);
-    return turn.tx
+    await admitStops(lock, stopSpotIds, before.stopSpotIds);
+    return lock.tx
       .update(routes)
       .set({ ...changes, stopSpotIds })
       .where(eq(routes.id, id))
@@ -98,7 +98,7 @@ export async function updateRoute(
 }
 
 export function deleteRoute(context: Context, userId: string, id: string): Promise<void> {
-  return inUserTurn(context, userId, async ({ tx }) => {
+  return withUserLock(context, userId, async ({ tx }) => {
     const deleted = await tx.delete(routes).where(isOwnRoute(userId, id)).returning();
     if (deleted.length === 0) throw notFound("route");
   });

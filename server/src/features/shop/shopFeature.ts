@@ -4,7 +4,7 @@ import type { Cosmetic } from "@/core/cosmetics";
 import type { Context } from "../../context";
 import type { Feature } from "../../http/feature";
 import { route, type Viewer } from "../../http/route";
-import { inUserTurn, type UserTurn } from "../../policy/userLock";
+import { withUserLock, type UserLock } from "../../policy/userLock";
 import { getUser } from "../account/accountQueries";
 import {
   buyCosmetic,
@@ -16,9 +16,9 @@ import {
 
 export function shopFeature(context: Context): Feature {
   const changeUser =
-    (change: (turn: UserTurn, cosmetic: Cosmetic) => Promise<void>) =>
+    (change: (lock: UserLock, cosmetic: Cosmetic) => Promise<void>) =>
     async ({ viewer, params }: { viewer: Viewer; params: { id: string } }): Promise<User> => {
-      await inUserTurn(context, viewer.id, (turn) => change(turn, getCosmetic(params.id)));
+      await withUserLock(context, viewer.id, (lock) => change(lock, getCosmetic(params.id)));
       return getUser(context, viewer);
     };
   return {

@@ -15,7 +15,7 @@ import { ownerships } from "../../db/tables/ownerships";
 import { users } from "../../db/tables/users";
 import { spend } from "../../policy/ledger";
 import { isPremium } from "../../policy/tiers";
-import type { UserTurn } from "../../policy/userLock";
+import type { UserLock } from "../../policy/userLock";
 
 export async function listCosmetics(db: Db, userId: string): Promise<Page<ShopItem>> {
   const owned = await db.select().from(ownerships).where(eq(ownerships.userId, userId));
@@ -30,33 +30,33 @@ export function getCosmetic(id: string): Cosmetic {
   return cosmetic;
 }
 
-function refuseIfLocked({ user, now }: UserTurn, { name, exclusive }: Cosmetic): void {
+function refuseIfLocked({ user, now }: UserLock, { name, exclusive }: Cosmetic): void {
   if (exclusive && !isPremium(user, now)) throw new Refusal("forbidden", `${name} needs Premium.`);
 }
 
-async function owns({ tx, user }: UserTurn, { id }: Cosmetic): Promise<boolean> {
+async function owns({ tx, user }: UserLock, { id }: Cosmetic): Promise<boolean> {
   const ownership = and(eq(ownerships.userId, user.id), eq(ownerships.cosmeticId, id));
   return (await tx.$count(ownerships, ownership)) > 0;
 }
 
-async function changeOutfit({ tx, user }: UserTurn, changes: Partial<Outfit>): Promise<void> {
+async function changeOutfit({ tx, user }: UserLock, changes: Partial<Outfit>): Promise<void> {
   await tx.update(users).set(changes).where(eq(users.id, user.id));
 }
 
-export async function buyCosmetic(turn: UserTurn, cosmetic: Cosmetic): Promise<void> {
-  const { tx, user, now } = turn;
-  refuseIfLocked(turn, cosmetic);
-  if (await owns(turn, cosmetic)) return;
-  await spend(turn, cosmetic.price, cosmetic.id);
+export async function buyCosmetic(lock: UserLock, cosmetic: Cosmetic): Promise<void> {
+  const { tx, user, now } = lock;
+  refuseIfLocked(lock, cosmetic);
+  if (await owns(lock, cosmetic)) return;
+  await spend(lock, cosmetic.price, cosmetic.id);
   await tx.insert(ownerships).values({ userId: user.id, cosmeticId: cosmetic.id, acquiredAt: now });
 }
 
-export async function equipCosmetic(turn: UserTurn, cosmetic: Cosmetic): Promise<void> {
+export async function equipCosmetic(lock: UserLock, cosmetic: Cosmetic): Promise<void> {
   const { id, kind, name } = cosmetic;
-  const { badgeIds } = turn.user;
-  if (isWorn(turn.user, id)) return;
-  refuseIfLocked(turn, cosmetic);
-  if (!(await owns(turn, cosmetic))) throw new Refusal("forbidden", `Buy ${name} first.`);
+  const { badgeIds } = lock.user;
+  if (isWorn(lock.user, id)) return;
+  refuseIfLocked(lock, cosmetic);
+  if (!(await owns(lock, cosmetic))) throw new Refusal("forbidden", `Buy ${name} first.`);
   if (kind === "badge" && badgeIds.length >= MAX_WORN_BADGES)
     throw new Refusal("conflict", `You can wear ${MAX_WORN_BADGES} badges. Take one off first.`);
 
@@ -65,12 +65,12 @@ export async function equipCosmetic(turn: UserTurn, cosmetic: Cosmetic): Promise
     title: { titleId: id },
     badge: { badgeIds: [...badgeIds, id] },
   };
-  await changeOutfit(turn, changesByKind[kind]);
+  await changeOutfit(lock, changesByKind[kind]);
 }
 
-export function unequipCosmetic(turn: UserTurn, { id }: Cosmetic): Promise<void> {
-  const { avatarFrameId, titleId, badgeIds } = turn.user;
-  return changeOutfit(turn, {
+export function unequipCosmetic(lock: UserLock, { id }: Cosmetic): Promise<void> {
+  const { avatarFrameId, titleId, badgeIds } = lock.user;
+  return changeOutfit(lock, {
     avatarFrameId: avatarFrameId === id ? null : avatarFrameId,
     titleId: titleId === id ? null : titleId,
     badgeIds: badgeIds.filter((worn) => worn !== id),

@@ -8,7 +8,7 @@ import { comments, likes, ratings } from "../../db/tables/reactions";
 import { reports } from "../../db/tables/reports";
 import { spotAnnouncements, spots, type SpotRow } from "../../db/tables/spots";
 import { reverseGrant } from "../../policy/ledger";
-import { inUserTurn, type UserTurn } from "../../policy/userLock";
+import { withUserLock, type UserLock } from "../../policy/userLock";
 import { getSpot } from "./spotReads";
 import { lockOwnSpot } from "./spotWrites";
 
@@ -25,17 +25,17 @@ export async function eraseSpots(tx: Tx, ids: string[], now: Date): Promise<void
   }
 }
 
-export async function reverseRecentPin(authorTurn: UserTurn, spot: SpotRow): Promise<void> {
-  const ageMs = authorTurn.now.getTime() - spot.createdAt.getTime();
-  if (ageMs < PIN_REVERSAL_MS) await reverseGrant(authorTurn, "pin", spot.id);
+export async function reverseRecentPin(authorLock: UserLock, spot: SpotRow): Promise<void> {
+  const ageMs = authorLock.now.getTime() - spot.createdAt.getTime();
+  if (ageMs < PIN_REVERSAL_MS) await reverseGrant(authorLock, "pin", spot.id);
 }
 
 export function deleteSpot(context: Context, authorId: string, id: string): Promise<Spot> {
-  return inUserTurn(context, authorId, async (turn) => {
-    const row = await lockOwnSpot(turn, id);
-    const spot = await getSpot(turn.tx, authorId, id);
-    await eraseSpots(turn.tx, [id], turn.now);
-    await reverseRecentPin(turn, row);
+  return withUserLock(context, authorId, async (lock) => {
+    const row = await lockOwnSpot(lock, id);
+    const spot = await getSpot(lock.tx, authorId, id);
+    await eraseSpots(lock.tx, [id], lock.now);
+    await reverseRecentPin(lock, row);
     return spot;
   });
 }

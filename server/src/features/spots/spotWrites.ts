@@ -14,13 +14,13 @@ import { spotAnnouncements, spots, type SpotRow } from "../../db/tables/spots";
 import { grant, grantedFor } from "../../policy/ledger";
 import { requireMembership } from "../../policy/membership";
 import { drawOnQuota } from "../../policy/quotas";
-import { inUserTurn, type UserTurn } from "../../policy/userLock";
+import { withUserLock, type UserLock } from "../../policy/userLock";
 import { getSpot, lockSpot } from "./spotReads";
 
 type CreatedSpot = Spot & { earned: number };
 
 async function checkedGroupId(
-  { tx, user }: UserTurn,
+  { tx, user }: UserLock,
   visibility: Visibility,
   groupId: string | null | undefined,
 ): Promise<string | null> {
@@ -30,9 +30,9 @@ async function checkedGroupId(
   return groupId;
 }
 
-async function insertSpot(turn: UserTurn, { seasonMonths, ...fields }: NewSpot): Promise<void> {
-  const { tx, user, now } = turn;
-  const groupId = await checkedGroupId(turn, fields.visibility, fields.groupId);
+async function insertSpot(lock: UserLock, { seasonMonths, ...fields }: NewSpot): Promise<void> {
+  const { tx, user, now } = lock;
+  const groupId = await checkedGroupId(lock, fields.visibility, fields.groupId);
   const inserted = await tx
     .insert(spots)
     .values({
@@ -59,16 +59,16 @@ export async function createSpot(
   authorId: string,
   spot: NewSpot,
 ): Promise<CreatedSpot> {
-  const earned = await inUserTurn(context, authorId, async (turn) => {
-    const isRetry = await turn.tx.$count(
+  const earned = await withUserLock(context, authorId, async (lock) => {
+    const isRetry = await lock.tx.$count(
       spots,
       and(eq(spots.id, spot.id), eq(spots.authorId, authorId)),
     );
-    if (isRetry) return grantedFor(turn, "pin", spot.id);
+    if (isRetry) return grantedFor(lock, "pin", spot.id);
 
-    await drawOnQuota(turn, "spots", context.settings);
-    await insertSpot(turn, spot);
-    return grant(turn, "pin", spot.id);
+    await drawOnQuota(lock, "spots", context.settings);
+    await insertSpot(lock, spot);
+    return grant(lock, "pin", spot.id);
   });
   return { ...(await getSpot(context.db, authorId, spot.id)), earned };
 }
@@ -78,7 +78,7 @@ export function requireAuthor(spot: Pick<Spot, "authorId">, userId: string): voi
     throw new Refusal("forbidden", "Only its author can change a spot.");
 }
 
-export async function lockOwnSpot({ tx, user }: UserTurn, id: string): Promise<SpotRow> {
+export async function lockOwnSpot({ tx, user }: UserLock, id: string): Promise<SpotRow> {
   const spot = await lockSpot(tx, user.id, id);
   requireAuthor(spot, user.id);
   return spot;
@@ -90,18 +90,18 @@ export function updateSpot(
   id: string,
   { seasonMonths, ...changes }: SpotChanges,
 ): Promise<Spot> {
-  return inUserTurn(context, authorId, async (turn) => {
-    const edited = { ...(await lockOwnSpot(turn, id)), ...changes };
-    await turn.tx
+  return withUserLock(context, authorId, async (lock) => {
+    const edited = { ...(await lockOwnSpot(lock, id)), ...changes };
+    await lock.tx
       .update(spots)
       .set({
         ...changes,
         ...positionColumns(edited),
         seasonMask: seasonMonths && toSeasonMask(seasonMonths),
-        groupId: await checkedGroupId(turn, edited.visibility, edited.groupId),
-        updatedAt: turn.now,
+        groupId: await checkedGroupId(lock, edited.visibility, edited.groupId),
+        updatedAt: lock.now,
       })
       .where(eq(spots.id, id));
-    return getSpot(turn.tx, authorId, id);
+    return getSpot(lock.tx, authorId, id);
   });
 }

@@ -8,7 +8,7 @@ import { afterTimeCursor, timeKey, toPage } from "../../db/paging";
 import { watchZones } from "../../db/tables/zones";
 import { drawOnQuota } from "../../policy/quotas";
 import { enforceTierLimit } from "../../policy/tiers";
-import { inUserTurn } from "../../policy/userLock";
+import { withUserLock } from "../../policy/userLock";
 import { discardHeldAlerts } from "./zoneAlerts";
 
 function toZone({
@@ -43,16 +43,16 @@ export async function listZones(
 }
 
 export function createZone(context: Context, userId: string, zone: NewZone): Promise<Zone> {
-  return inUserTurn(context, userId, async (turn) => {
+  return withUserLock(context, userId, async (lock) => {
     enforceTierLimit(
-      turn,
+      lock,
       "zones",
-      (await turn.tx.$count(watchZones, eq(watchZones.userId, userId))) + 1,
+      (await lock.tx.$count(watchZones, eq(watchZones.userId, userId))) + 1,
     );
-    await drawOnQuota(turn, "zones", context.settings);
-    const [row] = await turn.tx
+    await drawOnQuota(lock, "zones", context.settings);
+    const [row] = await lock.tx
       .insert(watchZones)
-      .values({ ...zone, userId, createdAt: turn.now })
+      .values({ ...zone, userId, createdAt: lock.now })
       .returning();
     return toZone(row);
   });

@@ -3,7 +3,7 @@ import { beforeEach, describe, expect, test } from "vitest";
 import { groupsApi } from "@/core/api/groups";
 import { groups } from "@/server/src/db/tables/groups";
 import { leaveEveryGroup } from "@/server/src/features/groups/groupOwnership";
-import { inUserTurn } from "@/server/src/policy/userLock";
+import { withUserLock } from "@/server/src/policy/userLock";
 import {
   createGroup,
   foragers,
@@ -133,7 +133,7 @@ describe("a group's members", () => {
   test("inherit it by seniority from a deleted account, whose group of one is deleted", async () => {
     const lonely = await createGroup(owner);
     await owner.dropSpot({ visibility: "group", groupId: lonely.id });
-    await inUserTurn(server.context, owner.id, leaveEveryGroup);
+    await withUserLock(server.context, owner.id, leaveEveryGroup);
     expect(await rolesSeenBy(younger)).toEqual([
       [elder.id, "owner"],
       [younger.id, "member"],
