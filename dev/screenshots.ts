@@ -1,7 +1,7 @@
 // Retakes the README's picture from the web build, on the made-up town.
 import { chromium, type Locator } from "@playwright/test";
 import sharp from "sharp";
-import { colors } from "@/lib/theme/colors";
+import { lightColors as colors } from "@/lib/theme/colors";
 import { webApp } from "@/server/src/http/webApp";
 import { packageFile } from "@/server/src/packageFiles";
 import { CHROMIUM_OPTIONS, PHONE } from "./phoneBrowser";

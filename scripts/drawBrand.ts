@@ -1,5 +1,5 @@
 import sharp from "sharp";
-import { colors } from "@/lib/theme/colors";
+import { lightColors as colors } from "@/lib/theme/colors";
 
 const CLEAR = "#00000000";
 

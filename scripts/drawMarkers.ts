@@ -13,7 +13,7 @@ import {
   MARKER_SIZES,
   PIN_SHAPE,
 } from "@/lib/map/markers";
-import { colors, snackColors, tintOf } from "@/lib/theme/colors";
+import { lightColors as colors, snackColors, tintOf } from "@/lib/theme/colors";
 
 interface Lettering {
   text: string;

@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { goBack } from "@/lib/navigation";
-import { colors, radii, space } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { radii, space } from "@/lib/theme/tokens";
 import { SnackGlyph } from "../spots/SnackGlyph";
 import { AppText } from "../ui/AppText";
 import { Band } from "../ui/Band";
@@ -10,6 +11,7 @@ import { FieldScroll, KeyboardRoom } from "../ui/KeyboardRoom";
 import { OfflineBanner } from "../ui/OfflineBanner";
 
 export function SignInFrame({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles();
   const heading = (
     <>
       <IconButton
@@ -40,7 +42,7 @@ export function SignInFrame({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   content: { paddingBottom: 2 * space.xl },
   close: { alignSelf: "flex-end", marginRight: -space.sm },
   logo: {
@@ -50,4 +52,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
-});
+}));

@@ -1,10 +1,10 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
 import { feedApi, type FeedItem } from "@/core/api/feed";
 import { useApiPages } from "@/hooks/use-api-query";
 import { formatAge } from "@/lib/format/dates";
-import { colors, radii, space } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { radii, space } from "@/lib/theme/tokens";
 import { ForagerName } from "../foragers/ForagerName";
 import { SpotRow } from "../spots/SpotRow";
 import { AppText } from "../ui/AppText";
@@ -18,6 +18,7 @@ function FeedCard({
 }: {
   item: FeedItem;
 }): ReactNode {
+  const styles = useStyles();
   return (
     <Card style={styles.card}>
       <ForagerName forager={author} detail={`${DEEDS[kind]} · ${formatAge(createdAt)}`} />
@@ -44,7 +45,7 @@ export function Feed({ onOpenLeaderboards }: { onOpenLeaderboards: () => void })
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   card: { gap: 2, paddingTop: space.sm, paddingBottom: 4, paddingHorizontal: 14 },
   comment: {
     marginTop: 4,
@@ -53,4 +54,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.page,
   },
-});
+}));

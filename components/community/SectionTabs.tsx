@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import { colors, space } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { space } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import { Row } from "../ui/Row";
 import { Touchable } from "../ui/Touchable";
@@ -16,6 +16,7 @@ export function SectionTabs<Section extends string>({
   chosen,
   onChoose,
 }: SectionTabsProps<Section>): ReactNode {
+  const styles = useStyles();
   return (
     <Row role="tablist" gap={0} wraps style={styles.tabs}>
       {sections.map((section) => (
@@ -35,7 +36,7 @@ export function SectionTabs<Section extends string>({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   tabs: {
     marginBottom: space.xs,
     paddingHorizontal: space.md,
@@ -52,4 +53,4 @@ const styles = StyleSheet.create({
     borderBottomColor: "transparent",
   },
   chosen: { borderBottomColor: colors.action },
-});
+}));

@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import type { Standing } from "@/core/api/leaderboards";
 import { useAccountId } from "@/hooks/use-user";
-import { colors, radii } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { radii } from "@/lib/theme/tokens";
 import { ForagerCard } from "../foragers/ForagerCard";
 import { Snackberries } from "../foragers/Snackberries";
 import { AppText } from "../ui/AppText";
@@ -14,6 +15,7 @@ export function StandingCard({
 }: {
   standing: Standing;
 }): ReactNode {
+  const styles = useStyles();
   const isOwn = useAccountId() === forager.id;
   const isOnPodium = place <= PODIUM_PLACES;
   return (
@@ -33,7 +35,7 @@ export function StandingCard({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   place: {
     minWidth: 24,
     minHeight: 24,
@@ -42,4 +44,4 @@ const styles = StyleSheet.create({
     justifyContent: "center",
   },
   podium: { borderRadius: radii.pill, backgroundColor: colors.night },
-});
+}));

@@ -1,14 +1,16 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Forager } from "@/core/api/foragers";
-import { colors, fonts, radii, snackColors } from "@/lib/theme/tokens";
+import { lightColors } from "@/lib/theme/colors";
+import { useColors } from "@/lib/theme/theme";
+import { fonts, radii, snackColors } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import { CosmeticArt } from "./CosmeticArt";
 
 // Each carries white text at a contrast of 4.5 or more.
 const FILLS = [
-  colors.berry,
-  colors.action,
+  lightColors.berry,
+  lightColors.action,
   snackColors.blueberry,
   snackColors.plum,
   snackColors.nut,
@@ -25,6 +27,7 @@ export function Avatar({
   forager: Forager | null;
   size?: number;
 }): ReactNode {
+  const colors = useColors();
   const backgroundColor = forager
     ? FILLS[parseInt(forager.id.slice(0, 4), 16) % FILLS.length]
     : colors.softInk;

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
 import type { Forager } from "@/core/api/foragers";
-import { colors, space } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { space } from "@/lib/theme/tokens";
 import { Card } from "../ui/Card";
 import { ForagerName } from "./ForagerName";
 
@@ -22,6 +22,7 @@ export function ForagerCard({
   trailing,
   isTinted,
 }: ForagerCardProps): ReactNode {
+  const styles = useStyles();
   return (
     <Card style={[styles.card, isTinted && styles.tinted]}>
       {leading}
@@ -36,7 +37,7 @@ export function ForagerCard({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   card: {
     flexDirection: "row",
     alignItems: "center",
@@ -45,4 +46,4 @@ const styles = StyleSheet.create({
   },
   tinted: { borderColor: colors.action, backgroundColor: colors.actionTint },
   name: { flex: 1 },
-});
+}));

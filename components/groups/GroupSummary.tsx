@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import type { Group } from "@/core/api/groups";
 import { countOf } from "@/core/text";
-import { colors, radii } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { radii } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import { Icon } from "../ui/Icon";
 import { Pill } from "../ui/Pill";
@@ -16,6 +17,7 @@ interface GroupSummaryProps {
 }
 
 export function GroupSummary({ group, isHeading, trailing }: GroupSummaryProps): ReactNode {
+  const styles = useStyles();
   const { name, memberCount, spotCount, role } = group;
   return (
     <Row gap={12}>
@@ -42,7 +44,7 @@ export function GroupSummary({ group, isHeading, trailing }: GroupSummaryProps):
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   tile: {
     width: 56,
     height: 56,
@@ -52,4 +54,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.actionTint,
   },
   words: { flex: 1, gap: 2 },
-});
+}));

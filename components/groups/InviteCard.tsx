@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
 import type { Group } from "@/core/api/groups";
 import { formatInviteCode } from "@/core/inviteCodes";
 import { copyText, shareText } from "@/lib/sharing/shareText";
-import { colors, radii, space } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { radii, space } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
@@ -17,6 +17,7 @@ export function InviteCard({
 }: {
   group: Group;
 }): ReactNode {
+  const styles = useStyles();
   if (!inviteCode) return null;
   return (
     <Card>
@@ -43,7 +44,7 @@ export function InviteCard({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   well: {
     padding: 4,
     paddingLeft: space.md,
@@ -51,4 +52,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
   },
   code: { flex: 1, letterSpacing: 3 },
-});
+}));

@@ -5,7 +5,7 @@ import DateTimePicker, {
 import { useState, type ReactNode } from "react";
 import { Keyboard, Platform, StyleSheet } from "react-native";
 import { dateOf, formatDay, localNoon } from "@/lib/harvests/calendar";
-import { colors } from "@/lib/theme/tokens";
+import { useColors } from "@/lib/theme/theme";
 import { Button } from "../ui/Button";
 import { Sheet } from "../ui/Sheet";
 import { PickerBox } from "./PickerBox";
@@ -17,6 +17,7 @@ export interface DateBoxProps {
 }
 
 export function DateBox({ label, date, onChange }: DateBoxProps): ReactNode {
+  const colors = useColors();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const picker = {
     mode: "date" as const,

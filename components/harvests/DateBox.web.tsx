@@ -1,20 +1,22 @@
 import type { CSSProperties, ReactNode } from "react";
-import { colors, textStyles } from "@/lib/theme/tokens";
+import { useColors } from "@/lib/theme/theme";
+import { textStyles, type Colors } from "@/lib/theme/tokens";
 import type { DateBoxProps } from "./DateBox";
-import { BOX_FRAME } from "./PickerBox";
+import { boxFrame } from "./PickerBox";
 
-const STYLE: CSSProperties = {
+const styleFor = (colors: Colors): CSSProperties => ({
   ...textStyles.input,
-  ...BOX_FRAME,
+  ...boxFrame(colors),
   boxSizing: "border-box",
   width: "100%",
   paddingInline: 14,
   borderStyle: "solid",
   color: colors.ink,
   outlineColor: colors.action,
-};
+});
 
 export function DateBox({ label, date, onChange }: DateBoxProps): ReactNode {
+  const colors = useColors();
   return (
     <input
       type="date"
@@ -23,7 +25,7 @@ export function DateBox({ label, date, onChange }: DateBoxProps): ReactNode {
       max="9999-12-31"
       value={date}
       onChange={({ target }) => onChange(target.value)}
-      style={STYLE}
+      style={styleFor(colors)}
     />
   );
 }

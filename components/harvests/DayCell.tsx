@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { snackLabel, type SnackType } from "@/core/snacks";
 import { formatDay } from "@/lib/harvests/calendar";
-import { colors, radii } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { radii } from "@/lib/theme/tokens";
 import { SnackGlyph } from "../spots/SnackGlyph";
 import { AppText } from "../ui/AppText";
 import { Row } from "../ui/Row";
@@ -28,6 +29,7 @@ export function DayCell({
   isChosen,
   onPress,
 }: DayCellProps): ReactNode {
+  const styles = useStyles();
   const label = [
     formatDay(date, "D MMMM"),
     ...(isToday ? ["today"] : []),
@@ -65,7 +67,7 @@ export function DayCell({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   cell: {
     minWidth: 0,
     alignItems: "center",
@@ -85,4 +87,4 @@ const styles = StyleSheet.create({
   },
   today: { backgroundColor: colors.action },
   glyphs: { height: 18 },
-});
+}));

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import type { HarvestStats } from "@/core/api/harvests";
 import type { Amount } from "@/core/quantities";
 import { snackLabel } from "@/core/snacks";
@@ -7,7 +7,8 @@ import { countOf } from "@/core/text";
 import { formatTotal } from "@/lib/format/quantity";
 import { formatMonth } from "@/lib/harvests/calendar";
 import { usePreferences } from "@/lib/preferences/preferencesStore";
-import { colors, radii, snackColors, space } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { radii, snackColors, space } from "@/lib/theme/tokens";
 import { GlyphTile } from "../spots/GlyphTile";
 import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
@@ -23,6 +24,7 @@ function percentOfLargest({ quantity, unit }: Amount, totals: Amount[]): number 
 }
 
 export function MonthTotals({ month, stats }: { month: string; stats: HarvestStats }): ReactNode {
+  const styles = useStyles();
   const units = usePreferences((preferences) => preferences.units);
   const title = `Picked in ${formatMonth(month, "MMMM")}`;
   return (
@@ -59,9 +61,9 @@ export function MonthTotals({ month, stats }: { month: string; stats: HarvestSta
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   totals: { gap: 12 },
   figure: { flex: 1, gap: 5 },
   track: { borderRadius: radii.pill, backgroundColor: colors.page },
   bar: { minWidth: 8, height: 8, borderRadius: radii.pill },
-});
+}));

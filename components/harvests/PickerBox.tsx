@@ -1,17 +1,17 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import { colors, radii, space } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { radii, space, type Colors } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import { Icon, type IconName } from "../ui/Icon";
 import { Touchable } from "../ui/Touchable";
 
-export const BOX_FRAME = {
+export const boxFrame = (colors: Colors): Record<string, string | number> => ({
   minHeight: 52,
   borderRadius: radii.control,
   borderWidth: 1,
   borderColor: colors.fieldEdge,
   backgroundColor: colors.surface,
-};
+});
 
 interface PickerBoxProps {
   label: string;
@@ -22,6 +22,7 @@ interface PickerBoxProps {
 
 /** Looks like a text box, and opens a picker. */
 export function PickerBox({ label, value, icon, onPress }: PickerBoxProps): ReactNode {
+  const styles = useStyles();
   return (
     <Touchable aria-label={`${label}: ${value}`} onPress={onPress} style={styles.box}>
       <AppText variant="input" numberOfLines={2} style={styles.value}>
@@ -32,13 +33,13 @@ export function PickerBox({ label, value, icon, onPress }: PickerBoxProps): Reac
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   box: {
-    ...BOX_FRAME,
+    ...boxFrame(colors),
     flexDirection: "row",
     alignItems: "center",
     gap: space.sm,
     paddingHorizontal: 14,
   },
   value: { flex: 1, marginVertical: space.xs },
-});
+}));

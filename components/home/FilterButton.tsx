@@ -1,12 +1,14 @@
 import { useState, type ReactNode } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard, View } from "react-native";
 import { countFilters, useMapFilters } from "@/lib/map/mapFilters";
-import { colors, radii } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { radii } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import { IconButton } from "../ui/IconButton";
 import { FilterSheet } from "./FilterSheet";
 
 export function FilterButton(): ReactNode {
+  const styles = useStyles();
   const count = useMapFilters(countFilters);
   const [isOpen, setIsOpen] = useState(false);
   const open = (): void => {
@@ -32,7 +34,7 @@ export function FilterButton(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   badge: {
     position: "absolute",
     top: 2,
@@ -45,4 +47,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.action,
     pointerEvents: "none",
   },
-});
+}));

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
-import { Platform, StyleSheet } from "react-native";
+import { Platform } from "react-native";
 import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated";
-import { colors, radii, shadows, space } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { radii, shadows, space } from "@/lib/theme/tokens";
 import { Button } from "../ui/Button";
 import { IconButton } from "../ui/IconButton";
 import { Row } from "../ui/Row";
@@ -24,6 +25,7 @@ export function MapButtons({
   onZoom,
   onPin,
 }: MapButtonsProps): ReactNode {
+  const styles = useStyles();
   const onPanel = useAnimatedStyle(() => ({ transform: [{ translateY: panelTop.get() }] }));
   return (
     <Animated.View style={[styles.bar, onPanel]}>
@@ -54,7 +56,7 @@ export function MapButtons({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   bar: { position: "absolute", bottom: "100%", left: 0, right: 0, pointerEvents: "box-none" },
   buttons: {
     alignItems: "flex-end",
@@ -70,4 +72,4 @@ const styles = StyleSheet.create({
     boxShadow: shadows.soft,
   },
   pin: { flexShrink: 1, minHeight: 48, borderRadius: radii.pill, boxShadow: shadows.raised },
-});
+}));

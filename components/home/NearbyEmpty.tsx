@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { distanceM, type LatLng } from "@/core/geo";
 import { useNearbySpots, type NearbySearch } from "@/hooks/spots/use-nearby-spots";
 import { useDistanceFormat } from "@/hooks/use-distance-format";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { clearFilters, countFilters, useMapFilters } from "@/lib/map/mapFilters";
-import { colors, radii, space } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { radii, space } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
 import { Icon } from "../ui/Icon";
@@ -19,6 +20,7 @@ interface NearbyEmptyProps {
 
 /** An empty state laid on its side to fit the panel. It points to the nearest spot out of view. */
 export function NearbyEmpty({ choice, onPin, onShow }: NearbyEmptyProps): ReactNode {
+  const styles = useStyles();
   const isFiltered = useMapFilters(countFilters) > 0;
   const isOffline = useIsOffline();
   const formatDistance = useDistanceFormat();
@@ -64,9 +66,9 @@ export function NearbyEmpty({ choice, onPin, onShow }: NearbyEmptyProps): ReactN
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   state: { gap: space.md, paddingVertical: space.sm },
   circle: { padding: 18, borderRadius: radii.pill, backgroundColor: colors.actionTint },
   words: { flex: 1 },
   button: { flexGrow: 1 },
-});
+}));

@@ -1,9 +1,10 @@
 import { BottomSheetFlatList } from "@gorhom/bottom-sheet";
 import { useDeferredValue, type ReactElement, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { distanceM, type LatLng } from "@/core/geo";
 import type { ShownSpot } from "@/lib/offline/shownSpots";
-import { colors, space } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { space } from "@/lib/theme/tokens";
 import { AddToRouteButton } from "../routes/AddToRouteButton";
 import { SpotRow } from "../spots/SpotRow";
 
@@ -15,6 +16,7 @@ interface NearbyListProps {
 }
 
 export function NearbyList({ spots, origin, empty, onEndReached }: NearbyListProps): ReactNode {
+  const styles = useStyles();
   // New rows arrive after every pan, and must not hold up the next one.
   const rows = useDeferredValue(spots);
   return (
@@ -46,10 +48,11 @@ function NearbyRow({ spot, origin }: { spot: ShownSpot; origin: LatLng }): React
 }
 
 function Hairline(): ReactNode {
+  const styles = useStyles();
   return <View style={styles.hairline} />;
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   content: { paddingHorizontal: space.md },
   hairline: { height: 1, backgroundColor: colors.hairline },
-});
+}));

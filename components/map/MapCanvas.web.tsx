@@ -2,7 +2,8 @@ import "maplibre-gl/dist/maplibre-gl.css";
 import "./web/map.css";
 import type { CSSProperties, ReactNode } from "react";
 import { MARKER_SIZES } from "@/lib/map/markers";
-import { colors, fonts, tintOf } from "@/lib/theme/tokens";
+import { useColors } from "@/lib/theme/theme";
+import { fonts, tintOf, type Colors } from "@/lib/theme/tokens";
 import type { MapCanvasProps } from "./mapProps";
 import { useMapLibre } from "./web/use-map-libre";
 import { useMapPresses } from "./web/use-map-presses";
@@ -11,25 +12,27 @@ import { HostMap } from "./web/WebMarker";
 import { WebMarkers } from "./web/WebMarkers";
 
 /** The tokens that map.css reads. */
-const CSS_TOKENS = {
-  ...Object.fromEntries(Object.entries(colors).map(([name, color]) => [`--${name}`, color])),
-  ...Object.fromEntries(
-    Object.entries(MARKER_SIZES).map(([name, size]) => [`--${name}Size`, `${size}px`]),
-  ),
-  "--locationTint": tintOf(colors.location),
-  "--heavyFont": fonts.heavy,
-  "--regularFont": fonts.regular,
-} as CSSProperties;
+const cssTokens = (colors: Colors): CSSProperties =>
+  ({
+    ...Object.fromEntries(Object.entries(colors).map(([name, color]) => [`--${name}`, color])),
+    ...Object.fromEntries(
+      Object.entries(MARKER_SIZES).map(([name, size]) => [`--${name}Size`, `${size}px`]),
+    ),
+    "--locationTint": tintOf(colors.location),
+    "--heavyFont": fonts.heavy,
+    "--regularFont": fonts.regular,
+  }) as CSSProperties;
 
 /** The browser's map, drawn from the server's own tiles. */
 export function MapCanvas(props: MapCanvasProps): ReactNode {
+  const colors = useColors();
   const { attach, map, isUnsupported } = useMapLibre(props);
   useMapPresses(map, props);
   useMapShapes(map, props);
   const { top, bottom, left } = props.padding;
 
   return (
-    <div className="map" style={CSS_TOKENS}>
+    <div className="map" style={cssTokens(colors)}>
       <div ref={attach} data-testid="map" />
       {map && (
         <HostMap value={map}>

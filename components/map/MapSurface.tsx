@@ -15,7 +15,7 @@ import {
   type Padding,
   type Size,
 } from "@/lib/map/camera";
-import { colors } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
 import { MapCanvas } from "./MapCanvas";
 import type { MapContent } from "./mapProps";
 
@@ -49,6 +49,7 @@ export function MapSurface({
   ref,
   ...content
 }: MapSurfaceProps): ReactNode {
+  const styles = useStyles();
   const [measured, setMeasured] = useState<Size>(() => Dimensions.get("window"));
   const size = useSteadyValue({ width: measured.width, height: measured.height });
   const padding = useSteadyValue({ ...NO_PADDING, ...givenPadding });
@@ -104,7 +105,7 @@ function cameraAt({ lat, lng }: LatLng, zoom: number): Camera {
   return { centre: { lat, lng }, zoom: clampZoom(zoom) };
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   surface: { overflow: "hidden", backgroundColor: colors.page },
   still: { pointerEvents: "none" },
-});
+}));

@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { placeWhereabouts, type Place } from "@/core/api/places";
 import type { PlaceSearchState } from "@/hooks/map/use-place-search";
-import { colors, radii, shadows, space } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { radii, shadows, space } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import { Icon, type IconName } from "../ui/Icon";
 import { RetryNotice } from "../ui/RetryNotice";
@@ -24,6 +25,7 @@ export function PlaceResults({
   search: { places, error, retry },
   onChoose,
 }: PlaceResultsProps): ReactNode {
+  const styles = useStyles();
   if (error && !places) {
     return <RetryNotice error={error} onRetry={retry} style={styles.drop} />;
   }
@@ -65,7 +67,7 @@ export function PlaceResults({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   drop: { marginTop: 8, boxShadow: shadows.raised },
   card: {
     flexShrink: 1,
@@ -90,4 +92,4 @@ const styles = StyleSheet.create({
   },
   names: { flex: 1 },
   note: { paddingHorizontal: 12, paddingVertical: space.xs },
-});
+}));

@@ -1,10 +1,11 @@
 import { useEffect, useRef, useState, type ReactNode } from "react";
-import { StyleSheet, TextInput, View } from "react-native";
+import { TextInput, View } from "react-native";
 import { MAX_PLACE_QUERY_LENGTH, type Place } from "@/core/api/places";
 import type { LatLng } from "@/core/geo";
 import { usePlaceSearch } from "@/hooks/map/use-place-search";
 import { useIsOffline } from "@/hooks/use-is-offline";
-import { colors, radii, shadows, space, textStyles, TOUCH_SIZE } from "@/lib/theme/tokens";
+import { themedStyles, useColors } from "@/lib/theme/theme";
+import { radii, shadows, space, textStyles, TOUCH_SIZE } from "@/lib/theme/tokens";
 import { Icon } from "../ui/Icon";
 import { IconButton } from "../ui/IconButton";
 import { Row } from "../ui/Row";
@@ -33,6 +34,8 @@ export function PlaceSearch({
   beside,
   children,
 }: PlaceSearchProps): ReactNode {
+  const colors = useColors();
+  const styles = useStyles();
   const isOffline = useIsOffline();
   const field = useRef<TextInput>(null);
   const [typed, setTyped] = useState("");
@@ -109,7 +112,7 @@ export function PlaceSearch({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   search: { flexShrink: 1, pointerEvents: "box-none" },
   field: {
     flex: 1,
@@ -136,4 +139,4 @@ const styles = StyleSheet.create({
     outlineStyle: "solid",
     outlineWidth: 0,
   },
-});
+}));

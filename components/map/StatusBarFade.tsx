@@ -2,10 +2,12 @@ import { useId, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
-import { colors, space } from "@/lib/theme/tokens";
+import { useColors } from "@/lib/theme/theme";
+import { space } from "@/lib/theme/tokens";
 
 /** Keeps the status bar readable over a map. */
 export function StatusBarFade(): ReactNode {
+  const colors = useColors();
   const insets = useSafeAreaInsets();
   const gradientId = useId();
   return (

@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import type { ReviewCase } from "@/core/api/review";
 import { countOf } from "@/core/text";
 import { formatAge } from "@/lib/format/dates";
-import { colors, radii, space } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { radii, space } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
 import { Pill } from "../ui/Pill";
@@ -15,6 +16,7 @@ import { ReportedComment, ReportedSpot } from "./ReportedContent";
 const KIND_LABELS = { spot: "Spot", comment: "Comment", user: "Forager" };
 
 export function CaseCard({ reported }: { reported: ReviewCase }): ReactNode {
+  const styles = useStyles();
   const { kind, spot, comment, forager } = reported;
   return (
     <Card>
@@ -43,7 +45,7 @@ export function CaseCard({ reported }: { reported: ReviewCase }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   reasons: {
     gap: 4,
     paddingHorizontal: 12,
@@ -51,4 +53,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.cautionTint,
   },
-});
+}));

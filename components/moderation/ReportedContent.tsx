@@ -1,11 +1,12 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import type { ReviewCase } from "@/core/api/review";
 import type { Spot } from "@/core/api/spots";
 import { formatCoordinates } from "@/core/geo";
 import { spotTitle } from "@/core/snacks";
-import { colors, radii, space } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { radii, space } from "@/lib/theme/tokens";
 import { CoverPhoto } from "../spotDetail/CoverPhoto";
 import { GlyphTile } from "../spots/GlyphTile";
 import { AppText } from "../ui/AppText";
@@ -25,6 +26,7 @@ function OpenSpotButton({ id }: { id: string }): ReactNode {
 
 /** Shown whole, since an admin cannot open a hidden spot anywhere else. */
 export function ReportedSpot({ spot }: { spot: Spot }): ReactNode {
+  const styles = useStyles();
   return (
     <>
       <Row gap={12}>
@@ -52,6 +54,7 @@ export function ReportedSpot({ spot }: { spot: Spot }): ReactNode {
 }
 
 export function ReportedComment({ text, spotId }: NonNullable<ReviewCase["comment"]>): ReactNode {
+  const styles = useStyles();
   return (
     <Row gap={space.sm}>
       <AppText style={styles.fill}>{text}</AppText>
@@ -60,7 +63,7 @@ export function ReportedComment({ text, spotId }: NonNullable<ReviewCase["commen
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
   photo: {
     width: 72,
@@ -69,4 +72,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.page,
   },
-});
+}));

@@ -1,13 +1,15 @@
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useQueuedPhotos } from "@/hooks/spots/use-queued-photos";
 import type { ItemOfKind, OutboxItem } from "@/lib/outbox/outboxItem";
-import { colors, radii } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { radii } from "@/lib/theme/tokens";
 import { GlyphTile } from "../spots/GlyphTile";
 import { Icon } from "../ui/Icon";
 
 function Thumbnail({ photo }: { photo: ItemOfKind<"photo">["body"] }): ReactNode {
+  const styles = useStyles();
   const uri = useQueuedPhotos(photo.spotId).find(({ id }) => id === photo.id)?.uri;
   return (
     <Image source={uri} cachePolicy="none" accessibilityLabel="Queued photo" style={styles.tile} />
@@ -15,6 +17,7 @@ function Thumbnail({ photo }: { photo: ItemOfKind<"photo">["body"] }): ReactNode
 }
 
 export function ItemPicture({ item }: { item: OutboxItem }): ReactNode {
+  const styles = useStyles();
   if (item.kind === "photo") return <Thumbnail photo={item.body} />;
   if (item.kind !== "rating") return <GlyphTile snackType={item.body.snackType} />;
   return (
@@ -24,7 +27,7 @@ export function ItemPicture({ item }: { item: OutboxItem }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   tile: { width: 56, height: 56, borderRadius: radii.floating, backgroundColor: colors.page },
   rating: { alignItems: "center", justifyContent: "center", backgroundColor: colors.cautionTint },
-});
+}));

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { TIER_LIMITS } from "@/core/tierLimits";
-import { colors } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
 import { AppText } from "../ui/AppText";
 import { Row } from "../ui/Row";
 
@@ -20,6 +20,7 @@ function Cell(props: ComponentProps<typeof AppText>): ReactNode {
 }
 
 export function LimitsTable(): ReactNode {
+  const styles = useStyles();
   return (
     <View role="table" aria-label="Free and Premium compared">
       <Row role="row" style={styles.head}>
@@ -50,10 +51,10 @@ export function LimitsTable(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   head: { paddingBottom: 8 },
   row: { paddingVertical: 12, borderTopWidth: 1, borderTopColor: colors.hairline },
   name: { flex: 1 },
   free: { minWidth: "16%", textAlign: "center" },
   premium: { minWidth: "26%", maxWidth: "45%", flexShrink: 1, textAlign: "right" },
-});
+}));

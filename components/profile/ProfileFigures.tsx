@@ -1,7 +1,8 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { colors, space } from "@/lib/theme/tokens";
+import { View } from "react-native";
+import { themedStyles } from "@/lib/theme/theme";
+import { space } from "@/lib/theme/tokens";
 import { Snackberries } from "../foragers/Snackberries";
 import { AppText } from "../ui/AppText";
 import { Row } from "../ui/Row";
@@ -21,6 +22,7 @@ export function ProfileFigures({
   followerCount,
   followingCount,
 }: ProfileFiguresProps): ReactNode {
+  const styles = useStyles();
   const lists = [
     { label: "Followers", count: followerCount, href: `/forager/${id}/followers` },
     { label: "Following", count: followingCount, href: `/forager/${id}/following` },
@@ -45,7 +47,7 @@ export function ProfileFigures({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   strip: {
     marginBottom: -space.xs,
     paddingTop: 12,
@@ -53,4 +55,4 @@ const styles = StyleSheet.create({
     borderTopColor: colors.hairline,
   },
   figure: { flexGrow: 1, minWidth: "33%", alignItems: "center", justifyContent: "center" },
-});
+}));

@@ -1,14 +1,16 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { spotTitle } from "@/core/snacks";
 import { useRouteDraft } from "@/hooks/routes/use-route-draft";
 import type { AddableSpot } from "@/lib/routes/draftActions";
-import { colors, radii } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { radii } from "@/lib/theme/tokens";
 import { Icon } from "../ui/Icon";
 import { Touchable } from "../ui/Touchable";
 
 /** Ends a spot's row, and puts the spot into the route being planned or takes it out again. */
 export function AddToRouteButton({ spot }: { spot: AddableSpot }): ReactNode {
+  const styles = useStyles();
   const { isInRoute, add, remove } = useRouteDraft();
   const isAdded = isInRoute(spot.id);
   return (
@@ -30,8 +32,8 @@ export function AddToRouteButton({ spot }: { spot: AddableSpot }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   target: { alignItems: "flex-end", justifyContent: "center" },
   tile: { padding: 9, borderRadius: radii.control, backgroundColor: colors.actionTint },
   added: { backgroundColor: colors.action },
-});
+}));

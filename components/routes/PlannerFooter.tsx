@@ -1,17 +1,19 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import type { PlannerScene } from "@/hooks/routes/use-planner-scene";
 import { useSavedRoutes } from "@/hooks/routes/use-saved-routes";
 import { useStopCountText } from "@/hooks/routes/use-stop-count-text";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { showPicker, showWholeRoute } from "@/lib/routes/plannerView";
-import { colors, space } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { space } from "@/lib/theme/tokens";
 import { FooterButton } from "./FooterButton";
 import { RouteActions } from "./RouteActions";
 
 /** The planner's main actions, which stay in reach whatever the panel does. */
 export function PlannerFooter({ kind }: Pick<PlannerScene, "kind">): ReactNode {
+  const styles = useStyles();
   const isOffline = useIsOffline();
   const stopCount = useStopCountText();
   // Whole routes are a large download, and this screen is opened at every stop of a trip.
@@ -34,7 +36,7 @@ export function PlannerFooter({ kind }: Pick<PlannerScene, "kind">): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   footer: {
     flexDirection: "row",
     flexWrap: "wrap",
@@ -45,4 +47,4 @@ const styles = StyleSheet.create({
     paddingBottom: 12,
     backgroundColor: colors.surface,
   },
-});
+}));

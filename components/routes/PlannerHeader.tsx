@@ -1,17 +1,19 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import type { DraftSaving } from "@/hooks/routes/use-draft-saving";
 import { useStopCountText } from "@/hooks/routes/use-stop-count-text";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { useDraft } from "@/lib/routes/draftStore";
 import { showPicker } from "@/lib/routes/plannerView";
-import { colors, radii, shadows, space } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { radii, shadows, space } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
 import { Row } from "../ui/Row";
 import { RouteMenu } from "./RouteMenu";
 
 export function PlannerHeader({ saving }: { saving: DraftSaving }): ReactNode {
+  const styles = useStyles();
   const isOffline = useIsOffline();
   const name = useDraft(({ saved }) => saved?.name ?? "Route");
   const stopCount = useStopCountText();
@@ -47,7 +49,7 @@ export function PlannerHeader({ saving }: { saving: DraftSaving }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   header: { pointerEvents: "box-none" },
   floating: {
     minHeight: 46,
@@ -59,4 +61,4 @@ const styles = StyleSheet.create({
   name: { maxWidth: "100%" },
   addSeat: { maxWidth: "40%", marginLeft: "auto" },
   add: { flexGrow: 1, gap: 4, paddingHorizontal: 12 },
-});
+}));

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import type { SnackType } from "@/core/snacks";
-import { colors, radii, space, type ColorName } from "@/lib/theme/tokens";
+import { themedStyles, useColors } from "@/lib/theme/theme";
+import { radii, space, type ColorName } from "@/lib/theme/tokens";
 import { GlyphTile } from "../spots/GlyphTile";
 import { AppText } from "../ui/AppText";
 import { Icon, type IconName } from "../ui/Icon";
@@ -31,6 +32,8 @@ const TILE_SIZE = 40;
 
 /** A place on a route, joined to its neighbours by a thin rail. */
 export function RailRow(props: RailRowProps): ReactNode {
+  const colors = useColors();
+  const styles = useStyles();
   const { mark, markColor, picture, title, aside, isFirst, isLast, onPress } = props;
   const content = (
     <>
@@ -85,7 +88,7 @@ export function RailRow(props: RailRowProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   row: {
     flexDirection: "row",
     gap: space.sm,
@@ -128,4 +131,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
   },
   fill: { flex: 1 },
-});
+}));

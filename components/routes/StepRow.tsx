@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import type { Step } from "@/core/api/plans";
 import { useDistanceFormat } from "@/hooks/use-distance-format";
-import { colors, radii, space } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { radii, space } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import { Touchable } from "../ui/Touchable";
 import { TurnIcon } from "./TurnIcon";
@@ -14,6 +15,7 @@ interface StepRowProps {
 }
 
 export function StepRow({ step, isShown, onPress }: StepRowProps): ReactNode {
+  const styles = useStyles();
   const formatDistance = useDistanceFormat();
   return (
     <Touchable accessibilityHint="Shows this step on the map" onPress={onPress} style={styles.row}>
@@ -26,7 +28,7 @@ export function StepRow({ step, isShown, onPress }: StepRowProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   row: {
     flexDirection: "row",
     alignItems: "center",
@@ -46,4 +48,4 @@ const styles = StyleSheet.create({
   },
   shown: { backgroundColor: colors.action },
   text: { flex: 1 },
-});
+}));

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import Svg, { Path } from "react-native-svg";
 import type { Turn } from "@/core/api/plans";
-import { colors, type ColorName } from "@/lib/theme/tokens";
+import { useColors } from "@/lib/theme/theme";
+import { type ColorName } from "@/lib/theme/tokens";
 import { Icon, type IconName } from "../ui/Icon";
 
 /** Ionicons has no turn arrows, so those are strokes on a 24 grid. */
@@ -22,6 +23,7 @@ const DRAWINGS: Record<Turn, IconName | { path: string }> = {
 };
 
 export function TurnIcon({ turn, color }: { turn: Turn; color: ColorName }): ReactNode {
+  const colors = useColors();
   const drawing = DRAWINGS[turn];
   if (typeof drawing === "string") return <Icon name={drawing} color={color} />;
   return (

@@ -1,7 +1,8 @@
 import { Tabs } from "expo-router";
 import type { ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { colors, fonts } from "@/lib/theme/tokens";
+import { useColors } from "@/lib/theme/theme";
+import { fonts } from "@/lib/theme/tokens";
 import { Icon } from "../ui/Icon";
 
 const TABS = [
@@ -13,6 +14,7 @@ const TABS = [
 ] as const;
 
 export function AppTabs(): ReactNode {
+  const colors = useColors();
   const insets = useSafeAreaInsets();
   return (
     <Tabs

@@ -1,10 +1,11 @@
 import type { ErrorBoundaryProps } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { colors } from "@/lib/theme/tokens";
+import { View } from "react-native";
+import { themedStyles } from "@/lib/theme/theme";
 import { EmptyState } from "../ui/EmptyState";
 
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+  const styles = useStyles();
   return (
     <View style={styles.screen}>
       <EmptyState
@@ -17,6 +18,6 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, justifyContent: "center", backgroundColor: colors.page },
-});
+}));

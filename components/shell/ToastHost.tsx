@@ -2,7 +2,8 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import FlashMessage, { type MessageComponentProps } from "react-native-flash-message";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { colors, radii, shadows, space } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { radii, shadows, space } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import { Icon, type IconName } from "../ui/Icon";
 import { Row } from "../ui/Row";
@@ -14,6 +15,7 @@ const ICONS: Record<string, IconName> = {
 };
 
 function Toast({ message: { message, type = "info" } }: MessageComponentProps): ReactNode {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <Row
@@ -35,6 +37,7 @@ function Toast({ message: { message, type = "info" } }: MessageComponentProps): 
 
 /** Lets taps through, so that a toast never blocks the controls under it. */
 export function ToastHost(): ReactNode {
+  const styles = useStyles();
   return (
     <Row style={styles.host}>
       {/* With animation, the library drops a toast that arrives while the last one fades. */}
@@ -43,7 +46,7 @@ export function ToastHost(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   host: { ...StyleSheet.absoluteFillObject, pointerEvents: "none" },
   toast: {
     marginHorizontal: space.md,
@@ -54,4 +57,4 @@ const styles = StyleSheet.create({
   },
   danger: { backgroundColor: colors.error },
   text: { flex: 1 },
-});
+}));

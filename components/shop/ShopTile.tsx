@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import type { ShopItem } from "@/core/api/shop";
 import { isWorn } from "@/core/cosmetics";
 import type { SignedInForager } from "@/hooks/use-user";
-import { colors, radii, space } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { radii, space } from "@/lib/theme/tokens";
 import { Avatar } from "../foragers/Avatar";
 import { CosmeticArt } from "../foragers/CosmeticArt";
 import { Snackberries } from "../foragers/Snackberries";
@@ -16,6 +17,7 @@ import { ShopItemButton } from "./ShopItemButton";
 const ONE_COLUMN_FONT_SCALE = 1.5;
 
 export function ShopTile({ item, user }: { item: ShopItem; user: SignedInForager }): ReactNode {
+  const styles = useStyles();
   const isOn = isWorn(user, item.id);
   const { fontScale } = useWindowDimensions();
   return (
@@ -45,7 +47,7 @@ export function ShopTile({ item, user }: { item: ShopItem; user: SignedInForager
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   tile: { flexGrow: 1, flexBasis: "40%", padding: space.sm },
   wide: { flexBasis: "100%" },
   worn: { borderColor: colors.action },
@@ -57,4 +59,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
   },
   facts: { flexGrow: 1, gap: 4, paddingHorizontal: 2 },
-});
+}));

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import { colors, radii, space } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { radii, space } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import { Icon, type IconName } from "../ui/Icon";
 import { Touchable, type TouchableProps } from "../ui/Touchable";
@@ -12,6 +12,7 @@ interface ActionTileProps extends Pick<TouchableProps, "onPress" | "disabled"> {
 }
 
 export function ActionTile({ icon, label, isFilled, ...props }: ActionTileProps): ReactNode {
+  const styles = useStyles();
   return (
     <Touchable aria-label={label} style={[styles.tile, isFilled && styles.filled]} {...props}>
       <Icon name={icon} size={22} color={isFilled ? "surface" : "action"} />
@@ -22,7 +23,7 @@ export function ActionTile({ icon, label, isFilled, ...props }: ActionTileProps)
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   tile: {
     flexGrow: 1,
     minHeight: 64,
@@ -37,4 +38,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   filled: { minWidth: 84, borderColor: colors.action, backgroundColor: colors.action },
-});
+}));

@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View, type ViewProps } from "react-native";
+import { View, type ViewProps } from "react-native";
 import type { Comments } from "@/hooks/spotDetail/use-comments";
 import { useIsOffline } from "@/hooks/use-is-offline";
-import { colors, radii, space } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { radii, space } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
 import { Field } from "../ui/Field";
@@ -12,10 +13,12 @@ import { ShowMore } from "../ui/ShowMore";
 
 /** The card is drawn in slices, so that each comment can be a row of a list. */
 export function CommentsSlice({ style, ...props }: ViewProps): ReactNode {
+  const styles = useStyles();
   return <View style={[styles.slice, style]} {...props} />;
 }
 
 export function CommentsHeading({ total }: { total?: number }): ReactNode {
+  const styles = useStyles();
   return (
     <CommentsSlice style={styles.top}>
       <Field label="Comments" summary={total ? String(total) : undefined} />
@@ -26,6 +29,7 @@ export function CommentsHeading({ total }: { total?: number }): ReactNode {
 type CommentsEndProps = Comments & { isWaiting?: boolean };
 
 function Remark({ children }: { children: string }): ReactNode {
+  const styles = useStyles();
   return (
     <AppText color="softInk" style={styles.remark}>
       {children}
@@ -34,6 +38,7 @@ function Remark({ children }: { children: string }): ReactNode {
 }
 
 function WhatFollows({ shown, newest, all, showAll, isWaiting }: CommentsEndProps): ReactNode {
+  const styles = useStyles();
   const isOffline = useIsOffline();
   const { data, error, isFetching, refetch } = all ?? newest;
   const total = newest.data?.total ?? 0;
@@ -60,6 +65,7 @@ function WhatFollows({ shown, newest, all, showAll, isWaiting }: CommentsEndProp
 }
 
 export function CommentsEnd(props: CommentsEndProps): ReactNode {
+  const styles = useStyles();
   return (
     <CommentsSlice style={styles.bottom}>
       <WhatFollows {...props} />
@@ -67,7 +73,7 @@ export function CommentsEnd(props: CommentsEndProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   slice: {
     marginHorizontal: space.md,
     paddingHorizontal: space.md,
@@ -92,4 +98,4 @@ const styles = StyleSheet.create({
   },
   remark: { paddingBottom: 2 },
   showAll: { alignSelf: "flex-start", marginLeft: 28, marginVertical: -space.xs },
-});
+}));

@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactElement, type ReactNode } from "react";
-import { Dimensions, ScrollView, StyleSheet, View } from "react-native";
-import { colors, space } from "@/lib/theme/tokens";
+import { Dimensions, ScrollView, View } from "react-native";
+import { themedStyles } from "@/lib/theme/theme";
+import { space } from "@/lib/theme/tokens";
 import { Pill } from "../ui/Pill";
 import { Touchable } from "../ui/Touchable";
 
@@ -13,6 +14,7 @@ interface CoverPagerProps {
 
 /** Pages that turn by a swipe, or by a tap on their counter. */
 export function CoverPager({ pages, height, coveredBottom }: CoverPagerProps): ReactNode {
+  const styles = useStyles();
   const scroller = useRef<ScrollView>(null);
   const [width, setWidth] = useState(() => Dimensions.get("window").width);
   const [page, setPage] = useState(0);
@@ -49,7 +51,7 @@ export function CoverPager({ pages, height, coveredBottom }: CoverPagerProps): R
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   cover: { backgroundColor: colors.hairline },
   counter: { position: "absolute", right: space.md, justifyContent: "center" },
-});
+}));

@@ -2,7 +2,8 @@ import { Image, type ImageProps } from "expo-image";
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import type { Spot } from "@/core/api/spots";
-import { colors, radii } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { radii } from "@/lib/theme/tokens";
 import { SpotPhoto } from "../spots/SpotPhoto";
 import { Icon } from "../ui/Icon";
 import { Sheet } from "../ui/Sheet";
@@ -17,6 +18,7 @@ interface CoverPhotoProps {
 
 /** A photo cropped to fill its parent, which a tap shows whole. */
 export function CoverPhoto({ spot, photo: { id, uri }, label }: CoverPhotoProps): ReactNode {
+  const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
   const draw = (look: Pick<ImageProps, "style" | "contentFit">): ReactNode =>
     uri ? (
@@ -41,7 +43,7 @@ export function CoverPhoto({ spot, photo: { id, uri }, label }: CoverPhotoProps)
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   frame: { flex: 1, alignItems: "center", justifyContent: "center" },
   whole: { aspectRatio: 3 / 4, borderRadius: radii.card, backgroundColor: colors.night },
-});
+}));

@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { OWN_SPOT_MESSAGE } from "@/core/api/ratings";
 import type { Spot } from "@/core/api/spots";
 import { countOf } from "@/core/text";
 import { useRateSpot } from "@/hooks/spotDetail/use-rate-spot";
 import { useUser } from "@/hooks/use-user";
-import { colors, space } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { space } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import { Icon } from "../ui/Icon";
 import { Row } from "../ui/Row";
@@ -14,6 +15,7 @@ import { Touchable } from "../ui/Touchable";
 const STARS = [1, 2, 3, 4, 5];
 
 export function RatingControl({ spot }: { spot: Spot }): ReactNode {
+  const styles = useStyles();
   const { myStars, isWaiting, rate } = useRateSpot(spot);
   const isAuthor = useUser()?.id === spot.authorId;
   return (
@@ -51,10 +53,10 @@ export function RatingControl({ spot }: { spot: Spot }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   control: { paddingTop: 4, borderTopWidth: 1, borderTopColor: colors.hairline },
   label: { paddingVertical: 4 },
   stars: { marginHorizontal: -8 },
   star: { alignItems: "center", justifyContent: "center" },
   note: { paddingBottom: space.xs },
-});
+}));

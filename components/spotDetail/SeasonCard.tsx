@@ -1,15 +1,17 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import type { Spot } from "@/core/api/spots";
 import { formatSeason, monthName, MONTHS } from "@/core/seasons";
 import { currentMonth } from "@/lib/format/dates";
-import { colors, radii } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { radii } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
 import { Field } from "../ui/Field";
 import { RatingControl } from "./RatingControl";
 
 function MonthCell({ month, isRipe }: { month: number; isRipe: boolean }): ReactNode {
+  const styles = useStyles();
   return (
     <View style={styles.month}>
       <View style={[styles.cell, isRipe && styles.ripe]}>
@@ -23,6 +25,7 @@ function MonthCell({ month, isRipe }: { month: number; isRipe: boolean }): React
 }
 
 export function SeasonCard({ spot }: { spot: Spot }): ReactNode {
+  const styles = useStyles();
   const isUsual = spot.seasonIsUsual && spot.seasonMonths.length > 0;
   return (
     <Card style={styles.card}>
@@ -43,7 +46,7 @@ export function SeasonCard({ spot }: { spot: Spot }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   card: { gap: 8, paddingTop: 12, paddingBottom: 4 },
   months: { flexDirection: "row", gap: 4 },
   month: { flex: 1, gap: 4 },
@@ -62,4 +65,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.ink,
   },
-});
+}));

@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { snackLabel, spotTitle, YIELD_LABELS } from "@/core/snacks";
 import type { ShownSpot } from "@/lib/offline/shownSpots";
-import { colors, radii, shadows, space, TOUCH_SIZE } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { radii, shadows, space, TOUCH_SIZE } from "@/lib/theme/tokens";
 import { ForagerName } from "../foragers/ForagerName";
 import { GlyphTile } from "../spots/GlyphTile";
 import { SpotPills } from "../spots/SpotPills";
@@ -19,6 +20,7 @@ const LONG_TITLE_LENGTH = 14;
 const NARROW_WIDTH = 360;
 
 export function SpotCard({ spot }: { spot: ShownSpot }): ReactNode {
+  const styles = useStyles();
   const title = spotTitle(spot);
   const type = snackLabel(spot.snackType);
   const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
@@ -69,7 +71,7 @@ export function SpotCard({ spot }: { spot: ShownSpot }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   card: { gap: 8, paddingTop: 12, paddingBottom: space.xs, boxShadow: shadows.soft },
   heading: { alignItems: "flex-start" },
   tile: {
@@ -89,4 +91,4 @@ const styles = StyleSheet.create({
   },
   source: { flex: 1, minWidth: 120 },
   credit: { paddingVertical: space.xs },
-});
+}));

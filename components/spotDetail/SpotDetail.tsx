@@ -1,10 +1,10 @@
 import { useRef, useState, type ReactNode } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { FlatList } from "react-native";
 import type { SpotComment } from "@/core/api/comments";
 import { useComments } from "@/hooks/spotDetail/use-comments";
 import { useIsPastFirstFrame } from "@/hooks/use-first-frame";
 import type { ShownSpot } from "@/lib/offline/shownSpots";
-import { colors } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
 import { KeyboardRoom } from "../ui/KeyboardRoom";
 import { CommentField } from "./CommentField";
 import { CommentRow } from "./CommentRow";
@@ -16,6 +16,7 @@ import { SpotTopBar } from "./SpotTopBar";
 const COVER_CLEARANCE = 40;
 
 export function SpotDetail({ spot }: { spot: ShownSpot }): ReactNode {
+  const styles = useStyles();
   const comments = useComments(spot);
   const isWhole = useIsPastFirstFrame();
   const [isScrolled, setIsScrolled] = useState(false);
@@ -59,4 +60,4 @@ export function SpotDetail({ spot }: { spot: ShownSpot }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ screen: { backgroundColor: colors.page } });
+const useStyles = themedStyles((colors) => ({ screen: { backgroundColor: colors.page } }));

@@ -1,12 +1,13 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { spotTitle } from "@/core/snacks";
 import { goBack } from "@/lib/navigation";
 import type { ShownSpot } from "@/lib/offline/shownSpots";
 import { shareText } from "@/lib/sharing/shareText";
 import { spotMessage } from "@/lib/sharing/spotMessage";
-import { colors, shadows, space } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { shadows, space } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import { IconButton } from "../ui/IconButton";
 import { Row } from "../ui/Row";
@@ -14,6 +15,7 @@ import { SpotMenu } from "./SpotMenu";
 
 /** Buttons that float over the cover, and turn into a solid bar once the page scrolls under them. */
 export function SpotTopBar({ spot, isSolid }: { spot: ShownSpot; isSolid: boolean }): ReactNode {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const look = isSolid ? "bare" : "floating";
   const message = spotMessage(spot);
@@ -47,7 +49,7 @@ export function SpotTopBar({ spot, isSolid }: { spot: ShownSpot; isSolid: boolea
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   bar: {
     position: "absolute",
     top: 0,
@@ -60,4 +62,4 @@ const styles = StyleSheet.create({
   },
   solid: { backgroundColor: colors.surface, boxShadow: shadows.soft, pointerEvents: "auto" },
   title: { flex: 1 },
-});
+}));

@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from "react";
 import { useWatch, type UseFormReturn } from "react-hook-form";
-import { Keyboard, StyleSheet } from "react-native";
+import { Keyboard } from "react-native";
 import { MAX_PHOTOS } from "@/core/api/photos";
 import type { PhotoPicking } from "@/hooks/spotForm/use-photo-picking";
 import type { SpotDraft } from "@/lib/spotForm/spotDraft";
-import { colors, radii, space } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { radii, space } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import { Field } from "../ui/Field";
 import { Icon } from "../ui/Icon";
@@ -20,6 +21,7 @@ interface PhotoPickerProps {
 }
 
 export function PhotoPicker({ form, picking }: PhotoPickerProps): ReactNode {
+  const styles = useStyles();
   const [spotId, photos] = useWatch({ control: form.control, name: ["id", "photos"] });
   const [isChoosingSource, setIsChoosingSource] = useState(false);
   const chooseSource = (): void => {
@@ -68,7 +70,7 @@ export function PhotoPicker({ form, picking }: PhotoPickerProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   slot: {
     minWidth: PHOTO_TILE_SIZE,
     minHeight: PHOTO_TILE_SIZE,
@@ -79,4 +81,4 @@ const styles = StyleSheet.create({
     borderStyle: "dashed",
     borderColor: colors.fieldEdge,
   },
-});
+}));

@@ -1,9 +1,10 @@
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useQueuedPhotos } from "@/hooks/spots/use-queued-photos";
 import type { DraftPhoto } from "@/lib/spotForm/spotDraft";
-import { colors, radii } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { radii } from "@/lib/theme/tokens";
 import { SpotPhoto } from "../spots/SpotPhoto";
 import { Icon } from "../ui/Icon";
 import { Touchable } from "../ui/Touchable";
@@ -19,6 +20,7 @@ interface PhotoTileProps {
 
 /** A photo that was just picked, waits in the outbox or is on the server. */
 export function PhotoTile({ spotId, photo, number, onRemove }: PhotoTileProps): ReactNode {
+  const styles = useStyles();
   const queued = useQueuedPhotos(spotId).find(({ id }) => id === photo.id);
   const local = photo.uri ? photo : queued;
   const label = `Photo ${number}`;
@@ -48,7 +50,7 @@ export function PhotoTile({ spotId, photo, number, onRemove }: PhotoTileProps): 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   picture: {
     width: PHOTO_TILE_SIZE,
     height: PHOTO_TILE_SIZE,
@@ -64,4 +66,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.night,
   },
-});
+}));

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { Platform, View } from "react-native";
 import { goBack } from "@/lib/navigation";
-import { colors, radii, shadows, space } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { radii, shadows, space } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import { Icon } from "../ui/Icon";
 import { IconButton } from "../ui/IconButton";
@@ -32,6 +33,7 @@ export function PinControls({
   onLocate,
   onStep,
 }: PinControlsProps): ReactNode {
+  const styles = useStyles();
   const [showsArrows, setShowsArrows] = useState(false);
   const close = (
     <Touchable aria-label={`Close ${title}`} onPress={goBack} style={styles.close}>
@@ -80,7 +82,7 @@ export function PinControls({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   line: { pointerEvents: "box-none" },
   close: {
     minHeight: 46,
@@ -101,4 +103,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.night,
   },
-});
+}));

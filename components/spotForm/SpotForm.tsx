@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import type { DefaultValues } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useNeedsConnection } from "@/hooks/outbox/use-outbox";
 import { usePhotoPicking } from "@/hooks/spotForm/use-photo-picking";
@@ -8,7 +8,8 @@ import type { PinSource } from "@/hooks/spotForm/use-pin-origin";
 import { useSpotForm } from "@/hooks/spotForm/use-spot-form";
 import { useErrorScroll } from "@/hooks/use-error-scroll";
 import type { SpotDraft } from "@/lib/spotForm/spotDraft";
-import { colors, radii, space } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { radii, space } from "@/lib/theme/tokens";
 import { SaveNotice } from "../outbox/SaveNotice";
 import { Button } from "../ui/Button";
 import { Footer } from "../ui/Footer";
@@ -34,6 +35,7 @@ export function SpotForm({
   before,
   origin = { source: "press" },
 }: SpotFormProps): ReactNode {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { form, isSaving, duplicate, checkAndSave, saveAnyway, dismissDuplicate } = useSpotForm(
     start,
@@ -92,7 +94,7 @@ export function SpotForm({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   screen: { backgroundColor: colors.surface },
   panel: {
     flex: 1,
@@ -102,4 +104,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   fields: { gap: space.md, padding: space.md, paddingTop: 18 },
-});
+}));

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import type { SnackType } from "@/core/snacks";
-import { colors, radii } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { radii } from "@/lib/theme/tokens";
 import { Icon, type IconName } from "../ui/Icon";
 import { GlyphTile } from "./GlyphTile";
 import { SnackGlyph } from "./SnackGlyph";
@@ -13,6 +14,7 @@ interface GlyphMosaicProps {
 
 /** The picture of a set of spots: up to four of its snack types on one tile. */
 export function GlyphMosaic({ snackTypes, emptyIcon }: GlyphMosaicProps): ReactNode {
+  const styles = useStyles();
   const shown = [...new Set(snackTypes)].slice(0, 4);
   if (shown.length === 1) return <GlyphTile snackType={shown[0]} />;
   return (
@@ -25,7 +27,7 @@ export function GlyphMosaic({ snackTypes, emptyIcon }: GlyphMosaicProps): ReactN
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   tile: {
     width: 56,
     height: 56,
@@ -37,4 +39,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.floating,
     backgroundColor: colors.page,
   },
-});
+}));

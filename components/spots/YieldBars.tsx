@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { YIELDS, type Yield } from "@/core/snacks";
-import { colors, type ColorName } from "@/lib/theme/tokens";
+import { useColors } from "@/lib/theme/theme";
+import { type ColorName } from "@/lib/theme/tokens";
 
 export function YieldBars({
   size,
@@ -10,6 +11,7 @@ export function YieldBars({
   size: Yield;
   color?: ColorName;
 }): ReactNode {
+  const colors = useColors();
   return (
     <View style={styles.bars}>
       {YIELDS.map((step, index) => (

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
-import { colors, textStyles, type ColorName, type TextVariant } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { textStyles, type ColorName, type TextVariant } from "@/lib/theme/tokens";
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -13,6 +14,7 @@ export function AppText({
   style,
   ...props
 }: AppTextProps): ReactNode {
+  const inks = useInks();
   return <Text style={[styles.text, styles[variant], inks[color], style]} {...props} />;
 }
 
@@ -22,6 +24,6 @@ const styles = StyleSheet.create({
   ...textStyles,
 });
 
-const inks = StyleSheet.create(
+const useInks = themedStyles((colors) =>
   Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
 );

@@ -1,9 +1,10 @@
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { colors, radii, shadows, space } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { radii, shadows, space } from "@/lib/theme/tokens";
 import { Card } from "./Card";
 
 const OVERLAP = 48;
@@ -17,6 +18,7 @@ interface BandProps {
 
 /** A screen's top: a band that runs under the status bar, with a card over its lower edge. */
 export function Band({ heading, children }: BandProps): ReactNode {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <View>
@@ -27,7 +29,7 @@ export function Band({ heading, children }: BandProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   band: {
     gap: space.xs,
     paddingHorizontal: space.md,
@@ -43,4 +45,4 @@ const styles = StyleSheet.create({
     padding: 20,
     boxShadow: shadows.soft,
   },
-});
+}));

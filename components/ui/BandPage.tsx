@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { use, type PropsWithChildren, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { goBack } from "@/lib/navigation";
-import { colors, space, TOUCH_SIZE, type ColorName } from "@/lib/theme/tokens";
+import { themedStyles, useColors } from "@/lib/theme/theme";
+import { space, TOUCH_SIZE, type ColorName } from "@/lib/theme/tokens";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 import { Row } from "./Row";
@@ -17,6 +18,8 @@ export function BandPage({
   statusBarColor = "action",
   children,
 }: PropsWithChildren<{ statusBarColor?: ColorName }>): ReactNode {
+  const colors = useColors();
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.page, { paddingBottom: useIsTab() ? 0 : insets.bottom }]}>
@@ -30,6 +33,7 @@ export function BandPage({
 
 /** A band's heading: a way back, the title and at most one button. */
 export function BandTitle({ title, action }: { title: string; action?: ReactNode }): ReactNode {
+  const styles = useStyles();
   return (
     <Row style={styles.heading}>
       {!useIsTab() && (
@@ -55,10 +59,10 @@ export function BandTitle({ title, action }: { title: string; action?: ReactNode
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   statusBar: { position: "absolute", width: "100%" },
   heading: { minHeight: TOUCH_SIZE },
   back: { marginLeft: -space.sm },
   title: { flex: 1 },
-});
+}));

@@ -3,7 +3,8 @@ import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useRef, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Easing, type SharedValue } from "react-native-reanimated";
-import { colors, MOTION_MS, radii, shadows } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { MOTION_MS, radii, shadows } from "@/lib/theme/tokens";
 
 export const PANEL_HANDLE_HEIGHT = 14;
 
@@ -72,6 +73,7 @@ function PlacedPanel({
 }
 
 function Handle(): ReactNode {
+  const styles = useStyles();
   return (
     <View style={styles.handle}>
       <View style={styles.grip} />
@@ -80,10 +82,11 @@ function Handle(): ReactNode {
 }
 
 function Background(): ReactNode {
+  const styles = useStyles();
   return <View style={[StyleSheet.absoluteFill, styles.background]} />;
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   handle: { height: PANEL_HANDLE_HEIGHT, alignItems: "center", justifyContent: "flex-end" },
   grip: { width: 40, height: 4, borderRadius: radii.pill, backgroundColor: colors.muted },
   background: {
@@ -93,4 +96,4 @@ const styles = StyleSheet.create({
     boxShadow: shadows.raised,
     pointerEvents: "none",
   },
-});
+}));

@@ -1,17 +1,18 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
-import { colors, radii, space, type ColorName } from "@/lib/theme/tokens";
+import { useColors } from "@/lib/theme/theme";
+import { radii, space, type ColorName } from "@/lib/theme/tokens";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { Touchable, type TouchableProps } from "./Touchable";
 
 const TONES = {
-  filled: { fill: colors.action, ink: "surface" },
-  tinted: { fill: colors.actionTint, ink: "action" },
-  plain: { fill: "transparent", ink: "action" },
-  danger: { fill: colors.errorTint, ink: "error" },
-} satisfies Record<string, { fill: string; ink: ColorName }>;
+  filled: { fill: "action", ink: "surface" },
+  tinted: { fill: "actionTint", ink: "action" },
+  plain: { fill: null, ink: "action" },
+  danger: { fill: "errorTint", ink: "error" },
+} satisfies Record<string, { fill: ColorName | null; ink: ColorName }>;
 
 interface ButtonProps extends Omit<TouchableProps, "children" | "onPress"> {
   label: string;
@@ -33,13 +34,19 @@ export function Button({
   style,
   ...props
 }: ButtonProps): ReactNode {
+  const colors = useColors();
   const { fill, ink } = TONES[tone];
   return (
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
       onPress={() => isBusy || onPress()}
-      style={[styles.button, !isCompact && styles.tall, { backgroundColor: fill }, style]}
+      style={[
+        styles.button,
+        !isCompact && styles.tall,
+        fill && { backgroundColor: colors[fill] },
+        style,
+      ]}
       {...props}
     >
       {isBusy ? (

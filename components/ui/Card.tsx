@@ -1,12 +1,14 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View, type ViewProps } from "react-native";
-import { colors, radii, space } from "@/lib/theme/tokens";
+import { View, type ViewProps } from "react-native";
+import { themedStyles } from "@/lib/theme/theme";
+import { radii, space } from "@/lib/theme/tokens";
 
 export function Card({ style, ...props }: ViewProps): ReactNode {
+  const styles = useStyles();
   return <View style={[styles.card, style]} {...props} />;
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   card: {
     gap: space.sm,
     padding: space.md,
@@ -15,4 +17,4 @@ const styles = StyleSheet.create({
     borderColor: colors.hairline,
     backgroundColor: colors.surface,
   },
-});
+}));

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import { colors, fonts, radii, shadows } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { fonts, radii, shadows } from "@/lib/theme/tokens";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Row } from "./Row";
@@ -27,6 +27,7 @@ export function Chip({
   isFloating,
   disabled,
 }: ChipProps): ReactNode {
+  const styles = useStyles();
   return (
     <Touchable
       role={role}
@@ -51,7 +52,7 @@ export function Chip({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   target: { maxWidth: "100%", justifyContent: "center" },
   chip: {
     minHeight: 32,
@@ -64,4 +65,4 @@ const styles = StyleSheet.create({
   floating: { boxShadow: shadows.soft },
   chosen: { borderColor: colors.action, backgroundColor: colors.action },
   label: { flexShrink: 1, fontFamily: fonts.semibold },
-});
+}));

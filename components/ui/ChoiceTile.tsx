@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
-import { colors, radii } from "@/lib/theme/tokens";
+import { View, type StyleProp, type ViewStyle } from "react-native";
+import { themedStyles } from "@/lib/theme/theme";
+import { radii } from "@/lib/theme/tokens";
 import { Touchable } from "./Touchable";
 
 interface ChoiceTileProps {
@@ -24,6 +25,7 @@ export function ChoiceTile({
   style,
   children,
 }: ChoiceTileProps): ReactNode {
+  const styles = useStyles();
   return (
     <Touchable
       role={role}
@@ -37,7 +39,7 @@ export function ChoiceTile({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   target: { padding: TILE_MARGIN },
   tile: {
     flexGrow: 1,
@@ -55,4 +57,4 @@ const styles = StyleSheet.create({
     borderColor: colors.action,
     backgroundColor: colors.actionTint,
   },
-});
+}));

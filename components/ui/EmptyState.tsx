@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { colors, radii, space } from "@/lib/theme/tokens";
+import { View } from "react-native";
+import { themedStyles } from "@/lib/theme/theme";
+import { radii, space } from "@/lib/theme/tokens";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
 import { Icon, type IconName } from "./Icon";
@@ -20,6 +21,7 @@ export function EmptyState({
   action,
   secondAction,
 }: EmptyStateProps): ReactNode {
+  const styles = useStyles();
   return (
     <View style={styles.state}>
       <View style={styles.circle}>
@@ -37,7 +39,7 @@ export function EmptyState({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   state: {
     alignItems: "center",
     gap: space.sm,
@@ -54,4 +56,4 @@ const styles = StyleSheet.create({
   },
   text: { maxWidth: "100%", textAlign: "center" },
   button: { minWidth: 180, maxWidth: "100%" },
-});
+}));

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useIsKeyboardOpen } from "@/hooks/use-is-keyboard-open";
-import { colors, space } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { space } from "@/lib/theme/tokens";
 
 interface FooterProps {
   /** The room for the home bar, which an open keyboard covers. */
@@ -11,11 +12,12 @@ interface FooterProps {
 
 /** Holds a screen's main action at the bottom while the rest scrolls. */
 export function Footer({ bottomInset, children }: FooterProps): ReactNode {
+  const styles = useStyles();
   const paddingBottom = space.sm + (useIsKeyboardOpen() ? 0 : bottomInset);
   return <View style={[styles.footer, { paddingBottom }]}>{children}</View>;
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   footer: {
     gap: space.sm,
     paddingHorizontal: space.md,
@@ -24,4 +26,4 @@ const styles = StyleSheet.create({
     borderTopColor: colors.hairline,
     backgroundColor: colors.surface,
   },
-});
+}));

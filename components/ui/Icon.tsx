@@ -1,6 +1,7 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import type { ReactNode } from "react";
-import { colors, type ColorName } from "@/lib/theme/tokens";
+import { useColors } from "@/lib/theme/theme";
+import { type ColorName } from "@/lib/theme/tokens";
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -12,5 +13,6 @@ interface IconProps {
 
 /** Hidden from screen readers: the control or text beside it carries the meaning. */
 export function Icon({ name, size = 20, color = "ink" }: IconProps): ReactNode {
+  const colors = useColors();
   return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import { colors, radii, shadows, type ColorName } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { radii, shadows, type ColorName } from "@/lib/theme/tokens";
 import { Icon, type IconName } from "./Icon";
 import { Touchable, type TouchableProps } from "./Touchable";
 
@@ -21,6 +21,7 @@ export function IconButton({
   style,
   ...props
 }: IconButtonProps): ReactNode {
+  const styles = useStyles();
   return (
     <Touchable aria-label={label} style={[styles.bare, styles[look], style]} {...props}>
       <Icon name={icon} size={22} color={color ?? (look === "tinted" ? "action" : "ink")} />
@@ -28,7 +29,7 @@ export function IconButton({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   bare: { alignItems: "center", justifyContent: "center" },
   floating: {
     width: 46,
@@ -38,4 +39,4 @@ const styles = StyleSheet.create({
     boxShadow: shadows.soft,
   },
   tinted: { borderRadius: radii.control, backgroundColor: colors.actionTint },
-});
+}));

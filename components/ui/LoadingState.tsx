@@ -1,11 +1,13 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { colors, radii, space } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { radii, space } from "@/lib/theme/tokens";
 import { Card } from "./Card";
 import { Spinner } from "./Spinner";
 
 /** A spinner, over as many skeleton cards as asked for. */
 export function LoadingState({ skeletons = 0 }: { skeletons?: number }): ReactNode {
+  const styles = useStyles();
   return (
     <View style={styles.state}>
       {Array.from({ length: skeletons }, (_, index) => (
@@ -22,7 +24,7 @@ export function LoadingState({ skeletons = 0 }: { skeletons?: number }): ReactNo
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   state: { minHeight: 96, gap: space.sm },
   card: { flexDirection: "row", alignItems: "center", padding: space.sm },
   bone: { borderRadius: radii.control, backgroundColor: colors.page },
@@ -30,4 +32,4 @@ const styles = StyleSheet.create({
   lines: { flex: 1, gap: 8 },
   title: { width: "45%", height: 14 },
   line: { width: "80%", height: 12 },
-});
+}));

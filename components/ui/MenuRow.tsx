@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { colors, radii } from "@/lib/theme/tokens";
+import { View } from "react-native";
+import { themedStyles } from "@/lib/theme/theme";
+import { radii } from "@/lib/theme/tokens";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
@@ -26,6 +27,7 @@ export function MenuRow({
   isDestructive,
   disabled,
 }: MenuRowProps): ReactNode {
+  const styles = useStyles();
   const content = (
     <>
       <View style={[styles.icon, isDestructive && styles.destructiveIcon]}>
@@ -56,7 +58,7 @@ export function MenuRow({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   row: { flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: 6 },
   icon: {
     width: 38,
@@ -68,4 +70,4 @@ const styles = StyleSheet.create({
   },
   destructiveIcon: { backgroundColor: colors.errorTint },
   text: { flex: 1 },
-});
+}));

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
-import { colors, radii, space } from "@/lib/theme/tokens";
+import { useColors } from "@/lib/theme/theme";
+import { radii, space } from "@/lib/theme/tokens";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { TONES, type Tone } from "./Pill";
@@ -25,6 +26,7 @@ export function Notice({
   action,
   style,
 }: NoticeProps): ReactNode {
+  const colors = useColors();
   const { fill, ink } = TONES[tone];
   return (
     <Row

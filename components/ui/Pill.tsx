@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { colors, radii, type ColorName } from "@/lib/theme/tokens";
+import { useColors } from "@/lib/theme/theme";
+import { radii, type ColorName } from "@/lib/theme/tokens";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { Row } from "./Row";
@@ -25,6 +26,7 @@ interface PillProps {
 }
 
 export function Pill({ label, tone = "action", icon }: PillProps): ReactNode {
+  const colors = useColors();
   const { fill, ink } = TONES[tone];
   return (
     <Row gap={4} style={[styles.pill, { backgroundColor: colors[fill] }]}>

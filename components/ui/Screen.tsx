@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { use, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { goBack } from "@/lib/navigation";
-import { colors, space } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { space } from "@/lib/theme/tokens";
 import { AppText } from "./AppText";
 import { Footer } from "./Footer";
 import { IconButton } from "./IconButton";
@@ -30,6 +31,7 @@ export function Screen({
   footer,
   children,
 }: ScreenProps): ReactNode {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isTab ? 0 : insets.bottom;
@@ -63,7 +65,7 @@ export function Screen({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   screen: { backgroundColor: colors.page },
   header: { minHeight: 64, paddingHorizontal: space.md, paddingVertical: space.sm },
   back: { marginLeft: -space.sm },
@@ -71,4 +73,4 @@ const styles = StyleSheet.create({
   banner: { marginHorizontal: space.md, marginBottom: space.xs },
   body: { flex: 1 },
   content: { gap: space.md, padding: space.md, paddingTop: space.xs },
-});
+}));

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { colors, radii, type ColorName } from "@/lib/theme/tokens";
+import { View } from "react-native";
+import { themedStyles } from "@/lib/theme/theme";
+import { radii, type ColorName } from "@/lib/theme/tokens";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { Row } from "./Row";
@@ -28,6 +29,7 @@ export function SegmentedControl<Value>({
   onChange,
   disabled,
 }: SegmentedControlProps<Value>): ReactNode {
+  const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {segments.map(({ icon, ...segment }) => {
@@ -56,7 +58,7 @@ export function SegmentedControl<Value>({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   track: {
     flexDirection: "row",
     flexWrap: "wrap",
@@ -73,4 +75,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.control - 3,
   },
   chosen: { backgroundColor: colors.action },
-});
+}));

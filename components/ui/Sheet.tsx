@@ -1,10 +1,11 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Modal, Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useKeyboardHeight } from "@/hooks/use-is-keyboard-open";
-import { colors, radii, space } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { radii, space } from "@/lib/theme/tokens";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 import { FieldScroll } from "./KeyboardRoom";
@@ -27,6 +28,7 @@ export function Sheet({ isOpen, ...sheet }: SheetProps): ReactNode {
 }
 
 function OpenSheet({ title, onClose, children, footer }: Omit<SheetProps, "isOpen">): ReactNode {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const paddingBottom = Math.max(insets.bottom, useKeyboardHeight());
   // On iOS, Paper's modal gives its content no height to flex within.
@@ -55,7 +57,7 @@ function OpenSheet({ title, onClose, children, footer }: Omit<SheetProps, "isOpe
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   modal: { marginTop: 0, marginBottom: 0, justifyContent: "flex-end" },
   sheet: {
     borderTopLeftRadius: radii.panel,
@@ -65,4 +67,4 @@ const styles = StyleSheet.create({
   header: { paddingTop: space.sm, paddingLeft: space.md, paddingRight: space.xs },
   title: { flex: 1 },
   content: { gap: space.md, padding: space.md, paddingTop: space.xs },
-});
+}));

@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from "react";
-import { StyleSheet, TextInput, type TextInputProps } from "react-native";
-import { colors, radii, textStyles } from "@/lib/theme/tokens";
+import { TextInput, type TextInputProps } from "react-native";
+import { themedStyles, useColors } from "@/lib/theme/theme";
+import { radii, textStyles } from "@/lib/theme/tokens";
 
 export interface TextBoxProps extends TextInputProps {
   "aria-label": string;
@@ -9,6 +10,8 @@ export interface TextBoxProps extends TextInputProps {
 }
 
 export function TextBox({ isInvalid, style, onFocus, onBlur, ...props }: TextBoxProps): ReactNode {
+  const colors = useColors();
+  const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <TextInput
@@ -34,7 +37,7 @@ export function TextBox({ isInvalid, style, onFocus, onBlur, ...props }: TextBox
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   box: {
     ...textStyles.input,
     minHeight: 52,
@@ -54,4 +57,4 @@ const styles = StyleSheet.create({
     outlineWidth: 1,
   },
   invalid: { borderColor: colors.error, outlineColor: colors.error },
-});
+}));

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { colors, radii } from "@/lib/theme/tokens";
+import { View } from "react-native";
+import { themedStyles } from "@/lib/theme/theme";
+import { radii } from "@/lib/theme/tokens";
 import { Touchable } from "./Touchable";
 
 interface ToggleProps {
@@ -12,6 +13,7 @@ interface ToggleProps {
 
 /** A switch with a thumb-sized target, which the platforms' own lack. */
 export function Toggle({ label, isOn, onChange, disabled }: ToggleProps): ReactNode {
+  const styles = useStyles();
   return (
     <Touchable
       role="switch"
@@ -28,9 +30,9 @@ export function Toggle({ label, isOn, onChange, disabled }: ToggleProps): ReactN
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   target: { justifyContent: "center" },
   track: { width: 50, padding: 3, borderRadius: radii.pill, backgroundColor: colors.fieldEdge },
   on: { alignItems: "flex-end", backgroundColor: colors.action },
   thumb: { width: 24, height: 24, borderRadius: radii.pill, backgroundColor: colors.surface },
-});
+}));

@@ -3,7 +3,8 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { ZONE_RADIUS_M } from "@/core/api/zones";
 import { useDistanceFormat } from "@/hooks/use-distance-format";
-import { colors, TOUCH_SIZE } from "@/lib/theme/tokens";
+import { useColors } from "@/lib/theme/theme";
+import { TOUCH_SIZE } from "@/lib/theme/tokens";
 import { Field } from "../ui/Field";
 import { IconButton } from "../ui/IconButton";
 import { Row } from "../ui/Row";
@@ -17,6 +18,7 @@ export function RadiusSlider({
   radiusM: number;
   onChange: (radiusM: number) => void;
 }): ReactNode {
+  const colors = useColors();
   const radius = useDistanceFormat()(radiusM);
   const { min, max } = ZONE_RADIUS_M;
   return (

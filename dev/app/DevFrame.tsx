@@ -1,14 +1,15 @@
 import { usePathname } from "expo-router";
 import type { PropsWithChildren, ReactNode } from "react";
-import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Row";
-import { colors, space } from "@/lib/theme/tokens";
+import { themedStyles } from "@/lib/theme/theme";
+import { space } from "@/lib/theme/tokens";
 import { DEV_TOOLS } from "./devTools";
 
 function DevBar(): ReactNode {
+  const styles = useStyles();
   const tools = DEV_TOOLS[usePathname()];
   const insets = useSafeAreaInsets();
   if (!tools) return null;
@@ -41,8 +42,8 @@ export function DevFrame({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   bar: { paddingLeft: space.md, backgroundColor: colors.cautionTint },
   title: { flexGrow: 1 },
   button: { paddingHorizontal: 8 },
-});
+}));

@@ -1,6 +1,6 @@
 import type { SnackType } from "@/core/snacks";
 
-export const colors = {
+export const lightColors = {
   page: "#F7F5F0",
   surface: "#FFFFFF",
   hairline: "#E8E2D8",
@@ -24,9 +24,10 @@ export const colors = {
   error: "#B91C1C",
   errorTint: "#FDECEC",
   location: "#2563EB",
-} as const;
+};
 
-export type ColorName = keyof typeof colors;
+export type Colors = typeof lightColors;
+export type ColorName = keyof Colors;
 
 /** For glyphs and rings, never for text. */
 export const snackColors: Record<SnackType, string> = {

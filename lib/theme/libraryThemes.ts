@@ -1,6 +1,7 @@
 import { DefaultTheme, type Theme } from "@react-navigation/native";
 import { configureFonts, MD3LightTheme, type MD3Theme } from "react-native-paper";
-import { colors, fonts } from "./tokens";
+import { lightColors as colors } from "./colors";
+import { fonts } from "./tokens";
 
 export const paperTheme: MD3Theme = {
   ...MD3LightTheme,

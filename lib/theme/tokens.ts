@@ -1,6 +1,6 @@
 import type { TextStyle } from "react-native";
 
-export { colors, snackColors, tintOf, type ColorName } from "./colors";
+export { snackColors, tintOf, type ColorName, type Colors } from "./colors";
 
 export const radii = {
   control: 12,

@@ -2,7 +2,8 @@ import { Fragment, type ReactNode } from "react";
 import { PixelRatio, Platform } from "react-native";
 import { Circle, Polyline } from "react-native-maps";
 import { toCoordinate } from "@/lib/map/mapRegion";
-import { colors, tintOf } from "@/lib/theme/tokens";
+import { useColors } from "@/lib/theme/theme";
+import { tintOf } from "@/lib/theme/tokens";
 import type { MapContent } from "../mapProps";
 import { DASHES, LINE_WIDTHS, outlineOf } from "../mapShapes";
 import { UNSORTED } from "./InArrivalOrder";
@@ -24,6 +25,7 @@ export function shapeKindsOf({ circles = [], lines = [] }: Shapes): string {
 }
 
 export function NativeShapes({ circles = [], lines = [] }: Shapes): ReactNode {
+  const colors = useColors();
   const courses = (isDashed: boolean) =>
     lines
       .filter((line) => Boolean(line.isDashed) === isDashed && line.points.length > 1)

@@ -10,7 +10,8 @@ import {
   MARKER_SIZES,
   spotMarkerName,
 } from "@/lib/map/markers";
-import { colors, snackColors } from "@/lib/theme/tokens";
+import { useColors } from "@/lib/theme/theme";
+import { snackColors } from "@/lib/theme/tokens";
 import { SnackGlyph } from "../../spots/SnackGlyph";
 import { Icon } from "../../ui/Icon";
 import type { MapContent } from "../mapProps";
@@ -38,6 +39,7 @@ function Target({ name, onPress, children }: TargetProps): ReactNode {
 }
 
 const SpotMarker = memo(function SpotMarker({ onPress, ...spot }: SpotMarkerProps): ReactNode {
+  const colors = useColors();
   const { id, lat, lng, snackType, isWaiting, stopNumber } = spot;
   const badge = badgeOf(spot);
   return (

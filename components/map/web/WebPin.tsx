@@ -1,6 +1,7 @@
 import { use, type KeyboardEvent, type ReactNode } from "react";
 import { MARKER_SIZES, PIN_SHAPE } from "@/lib/map/markers";
-import { colors, snackColors } from "@/lib/theme/tokens";
+import { useColors } from "@/lib/theme/theme";
+import { snackColors } from "@/lib/theme/tokens";
 import { SnackGlyph } from "../../spots/SnackGlyph";
 import type { MapContent, MapPin } from "../mapProps";
 import { MARKER_LEVELS } from "../mapShapes";
@@ -21,6 +22,7 @@ interface WebPinProps {
 }
 
 export function WebPin({ pin: { lat, lng, snackType }, onMove }: WebPinProps): ReactNode {
+  const colors = useColors();
   const map = use(HostMap);
   const { width, height, face, glyph, outline } = PIN_SHAPE;
 

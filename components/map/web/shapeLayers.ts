@@ -1,5 +1,5 @@
 import type { ExpressionSpecification, LayerSpecification } from "maplibre-gl";
-import { colors } from "@/lib/theme/tokens";
+import { lightColors } from "@/lib/theme/colors";
 import { DASHES, LINE_WIDTHS } from "../mapShapes";
 
 export const SHAPE_SOURCE = "shapes";
@@ -37,7 +37,7 @@ export const SHAPE_LAYERS: LayerSpecification[] = [
   },
   stroke("circle", OWN_COLOR, LINE_WIDTHS.circle),
   stroke("dashed circle", OWN_COLOR, LINE_WIDTHS.circle, DASHES.circle),
-  stroke("line", colors.surface, LINE_WIDTHS.casing),
-  stroke("line", colors.action, LINE_WIDTHS.solid),
-  stroke("dashed line", colors.action, LINE_WIDTHS.dashed, DASHES.line),
+  stroke("line", lightColors.surface, LINE_WIDTHS.casing),
+  stroke("line", lightColors.action, LINE_WIDTHS.solid),
+  stroke("dashed line", lightColors.action, LINE_WIDTHS.dashed, DASHES.line),
 ];

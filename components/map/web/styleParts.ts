@@ -4,7 +4,8 @@ import type {
   LineLayerSpecification,
   SymbolLayerSpecification,
 } from "maplibre-gl";
-import { colors, fonts } from "@/lib/theme/tokens";
+import { lightColors } from "@/lib/theme/colors";
+import { fonts } from "@/lib/theme/tokens";
 
 export const TILE_SOURCE = "tiles";
 
@@ -73,6 +74,10 @@ export function label(
       "text-padding": 10,
       ...layout,
     },
-    paint: { "text-color": color, "text-halo-color": `${colors.surface}B3`, "text-halo-width": 1 },
+    paint: {
+      "text-color": color,
+      "text-halo-color": `${lightColors.surface}B3`,
+      "text-halo-width": 1,
+    },
   };
 }

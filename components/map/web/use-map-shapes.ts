@@ -2,7 +2,7 @@ import type { Feature, Position } from "geojson";
 import type { GeoJSONSource, Map as MapLibre } from "maplibre-gl";
 import { useEffect } from "react";
 import type { LatLng } from "@/core/geo";
-import { colors } from "@/lib/theme/tokens";
+import { useColors } from "@/lib/theme/theme";
 import type { MapCircle, MapContent, MapLine } from "../mapProps";
 import { outlineOf } from "../mapShapes";
 import { SHAPE_SOURCE } from "./shapeLayers";
@@ -12,13 +12,13 @@ function toPositions(points: readonly LatLng[]): Position[] {
   return points.map(({ lat, lng }) => [lng - 360 * Math.round((lng - points[0].lng) / 360), lat]);
 }
 
-function circleFeature(circle: MapCircle): Feature {
+function circleFeature(circle: MapCircle, usualColor: string): Feature {
   return {
     type: "Feature",
     geometry: { type: "Polygon", coordinates: [toPositions(outlineOf(circle))] },
     properties: {
       shape: circle.isDashed ? "dashed circle" : "circle",
-      color: circle.color ?? colors.action,
+      color: circle.color ?? usualColor,
     },
   };
 }
@@ -32,14 +32,18 @@ function lineFeature({ points, isDashed }: MapLine): Feature {
 }
 
 export function useMapShapes(map: MapLibre | null, { circles, lines }: MapContent): void {
+  const { action } = useColors();
   useEffect(() => {
     if (!map) return;
-    const features = [...(circles ?? []).map(circleFeature), ...(lines ?? []).map(lineFeature)];
+    const features = [
+      ...(circles ?? []).map((circle) => circleFeature(circle, action)),
+      ...(lines ?? []).map(lineFeature),
+    ];
     const draw = (): void =>
       void map
         .getSource<GeoJSONSource>(SHAPE_SOURCE)
         ?.setData({ type: "FeatureCollection", features });
     draw();
     return map.on("style.load", draw).unsubscribe;
-  }, [map, circles, lines]);
+  }, [map, circles, lines, action]);
 }
