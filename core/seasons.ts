@@ -50,6 +50,11 @@ export function addMonths(month: number, count: number): number {
   return ((((month - 1 + count) % 12) + 12) % 12) + 1;
 }
 
+/** Both ends included. It may cross the new year. */
+export function monthsFrom(first: number, last: number): number[] {
+  return MONTHS.slice(0, addMonths(last, 1 - first)).map((step) => addMonths(first, step - 1));
+}
+
 /** The season's unbroken runs, by first month. An empty or all-year season has none. */
 function seasonRuns(months: readonly number[]): { first: number; last: number }[] {
   const isRipe = (month: number): boolean => months.includes(month);

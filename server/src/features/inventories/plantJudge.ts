@@ -1,4 +1,4 @@
-import { foldText } from "../../foldText";
+import { foldText } from "@/core/foldText";
 import type { PlantNames } from "./columns/nameReader";
 import { saysGone } from "./columns/standingReader";
 import { formatBotanicalName, parseBotanicalName } from "./plants/botanicalName";

@@ -1,5 +1,5 @@
+import { foldText } from "@/core/foldText";
 import { bboxAround, RADIANS_PER_DEGREE, wrapLng, type LatLng } from "@/core/geo";
-import { foldText } from "../../foldText";
 import { BoxIndex } from "../../routing/packed/BoxIndex";
 import { pointAt, UNITS_PER_DEGREE } from "../../routing/packed/points";
 import { ENTRY_KINDS, KEY_ROLE, type GazetteerData, type GazetteerEntry } from "./gazetteerData";

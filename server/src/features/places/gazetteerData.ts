@@ -1,5 +1,5 @@
+import { foldText } from "@/core/foldText";
 import type { LatLng } from "@/core/geo";
-import { foldText } from "../../foldText";
 import { buildBoxIndex } from "../../routing/packed/BoxIndex";
 import { toUnits, type Points } from "../../routing/packed/points";
 import { packTexts, type PackedTexts } from "./packedTexts";

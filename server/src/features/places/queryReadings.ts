@@ -1,4 +1,4 @@
-import { foldText } from "../../foldText";
+import { foldText } from "@/core/foldText";
 
 /** One way to understand a search: a name, and words that say which town, state or country. */
 export interface Reading {

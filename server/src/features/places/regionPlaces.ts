@@ -1,5 +1,5 @@
+import { foldText } from "@/core/foldText";
 import { distanceM, type LatLng } from "@/core/geo";
-import { foldText } from "../../foldText";
 import type { NamedPlace, Region } from "../../routing/Region";
 import { Gazetteer } from "./Gazetteer";
 import { packGazetteer, type GazetteerEntry, type Surroundings } from "./gazetteerData";

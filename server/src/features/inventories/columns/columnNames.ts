@@ -1,4 +1,4 @@
-import { foldText } from "../../../foldText";
+import { foldText } from "@/core/foldText";
 
 /** What inventories call each kind of column, matched against `columnKey`. */
 const USUAL_NAMES = {

@@ -1,5 +1,5 @@
+import { foldText } from "@/core/foldText";
 import { bboxContains, type LatLng } from "@/core/geo";
-import { foldText } from "../../../foldText";
 import { cellOf, shareOf, type Row } from "../files/table";
 import { columnKey, type ColumnKind, type Header } from "./columnNames";
 import {

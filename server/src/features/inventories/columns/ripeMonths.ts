@@ -1,5 +1,5 @@
-import { addMonths, MONTHS } from "@/core/seasons";
-import { foldText } from "../../../foldText";
+import { foldText } from "@/core/foldText";
+import { MONTHS, monthsFrom } from "@/core/seasons";
 import { firstCellOf, type Row } from "../files/table";
 import type { Header } from "./columnNames";
 
@@ -12,11 +12,6 @@ const MONTH_NAMES = ["en", "de", "de-AT", "fr", "es", "it", "nl", "pt"].flatMap(
 });
 const DAY_AND_MONTH = /^(\d\d?)([./-]) ?(\d\d?)(?!\d)/;
 const YEAR_FIRST_OR_MONTH_ALONE = /^(?:\d{4}[./-]|(?=\d\d?$))(\d\d?)/;
-
-/** Both ends included. It may cross the new year. */
-export function monthsFrom(first: number, last: number): number[] {
-  return MONTHS.slice(0, addMonths(last, 1 - first)).map((step) => addMonths(first, step - 1));
-}
 
 function orderShownBy(dates: string[]): DateOrder | undefined {
   const numeric = dates.map((date) => DAY_AND_MONTH.exec(date)).filter((parts) => !!parts);

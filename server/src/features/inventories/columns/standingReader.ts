@@ -1,4 +1,4 @@
-import { foldText } from "../../../foldText";
+import { foldText } from "@/core/foldText";
 import { cellOf, type Row } from "../files/table";
 import type { Header } from "./columnNames";
 

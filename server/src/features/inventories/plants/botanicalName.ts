@@ -1,4 +1,4 @@
-import { foldText } from "../../../foldText";
+import { foldText } from "@/core/foldText";
 
 /** A name as inventories write it, taken apart. */
 export interface BotanicalName {

@@ -1,6 +1,6 @@
+import { foldText } from "@/core/foldText";
+import { monthsFrom } from "@/core/seasons";
 import type { SnackType } from "@/core/snacks";
-import { foldText } from "../../../foldText";
-import { monthsFrom } from "../columns/ripeMonths";
 import type { BotanicalName } from "./botanicalName";
 import { EDIBLE_PLANTS } from "./ediblePlants";
 import {
