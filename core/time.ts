@@ -19,3 +19,8 @@ export function startOfUtcMonth(time: Date): Date {
 export function utcMonthOf(time: Date): string {
   return time.toISOString().slice(0, 7);
 }
+
+/** "2027-05-31". */
+export function utcDayOf(time: Date): string {
+  return time.toISOString().slice(0, 10);
+}

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { t } from "../i18n";
 import { SNACK_TYPES } from "../snacks";
 
 export const idField = z.guid("That is not a valid id.").toLowerCase();
@@ -20,6 +21,19 @@ export const positionSchema = z.object({ lat: latField, lng: lngField });
 
 export const snackTypeField = z.enum(SNACK_TYPES, "Choose a snack type.");
 export const monthField = wholeNumberWithin(1, 12, "A month is a number from 1 to 12.");
+
+const notAPlantId = {
+  error: () => t("A plant's id is its botanical name, written as in juglans-regia."),
+};
+export const plantIdField = z
+  .string(notAPlantId)
+  .max(80, notAPlantId)
+  .regex(/^[a-z]+(-[a-z]+)*$/, notAPlantId);
+
+/** A yes or no in a query, where it travels as text. */
+export const urlFlag = z.union([z.boolean(), z.stringbool()], {
+  error: () => t("That is either true or false."),
+});
 
 /** A number in a path or query, where it travels as text. */
 export function urlNumber<Schema extends z.ZodType<number>>(

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import type { FilterName, SpotFilters } from "../spotFilters";
 import type { Endpoints } from "./endpoint";
 import {
   idField,
@@ -6,7 +7,9 @@ import {
   lngField,
   monthField,
   numberWithin,
+  plantIdField,
   snackTypeField,
+  urlFlag,
   urlList,
   urlNumber,
   wholeNumberWithin,
@@ -38,7 +41,12 @@ const filterFields = {
     .optional()
     .describe("Only spots this near to lat and lng"),
   groupId: idField.optional().describe("Only the spots of this group of the caller's"),
-};
+  plant: plantIdField.optional().describe("Only this plant. A genus takes in its species"),
+  ripe: urlFlag
+    .optional()
+    .describe("Only spots whose latest visit says ripe and is at most 10 days old"),
+  mine: urlFlag.optional().describe("Only the caller's own spots"),
+} satisfies { [Name in FilterName]: z.ZodType<SpotFilters[Name]> };
 
 const mapQuerySchema = z
   .object({
@@ -66,7 +74,16 @@ const nearbyQuerySchema = pageQuery.extend({
 });
 
 const mapSpotSchema = spotSchema
-  .pick({ id: true, lat: true, lng: true, snackType: true, visibility: true })
+  .pick({
+    id: true,
+    lat: true,
+    lng: true,
+    snackType: true,
+    visibility: true,
+    plantId: true,
+    isPoisonous: true,
+    lastVisit: true,
+  })
   .meta({ id: "MapSpot" });
 
 export type MapSpot = z.output<typeof mapSpotSchema>;

@@ -1,7 +1,10 @@
 import { z } from "zod";
+import { t } from "../i18n";
+import { PICKING_ACCESSES } from "../pickingAccess";
 import { YIELDS } from "../snacks";
 import { optionalUserText, userText } from "../text";
 import { DAY_MS } from "../time";
+import { VISIT_STATES } from "../visits";
 import type { Endpoints } from "./endpoint";
 import {
   idField,
@@ -9,6 +12,7 @@ import {
   latField,
   lngField,
   monthField,
+  plantIdField,
   snackTypeField,
   timeField,
 } from "./fields";
@@ -26,6 +30,14 @@ export const PIN_REVERSAL_MS = DAY_MS;
 
 const visibilityField = z.enum(VISIBILITIES, "Choose who can see the spot.");
 const yieldField = z.enum(YIELDS, "Choose a small, medium or large yield.");
+const accessField = z.enum(PICKING_ACCESSES, {
+  error: () => t("Choose whether one may pick here."),
+});
+
+export const sightingSchema = z.object({
+  state: z.enum(VISIT_STATES, { error: () => t("Choose unripe, ripe, nothing left or gone.") }),
+  seenOn: z.iso.date(),
+});
 
 export const spotSchema = z
   .object({
@@ -33,9 +45,16 @@ export const spotSchema = z
     lat: latField,
     lng: lngField,
     snackType: snackTypeField,
+    plantId: z.string().nullable(),
     plantName: z.string().nullable(),
+    isPoisonous: z.boolean(),
     description: z.string(),
     yield: yieldField,
+    yieldIsKnown: z
+      .boolean()
+      .describe("False when nobody has seen the yield, which is then not shown"),
+    access: accessField,
+    lastVisit: sightingSchema.nullable(),
     seasonMonths: z.array(monthField),
     seasonIsUsual: z.boolean().describe("The months are the species' usual ones, not observed"),
     visibility: visibilityField,
@@ -57,7 +76,7 @@ export const spotSchema = z
 
 export type Spot = z.output<typeof spotSchema>;
 
-const spotFields = z.object({
+export const spotFields = z.object({
   lat: latField,
   lng: lngField,
   snackType: snackTypeField,
@@ -66,6 +85,9 @@ const spotFields = z.object({
   seasonMonths: z.array(monthField, "List the season's months.").max(12, "A year has 12 months."),
   visibility: visibilityField,
   groupId: idField.nullish(),
+  yieldIsKnown: z.boolean().optional(),
+  access: accessField.optional(),
+  plantId: plantIdField.nullish(),
   plantName: optionalUserText("The plant name", MAX_PLANT_NAME_LENGTH),
 });
 

@@ -1,7 +1,11 @@
 import { create } from "zustand";
-import type { LatLng } from "@/core/geo";
 import { SNACK_TYPES, type SnackType } from "@/core/snacks";
-import { passesFilters, type FilterableSpot, type SpotFilters } from "@/core/spotFilters";
+import {
+  passesFilters,
+  type FilterableSpot,
+  type SpotFilters,
+  type Viewpoint,
+} from "@/core/spotFilters";
 import { currentMonth } from "../format/dates";
 
 /** The Map tab's filters as the user chose them. */
@@ -43,10 +47,10 @@ export function toSpotFilters({ isInSeason, ...filters }: MapFilters, month: num
 }
 
 /** Leaves on those that the spot passes. */
-export function clearFiltersHiding(spot: FilterableSpot, origin: LatLng | null): void {
+export function clearFiltersHiding(spot: FilterableSpot, from: Viewpoint): void {
   const chosen = useMapFilters.getState();
   for (const name of Object.keys(NO_FILTERS) as (keyof MapFilters)[]) {
     const alone = toSpotFilters({ ...NO_FILTERS, [name]: chosen[name] }, currentMonth());
-    if (!passesFilters(spot, alone, origin)) setFilters({ [name]: NO_FILTERS[name] });
+    if (!passesFilters(spot, alone, from)) setFilters({ [name]: NO_FILTERS[name] });
   }
 }

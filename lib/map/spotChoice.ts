@@ -1,6 +1,7 @@
 import type { Spot } from "@/core/api/spots";
 import type { LatLng } from "@/core/geo";
 import { passesFilters, type SpotFilters } from "@/core/spotFilters";
+import { viewpointFrom } from "./viewpoint";
 
 /** Which spots a map or its list is to show. */
 export interface SpotChoice {
@@ -12,5 +13,5 @@ export interface SpotChoice {
 }
 
 export function isChosen(spot: Spot, { filters = {}, origin, groupId }: SpotChoice): boolean {
-  return passesFilters(spot, filters, origin) && (!groupId || spot.groupId === groupId);
+  return passesFilters(spot, { groupId, ...filters }, viewpointFrom(origin));
 }

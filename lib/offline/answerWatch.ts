@@ -4,6 +4,7 @@ import { mapApi, type MapAnswer, type NearbyPage } from "@/core/api/map";
 import type { Page } from "@/core/api/paging";
 import { spotsApi, type Spot } from "@/core/api/spots";
 import { bboxContains } from "@/core/geo";
+import { activeFilters } from "@/core/spotFilters";
 import { toApiError } from "../api/apiError";
 import { queryClient } from "../api/queryCache";
 import { isQueued } from "../outbox/outboxState";
@@ -12,11 +13,8 @@ import { addToCache, cachedSpots, keepSpots } from "./spotCache";
 import { forgetGroupSpots, forgetSpot, forgetSpotsThat } from "./spotForgetting";
 
 function noteMap({ query }: AnyInput, { clusters, spots }: MapAnswer): void {
-  const { bbox, types, month, minRating, radiusM, groupId } = mapApi.getMap.query.parse(query);
-  const isFiltered = [types?.[0], month, minRating, radiusM, groupId].some(
-    (filter) => filter !== undefined,
-  );
-  if (isFiltered || clusters.length > 0) return;
+  const { bbox, ...filters } = mapApi.getMap.query.parse(query);
+  if (activeFilters(filters).length > 0 || clusters.length > 0) return;
   const shownIds = new Set(spots.map(({ id }) => id));
   forgetSpotsThat(
     (spot) => bboxContains(bbox, spot) && !shownIds.has(spot.id) && !isQueued(spot.id),

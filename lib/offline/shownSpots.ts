@@ -9,6 +9,11 @@ export function toWaitingSpot({ body, queuedAt }: ItemOfKind<"spot">, author: Fo
   return {
     ...body,
     plantName: body.plantName ?? null,
+    plantId: body.plantId ?? null,
+    isPoisonous: false,
+    yieldIsKnown: body.yieldIsKnown ?? true,
+    access: body.access ?? "unknown",
+    lastVisit: null,
     groupId: body.groupId ?? null,
     seasonIsUsual: false,
     status: "active",

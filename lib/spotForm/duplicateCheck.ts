@@ -3,6 +3,7 @@ import { DUPLICATE_RADIUS_M, type NewSpot } from "@/core/api/spots";
 import { distanceM } from "@/core/geo";
 import { passesFilters } from "@/core/spotFilters";
 import { callApiUntil } from "../api/client";
+import { viewpointFrom } from "../map/viewpoint";
 import { useConnection } from "../network/connection";
 import { mergeSpots, type ShownSpot } from "../offline/shownSpots";
 
@@ -37,6 +38,6 @@ export async function findDuplicate(
     clearTimeout(timer);
   }
   return known
-    .filter((other) => other.id !== spot.id && passesFilters(other, filters, spot))
+    .filter((other) => other.id !== spot.id && passesFilters(other, filters, viewpointFrom(spot)))
     .sort((a, b) => distanceM(spot, a) - distanceM(spot, b))[0];
 }

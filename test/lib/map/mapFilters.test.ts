@@ -22,9 +22,11 @@ test("filters start off, and any number of types counts as one", () => {
 
 test("a new spot clears only the filters that would hide it", () => {
   setFilters(ALL_ON);
-  clearFiltersHiding(unrated({ snackType: "plum", seasonMonths: MONTHS }), LINZ);
+  clearFiltersHiding(unrated({ snackType: "plum", seasonMonths: MONTHS }), { origin: LINZ });
   expect(useMapFilters.getState()).toEqual({ ...ALL_ON, minRating: undefined });
 
-  clearFiltersHiding(unrated({ snackType: "apple", seasonMonths: [] }), offsetBy(LINZ, 1500, 0));
+  clearFiltersHiding(unrated({ snackType: "apple", seasonMonths: [] }), {
+    origin: offsetBy(LINZ, 1500, 0),
+  });
   expect(countFilters(useMapFilters.getState())).toBe(0);
 });

@@ -3,6 +3,7 @@ import {
   bigint,
   boolean,
   check,
+  date,
   doublePrecision,
   index,
   integer,
@@ -13,7 +14,9 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 import { VISIBILITIES } from "@/core/api/spots";
+import { PICKING_ACCESSES } from "@/core/pickingAccess";
 import { SNACK_TYPES, YIELDS } from "@/core/snacks";
+import { VISIT_STATES } from "@/core/visits";
 import { instant } from "../columns";
 import { creditedUser } from "../userColumns";
 import { groups } from "./groups";
@@ -22,6 +25,8 @@ export const snackType = pgEnum("snack_type", SNACK_TYPES);
 export const spotYield = pgEnum("spot_yield", YIELDS);
 export const visibility = pgEnum("visibility", VISIBILITIES);
 export const spotStatus = pgEnum("spot_status", ["active", "hidden", "deleted"]);
+export const pickingAccess = pgEnum("picking_access", PICKING_ACCESSES);
+export const visitState = pgEnum("visit_state", VISIT_STATES);
 
 /** Where imported spots came from, with their licence. */
 export const spotSources = pgTable("spot_sources", {
@@ -63,6 +68,15 @@ export const spots = pgTable(
     isListed: boolean()
       .notNull()
       .generatedAlwaysAs(sql`visibility = 'public' and status = 'active'`),
+    yieldIsKnown: boolean().notNull().default(true),
+    isPoisonous: boolean().notNull().default(false),
+    access: pickingAccess().notNull().default("unknown"),
+    /** With `lastSeenOn`, a copy of the visit that counts, which the map filters on. */
+    lastState: visitState(),
+    lastSeenOn: date(),
+    /** The fields that an accepted correction has set, which importing the spot again leaves alone. */
+    correctedFields: text().array(),
+    plantId: text(),
     plantName: text(),
     description: text().notNull(),
   },

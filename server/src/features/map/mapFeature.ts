@@ -9,7 +9,7 @@ import { FOLD_EVERY_MS, foldMapChanges } from "./mapUpkeep";
 import { getMap } from "./mapView";
 import { listNearby } from "./nearbyList";
 
-export function mapFeature({ db }: Context): Feature {
+export function mapFeature({ db, now }: Context): Feature {
   const index = openMapIndex(db);
 
   async function checkGroup(viewerId: string | null, groupId: string | undefined): Promise<void> {
@@ -23,12 +23,12 @@ export function mapFeature({ db }: Context): Feature {
       route(mapApi.getMap, async ({ viewerId, query: { bbox, zoom, lat, lng, ...filters } }) => {
         await checkGroup(viewerId, filters.groupId);
         const origin = lat === undefined || lng === undefined ? undefined : { lat, lng };
-        return getMap(index, { ...filters, viewerId, origin }, bbox, zoom);
+        return getMap(index, { ...filters, viewerId, origin, now: now() }, bbox, zoom);
       }),
       route(mapApi.listNearby, async ({ viewerId, query }) => {
         const { lat, lng, cursor, limit, ...filters } = query;
         await checkGroup(viewerId, filters.groupId);
-        const search = { ...filters, viewerId, origin: { lat, lng } };
+        const search = { ...filters, viewerId, origin: { lat, lng }, now: now() };
         return listNearby(db, index, search, { cursor, limit });
       }),
     ],

@@ -60,7 +60,10 @@ export async function findNearestSquares(
   };
 
   const isSlowToScan = ({ id, level }: Square): boolean =>
-    search.groupId === undefined && level < BOTTOM_LEVEL && (crowds.get(id) ?? 0) > SCANNED_CROWD;
+    !search.groupId &&
+    !search.mine &&
+    level < BOTTOM_LEVEL &&
+    (crowds.get(id) ?? 0) > SCANNED_CROWD;
 
   const split = (square: Square): Candidate[] => quartersOf(square).flatMap(toCandidates);
 

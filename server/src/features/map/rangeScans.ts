@@ -6,7 +6,6 @@ import {
   distanceFromOrigin,
   fromListedSpots,
   fromPersonalSpots,
-  given,
   isInArea,
   unionAll,
   type SearchShape,
@@ -14,6 +13,7 @@ import {
 import { searchStatement } from "./searchStatement";
 import type { SpotSearch } from "./spotSearch";
 import type { KeyRange } from "./squares";
+import { given } from "./statementValues";
 
 /** A spot's place in a list that runs nearest first. */
 export interface Rank {
@@ -27,15 +27,16 @@ export interface RangeScans {
   listNearest(search: SpotSearch, ranges: KeyRange[], after: Rank, limit: number): Promise<Rank[]>;
 }
 
-function foundSpots(shape: SearchShape): SQL {
-  // Visibility is not in the index of listed spots, and follows from being there.
+const MARKER_COLUMNS = sql`id, lat, lng, snack_type as "snackType", visibility,
+  plant_id as "plantId", is_poisonous as "isPoisonous",
+  case when last_state is not null
+    then json_build_object('state', last_state, 'seenOn', last_seen_on) end as "lastVisit"`;
+
+function foundSpots(shape: SearchShape, columns: SQL): SQL {
   const listed = sql`select listed.* from ${askedRanges}, lateral (
-    select id, lat, lng, snack_type as "snackType", 'public'::visibility
-    ${fromListedSpots(shape)} and ${isInArea(shape)} offset 0
+    select ${columns} ${fromListedSpots(shape)} and ${isInArea(shape)} offset 0
   ) listed`;
-  const personal = fromPersonalSpots(shape).map(
-    (fromSpots) => sql`select id, lat, lng, snack_type, visibility ${fromSpots}`,
-  );
+  const personal = fromPersonalSpots(shape).map((fromSpots) => sql`select ${columns} ${fromSpots}`);
   return sql`${unionAll([listed, ...personal])} found`;
 }
 
@@ -47,14 +48,14 @@ export function rangeScans(db: Db): RangeScans {
   const markers = searchStatement<MapSpot>(
     db,
     "list_markers",
-    (shape) => sql`select json_agg(found) from ${foundSpots(shape)}`,
+    (shape) => sql`select json_agg(found) from ${foundSpots(shape, MARKER_COLUMNS)}`,
   );
   const nearest = searchStatement<Rank>(
     db,
     "list_nearest",
     (shape) => sql`select json_agg(nearest order by "distanceM", id) from (
       select * from (
-        select ${distanceFromOrigin} as "distanceM", id from ${foundSpots(shape)} offset 0
+        select ${distanceFromOrigin} as "distanceM", id from ${foundSpots(shape, sql`id, lat, lng`)} offset 0
       ) measured
       where ("distanceM", id) > (${given("distanceM", "float8")}, ${given("id", "uuid")})
       order by "distanceM", id limit ${given("limit", "int")}

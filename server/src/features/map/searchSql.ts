@@ -2,37 +2,23 @@ import { sql, type SQL } from "drizzle-orm";
 import { EARTH_RADIUS_M } from "@/core/geo";
 import { spots } from "../../db/tables/spots";
 import { sightGrounds } from "../../policy/spotSight";
+import { givenFilter, passesFilters, type Source } from "./filterSql";
+import { given } from "./statementValues";
 
 /** All that a statement's text depends on. The rest of a search arrives as values. */
 export interface SearchShape {
+  source: Source;
   hasViewer: boolean;
-  hasGroup: boolean;
-  hasFilters: boolean;
   hasBox: boolean;
   hasRadius: boolean;
 }
 
-/** A value that the planner cannot see, so that it plans once: planning costs more than running. */
-export function given(name: string, type: string): SQL {
-  return sql`((select ${sql.placeholder(name)}::${sql.raw(type)})::${sql.raw(type)})`;
-}
-
 const TRUE = sql`true`;
-const types = given("types", "snack_type[]");
 const [firstKeys, endKeys] = ["firstKeys", "endKeys"].map((name) => given(name, "int8[]"));
 const [lat, lng, radiusM] = ["lat", "lng", "radiusM"].map((name) => given(name, "float8"));
 const [west, south, east, north] = ["west", "south", "east", "north"].map((name) =>
   given(name, "float8"),
 );
-
-export const passesTypeAndRating = sql`rating_band >= ${given("minRating", "int2")}
-  and coalesce(snack_type = any(${types}), true)`;
-
-/** As one opaque test, or the planner would expect almost no row to pass and sort them all. */
-export function passesFilters({ hasFilters }: SearchShape): SQL {
-  const isInSeason = sql`${given("seasonMask", "int2")} & ~season_mask = 0`;
-  return hasFilters ? sql`coalesce(${isInSeason} and ${passesTypeAndRating}, false)` : TRUE;
-}
 
 // The sum of `distanceM` in core/geo.ts. Counting from the south pole and the antimeridian rounds
 // away an angle such as 1e-200, whose square PostgreSQL would refuse as an underflow.
@@ -58,18 +44,30 @@ export const askedRanges = sql`unnest(${firstKeys}, ${endKeys}) with ordinality 
 
 const viewerId = given("viewerId", "uuid");
 
+/** What lets the planner use the source's index of listed spots by cell. The last two have none. */
+const IN_RANGE_INDEX: Record<Source, SQL> = {
+  totals: TRUE,
+  tallies: TRUE,
+  plant: sql`plant_id is not null
+    and split_part(plant_id, '-', 1) collate "C" = (select split_part(${givenFilter("plant")}, '-', 1))`,
+  ripe: sql`last_state = 'ripe'`,
+  author: sql`false`,
+  nowhere: sql`false`,
+};
+
 /** The public spots that pass the filters in one row of `askedRanges`. */
-export function fromListedSpots(shape: SearchShape): SQL {
-  return sql`from ${spots} where ${shape.hasGroup ? sql`false` : sightGrounds(viewerId).listed}
-    and cell >= asked.first_key and cell < asked.end_key and ${passesFilters(shape)}`;
+export function fromListedSpots({ source }: SearchShape): SQL {
+  return sql`from ${spots} where ${sightGrounds(viewerId).listed} and ${IN_RANGE_INDEX[source]}
+    and cell >= asked.first_key and cell < asked.end_key and ${passesFilters(source)}`;
 }
 
 /** The other spots of the search. A viewer has few, so all ranges share one scan for each ground. */
 export function fromPersonalSpots(shape: SearchShape): SQL[] {
-  const isOfGroup = shape.hasGroup ? sql`group_id = ${given("groupId", "uuid")}` : TRUE;
-  return sightGrounds(shape.hasViewer ? viewerId : null).personal.map(
-    (ground) => sql`from ${spots} where ${ground} and ${isOfGroup} and ${isInAnyRange}
-      and ${passesFilters(shape)} and ${isInArea(shape)}`,
+  const { listed, personal } = sightGrounds(shape.hasViewer ? viewerId : null);
+  const ownListed = shape.source === "author" ? [sql`${listed} and author_id = ${viewerId}`] : [];
+  return [...personal, ...ownListed].map(
+    (ground) => sql`from ${spots} where ${ground} and ${isInAnyRange}
+      and ${passesFilters(shape.source)} and ${isInArea(shape)}`,
   );
 }
 

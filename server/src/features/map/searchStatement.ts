@@ -1,10 +1,10 @@
 import { sql, type SQL } from "drizzle-orm";
-import { toSeasonMask } from "@/core/seasons";
-import { RADIUS_SLACK_M } from "@/core/spotFilters";
 import type { Db } from "../../db/database";
+import { filterValues, sourceOf } from "./filterSql";
 import type { SearchShape } from "./searchSql";
 import type { SpotSearch } from "./spotSearch";
 import type { KeyRange } from "./squares";
+import { arrayText } from "./statementValues";
 
 type Values = Record<string, unknown>;
 
@@ -15,16 +15,10 @@ export type SearchStatement<Row> = (
   ownValues?: Values,
 ) => Promise<Row[]>;
 
-/** An SQL array of values that need no quoting. */
-export function arrayText(values: readonly (number | string)[]): string {
-  return `{${values.join()}}`;
-}
-
 function shapeOf(search: SpotSearch): SearchShape {
   return {
+    source: sourceOf(search),
     hasViewer: search.viewerId !== null,
-    hasGroup: search.groupId !== undefined,
-    hasFilters: Boolean(search.types?.length || search.month || search.minRating),
     hasBox: search.bbox !== undefined,
     hasRadius: search.radiusM !== undefined,
   };
@@ -34,14 +28,9 @@ function valuesOf(search: SpotSearch, ranges: KeyRange[]): Values {
   const [west, south, east, north] = search.bbox ?? [];
   return {
     viewerId: search.viewerId,
-    groupId: search.groupId,
-    types: search.types?.length ? arrayText([...new Set(search.types)]) : null,
-    month: search.month ?? 0,
-    seasonMask: search.month ? toSeasonMask([search.month]) : 0,
-    minRating: search.minRating ?? 0,
+    ...filterValues(search),
     lat: search.origin?.lat,
     lng: search.origin?.lng,
-    radiusM: (search.radiusM ?? 0) + RADIUS_SLACK_M,
     west,
     south,
     east,
@@ -69,7 +58,7 @@ export function searchStatement<Row>(
   return async (search, ranges, ownValues) => {
     if (ranges.length === 0) return [];
     const shape = shapeOf(search);
-    const shapeName = `${name}_${Object.values(shape).map(Number).join("")}`;
+    const shapeName = [name, ...Object.values(shape)].join("_");
     const statement =
       statements.get(shapeName) ??
       db

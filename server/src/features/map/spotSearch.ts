@@ -1,12 +1,9 @@
-import type { Bbox, LatLng } from "@/core/geo";
-import type { SpotFilters } from "@/core/spotFilters";
+import type { Bbox } from "@/core/geo";
+import type { SpotFilters, Viewpoint } from "@/core/spotFilters";
 import { boxHolds, boxTouches, greatestDistanceM, leastDistanceM } from "./boxes";
 
 /** Which spots a read is about. `radiusM` and `bbox` together make its area. */
-export interface SpotSearch extends SpotFilters {
-  viewerId: string | null;
-  groupId?: string;
-  origin?: LatLng;
+export interface SpotSearch extends SpotFilters, Viewpoint {
   bbox?: Bbox;
 }
 

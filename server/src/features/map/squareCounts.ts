@@ -1,10 +1,12 @@
 import type { Db } from "../../db/database";
 import type { Bunch } from "./bunches";
 import type { CrowdChart } from "./crowdChart";
-import { arrayText, searchStatement } from "./searchStatement";
+import { hasTallies, sourceOf } from "./filterSql";
+import { searchStatement } from "./searchStatement";
 import type { SpotSearch } from "./spotSearch";
 import { boundsOf, halfRangeAt, keyRange, type KeyRange, type Square } from "./squares";
 import { READINGS, selectSquareSums, type SquareSums } from "./squareSumsSql";
+import { arrayText } from "./statementValues";
 
 export interface SquareCount<Asked> extends Bunch {
   square: Asked;
@@ -46,8 +48,9 @@ export function squareCounter(db: Db, crowdChart: CrowdChart): CountSquares {
 
   const countSquares: CountSquares = async (search, whole, onRim) => {
     const crowds = await crowdChart.read();
+    const isTallied = hasTallies(sourceOf(search));
     const readingOf = ({ id }: Square): number =>
-      search.groupId === undefined && crowds.has(id) ? READINGS.tally : READINGS.scan;
+      isTallied && crowds.has(id) ? READINGS.tally : READINGS.scan;
     const asked = [
       ...whole.map((square) => ({ square, reading: readingOf(square) })),
       ...onRim.map((square) => ({ square, reading: READINGS.rim })),

@@ -1,19 +1,18 @@
 import { sql, type SQL } from "drizzle-orm";
 import { mapChanges, mapSquares, mapTallies } from "../../db/tables/mapCounts";
+import { givenFilter, hasTallies, passesAll, passesFilters } from "./filterSql";
 import {
   askedRanges,
   fromListedSpots,
   fromPersonalSpots,
-  given,
   isInAnyRange,
   isInArea,
-  passesFilters,
-  passesTypeAndRating,
   rangeOfCell,
   unionAll,
   type SearchShape,
 } from "./searchSql";
 import { squareAround } from "./squareSql";
+import { given } from "./statementValues";
 
 /** How the public spots of a range are counted. On the area's rim, each is also tested against it. */
 export const READINGS = { tally: 0, scan: 1, rim: 2 } as const;
@@ -60,26 +59,29 @@ function scannedSums(shape: SearchShape): SQL {
   );
 }
 
-function talliedSums({ hasFilters }: SearchShape): SQL {
-  const sums = hasFilters
-    ? sql`select sum(count) as count, sum(sum_x) as sum_x, sum(sum_y) as sum_y from ${mapTallies}
-      where square_id = square.id and month = ${given("month", "int2")} and ${passesTypeAndRating}`
-    : sql`select count, sum_x, sum_y`;
+function talliedSums({ source }: SearchShape): SQL {
+  const sums =
+    source === "tallies"
+      ? sql`select sum(count) as count, sum(sum_x) as sum_x, sum(sum_y) as sum_y from ${mapTallies}
+      where square_id = square.id and month = coalesce(${givenFilter("month")}, 0)
+        and ${passesAll(["types", "minRating"])}`
+      : sql`select count, sum_x, sum_y`;
   return sql`select id, 1, sums.*, ${noBounds} from ${mapSquares} square, lateral (${sums}) sums
     where id = any(${given("talliedIds", "int8[]")})`;
 }
 
 function unfoldedSums(shape: SearchShape): SQL {
   return sql`select ${squareOfCell}, 0, sign, sign * x, sign * y, ${noBounds} from ${mapChanges}
-    where ${isInAnyRange} and ${isReadBy("tally", rangeOfCell)} and ${passesFilters(shape)}`;
+    where ${isInAnyRange} and ${isReadBy("tally", rangeOfCell)} and ${passesFilters(shape.source)}`;
 }
 
 /** One statement reads spots, tallies and unfolded changes, so no write or fold falls between them. */
 export function selectSquareSums(shape: SearchShape): SQL {
+  const parts = hasTallies(shape.source) ? [scannedSums, talliedSums, unfoldedSums] : [scannedSums];
   return sql`select to_json(array_agg(sums)) from (
     select array[id, sum(tallies), coalesce(sum(count), 0), sum(sum_x), sum(sum_y),
       min(west), min(south), max(east), max(north)] as sums
-    from ${unionAll([scannedSums(shape), talliedSums(shape), unfoldedSums(shape)])}
+    from ${unionAll(parts.map((part) => part(shape)))}
       parts (id, tallies, count, sum_x, sum_y, west, south, east, north)
     group by id order by id
   ) squares`;

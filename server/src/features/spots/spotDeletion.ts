@@ -15,7 +15,14 @@ import { lockOwnSpot } from "./spotWrites";
 /** Erases what the spots said and where they were. Their ids stay taken, so that no retry revives one. */
 export async function eraseSpots(tx: Tx, ids: string[], now: Date): Promise<void> {
   const anyId = sql`any(${sql.param(ids)}::uuid[])`;
-  const blank = { ...positionColumns({ lat: 0, lng: 0 }), description: "", plantName: null };
+  const blank = {
+    ...positionColumns({ lat: 0, lng: 0 }),
+    description: "",
+    plantId: null,
+    plantName: null,
+    lastState: null,
+    lastSeenOn: null,
+  };
   await tx
     .update(spots)
     .set({ ...blank, status: "deleted", visibility: "private", groupId: null, updatedAt: now })

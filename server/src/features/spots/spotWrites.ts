@@ -97,6 +97,7 @@ export function updateSpot(
       .set({
         ...changes,
         ...positionColumns(edited),
+        yieldIsKnown: changes.yieldIsKnown ?? (changes.yield && true),
         seasonMask: seasonMonths && toSeasonMask(seasonMonths),
         groupId: await checkedGroupId(lock, edited.visibility, edited.groupId),
         updatedAt: lock.now,

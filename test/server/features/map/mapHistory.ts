@@ -2,6 +2,7 @@ import { and, eq, inArray } from "drizzle-orm";
 import { VISIBILITIES } from "@/core/api/spots";
 import { bboxAround, type LatLng } from "@/core/geo";
 import { fromSeasonMask } from "@/core/seasons";
+import { DAY_MS, shiftedBy, utcDayOf } from "@/core/time";
 import { phoneView } from "@/dev/phoneView";
 import type { Dice } from "@/dev/town/Dice";
 import type { Db } from "@/server/src/db/database";
@@ -25,6 +26,7 @@ const HAUNTS: [LatLng, number][] = [
   [{ lat: 0, lng: 0 }, 11_000_000],
 ];
 const TYPES = ["apple", "apple", "apple", "plum", "plum", "fig"] as const;
+const PLANTS = ["prunus", "prunus-avium", "prunus-avium", "prunus-spinosa", "prunella", "malus"];
 
 /** Random writes and checked reads among three users and a group. */
 export async function startHistory(db: Db, dice: Dice) {
@@ -56,11 +58,19 @@ export async function startHistory(db: Db, dice: Dice) {
     return { ratingCount, ratingSum: dice.roll(ratingCount, 5 * ratingCount) };
   }
 
+  function sighting() {
+    const lastState = dice.pick([null, "ripe", "ripe", "gone"] as const);
+    const seenAt = shiftedBy(now, -dice.pick([0, 10, 11]) * DAY_MS);
+    return { lastState, lastSeenOn: lastState && utcDayOf(seenAt) };
+  }
+
   async function add(count: number, haunt = dice.pick(HAUNTS)) {
     const plantings = scatter(dice, ...haunt, count).map((position) => ({
       ...position,
       ...sharing(),
       ...rating(),
+      ...sighting(),
+      plantId: dice.pick([null, ...PLANTS]),
       authorId: dice.pick(userIds),
       snackType: dice.pick(TYPES),
       seasonMonths: fromSeasonMask(dice.pick([0, 0b11, 0b1110, 0b1000_0000_0001])),
@@ -74,6 +84,8 @@ export async function startHistory(db: Db, dice: Dice) {
     () => change({ snackType: dice.pick(TYPES), seasonMask: dice.roll(0, 15) }),
     () => change(rating()),
     () => change(sharing()),
+    () => change(sighting()),
+    () => change({ plantId: dice.pick([null, ...PLANTS]) }),
     () => change({ status: dice.pick(["hidden", "active", "active"] as const) }),
     () => db.transaction((tx) => eraseSpots(tx, [dice.pick(dice.pick(batches))], now)),
     () => db.delete(spots).where(inArray(spots.id, someSpots().slice(0, 100))),
@@ -99,6 +111,10 @@ export async function startHistory(db: Db, dice: Dice) {
         minRating: sometimes(dice.roll(1, 5)),
         radiusM: sometimes(dice.pick([15, 1000, 2500, 25_000, 9_000_000])),
         groupId: dice.chance(0.1) ? groupId : undefined,
+        plant: sometimes(dice.pick(PLANTS)),
+        ripe: dice.chance(0.15),
+        mine: dice.chance(0.15),
+        now,
       };
       const zoom = dice.roll(0, 20);
       const bbox = sometimes(bboxAround(somewhere(), dice.pick([0, 1500, 4_000_000])));

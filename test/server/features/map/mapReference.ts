@@ -21,6 +21,7 @@ export async function referenceFor(db: Db) {
   const rows = (await db.select().from(spots)).map((row) => ({
     ...row,
     seasonMonths: fromSeasonMask(row.seasonMask),
+    lastVisit: row.lastState && { state: row.lastState, seenOn: row.lastSeenOn! },
   }));
 
   function canSee(viewerId: string | null, spot: SpotRow) {
@@ -33,8 +34,7 @@ export async function referenceFor(db: Db) {
     rows.filter(
       (spot) =>
         canSee(search.viewerId, spot) &&
-        passesFilters(spot, search, search.origin) &&
-        (!search.groupId || spot.groupId === search.groupId) &&
+        passesFilters(spot, search, search) &&
         bboxContains(search.bbox ?? WHOLE_WORLD, spot),
     );
 
