@@ -2,15 +2,16 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
+import { t } from "@/core/i18n";
 
 export default function NotFoundScreen(): ReactNode {
   return (
     <Screen title="Plumward">
       <EmptyState
         icon="compass-outline"
-        title="That link leads nowhere"
-        message="Check that it was copied whole."
-        action={{ label: "Open the map", onPress: () => router.dismissTo("/") }}
+        title={t("That link leads nowhere")}
+        message={t("Check that it was copied whole.")}
+        action={{ label: t("Open the map"), onPress: () => router.dismissTo("/") }}
       />
     </Screen>
   );

@@ -1,13 +1,14 @@
 import type { ReactNode } from "react";
-import { ROUTES_PITCH } from "@/components/routes/routesPitch";
+import { routesPitch } from "@/components/routes/routesPitch";
 import { SavedRouteList } from "@/components/routes/SavedRouteList";
 import { ForagersOnly } from "@/components/ui/ForagersOnly";
 import { Screen } from "@/components/ui/Screen";
+import { t } from "@/core/i18n";
 
 export default function SavedRoutesScreen(): ReactNode {
   return (
-    <Screen title="Saved routes" scrolls={false}>
-      <ForagersOnly {...ROUTES_PITCH}>
+    <Screen title={t("Saved routes")} scrolls={false}>
+      <ForagersOnly {...routesPitch()}>
         <SavedRouteList />
       </ForagersOnly>
     </Screen>

@@ -5,16 +5,17 @@ import { ExportRows } from "@/components/settings/ExportRows";
 import { NotificationSwitches } from "@/components/settings/NotificationSwitches";
 import { UnitsChoice } from "@/components/settings/UnitsChoice";
 import { Screen } from "@/components/ui/Screen";
+import { t } from "@/core/i18n";
 import { useAccountId, useIsForager } from "@/hooks/use-user";
 
 export default function SettingsScreen(): ReactNode {
   const hasAccount = useAccountId() !== null;
   const isForager = useIsForager();
   return (
-    <Screen title="Settings">
+    <Screen title={t("Settings")}>
       {isForager && <NotificationSwitches />}
       <UnitsChoice />
-      {isForager && <ExportRows title="Your data" />}
+      {isForager && <ExportRows title={t("Your data")} />}
       <AboutRows />
       {hasAccount && <AccountRows />}
     </Screen>

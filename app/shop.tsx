@@ -6,6 +6,7 @@ import { Band } from "@/components/ui/Band";
 import { BandPage, BandTitle } from "@/components/ui/BandPage";
 import { ForagersOnly } from "@/components/ui/ForagersOnly";
 import { OfflineBanner } from "@/components/ui/OfflineBanner";
+import { t } from "@/core/i18n";
 import { useUser } from "@/hooks/use-user";
 
 export default function ShopScreen(): ReactNode {
@@ -13,12 +14,12 @@ export default function ShopScreen(): ReactNode {
   return (
     <BandPage>
       <ScrollView>
-        <Band heading={<BandTitle title="Shop" />}>
+        <Band heading={<BandTitle title={t("Shop")} />}>
           <OfflineBanner />
           <ForagersOnly
             icon="storefront-outline"
-            title="Frames, badges and titles"
-            message="Earn Snackberries by foraging, and spend them on your profile."
+            title={t("Frames, badges and titles")}
+            message={t("Earn Snackberries by foraging, and spend them on your profile.")}
           >
             {user && <ShopBalance user={user} />}
           </ForagersOnly>

@@ -1,9 +1,23 @@
-import { IntlMessageFormat } from "intl-messageformat";
+import { IntlMessageFormat, type Formatters } from "intl-messageformat";
 
 export const LANGUAGES = ["en", "de", "fr", "es", "pt"] as const;
 export type Language = (typeof LANGUAGES)[number];
 
-export type MessageValues = Record<string, string | number | Date>;
+export type MessageValues = Record<string, string | number | null | undefined>;
+
+/** Words that are looked up when they are needed, for tables and schemas made as a module loads. */
+export type Words = () => string;
+
+/** Intl's formatters are slow to make. */
+function memoized<Options, Made>(make: (options?: Options) => Made): (options?: Options) => Made {
+  const made = new Map<string, Made>();
+  return (options) => {
+    const key = JSON.stringify(options);
+    const formatter = made.get(key) ?? make(options);
+    made.set(key, formatter);
+    return formatter;
+  };
+}
 
 /** One language's messages, each under its English text. */
 export class Translator {
@@ -12,7 +26,27 @@ export class Translator {
   constructor(
     readonly language: Language,
     private readonly messages: Readonly<Record<string, string>> = {},
+    /** Numbers follow the device, whose decimal mark the keypad has too. */
+    private readonly numberLocale: string = language,
   ) {}
+
+  readonly numberFormat = memoized(
+    (options?: Intl.NumberFormatOptions) => new Intl.NumberFormat(this.numberLocale, options),
+  );
+
+  readonly dateFormat = memoized(
+    (options?: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(this.language, options),
+  );
+
+  private readonly pluralRules = memoized(
+    (options?: Intl.PluralRulesOptions) => new Intl.PluralRules(this.language, options),
+  );
+
+  private readonly formatters: Formatters = {
+    getNumberFormat: (_, options) => this.numberFormat(options as Intl.NumberFormatOptions),
+    getDateTimeFormat: (_, options) => this.dateFormat(options),
+    getPluralRules: (_, options) => this.pluralRules(options),
+  };
 
   format(english: string, values?: MessageValues, meaning?: string): string {
     const key = meaning ? `${english}|${meaning}` : english;
@@ -20,7 +54,10 @@ export class Translator {
     if (!message.includes("{")) return message;
     let compiled = this.compiled.get(key);
     if (!compiled) {
-      compiled = new IntlMessageFormat(message, this.language, undefined, { ignoreTag: true });
+      compiled = new IntlMessageFormat(message, this.language, undefined, {
+        ignoreTag: true,
+        formatters: this.formatters,
+      });
       this.compiled.set(key, compiled);
     }
     return String(compiled.format(values));
@@ -46,4 +83,17 @@ export function currentLanguage(): Language {
  */
 export function t(english: string, values?: MessageValues, meaning?: string): string {
   return currentTranslator().format(english, values, meaning);
+}
+
+export function formatNumber(value: number, options?: Intl.NumberFormatOptions): string {
+  return currentTranslator().numberFormat(options).format(value);
+}
+
+export function formatDateTime(time: Date, options: Intl.DateTimeFormatOptions): string {
+  return currentTranslator().dateFormat(options).format(time);
+}
+
+/** A label such as "Apple" as it stands inside a sentence. German nouns keep their capital. */
+export function midSentence(noun: string): string {
+  return currentLanguage() === "de" ? noun : noun.charAt(0).toLowerCase() + noun.slice(1);
 }

@@ -1,3 +1,4 @@
+import { t } from "./i18n";
 import { SNACK_TYPES, type SnackType } from "./snacks";
 
 export const HARVEST_UNITS = ["g", "kg", "pieces", "cups"] as const;
@@ -46,12 +47,18 @@ export function readQuantity(
   const [, thousands, mark, rest] = MAYBE_THOUSANDS.exec(text) ?? [];
   if (!mark || mark === deviceMark) return { quantity };
   const asDecimal = String(quantity).replace(".", deviceMark);
-  return { problem: `Do you mean ${asDecimal} or ${thousands}${rest}? Type it one of those ways.` };
+  return {
+    problem: t("Do you mean {asDecimal} or {thousands}{rest}? Type it one of those ways.", {
+      asDecimal,
+      thousands,
+      rest,
+    }),
+  };
 }
 
 function whyUnreadable(text: string): string {
-  if (text === "") return "Enter how much you picked.";
-  if (/\de[+-]?\d/i.test(text)) return "Write the number out, with no exponent.";
-  if (/[.,].*[.,]/.test(text)) return "Use one decimal mark, and none between thousands.";
-  return "Enter only a number, such as 500 or 1.5.";
+  if (text === "") return t("Enter how much you picked.");
+  if (/\de[+-]?\d/i.test(text)) return t("Write the number out, with no exponent.");
+  if (/[.,].*[.,]/.test(text)) return t("Use one decimal mark, and none between thousands.");
+  return t("Enter only a number, such as 500 or 1.5.");
 }

@@ -1,23 +1,9 @@
+import { formatDateTime, t } from "./i18n";
 import type { SnackType } from "./snacks";
 
 // Months run from 1 to 12 throughout. A season is a set of them, and may cross the new year.
 
 export const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
-
-const MONTH_NAMES = [
-  "January",
-  "February",
-  "March",
-  "April",
-  "May",
-  "June",
-  "July",
-  "August",
-  "September",
-  "October",
-  "November",
-  "December",
-];
 
 const TROPIC_LAT = 23.44;
 
@@ -39,11 +25,11 @@ const NORTHERN_SEASONS: Record<SnackType, number[]> = {
 };
 
 export function monthName(month: number): string {
-  return MONTH_NAMES[month - 1];
+  return formatDateTime(new Date(2001, month - 1, 15), { month: "long" });
 }
 
 export function shortMonthName(month: number): string {
-  return monthName(month).slice(0, 3);
+  return formatDateTime(new Date(2001, month - 1, 15), { month: "short" });
 }
 
 export function addMonths(month: number, count: number): number {
@@ -67,11 +53,11 @@ function seasonRuns(months: readonly number[]): { first: number; last: number }[
 
 /** "Nov–Jan", "Apr, Sep–Oct", "All year" or "Season unknown". */
 export function formatSeason(months: readonly number[]): string {
-  if (months.length === 0) return "Season unknown";
+  if (months.length === 0) return t("Season unknown");
   const runs = seasonRuns(months).map(({ first, last }) =>
     first === last ? shortMonthName(first) : `${shortMonthName(first)}–${shortMonthName(last)}`,
   );
-  return runs.join(", ") || "All year";
+  return runs.join(", ") || t("All year");
 }
 
 /** Moves northern months to the hemisphere of `lat`. The tropics have no usual season. */

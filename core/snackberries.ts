@@ -1,3 +1,5 @@
+import { t } from "./i18n";
+
 export const GRANTS = { pin: 10, harvest: 2, rating: 3 } as const;
 export type GrantReason = keyof typeof GRANTS;
 
@@ -11,4 +13,13 @@ export const RANKS = Object.keys(RANK_FLOORS) as [Rank, ...Rank[]];
 
 export function rankFor(earnedTotal: number): Rank {
   return RANKS.find((rank) => earnedTotal >= RANK_FLOORS[rank]) ?? "Seedling";
+}
+
+export function rankLabel(rank: Rank): string {
+  return {
+    Master: t("Master"),
+    Gatherer: t("Gatherer"),
+    Picker: t("Picker"),
+    Seedling: t("Seedling"),
+  }[rank];
 }

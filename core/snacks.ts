@@ -1,3 +1,5 @@
+import { t, type Words } from "./i18n";
+
 export const SNACK_TYPES = [
   "apple",
   "pear",
@@ -19,14 +21,37 @@ export type SnackType = (typeof SNACK_TYPES)[number];
 export const YIELDS = ["small", "medium", "large"] as const;
 export type Yield = (typeof YIELDS)[number];
 
-export const YIELD_LABELS: Record<Yield, string> = {
-  small: "Small",
-  medium: "Medium",
-  large: "Large",
+export const yieldLabels = (): Record<Yield, string> => ({
+  small: t("Small"),
+  medium: t("Medium"),
+  large: t("Large"),
+});
+
+const SNACK_LABELS: Record<SnackType, Words> = {
+  apple: () => t("Apple"),
+  pear: () => t("Pear"),
+  plum: () => t("Plum"),
+  cherry: () => t("Cherry"),
+  fig: () => t("Fig"),
+  blackberry: () => t("Blackberry"),
+  raspberry: () => t("Raspberry"),
+  blueberry: () => t("Blueberry"),
+  mulberry: () => t("Mulberry"),
+  elderberry: () => t("Elderberry"),
+  nut: () => t("Nut"),
+  herb: () => t("Herb"),
+  mushroom: () => t("Mushroom"),
+  other: () => t("Other"),
 };
 
 export function snackLabel(snackType: SnackType): string {
-  return snackType[0].toUpperCase() + snackType.slice(1);
+  return SNACK_LABELS[snackType]();
+}
+
+export function yieldPhrase(size: Yield): string {
+  return t("{size, select, small {Small yield} medium {Medium yield} other {Large yield}}", {
+    size,
+  });
 }
 
 export function spotTitle(spot: { snackType: SnackType; plantName?: string | null }): string {
@@ -35,6 +60,8 @@ export function spotTitle(spot: { snackType: SnackType; plantName?: string | nul
 
 export function safetyAdvice(snackType: SnackType): string {
   return snackType === "mushroom"
-    ? "Look-alike mushrooms can kill. Eat none that an expert has not identified in person, and check your right to pick."
-    : "Identify the plant and check your right to pick.";
+    ? t(
+        "Look-alike mushrooms can kill. Eat none that an expert has not identified in person, and check your right to pick.",
+      )
+    : t("Identify the plant and check your right to pick.");
 }

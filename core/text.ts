@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { t, type Words } from "./i18n";
 
 // With the u flag a surrogate pair is one code point, so only a lone half falls in this range.
 const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
@@ -9,22 +10,31 @@ export function textLength(text: string): number {
 }
 
 /** Text typed by a user, trimmed and normalised. `label` starts its messages, as in "The name". */
-export function userText(label: string, min: number, max: number): z.ZodString {
-  const tooShort =
-    min > 1 ? `${label} needs at least ${min} characters.` : `${label} can't be empty.`;
+export function userText(label: Words, min: number, max: number): z.ZodString {
+  const tooShort = (): string =>
+    min > 1
+      ? t("{field} needs at least {min} characters.", { field: label(), min })
+      : t("{field} can't be empty.", { field: label() });
   return z
-    .string({ error: ({ input }) => (input == null ? tooShort : `${label} must be text.`) })
+    .string({
+      error: ({ input }) =>
+        input == null ? tooShort() : t("{field} must be text.", { field: label() }),
+    })
     .trim()
     .normalize("NFC")
-    .refine((text) => !UNSTORABLE.test(text), `${label} has a character that can't be saved.`)
-    .refine((text) => textLength(text) >= min, tooShort)
-    .refine((text) => textLength(text) <= max, `${label} can have at most ${max} characters.`)
+    .refine((text) => !UNSTORABLE.test(text), {
+      error: () => t("{field} has a character that can't be saved.", { field: label() }),
+    })
+    .refine((text) => textLength(text) >= min, { error: tooShort })
+    .refine((text) => textLength(text) <= max, {
+      error: () => t("{field} can have at most {max} characters.", { field: label(), max }),
+    })
     .meta({ minLength: min, maxLength: max });
 }
 
 /** Text that may be left out. A blank one becomes null. */
 export function optionalUserText(
-  label: string,
+  label: Words,
   max: number,
 ): z.ZodOptional<z.ZodType<string | null, string | null>> {
   return userText(label, 0, max)
@@ -33,7 +43,7 @@ export function optionalUserText(
     .optional();
 }
 
-/** "1 spot", "1,825 spots". */
+/** "1 spot", "1,825 spots": for the command line and the log, which stay English. */
 export function countOf(count: number, singular: string, plural: string = `${singular}s`): string {
   return `${count.toLocaleString("en")} ${count === 1 ? singular : plural}`;
 }

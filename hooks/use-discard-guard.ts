@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
+import { t } from "@/core/i18n";
 import { askToConfirm } from "@/lib/feedback/confirmation";
 
 /** Asks before a changed form is left by any route. Call what it returns before leaving after a save. */
@@ -11,10 +12,10 @@ export function useDiscardGuard(isChanged: boolean): () => void {
     const mayLeave =
       isSaved.current ||
       (await askToConfirm({
-        title: "Discard your changes?",
-        message: "What you entered here has not been saved.",
-        confirmLabel: "Discard",
-        cancelLabel: "Keep editing",
+        title: t("Discard your changes?"),
+        message: t("What you entered here has not been saved."),
+        confirmLabel: t("Discard"),
+        cancelLabel: t("Keep editing"),
         isDestructive: true,
       }));
     if (mayLeave) navigation.dispatch(data.action);

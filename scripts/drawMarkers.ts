@@ -6,7 +6,7 @@ import sharp, { type OverlayOptions } from "sharp";
 import { SNACK_TYPES, type SnackType } from "@/core/snacks";
 import { TIER_LIMITS } from "@/core/tierLimits";
 import {
-  BADGES,
+  badges,
   clusterSize,
   clusterText,
   clusterTextSize,
@@ -94,7 +94,7 @@ const onBadge = { color: colors.surface, size: 11, x: badgeOffset };
 const pictures: Picture[] = await Promise.all([
   ...SNACK_TYPES.flatMap((snackType) => [discOf(snackType, false), discOf(snackType, true)]),
   ...[...SNACK_TYPES, null].map(pinOf),
-  ...Object.entries(BADGES).map(([name, { icon }]) =>
+  ...Object.entries(badges()).map(([name, { icon }]) =>
     badgePicture(`badge_${name}`, badge, colors.night, {
       ...onBadge,
       text: String.fromCodePoint(ICON_CODES[icon]),

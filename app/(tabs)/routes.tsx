@@ -1,15 +1,16 @@
 import type { ReactNode } from "react";
 import { Planner } from "@/components/routes/Planner";
-import { ROUTES_PITCH } from "@/components/routes/routesPitch";
+import { routesPitch } from "@/components/routes/routesPitch";
 import { ForagersOnly } from "@/components/ui/ForagersOnly";
 import { Screen } from "@/components/ui/Screen";
+import { t } from "@/core/i18n";
 import { useIsForager } from "@/hooks/use-user";
 
 export default function RoutesTab(): ReactNode {
   if (useIsForager()) return <Planner />;
   return (
-    <Screen title="Routes">
-      <ForagersOnly {...ROUTES_PITCH}>{null}</ForagersOnly>
+    <Screen title={t("Routes")}>
+      <ForagersOnly {...routesPitch()}>{null}</ForagersOnly>
     </Screen>
   );
 }

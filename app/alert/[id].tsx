@@ -3,13 +3,14 @@ import type { ReactNode } from "react";
 import { ForagersOnly } from "@/components/ui/ForagersOnly";
 import { Screen } from "@/components/ui/Screen";
 import { AlertSpotList } from "@/components/zones/AlertSpotList";
-import { ZONES_PITCH } from "@/components/zones/ZoneList";
+import { zonesPitch } from "@/components/zones/ZoneList";
+import { t } from "@/core/i18n";
 
 export default function AlertScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <Screen title="New spots" scrolls={false}>
-      <ForagersOnly {...ZONES_PITCH}>
+    <Screen title={t("New spots")} scrolls={false}>
+      <ForagersOnly {...zonesPitch()}>
         <AlertSpotList pushId={id} />
       </ForagersOnly>
     </Screen>

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { authApi, SIGN_IN_CODE_LENGTH } from "@/core/api/auth";
 import { socialSignInApi } from "@/core/api/socialSignIn";
+import { t } from "@/core/i18n";
 import type { AwaitedCode } from "@/hooks/auth/use-social-sign-in";
 import { useApiWrite } from "@/hooks/use-api-write";
 import { showFormFailure } from "@/lib/feedback/failures";
@@ -30,7 +31,7 @@ export function CodeStep({
     onError: (error) => showFormFailure(form, error),
   });
   const resend = useApiWrite(authApi.requestCode, {
-    onSuccess: () => showToast("We sent a new code."),
+    onSuccess: () => showToast(t("We sent a new code.")),
   });
   const submit = form.handleSubmit((body) =>
     claim ? redeem.send({ body: { ...claim, code: body.code } }) : verify.send({ body }),
@@ -39,26 +40,30 @@ export function CodeStep({
   return (
     <>
       <AppText color="softInk">
-        We sent a {SIGN_IN_CODE_LENGTH}-digit code to {email}.
+        {t("We sent a {count}-digit code to {email}.", { count: SIGN_IN_CODE_LENGTH, email })}
       </AppText>
       <TextField
         control={form.control}
         name="code"
-        label="Code"
+        label={t("Code")}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
         onSubmitEditing={submit}
       />
-      <Button label="Continue" onPress={submit} isBusy={verify.isPending || redeem.isPending} />
       <Button
-        label="Send a new code"
+        label={t("Continue")}
+        onPress={submit}
+        isBusy={verify.isPending || redeem.isPending}
+      />
+      <Button
+        label={t("Send a new code")}
         tone="tinted"
         isCompact
         isBusy={resend.isPending}
         onPress={() => resend.send({ body: { email } })}
       />
-      <Button label="Use another address" tone="plain" isCompact onPress={onChangeEmail} />
+      <Button label={t("Use another address")} tone="plain" isCompact onPress={onChangeEmail} />
     </>
   );
 }

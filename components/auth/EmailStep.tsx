@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { authApi } from "@/core/api/auth";
+import { t } from "@/core/i18n";
 import type { AwaitedCode } from "@/hooks/auth/use-social-sign-in";
 import { useApiWrite } from "@/hooks/use-api-write";
 import { useIsOffline } from "@/hooks/use-is-offline";
@@ -32,8 +33,8 @@ export function EmailStep({
       <TextField
         control={form.control}
         name="email"
-        label="Email"
-        summary="No password needed"
+        label={t("Email")}
+        summary={t("No password needed")}
         placeholder="name@example.com"
         inputMode="email"
         autoComplete="email"
@@ -43,13 +44,13 @@ export function EmailStep({
         onSubmitEditing={submit}
       />
       <Button
-        label="Email me a code"
+        label={t("Email me a code")}
         onPress={submit}
         isBusy={request.isPending}
         disabled={isOffline}
       />
       <SocialButtons onCodeSent={onCodeSent} />
-      <Button label="Browse as guest" tone="plain" isCompact onPress={goBack} />
+      <Button label={t("Browse as guest")} tone="plain" isCompact onPress={goBack} />
     </>
   );
 }

@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { accountApi } from "@/core/api/account";
+import { t } from "@/core/i18n";
 import { useApiWrite } from "@/hooks/use-api-write";
 import { showFormFailure } from "@/lib/feedback/failures";
 import { openServerPage } from "@/lib/navigation";
@@ -26,13 +27,13 @@ export function HandleStep(): ReactNode {
   return (
     <>
       <AppText color="softInk">
-        Other foragers see your handle beside your spots, never your email.
+        {t("Other foragers see your handle beside your spots, never your email.")}
       </AppText>
       <TextField
         control={form.control}
         name="handle"
-        label="Handle"
-        summary="3–20 letters, digits or _"
+        label={t("Handle")}
+        summary={t("3–20 letters, digits or _")}
         autoCapitalize="none"
         autoCorrect={false}
         autoFocus
@@ -41,11 +42,11 @@ export function HandleStep(): ReactNode {
       <Notice
         tone="quiet"
         icon="document-text-outline"
-        text="Choosing a handle accepts the terms of use."
-        action={{ label: "Read the terms", onPress: () => openServerPage("/terms") }}
+        text={t("Choosing a handle accepts the terms of use.")}
+        action={{ label: t("Read the terms"), onPress: () => openServerPage("/terms") }}
       />
-      <Button label="Start foraging" onPress={submit} isBusy={choose.isPending} />
-      <Button label="Sign out" tone="plain" isCompact onPress={signOut} />
+      <Button label={t("Start foraging")} onPress={submit} isBusy={choose.isPending} />
+      <Button label={t("Sign out")} tone="plain" isCompact onPress={signOut} />
     </>
   );
 }

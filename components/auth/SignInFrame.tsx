@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
+import { t } from "@/core/i18n";
 import { goBack } from "@/lib/navigation";
 import { themedStyles } from "@/lib/theme/theme";
 import { radii, space } from "@/lib/theme/tokens";
@@ -16,7 +17,7 @@ export function SignInFrame({ children }: PropsWithChildren): ReactNode {
     <>
       <IconButton
         icon="close"
-        label="Close"
+        label={t("Close")}
         color="surface"
         onPress={goBack}
         style={styles.close}
@@ -25,9 +26,11 @@ export function SignInFrame({ children }: PropsWithChildren): ReactNode {
         <SnackGlyph snackType="plum" size={44} />
       </View>
       <AppText role="heading" variant="screenTitle" color="surface">
-        Sign in to Plumward
+        {t("Sign in to Plumward")}
       </AppText>
-      <AppText color="surface">Share what you find, plan routes and keep your harvests.</AppText>
+      <AppText color="surface">
+        {t("Share what you find, plan routes and keep your harvests.")}
+      </AppText>
     </>
   );
   return (

@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
+import { t } from "@/core/i18n";
 import { useSocialSignIn, type AwaitedCode } from "@/hooks/auth/use-social-sign-in";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { Button } from "../ui/Button";
 
-const LABELS = { apple: "Continue with Apple", google: "Continue with Google" };
+const labels = () => ({ apple: t("Continue with Apple"), google: t("Continue with Google") });
 
 export function SocialButtons({
   onCodeSent,
@@ -15,7 +16,7 @@ export function SocialButtons({
   return providers.map((provider) => (
     <Button
       key={provider}
-      label={LABELS[provider]}
+      label={labels()[provider]}
       icon={`logo-${provider}`}
       tone="tinted"
       disabled={isOffline}

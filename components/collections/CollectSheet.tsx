@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { collectionsApi, type Collection } from "@/core/api/collections";
+import { t } from "@/core/i18n";
 import { useApiPages } from "@/hooks/use-api-query";
 import { useApiWrite } from "@/hooks/use-api-write";
 import { useIsOffline } from "@/hooks/use-is-offline";
@@ -13,7 +14,7 @@ import { Sheet, type SheetProps } from "../ui/Sheet";
 import { ShowMore } from "../ui/ShowMore";
 import { Touchable } from "../ui/Touchable";
 import { CollectionForm } from "./CollectionForm";
-import { COLLECTIONS_PITCH } from "./collectionsPitch";
+import { collectionsPitch } from "./collectionsPitch";
 import { CollectionSummary } from "./CollectionSummary";
 
 function Choice({ collection, spotId }: { collection: Collection; spotId: string }): ReactNode {
@@ -57,19 +58,19 @@ export function CollectSheet({ spotId, isOpen, onClose }: CollectSheetProps): Re
 
   if (isCreating) {
     return (
-      <Sheet title="New collection" isOpen={isOpen} onClose={stopCreating}>
+      <Sheet title={t("New collection")} isOpen={isOpen} onClose={stopCreating}>
         <CollectionForm firstSpotId={spotId} onSaved={stopCreating} />
       </Sheet>
     );
   }
   return (
-    <Sheet title="Add to a collection" isOpen={isOpen} onClose={onClose}>
-      <ForagersOnly {...COLLECTIONS_PITCH}>
+    <Sheet title={t("Add to a collection")} isOpen={isOpen} onClose={onClose}>
+      <ForagersOnly {...collectionsPitch()}>
         <OfflineBanner />
         <QueryState query={query}>
           {(collections) =>
             collections.length === 0 ? (
-              <AppText color="softInk">{COLLECTIONS_PITCH.message}</AppText>
+              <AppText color="softInk">{collectionsPitch().message}</AppText>
             ) : (
               collections.map((collection) => (
                 <Choice key={collection.id} collection={collection} spotId={spotId} />
@@ -79,7 +80,7 @@ export function CollectSheet({ spotId, isOpen, onClose }: CollectSheetProps): Re
         </QueryState>
         <ShowMore query={query} />
         <Button
-          label="New collection"
+          label={t("New collection")}
           icon="add"
           tone="tinted"
           disabled={isOffline}

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { collectionsApi, type CollectionEntry } from "@/core/api/collections";
 import { availableSpots, MIN_STOPS } from "@/core/api/routes";
+import { t } from "@/core/i18n";
 import { useApiPages, useApiQuery } from "@/hooks/use-api-query";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { useAccountId } from "@/hooks/use-user";
@@ -19,17 +20,17 @@ import { CollectionFacts } from "./CollectionSummary";
 import { EntryMenu, entryTitle } from "./EntryMenu";
 import { EntryRow } from "./EntryRow";
 
-const EMPTY: EmptyStateProps = {
+const empty = (): EmptyStateProps => ({
   icon: "bookmark-outline",
-  title: "No spots here yet",
-  message: "Its owner has added none that you can see.",
-};
+  title: t("No spots here yet"),
+  message: t("Its owner has added none that you can see."),
+});
 
-const OWN_EMPTY: EmptyStateProps = {
-  ...EMPTY,
-  message: "Open any spot and tap Collect to add it.",
-  action: { label: "Open the map", onPress: () => router.dismissTo("/") },
-};
+const ownEmpty = (): EmptyStateProps => ({
+  ...empty(),
+  message: t("Open any spot and tap Collect to add it."),
+  action: { label: t("Open the map"), onPress: () => router.dismissTo("/") },
+});
 
 export function CollectionDetail({ id }: { id: string }): ReactNode {
   const isOffline = useIsOffline();
@@ -45,7 +46,7 @@ export function CollectionDetail({ id }: { id: string }): ReactNode {
     isOwn ? (
       <IconButton
         icon="ellipsis-vertical"
-        label={`Options for ${entryTitle(entry)}`}
+        label={t("Options for {name}", { name: entryTitle(entry) })}
         color="softInk"
         disabled={isOffline}
         onPress={() => setMenuEntry(entry)}
@@ -56,14 +57,14 @@ export function CollectionDetail({ id }: { id: string }): ReactNode {
 
   return (
     <Screen
-      title={collection?.name ?? "Collection"}
+      title={collection?.name ?? t("Collection")}
       scrolls={false}
       actions={isOwn && <CollectionMenu collection={collection} />}
       footer={
         collection &&
         spots.length >= MIN_STOPS && (
           <Button
-            label="Plan a route"
+            label={t("Plan a route")}
             icon="trail-sign-outline"
             disabled={isOffline}
             onPress={() => planRouteThrough(spots)}
@@ -83,7 +84,7 @@ export function CollectionDetail({ id }: { id: string }): ReactNode {
           )
         }
         renderItem={(entry) => <EntryRow entry={entry} trailing={actionFor(entry)} />}
-        empty={isOwn ? OWN_EMPTY : EMPTY}
+        empty={isOwn ? ownEmpty() : empty()}
       />
       {isOwn && (
         <EntryMenu collection={collection} entry={menuEntry} onClose={() => setMenuEntry(null)} />

@@ -7,6 +7,7 @@ import {
   newCollectionSchema,
   type Collection,
 } from "@/core/api/collections";
+import { t } from "@/core/i18n";
 import { useApiWrite } from "@/hooks/use-api-write";
 import { showFormFailure } from "@/lib/feedback/failures";
 import { Button } from "../ui/Button";
@@ -14,9 +15,9 @@ import { Field } from "../ui/Field";
 import { SegmentedControl, type Segment } from "../ui/SegmentedControl";
 import { TextField } from "../ui/TextField";
 
-const AUDIENCES: Segment<boolean>[] = [
-  { value: false, label: "Private", icon: "lock-closed-outline" },
-  { value: true, label: "Public", icon: "globe-outline" },
+const audiences = (): Segment<boolean>[] => [
+  { value: false, label: t("Private"), icon: "lock-closed-outline" },
+  { value: true, label: t("Public"), icon: "globe-outline" },
 ];
 
 interface CollectionFormProps {
@@ -50,7 +51,7 @@ export function CollectionForm({
       <TextField
         control={form.control}
         name="name"
-        label="Name"
+        label={t("Name")}
         countsTo={MAX_COLLECTION_NAME_LENGTH}
         autoFocus={!collection}
         onSubmitEditing={submit}
@@ -60,12 +61,12 @@ export function CollectionForm({
         name="isPublic"
         render={({ field }) => (
           <Field
-            label="Who can see it"
-            summary={field.value ? "Anyone, from your profile" : "Only you"}
+            label={t("Who can see it")}
+            summary={field.value ? t("Anyone, from your profile") : t("Only you")}
           >
             <SegmentedControl
-              label="Who can see it"
-              segments={AUDIENCES}
+              label={t("Who can see it")}
+              segments={audiences()}
               value={field.value === true}
               onChange={field.onChange}
             />
@@ -73,7 +74,7 @@ export function CollectionForm({
         )}
       />
       <Button
-        label={collection ? "Save changes" : "Create collection"}
+        label={collection ? t("Save changes") : t("Create collection")}
         onPress={submit}
         isBusy={isBusy}
       />

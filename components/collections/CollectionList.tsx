@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { collectionsApi } from "@/core/api/collections";
+import { t } from "@/core/i18n";
 import { useApiPages } from "@/hooks/use-api-query";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { AddButton } from "../ui/AddButton";
@@ -9,7 +10,7 @@ import { Screen } from "../ui/Screen";
 import { Sheet } from "../ui/Sheet";
 import { CollectionForm } from "./CollectionForm";
 import { CollectionRow } from "./CollectionRow";
-import { COLLECTIONS_PITCH } from "./collectionsPitch";
+import { collectionsPitch } from "./collectionsPitch";
 
 export function CollectionList(): ReactNode {
   const isOffline = useIsOffline();
@@ -18,19 +19,19 @@ export function CollectionList(): ReactNode {
   const create = (): void => setIsCreating(true);
   const stopCreating = (): void => setIsCreating(false);
   return (
-    <Screen title="Collections" scrolls={false} actions={<AddButton onPress={create} />}>
-      <ForagersOnly {...COLLECTIONS_PITCH}>
+    <Screen title={t("Collections")} scrolls={false} actions={<AddButton onPress={create} />}>
+      <ForagersOnly {...collectionsPitch()}>
         <PagedList
           query={query}
           keyOf={(collection) => collection.id}
           renderItem={(collection) => <CollectionRow collection={collection} />}
           empty={{
-            ...COLLECTIONS_PITCH,
-            action: isOffline ? undefined : { label: "Create", onPress: create },
+            ...collectionsPitch(),
+            action: isOffline ? undefined : { label: t("Create"), onPress: create },
           }}
         />
       </ForagersOnly>
-      <Sheet title="New collection" isOpen={isCreating} onClose={stopCreating}>
+      <Sheet title={t("New collection")} isOpen={isCreating} onClose={stopCreating}>
         <CollectionForm onSaved={stopCreating} />
       </Sheet>
     </Screen>

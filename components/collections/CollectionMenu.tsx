@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { collectionsApi, type Collection } from "@/core/api/collections";
+import { t } from "@/core/i18n";
 import { useApiWrite } from "@/hooks/use-api-write";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { askToConfirm } from "@/lib/feedback/confirmation";
@@ -17,14 +18,16 @@ export function CollectionMenu({ collection }: { collection: Collection }): Reac
   const deletion = useApiWrite(collectionsApi.deleteCollection, {
     onSuccess: () => {
       goBack();
-      showToast("Collection deleted");
+      showToast(t("Collection deleted"));
     },
   });
   const askToDelete = async (): Promise<void> => {
     const isSure = await askToConfirm({
-      title: "Delete this collection?",
-      message: `“${collection.name}” will be gone for good. Its spots stay on the map.`,
-      confirmLabel: "Delete",
+      title: t("Delete this collection?"),
+      message: t("“{name}” will be gone for good. Its spots stay on the map.", {
+        name: collection.name,
+      }),
+      confirmLabel: t("Delete"),
       isDestructive: true,
     });
     if (isSure) deletion.send({ params: { id: collection.id } });
@@ -34,7 +37,7 @@ export function CollectionMenu({ collection }: { collection: Collection }): Reac
     <>
       <IconButton
         icon="ellipsis-horizontal"
-        label="Collection menu"
+        label={t("Collection menu")}
         disabled={isOffline || deletion.isPending}
         onPress={() => setShown("menu")}
       />
@@ -43,16 +46,20 @@ export function CollectionMenu({ collection }: { collection: Collection }): Reac
         isOpen={shown === "menu"}
         onClose={close}
         actions={[
-          { icon: "create-outline", title: "Name and visibility", onPress: () => setShown("form") },
+          {
+            icon: "create-outline",
+            title: t("Name and visibility"),
+            onPress: () => setShown("form"),
+          },
           {
             icon: "trash-outline",
-            title: "Delete collection",
+            title: t("Delete collection"),
             isDestructive: true,
             onPress: askToDelete,
           },
         ]}
       />
-      <Sheet title="Edit collection" isOpen={shown === "form"} onClose={close}>
+      <Sheet title={t("Edit collection")} isOpen={shown === "form"} onClose={close}>
         <CollectionForm collection={collection} onSaved={close} />
       </Sheet>
     </>

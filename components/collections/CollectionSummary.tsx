@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Collection } from "@/core/api/collections";
-import { countOf } from "@/core/text";
+import { t } from "@/core/i18n";
 import { GlyphMosaic } from "../spots/GlyphMosaic";
 import { AppText } from "../ui/AppText";
 import { Icon } from "../ui/Icon";
@@ -13,7 +13,8 @@ export function CollectionFacts({ collection }: { collection: Collection }): Rea
     <Row gap={4}>
       <Icon name={isPublic ? "globe-outline" : "lock-closed"} size={13} color="softInk" />
       <AppText variant="secondary" color="softInk">
-        {isPublic ? "Public" : "Private"} · {countOf(spotCount, "spot")}
+        {isPublic ? t("Public") : t("Private")} ·{" "}
+        {t("{count, plural, one {# spot} other {# spots}}", { count: spotCount })}
       </AppText>
     </Row>
   );

@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
 import { collectionsApi, type Collection, type CollectionEntry } from "@/core/api/collections";
+import { t } from "@/core/i18n";
 import { spotTitle } from "@/core/snacks";
 import { useApiWrite } from "@/hooks/use-api-write";
 import { MenuSheet } from "../ui/MenuSheet";
 
 export function entryTitle({ spot }: CollectionEntry): string {
-  return spot ? spotTitle(spot) : "Spot unavailable";
+  return spot ? spotTitle(spot) : t("Spot unavailable");
 }
 
 interface EntryMenuProps {
@@ -29,13 +30,13 @@ export function EntryMenu({ collection, entry, onClose }: EntryMenuProps): React
       isOpen
       onClose={onClose}
       actions={[
-        place > 1 && { icon: "caret-up", title: "Move to top", onPress: moveTo(0) },
-        place > 0 && { icon: "arrow-up", title: "Move up", onPress: moveTo(place - 1) },
-        place < last && { icon: "arrow-down", title: "Move down", onPress: moveTo(place + 1) },
-        place < last - 1 && { icon: "caret-down", title: "Move to end", onPress: moveTo(last) },
+        place > 1 && { icon: "caret-up", title: t("Move to top"), onPress: moveTo(0) },
+        place > 0 && { icon: "arrow-up", title: t("Move up"), onPress: moveTo(place - 1) },
+        place < last && { icon: "arrow-down", title: t("Move down"), onPress: moveTo(place + 1) },
+        place < last - 1 && { icon: "caret-down", title: t("Move to end"), onPress: moveTo(last) },
         {
           icon: "remove-circle-outline",
-          title: "Remove from collection",
+          title: t("Remove from collection"),
           isDestructive: true,
           onPress: () => remove.send({ params }),
         },

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { CollectionEntry } from "@/core/api/collections";
+import { t } from "@/core/i18n";
 import { space } from "@/lib/theme/tokens";
 import { GlyphMosaic } from "../spots/GlyphMosaic";
 import { SpotRow } from "../spots/SpotRow";
@@ -23,9 +24,9 @@ export function EntryRow({
         <Row gap={0} style={styles.unavailable}>
           <GlyphMosaic snackTypes={[]} emptyIcon="eye-off-outline" />
           <View style={styles.text}>
-            <AppText variant="label">Spot unavailable</AppText>
+            <AppText variant="label">{t("Spot unavailable")}</AppText>
             <AppText variant="secondary" color="softInk">
-              Deleted, or no longer shared with you
+              {t("Deleted, or no longer shared with you")}
             </AppText>
           </View>
           {trailing}

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { collectionsApi } from "@/core/api/collections";
+import { t } from "@/core/i18n";
 import { useApiPages } from "@/hooks/use-api-query";
 import { space } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
@@ -17,7 +18,7 @@ export function PublicCollections({ foragerId }: { foragerId: string }): ReactNo
   return (
     <View style={styles.section}>
       <AppText role="heading" variant="panelTitle">
-        Public collections
+        {t("Public collections")}
       </AppText>
       {query.data.map((collection) => (
         <CollectionRow key={collection.id} collection={collection} />

@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
+import { t } from "@/core/i18n";
 import { GroupList } from "../groups/GroupList";
 import { ForagersOnly } from "../ui/ForagersOnly";
 import { Feed } from "./Feed";
@@ -8,23 +9,30 @@ import { SectionTabs } from "./SectionTabs";
 
 const SECTIONS = ["Feed", "Leaderboards", "Groups"] as const;
 
-const PITCHES = {
-  Feed: {
-    icon: "newspaper-outline",
-    title: "See what others are finding",
-    message: "Follow foragers to get their new spots and comments.",
-  },
-  Leaderboards: {
-    icon: "trophy-outline",
-    title: "Climb the leaderboards",
-    message: "Spots, ratings and harvests all earn Snackberries.",
-  },
-  Groups: {
-    icon: "people-outline",
-    title: "Share with family or a club",
-    message: "A group's spots are seen only by its members.",
-  },
-} as const;
+const sectionLabels = () => ({
+  Feed: t("Feed"),
+  Leaderboards: t("Leaderboards"),
+  Groups: t("Groups"),
+});
+
+const pitches = () =>
+  ({
+    Feed: {
+      icon: "newspaper-outline",
+      title: t("See what others are finding"),
+      message: t("Follow foragers to get their new spots and comments."),
+    },
+    Leaderboards: {
+      icon: "trophy-outline",
+      title: t("Climb the leaderboards"),
+      message: t("Spots, ratings and harvests all earn Snackberries."),
+    },
+    Groups: {
+      icon: "people-outline",
+      title: t("Share with family or a club"),
+      message: t("A group's spots are seen only by its members."),
+    },
+  }) as const;
 
 function showSection(section: (typeof SECTIONS)[number]): void {
   router.setParams({ section });
@@ -35,8 +43,13 @@ export function CommunitySections(): ReactNode {
   const section = SECTIONS.find((name) => name === params.section) ?? "Feed";
   return (
     <>
-      <SectionTabs sections={SECTIONS} chosen={section} onChoose={showSection} />
-      <ForagersOnly {...PITCHES[section]}>
+      <SectionTabs
+        sections={SECTIONS}
+        labels={sectionLabels()}
+        chosen={section}
+        onChoose={showSection}
+      />
+      <ForagersOnly {...pitches()[section]}>
         {section === "Feed" && <Feed onOpenLeaderboards={() => showSection("Leaderboards")} />}
         {section === "Leaderboards" && <Leaderboards />}
         {section === "Groups" && <GroupList />}

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { feedApi, type FeedItem } from "@/core/api/feed";
+import { t } from "@/core/i18n";
 import { useApiPages } from "@/hooks/use-api-query";
 import { formatAge } from "@/lib/format/dates";
 import { themedStyles } from "@/lib/theme/theme";
@@ -11,7 +12,7 @@ import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
 import { PagedList } from "../ui/PagedList";
 
-const DEEDS = { spot: "pinned a spot", comment: "commented" };
+const deeds = () => ({ spot: t("pinned a spot"), comment: "commented" });
 
 function FeedCard({
   item: { kind, author, spot, text, createdAt },
@@ -21,7 +22,7 @@ function FeedCard({
   const styles = useStyles();
   return (
     <Card style={styles.card}>
-      <ForagerName forager={author} detail={`${DEEDS[kind]} · ${formatAge(createdAt)}`} />
+      <ForagerName forager={author} detail={`${deeds()[kind]} · ${formatAge(createdAt)}`} />
       {text !== null && <AppText style={styles.comment}>{text}</AppText>}
       <SpotRow spot={spot} />
     </Card>
@@ -36,10 +37,10 @@ export function Feed({ onOpenLeaderboards }: { onOpenLeaderboards: () => void })
       renderItem={(item) => <FeedCard item={item} />}
       empty={{
         icon: "newspaper-outline",
-        title: "Follow foragers to see their finds",
-        message: "Their new spots and comments will show here.",
-        action: { label: "See the leaderboards", onPress: onOpenLeaderboards },
-        secondAction: { label: "Search by handle", onPress: () => router.push("/foragers") },
+        title: t("Follow foragers to see their finds"),
+        message: t("Their new spots and comments will show here."),
+        action: { label: t("See the leaderboards"), onPress: onOpenLeaderboards },
+        secondAction: { label: t("Search by handle"), onPress: () => router.push("/foragers") },
       }}
     />
   );

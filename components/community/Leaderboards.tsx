@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { leaderboardsApi, type LeaderboardQuery } from "@/core/api/leaderboards";
+import { t } from "@/core/i18n";
 import { useApiPages } from "@/hooks/use-api-query";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { formatAge } from "@/lib/format/dates";
@@ -11,15 +12,17 @@ import { Row } from "../ui/Row";
 import { SegmentedControl } from "../ui/SegmentedControl";
 import { StandingCard } from "./StandingCard";
 
-const PERIODS = [
-  { value: "month", label: "This month" },
-  { value: "allTime", label: "All time" },
-] as const;
+const periods = () =>
+  [
+    { value: "month", label: t("This month") },
+    { value: "allTime", label: t("All time") },
+  ] as const;
 
-const SCOPES = [
-  { value: "global", label: "Global" },
-  { value: "followed", label: "Following" },
-] as const;
+const scopes = () =>
+  [
+    { value: "global", label: t("Global") },
+    { value: "followed", label: t("Following") },
+  ] as const;
 
 export function Leaderboards(): ReactNode {
   const isOffline = useIsOffline();
@@ -30,14 +33,24 @@ export function Leaderboards(): ReactNode {
   const header = (
     <Row wraps style={styles.switches}>
       <View style={styles.switch}>
-        <SegmentedControl label="Period" segments={PERIODS} value={period} onChange={setPeriod} />
+        <SegmentedControl
+          label={t("Period")}
+          segments={periods()}
+          value={period}
+          onChange={setPeriod}
+        />
       </View>
       <View style={styles.switch}>
-        <SegmentedControl label="Scope" segments={SCOPES} value={scope} onChange={setScope} />
+        <SegmentedControl
+          label={t("Scope")}
+          segments={scopes()}
+          value={scope}
+          onChange={setScope}
+        />
       </View>
       {isOffline && standings.data && (
         <AppText variant="secondary" color="softInk" style={styles.age}>
-          Updated {formatAge(standings.dataUpdatedAt)}
+          {t("Updated {age}", { age: formatAge(standings.dataUpdatedAt) })}
         </AppText>
       )}
     </Row>
@@ -51,8 +64,8 @@ export function Leaderboards(): ReactNode {
       renderItem={(standing) => <StandingCard standing={standing} />}
       empty={{
         icon: "trophy-outline",
-        title: "No Snackberries earned yet",
-        message: "Pin a spot, rate one or log a harvest to take first place.",
+        title: t("No Snackberries earned yet"),
+        message: t("Pin a spot, rate one or log a harvest to take first place."),
       }}
     />
   );

@@ -5,14 +5,16 @@ import { AppText } from "../ui/AppText";
 import { Row } from "../ui/Row";
 import { Touchable } from "../ui/Touchable";
 
-interface SectionTabsProps<Section> {
+interface SectionTabsProps<Section extends string> {
   sections: readonly Section[];
+  labels: Record<Section, string>;
   chosen: Section;
   onChoose: (section: Section) => void;
 }
 
 export function SectionTabs<Section extends string>({
   sections,
+  labels,
   chosen,
   onChoose,
 }: SectionTabsProps<Section>): ReactNode {
@@ -28,7 +30,7 @@ export function SectionTabs<Section extends string>({
           style={[styles.tab, section === chosen && styles.chosen]}
         >
           <AppText variant="label" color={section === chosen ? "action" : "softInk"}>
-            {section}
+            {labels[section]}
           </AppText>
         </Touchable>
       ))}

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { Standing } from "@/core/api/leaderboards";
+import { t } from "@/core/i18n";
 import { useAccountId } from "@/hooks/use-user";
 import { themedStyles } from "@/lib/theme/theme";
 import { radii } from "@/lib/theme/tokens";
@@ -21,7 +22,7 @@ export function StandingCard({
   return (
     <ForagerCard
       forager={forager}
-      detail={isOwn ? "You" : undefined}
+      detail={isOwn ? t("You") : undefined}
       isTinted={isOwn}
       leading={
         <View style={[styles.place, isOnPodium && styles.podium]}>

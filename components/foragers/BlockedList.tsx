@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { followsApi } from "@/core/api/follows";
+import { t } from "@/core/i18n";
 import { useApiPages } from "@/hooks/use-api-query";
 import { ForagerList } from "./ForagerList";
 import { UnblockButton } from "./UnblockButton";
@@ -11,8 +12,8 @@ export function BlockedList(): ReactNode {
       trailingOf={(forager) => <UnblockButton forager={forager} />}
       empty={{
         icon: "ban-outline",
-        title: "You haven't blocked anyone",
-        message: "You can block a forager from the menu on their profile.",
+        title: t("You haven't blocked anyone"),
+        message: t("You can block a forager from the menu on their profile."),
       }}
     />
   );

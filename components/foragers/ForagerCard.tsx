@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import type { Forager } from "@/core/api/foragers";
+import { rankLabel } from "@/core/snackberries";
 import { themedStyles } from "@/lib/theme/theme";
 import { space } from "@/lib/theme/tokens";
 import { Card } from "../ui/Card";
@@ -28,7 +29,7 @@ export function ForagerCard({
       {leading}
       <ForagerName
         forager={forager}
-        detail={detail ?? forager.rank}
+        detail={detail ?? rankLabel(forager.rank)}
         avatarSize={38}
         style={styles.name}
       />

@@ -1,7 +1,8 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
-import { FORMER_FORAGER, type Forager } from "@/core/api/foragers";
+import { type Forager } from "@/core/api/foragers";
+import { t } from "@/core/i18n";
 import { TOUCH_SIZE } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import { Row } from "../ui/Row";
@@ -37,7 +38,7 @@ export function ForagerName({
             numberOfLines={1}
             style={styles.handle}
           >
-            {forager ? `@${forager.handle}` : FORMER_FORAGER}
+            {forager ? `@${forager.handle}` : t("former forager")}
           </AppText>
           {forager && <WornBadges badgeIds={forager.badgeIds} size={17} />}
           {detail ? (

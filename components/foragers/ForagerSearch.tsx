@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { profilesApi } from "@/core/api/profiles";
+import { t } from "@/core/i18n";
 import { useApiPages } from "@/hooks/use-api-query";
 import { useDebounced } from "@/hooks/use-debounced";
 import { useIsOffline } from "@/hooks/use-is-offline";
@@ -25,7 +26,7 @@ export function ForagerSearch(): ReactNode {
   return (
     <>
       <TextBox
-        aria-label="Handle"
+        aria-label={t("Handle")}
         placeholder="@handle"
         value={text}
         onChangeText={setText}
@@ -40,15 +41,17 @@ export function ForagerSearch(): ReactNode {
           query={found}
           empty={{
             icon: "search-outline",
-            title: "No handle starts like that",
-            message: "Check the spelling, or type fewer letters.",
+            title: t("No handle starts like that"),
+            message: t("Check the spelling, or type fewer letters."),
           }}
         />
       ) : (
         <EmptyState
           icon="at-outline"
-          title="Who are you looking for?"
-          message={isOffline ? "Searching needs a connection." : "Type the start of their handle."}
+          title={t("Who are you looking for?")}
+          message={
+            isOffline ? t("Searching needs a connection.") : t("Type the start of their handle.")
+          }
         />
       )}
     </>

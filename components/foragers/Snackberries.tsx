@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import Snackberry from "@/assets/snackberry.svg";
-import { countOf } from "@/core/text";
+import { formatNumber, t } from "@/core/i18n";
 import { textStyles } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import { Row } from "../ui/Row";
@@ -16,12 +16,14 @@ export function Snackberries({ amount, variant = "label" }: SnackberriesProps): 
     <Row
       accessible
       role="img"
-      aria-label={countOf(amount, "Snackberry", "Snackberries")}
+      aria-label={t("{count, plural, one {# Snackberry} other {# Snackberries}}", {
+        count: amount,
+      })}
       gap={size / 4}
     >
       <Snackberry width={size} height={size} />
       <AppText variant={variant} color="berry">
-        {amount.toLocaleString("en")}
+        {formatNumber(amount)}
       </AppText>
     </Row>
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import { findCosmetic } from "@/core/cosmetics";
+import { cosmeticName, findCosmetic } from "@/core/cosmetics";
+import { t } from "@/core/i18n";
 import { Row } from "../ui/Row";
 import { CosmeticArt } from "./CosmeticArt";
 
@@ -9,7 +10,9 @@ export function WornBadges({ badgeIds, size }: { badgeIds: string[]; size: numbe
   return (
     <Row
       role="img"
-      aria-label={badges.map(({ name }) => `${name} badge`).join(", ")}
+      aria-label={badges
+        .map((badge) => t("{name} badge", { name: cosmeticName(badge) }))
+        .join(", ")}
       gap={size / 6}
     >
       {badges.map(({ id }) => (

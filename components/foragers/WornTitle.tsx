@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { findCosmetic } from "@/core/cosmetics";
+import { cosmeticName, findCosmetic } from "@/core/cosmetics";
 import { AppText } from "../ui/AppText";
 import { Row } from "../ui/Row";
 import { CosmeticArt } from "./CosmeticArt";
@@ -18,7 +18,7 @@ export function WornTitle({
     <Row gap={4}>
       <CosmeticArt id={title.id} size={isLarge ? 20 : 14} />
       <AppText variant={isLarge ? "control" : "pill"} color="berry" style={styles.name}>
-        {title.name}
+        {cosmeticName(title)}
       </AppText>
     </Row>
   );

@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { groupsApi, MAX_GROUP_NAME_LENGTH, type Group } from "@/core/api/groups";
+import { t } from "@/core/i18n";
 import { useApiWrite } from "@/hooks/use-api-write";
 import { showFormFailure } from "@/lib/feedback/failures";
 import { AppText } from "../ui/AppText";
@@ -30,14 +31,14 @@ export function CreateGroupSheet({ onDone, ...sheet }: GroupSheetProps): ReactNo
   return (
     <Sheet
       {...sheet}
-      title="New group"
-      footer={<Button label="Create group" onPress={submit} isBusy={create.isPending} />}
+      title={t("New group")}
+      footer={<Button label={t("Create group")} onPress={submit} isBusy={create.isPending} />}
     >
-      <AppText color="softInk">You get a code and a link to invite the others with.</AppText>
+      <AppText color="softInk">{t("You get a code and a link to invite the others with.")}</AppText>
       <TextField
         control={form.control}
         name="name"
-        label="Name"
+        label={t("Name")}
         countsTo={MAX_GROUP_NAME_LENGTH}
         autoFocus
         onSubmitEditing={submit}

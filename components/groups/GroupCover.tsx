@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Group } from "@/core/api/groups";
+import { t } from "@/core/i18n";
 import { goBack } from "@/lib/navigation";
 import { shadows, space } from "@/lib/theme/tokens";
 import { Card } from "../ui/Card";
@@ -22,7 +23,7 @@ export function GroupCover({ group, menu }: { group: Group; menu: ReactNode }): 
       <View style={[styles.map, { height: top + MAP_HEIGHT }]}>
         <GroupMap group={group} padding={{ top: top + BUTTONS_HEIGHT, bottom: OVERLAP }} />
         <Row spreads style={[styles.buttons, { marginTop: top }]}>
-          <IconButton icon="arrow-back" label="Back" look="floating" onPress={goBack} />
+          <IconButton icon="arrow-back" label={t("Back")} look="floating" onPress={goBack} />
           {menu}
         </Row>
       </View>

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { groupsApi, type Group, type Member } from "@/core/api/groups";
 import type { Spot } from "@/core/api/spots";
+import { t } from "@/core/i18n";
 import { useGroupActions } from "@/hooks/groups/use-group-actions";
 import { useApiPages } from "@/hooks/use-api-query";
 import { space } from "@/lib/theme/tokens";
@@ -15,10 +16,11 @@ import { GroupMenu } from "./GroupMenu";
 import { InviteCard } from "./InviteCard";
 import { MemberCard } from "./MemberCard";
 
-const LISTS = [
-  { value: "spots", label: "Spots", icon: "location-outline" },
-  { value: "members", label: "Members", icon: "people-outline" },
-] as const;
+const lists = () =>
+  [
+    { value: "spots", label: t("Spots"), icon: "location-outline" },
+    { value: "members", label: t("Members"), icon: "people-outline" },
+  ] as const;
 
 export function GroupDetail({ group }: { group: Group }): ReactNode {
   const [shown, setShown] = useState<"spots" | "members">("spots");
@@ -37,7 +39,7 @@ export function GroupDetail({ group }: { group: Group }): ReactNode {
       />
       <OfflineBanner />
       <InviteCard group={group} />
-      <SegmentedControl label="List" segments={LISTS} value={shown} onChange={setShown} />
+      <SegmentedControl label={t("List")} segments={lists()} value={shown} onChange={setShown} />
     </View>
   );
   return (
@@ -55,8 +57,8 @@ export function GroupDetail({ group }: { group: Group }): ReactNode {
         }
         empty={{
           icon: "location-outline",
-          title: "No group spots yet",
-          message: "When you add or edit a spot, choose Group under “Who can see it”.",
+          title: t("No group spots yet"),
+          message: t("When you add or edit a spot, choose Group under “Who can see it”."),
         }}
       />
     </BandPage>

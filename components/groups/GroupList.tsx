@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { groupsApi, type Group } from "@/core/api/groups";
+import { t } from "@/core/i18n";
 import { useApiPages } from "@/hooks/use-api-query";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { space } from "@/lib/theme/tokens";
@@ -31,10 +32,15 @@ export function GroupList(): ReactNode {
         query={groups}
         header={
           <Row gap={space.sm} wraps style={styles.openers}>
-            <Button {...opener} label="Create" icon="add" onPress={() => setOpenSheet("create")} />
             <Button
               {...opener}
-              label="Join with a code"
+              label={t("Create")}
+              icon="add"
+              onPress={() => setOpenSheet("create")}
+            />
+            <Button
+              {...opener}
+              label={t("Join with a code")}
               icon="key-outline"
               tone="tinted"
               onPress={() => setOpenSheet("join")}
@@ -54,9 +60,10 @@ export function GroupList(): ReactNode {
         )}
         empty={{
           icon: "people-outline",
-          title: "No groups yet",
-          message:
+          title: t("No groups yet"),
+          message: t(
             "Create one for your family or club, or join one with its code. Only members see a group's spots.",
+          ),
         }}
       />
       <CreateGroupSheet isOpen={openSheet === "create"} onClose={closeSheet} onDone={openGroup} />

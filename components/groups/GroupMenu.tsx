@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react";
 import type { Group } from "@/core/api/groups";
+import { t } from "@/core/i18n";
 import type { GroupActions } from "@/hooks/groups/use-group-actions";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { showToast } from "@/lib/feedback/toast";
@@ -17,23 +18,23 @@ export function GroupMenu({ group, actions, onShowMembers }: GroupMenuProps): Re
   const disabled = useIsOffline();
   const leave: MenuAction = {
     icon: "exit-outline",
-    title: "Leave group",
+    title: t("Leave group"),
     disabled,
     onPress: actions.leave,
   };
   const ownersActions: (MenuAction | false)[] = [
-    { icon: "refresh", title: "New invite code", disabled, onPress: actions.regenerateCode },
+    { icon: "refresh", title: t("New invite code"), disabled, onPress: actions.regenerateCode },
     group.memberCount > 1 && {
       ...leave,
-      subtitle: "Hand it to another member first",
+      subtitle: t("Hand it to another member first"),
       onPress: () => {
         onShowMembers();
-        showToast("Choose “Make owner” beside a member. Then you can leave.", "info");
+        showToast(t("Choose “Make owner” beside a member. Then you can leave."), "info");
       },
     },
     {
       icon: "trash-outline",
-      title: "Delete group",
+      title: t("Delete group"),
       isDestructive: true,
       disabled,
       onPress: actions.deleteGroup,
@@ -43,7 +44,7 @@ export function GroupMenu({ group, actions, onShowMembers }: GroupMenuProps): Re
     <>
       <IconButton
         icon="ellipsis-horizontal"
-        label="More"
+        label={t("More")}
         look="floating"
         onPress={() => setIsOpen(true)}
       />

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { Group } from "@/core/api/groups";
-import { countOf } from "@/core/text";
+import { t } from "@/core/i18n";
 import { themedStyles } from "@/lib/theme/theme";
 import { radii } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
@@ -33,10 +33,11 @@ export function GroupSummary({ group, isHeading, trailing }: GroupSummaryProps):
         </AppText>
         <Row wraps>
           <AppText variant="secondary" color="softInk">
-            {countOf(memberCount, "member")}
-            {spotCount !== undefined && ` · ${countOf(spotCount, "spot")}`}
+            {t("{count, plural, one {# member} other {# members}}", { count: memberCount })}
+            {spotCount !== undefined &&
+              ` · ${t("{count, plural, one {# spot} other {# spots}}", { count: spotCount })}`}
           </AppText>
-          {role === "owner" && <Pill label="Owner" />}
+          {role === "owner" && <Pill label={t("Owner")} />}
         </Row>
       </View>
       {trailing}

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import type { Group } from "@/core/api/groups";
+import { t } from "@/core/i18n";
 import { formatInviteCode } from "@/core/inviteCodes";
 import { copyText, shareText } from "@/lib/sharing/shareText";
 import { themedStyles } from "@/lib/theme/theme";
@@ -21,24 +22,26 @@ export function InviteCard({
   if (!inviteCode) return null;
   return (
     <Card>
-      <Field label="Invite code" summary="Only you see it">
+      <Field label={t("Invite code")} summary={t("Only you see it")}>
         <Row style={styles.well}>
           <AppText variant="cardTitle" color="night" selectable style={styles.code}>
             {formatInviteCode(inviteCode)}
           </AppText>
           <IconButton
             icon="copy-outline"
-            label="Copy the code"
+            label={t("Copy the code")}
             color="action"
             onPress={() => copyText(inviteCode)}
           />
         </Row>
       </Field>
       <Button
-        label="Share invite link"
+        label={t("Share invite link")}
         icon="share-outline"
         isCompact
-        onPress={() => shareText(`Join “${name}” on Plumward: ${inviteLink}`)}
+        onPress={() =>
+          shareText(t("Join “{name}” on Plumward: {inviteLink}", { name, inviteLink }))
+        }
       />
     </Card>
   );

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { groupsApi } from "@/core/api/groups";
+import { t } from "@/core/i18n";
 import { useApiQuery } from "@/hooks/use-api-query";
 import { useApiWrite } from "@/hooks/use-api-write";
 import { useIsOffline } from "@/hooks/use-is-offline";
@@ -23,7 +24,7 @@ export function InvitePrompt({ inviteCode }: { inviteCode: string }): ReactNode 
   const join = useApiWrite(groupsApi.joinGroup, {
     onSuccess: ({ id, name }) => {
       router.replace(`/group/${id}`);
-      showToast(`You have joined ${name}.`);
+      showToast(t("You have joined {name}.", { name }));
     },
   });
 
@@ -31,9 +32,9 @@ export function InvitePrompt({ inviteCode }: { inviteCode: string }): ReactNode 
     return (
       <EmptyState
         icon="key-outline"
-        title="This invite can't be used"
+        title={t("This invite can't be used")}
         message={preview.error.message}
-        action={{ label: "Open the map", onPress: () => router.dismissTo("/") }}
+        action={{ label: t("Open the map"), onPress: () => router.dismissTo("/") }}
       />
     );
   }
@@ -42,28 +43,29 @@ export function InvitePrompt({ inviteCode }: { inviteCode: string }): ReactNode 
       {(invite) => (
         <Card style={styles.card}>
           <GroupSummary group={invite} isHeading />
-          <ForagerName forager={invite.owner} detail="Owner" />
+          <ForagerName forager={invite.owner} detail={t("Owner")} />
           {invite.isMember ? (
             <>
-              <AppText color="softInk">You are a member already.</AppText>
+              <AppText color="softInk">{t("You are a member already.")}</AppText>
               <Button
-                label="Open group"
+                label={t("Open group")}
                 onPress={() => router.replace(`/group/${invite.groupId}`)}
               />
             </>
           ) : (
             <>
               <AppText color="softInk">
-                Members see each other and the spots shared with the group. Your private spots stay
-                private.
+                {t(
+                  "Members see each other and the spots shared with the group. Your private spots stay private.",
+                )}
               </AppText>
               <Button
-                label="Join group"
+                label={t("Join group")}
                 isBusy={join.isPending}
                 disabled={isOffline}
                 onPress={() => join.send(input)}
               />
-              <Button label="Not now" tone="plain" isCompact onPress={goBack} />
+              <Button label={t("Not now")} tone="plain" isCompact onPress={goBack} />
             </>
           )}
         </Card>

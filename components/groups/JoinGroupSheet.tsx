@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { groupsApi } from "@/core/api/groups";
+import { t } from "@/core/i18n";
 import { INVITE_CODE_LENGTH } from "@/core/inviteCodes";
 import { useApiWrite } from "@/hooks/use-api-write";
 import { showFormFailure } from "@/lib/feedback/failures";
@@ -28,16 +29,18 @@ export function JoinGroupSheet({ onDone, ...sheet }: GroupSheetProps): ReactNode
   return (
     <Sheet
       {...sheet}
-      title="Join a group"
-      footer={<Button label="Join group" onPress={submit} isBusy={join.isPending} />}
+      title={t("Join a group")}
+      footer={<Button label={t("Join group")} onPress={submit} isBusy={join.isPending} />}
     >
       <AppText color="softInk">
-        Type the {INVITE_CODE_LENGTH} characters that its owner gave you, or paste their link.
+        {t("Type the {count} characters that its owner gave you, or paste their link.", {
+          count: INVITE_CODE_LENGTH,
+        })}
       </AppText>
       <TextField
         control={form.control}
         name="inviteCode"
-        label="Invite code"
+        label={t("Invite code")}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import type { Member } from "@/core/api/groups";
-import { countOf } from "@/core/text";
+import { t } from "@/core/i18n";
 import type { GroupActions } from "@/hooks/groups/use-group-actions";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { ForagerCard } from "../foragers/ForagerCard";
@@ -14,7 +14,7 @@ function MemberMenu({ member, actions }: { member: Member; actions: GroupActions
     <>
       <IconButton
         icon="ellipsis-horizontal"
-        label={`Manage @${member.handle}`}
+        label={t("Manage @{handle}", { handle: member.handle })}
         color="softInk"
         disabled={useIsOffline()}
         onPress={() => setIsOpen(true)}
@@ -24,10 +24,14 @@ function MemberMenu({ member, actions }: { member: Member; actions: GroupActions
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         actions={[
-          { icon: "key-outline", title: "Make owner", onPress: () => actions.handOverTo(member) },
+          {
+            icon: "key-outline",
+            title: t("Make owner"),
+            onPress: () => actions.handOverTo(member),
+          },
           {
             icon: "person-remove-outline",
-            title: "Remove from group",
+            title: t("Remove from group"),
             isDestructive: true,
             onPress: () => actions.remove(member),
           },
@@ -48,8 +52,8 @@ export function MemberCard({ member, actions }: MemberCardProps): ReactNode {
   return (
     <ForagerCard
       forager={member}
-      detail={countOf(member.spotCount, "spot")}
-      trailing={member.role === "owner" ? <Pill label="Owner" /> : menu}
+      detail={t("{count, plural, one {# spot} other {# spots}}", { count: member.spotCount })}
+      trailing={member.role === "owner" ? <Pill label={t("Owner")} /> : menu}
     />
   );
 }

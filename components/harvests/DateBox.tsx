@@ -4,6 +4,7 @@ import DateTimePicker, {
 } from "@react-native-community/datetimepicker";
 import { useState, type ReactNode } from "react";
 import { Keyboard, Platform, StyleSheet } from "react-native";
+import { t } from "@/core/i18n";
 import { dateOf, formatDay, localNoon } from "@/lib/harvests/calendar";
 import { useColors } from "@/lib/theme/theme";
 import { Button } from "../ui/Button";
@@ -37,14 +38,14 @@ export function DateBox({ label, date, onChange }: DateBoxProps): ReactNode {
       <PickerBox
         label={label}
         icon="calendar-outline"
-        value={formatDay(date, "dddd, D MMMM YYYY")}
+        value={formatDay(date, "full")}
         onPress={open}
       />
       <Sheet
         title={label}
         isOpen={isSheetOpen}
         onClose={close}
-        footer={<Button label="Done" onPress={close} />}
+        footer={<Button label={t("Done")} onPress={close} />}
       >
         <DateTimePicker
           {...picker}

@@ -31,7 +31,7 @@ export function DayCell({
 }: DayCellProps): ReactNode {
   const styles = useStyles();
   const label = [
-    formatDay(date, "D MMMM"),
+    formatDay(date, "dayAndMonth"),
     ...(isToday ? ["today"] : []),
     ...picked.map(snackLabel),
   ];
@@ -51,7 +51,7 @@ export function DayCell({
           color={isToday ? "surface" : ink}
           maxFontSizeMultiplier={MAX_CALENDAR_TEXT_SCALE}
         >
-          {formatDay(date, "D")}
+          {formatDay(date, "day")}
         </AppText>
       </View>
       <Row gap={0} style={styles.glyphs}>

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { t } from "@/core/i18n";
 import { useHarvest } from "@/hooks/harvests/use-harvests";
 import { useFirstValue } from "@/hooks/use-first-value";
 import { draftOfHarvest } from "@/lib/harvests/harvestDraft";
@@ -12,7 +13,7 @@ export function EditHarvest({ id }: { id: string }): ReactNode {
   const start = useFirstValue(query.data && draftOfHarvest(query.data));
   if (start) return <HarvestForm start={start} isNew={false} />;
   return (
-    <Screen title="Edit harvest">
+    <Screen title={t("Edit harvest")}>
       <HarvestersOnly>
         <QueryState query={query}>{() => null}</QueryState>
       </HarvestersOnly>

@@ -1,8 +1,9 @@
 import { useRef, useState, type ReactNode } from "react";
 import { FlatList, StyleSheet, View, type LayoutChangeEvent } from "react-native";
+import { t } from "@/core/i18n";
 import { useHarvestMonth } from "@/hooks/harvests/use-harvests";
 import { useToday } from "@/hooks/use-today";
-import { formatDay, formatMonth, monthOf } from "@/lib/harvests/calendar";
+import { formatDay, monthNameOf, monthOf } from "@/lib/harvests/calendar";
 import { logHarvest, showDate, useCalendarView } from "@/lib/harvests/calendarStore";
 import { space, TOUCH_SIZE } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
@@ -35,9 +36,13 @@ export function HarvestCalendar(): ReactNode {
   const empty = (
     <EmptyState
       icon="basket-outline"
-      title={`Nothing picked ${date ? `on ${formatDay(date, "D MMMM")}` : `in ${formatMonth(month, "MMMM")}`}`}
-      message="Log what you bring home, and it adds up here."
-      action={{ label: "Log a harvest", onPress: logHarvest }}
+      title={
+        date
+          ? t("Nothing picked on {date}", { date: formatDay(date, "dayAndMonth") })
+          : t("Nothing picked in {month}", { month: monthNameOf(month) })
+      }
+      message={t("Log what you bring home, and it adds up here.")}
+      action={{ label: t("Log a harvest"), onPress: logHarvest }}
     />
   );
   const header = (
@@ -46,10 +51,10 @@ export function HarvestCalendar(): ReactNode {
       {date && (
         <Row key={date} spreads wraps onLayout={revealDay} style={styles.dayHeading}>
           <AppText role="heading" variant="panelTitle">
-            {formatDay(date, "dddd, D MMMM")}
+            {formatDay(date, "weekdayAndDay")}
           </AppText>
           <Button
-            label="Whole month"
+            label={t("Whole month")}
             tone="plain"
             isCompact
             onPress={() => showDate(null)}

@@ -2,9 +2,11 @@ import type { ReactNode } from "react";
 import { useController, type DefaultValues } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { MAX_NOTE_LENGTH } from "@/core/api/harvests";
+import { t } from "@/core/i18n";
 import { HARVEST_UNITS } from "@/core/quantities";
 import { useHarvestForm } from "@/hooks/harvests/use-harvest-form";
 import { useNeedsConnection } from "@/hooks/outbox/use-outbox";
+import { unitLabel } from "@/lib/format/quantity";
 import type { HarvestDraft } from "@/lib/harvests/harvestDraft";
 import { space } from "@/lib/theme/tokens";
 import { SaveNotice } from "../outbox/SaveNotice";
@@ -19,7 +21,7 @@ import { TextField } from "../ui/TextField";
 import { DateBox } from "./DateBox";
 import { SpotField } from "./SpotField";
 
-const UNIT_SEGMENTS = HARVEST_UNITS.map((unit) => ({ value: unit, label: unit }));
+const unitSegments = () => HARVEST_UNITS.map((unit) => ({ value: unit, label: unitLabel(unit) }));
 
 interface HarvestFormProps {
   start: DefaultValues<HarvestDraft>;
@@ -36,12 +38,12 @@ export function HarvestForm({ start, isNew }: HarvestFormProps): ReactNode {
 
   return (
     <Screen
-      title={isNew ? "Log a harvest" : "Edit harvest"}
+      title={isNew ? t("Log a harvest") : t("Edit harvest")}
       actions={
         !isNew && (
           <IconButton
             icon="trash-outline"
-            label="Delete harvest"
+            label={t("Delete harvest")}
             color="error"
             disabled={needsConnection}
             onPress={confirmDelete}
@@ -52,7 +54,7 @@ export function HarvestForm({ start, isNew }: HarvestFormProps): ReactNode {
         <>
           <SaveNotice needsConnection={needsConnection} />
           <Button
-            label="Save harvest"
+            label={t("Save harvest")}
             onPress={save}
             isBusy={isSaving}
             disabled={needsConnection}
@@ -69,22 +71,27 @@ export function HarvestForm({ start, isNew }: HarvestFormProps): ReactNode {
         <TextField
           control={control}
           name="quantity"
-          label="Quantity"
-          placeholder="How much did you pick?"
+          label={t("Quantity")}
+          placeholder={t("How much did you pick?")}
           inputMode="decimal"
         />
-        <Field label="Unit">
-          <SegmentedControl label="Unit" segments={UNIT_SEGMENTS} value={unit} onChange={setUnit} />
+        <Field label={t("Unit")}>
+          <SegmentedControl
+            label={t("Unit")}
+            segments={unitSegments()}
+            value={unit}
+            onChange={setUnit}
+          />
         </Field>
-        <Field label="Date" error={date.fieldState.error?.message}>
-          <DateBox label="Date" date={date.field.value} onChange={date.field.onChange} />
+        <Field label={t("Date")} error={date.fieldState.error?.message}>
+          <DateBox label={t("Date")} date={date.field.value} onChange={date.field.onChange} />
         </Field>
         <SpotField form={form} />
         <TextField
           control={control}
           name="note"
-          label="Note"
-          placeholder="Optional"
+          label={t("Note")}
+          placeholder={t("Optional")}
           countsTo={MAX_NOTE_LENGTH}
           multiline
         />

@@ -1,6 +1,7 @@
 import type { UseInfiniteQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { harvestsApi } from "@/core/api/harvests";
+import { t } from "@/core/i18n";
 import { useQueuedHarvests } from "@/hooks/harvests/use-harvests";
 import { useApiPages } from "@/hooks/use-api-query";
 import { logHarvest } from "@/lib/harvests/calendarStore";
@@ -19,9 +20,9 @@ export function HarvestHistory(): ReactNode {
       keyOf={({ id }) => id}
       empty={{
         icon: "basket-outline",
-        title: "No harvests yet",
-        message: "Everything that you log becomes your foraging history.",
-        action: { label: "Log a harvest", onPress: logHarvest },
+        title: t("No harvests yet"),
+        message: t("Everything that you log becomes your foraging history."),
+        action: { label: t("Log a harvest"), onPress: logHarvest },
       }}
     />
   );

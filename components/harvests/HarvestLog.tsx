@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { t } from "@/core/i18n";
 import { useIsForager } from "@/hooks/use-user";
 import { logHarvest, showDate } from "@/lib/harvests/calendarStore";
 import { space } from "@/lib/theme/tokens";
@@ -10,12 +11,13 @@ import { HarvestCalendar } from "./HarvestCalendar";
 import { HarvestersOnly } from "./HarvestersOnly";
 import { HarvestHistory } from "./HarvestHistory";
 
-const VIEWS = [
-  { value: "calendar", label: "Calendar", icon: "calendar-outline" },
-  { value: "history", label: "History", icon: "list-outline" },
-] as const;
+const views = () =>
+  [
+    { value: "calendar", label: t("Calendar"), icon: "calendar-outline" },
+    { value: "history", label: t("History"), icon: "list-outline" },
+  ] as const;
 
-type LogView = (typeof VIEWS)[number]["value"];
+type LogView = ReturnType<typeof views>[number]["value"];
 
 export function HarvestLog(): ReactNode {
   const [view, setView] = useState<LogView>("calendar");
@@ -26,13 +28,18 @@ export function HarvestLog(): ReactNode {
   };
   return (
     <Screen
-      title="Harvests"
+      title={t("Harvests")}
       scrolls={false}
-      actions={isForager && <Button label="Add" icon="add" isCompact onPress={logHarvest} />}
+      actions={isForager && <Button label={t("Add")} icon="add" isCompact onPress={logHarvest} />}
     >
       <HarvestersOnly>
         <View style={styles.switch}>
-          <SegmentedControl label="View" segments={VIEWS} value={view} onChange={changeView} />
+          <SegmentedControl
+            label={t("View")}
+            segments={views()}
+            value={view}
+            onChange={changeView}
+          />
         </View>
         {view === "calendar" ? <HarvestCalendar /> : <HarvestHistory />}
       </HarvestersOnly>

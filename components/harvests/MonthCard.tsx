@@ -2,6 +2,7 @@ import { useCalendars } from "expo-localization";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { HarvestStats } from "@/core/api/harvests";
+import { t } from "@/core/i18n";
 import { formatDay, formatMonth, monthOf, shiftMonth, weeksOf } from "@/lib/harvests/calendar";
 import { showDate, showMonth } from "@/lib/harvests/calendarStore";
 import { space } from "@/lib/theme/tokens";
@@ -40,7 +41,7 @@ export function MonthCard({
         </AppText>
         {month !== monthOf(today) && (
           <Button
-            label="Today"
+            label={t("Today")}
             tone="plain"
             isCompact
             onPress={() => showMonth(null)}
@@ -49,12 +50,12 @@ export function MonthCard({
         )}
         <IconButton
           icon="chevron-back"
-          label="Previous month"
+          label={t("Previous month")}
           onPress={() => showMonth(shiftMonth(month, -1))}
         />
         <IconButton
           icon="chevron-forward"
-          label="Next month"
+          label={t("Next month")}
           onPress={() => showMonth(shiftMonth(month, 1))}
         />
       </Row>
@@ -67,11 +68,11 @@ export function MonthCard({
             maxFontSizeMultiplier={MAX_CALENDAR_TEXT_SCALE}
             style={styles.weekday}
           >
-            {formatDay(date, "dd")}
+            {formatDay(date, "weekdayInitials")}
           </AppText>
         ))}
       </Row>
-      <View role="radiogroup" aria-label="Day">
+      <View role="radiogroup" aria-label={t("Day")}>
         {weeks.map((week) => (
           <Row key={week[0]} gap={0}>
             {week.map((date) => (

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { HarvestStats } from "@/core/api/harvests";
+import { t } from "@/core/i18n";
 import type { Amount } from "@/core/quantities";
 import { snackLabel } from "@/core/snacks";
-import { countOf } from "@/core/text";
 import { formatTotal } from "@/lib/format/quantity";
-import { formatMonth } from "@/lib/harvests/calendar";
+import { monthNameOf } from "@/lib/harvests/calendar";
 import { usePreferences } from "@/lib/preferences/preferencesStore";
 import { themedStyles } from "@/lib/theme/theme";
 import { radii, snackColors, space } from "@/lib/theme/tokens";
@@ -26,12 +26,12 @@ function percentOfLargest({ quantity, unit }: Amount, totals: Amount[]): number 
 export function MonthTotals({ month, stats }: { month: string; stats: HarvestStats }): ReactNode {
   const styles = useStyles();
   const units = usePreferences((preferences) => preferences.units);
-  const title = `Picked in ${formatMonth(month, "MMMM")}`;
+  const title = t("Picked in {month}", { month: monthNameOf(month) });
   return (
     <Card role="group" aria-label={title}>
       <Field
         label={title}
-        summary={countOf(stats.entryCount, "entry", "entries")}
+        summary={t("{count, plural, one {# entry} other {# entries}}", { count: stats.entryCount })}
         style={styles.totals}
       >
         {stats.totals.map((total) => (

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react";
 import type { Spot } from "@/core/api/spots";
+import { t } from "@/core/i18n";
 import { useSpot } from "@/hooks/spots/use-spot";
 import { useFirstValue } from "@/hooks/use-first-value";
 import { newHarvestDraft } from "@/lib/harvests/harvestDraft";
@@ -17,7 +18,7 @@ export function NewHarvestAtSpot({ spotId }: { spotId: string }): ReactNode {
   const spot = useFirstValue(query.data);
   if (spot) return <NewHarvest spot={spot} />;
   return (
-    <Screen title="Log a harvest">
+    <Screen title={t("Log a harvest")}>
       <QueryState query={query}>{() => null}</QueryState>
     </Screen>
   );

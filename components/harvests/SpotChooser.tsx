@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { distanceM } from "@/core/geo";
+import { t } from "@/core/i18n";
 import { snackLabel } from "@/core/snacks";
 import { useOfflineSpots } from "@/hooks/spots/use-offline-spots";
 import { useWhereabouts } from "@/lib/location/locationStore";
@@ -27,8 +28,8 @@ export function SpotChooser({ onChoose }: { onChoose: (spot: ShownSpot) => void 
   return (
     <>
       <TextBox
-        aria-label="Search nearby spots"
-        placeholder="Search nearby spots"
+        aria-label={t("Search nearby spots")}
+        placeholder={t("Search nearby spots")}
         value={search}
         onChangeText={setSearch}
       />
@@ -40,8 +41,10 @@ export function SpotChooser({ onChoose }: { onChoose: (spot: ShownSpot) => void 
       {matches.length === 0 && (
         <EmptyState
           icon="location-outline"
-          title="No such spot nearby"
-          message="These are the spots around your last map view. For any other, open it and tap Harvest."
+          title={t("No such spot nearby")}
+          message={t(
+            "These are the spots around your last map view. For any other, open it and tap Harvest.",
+          )}
         />
       )}
     </>

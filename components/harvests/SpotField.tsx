@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { Keyboard } from "react-native";
+import { t } from "@/core/i18n";
 import { spotTitle } from "@/core/snacks";
 import type { HarvestFormControls } from "@/hooks/harvests/use-harvest-form";
 import { harvestPlace } from "@/lib/harvests/shownHarvests";
@@ -27,18 +28,20 @@ export function SpotField({ form }: { form: HarvestFormControls }): ReactNode {
       form.setValue("snackType", spot.snackType, { shouldValidate: true });
   };
   return (
-    <Field label="Spot" summary="Optional">
+    <Field label={t("Spot")} summary={t("Optional")}>
       <PickerBox
-        label="Spot"
+        label={t("Spot")}
         icon="location-outline"
-        value={harvestPlace({ spotId, spotTitle: title }) ?? "No spot"}
+        value={harvestPlace({ spotId, spotTitle: title }) ?? t("No spot")}
         onPress={open}
       />
       <Sheet
-        title="Where did you pick it?"
+        title={t("Where did you pick it?")}
         isOpen={isChoosing}
         onClose={() => setIsChoosing(false)}
-        footer={spotId && <Button label="No spot" tone="tinted" onPress={() => choose(null)} />}
+        footer={
+          spotId && <Button label={t("No spot")} tone="tinted" onPress={() => choose(null)} />
+        }
       >
         <SpotChooser onChoose={choose} />
       </Sheet>

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { Keyboard, View } from "react-native";
+import { t } from "@/core/i18n";
 import { countFilters, useMapFilters } from "@/lib/map/mapFilters";
 import { themedStyles } from "@/lib/theme/theme";
 import { radii } from "@/lib/theme/tokens";
@@ -19,7 +20,7 @@ export function FilterButton(): ReactNode {
     <View>
       <IconButton
         icon="options-outline"
-        label={count > 0 ? `Filters, ${count} on` : "Filters"}
+        label={count > 0 ? t("Filters, {count} on", { count }) : t("Filters")}
         onPress={open}
       />
       {count > 0 && (

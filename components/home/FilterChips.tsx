@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { t } from "@/core/i18n";
 import { SNACK_TYPES, snackLabel, type SnackType } from "@/core/snacks";
 import { useIsPastFirstFrame } from "@/hooks/use-first-frame";
 import { setFilters, toggleType, useMapFilters } from "@/lib/map/mapFilters";
@@ -31,7 +32,7 @@ function SeasonChip(): ReactNode {
   const isInSeason = useMapFilters((filters) => filters.isInSeason);
   return (
     <Chip
-      label="In season now"
+      label={t("In season now")}
       leading={<Icon name="sunny-outline" size={16} color="action" />}
       isChosen={isInSeason}
       onPress={() => setFilters({ isInSeason: !isInSeason })}

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { t } from "@/core/i18n";
 import { monthName } from "@/core/seasons";
 import { SNACK_TYPES } from "@/core/snacks";
 import { FILTER_RADII_M } from "@/core/spotFilters";
@@ -17,7 +18,7 @@ import { Sheet, type SheetProps } from "../ui/Sheet";
 import { Toggle } from "../ui/Toggle";
 import { SnackChip } from "./FilterChips";
 
-const ANY = { value: undefined, label: "Any" };
+const anyChoice = () => ({ value: undefined, label: t("Any") });
 const RATINGS = [1, 2, 3, 4, 5].map((stars) => ({
   value: stars,
   label: stars < 5 ? `${stars}+` : "5",
@@ -31,17 +32,17 @@ export function FilterSheet({
   const footer = (
     <Row gap={space.sm} wraps>
       <Button
-        label="Clear filters"
+        label={t("Clear filters")}
         tone="tinted"
         disabled={!isFiltered}
         onPress={clearFilters}
         style={styles.grows}
       />
-      <Button label="Show spots" onPress={onClose} style={styles.grows} />
+      <Button label={t("Show spots")} onPress={onClose} style={styles.grows} />
     </Row>
   );
   return (
-    <Sheet title="Filters" isOpen={isOpen} onClose={onClose} footer={footer}>
+    <Sheet title={t("Filters")} isOpen={isOpen} onClose={onClose} footer={footer}>
       <FilterFields />
     </Sheet>
   );
@@ -55,37 +56,43 @@ function FilterFields(): ReactNode {
     <>
       <Row gap={space.sm}>
         <AppText variant="label" style={styles.title}>
-          In season now
+          {t("In season now")}
         </AppText>
         <AppText variant="secondary" color="softInk">
           {monthName(currentMonth())}
         </AppText>
         <Toggle
-          label="In season now"
+          label={t("In season now")}
           isOn={isInSeason}
           onChange={(isOn) => setFilters({ isInSeason: isOn })}
         />
       </Row>
-      <Field label="Snack type" summary={types.length > 0 ? `${types.length} chosen` : "All"}>
+      <Field
+        label={t("Snack type")}
+        summary={types.length > 0 ? t("{count} chosen", { count: types.length }) : t("All")}
+      >
         <Row wraps style={styles.chips}>
           {SNACK_TYPES.map((snackType) => (
             <SnackChip key={snackType} snackType={snackType} />
           ))}
         </Row>
       </Field>
-      <Field label="Minimum rating" summary={minRating ? "Leaves out unrated spots" : "In stars"}>
+      <Field
+        label={t("Minimum rating")}
+        summary={minRating ? t("Leaves out unrated spots") : t("In stars")}
+      >
         <SegmentedControl
-          label="Minimum rating in stars"
-          segments={[ANY, ...RATINGS]}
+          label={t("Minimum rating in stars")}
+          segments={[anyChoice(), ...RATINGS]}
           value={minRating}
           onChange={(stars) => setFilters({ minRating: stars })}
         />
       </Field>
-      <Field label="Distance" summary={hasFix ? "From you" : "From the map centre"}>
+      <Field label={t("Distance")} summary={hasFix ? t("From you") : t("From the map centre")}>
         <SegmentedControl
-          label="Distance"
+          label={t("Distance")}
           segments={[
-            ANY,
+            anyChoice(),
             ...FILTER_RADII_M.map((value) => ({ value, label: formatDistance(value) })),
           ]}
           value={radiusM}

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { Platform } from "react-native";
 import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated";
+import { t } from "@/core/i18n";
 import { themedStyles } from "@/lib/theme/theme";
 import { radii, shadows, space } from "@/lib/theme/tokens";
 import { Button } from "../ui/Button";
@@ -31,21 +32,21 @@ export function MapButtons({
     <Animated.View style={[styles.bar, onPanel]}>
       <Row spreads style={styles.buttons}>
         <Row gap={0} style={styles.tools}>
-          <IconButton icon="remove" label="Zoom out" onPress={() => onZoom(-1)} />
-          <IconButton icon="add" label="Zoom in" onPress={() => onZoom(1)} />
+          <IconButton icon="remove" label={t("Zoom out")} onPress={() => onZoom(-1)} />
+          <IconButton icon="add" label={t("Zoom in")} onPress={() => onZoom(1)} />
           {Platform.OS !== "web" && (
             <IconButton
               role="switch"
               aria-checked={isSatellite}
               icon={isSatellite ? "earth" : "earth-outline"}
-              label="Satellite view"
+              label={t("Satellite view")}
               color={isSatellite ? "action" : "ink"}
               onPress={() => onSatelliteChange(!isSatellite)}
             />
           )}
         </Row>
         <Button
-          label="Pin here"
+          label={t("Pin here")}
           icon="location"
           isBusy={isPinning}
           onPress={onPin}

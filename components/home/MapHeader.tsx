@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Place } from "@/core/api/places";
 import type { LatLng } from "@/core/geo";
+import { t } from "@/core/i18n";
 import { shadows, space } from "@/lib/theme/tokens";
 import { PlaceSearch } from "../map/PlaceSearch";
 import { StatusBarFade } from "../map/StatusBarFade";
@@ -41,7 +42,7 @@ export function MapHeader({
         beside={
           <IconButton
             icon="locate-outline"
-            label="Show my position"
+            label={t("Show my position")}
             look="floating"
             color="action"
             onPress={() => onLocate()}

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { distanceM, type LatLng } from "@/core/geo";
+import { t } from "@/core/i18n";
 import { useNearbySpots, type NearbySearch } from "@/hooks/spots/use-nearby-spots";
 import { useDistanceFormat } from "@/hooks/use-distance-format";
 import { useIsOffline } from "@/hooks/use-is-offline";
@@ -27,10 +28,14 @@ export function NearbyEmpty({ choice, onPin, onShow }: NearbyEmptyProps): ReactN
   const nearest = useNearbySpots(choice).spots.at(0);
 
   const advice = (): string => {
-    if (isOffline) return "Only spots saved on this device show while you are offline.";
+    if (isOffline) return t("Only spots saved on this device show while you are offline.");
     if (nearest)
-      return `The nearest is ${formatDistance(distanceM(choice.origin, nearest))} from here.`;
-    return isFiltered ? "Try fewer filters." : "Know a tree or a hedge? Be the first to pin it.";
+      return t("The nearest is {distance} from here.", {
+        distance: formatDistance(distanceM(choice.origin, nearest)),
+      });
+    return isFiltered
+      ? t("Try fewer filters.")
+      : t("Know a tree or a hedge? Be the first to pin it.");
   };
 
   return (
@@ -41,20 +46,25 @@ export function NearbyEmpty({ choice, onPin, onShow }: NearbyEmptyProps): ReactN
         </View>
         <View style={styles.words}>
           <AppText variant="panelTitle">
-            {isFiltered ? "No spots match here" : "No spots here yet"}
+            {isFiltered ? t("No spots match here") : t("No spots here yet")}
           </AppText>
           <AppText color="softInk">{advice()}</AppText>
         </View>
       </Row>
       <Row gap={space.sm} wraps>
         {isFiltered ? (
-          <Button label="Clear filters" isCompact onPress={clearFilters} style={styles.button} />
+          <Button
+            label={t("Clear filters")}
+            isCompact
+            onPress={clearFilters}
+            style={styles.button}
+          />
         ) : (
-          <Button label="Pin the first" isCompact onPress={onPin} style={styles.button} />
+          <Button label={t("Pin the first")} isCompact onPress={onPin} style={styles.button} />
         )}
         {nearest && (
           <Button
-            label="Show nearest"
+            label={t("Show nearest")}
             tone="tinted"
             isCompact
             onPress={() => onShow(nearest)}

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import type { LatLng } from "@/core/geo";
+import { t } from "@/core/i18n";
 import type { MapSpots } from "@/hooks/map/use-map-spots";
 import { useNearbySpots, type NearbySearch } from "@/hooks/spots/use-nearby-spots";
 import type { MapView } from "@/lib/map/camera";
@@ -35,9 +36,9 @@ interface NearbyPanelProps extends Omit<BottomPanelProps, "children"> {
 }
 
 function summaryOf(total: number, hasFix: boolean): string {
-  if (total === 0) return hasFix ? "" : "Distances from the map centre";
-  const count = `${total.toLocaleString("en")} ${total === 1 ? "spot" : "spots"}`;
-  return `${count}, ${hasFix ? "nearest first" : "distances from the map centre"}`;
+  if (total === 0) return hasFix ? "" : t("Distances from the map centre");
+  const count = t("{count, plural, one {# spot} other {# spots}}", { count: total });
+  return `${count}, ${hasFix ? t("nearest first") : t("distances from the map centre")}`;
 }
 
 /** Lists the spots in and around the view or, under a distance filter, all those within that distance. */
@@ -67,7 +68,7 @@ export function NearbyPanel({
         style={styles.header}
       >
         <Row wraps gap={8} style={styles.titles}>
-          <AppText variant="panelTitle">Nearby</AppText>
+          <AppText variant="panelTitle">{t("Nearby")}</AppText>
           <AppText variant="secondary" color="softInk" style={styles.summary}>
             {summaryOf(nearby.total, fix !== null)}
           </AppText>

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { Cluster } from "@/core/api/map";
+import { t } from "@/core/i18n";
 import { useNearbySpots } from "@/hooks/spots/use-nearby-spots";
 import type { SpotChoice } from "@/lib/map/spotChoice";
 import { AddToRouteButton } from "../routes/AddToRouteButton";
@@ -33,7 +34,13 @@ function OpenClusterSheet({
     bbox: cluster.bounds,
   });
   return (
-    <Sheet title={`${total > 1 ? total : cluster.count} spots here`} isOpen onClose={onClose}>
+    <Sheet
+      title={t("{count, plural, one {# spot} other {# spots}} here", {
+        count: total > 1 ? total : cluster.count,
+      })}
+      isOpen
+      onClose={onClose}
+    >
       <View>
         {spots.map((spot) => (
           <SpotRow key={spot.id} spot={spot} trailing={<AddToRouteButton spot={spot} />} />
@@ -43,7 +50,7 @@ function OpenClusterSheet({
       {isLoading ? (
         <Spinner />
       ) : (
-        loadMore && <Button label="Show more" tone="tinted" onPress={loadMore} />
+        loadMore && <Button label={t("Show more")} tone="tinted" onPress={loadMore} />
       )}
     </Sheet>
   );

@@ -1,6 +1,7 @@
 import "maplibre-gl/dist/maplibre-gl.css";
 import "./web/map.css";
 import type { CSSProperties, ReactNode } from "react";
+import { t } from "@/core/i18n";
 import { MARKER_SIZES } from "@/lib/map/markers";
 import { useColors } from "@/lib/theme/theme";
 import { fonts, tintOf, type Colors } from "@/lib/theme/tokens";
@@ -41,7 +42,7 @@ export function MapCanvas(props: MapCanvasProps): ReactNode {
       )}
       {isUnsupported ? (
         <p className="map-apology" style={{ top, bottom }}>
-          The map needs WebGL, which this browser has turned off.
+          {t("The map needs WebGL, which this browser has turned off.")}
         </p>
       ) : (
         <a
@@ -51,7 +52,7 @@ export function MapCanvas(props: MapCanvasProps): ReactNode {
           target="_blank"
           rel="noreferrer"
         >
-          © OpenStreetMap
+          {t("© OpenStreetMap")}
         </a>
       )}
     </div>

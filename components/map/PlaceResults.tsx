@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { placeWhereabouts, type Place } from "@/core/api/places";
+import { t } from "@/core/i18n";
 import type { PlaceSearchState } from "@/hooks/map/use-place-search";
 import { themedStyles } from "@/lib/theme/theme";
 import { radii, shadows, space } from "@/lib/theme/tokens";
@@ -47,7 +48,7 @@ export function PlaceResults({
                 {place.name}
               </AppText>
               <AppText variant="caption" color="softInk">
-                {placeWhereabouts(place) || "At sea"}
+                {placeWhereabouts(place) || t("At sea")}
               </AppText>
             </View>
           </Touchable>
@@ -59,8 +60,8 @@ export function PlaceResults({
           style={styles.note}
         >
           {places?.length
-            ? "Places: GeoNames (CC BY 4.0), OpenStreetMap"
-            : "No place by that name. Try a town, or coordinates such as 48.3001, 14.2940."}
+            ? t("Places: GeoNames (CC BY 4.0), OpenStreetMap")
+            : t("No place by that name. Try a town, or coordinates such as 48.3001, 14.2940.")}
         </AppText>
       </ScrollView>
     </View>

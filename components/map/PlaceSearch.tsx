@@ -2,6 +2,7 @@ import { useEffect, useRef, useState, type ReactNode } from "react";
 import { TextInput, View } from "react-native";
 import { MAX_PLACE_QUERY_LENGTH, type Place } from "@/core/api/places";
 import type { LatLng } from "@/core/geo";
+import { t } from "@/core/i18n";
 import { usePlaceSearch } from "@/hooks/map/use-place-search";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { themedStyles, useColors } from "@/lib/theme/theme";
@@ -72,9 +73,9 @@ export function PlaceSearch({
           <TextInput
             ref={field}
             role="searchbox"
-            aria-label="Search a place"
+            aria-label={t("Search a place")}
             aria-disabled={isOffline}
-            placeholder={isOffline ? "Search needs a signal" : "Search a place"}
+            placeholder={isOffline ? t("Search needs a signal") : t("Search a place")}
             placeholderTextColor={colors.softInk}
             cursorColor={colors.action}
             value={text}
@@ -93,7 +94,7 @@ export function PlaceSearch({
           {text ? (
             <IconButton
               icon="close-circle"
-              label="Clear search"
+              label={t("Clear search")}
               color="softInk"
               onPress={() => setTyped("")}
             />

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import type { Forager } from "@/core/api/foragers";
 import { reviewApi } from "@/core/api/review";
+import { t } from "@/core/i18n";
 import { useApiWrite } from "@/hooks/use-api-write";
 import { askToConfirm } from "@/lib/feedback/confirmation";
 import { showToast } from "@/lib/feedback/toast";
@@ -18,15 +19,15 @@ interface AccountRowProps {
 /** A forager, with the button that suspends them or lifts their suspension. */
 export function AccountRow({ forager, isSuspended, detail }: AccountRowProps): ReactNode {
   const write = useApiWrite(isSuspended ? reviewApi.liftSuspension : reviewApi.suspendUser, {
-    onSuccess: () => showToast(isSuspended ? "Suspension lifted." : "Account suspended."),
+    onSuccess: () => showToast(isSuspended ? t("Suspension lifted.") : t("Account suspended.")),
   });
   const change = async (): Promise<void> => {
     const isSure =
       isSuspended ||
       (await askToConfirm({
-        title: `Suspend @${forager.handle}?`,
-        message: "They can only browse as a guest until you lift it. What they posted stays.",
-        confirmLabel: "Suspend account",
+        title: t("Suspend @{handle}?", { handle: forager.handle }),
+        message: t("They can only browse as a guest until you lift it. What they posted stays."),
+        confirmLabel: t("Suspend account"),
         isDestructive: true,
       }));
     if (isSure) write.send({ params: { id: forager.id } });
@@ -35,7 +36,7 @@ export function AccountRow({ forager, isSuspended, detail }: AccountRowProps): R
     <Row spreads wraps>
       <ForagerName forager={forager} detail={detail} style={styles.name} />
       <Button
-        label={isSuspended ? "Lift suspension" : "Suspend"}
+        label={isSuspended ? t("Lift suspension") : t("Suspend")}
         tone="plain"
         isCompact
         isBusy={write.isPending}

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { ReviewCase } from "@/core/api/review";
-import { countOf } from "@/core/text";
+import { t } from "@/core/i18n";
 import { formatAge } from "@/lib/format/dates";
 import { themedStyles } from "@/lib/theme/theme";
 import { radii, space } from "@/lib/theme/tokens";
@@ -13,7 +13,7 @@ import { AccountRow } from "./AccountRow";
 import { CaseDecisions } from "./CaseDecisions";
 import { ReportedComment, ReportedSpot } from "./ReportedContent";
 
-const KIND_LABELS = { spot: "Spot", comment: "Comment", user: "Forager" };
+const kindLabels = () => ({ spot: t("Spot"), comment: t("Comment"), user: t("Forager") });
 
 export function CaseCard({ reported }: { reported: ReviewCase }): ReactNode {
   const styles = useStyles();
@@ -22,12 +22,13 @@ export function CaseCard({ reported }: { reported: ReviewCase }): ReactNode {
     <Card>
       <Row spreads wraps>
         {spot?.status === "hidden" ? (
-          <Pill label="Hidden spot" tone="error" icon="eye-off" />
+          <Pill label={t("Hidden spot")} tone="error" icon="eye-off" />
         ) : (
-          <Pill label={KIND_LABELS[kind]} />
+          <Pill label={kindLabels()[kind]} />
         )}
         <AppText variant="secondary" color="softInk">
-          {countOf(reported.reportCount, "report")} · {formatAge(reported.createdAt)}
+          {t("{count, plural, one {# report} other {# reports}}", { count: reported.reportCount })}{" "}
+          · {formatAge(reported.createdAt)}
         </AppText>
       </Row>
       {spot && <ReportedSpot spot={spot} />}

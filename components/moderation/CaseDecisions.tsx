@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { reviewApi, type ReviewCase } from "@/core/api/review";
 import type { Spot } from "@/core/api/spots";
+import { t } from "@/core/i18n";
 import { useDeleteComment, useDeleteSpot } from "@/hooks/spotDetail/use-deletion";
 import { useApiWrite } from "@/hooks/use-api-write";
 import { showToast } from "@/lib/feedback/toast";
@@ -12,7 +13,7 @@ function DeleteSpot({ spot }: { spot: Spot }): ReactNode {
   const deleteSpot = useDeleteSpot(spot);
   return (
     <Button
-      label="Delete spot"
+      label={t("Delete spot")}
       tone="danger"
       isCompact
       onPress={deleteSpot}
@@ -25,7 +26,7 @@ function DeleteComment({ id }: { id: string }): ReactNode {
   const deleteComment = useDeleteComment(id, { asAdmin: true });
   return (
     <Button
-      label="Delete comment"
+      label={t("Delete comment")}
       tone="danger"
       isCompact
       onPress={deleteComment}
@@ -41,12 +42,12 @@ export function CaseDecisions({
 }): ReactNode {
   const isHidden = spot?.status === "hidden";
   const dismiss = useApiWrite(reviewApi.dismissCase, {
-    onSuccess: () => showToast(isHidden ? "Spot restored." : "Reports dismissed."),
+    onSuccess: () => showToast(isHidden ? t("Spot restored.") : t("Reports dismissed.")),
   });
   return (
     <Row gap={8} wraps>
       <Button
-        label={isHidden ? "Restore" : "Dismiss"}
+        label={isHidden ? t("Restore") : t("Dismiss")}
         tone="tinted"
         isCompact
         isBusy={dismiss.isPending}

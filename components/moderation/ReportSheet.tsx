@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { MAX_REASON_LENGTH, reportsApi, type ReportTarget } from "@/core/api/reports";
+import { t } from "@/core/i18n";
 import { useApiWrite } from "@/hooks/use-api-write";
 import { showFormFailure } from "@/lib/feedback/failures";
 import { showToast } from "@/lib/feedback/toast";
@@ -12,20 +13,26 @@ import { Row } from "../ui/Row";
 import { Sheet, type SheetProps } from "../ui/Sheet";
 import { TextField } from "../ui/TextField";
 
-const WORDING = {
+const wording = () => ({
   spot: {
-    title: "Report this spot",
-    usualReasons: ["The plant is gone", "Private property", "Not safe to eat", "Spam"],
+    title: t("Report this spot"),
+    usualReasons: [t("The plant is gone"), t("Private property"), t("Not safe to eat"), t("Spam")],
   },
-  comment: { title: "Report this comment", usualReasons: ["Abusive", "Dangerous advice", "Spam"] },
-  user: { title: "Report this forager", usualReasons: ["Abusive", "Made-up spots", "Spam"] },
-};
+  comment: {
+    title: t("Report this comment"),
+    usualReasons: [t("Abusive"), t("Dangerous advice"), t("Spam")],
+  },
+  user: {
+    title: t("Report this forager"),
+    usualReasons: [t("Abusive"), t("Made-up spots"), t("Spam")],
+  },
+});
 
 type ReportSheetProps = ReportTarget & Pick<SheetProps, "isOpen" | "onClose">;
 
 /** The form outlives the sheet, so that a reason survives closing it or a trip through sign-in. */
 export function ReportSheet({ kind, id, isOpen, onClose }: ReportSheetProps): ReactNode {
-  const { title, usualReasons } = WORDING[kind];
+  const { title, usualReasons } = wording()[kind];
   const form = useForm({
     resolver: zodResolver(reportsApi.createReport.body),
     defaultValues: { reason: "" },
@@ -35,7 +42,7 @@ export function ReportSheet({ kind, id, isOpen, onClose }: ReportSheetProps): Re
     onSuccess: () => {
       form.reset();
       onClose();
-      showToast("Thank you. Your report has been sent.");
+      showToast(t("Thank you. Your report has been sent."));
     },
     onError: (error) => showFormFailure(form, error),
   });
@@ -46,10 +53,12 @@ export function ReportSheet({ kind, id, isOpen, onClose }: ReportSheetProps): Re
       title={title}
       isOpen={isOpen}
       onClose={onClose}
-      footer={<Button label="Send report" onPress={submit} isBusy={report.isPending} />}
+      footer={<Button label={t("Send report")} onPress={submit} isBusy={report.isPending} />}
     >
-      <AppText color="softInk">Only admins read your reason, and nobody sees your name.</AppText>
-      <Row wraps role="radiogroup" aria-label="Usual reasons">
+      <AppText color="softInk">
+        {t("Only admins read your reason, and nobody sees your name.")}
+      </AppText>
+      <Row wraps role="radiogroup" aria-label={t("Usual reasons")}>
         {usualReasons.map((reason) => (
           <Chip
             key={reason}
@@ -63,7 +72,7 @@ export function ReportSheet({ kind, id, isOpen, onClose }: ReportSheetProps): Re
       <TextField
         control={form.control}
         name="reason"
-        label="Reason"
+        label={t("Reason")}
         countsTo={MAX_REASON_LENGTH}
         multiline
       />

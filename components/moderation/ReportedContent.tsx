@@ -4,6 +4,7 @@ import { View } from "react-native";
 import type { ReviewCase } from "@/core/api/review";
 import type { Spot } from "@/core/api/spots";
 import { formatCoordinates } from "@/core/geo";
+import { t } from "@/core/i18n";
 import { spotTitle } from "@/core/snacks";
 import { themedStyles } from "@/lib/theme/theme";
 import { radii, space } from "@/lib/theme/tokens";
@@ -17,7 +18,7 @@ function OpenSpotButton({ id }: { id: string }): ReactNode {
   return (
     <IconButton
       icon="arrow-forward"
-      label="Open the spot"
+      label={t("Open the spot")}
       look="tinted"
       onPress={() => router.push(`/spot/${id}`)}
     />
@@ -44,7 +45,11 @@ export function ReportedSpot({ spot }: { spot: Spot }): ReactNode {
         <Row>
           {spot.photoIds.map((id, index) => (
             <View key={id} style={styles.photo}>
-              <CoverPhoto spot={spot} photo={{ id }} label={`Photo ${index + 1}`} />
+              <CoverPhoto
+                spot={spot}
+                photo={{ id }}
+                label={t("Photo {number}", { number: index + 1 })}
+              />
             </View>
           ))}
         </Row>

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { reviewApi } from "@/core/api/review";
+import { t } from "@/core/i18n";
 import { useApiPages } from "@/hooks/use-api-query";
 import { useUser } from "@/hooks/use-user";
 import { formatAge } from "@/lib/format/dates";
@@ -14,16 +15,18 @@ import { SegmentedControl } from "../ui/SegmentedControl";
 import { AccountRow } from "./AccountRow";
 import { CaseCard } from "./CaseCard";
 
-const ADMINS_ONLY = {
-  icon: "shield-outline",
-  title: "For admins",
-  message: "This is where admins look at what foragers have reported.",
-} as const;
+const adminsOnly = () =>
+  ({
+    icon: "shield-outline",
+    title: t("For admins"),
+    message: t("This is where admins look at what foragers have reported."),
+  }) as const;
 
-const LISTS = [
-  { value: "cases", label: "Reports", icon: "flag-outline" },
-  { value: "suspensions", label: "Suspended", icon: "ban-outline" },
-] as const;
+const lists = () =>
+  [
+    { value: "cases", label: t("Reports"), icon: "flag-outline" },
+    { value: "suspensions", label: t("Suspended"), icon: "ban-outline" },
+  ] as const;
 
 function Cases(): ReactNode {
   return (
@@ -33,8 +36,8 @@ function Cases(): ReactNode {
       renderItem={(reported) => <CaseCard reported={reported} />}
       empty={{
         icon: "shield-checkmark-outline",
-        title: "Nothing to review",
-        message: "Reported spots, comments and foragers will wait for you here.",
+        title: t("Nothing to review"),
+        message: t("Reported spots, comments and foragers will wait for you here."),
       }}
     />
   );
@@ -52,28 +55,33 @@ function Suspensions(): ReactNode {
       )}
       empty={{
         icon: "people-outline",
-        title: "Nobody is suspended",
-        message: "Suspend an account from a report of it, and lift the suspension here.",
+        title: t("Nobody is suspended"),
+        message: t("Suspend an account from a report of it, and lift the suspension here."),
       }}
     />
   );
 }
 
 export function ReviewScreen(): ReactNode {
-  const [list, setList] = useState<(typeof LISTS)[number]["value"]>("cases");
+  const [list, setList] = useState<ReturnType<typeof lists>[number]["value"]>("cases");
   const isAdmin = useUser()?.isAdmin;
   return (
-    <Screen title="Review" scrolls={!isAdmin}>
+    <Screen title={t("Review")} scrolls={!isAdmin}>
       {isAdmin ? (
         <>
           <View style={styles.switch}>
-            <SegmentedControl label="List" segments={LISTS} value={list} onChange={setList} />
+            <SegmentedControl
+              label={t("List")}
+              segments={lists()}
+              value={list}
+              onChange={setList}
+            />
           </View>
           {list === "cases" ? <Cases /> : <Suspensions />}
         </>
       ) : (
-        <ForagersOnly {...ADMINS_ONLY}>
-          <EmptyState {...ADMINS_ONLY} />
+        <ForagersOnly {...adminsOnly()}>
+          <EmptyState {...adminsOnly()} />
         </ForagersOnly>
       )}
     </Screen>

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { t } from "@/core/i18n";
 import { dismissInAppAlert, useInAppAlerts } from "@/lib/notifications/inAppAlerts";
 import { shadows, space } from "@/lib/theme/tokens";
 import { Card } from "../ui/Card";
@@ -33,7 +34,7 @@ export function InAppAlert(): ReactNode {
       </View>
       <IconButton
         icon="close"
-        label="Dismiss alert"
+        label={t("Dismiss alert")}
         color="softInk"
         onPress={() => dismissInAppAlert(alert.id)}
       />

@@ -1,15 +1,16 @@
 import { openSettings } from "expo-linking";
 import type { ReactNode } from "react";
+import { t } from "@/core/i18n";
 import {
   requestNotificationPermission,
   useNotificationPermission,
 } from "@/lib/notifications/permissionStore";
 import { Notice } from "../ui/Notice";
 
-const REMEDIES = {
-  unasked: { label: "Allow", onPress: requestNotificationPermission },
-  blocked: { label: "Open settings", onPress: () => openSettings() },
-};
+const remedies = () => ({
+  unasked: { label: t("Allow"), onPress: requestNotificationPermission },
+  blocked: { label: t("Open settings"), onPress: () => openSettings() },
+});
 
 /** Shows while the system keeps Plumward from notifying. */
 export function PermissionBanner(): ReactNode {
@@ -18,8 +19,8 @@ export function PermissionBanner(): ReactNode {
   return (
     <Notice
       icon="notifications-off-outline"
-      text="Notifications are off for Plumward on this phone."
-      action={REMEDIES[permission]}
+      text={t("Notifications are off for Plumward on this phone.")}
+      action={remedies()[permission]}
     />
   );
 }

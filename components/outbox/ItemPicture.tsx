@@ -1,6 +1,7 @@
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { t } from "@/core/i18n";
 import { useQueuedPhotos } from "@/hooks/spots/use-queued-photos";
 import type { ItemOfKind, OutboxItem } from "@/lib/outbox/outboxItem";
 import { themedStyles } from "@/lib/theme/theme";
@@ -12,7 +13,12 @@ function Thumbnail({ photo }: { photo: ItemOfKind<"photo">["body"] }): ReactNode
   const styles = useStyles();
   const uri = useQueuedPhotos(photo.spotId).find(({ id }) => id === photo.id)?.uri;
   return (
-    <Image source={uri} cachePolicy="none" accessibilityLabel="Queued photo" style={styles.tile} />
+    <Image
+      source={uri}
+      cachePolicy="none"
+      accessibilityLabel={t("Queued photo")}
+      style={styles.tile}
+    />
   );
 }
 

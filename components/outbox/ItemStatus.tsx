@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { t } from "@/core/i18n";
 import { spotNeededBy, type OutboxItem } from "@/lib/outbox/outboxItem";
 import { useOutboxState } from "@/lib/outbox/outboxState";
 import { Notice } from "../ui/Notice";
@@ -7,9 +8,9 @@ import { Pill } from "../ui/Pill";
 
 export function ItemStatus({ isRefused }: { isRefused: boolean }): ReactNode {
   return isRefused ? (
-    <Pill label="Refused" tone="error" icon="alert-circle-outline" />
+    <Pill label={t("Refused")} tone="error" icon="alert-circle-outline" />
   ) : (
-    <Pill label="Waiting to sync" tone="caution" icon="time-outline" />
+    <Pill label={t("Waiting to sync")} tone="caution" icon="time-outline" />
   );
 }
 
@@ -17,7 +18,7 @@ export function ItemStatus({ isRefused }: { isRefused: boolean }): ReactNode {
 export function ItemReason({ item }: { item: OutboxItem }): ReactNode {
   const setback = useOutboxState(({ items, setbacks }) =>
     items.some(({ body, refusal }) => refusal && body.id === spotNeededBy(item))
-      ? "It waits for its spot, which was refused."
+      ? t("It waits for its spot, which was refused.")
       : setbacks[item.body.id],
   );
   if (!item.refusal)
@@ -28,7 +29,7 @@ export function ItemReason({ item }: { item: OutboxItem }): ReactNode {
       tone="error"
       icon="alert-circle-outline"
       text={message}
-      action={limit && { label: "See Premium", onPress: () => router.push("/upgrade") }}
+      action={limit && { label: t("See Premium"), onPress: () => router.push("/upgrade") }}
     />
   );
 }

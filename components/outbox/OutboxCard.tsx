@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { t } from "@/core/i18n";
 import { askToConfirm } from "@/lib/feedback/confirmation";
 import { showToast } from "@/lib/feedback/toast";
 import { formatAge } from "@/lib/format/dates";
@@ -19,13 +20,13 @@ import { ItemReason, ItemStatus } from "./ItemStatus";
 
 async function confirmDiscard({ kind, body }: OutboxItem): Promise<void> {
   const isConfirmed = await askToConfirm({
-    title: `Discard this ${kind}?`,
+    title: t("Discard this {kind}?", { kind }),
     message:
       kind === "spot"
-        ? "It has not synced, so it will be gone for good, with its photos."
-        : "It has not synced, so it will be gone for good.",
-    confirmLabel: "Discard",
-    cancelLabel: "Keep it",
+        ? t("It has not synced, so it will be gone for good, with its photos.")
+        : t("It has not synced, so it will be gone for good."),
+    confirmLabel: t("Discard"),
+    cancelLabel: t("Keep it"),
     isDestructive: true,
   });
   if (isConfirmed) await discardItem(body.id);
@@ -42,7 +43,7 @@ export function OutboxCard({ item }: { item: OutboxItem }): ReactNode {
     await retryItem(body.id);
     setIsRetrying(false);
     if (useConnection.getState().isOffline)
-      showToast("Still offline. It will sync by itself.", "info");
+      showToast(t("Still offline. It will sync by itself."), "info");
   };
   return (
     <Card role="group" aria-label={title} style={styles.card}>
@@ -66,7 +67,7 @@ export function OutboxCard({ item }: { item: OutboxItem }): ReactNode {
       <ItemReason item={item} />
       <Row wraps>
         <Button
-          label="Retry"
+          label={t("Retry")}
           icon="refresh"
           tone="tinted"
           isCompact
@@ -76,7 +77,7 @@ export function OutboxCard({ item }: { item: OutboxItem }): ReactNode {
         />
         {(kind === "spot" || kind === "harvest") && (
           <Button
-            label="Edit"
+            label={t("Edit")}
             icon="create-outline"
             tone="tinted"
             isCompact
@@ -86,7 +87,7 @@ export function OutboxCard({ item }: { item: OutboxItem }): ReactNode {
         )}
         <IconButton
           icon="trash-outline"
-          label={`Discard this ${kind}`}
+          label={t("Discard this {kind}", { kind })}
           color="error"
           onPress={() => confirmDiscard(item)}
         />

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
-import { countOf } from "@/core/text";
+import { t } from "@/core/i18n";
 import { useOutboxState } from "@/lib/outbox/outboxState";
 import { space } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
@@ -18,21 +18,24 @@ export function OutboxList(): ReactNode {
     return (
       <EmptyState
         icon="cloud-done-outline"
-        title="Everything is synced"
-        message="Spots, photos, ratings and harvests that you save without a signal wait here."
-        action={{ label: "Open the map", onPress: () => router.dismissTo("/") }}
+        title={t("Everything is synced")}
+        message={t("Spots, photos, ratings and harvests that you save without a signal wait here.")}
+        action={{ label: t("Open the map"), onPress: () => router.dismissTo("/") }}
       />
     );
   }
   const header = (
     <View style={styles.header}>
       <AppText color="softInk">
-        These are safe on this device. Snackberries arrive as each one syncs.
+        {t("These are safe on this device. Snackberries arrive as each one syncs.")}
       </AppText>
       {unreadableCount > 0 && (
         <Notice
           icon="archive-outline"
-          text={`Keeping ${countOf(unreadableCount, "item")} that this version of Plumward can't read. Updating the app may help.`}
+          text={t(
+            "Keeping {count, plural, one {# item} other {# items}} that this version of Plumward can't read. Updating the app may help.",
+            { count: unreadableCount },
+          )}
         />
       )}
     </View>

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { t } from "@/core/i18n";
 import { useIsForager } from "@/hooks/use-user";
 import { requireForager } from "@/lib/session/signInGate";
 import { Notice } from "../ui/Notice";
@@ -10,14 +11,18 @@ export function SaveNotice({ needsConnection }: { needsConnection: boolean }): R
       <Notice
         tone="action"
         icon="person-outline"
-        text="Saving needs an account. What you enter is kept."
-        action={{ label: "Sign in", onPress: requireForager }}
+        text={t("Saving needs an account. What you enter is kept.")}
+        action={{ label: t("Sign in"), onPress: requireForager }}
       />
     );
   }
   return (
     needsConnection && (
-      <Notice tone="quiet" icon="cloud-offline-outline" text="Saving an edit needs a connection." />
+      <Notice
+        tone="quiet"
+        icon="cloud-offline-outline"
+        text={t("Saving an edit needs a connection.")}
+      />
     )
   );
 }

@@ -1,17 +1,18 @@
 import type { ComponentProps, ReactNode } from "react";
 import { View } from "react-native";
+import { t } from "@/core/i18n";
 import { TIER_LIMITS } from "@/core/tierLimits";
 import { themedStyles } from "@/lib/theme/theme";
 import { AppText } from "../ui/AppText";
 import { Row } from "../ui/Row";
 
-const ROWS = [
+const rows = () => [
   ...Object.values(TIER_LIMITS).map(({ label, free, premium }) => [
-    label,
+    label(),
     free,
-    premium === Infinity ? "No limit" : premium,
+    premium === Infinity ? t("No limit") : premium,
   ]),
-  ["Exclusive cosmetics", "No", "Yes"],
+  [t("Exclusive cosmetics"), t("No"), t("Yes")],
 ];
 
 /** Three columns must fit across, whatever the text size. */
@@ -22,19 +23,19 @@ function Cell(props: ComponentProps<typeof AppText>): ReactNode {
 export function LimitsTable(): ReactNode {
   const styles = useStyles();
   return (
-    <View role="table" aria-label="Free and Premium compared">
+    <View role="table" aria-label={t("Free and Premium compared")}>
       <Row role="row" style={styles.head}>
         <Cell role="columnheader" variant="pill" color="softInk" style={styles.name}>
-          What you get
+          {t("What you get")}
         </Cell>
         <Cell role="columnheader" variant="pill" color="softInk" style={styles.free}>
-          Free
+          {t("Free")}
         </Cell>
         <Cell role="columnheader" variant="pill" color="action" style={styles.premium}>
-          Premium
+          {t("Premium")}
         </Cell>
       </Row>
-      {ROWS.map(([label, free, premium]) => (
+      {rows().map(([label, free, premium]) => (
         <Row key={label} role="row" style={styles.row}>
           <Cell role="rowheader" style={styles.name}>
             {label}

@@ -1,5 +1,7 @@
 import dayjs from "dayjs";
 import type { ReactNode } from "react";
+import { formatDate } from "@/core/dates";
+import { t } from "@/core/i18n";
 import { manageSubscription, useSubscription } from "@/hooks/premium/use-upgrade";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { useUser } from "@/hooks/use-user";
@@ -10,19 +12,23 @@ export function PremiumStatus(): ReactNode {
   const user = useUser();
   const subscription = useSubscription();
   const isOffline = useIsOffline();
-  const lastDay = dayjs(user?.premiumUntil).format("D MMMM YYYY");
+  const lastDay = formatDate(dayjs(user?.premiumUntil).toDate(), "long");
   const isOwing = subscription?.status === "past_due";
   const term =
-    subscription?.status === "active" ? `It renews on ${lastDay}.` : `It lasts until ${lastDay}.`;
+    subscription?.status === "active"
+      ? t("It renews on {lastDay}.", { lastDay })
+      : t("It lasts until {lastDay}.", { lastDay });
   return (
     <>
       {user?.isPremium && (
-        <Notice tone="ripe" icon="sparkles" isBold text={`You have Premium. ${term}`} />
+        <Notice tone="ripe" icon="sparkles" isBold text={t("You have Premium. {term}", { term })} />
       )}
-      {isOwing && <Notice icon="card-outline" text="The store could not take your last payment." />}
+      {isOwing && (
+        <Notice icon="card-outline" text={t("The store could not take your last payment.")} />
+      )}
       {subscription && (user?.isPremium || isOwing) && !isOffline && (
         <Button
-          label="Manage subscription"
+          label={t("Manage subscription")}
           tone="tinted"
           onPress={() => manageSubscription(subscription)}
         />

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { t } from "@/core/i18n";
 import { useUpgrade } from "@/hooks/premium/use-upgrade";
 import type { Billing } from "@/lib/billing/billing";
 import { openServerPage } from "@/lib/navigation";
@@ -18,32 +19,48 @@ export function PurchaseActions({ billing }: { billing: Billing }): ReactNode {
           tone="error"
           icon="alert-circle-outline"
           text={problem}
-          action={offer.isError ? { label: "Retry", onPress: offer.refetch } : undefined}
+          action={offer.isError ? { label: t("Retry"), onPress: offer.refetch } : undefined}
         />
       )}
       {!offer.isError && (
         <AppText color="softInk" style={styles.price}>
           {offer.data
-            ? `${offer.data.price} a ${offer.data.period}. It renews until you cancel.`
-            : "Finding the price…"}
+            ? t(
+                "{price} {period, select, year {a year} other {a month}}. It renews until you cancel.",
+                {
+                  price: offer.data.price,
+                  period: offer.data.period,
+                },
+              )
+            : t("Finding the price…")}
         </AppText>
       )}
       <Button
-        label="Subscribe"
+        label={t("Subscribe")}
         icon="sparkles"
         disabled={!offer.data}
         isBusy={pendingAction === "purchase"}
         onPress={() => start("purchase")}
       />
       <Button
-        label="Restore a purchase"
+        label={t("Restore a purchase")}
         tone="tinted"
         isBusy={pendingAction === "restore"}
         onPress={() => start("restore")}
       />
       <Row wraps style={styles.links}>
-        <Button label="Terms" tone="plain" isCompact onPress={() => openServerPage("/terms")} />
-        <Button label="Privacy" tone="plain" isCompact onPress={() => openServerPage("/privacy")} />
+        <Button
+          label={t("Terms")}
+          tone="plain"
+          isCompact
+          onPress={() => openServerPage("/terms")}
+        />
+        <Button
+          label={t("Privacy")}
+          tone="plain"
+          isCompact
+          onPress={() => openServerPage("/privacy")}
+        />
       </Row>
     </>
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { t } from "@/core/i18n";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { useUser } from "@/hooks/use-user";
 import { space } from "@/lib/theme/tokens";
@@ -18,8 +19,10 @@ export function UpgradeScreen(): ReactNode {
   const isOffline = useIsOffline();
   const heading = (
     <>
-      <BandTitle title="Premium" />
-      <AppText color="surface">The map is free for everyone. Premium lifts the limits.</AppText>
+      <BandTitle title={t("Premium")} />
+      <AppText color="surface">
+        {t("The map is free for everyone. Premium lifts the limits.")}
+      </AppText>
     </>
   );
   const purchase = wiring.billing ? (
@@ -28,7 +31,7 @@ export function UpgradeScreen(): ReactNode {
     <Notice
       tone="action"
       icon="information-circle-outline"
-      text="Subscriptions are unavailable in this version of the app."
+      text={t("Subscriptions are unavailable in this version of the app.")}
     />
   );
   return (

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { followsApi } from "@/core/api/follows";
 import type { Profile } from "@/core/api/profiles";
+import { t } from "@/core/i18n";
 import { useApiWrite } from "@/hooks/use-api-write";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { UnblockButton } from "../foragers/UnblockButton";
@@ -14,7 +15,7 @@ export function FollowButton({ profile }: { profile: Profile }): ReactNode {
   if (blockedByMe) return <UnblockButton forager={profile} />;
   return (
     <Button
-      label={followedByMe ? "Unfollow" : "Follow"}
+      label={followedByMe ? t("Unfollow") : t("Follow")}
       icon={followedByMe ? "person-remove-outline" : "person-add"}
       tone={followedByMe ? "tinted" : "filled"}
       isBusy={follow.isPending || unfollow.isPending}

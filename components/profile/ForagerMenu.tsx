@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react";
 import type { Profile } from "@/core/api/profiles";
+import { t } from "@/core/i18n";
 import { useBlock } from "@/hooks/foragers/use-block";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { ReportSheet } from "../moderation/ReportSheet";
@@ -15,7 +16,7 @@ export function ForagerMenu({ profile }: { profile: Profile }): ReactNode {
     <>
       <IconButton
         icon="ellipsis-horizontal"
-        label="More"
+        label={t("More")}
         color="surface"
         onPress={() => setOpenSheet("menu")}
       />
@@ -26,13 +27,13 @@ export function ForagerMenu({ profile }: { profile: Profile }): ReactNode {
         actions={[
           {
             icon: "flag-outline",
-            title: "Report",
+            title: t("Report"),
             disabled,
             onPress: () => setOpenSheet("report"),
           },
           !profile.blockedByMe && {
             icon: "ban-outline",
-            title: "Block",
+            title: t("Block"),
             isDestructive: true,
             disabled,
             onPress: () => block(profile),

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { profilesApi } from "@/core/api/profiles";
+import { t } from "@/core/i18n";
 import { useApiQuery } from "@/hooks/use-api-query";
 import { useAccountId } from "@/hooks/use-user";
 import type { EmptyStateProps } from "../ui/EmptyState";
@@ -10,18 +11,18 @@ import { ProfileFigures } from "./ProfileFigures";
 import { ProfileIdentity } from "./ProfileIdentity";
 import { ProfilePage } from "./ProfilePage";
 
-const MISSING: EmptyStateProps = {
+const missing = (): EmptyStateProps => ({
   icon: "person-outline",
-  title: "Forager unavailable",
-  message: "This account no longer exists.",
-};
+  title: t("Forager unavailable"),
+  message: t("This account no longer exists."),
+});
 
 export function ForagerProfile({ id }: { id: string }): ReactNode {
   const isOwn = useAccountId() === id;
   const query = useApiQuery(profilesApi.getProfile, { params: { id } });
   const found = query.error?.kind === "not_found" ? undefined : query.data;
   const card = (
-    <QueryState query={query} skeletons={2} missing={MISSING}>
+    <QueryState query={query} skeletons={2} missing={missing()}>
       {(profile) => (
         <>
           <ProfileIdentity forager={profile} />

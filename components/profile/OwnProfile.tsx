@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { profilesApi } from "@/core/api/profiles";
+import { t } from "@/core/i18n";
 import { useApiQuery } from "@/hooks/use-api-query";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { useUser, type SignedInForager } from "@/hooks/use-user";
@@ -25,7 +26,7 @@ function OwnCard({ user }: { user: SignedInForager }): ReactNode {
           tone="error"
           icon="alert-circle-outline"
           text={error.message}
-          action={{ label: "Retry", onPress: refetch }}
+          action={{ label: t("Retry"), onPress: refetch }}
         />
       )}
     </>
@@ -37,8 +38,8 @@ export function OwnProfile(): ReactNode {
   const card = (
     <ForagersOnly
       icon="person-outline"
-      title="Become a forager"
-      message="Keep your spots, earn Snackberries and follow other foragers."
+      title={t("Become a forager")}
+      message={t("Keep your spots, earn Snackberries and follow other foragers.")}
     >
       {user && <OwnCard user={user} />}
     </ForagersOnly>
@@ -46,7 +47,7 @@ export function OwnProfile(): ReactNode {
   const search = user && (
     <IconButton
       icon="person-add-outline"
-      label="Find a forager"
+      label={t("Find a forager")}
       color="surface"
       onPress={() => router.push("/foragers")}
     />

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { formatNumber, t } from "@/core/i18n";
 import { themedStyles } from "@/lib/theme/theme";
 import { space } from "@/lib/theme/tokens";
 import { Snackberries } from "../foragers/Snackberries";
@@ -24,20 +25,20 @@ export function ProfileFigures({
 }: ProfileFiguresProps): ReactNode {
   const styles = useStyles();
   const lists = [
-    { label: "Followers", count: followerCount, href: `/forager/${id}/followers` },
-    { label: "Following", count: followingCount, href: `/forager/${id}/following` },
+    { label: t("Followers"), count: followerCount, href: `/forager/${id}/followers` },
+    { label: t("Following"), count: followingCount, href: `/forager/${id}/following` },
   ] as const;
   return (
     <Row gap={0} wraps style={styles.strip}>
       <View style={styles.figure}>
         <Snackberries amount={balance} variant="panelTitle" />
         <AppText aria-hidden variant="caption" color="softInk">
-          Snackberries
+          {t("Snackberries")}
         </AppText>
       </View>
       {lists.map(({ label, count, href }) => (
         <Touchable key={label} onPress={() => router.push(href)} style={styles.figure}>
-          <AppText variant="panelTitle">{count?.toLocaleString("en") ?? "–"}</AppText>
+          <AppText variant="panelTitle">{count === undefined ? "–" : formatNumber(count)}</AppText>
           <AppText variant="caption" color="softInk">
             {label}
           </AppText>

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Forager } from "@/core/api/foragers";
+import { rankLabel } from "@/core/snackberries";
 import { space } from "@/lib/theme/tokens";
 import { Avatar } from "../foragers/Avatar";
 import { WornBadges } from "../foragers/WornBadges";
@@ -19,7 +20,7 @@ export function ProfileIdentity({ forager }: { forager: Forager }): ReactNode {
         @{forager.handle}
       </AppText>
       <Row gap={space.sm} wraps style={styles.worn}>
-        <Pill label={forager.rank} tone="ripe" icon="leaf" />
+        <Pill label={rankLabel(forager.rank)} tone="ripe" icon="leaf" />
         <WornTitle titleId={forager.titleId} isLarge />
       </Row>
       <WornBadges badgeIds={forager.badgeIds} size={34} />

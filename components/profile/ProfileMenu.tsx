@@ -1,6 +1,6 @@
 import { router, type Href } from "expo-router";
 import type { ReactNode } from "react";
-import { countOf } from "@/core/text";
+import { t } from "@/core/i18n";
 import { useOutboxItems } from "@/hooks/outbox/use-outbox";
 import { useUser } from "@/hooks/use-user";
 import { MenuGroup } from "../ui/MenuGroup";
@@ -18,32 +18,37 @@ export function ProfileMenu(): ReactNode {
     <>
       {user && (
         <MenuGroup>
-          <MenuLink href="/collections" icon="bookmark-outline" title="Collections" />
-          <MenuLink href="/watch-zones" icon="radio-outline" title="Watch zones" />
-          <MenuLink href="/reminders" icon="notifications-outline" title="Reminders" />
+          <MenuLink href="/collections" icon="bookmark-outline" title={t("Collections")} />
+          <MenuLink href="/watch-zones" icon="radio-outline" title={t("Watch zones")} />
+          <MenuLink href="/reminders" icon="notifications-outline" title={t("Reminders")} />
           <MenuLink
             href="/outbox"
             icon="cloud-upload-outline"
-            title="Outbox"
+            title={t("Outbox")}
             trailing={
-              unsent > 0 ? <Pill label={countOf(unsent, "item")} tone="caution" /> : undefined
+              unsent > 0 ? (
+                <Pill
+                  label={t("{count, plural, one {# item} other {# items}}", { count: unsent })}
+                  tone="caution"
+                />
+              ) : undefined
             }
           />
         </MenuGroup>
       )}
       <MenuGroup>
-        {user && <MenuLink href="/shop" icon="storefront-outline" title="Shop" />}
+        {user && <MenuLink href="/shop" icon="storefront-outline" title={t("Shop")} />}
         {user && (
           <MenuLink
             href="/upgrade"
             icon="sparkles-outline"
-            title={user.isPremium ? "Your Premium" : "Upgrade"}
+            title={user.isPremium ? t("Your Premium") : t("Upgrade")}
           />
         )}
         {user?.isAdmin && (
-          <MenuLink href="/review" icon="shield-checkmark-outline" title="Review reports" />
+          <MenuLink href="/review" icon="shield-checkmark-outline" title={t("Review reports")} />
         )}
-        <MenuLink href="/settings" icon="settings-outline" title="Settings" />
+        <MenuLink href="/settings" icon="settings-outline" title={t("Settings")} />
       </MenuGroup>
     </>
   );

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { profilesApi } from "@/core/api/profiles";
+import { t } from "@/core/i18n";
 import { useApiPages } from "@/hooks/use-api-query";
 import { useAccountId } from "@/hooks/use-user";
 import { space } from "@/lib/theme/tokens";
@@ -14,18 +15,18 @@ import type { EmptyStateProps } from "../ui/EmptyState";
 import { OfflineBanner } from "../ui/OfflineBanner";
 import { PagedList } from "../ui/PagedList";
 
-const NO_OWN_SPOTS: EmptyStateProps = {
+const noOwnSpots = (): EmptyStateProps => ({
   icon: "location-outline",
-  title: "No spots yet",
-  message: "Pin a tree or hedge that you know, and it will be listed here.",
-  action: { label: "Open the map", onPress: () => router.navigate("/") },
-};
+  title: t("No spots yet"),
+  message: t("Pin a tree or hedge that you know, and it will be listed here."),
+  action: { label: t("Open the map"), onPress: () => router.navigate("/") },
+});
 
-const NO_PUBLIC_SPOTS: EmptyStateProps = {
+const noPublicSpots = (): EmptyStateProps => ({
   icon: "location-outline",
-  title: "No public spots yet",
-  message: "Spots that they share with everyone will be listed here.",
-};
+  title: t("No public spots yet"),
+  message: t("Spots that they share with everyone will be listed here."),
+});
 
 interface ProfilePageProps {
   /** Whose collections and spots end the page. Null while there is nobody to show. */
@@ -40,7 +41,7 @@ interface ProfilePageProps {
 export function ProfilePage({ foragerId, action, card, children }: ProfilePageProps): ReactNode {
   const top = (
     <>
-      <Band heading={<BandTitle title="Profile" action={action} />}>
+      <Band heading={<BandTitle title={t("Profile")} action={action} />}>
         <OfflineBanner />
         {card}
       </Band>
@@ -68,7 +69,7 @@ function ProfileSpots({ foragerId, top }: { foragerId: string; top: ReactNode })
     <>
       <View style={styles.edgeToEdge}>{top}</View>
       <AppText role="heading" variant="panelTitle">
-        {isOwn ? "Your spots" : "Public spots"}
+        {isOwn ? t("Your spots") : t("Public spots")}
       </AppText>
     </>
   );
@@ -78,7 +79,7 @@ function ProfileSpots({ foragerId, top }: { foragerId: string; top: ReactNode })
       header={header}
       keyOf={({ id }) => id}
       renderItem={(spot) => <SpotRowCard spot={spot} />}
-      empty={isOwn ? NO_OWN_SPOTS : NO_PUBLIC_SPOTS}
+      empty={isOwn ? noOwnSpots() : noPublicSpots()}
     />
   );
 }

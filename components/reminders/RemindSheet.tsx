@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { remindersApi } from "@/core/api/reminders";
 import type { Spot } from "@/core/api/spots";
+import { t } from "@/core/i18n";
 import { monthName, nextSeasonStart, usualSeason } from "@/core/seasons";
 import type { SnackType } from "@/core/snacks";
 import { useApiWrite } from "@/hooks/use-api-write";
@@ -35,18 +36,21 @@ function ReminderForm({ spot, onClose }: Omit<RemindSheetProps, "isOpen">): Reac
   const creation = useApiWrite(remindersApi.createReminder, {
     onSuccess: () => {
       onClose();
-      showToast(`Reminder set for 1 ${monthName(month)}`);
+      showToast(t("Reminder set for 1 {month}", { month: monthName(month) }));
       void requestNotificationPermission();
     },
   });
   return (
     <>
       {!spot && <SnackTypePicker value={snackType} onChange={setSnackType} />}
-      <Field label="Month" summary={`Every 1 ${monthName(month)} at 09:00`}>
+      <Field
+        label={t("Month")}
+        summary={t("Every 1 {month} at 09:00", { month: monthName(month) })}
+      >
         <MonthPicker role="radio" chosen={[month]} onPress={setMonth} />
       </Field>
       <Button
-        label="Set reminder"
+        label={t("Set reminder")}
         isBusy={creation.isPending}
         onPress={() => creation.send({ body: { spotId: spot?.id, snackType, month } })}
       />
@@ -56,7 +60,7 @@ function ReminderForm({ spot, onClose }: Omit<RemindSheetProps, "isOpen">): Reac
 
 export function RemindSheet({ spot, isOpen, onClose }: RemindSheetProps): ReactNode {
   return (
-    <Sheet title="Season reminder" isOpen={isOpen} onClose={onClose}>
+    <Sheet title={t("Season reminder")} isOpen={isOpen} onClose={onClose}>
       <ReminderForm spot={spot} onClose={onClose} />
     </Sheet>
   );

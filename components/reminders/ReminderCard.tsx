@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { remindersApi, type Reminder } from "@/core/api/reminders";
+import { t } from "@/core/i18n";
 import { monthName } from "@/core/seasons";
 import { spotTitle } from "@/core/snacks";
 import { useApiWrite } from "@/hooks/use-api-write";
@@ -20,10 +21,10 @@ export function ReminderCard({ reminder }: { reminder: Reminder }): ReactNode {
   const isOffline = useIsOffline();
   const update = useApiWrite(remindersApi.updateReminder);
   const deletion = useApiWrite(remindersApi.deleteReminder, {
-    onSuccess: () => showToast("Reminder deleted"),
+    onSuccess: () => showToast(t("Reminder deleted")),
   });
   const title = spotTitle(spot ?? reminder);
-  const name = `${title} reminder for ${monthName(month)}`;
+  const name = t("{title} reminder for {month}", { title, month: monthName(month) });
 
   const summary = (
     <>
@@ -33,7 +34,7 @@ export function ReminderCard({ reminder }: { reminder: Reminder }): ReactNode {
           {title}
         </AppText>
         <AppText variant="secondary" color="softInk">
-          Every 1 {monthName(month)}
+          {t("Every 1 {month}", { month: monthName(month) })}
         </AppText>
         {spot && (
           <AppText variant="caption" color="softInk" numberOfLines={1}>
@@ -60,7 +61,7 @@ export function ReminderCard({ reminder }: { reminder: Reminder }): ReactNode {
       />
       <IconButton
         icon="trash-outline"
-        label={`Delete ${name}`}
+        label={t("Delete {name}", { name })}
         color="softInk"
         disabled={isOffline || deletion.isPending}
         onPress={() => deletion.send({ params: reminder })}

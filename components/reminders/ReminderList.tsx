@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { remindersApi } from "@/core/api/reminders";
+import { t } from "@/core/i18n";
 import { useApiPages } from "@/hooks/use-api-query";
 import { notifier } from "@/lib/notifications/notifier";
 import { SilencedBanner } from "../notifications/SilencedBanner";
@@ -8,11 +9,12 @@ import { Notice } from "../ui/Notice";
 import { PagedList } from "../ui/PagedList";
 import { ReminderCard } from "./ReminderCard";
 
-export const REMINDERS_PITCH = {
-  icon: "notifications-outline",
-  title: "Set one from any spot",
-  message: "A reminder tells you each year when a favourite comes into season.",
-} as const;
+export const remindersPitch = () =>
+  ({
+    icon: "notifications-outline",
+    title: t("Set one from any spot"),
+    message: t("A reminder tells you each year when a favourite comes into season."),
+  }) as const;
 
 export function ReminderList(): ReactNode {
   const banner = notifier.scheduleYearly ? (
@@ -21,7 +23,7 @@ export function ReminderList(): ReactNode {
     <Notice
       tone="action"
       icon="phone-portrait-outline"
-      text="Reminders ring in the phone app, not in a browser."
+      text={t("Reminders ring in the phone app, not in a browser.")}
     />
   );
   return (
@@ -31,8 +33,8 @@ export function ReminderList(): ReactNode {
       keyOf={(reminder) => reminder.id}
       renderItem={(reminder) => <ReminderCard reminder={reminder} />}
       empty={{
-        ...REMINDERS_PITCH,
-        action: { label: "Open the map", onPress: () => router.dismissTo("/") },
+        ...remindersPitch(),
+        action: { label: t("Open the map"), onPress: () => router.dismissTo("/") },
       }}
     />
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { t } from "@/core/i18n";
 import { spotTitle } from "@/core/snacks";
 import { useRouteDraft } from "@/hooks/routes/use-route-draft";
 import type { AddableSpot } from "@/lib/routes/draftActions";
@@ -16,7 +17,9 @@ export function AddToRouteButton({ spot }: { spot: AddableSpot }): ReactNode {
   return (
     <Touchable
       aria-label={
-        isAdded ? `Remove ${spotTitle(spot)} from route` : `Add ${spotTitle(spot)} to route`
+        isAdded
+          ? t("Remove {spot} from route", { spot: spotTitle(spot) })
+          : t("Add {spot} to route", { spot: spotTitle(spot) })
       }
       onPress={() => (isAdded ? remove(spot.id) : add(spot))}
       style={styles.target}

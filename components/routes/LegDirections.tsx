@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
+import { t } from "@/core/i18n";
 import type { LegScene } from "@/hooks/routes/use-planner-scene";
 import { showLeg, showWholeRoute } from "@/lib/routes/plannerView";
 import { visitName } from "@/lib/routes/visits";
@@ -19,10 +20,10 @@ export function LegDirections({ visit, leg, stepIndex, previous, next }: LegScen
   return (
     <>
       <Row gap={0} style={styles.header}>
-        <IconButton icon="arrow-back" label="Back to the stops" onPress={showWholeRoute} />
+        <IconButton icon="arrow-back" label={t("Back to the stops")} onPress={showWholeRoute} />
         <View style={styles.title}>
           <AppText role="heading" variant="panelTitle" numberOfLines={1}>
-            To {visitName(visit)}
+            {t("To {stop}", { stop: visitName(visit) })}
           </AppText>
           <Row wraps>
             <TravelText {...leg} />
@@ -30,14 +31,14 @@ export function LegDirections({ visit, leg, stepIndex, previous, next }: LegScen
         </View>
         <IconButton
           icon="chevron-back"
-          label="Previous leg"
+          label={t("Previous leg")}
           color="action"
           disabled={!previous}
           onPress={() => previous && showLeg(previous.key)}
         />
         <IconButton
           icon="chevron-forward"
-          label="Next leg"
+          label={t("Next leg")}
           color="action"
           disabled={!next}
           onPress={() => next && showLeg(next.key)}
@@ -57,7 +58,7 @@ export function LegDirections({ visit, leg, stepIndex, previous, next }: LegScen
           <Notice
             tone="quiet"
             icon="cloud-offline-outline"
-            text="The written directions need a connection."
+            text={t("The written directions need a connection.")}
             style={styles.inset}
           />
         }
@@ -66,7 +67,7 @@ export function LegDirections({ visit, leg, stepIndex, previous, next }: LegScen
             <View style={styles.inset}>
               <AppText color="softInk">{spot.description}</AppText>
               <Button
-                label="Open spot"
+                label={t("Open spot")}
                 tone="tinted"
                 isCompact
                 onPress={() => router.push(`/spot/${spot.id}`)}

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { t } from "@/core/i18n";
 import type { PlannerScene } from "@/hooks/routes/use-planner-scene";
 import { useSavedRoutes } from "@/hooks/routes/use-saved-routes";
 import { useStopCountText } from "@/hooks/routes/use-stop-count-text";
@@ -22,15 +23,22 @@ export function PlannerFooter({ kind }: Pick<PlannerScene, "kind">): ReactNode {
     <View style={styles.footer}>
       {kind === "empty" && hasSavedRoutes && (
         <FooterButton
-          label="Saved routes"
+          label={t("Saved routes")}
           tone="tinted"
           onPress={() => router.push("/saved-routes")}
         />
       )}
       {kind === "empty" && (
-        <FooterButton label="Pick spots" icon="add" disabled={isOffline} onPress={showPicker} />
+        <FooterButton
+          label={t("Pick spots")}
+          icon="add"
+          disabled={isOffline}
+          onPress={showPicker}
+        />
       )}
-      {kind === "picker" && <FooterButton label={`Done · ${stopCount}`} onPress={showWholeRoute} />}
+      {kind === "picker" && (
+        <FooterButton label={t("Done · {stopCount}", { stopCount })} onPress={showWholeRoute} />
+      )}
       {(kind === "route" || kind === "leg") && <RouteActions />}
     </View>
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { t } from "@/core/i18n";
 import type { DraftSaving } from "@/hooks/routes/use-draft-saving";
 import { useStopCountText } from "@/hooks/routes/use-stop-count-text";
 import { useIsOffline } from "@/hooks/use-is-offline";
@@ -15,7 +16,7 @@ import { RouteMenu } from "./RouteMenu";
 export function PlannerHeader({ saving }: { saving: DraftSaving }): ReactNode {
   const styles = useStyles();
   const isOffline = useIsOffline();
-  const name = useDraft(({ saved }) => saved?.name ?? "Route");
+  const name = useDraft(({ saved }) => saved?.name ?? t("Route"));
   const stopCount = useStopCountText();
   return (
     <Row gap={space.sm} style={styles.header}>
@@ -35,7 +36,7 @@ export function PlannerHeader({ saving }: { saving: DraftSaving }): ReactNode {
       </Row>
       <View style={[styles.floating, styles.addSeat]}>
         <Button
-          label="Add stop"
+          label={t("Add stop")}
           icon="add"
           tone="plain"
           isCompact

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { ScrollView } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import { t } from "@/core/i18n";
 import { useRestingView } from "@/hooks/map/use-map-spots";
 import { useDraftPlanning } from "@/hooks/routes/use-draft-planning";
 import type { DraftSaving } from "@/hooks/routes/use-draft-saving";
@@ -40,7 +41,7 @@ export function PlannerPanel({
   const resizeButton = (
     <IconButton
       icon={nextStep > 0 ? "chevron-up" : "chevron-down"}
-      label={nextStep > 0 ? "Raise the panel" : "Lower the panel"}
+      label={nextStep > 0 ? t("Raise the panel") : t("Lower the panel")}
       color="action"
       onPress={() => panel.onStepChange(nextStep)}
     />
@@ -60,8 +61,8 @@ export function PlannerPanel({
           <ScrollView>
             <EmptyState
               icon="trail-sign-outline"
-              title="Add two spots to plan a route"
-              message="Tap markers on this map, or use Add to route on any spot."
+              title={t("Add two spots to plan a route")}
+              message={t("Tap markers on this map, or use Add to route on any spot.")}
             />
           </ScrollView>
         )}

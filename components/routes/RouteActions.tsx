@@ -1,6 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { t } from "@/core/i18n";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { openDirections } from "@/lib/directions/openDirections";
 import { showFailure } from "@/lib/feedback/failures";
@@ -22,17 +23,20 @@ function TripActions(): ReactNode {
           icon="navigate"
           isBold
           style={styles.heading}
-          text={`Heading to ${visitName(current)}`}
-          action={{ label: "Reopen", onPress: () => openDirections(current.position, draft.mode) }}
+          text={t("Heading to {stop}", { stop: visitName(current) })}
+          action={{
+            label: t("Reopen"),
+            onPress: () => openDirections(current.position, draft.mode),
+          }}
         />
       )}
       {next ? (
         <>
-          <FooterButton label="End trip" tone="tinted" onPress={endTrip} />
-          <FooterButton label="Next stop" icon="navigate" onPress={goToNextStop} />
+          <FooterButton label={t("End trip")} tone="tinted" onPress={endTrip} />
+          <FooterButton label={t("Next stop")} icon="navigate" onPress={goToNextStop} />
         </>
       ) : (
-        <FooterButton label="Finish trip" icon="flag" onPress={endTrip} />
+        <FooterButton label={t("Finish trip")} icon="flag" onPress={endTrip} />
       )}
     </>
   );
@@ -51,14 +55,14 @@ export function RouteActions(): ReactNode {
   return (
     <>
       <FooterButton
-        label="Optimise"
+        label={t("Optimise")}
         icon="swap-vertical"
         tone="tinted"
         disabled={!isReady || isOffline}
         isBusy={isPending}
         onPress={optimise}
       />
-      <FooterButton label="Start" icon="navigate" disabled={!isReady} onPress={startTrip} />
+      <FooterButton label={t("Start")} icon="navigate" disabled={!isReady} onPress={startTrip} />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
+import { t } from "@/core/i18n";
 import type { DraftSaving } from "@/hooks/routes/use-draft-saving";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { useDraft } from "@/lib/routes/draftStore";
@@ -21,50 +22,50 @@ export function RouteMenu({ saving }: { saving: DraftSaving }): ReactNode {
     <>
       <IconButton
         icon="ellipsis-horizontal"
-        label="Route menu"
+        label={t("Route menu")}
         look="floating"
         onPress={() => setIsOpen(true)}
       />
       <MenuSheet
-        title={draft.saved?.name ?? "Route"}
+        title={draft.saved?.name ?? t("Route")}
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         actions={[
           saving.canSave && {
             icon: "bookmark-outline",
             title: saving.label,
-            subtitle: "Private, and ready without a signal",
+            subtitle: t("Private, and ready without a signal"),
             onPress: saving.save,
           },
           isRoute &&
             draft.saved !== null && {
               icon: "copy-outline",
-              title: "Save as a new route",
+              title: t("Save as a new route"),
               disabled: isOffline,
               onPress: () => saving.setIsNaming(true),
             },
           {
             icon: "albums-outline",
-            title: "Saved routes",
+            title: t("Saved routes"),
             onPress: () => router.push("/saved-routes"),
           },
           isRoute && {
             icon: "share-outline",
-            title: "Export GPX",
-            subtitle: "For a watch, a bike computer or another app",
+            title: t("Export GPX"),
+            subtitle: t("For a watch, a bike computer or another app"),
             disabled: isOffline,
             onPress: () => exportDraft(draft),
           },
           draft.stops.length > 0 && {
             icon: "trash-outline",
-            title: "Clear route",
-            subtitle: draft.saved ? "The saved one stays" : undefined,
+            title: t("Clear route"),
+            subtitle: draft.saved ? t("The saved one stays") : undefined,
             isDestructive: true,
             onPress: clearDraft,
           },
         ]}
       />
-      <Sheet title="Save route" isOpen={saving.isNaming} onClose={stopNaming}>
+      <Sheet title={t("Save route")} isOpen={saving.isNaming} onClose={stopNaming}>
         <RouteNameForm onSaved={stopNaming} />
       </Sheet>
     </>

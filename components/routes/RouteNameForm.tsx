@@ -7,6 +7,7 @@ import {
   routesApi,
   type SavedRoute,
 } from "@/core/api/routes";
+import { t } from "@/core/i18n";
 import { useApiWrite } from "@/hooks/use-api-write";
 import { showFormFailure } from "@/lib/feedback/failures";
 import { showToast } from "@/lib/feedback/toast";
@@ -32,7 +33,7 @@ export function RouteNameForm({ route, onSaved }: RouteNameFormProps): ReactNode
     onSuccess: (saved: SavedRoute) => {
       if (route) noteRouteChanged(saved);
       else noteRouteCreated(saved);
-      showToast(route ? "Route renamed" : "Route saved");
+      showToast(route ? t("Route renamed") : t("Route saved"));
       onSaved();
     },
     onError: (error: unknown) => showFormFailure(form, error),
@@ -51,12 +52,12 @@ export function RouteNameForm({ route, onSaved }: RouteNameFormProps): ReactNode
       <TextField
         control={form.control}
         name="name"
-        label="Name"
+        label={t("Name")}
         countsTo={MAX_ROUTE_NAME_LENGTH}
         autoFocus
         onSubmitEditing={submit}
       />
-      <Button label="Save" onPress={submit} isBusy={isBusy} />
+      <Button label={t("Save")} onPress={submit} isBusy={isBusy} />
     </>
   );
 }

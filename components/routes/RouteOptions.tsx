@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { t } from "@/core/i18n";
 import { useStartFromHere } from "@/hooks/routes/use-start-from-here";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { editDraft, useDraft } from "@/lib/routes/draftStore";
@@ -16,7 +17,7 @@ export function RouteOptions(): ReactNode {
   return (
     <Row wraps style={styles.options}>
       <Chip
-        label="Start from here"
+        label={t("Start from here")}
         leading={
           isLocating ? (
             <Spinner size={16} />
@@ -29,7 +30,7 @@ export function RouteOptions(): ReactNode {
         onPress={() => isLocating || toggle()}
       />
       <Chip
-        label="Round trip"
+        label={t("Round trip")}
         leading={<Icon name="repeat" size={16} color="action" />}
         isChosen={roundTrip}
         disabled={isOffline}

@@ -2,6 +2,7 @@ import { openBrowserAsync } from "expo-web-browser";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
+import { t } from "@/core/i18n";
 import { TRAVEL_MODES } from "@/core/travelModes";
 import type { DraftPlanning } from "@/hooks/routes/use-draft-planning";
 import type { DraftSaving } from "@/hooks/routes/use-draft-saving";
@@ -16,9 +17,9 @@ import { Touchable } from "../ui/Touchable";
 import { RouteOptions } from "./RouteOptions";
 import { RouteTotals } from "./RouteTotals";
 import { StopList } from "./StopList";
-import { TRAVEL_MODE_LOOKS } from "./travelModeLooks";
+import { travelModeLooks } from "./travelModeLooks";
 
-const MODE_SEGMENTS = TRAVEL_MODES.map((value) => ({ value, ...TRAVEL_MODE_LOOKS[value] }));
+const MODE_SEGMENTS = TRAVEL_MODES.map((value) => ({ value, ...travelModeLooks()[value] }));
 
 interface RouteOverviewProps {
   planning: DraftPlanning;
@@ -35,7 +36,7 @@ export function RouteOverview({ planning, saving, resizeButton }: RouteOverviewP
     <Animated.ScrollView ref={scrollRef} style={styles.scroll}>
       <View style={styles.controls}>
         <SegmentedControl
-          label="Mode"
+          label={t("Mode")}
           segments={MODE_SEGMENTS}
           value={mode}
           disabled={isOffline}
@@ -64,7 +65,7 @@ export function RouteOverview({ planning, saving, resizeButton }: RouteOverviewP
         style={styles.credit}
       >
         <AppText variant="caption" color="softInk">
-          Road data © OpenStreetMap contributors
+          {t("Road data © OpenStreetMap contributors")}
         </AppText>
       </Touchable>
     </Animated.ScrollView>

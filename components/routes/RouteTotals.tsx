@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { t } from "@/core/i18n";
 import type { DraftPlanning } from "@/hooks/routes/use-draft-planning";
 import { useDistanceFormat } from "@/hooks/use-distance-format";
 import { useIsOffline } from "@/hooks/use-is-offline";
@@ -18,13 +19,18 @@ import { Touchable } from "../ui/Touchable";
 
 function Saving({ savedS }: { savedS: number }): ReactNode {
   const isOffline = useIsOffline();
-  if (savedS <= 0) return <Pill label="No faster order found" tone="quiet" />;
+  if (savedS <= 0) return <Pill label={t("No faster order found")} tone="quiet" />;
   return (
     <Row gap={0}>
-      <Pill label={`${savedS < 60 ? `${savedS} s` : formatDuration(savedS)} saved`} tone="ripe" />
+      <Pill
+        label={t("{duration} saved", {
+          duration: savedS < 60 ? t("{seconds} s", { seconds: savedS }) : formatDuration(savedS),
+        })}
+        tone="ripe"
+      />
       <Touchable disabled={isOffline} onPress={undoOptimise} style={styles.undo}>
         <AppText variant="strong" color="action">
-          Undo
+          {t("Undo")}
         </AppText>
       </Touchable>
     </Row>
@@ -38,7 +44,7 @@ function WhyNoTotals({ error, retry }: DraftPlanning): ReactNode {
       <Notice
         tone="action"
         icon="add-circle-outline"
-        text="A route needs two spots. Add another stop."
+        text={t("A route needs two spots. Add another stop.")}
         style={styles.notice}
       />
     );
@@ -48,7 +54,7 @@ function WhyNoTotals({ error, retry }: DraftPlanning): ReactNode {
       <Notice
         tone="quiet"
         icon="cloud-offline-outline"
-        text="The line and times need a connection."
+        text={t("The line and times need a connection.")}
         style={styles.notice}
       />
     );
@@ -62,8 +68,8 @@ function WhyNoTotals({ error, retry }: DraftPlanning): ReactNode {
         text={error.message}
         action={
           limit
-            ? { label: "Upgrade", onPress: () => showUpgradePrompt(limit) }
-            : { label: "Retry", onPress: retry }
+            ? { label: t("Upgrade"), onPress: () => showUpgradePrompt(limit) }
+            : { label: t("Retry"), onPress: retry }
         }
         style={styles.notice}
       />
@@ -72,7 +78,7 @@ function WhyNoTotals({ error, retry }: DraftPlanning): ReactNode {
   return (
     <Row gap={space.sm} style={styles.totals}>
       <Spinner size={20} />
-      <AppText color="softInk">Finding the way…</AppText>
+      <AppText color="softInk">{t("Finding the way…")}</AppText>
     </Row>
   );
 }
@@ -82,7 +88,14 @@ export function RouteTotals({ planning }: { planning: DraftPlanning }): ReactNod
   const { durationS, distanceM, legs, optimisation } = useDraft();
   if (durationS === null || distanceM === null) return <WhyNoTotals {...planning} />;
   return (
-    <Row wraps spreads role="group" aria-label="Totals" aria-live="polite" style={styles.totals}>
+    <Row
+      wraps
+      spreads
+      role="group"
+      aria-label={t("Totals")}
+      aria-live="polite"
+      style={styles.totals}
+    >
       <Row wraps gap={8} style={styles.figures}>
         <AppText variant="screenTitle">{formatDuration(durationS)}</AppText>
         <AppText color="softInk" style={styles.distance}>
@@ -90,7 +103,9 @@ export function RouteTotals({ planning }: { planning: DraftPlanning }): ReactNod
         </AppText>
       </Row>
       {optimisation && <Saving savedS={optimisation.savedS} />}
-      {legs.some((leg) => leg.estimated) && <Pill label="Includes an estimate" tone="caution" />}
+      {legs.some((leg) => leg.estimated) && (
+        <Pill label={t("Includes an estimate")} tone="caution" />
+      )}
     </Row>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { t } from "@/core/i18n";
 import { useSavedRoutes } from "@/hooks/routes/use-saved-routes";
 import { showPlanner } from "@/lib/routes/routeOpening";
 import { PagedList } from "../ui/PagedList";
@@ -12,9 +13,9 @@ export function SavedRouteList(): ReactNode {
       renderItem={(route) => <SavedRouteRow route={route} />}
       empty={{
         icon: "trail-sign-outline",
-        title: "No saved routes yet",
-        message: "Save one from the planner, and it opens and starts even without a signal.",
-        action: { label: "Plan a route", onPress: showPlanner },
+        title: t("No saved routes yet"),
+        message: t("Save one from the planner, and it opens and starts even without a signal."),
+        action: { label: t("Plan a route"), onPress: showPlanner },
       }}
     />
   );

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { routesApi, type SavedRoute } from "@/core/api/routes";
+import { t } from "@/core/i18n";
 import { useApiWrite } from "@/hooks/use-api-write";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { askToConfirm } from "@/lib/feedback/confirmation";
@@ -18,14 +19,16 @@ export function SavedRouteMenu({ route }: { route: SavedRoute }): ReactNode {
   const deletion = useApiWrite(routesApi.deleteRoute, {
     onSuccess: () => {
       noteRouteDeleted(route.id);
-      showToast("Route deleted");
+      showToast(t("Route deleted"));
     },
   });
   const askToDelete = async (): Promise<void> => {
     const isSure = await askToConfirm({
-      title: "Delete this route?",
-      message: `“${route.name}” will be gone for good. Its spots stay on the map.`,
-      confirmLabel: "Delete",
+      title: t("Delete this route?"),
+      message: t("“{name}” will be gone for good. Its spots stay on the map.", {
+        name: route.name,
+      }),
+      confirmLabel: t("Delete"),
       isDestructive: true,
     });
     if (isSure) deletion.send({ params: { id: route.id } });
@@ -35,7 +38,7 @@ export function SavedRouteMenu({ route }: { route: SavedRoute }): ReactNode {
     <>
       <IconButton
         icon="ellipsis-horizontal"
-        label={`Options for ${route.name}`}
+        label={t("Options for {name}", { name: route.name })}
         color="softInk"
         disabled={isOffline || deletion.isPending}
         onPress={() => setShown("menu")}
@@ -45,21 +48,21 @@ export function SavedRouteMenu({ route }: { route: SavedRoute }): ReactNode {
         isOpen={shown === "menu"}
         onClose={close}
         actions={[
-          { icon: "create-outline", title: "Rename", onPress: () => setShown("name") },
+          { icon: "create-outline", title: t("Rename"), onPress: () => setShown("name") },
           route.legs.length > 0 && {
             icon: "share-outline",
-            title: "Export GPX",
+            title: t("Export GPX"),
             onPress: () => exportSavedRoute(route),
           },
           {
             icon: "trash-outline",
-            title: "Delete route",
+            title: t("Delete route"),
             isDestructive: true,
             onPress: askToDelete,
           },
         ]}
       />
-      <Sheet title="Rename route" isOpen={shown === "name"} onClose={close}>
+      <Sheet title={t("Rename route")} isOpen={shown === "name"} onClose={close}>
         <RouteNameForm route={route} onSaved={close} />
       </Sheet>
     </>

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { availableSpots, type SavedRoute } from "@/core/api/routes";
-import { countOf } from "@/core/text";
+import { t } from "@/core/i18n";
 import { openSavedRoute } from "@/lib/routes/routeOpening";
 import { space } from "@/lib/theme/tokens";
 import { GlyphMosaic } from "../spots/GlyphMosaic";
@@ -12,14 +12,14 @@ import { Pill } from "../ui/Pill";
 import { Row } from "../ui/Row";
 import { Touchable } from "../ui/Touchable";
 import { SavedRouteMenu } from "./SavedRouteMenu";
-import { TRAVEL_MODE_LOOKS } from "./travelModeLooks";
+import { travelModeLooks } from "./travelModeLooks";
 import { TravelText } from "./TravelText";
 
 export function SavedRouteRow({ route }: { route: SavedRoute }): ReactNode {
   const { name, mode, roundTrip, stops, legs, durationS, distanceM } = route;
   const spots = availableSpots(stops);
   const unavailableCount = stops.length - spots.length;
-  const { icon, label } = TRAVEL_MODE_LOOKS[mode];
+  const { icon, label } = travelModeLooks()[mode];
   return (
     <Card style={styles.card}>
       <Touchable onPress={() => openSavedRoute(route)} style={styles.route}>
@@ -31,8 +31,9 @@ export function SavedRouteRow({ route }: { route: SavedRoute }): ReactNode {
           <Row gap={4}>
             <Icon name={icon} size={14} color="softInk" />
             <AppText variant="secondary" color="softInk" style={styles.fill}>
-              {label} · {countOf(stops.length, "stop")}
-              {roundTrip && " · Round trip"}
+              {label} ·{" "}
+              {t("{count, plural, one {# stop} other {# stops}}", { count: stops.length })}
+              {roundTrip && t(" · Round trip")}
             </AppText>
           </Row>
           <Row wraps>
@@ -44,7 +45,10 @@ export function SavedRouteRow({ route }: { route: SavedRoute }): ReactNode {
               />
             )}
             {unavailableCount > 0 && (
-              <Pill label={`${unavailableCount} unavailable`} tone="quiet" />
+              <Pill
+                label={t("{unavailableCount} unavailable", { unavailableCount })}
+                tone="quiet"
+              />
             )}
           </Row>
         </View>

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { t } from "@/core/i18n";
 import { useStartFromHere } from "@/hooks/routes/use-start-from-here";
 import { useDistanceFormat } from "@/hooks/use-distance-format";
 import { useIsOffline } from "@/hooks/use-is-offline";
@@ -18,15 +19,27 @@ export function StartRow(): ReactNode {
       mark="navigate"
       markColor="location"
       picture={{ icon: "locate-outline" }}
-      title={isHere ? "Your position" : "Where you started"}
+      title={isHere ? t("Your position") : t("Where you started")}
       trailing={
         !isHere &&
         !isOffline && (
-          <Button label="Move here" tone="plain" isCompact isBusy={isLocating} onPress={moveHere} />
+          <Button
+            label={t("Move here")}
+            tone="plain"
+            isCompact
+            isBusy={isLocating}
+            onPress={moveHere}
+          />
         )
       }
     >
-      <RowNote text={isHere ? "Starting point" : `${formatDistance(awayM)} from you`} />
+      <RowNote
+        text={
+          isHere
+            ? t("Starting point")
+            : t("{distance} from you", { distance: formatDistance(awayM) })
+        }
+      />
     </RailRow>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { Step } from "@/core/api/plans";
+import { t } from "@/core/i18n";
 import { useDistanceFormat } from "@/hooks/use-distance-format";
 import { themedStyles } from "@/lib/theme/theme";
 import { radii, space } from "@/lib/theme/tokens";
@@ -18,7 +19,11 @@ export function StepRow({ step, isShown, onPress }: StepRowProps): ReactNode {
   const styles = useStyles();
   const formatDistance = useDistanceFormat();
   return (
-    <Touchable accessibilityHint="Shows this step on the map" onPress={onPress} style={styles.row}>
+    <Touchable
+      accessibilityHint={t("Shows this step on the map")}
+      onPress={onPress}
+      style={styles.row}
+    >
       <View style={[styles.tile, isShown && styles.shown]}>
         <TurnIcon turn={step.turn} color={isShown ? "surface" : "action"} />
       </View>

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import Sortable from "react-native-sortables";
+import { t } from "@/core/i18n";
 import { IconButton } from "../ui/IconButton";
 
 interface StopControlsProps {
@@ -21,14 +22,14 @@ export function StopControls(props: StopControlsProps): ReactNode {
         <>
           <IconButton
             icon="arrow-up"
-            label="Move up"
+            label={t("Move up")}
             color="action"
             disabled={!onMoveUp}
             onPress={onMoveUp}
           />
           <IconButton
             icon="arrow-down"
-            label="Move down"
+            label={t("Move down")}
             color="action"
             disabled={!onMoveDown}
             onPress={onMoveDown}
@@ -37,7 +38,7 @@ export function StopControls(props: StopControlsProps): ReactNode {
       ) : (
         <IconButton
           icon="close-outline"
-          label={`Remove ${name}`}
+          label={t("Remove {name}", { name })}
           color="softInk"
           onPress={props.onRemove}
         />
@@ -45,7 +46,7 @@ export function StopControls(props: StopControlsProps): ReactNode {
       <Sortable.Handle>
         <IconButton
           icon="reorder-two-outline"
-          label={`Reorder ${name}`}
+          label={t("Reorder {name}", { name })}
           aria-expanded={isBeingMoved}
           look={isBeingMoved ? "tinted" : "bare"}
           color={isBeingMoved ? "action" : "softInk"}

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import type { AnimatedRef, default as Animated } from "react-native-reanimated";
 import Sortable from "react-native-sortables";
 import type { Stop } from "@/core/api/routes";
+import { t } from "@/core/i18n";
 import { useStopMoves } from "@/hooks/routes/use-stop-moves";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { removeStop, useDraft } from "@/lib/routes/draftStore";
@@ -12,7 +13,7 @@ import { MOTION_MS } from "@/lib/theme/tokens";
 import { RailRow } from "./RailRow";
 import { StartRow } from "./StartRow";
 import { StopControls } from "./StopControls";
-import { DIRECTIONS_HINT, RowNote, StopRow } from "./StopRow";
+import { directionsHint, RowNote, StopRow } from "./StopRow";
 import { TravelText } from "./TravelText";
 
 interface StopListProps {
@@ -50,7 +51,7 @@ export function StopList({ scrollRef }: StopListProps): ReactNode {
         trailing={
           !isOffline && (
             <StopControls
-              name={visit ? visitName(visit) : "the unavailable spot"}
+              name={visit ? visitName(visit) : t("the unavailable spot")}
               isBeingMoved={movedSpotId === spotId}
               onMoveUp={index === 0 ? undefined : () => move(index, index - 1)}
               onMoveDown={isLastStop ? undefined : () => move(index, index + 1)}
@@ -64,7 +65,7 @@ export function StopList({ scrollRef }: StopListProps): ReactNode {
   };
 
   return (
-    <View role="list" aria-label="Stops">
+    <View role="list" aria-label={t("Stops")}>
       {start && <StartRow />}
       <Sortable.Grid
         data={stops}
@@ -88,8 +89,8 @@ export function StopList({ scrollRef }: StopListProps): ReactNode {
           mark="flag"
           markColor="night"
           picture={{ icon: "repeat" }}
-          title="Back to the start"
-          hint={DIRECTIONS_HINT}
+          title={t("Back to the start")}
+          hint={directionsHint()}
           onPress={wayBack.leg && (() => showLeg(RETURN_KEY))}
         >
           {wayBack.leg ? <TravelText {...wayBack.leg} /> : <RowNote text="–" />}

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { mapApi } from "@/core/api/map";
 import type { LatLng } from "@/core/geo";
+import { t } from "@/core/i18n";
 import { useApiPages } from "@/hooks/use-api-query";
 import { space } from "@/lib/theme/tokens";
 import { SpotRow } from "../spots/SpotRow";
@@ -27,10 +28,10 @@ export function StopPicker({ centre, resizeButton }: StopPickerProps): ReactNode
       <Row style={styles.header}>
         <View style={styles.title}>
           <AppText role="heading" variant="panelTitle">
-            Add stops
+            {t("Add stops")}
           </AppText>
           <AppText variant="secondary" color="softInk">
-            Tap a marker, or pick near the map centre
+            {t("Tap a marker, or pick near the map centre")}
           </AppText>
         </View>
         {resizeButton}
@@ -47,8 +48,8 @@ export function StopPicker({ centre, resizeButton }: StopPickerProps): ReactNode
         )}
         empty={{
           icon: "leaf-outline",
-          title: "No spots yet",
-          message: "Drop a marker on the Map tab, and it can be a stop.",
+          title: t("No spots yet"),
+          message: t("Drop a marker on the Map tab, and it can be a stop."),
         }}
       />
     </>

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { t } from "@/core/i18n";
 import { spotTitle } from "@/core/snacks";
 import { currentMonth } from "@/lib/format/dates";
 import { showLeg } from "@/lib/routes/plannerView";
@@ -8,7 +9,7 @@ import { AppText } from "../ui/AppText";
 import { RailRow, type RailEnds } from "./RailRow";
 import { TravelText } from "./TravelText";
 
-export const DIRECTIONS_HINT = "Shows the directions that lead here";
+export const directionsHint = (): string => t("Shows the directions that lead here");
 
 export function RowNote({ text }: { text: string }): ReactNode {
   return (
@@ -41,9 +42,9 @@ export function StopRow({
         mark="remove"
         markColor="fieldEdge"
         picture={{ icon: "eye-off-outline" }}
-        title="Spot unavailable"
+        title={t("Spot unavailable")}
       >
-        <RowNote text="Left out of the route" />
+        <RowNote text={t("Left out of the route")} />
       </RailRow>
     );
   }
@@ -61,13 +62,13 @@ export function StopRow({
       picture={{ snackType: spot.snackType }}
       title={spotTitle(spot)}
       aside={showsDescription ? spot.description : undefined}
-      hint={leg ? DIRECTIONS_HINT : "Opens the spot"}
+      hint={leg ? directionsHint() : t("Opens the spot")}
       onPress={() => (leg ? showLeg(key) : router.push(`/spot/${spot.id}`))}
     >
-      {leg ? <TravelText {...leg} /> : <RowNote text={isStart ? "Starting point" : "–"} />}
+      {leg ? <TravelText {...leg} /> : <RowNote text={isStart ? t("Starting point") : "–"} />}
       {isOutOfSeason && (
         <AppText variant="pill" color="caution">
-          Out of season
+          {t("Out of season")}
         </AppText>
       )}
     </RailRow>

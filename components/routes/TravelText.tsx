@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { t } from "@/core/i18n";
 import { useDistanceFormat } from "@/hooks/use-distance-format";
 import { formatDuration } from "@/lib/format/duration";
 import { AppText } from "../ui/AppText";
@@ -18,7 +19,7 @@ export function TravelText({ durationS, distanceM, estimated }: TravelTextProps)
       <AppText variant="secondary" color="softInk">
         {formatDuration(durationS)} · {formatDistance(distanceM)}
       </AppText>
-      {estimated && <Pill label="Estimate" tone="caution" />}
+      {estimated && <Pill label={t("Estimate")} tone="caution" />}
     </>
   );
 }

@@ -1,26 +1,28 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { t } from "@/core/i18n";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { openServerPage } from "@/lib/navigation";
 import { MenuGroup } from "../ui/MenuGroup";
 import { MenuRow } from "../ui/MenuRow";
 
-const PAGES = [
-  { path: "/terms", title: "Terms of use", icon: "document-text-outline" },
-  { path: "/privacy", title: "Privacy", icon: "shield-outline" },
-  { path: "/contact", title: "Contact", icon: "mail-outline" },
-] as const;
+const pages = () =>
+  [
+    { path: "/terms", title: t("Terms of use"), icon: "document-text-outline" },
+    { path: "/privacy", title: t("Privacy"), icon: "shield-outline" },
+    { path: "/contact", title: t("Contact"), icon: "mail-outline" },
+  ] as const;
 
 export function AboutRows(): ReactNode {
   const isOffline = useIsOffline();
   return (
-    <MenuGroup title="About">
+    <MenuGroup title={t("About")}>
       <MenuRow
         icon="library-outline"
-        title="Data credits"
+        title={t("Data credits")}
         onPress={() => router.push("/credits")}
       />
-      {PAGES.map(({ path, ...row }) => (
+      {pages().map(({ path, ...row }) => (
         <MenuRow key={path} {...row} disabled={isOffline} onPress={() => openServerPage(path)} />
       ))}
     </MenuGroup>

@@ -1,8 +1,8 @@
 import { openURL } from "expo-linking";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { FORMER_FORAGER } from "@/core/api/foragers";
 import { ownDataApi } from "@/core/api/ownData";
+import { t } from "@/core/i18n";
 import { useSubscription } from "@/hooks/premium/use-upgrade";
 import { useApiWrite } from "@/hooks/use-api-write";
 import { SUBSCRIPTION_PAGES } from "@/lib/billing/billing";
@@ -15,7 +15,8 @@ import { MenuRow } from "../ui/MenuRow";
 import { Notice } from "../ui/Notice";
 import { ExportRows } from "./ExportRows";
 
-const APPLE_KEEPS_BILLING = "Apple goes on billing until you cancel the subscription yourself.";
+const appleKeepsBilling = (): string =>
+  t("Apple goes on billing until you cancel the subscription yourself.");
 
 export function AccountDeletion(): ReactNode {
   const subscription = useSubscription();
@@ -24,18 +25,18 @@ export function AccountDeletion(): ReactNode {
   const deletion = useApiWrite(ownDataApi.deleteMe, {
     onSuccess: () => {
       endSession("account deleted");
-      showToast("Your account has been deleted");
+      showToast(t("Your account has been deleted"));
       router.dismissTo("/");
     },
   });
   const askToDelete = async (): Promise<void> => {
     const isConfirmed = await askToConfirm({
-      title: "Delete your account?",
+      title: t("Delete your account?"),
       message:
         billingStore === "apple"
-          ? `This cannot be undone. ${APPLE_KEEPS_BILLING}`
-          : "This cannot be undone.",
-      confirmLabel: "Delete for good",
+          ? `${t("This cannot be undone.")} ${appleKeepsBilling()}`
+          : t("This cannot be undone."),
+      confirmLabel: t("Delete for good"),
       isDestructive: true,
     });
     if (isConfirmed) deletion.send({});
@@ -47,33 +48,37 @@ export function AccountDeletion(): ReactNode {
         <MenuRow
           icon="trash-outline"
           isDestructive
-          title="Erased for good"
-          subtitle="Your email and handle, private and group spots, harvests, collections, routes, zones, reminders, follows, likes, Snackberries and anything still in your Outbox."
+          title={t("Erased for good")}
+          subtitle={t(
+            "Your email and handle, private and group spots, harvests, collections, routes, zones, reminders, follows, likes, Snackberries and anything still in your Outbox.",
+          )}
         />
         <MenuRow
           icon="earth-outline"
-          title="Kept without your name"
-          subtitle={`Your public spots and comments, as “${FORMER_FORAGER}”, and your ratings. Delete any spot or comment that should go first.`}
+          title={t("Kept without your name")}
+          subtitle={t(
+            "Your public spots and comments, as “former forager”, and your ratings. Delete any spot or comment that should go first.",
+          )}
         />
         <MenuRow
           icon="people-outline"
-          title="Handed on"
-          subtitle="Each group you own passes to its longest-standing member."
+          title={t("Handed on")}
+          subtitle={t("Each group you own passes to its longest-standing member.")}
         />
       </MenuGroup>
       {billingStore === "apple" && (
         <Notice
           icon="card-outline"
-          text={APPLE_KEEPS_BILLING}
-          action={{ label: "Cancel it", onPress: () => openURL(SUBSCRIPTION_PAGES.apple) }}
+          text={appleKeepsBilling()}
+          action={{ label: t("Cancel it"), onPress: () => openURL(SUBSCRIPTION_PAGES.apple) }}
         />
       )}
       {billingStore === "google" && (
-        <Notice icon="card-outline" text="Your Google Play subscription will be cancelled." />
+        <Notice icon="card-outline" text={t("Your Google Play subscription will be cancelled.")} />
       )}
-      <ExportRows title="Take your data with you" />
+      <ExportRows title={t("Take your data with you")} />
       <Button
-        label="Delete my account"
+        label={t("Delete my account")}
         tone="danger"
         isBusy={deletion.isPending}
         onPress={askToDelete}

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { countOf } from "@/core/text";
+import { t } from "@/core/i18n";
 import { useOutboxItems } from "@/hooks/outbox/use-outbox";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { useUser } from "@/hooks/use-user";
@@ -12,13 +12,16 @@ import { MenuRow } from "../ui/MenuRow";
 
 async function leave(unsentCount: number): Promise<void> {
   const question = {
-    title: "Sign out before syncing?",
-    message: `Your Outbox holds ${countOf(unsentCount, "item")}, kept on this device until you sign in again.`,
-    confirmLabel: "Sign out anyway",
+    title: t("Sign out before syncing?"),
+    message: t(
+      "Your Outbox holds {count, plural, one {# item} other {# items}}, kept on this device until you sign in again.",
+      { count: unsentCount },
+    ),
+    confirmLabel: t("Sign out anyway"),
   };
   if (unsentCount > 0 && !(await askToConfirm(question))) return;
   signOut();
-  showToast("Signed out");
+  showToast(t("Signed out"));
   router.dismissTo("/");
 }
 
@@ -27,24 +30,24 @@ export function AccountRows(): ReactNode {
   const isOffline = useIsOffline();
   const unsentCount = useOutboxItems().length;
   return (
-    <MenuGroup title="Account">
+    <MenuGroup title={t("Account")}>
       {user && (
         <MenuRow
           icon="ban-outline"
-          title="Blocked foragers"
+          title={t("Blocked foragers")}
           onPress={() => router.push("/blocked")}
         />
       )}
       <MenuRow
         icon="log-out-outline"
-        title="Sign out"
+        title={t("Sign out")}
         subtitle={user?.email ?? undefined}
         trailing={null}
         onPress={() => leave(unsentCount)}
       />
       <MenuRow
         icon="trash-outline"
-        title="Delete account"
+        title={t("Delete account")}
         isDestructive
         disabled={isOffline}
         onPress={() => router.push("/account/delete")}

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { t } from "@/core/i18n";
 import { useDataExport, type ExportKind } from "@/hooks/settings/use-data-export";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { MenuGroup } from "../ui/MenuGroup";
@@ -10,7 +11,7 @@ function ExportRow({ kind, format }: { kind: ExportKind; format: string }): Reac
   return (
     <MenuRow
       icon="download-outline"
-      title={`Export my ${kind}`}
+      title={kind === "spots" ? t("Export my spots") : t("Export my harvests")}
       subtitle={format}
       disabled={useIsOffline()}
       trailing={isPending ? <Spinner size={18} /> : undefined}
@@ -22,8 +23,8 @@ function ExportRow({ kind, format }: { kind: ExportKind; format: string }): Reac
 export function ExportRows({ title }: { title: string }): ReactNode {
   return (
     <MenuGroup title={title}>
-      <ExportRow kind="spots" format="GeoJSON, for other maps" />
-      <ExportRow kind="harvests" format="CSV, for a spreadsheet" />
+      <ExportRow kind="spots" format={t("GeoJSON, for other maps")} />
+      <ExportRow kind="harvests" format={t("CSV, for a spreadsheet")} />
     </MenuGroup>
   );
 }

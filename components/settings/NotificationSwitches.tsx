@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
 import { accountApi } from "@/core/api/account";
+import { t } from "@/core/i18n";
 import { useApiWrite } from "@/hooks/use-api-write";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { useUser } from "@/hooks/use-user";
-import { NOTIFICATION_NAMES, type NotificationKind } from "../notifications/SilencedBanner";
+import { notificationNames, type NotificationKind } from "../notifications/SilencedBanner";
 import type { IconName } from "../ui/Icon";
 import { MenuGroup } from "../ui/MenuGroup";
 import { MenuRow } from "../ui/MenuRow";
@@ -13,7 +14,7 @@ function NotificationSwitch({ kind, icon }: { kind: NotificationKind; icon: Icon
   const user = useUser();
   const isOffline = useIsOffline();
   const update = useApiWrite(accountApi.updateMe);
-  const title = NOTIFICATION_NAMES[kind];
+  const title = notificationNames()[kind];
   const toggle = (
     <Toggle
       label={title}
@@ -27,7 +28,7 @@ function NotificationSwitch({ kind, icon }: { kind: NotificationKind; icon: Icon
 
 export function NotificationSwitches(): ReactNode {
   return (
-    <MenuGroup title="Notifications">
+    <MenuGroup title={t("Notifications")}>
       <NotificationSwitch kind="wantsZoneAlerts" icon="radio-outline" />
       <NotificationSwitch kind="wantsSeasonReminders" icon="notifications-outline" />
     </MenuGroup>

@@ -1,22 +1,24 @@
 import type { ReactNode } from "react";
+import { t } from "@/core/i18n";
 import { usePreferences } from "@/lib/preferences/preferencesStore";
 import { Card } from "../ui/Card";
 import { Field } from "../ui/Field";
 import { SegmentedControl } from "../ui/SegmentedControl";
 
-const SEGMENTS = [
-  { value: "metric", label: "Metric" },
-  { value: "imperial", label: "Imperial" },
-] as const;
+const segments = () =>
+  [
+    { value: "metric", label: t("Metric") },
+    { value: "imperial", label: t("Imperial") },
+  ] as const;
 
 export function UnitsChoice(): ReactNode {
   const { units } = usePreferences();
   return (
     <Card>
-      <Field label="Units" summary="Distances and weight totals">
+      <Field label={t("Units")} summary={t("Distances and weight totals")}>
         <SegmentedControl
-          label="Units"
-          segments={SEGMENTS}
+          label={t("Units")}
+          segments={segments()}
           value={units}
           onChange={(chosen) => usePreferences.setState({ units: chosen })}
         />

@@ -1,17 +1,19 @@
 import { Tabs } from "expo-router";
 import type { ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { t } from "@/core/i18n";
 import { useColors } from "@/lib/theme/theme";
 import { fonts } from "@/lib/theme/tokens";
 import { Icon } from "../ui/Icon";
 
-const TABS = [
-  { name: "index", title: "Map", icon: "map" },
-  { name: "routes", title: "Routes", icon: "trail-sign" },
-  { name: "harvests", title: "Harvests", icon: "basket" },
-  { name: "community", title: "Community", icon: "people" },
-  { name: "profile", title: "Profile", icon: "person" },
-] as const;
+const tabs = () =>
+  [
+    { name: "index", title: t("Map"), icon: "map" },
+    { name: "routes", title: t("Routes"), icon: "trail-sign" },
+    { name: "harvests", title: t("Harvests"), icon: "basket" },
+    { name: "community", title: t("Community"), icon: "people" },
+    { name: "profile", title: t("Profile"), icon: "person" },
+  ] as const;
 
 export function AppTabs(): ReactNode {
   const colors = useColors();
@@ -36,7 +38,7 @@ export function AppTabs(): ReactNode {
         tabBarStyle: { height: 58 + insets.bottom, paddingTop: 2 },
       }}
     >
-      {TABS.map(({ name, title, icon }) => (
+      {tabs().map(({ name, title, icon }) => (
         <Tabs.Screen
           key={name}
           name={name}

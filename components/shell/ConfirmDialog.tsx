@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from "react";
 import { Keyboard, ScrollView, StyleSheet } from "react-native";
 import { Dialog, Portal } from "react-native-paper";
+import { t } from "@/core/i18n";
 import { useConfirmation } from "@/lib/feedback/confirmation";
 import { radii, space } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
@@ -35,7 +36,7 @@ export function ConfirmDialog(): ReactNode {
             onPress={() => answer(true)}
           />
           <Button
-            label={question.cancelLabel ?? "Cancel"}
+            label={question.cancelLabel ?? t("Cancel")}
             tone="plain"
             onPress={() => answer(false)}
           />

@@ -1,6 +1,7 @@
 import type { ErrorBoundaryProps } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { t } from "@/core/i18n";
 import { themedStyles } from "@/lib/theme/theme";
 import { EmptyState } from "../ui/EmptyState";
 
@@ -10,9 +11,9 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
     <View style={styles.screen}>
       <EmptyState
         icon="alert-circle-outline"
-        title="Something went wrong"
-        message="Whatever you saved is safe, including anything waiting to sync."
-        action={{ label: "Try again", onPress: retry }}
+        title={t("Something went wrong")}
+        message={t("Whatever you saved is safe, including anything waiting to sync.")}
+        action={{ label: t("Try again"), onPress: retry }}
       />
     </View>
   );

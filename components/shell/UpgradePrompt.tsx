@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { t } from "@/core/i18n";
 import { freeLimitMessage, TIER_LIMITS } from "@/core/tierLimits";
 import { closeUpgradePrompt, useUpgradePrompt } from "@/lib/feedback/upgradePrompt";
 import { AppText } from "../ui/AppText";
@@ -17,13 +18,15 @@ export function UpgradePrompt(): ReactNode {
   if (!limit) return null;
   const { premium } = TIER_LIMITS[limit];
   return (
-    <Sheet title="You've reached the free limit" isOpen onClose={closeUpgradePrompt}>
+    <Sheet title={t("You've reached the free limit")} isOpen onClose={closeUpgradePrompt}>
       <AppText color="softInk">
         {freeLimitMessage(limit)}{" "}
-        {premium === Infinity ? "Premium has no limit." : `Premium allows ${premium}.`}
+        {premium === Infinity
+          ? t("Premium has no limit.")
+          : t("Premium allows {premium}.", { premium })}
       </AppText>
-      <Button label="See Premium" icon="sparkles" onPress={openUpgrade} />
-      <Button label="Not now" tone="tinted" onPress={closeUpgradePrompt} />
+      <Button label={t("See Premium")} icon="sparkles" onPress={openUpgrade} />
+      <Button label={t("Not now")} tone="tinted" onPress={closeUpgradePrompt} />
     </Sheet>
   );
 }

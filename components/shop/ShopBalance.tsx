@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { t } from "@/core/i18n";
 import { DAILY_GRANT_CAP, GRANTS } from "@/core/snackberries";
 import type { SignedInForager } from "@/hooks/use-user";
 import { space } from "@/lib/theme/tokens";
@@ -17,8 +18,15 @@ export function ShopBalance({ user }: { user: SignedInForager }): ReactNode {
         <Snackberries amount={user.balance} variant="screenTitle" />
       </Row>
       <AppText variant="secondary" color="softInk">
-        A new spot earns {GRANTS.pin} Snackberries, a rating {GRANTS.rating} and a harvest{" "}
-        {GRANTS.harvest}, up to {DAILY_GRANT_CAP} a day.
+        {t(
+          "A new spot earns {pin} Snackberries, a rating {rating} and a harvest {harvest}, up to {count} a day.",
+          {
+            pin: GRANTS.pin,
+            rating: GRANTS.rating,
+            harvest: GRANTS.harvest,
+            count: DAILY_GRANT_CAP,
+          },
+        )}
       </AppText>
     </View>
   );

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import type { User } from "@/core/api/account";
 import { shopApi, type ShopItem } from "@/core/api/shop";
 import { isWorn } from "@/core/cosmetics";
+import { t } from "@/core/i18n";
 import { useApiWrite } from "@/hooks/use-api-write";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { askToConfirm } from "@/lib/feedback/confirmation";
@@ -18,7 +19,7 @@ export function ShopItemButton({ item, user }: { item: ShopItem; user: User }): 
   const buy = useApiWrite(shopApi.buyCosmetic, {
     onSuccess: (buyer) => {
       updateSessionUser(buyer);
-      showToast(`${name} is yours.`);
+      showToast(t("{name} is yours.", { name }));
     },
   });
   const equip = useApiWrite(shopApi.equipCosmetic, { onSuccess: updateSessionUser });
@@ -26,9 +27,12 @@ export function ShopItemButton({ item, user }: { item: ShopItem; user: User }): 
 
   const confirmAndBuy = async (): Promise<void> => {
     const question = {
-      title: `Buy ${name}?`,
-      message: `It costs ${price} of your ${user.balance} Snackberries, and can't be refunded.`,
-      confirmLabel: `Buy for ${price}`,
+      title: t("Buy {name}?", { name }),
+      message: t("It costs {price} of your {balance} Snackberries, and can't be refunded.", {
+        price,
+        balance: user.balance,
+      }),
+      confirmLabel: t("Buy for {price}", { price }),
     };
     // There is nothing to confirm about a purchase that the server is going to refuse.
     if (user.balance < price || (await askToConfirm(question))) buy.send(input);
@@ -42,20 +46,20 @@ export function ShopItemButton({ item, user }: { item: ShopItem; user: User }): 
   });
 
   if (isWorn(user, id))
-    return <Button {...labelled("Take off")} tone="plain" onPress={() => unequip.send(input)} />;
+    return <Button {...labelled(t("Take off"))} tone="plain" onPress={() => unequip.send(input)} />;
   if (item.exclusive && !user.isPremium)
     return (
       <Button
-        {...labelled("Unlock")}
+        {...labelled(t("Unlock"))}
         tone="tinted"
         icon="lock-closed"
         onPress={() => router.push("/upgrade")}
       />
     );
-  if (item.isOwned) return <Button {...labelled("Equip")} onPress={() => equip.send(input)} />;
+  if (item.isOwned) return <Button {...labelled(t("Equip"))} onPress={() => equip.send(input)} />;
   return (
     <Button
-      {...labelled("Buy")}
+      {...labelled(t("Buy"))}
       tone={user.balance < price ? "tinted" : "filled"}
       onPress={confirmAndBuy}
     />

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { shopApi } from "@/core/api/shop";
 import { MAX_WORN_BADGES } from "@/core/cosmetics";
+import { t } from "@/core/i18n";
 import { useApiQuery } from "@/hooks/use-api-query";
 import type { SignedInForager } from "@/hooks/use-user";
 import { space } from "@/lib/theme/tokens";
@@ -11,10 +12,10 @@ import { QueryState } from "../ui/QueryState";
 import { Row } from "../ui/Row";
 import { ShopTile } from "./ShopTile";
 
-const SHELVES = [
-  { kind: "frame", title: "Frames", hint: "Wear one" },
-  { kind: "badge", title: "Badges", hint: `Wear up to ${MAX_WORN_BADGES}` },
-  { kind: "title", title: "Titles", hint: "Wear one" },
+const getShelves = () => [
+  { kind: "frame", title: t("Frames"), hint: t("Wear one") },
+  { kind: "badge", title: t("Badges"), hint: t("Wear up to {max}", { max: MAX_WORN_BADGES }) },
+  { kind: "title", title: t("Titles"), hint: t("Wear one") },
 ];
 
 export function ShopShelves({ user }: { user: SignedInForager }): ReactNode {
@@ -23,8 +24,8 @@ export function ShopShelves({ user }: { user: SignedInForager }): ReactNode {
     return (
       <EmptyState
         icon="storefront-outline"
-        title="Nothing in the shop yet"
-        message="Your Snackberries will keep until there is."
+        title={t("Nothing in the shop yet")}
+        message={t("Your Snackberries will keep until there is.")}
       />
     );
   }
@@ -32,7 +33,7 @@ export function ShopShelves({ user }: { user: SignedInForager }): ReactNode {
     <View style={styles.shelves}>
       <QueryState query={stock} skeletons={4}>
         {({ items }) =>
-          SHELVES.map(({ kind, title, hint }) => (
+          getShelves().map(({ kind, title, hint }) => (
             <View key={kind} style={styles.shelf}>
               <Row spreads wraps style={styles.heading}>
                 <AppText role="heading" variant="panelTitle">

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import type { ShopItem } from "@/core/api/shop";
 import { isWorn } from "@/core/cosmetics";
+import { t } from "@/core/i18n";
 import type { SignedInForager } from "@/hooks/use-user";
 import { themedStyles } from "@/lib/theme/theme";
 import { radii, space } from "@/lib/theme/tokens";
@@ -35,11 +36,11 @@ export function ShopTile({ item, user }: { item: ShopItem; user: SignedInForager
         <AppText variant="label">{item.name}</AppText>
         <Row spreads wraps>
           {item.isOwned ? (
-            <Pill label={isOn ? "Equipped" : "Owned"} icon="checkmark" />
+            <Pill label={isOn ? t("Equipped") : t("Owned")} icon="checkmark" />
           ) : (
             <Snackberries amount={item.price} />
           )}
-          {item.exclusive && <Pill label="Premium" tone="premium" />}
+          {item.exclusive && <Pill label={t("Premium")} tone="premium" />}
         </Row>
       </View>
       <ShopItemButton item={item} user={user} />

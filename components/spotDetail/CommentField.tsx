@@ -2,6 +2,7 @@ import { useState, type ReactNode } from "react";
 import { Keyboard, Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { commentsApi, MAX_COMMENT_LENGTH, newCommentSchema } from "@/core/api/comments";
+import { t } from "@/core/i18n";
 import { textLength } from "@/core/text";
 import { useApiWrite } from "@/hooks/use-api-write";
 import { useDiscardGuard } from "@/hooks/use-discard-guard";
@@ -56,8 +57,8 @@ export function CommentField({
       )}
       <Row gap={space.sm} style={styles.row}>
         <TextBox
-          aria-label="Add a comment"
-          placeholder={isOffline ? "Connect to comment" : "Add a comment"}
+          aria-label={t("Add a comment")}
+          placeholder={isOffline ? t("Connect to comment") : t("Add a comment")}
           multiline
           value={draft.text}
           onChangeText={(text) => setDraft(draftOf(text))}
@@ -73,7 +74,7 @@ export function CommentField({
         ) : (
           <IconButton
             icon="arrow-up"
-            label="Post comment"
+            label={t("Post comment")}
             look="tinted"
             disabled={isOffline || problem !== undefined}
             onPress={() => post.send({ params: { id: spot.id }, body: draft })}

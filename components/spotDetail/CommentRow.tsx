@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { SpotComment } from "@/core/api/comments";
-import { FORMER_FORAGER } from "@/core/api/foragers";
 import type { Spot } from "@/core/api/spots";
+import { t } from "@/core/i18n";
 import { useBlock } from "@/hooks/foragers/use-block";
 import { useDeleteComment } from "@/hooks/spotDetail/use-deletion";
 import { useUser } from "@/hooks/use-user";
@@ -24,7 +24,9 @@ export function CommentRow({ comment, spot }: { comment: SpotComment; spot: Spot
   const isEntitled = isOwn || user?.id === spot.authorId;
   const mayDelete = isEntitled || (user?.isAdmin === true && spot.visibility === "public");
   const deleteComment = useDeleteComment(comment.id, { asAdmin: !isEntitled });
-  const title = `Comment by ${author ? `@${author.handle}` : `a ${FORMER_FORAGER}`}`;
+  const title = author
+    ? t("Comment by @{handle}", { handle: author.handle })
+    : t("Comment by a former forager");
   const close = (): void => setSheet(null);
 
   return (
@@ -33,7 +35,7 @@ export function CommentRow({ comment, spot }: { comment: SpotComment; spot: Spot
         <ForagerName forager={author} detail={formatAge(comment.createdAt)} />
         <IconButton
           icon="ellipsis-horizontal"
-          label={`${title}: more`}
+          label={t("{title}: more", { title })}
           color="softInk"
           onPress={() => setSheet("menu")}
           style={styles.more}
@@ -50,7 +52,7 @@ export function CommentRow({ comment, spot }: { comment: SpotComment; spot: Spot
           ...(isOwn ? [] : objectionActions(author, () => setSheet("report"), block)),
           mayDelete && {
             icon: "trash-outline",
-            title: isEntitled ? "Delete" : "Delete as admin",
+            title: isEntitled ? t("Delete") : t("Delete as admin"),
             isDestructive: true,
             onPress: deleteComment,
           },

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View, type ViewProps } from "react-native";
+import { t } from "@/core/i18n";
 import type { Comments } from "@/hooks/spotDetail/use-comments";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { themedStyles } from "@/lib/theme/theme";
@@ -21,7 +22,7 @@ export function CommentsHeading({ total }: { total?: number }): ReactNode {
   const styles = useStyles();
   return (
     <CommentsSlice style={styles.top}>
-      <Field label="Comments" summary={total ? String(total) : undefined} />
+      <Field label={t("Comments")} summary={total ? String(total) : undefined} />
     </CommentsSlice>
   );
 }
@@ -43,19 +44,20 @@ function WhatFollows({ shown, newest, all, showAll, isWaiting }: CommentsEndProp
   const { data, error, isFetching, refetch } = all ?? newest;
   const total = newest.data?.total ?? 0;
 
-  if (isWaiting) return <Remark>Comments open once this spot has synced.</Remark>;
-  if (isOffline && !data) return <Remark>Comments will load when you have a connection.</Remark>;
+  if (isWaiting) return <Remark>{t("Comments open once this spot has synced.")}</Remark>;
+  if (isOffline && !data)
+    return <Remark>{t("Comments will load when you have a connection.")}</Remark>;
   if (error && !isFetching && !isOffline) {
-    const retry = { label: "Retry", onPress: refetch };
+    const retry = { label: t("Retry"), onPress: refetch };
     return <Notice tone="error" icon="alert-circle-outline" text={error.message} action={retry} />;
   }
   if (!data) return <LoadingState skeletons={1} />;
-  if (shown.length === 0) return <Remark>No comments yet</Remark>;
+  if (shown.length === 0) return <Remark>{t("No comments yet")}</Remark>;
   if (all) return <ShowMore query={all} />;
   if (total <= shown.length) return null;
   return (
     <Button
-      label={`Show all ${total}`}
+      label={t("Show all {total}", { total })}
       tone="plain"
       isCompact
       onPress={showAll}

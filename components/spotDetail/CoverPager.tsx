@@ -1,5 +1,6 @@
 import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import { Dimensions, ScrollView, View } from "react-native";
+import { t } from "@/core/i18n";
 import { themedStyles } from "@/lib/theme/theme";
 import { space } from "@/lib/theme/tokens";
 import { Pill } from "../ui/Pill";
@@ -40,7 +41,10 @@ export function CoverPager({ pages, height, coveredBottom }: CoverPagerProps): R
       </ScrollView>
       {pages.length > 1 && (
         <Touchable
-          aria-label={`Next picture, ${page + 1} / ${pages.length}`}
+          aria-label={t("Next picture, {number} / {count}", {
+            number: page + 1,
+            count: pages.length,
+          })}
           onPress={() => scroller.current?.scrollTo({ x: ((page + 1) % pages.length) * width })}
           style={[styles.counter, { bottom: coveredBottom }]}
         >

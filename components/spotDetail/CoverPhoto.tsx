@@ -2,6 +2,7 @@ import { Image, type ImageProps } from "expo-image";
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import type { Spot } from "@/core/api/spots";
+import { midSentence, t } from "@/core/i18n";
 import { themedStyles } from "@/lib/theme/theme";
 import { radii } from "@/lib/theme/tokens";
 import { SpotPhoto } from "../spots/SpotPhoto";
@@ -29,7 +30,7 @@ export function CoverPhoto({ spot, photo: { id, uri }, label }: CoverPhotoProps)
   return (
     <>
       <Touchable
-        aria-label={`Enlarge ${label.toLowerCase()}`}
+        aria-label={t("Enlarge {photo}", { photo: midSentence(label) })}
         onPress={() => setIsOpen(true)}
         style={styles.frame}
       >

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { likesApi } from "@/core/api/likes";
 import type { Spot } from "@/core/api/spots";
-import { countOf } from "@/core/text";
+import { t } from "@/core/i18n";
 import { useApiWrite } from "@/hooks/use-api-write";
 import { tick } from "@/lib/feedback/haptics";
 import { AppText } from "../ui/AppText";
@@ -25,7 +25,7 @@ export function LikeButton({ spot }: { spot: Spot }): ReactNode {
   return (
     <Touchable
       role="checkbox"
-      aria-label={`Like, ${countOf(count, "like")}`}
+      aria-label={t("Like, {count, plural, one {# like} other {# likes}}", { count })}
       aria-checked={isLiked}
       onPress={toggle}
       style={styles.heart}

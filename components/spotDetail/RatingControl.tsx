@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { OWN_SPOT_MESSAGE } from "@/core/api/ratings";
+import { ownSpotMessage } from "@/core/api/ratings";
 import type { Spot } from "@/core/api/spots";
-import { countOf } from "@/core/text";
+import { t } from "@/core/i18n";
 import { useRateSpot } from "@/hooks/spotDetail/use-rate-spot";
 import { useUser } from "@/hooks/use-user";
 import { themedStyles } from "@/lib/theme/theme";
@@ -22,14 +22,14 @@ export function RatingControl({ spot }: { spot: Spot }): ReactNode {
     <View style={styles.control}>
       <Row spreads wraps>
         <AppText variant="label" style={styles.label}>
-          Your rating
+          {t("Your rating")}
         </AppText>
-        <Row gap={0} role="radiogroup" aria-label="Your rating" style={styles.stars}>
+        <Row gap={0} role="radiogroup" aria-label={t("Your rating")} style={styles.stars}>
           {STARS.map((stars) => (
             <Touchable
               key={stars}
               role="radio"
-              aria-label={countOf(stars, "star")}
+              aria-label={t("{count, plural, one {# star} other {# stars}}", { count: stars })}
               aria-checked={stars === myStars}
               disabled={isAuthor}
               onPress={() => stars === myStars || rate(stars)}
@@ -46,7 +46,7 @@ export function RatingControl({ spot }: { spot: Spot }): ReactNode {
       </Row>
       {(isAuthor || isWaiting) && (
         <AppText variant="secondary" color="softInk" style={styles.note}>
-          {isAuthor ? OWN_SPOT_MESSAGE : "Your rating is waiting to sync."}
+          {isAuthor ? ownSpotMessage() : t("Your rating is waiting to sync.")}
         </AppText>
       )}
     </View>

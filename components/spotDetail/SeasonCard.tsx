@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { Spot } from "@/core/api/spots";
+import { t } from "@/core/i18n";
 import { formatSeason, monthName, MONTHS } from "@/core/seasons";
 import { currentMonth } from "@/lib/format/dates";
 import { themedStyles } from "@/lib/theme/theme";
@@ -29,7 +30,10 @@ export function SeasonCard({ spot }: { spot: Spot }): ReactNode {
   const isUsual = spot.seasonIsUsual && spot.seasonMonths.length > 0;
   return (
     <Card style={styles.card}>
-      <Field label={isUsual ? "Usual season" : "Season"} summary={formatSeason(spot.seasonMonths)}>
+      <Field
+        label={isUsual ? t("Usual season") : t("Season")}
+        summary={formatSeason(spot.seasonMonths)}
+      >
         <View aria-hidden style={styles.months}>
           {MONTHS.map((month) => (
             <MonthCell key={month} month={month} isRipe={spot.seasonMonths.includes(month)} />
@@ -38,7 +42,7 @@ export function SeasonCard({ spot }: { spot: Spot }): ReactNode {
       </Field>
       {isUsual && (
         <AppText variant="caption" color="softInk">
-          Typical of the species, not observed at this spot.
+          {t("Typical of the species, not observed at this spot.")}
         </AppText>
       )}
       <RatingControl spot={spot} />

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { t } from "@/core/i18n";
 import { useRouteDraft } from "@/hooks/routes/use-route-draft";
 import type { ShownSpot } from "@/lib/offline/shownSpots";
 import { requireForager } from "@/lib/session/signInGate";
@@ -24,23 +25,23 @@ export function SpotActions({ spot }: { spot: ShownSpot }): ReactNode {
       <ActionTile
         isFilled
         icon={isInRoute ? "checkmark-circle" : "trail-sign-outline"}
-        label={isInRoute ? "In route" : "Add to route"}
+        label={isInRoute ? t("In route") : t("Add to route")}
         onPress={() => (isInRoute ? route.remove(spot.id) : route.add(spot))}
       />
       <ActionTile
         icon="basket-outline"
-        label="Harvest"
+        label={t("Harvest")}
         onPress={asForager(() => router.push(`/harvest/new?spotId=${spot.id}`))}
       />
       <ActionTile
         icon="bookmark-outline"
-        label="Collect"
+        label={t("Collect")}
         disabled={spot.isWaiting}
         onPress={asForager(() => setSheet("collect"))}
       />
       <ActionTile
         icon="notifications-outline"
-        label="Remind"
+        label={t("Remind")}
         disabled={spot.isWaiting}
         onPress={asForager(() => setSheet("remind"))}
       />

@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { snackLabel, spotTitle, YIELD_LABELS } from "@/core/snacks";
+import { t } from "@/core/i18n";
+import { rankLabel } from "@/core/snackberries";
+import { snackLabel, spotTitle, yieldPhrase } from "@/core/snacks";
 import type { ShownSpot } from "@/lib/offline/shownSpots";
 import { themedStyles } from "@/lib/theme/theme";
 import { radii, shadows, space, TOUCH_SIZE } from "@/lib/theme/tokens";
@@ -52,19 +54,19 @@ export function SpotCard({ spot }: { spot: ShownSpot }): ReactNode {
       <Row spreads wraps gap={12} style={styles.origin}>
         {spot.credit ? (
           <AppText variant="secondary" color="softInk" style={[styles.source, styles.credit]}>
-            Source: {spot.credit}
+            {t("Source: {credit}", { credit: spot.credit })}
           </AppText>
         ) : (
           <ForagerName
             forager={spot.author}
-            detail={spot.author?.rank}
+            detail={spot.author ? rankLabel(spot.author.rank) : undefined}
             avatarSize={26}
             style={styles.source}
           />
         )}
         <Row>
           <YieldBars size={spot.yield} />
-          <AppText variant="strong">{YIELD_LABELS[spot.yield]} yield</AppText>
+          <AppText variant="strong">{yieldPhrase(spot.yield)}</AppText>
         </Row>
       </Row>
     </Card>

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { t } from "@/core/i18n";
 import { useQueuedPhotos } from "@/hooks/spots/use-queued-photos";
 import { ZOOMS } from "@/lib/map/camera";
 import { showSpotOnMap } from "@/lib/map/mapFocus";
@@ -38,7 +39,12 @@ export function SpotCover({ spot }: { spot: ShownSpot }): ReactNode {
       coveredBottom={COVER_OVERLAP}
       pages={[
         ...photos.map((photo, index) => (
-          <CoverPhoto key={photo.id} spot={spot} photo={photo} label={`Photo ${index + 1}`} />
+          <CoverPhoto
+            key={photo.id}
+            spot={spot}
+            photo={photo}
+            label={t("Photo {number}", { number: index + 1 })}
+          />
         )),
         <View key="map" style={StyleSheet.absoluteFill}>
           <MapSurface
@@ -53,7 +59,7 @@ export function SpotCover({ spot }: { spot: ShownSpot }): ReactNode {
             }}
           />
           <Touchable
-            aria-label="Show on the map"
+            aria-label={t("Show on the map")}
             onPress={openMap}
             style={StyleSheet.absoluteFill}
           />

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { idField } from "@/core/api/fields";
+import { t } from "@/core/i18n";
 import { useSpotDetail } from "@/hooks/spotDetail/use-spot-detail";
 import { useIsForager } from "@/hooks/use-user";
 import { requireForager } from "@/lib/session/signInGate";
@@ -10,18 +11,19 @@ import { Screen } from "../ui/Screen";
 import { SpotDetail } from "./SpotDetail";
 
 function SpotUnavailable(): ReactNode {
-  const openMap = { label: "Open the map", onPress: () => router.dismissTo("/") };
+  const openMap = { label: t("Open the map"), onPress: () => router.dismissTo("/") };
   const advice = useIsForager()
-    ? { message: "It has been removed, or is not shared with you.", action: openMap }
+    ? { message: t("It has been removed, or is not shared with you."), action: openMap }
     : {
-        message:
+        message: t(
           "It has been removed, or is not public. If it belongs to one of your groups, sign in to see it.",
-        action: { label: "Sign in", onPress: requireForager },
+        ),
+        action: { label: t("Sign in"), onPress: requireForager },
         secondAction: openMap,
       };
   return (
-    <Screen title="Spot">
-      <EmptyState icon="eye-off-outline" title="Spot unavailable" {...advice} />
+    <Screen title={t("Spot")}>
+      <EmptyState icon="eye-off-outline" title={t("Spot unavailable")} {...advice} />
     </Screen>
   );
 }
@@ -31,7 +33,7 @@ function SpotLoader({ id }: { id: string }): ReactNode {
   if (read.error?.kind === "not_found") return <SpotUnavailable />;
   if (read.data) return <SpotDetail spot={read.data} />;
   return (
-    <Screen title="Spot">
+    <Screen title={t("Spot")}>
       <QueryState query={read} skeletons={3}>
         {() => null}
       </QueryState>

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import type { Spot } from "@/core/api/spots";
 import { distanceM } from "@/core/geo";
-import { averageRating } from "@/core/ratings";
-import { countOf } from "@/core/text";
+import { t } from "@/core/i18n";
+import { formatAverage } from "@/core/ratings";
 import { useDistanceFormat } from "@/hooks/use-distance-format";
 import { useLocation } from "@/hooks/use-location";
 import { AppText } from "../ui/AppText";
@@ -12,16 +12,15 @@ import { Icon } from "../ui/Icon";
 export function SpotFigures({ spot }: { spot: Spot }): ReactNode {
   const { fix } = useLocation();
   const formatDistance = useDistanceFormat();
-  const average = averageRating(spot);
+  const average = formatAverage(spot);
   return (
     <AppText variant="secondary" color="softInk">
       {average === null ? (
-        "No ratings"
+        t("No ratings")
       ) : (
         <>
-          <Icon name="star" size={13} color="star" />{" "}
-          <AppText variant="strong">{average.toFixed(1)}</AppText> ·{" "}
-          {countOf(spot.ratingCount, "rating")}
+          <Icon name="star" size={13} color="star" /> <AppText variant="strong">{average}</AppText>{" "}
+          · {t("{count, plural, one {# rating} other {# ratings}}", { count: spot.ratingCount })}
         </>
       )}
       {fix && ` · ${formatDistance(distanceM(fix, spot)).replace(" ", "\u00A0")}`}

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { formatCoordinates } from "@/core/geo";
+import { t } from "@/core/i18n";
 import { spotTitle } from "@/core/snacks";
 import { useBlock } from "@/hooks/foragers/use-block";
 import { useDeleteSpot } from "@/hooks/spotDetail/use-deletion";
@@ -33,7 +34,7 @@ export function SpotMenu({
     <>
       <IconButton
         icon="ellipsis-horizontal"
-        label="More"
+        label={t("More")}
         look={look}
         onPress={() => setSheet("menu")}
       />
@@ -44,19 +45,19 @@ export function SpotMenu({
         actions={[
           isAuthor && {
             icon: "create-outline",
-            title: "Edit",
+            title: t("Edit"),
             onPress: () => router.push(`/spot/edit/${spot.id}`),
           },
           {
             icon: "copy-outline",
-            title: "Copy coordinates",
+            title: t("Copy coordinates"),
             subtitle: formatCoordinates(spot),
             onPress: () => copyText(formatCoordinates(spot)),
           },
           ...(isAuthor ? [] : objectionActions(author, () => setSheet("report"), block)),
           mayDelete && {
             icon: "trash-outline",
-            title: isAuthor ? "Delete" : "Delete as admin",
+            title: isAuthor ? t("Delete") : t("Delete as admin"),
             isDestructive: true,
             onPress: deleteSpot,
           },

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { t } from "@/core/i18n";
 import { safetyAdvice } from "@/core/snacks";
 import type { ShownSpot } from "@/lib/offline/shownSpots";
 import { space } from "@/lib/theme/tokens";
@@ -32,7 +33,9 @@ function BelowCard({ spot }: { spot: ShownSpot }): ReactNode {
         <Notice
           tone="error"
           icon="eye-off-outline"
-          text="This spot was reported, and is hidden from others until an admin has looked at it."
+          text={t(
+            "This spot was reported, and is hidden from others until an admin has looked at it.",
+          )}
         />
       )}
       <SpotActions spot={spot} />

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { placesApi } from "@/core/api/places";
 import { formatCoordinates, type LatLng } from "@/core/geo";
+import { t } from "@/core/i18n";
 import { useApiQuery } from "@/hooks/use-api-query";
 import { openDirections } from "@/lib/directions/openDirections";
 import { AppText } from "../ui/AppText";
@@ -20,7 +21,7 @@ export function SpotPlace({ spot: { lat, lng } }: { spot: LatLng }): ReactNode {
         {place?.name ?? formatCoordinates(position)}
       </AppText>
       <Button
-        label="Directions"
+        label={t("Directions")}
         icon="navigate"
         tone="plain"
         isCompact

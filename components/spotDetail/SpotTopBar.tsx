@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { t } from "@/core/i18n";
 import { spotTitle } from "@/core/snacks";
 import { goBack } from "@/lib/navigation";
 import type { ShownSpot } from "@/lib/offline/shownSpots";
@@ -28,7 +29,7 @@ export function SpotTopBar({ spot, isSolid }: { spot: ShownSpot; isSolid: boolea
         { paddingTop: Math.max(insets.top, space.xs) + 4 },
       ]}
     >
-      <IconButton icon="arrow-back" label="Back" look={look} onPress={goBack} />
+      <IconButton icon="arrow-back" label={t("Back")} look={look} onPress={goBack} />
       <View style={styles.title}>
         {isSolid && (
           <AppText variant="panelTitle" numberOfLines={1} maxFontSizeMultiplier={1.4} aria-hidden>
@@ -39,7 +40,7 @@ export function SpotTopBar({ spot, isSolid }: { spot: ShownSpot; isSolid: boolea
       {message !== null && (
         <IconButton
           icon="share-outline"
-          label="Share"
+          label={t("Share")}
           look={look}
           onPress={() => shareText(message)}
         />

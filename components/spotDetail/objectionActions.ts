@@ -1,4 +1,5 @@
 import type { Forager } from "@/core/api/foragers";
+import { t } from "@/core/i18n";
 import type { MenuAction } from "../ui/MenuSheet";
 
 /** What a menu offers against something that another person wrote. */
@@ -8,10 +9,10 @@ export function objectionActions(
   block: (author: Forager) => void,
 ): (MenuAction | false)[] {
   return [
-    { icon: "flag-outline", title: "Report", onPress: report },
+    { icon: "flag-outline", title: t("Report"), onPress: report },
     author !== null && {
       icon: "ban-outline",
-      title: `Block @${author.handle}`,
+      title: t("Block @{handle}", { handle: author.handle }),
       onPress: () => block(author),
     },
   ];

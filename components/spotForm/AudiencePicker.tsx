@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from "react";
 import { useController, type Control } from "react-hook-form";
 import type { Visibility } from "@/core/api/spots";
+import { t } from "@/core/i18n";
 import { useGroupChoices } from "@/hooks/groups/use-group-choices";
 import { useIsForager } from "@/hooks/use-user";
 import { requireForager } from "@/lib/session/signInGate";
@@ -12,17 +13,17 @@ import { Row } from "../ui/Row";
 import { SegmentedControl, type Segment } from "../ui/SegmentedControl";
 import { Spinner } from "../ui/Spinner";
 
-const SEGMENTS: Segment<Visibility>[] = [
-  { value: "public", label: "Public", icon: "globe-outline" },
-  { value: "private", label: "Private", icon: "lock-closed-outline" },
-  { value: "group", label: "Group", icon: "people-outline" },
+const segments = (): Segment<Visibility>[] => [
+  { value: "public", label: t("Public"), icon: "globe-outline" },
+  { value: "private", label: t("Private"), icon: "lock-closed-outline" },
+  { value: "group", label: t("Group"), icon: "people-outline" },
 ];
 
-const AUDIENCES: Record<Visibility, string> = {
-  public: "Everyone, including guests",
-  private: "Only you",
-  group: "The group's members",
-};
+const audiences = (): Record<Visibility, string> => ({
+  public: t("Everyone, including guests"),
+  private: t("Only you"),
+  group: t("The group's members"),
+});
 
 function NoGroups({ groups }: { groups: ReturnType<typeof useGroupChoices> }): ReactNode {
   const notice = { tone: "quiet", icon: "people-outline" } as const;
@@ -30,19 +31,21 @@ function NoGroups({ groups }: { groups: ReturnType<typeof useGroupChoices> }): R
     return (
       <Notice
         {...notice}
-        text="Your groups show once you sign in."
-        action={{ label: "Sign in", onPress: requireForager }}
+        text={t("Your groups show once you sign in.")}
+        action={{ label: t("Sign in"), onPress: requireForager }}
       />
     );
   }
   if (groups.data)
-    return <Notice {...notice} text="You're in no group yet. Start or join one under Community." />;
+    return (
+      <Notice {...notice} text={t("You're in no group yet. Start or join one under Community.")} />
+    );
   if (groups.isFetching) return <Spinner />;
   return (
     <Notice
       {...notice}
-      text="Your groups could not be loaded."
-      action={groups.isPaused ? undefined : { label: "Retry", onPress: groups.refetch }}
+      text={t("Your groups could not be loaded.")}
+      action={groups.isPaused ? undefined : { label: t("Retry"), onPress: groups.refetch }}
     />
   );
 }
@@ -73,19 +76,19 @@ export function AudiencePicker({ control }: { control: Control<SpotDraft> }): Re
   const isForGroup = visibility === "group";
   return (
     <Field
-      label="Who can see it"
-      summary={AUDIENCES[visibility]}
+      label={t("Who can see it")}
+      summary={audiences()[visibility]}
       error={isForGroup ? error?.message : undefined}
     >
       <SegmentedControl
-        label="Who can see it"
-        segments={SEGMENTS}
+        label={t("Who can see it")}
+        segments={segments()}
         value={visibility}
         onChange={choose}
       />
       {isForGroup && choices.length === 0 && <NoGroups groups={groups} />}
       {isForGroup && choices.length > 0 && (
-        <Row role="radiogroup" aria-label="Your groups" wraps>
+        <Row role="radiogroup" aria-label={t("Your groups")} wraps>
           {choices.map(({ id, name }) => (
             <Chip
               key={id}

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { t } from "@/core/i18n";
 import type { Duplicate } from "@/hooks/spotForm/use-spot-form";
 import { space } from "@/lib/theme/tokens";
 import { SpotRow } from "../spots/SpotRow";
@@ -19,15 +20,15 @@ export function DuplicateSheet({
   onClose,
 }: DuplicateSheetProps): ReactNode {
   return (
-    <Sheet title="Possible duplicate" isOpen onClose={onClose}>
+    <Sheet title={t("Possible duplicate")} isOpen onClose={onClose}>
       <AppText color="softInk">
-        This spot is already close to your pin. Open it to see if it is the same plant.
+        {t("This spot is already close to your pin. Open it to see if it is the same plant.")}
       </AppText>
       <Card style={{ paddingHorizontal: space.sm, paddingVertical: 0 }}>
         <SpotRow {...duplicate} />
       </Card>
-      <Button label="Save anyway" onPress={onSaveAnyway} />
-      <Button label="Keep editing" tone="tinted" onPress={onClose} />
+      <Button label={t("Save anyway")} onPress={onSaveAnyway} />
+      <Button label={t("Keep editing")} tone="tinted" onPress={onClose} />
     </Sheet>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { t } from "@/core/i18n";
 import { useSpot } from "@/hooks/spots/use-spot";
 import { useFirstValue } from "@/hooks/use-first-value";
 import { useAccountId } from "@/hooks/use-user";
@@ -9,11 +10,12 @@ import { QueryState } from "../ui/QueryState";
 import { Screen } from "../ui/Screen";
 import { SpotForm } from "./SpotForm";
 
-const AUTHORS_ONLY = {
-  icon: "lock-closed-outline",
-  title: "Only its author can edit a spot",
-  message: "Anyone signed in can leave a comment with what has changed.",
-} as const;
+const authorsOnly = () =>
+  ({
+    icon: "lock-closed-outline",
+    title: t("Only its author can edit a spot"),
+    message: t("Anyone signed in can leave a comment with what has changed."),
+  }) as const;
 
 export function EditSpot({ id }: { id: string }): ReactNode {
   const accountId = useAccountId();
@@ -23,10 +25,10 @@ export function EditSpot({ id }: { id: string }): ReactNode {
   const draft = useFirstValue(isOwn && !isFetching ? draftOf(spot) : undefined);
   if (draft) return <SpotForm start={draft} before={draft} />;
   return (
-    <Screen title="Edit spot">
-      <ForagersOnly {...AUTHORS_ONLY}>
+    <Screen title={t("Edit spot")}>
+      <ForagersOnly {...authorsOnly()}>
         <QueryState query={{ ...query, data: isFetching ? undefined : spot }}>
-          {() => <EmptyState {...AUTHORS_ONLY} />}
+          {() => <EmptyState {...authorsOnly()} />}
         </QueryState>
       </ForagersOnly>
     </Screen>

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from "react";
 import { useWatch, type UseFormReturn } from "react-hook-form";
 import { Keyboard } from "react-native";
 import { MAX_PHOTOS } from "@/core/api/photos";
+import { t } from "@/core/i18n";
 import type { PhotoPicking } from "@/hooks/spotForm/use-photo-picking";
 import type { SpotDraft } from "@/lib/spotForm/spotDraft";
 import { themedStyles } from "@/lib/theme/theme";
@@ -30,8 +31,8 @@ export function PhotoPicker({ form, picking }: PhotoPickerProps): ReactNode {
   };
   return (
     <Field
-      label="Photos"
-      summary={photos.length > 0 ? `${photos.length} / ${MAX_PHOTOS}` : "Optional"}
+      label={t("Photos")}
+      summary={photos.length > 0 ? `${photos.length} / ${MAX_PHOTOS}` : t("Optional")}
     >
       <Row gap={space.sm} wraps>
         {photos.map((photo, index) => (
@@ -45,23 +46,27 @@ export function PhotoPicker({ form, picking }: PhotoPickerProps): ReactNode {
         ))}
         {picking.isShrinking && <Spinner style={styles.slot} />}
         {!picking.isShrinking && photos.length < MAX_PHOTOS && (
-          <Touchable aria-label="Add a photo" onPress={chooseSource} style={styles.slot}>
+          <Touchable aria-label={t("Add a photo")} onPress={chooseSource} style={styles.slot}>
             <Icon name="camera-outline" size={24} color="action" />
             <AppText variant="pill" color="action">
-              Add
+              {t("Add")}
             </AppText>
           </Touchable>
         )}
       </Row>
       <MenuSheet
-        title="Add a photo"
+        title={t("Add a photo")}
         isOpen={isChoosingSource}
         onClose={() => setIsChoosingSource(false)}
         actions={[
-          { icon: "camera-outline", title: "Take a photo", onPress: () => picking.add("camera") },
+          {
+            icon: "camera-outline",
+            title: t("Take a photo"),
+            onPress: () => picking.add("camera"),
+          },
           {
             icon: "images-outline",
-            title: "Choose from library",
+            title: t("Choose from library"),
             onPress: () => picking.add("library"),
           },
         ]}

@@ -1,6 +1,7 @@
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { t } from "@/core/i18n";
 import { useQueuedPhotos } from "@/hooks/spots/use-queued-photos";
 import type { DraftPhoto } from "@/lib/spotForm/spotDraft";
 import { themedStyles } from "@/lib/theme/theme";
@@ -23,7 +24,7 @@ export function PhotoTile({ spotId, photo, number, onRemove }: PhotoTileProps): 
   const styles = useStyles();
   const queued = useQueuedPhotos(spotId).find(({ id }) => id === photo.id);
   const local = photo.uri ? photo : queued;
-  const label = `Photo ${number}`;
+  const label = t("Photo {number}", { number });
   return (
     <View>
       {local ? (
@@ -41,7 +42,11 @@ export function PhotoTile({ spotId, photo, number, onRemove }: PhotoTileProps): 
           style={styles.picture}
         />
       )}
-      <Touchable aria-label={`Remove photo ${number}`} onPress={onRemove} style={styles.remove}>
+      <Touchable
+        aria-label={t("Remove photo {number}", { number })}
+        onPress={onRemove}
+        style={styles.remove}
+      >
         <View style={styles.badge}>
           <Icon name="close" size={14} color="surface" />
         </View>

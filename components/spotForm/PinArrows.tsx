@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { t } from "@/core/i18n";
 import { space } from "@/lib/theme/tokens";
 import { IconButton } from "../ui/IconButton";
 import { Row } from "../ui/Row";
@@ -31,7 +32,10 @@ export function PinArrows({
             <IconButton
               key={way}
               icon={icon}
-              label={`Move the pin ${way}`}
+              label={t(
+                "Move the pin {way, select, north {north} south {south} east {east} other {west}}",
+                { way },
+              )}
               look="floating"
               onPress={() => onStep(northM, eastM)}
             />

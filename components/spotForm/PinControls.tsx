@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { Platform, View } from "react-native";
+import { t } from "@/core/i18n";
 import { goBack } from "@/lib/navigation";
 import { themedStyles } from "@/lib/theme/theme";
 import { radii, shadows, space } from "@/lib/theme/tokens";
@@ -15,7 +16,7 @@ import { AccuracyPill } from "./PinNotice";
 const MAX_TEXT_SCALE = 1.3;
 
 /** The phones' maps start a marker's drag only after a long press. */
-const DRAG_HINT = Platform.OS === "web" ? "Drag to adjust" : "Hold to drag";
+const dragHint = () => (Platform.OS === "web" ? t("Drag to adjust") : t("Hold to drag"));
 
 interface PinControlsProps {
   title: string;
@@ -36,7 +37,7 @@ export function PinControls({
   const styles = useStyles();
   const [showsArrows, setShowsArrows] = useState(false);
   const close = (
-    <Touchable aria-label={`Close ${title}`} onPress={goBack} style={styles.close}>
+    <Touchable aria-label={t("Close {title}", { title })} onPress={goBack} style={styles.close}>
       <Icon name="close" size={22} />
       <AppText variant="button" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
         {title}
@@ -50,7 +51,7 @@ export function PinControls({
         {!isFolded && (
           <IconButton
             icon="locate-outline"
-            label="Move the pin to my location"
+            label={t("Move the pin to my location")}
             look="floating"
             color="action"
             onPress={onLocate}
@@ -63,7 +64,7 @@ export function PinControls({
             {accuracyM !== undefined && <AccuracyPill accuracyM={accuracyM} />}
           </View>
           <Touchable
-            aria-label={`${DRAG_HINT}, or use arrows`}
+            aria-label={t("{dragHint}, or use arrows", { dragHint: dragHint() })}
             aria-expanded={showsArrows}
             onPress={() => setShowsArrows(!showsArrows)}
             style={styles.hintTarget}
@@ -71,7 +72,7 @@ export function PinControls({
             <Row gap={5} style={styles.hint}>
               <Icon name="move" size={14} color="surface" />
               <AppText variant="pill" color="surface" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-                {DRAG_HINT}
+                {dragHint()}
               </AppText>
             </Row>
           </Touchable>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { DUPLICATE_RADIUS_M } from "@/core/api/spots";
 import { offsetBy, type LatLng } from "@/core/geo";
+import { t } from "@/core/i18n";
 import type { PinSource } from "@/hooks/spotForm/use-pin-origin";
 import { useIsKeyboardOpen } from "@/hooks/use-is-keyboard-open";
 import { freshFix } from "@/hooks/use-location";
@@ -51,7 +52,7 @@ export function PinMap({ title, form, accuracyM, onPlaced }: PinMapProps): React
     const fix = await freshFix();
     if (moveCount.current !== askedAtMove) return;
     if (fix) move(fix, { source: "fix", accuracyM: fix.accuracyM ?? undefined });
-    else showToast("Your location isn't available. Move the pin by hand.", "info");
+    else showToast(t("Your location isn't available. Move the pin by hand."), "info");
   };
 
   const height = Math.max(LEAST_HEIGHT, top + HEIGHT_UNDER_STATUS_BAR) + radii.panel;

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { t } from "@/core/i18n";
 import type { PinSource } from "@/hooks/spotForm/use-pin-origin";
 import { useDistanceFormat } from "@/hooks/use-distance-format";
 import { Notice } from "../ui/Notice";
@@ -7,7 +8,7 @@ import { Pill } from "../ui/Pill";
 const GOOD_ACCURACY_M = 25;
 
 export function AccuracyPill({ accuracyM }: { accuracyM: number }): ReactNode {
-  const label = `Within ${useDistanceFormat()(accuracyM)}`;
+  const label = t("Within {distance}", { distance: useDistanceFormat()(accuracyM) });
   return accuracyM > GOOD_ACCURACY_M ? (
     <Pill label={label} tone="caution" icon="warning" />
   ) : (
@@ -21,7 +22,9 @@ export function PinNotice({ source, accuracyM = 0 }: PinSource): ReactNode {
     return (
       <Notice
         icon="locate-outline"
-        text="Your location isn't available, so the pin starts at the map's centre. Move it to the plant."
+        text={t(
+          "Your location isn't available, so the pin starts at the map's centre. Move it to the plant.",
+        )}
       />
     );
   }
@@ -29,7 +32,7 @@ export function PinNotice({ source, accuracyM = 0 }: PinSource): ReactNode {
     accuracyM > GOOD_ACCURACY_M && (
       <Notice
         icon="warning-outline"
-        text="Your location is rough. Check that the pin is on the plant."
+        text={t("Your location is rough. Check that the pin is on the plant.")}
       />
     )
   );

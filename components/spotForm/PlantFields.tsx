@@ -2,8 +2,9 @@ import { useState, type ReactNode } from "react";
 import { useController, type UseFormReturn } from "react-hook-form";
 import { View } from "react-native";
 import { DESCRIPTION_LENGTH } from "@/core/api/spots";
+import { t } from "@/core/i18n";
 import { formatSeason, MONTHS, usualSeason } from "@/core/seasons";
-import { YIELD_LABELS, YIELDS, type SnackType, type Yield } from "@/core/snacks";
+import { yieldLabels, YIELDS, type SnackType, type Yield } from "@/core/snacks";
 import type { ErrorScroll } from "@/hooks/use-error-scroll";
 import type { SpotDraft } from "@/lib/spotForm/spotDraft";
 import { YieldBars } from "../spots/YieldBars";
@@ -15,7 +16,7 @@ import { SnackTypePicker } from "./SnackTypePicker";
 
 const YIELD_SEGMENTS: Segment<Yield>[] = YIELDS.map((size) => ({
   value: size,
-  label: YIELD_LABELS[size],
+  label: yieldLabels()[size],
   icon: (color) => <YieldBars size={size} color={color} />,
 }));
 
@@ -61,8 +62,8 @@ export function PlantFields({ form, isNew, place }: PlantFieldsProps): ReactNode
         <TextField
           control={control}
           name="description"
-          label="Description"
-          placeholder="Where exactly is it, and how is the picking?"
+          label={t("Description")}
+          placeholder={t("Where exactly is it, and how is the picking?")}
           countsTo={DESCRIPTION_LENGTH.max}
           multiline
           // A browser's text box does not grow by itself.
@@ -70,10 +71,15 @@ export function PlantFields({ form, isNew, place }: PlantFieldsProps): ReactNode
           style={{ minHeight: Math.max(TWO_LINES_HEIGHT, textHeight) }}
         />
       </View>
-      <Field label="Yield">
-        <SegmentedControl label="Yield" segments={YIELD_SEGMENTS} value={size} onChange={setSize} />
+      <Field label={t("Yield")}>
+        <SegmentedControl
+          label={t("Yield")}
+          segments={YIELD_SEGMENTS}
+          value={size}
+          onChange={setSize}
+        />
       </Field>
-      <Field label="Season" summary={formatSeason(months)}>
+      <Field label={t("Season")} summary={formatSeason(months)}>
         <MonthPicker role="checkbox" chosen={months} onPress={toggleMonth} />
       </Field>
     </>

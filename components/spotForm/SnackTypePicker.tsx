@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { t } from "@/core/i18n";
 import { SNACK_TYPES, snackLabel, type SnackType } from "@/core/snacks";
 import { space } from "@/lib/theme/tokens";
 import { SnackGlyph } from "../spots/SnackGlyph";
@@ -57,13 +58,13 @@ export function SnackTypePicker({ value, onChange, error }: SnackTypePickerProps
   const gridButton = (
     <Touchable onPress={() => setIsGridOpen(true)} style={styles.gridButton}>
       <AppText variant="strong" color="action">
-        All {SNACK_TYPES.length}
+        {t("All {count}", { count: SNACK_TYPES.length })}
       </AppText>
     </Touchable>
   );
 
   return (
-    <Field label="Snack type" summary={gridButton} error={error}>
+    <Field label={t("Snack type")} summary={gridButton} error={error}>
       <ScrollView
         key={leader}
         horizontal
@@ -71,12 +72,12 @@ export function SnackTypePicker({ value, onChange, error }: SnackTypePickerProps
         keyboardShouldPersistTaps="handled"
         style={styles.scroller}
       >
-        <View role="radiogroup" aria-label="Snack type" style={styles.strip}>
+        <View role="radiogroup" aria-label={t("Snack type")} style={styles.strip}>
           {stripOrder.map((snackType) => tile(snackType, false))}
         </View>
       </ScrollView>
-      <Sheet title="All snack types" isOpen={isGridOpen} onClose={() => setIsGridOpen(false)}>
-        <View role="radiogroup" aria-label="Snack type" style={styles.grid}>
+      <Sheet title={t("All snack types")} isOpen={isGridOpen} onClose={() => setIsGridOpen(false)}>
+        <View role="radiogroup" aria-label={t("Snack type")} style={styles.grid}>
           {SNACK_TYPES.map((snackType) => tile(snackType, true))}
         </View>
       </Sheet>

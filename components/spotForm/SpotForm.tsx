@@ -2,6 +2,7 @@ import { useState, type ReactNode } from "react";
 import type { DefaultValues } from "react-hook-form";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { t } from "@/core/i18n";
 import { useNeedsConnection } from "@/hooks/outbox/use-outbox";
 import { usePhotoPicking } from "@/hooks/spotForm/use-photo-picking";
 import type { PinSource } from "@/hooks/spotForm/use-pin-origin";
@@ -49,7 +50,7 @@ export function SpotForm({
   return (
     <KeyboardRoom style={styles.screen}>
       <PinMap
-        title={before ? "Edit spot" : "Add spot"}
+        title={before ? t("Edit spot") : t("Add spot")}
         form={form}
         accuracyM={pinSource.accuracyM}
         onPlaced={setPinSource}
@@ -66,9 +67,9 @@ export function SpotForm({
             <TextField
               control={form.control}
               name="plantName"
-              label="Plant name"
-              summary="Optional"
-              placeholder="Such as Walnut or Wild garlic"
+              label={t("Plant name")}
+              summary={t("Optional")}
+              placeholder={t("Such as Walnut or Wild garlic")}
             />
           </View>
           <PhotoPicker form={form} picking={picking} />
@@ -77,7 +78,7 @@ export function SpotForm({
       <Footer bottomInset={insets.bottom}>
         <SaveNotice needsConnection={needsConnection} />
         <Button
-          label="Save spot"
+          label={t("Save spot")}
           onPress={form.handleSubmit(checkAndSave, showFirst)}
           isBusy={isSaving || picking.isShrinking}
           disabled={needsConnection}

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import type { Spot } from "@/core/api/spots";
+import { t } from "@/core/i18n";
 import { currentMonth } from "@/lib/format/dates";
 import { Pill } from "../ui/Pill";
 
@@ -7,11 +8,13 @@ import { Pill } from "../ui/Pill";
 export function SpotPills({ spot }: { spot: Spot & { isWaiting?: boolean } }): ReactNode {
   return (
     <>
-      {spot.seasonMonths.includes(currentMonth()) && <Pill label="In season" tone="ripe" />}
-      {spot.visibility === "private" && <Pill label="Private" tone="night" icon="lock-closed" />}
-      {spot.visibility === "group" && <Pill label="Group" tone="night" icon="people" />}
-      {spot.isWaiting && <Pill label="Waiting to sync" tone="caution" icon="time-outline" />}
-      {spot.status === "hidden" && <Pill label="Under review" tone="error" />}
+      {spot.seasonMonths.includes(currentMonth()) && <Pill label={t("In season")} tone="ripe" />}
+      {spot.visibility === "private" && (
+        <Pill label={t("Private")} tone="night" icon="lock-closed" />
+      )}
+      {spot.visibility === "group" && <Pill label={t("Group")} tone="night" icon="people" />}
+      {spot.isWaiting && <Pill label={t("Waiting to sync")} tone="caution" icon="time-outline" />}
+      {spot.status === "hidden" && <Pill label={t("Under review")} tone="error" />}
     </>
   );
 }

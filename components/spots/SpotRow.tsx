@@ -2,8 +2,9 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Spot } from "@/core/api/spots";
-import { averageRating } from "@/core/ratings";
-import { spotTitle, YIELD_LABELS } from "@/core/snacks";
+import { t } from "@/core/i18n";
+import { formatAverage } from "@/core/ratings";
+import { spotTitle, yieldPhrase } from "@/core/snacks";
 import { useDistanceFormat } from "@/hooks/use-distance-format";
 import { AppText } from "../ui/AppText";
 import { Icon } from "../ui/Icon";
@@ -25,7 +26,7 @@ interface SpotRowProps {
 /** The row that every list of spots uses. It has no side padding or background. */
 export function SpotRow({ spot, distanceM, onPress, trailing }: SpotRowProps): ReactNode {
   const formatDistance = useDistanceFormat();
-  const average = averageRating(spot);
+  const average = formatAverage(spot);
   return (
     <Row gap={0}>
       <Touchable onPress={onPress ?? (() => router.push(`/spot/${spot.id}`))} style={styles.row}>
@@ -48,15 +49,15 @@ export function SpotRow({ spot, distanceM, onPress, trailing }: SpotRowProps): R
           <Row gap={12} wraps>
             <Row gap={3}>
               {average !== null && <Icon name="star" size={12} color="star" />}
-              {average !== null && <AppText variant="pill">{average.toFixed(1)}</AppText>}
+              {average !== null && <AppText variant="pill">{average}</AppText>}
               <AppText variant="caption" color="softInk">
-                {average === null ? "No ratings" : `(${spot.ratingCount})`}
+                {average === null ? t("No ratings") : `(${spot.ratingCount})`}
               </AppText>
             </Row>
             <Row gap={4}>
               <YieldBars size={spot.yield} />
               <AppText variant="caption" color="softInk">
-                {YIELD_LABELS[spot.yield]} yield
+                {yieldPhrase(spot.yield)}
               </AppText>
             </Row>
           </Row>

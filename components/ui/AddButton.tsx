@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { t } from "@/core/i18n";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { useIsForager } from "@/hooks/use-user";
 import { Button } from "./Button";
@@ -8,6 +9,13 @@ export function AddButton({ onPress }: { onPress: () => void }): ReactNode {
   const isOffline = useIsOffline();
   if (!useIsForager()) return null;
   return (
-    <Button label="Add" icon="add" tone="tinted" isCompact disabled={isOffline} onPress={onPress} />
+    <Button
+      label={t("Add")}
+      icon="add"
+      tone="tinted"
+      isCompact
+      disabled={isOffline}
+      onPress={onPress}
+    />
   );
 }

@@ -2,6 +2,7 @@ import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { use, type PropsWithChildren, type ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { t } from "@/core/i18n";
 import { goBack } from "@/lib/navigation";
 import { themedStyles, useColors } from "@/lib/theme/theme";
 import { space, TOUCH_SIZE, type ColorName } from "@/lib/theme/tokens";
@@ -39,7 +40,7 @@ export function BandTitle({ title, action }: { title: string; action?: ReactNode
       {!useIsTab() && (
         <IconButton
           icon="arrow-back"
-          label="Back"
+          label={t("Back")}
           color="surface"
           onPress={goBack}
           style={styles.back}

@@ -1,4 +1,5 @@
 import { Fragment, type ReactNode } from "react";
+import { t } from "@/core/i18n";
 import { useAccountId, useIsForager } from "@/hooks/use-user";
 import { requireForager } from "@/lib/session/signInGate";
 import { EmptyState, type EmptyStateProps } from "./EmptyState";
@@ -11,5 +12,5 @@ interface ForagersOnlyProps extends Pick<EmptyStateProps, "icon" | "title" | "me
 export function ForagersOnly({ children, ...pitch }: ForagersOnlyProps): ReactNode {
   const accountId = useAccountId();
   if (useIsForager()) return <Fragment key={accountId}>{children}</Fragment>;
-  return <EmptyState {...pitch} action={{ label: "Sign in", onPress: requireForager }} />;
+  return <EmptyState {...pitch} action={{ label: t("Sign in"), onPress: requireForager }} />;
 }

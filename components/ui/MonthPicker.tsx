@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { t } from "@/core/i18n";
 import { monthName, MONTHS, shortMonthName } from "@/core/seasons";
 import { AppText } from "./AppText";
 import { ChoiceTile, TILE_MARGIN } from "./ChoiceTile";
@@ -12,7 +13,11 @@ interface MonthPickerProps {
 
 export function MonthPicker({ role, chosen, onPress }: MonthPickerProps): ReactNode {
   return (
-    <View role={role === "radio" ? "radiogroup" : "group"} aria-label="Months" style={styles.grid}>
+    <View
+      role={role === "radio" ? "radiogroup" : "group"}
+      aria-label={t("Months")}
+      style={styles.grid}
+    >
       {MONTHS.map((month) => {
         const isChosen = chosen.includes(month);
         return (

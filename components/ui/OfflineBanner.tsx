@@ -2,6 +2,7 @@ import { useRoute } from "@react-navigation/native";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
+import { t } from "@/core/i18n";
 import { useOutboxItems } from "@/hooks/outbox/use-outbox";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { refusedMessage } from "@/lib/outbox/outboxMessages";
@@ -20,10 +21,16 @@ export function OfflineBanner({ style }: { style?: StyleProp<ViewStyle> }): Reac
 
   if (isOffline) {
     const action = leadsToOutbox
-      ? { label: `${items.length} in Outbox`, onPress: openOutbox }
+      ? { label: t("{count} in Outbox", { count: items.length }), onPress: openOutbox }
       : undefined;
     return (
-      <Notice text="Offline" icon="cloud-offline-outline" isBold action={action} style={style} />
+      <Notice
+        text={t("Offline")}
+        icon="cloud-offline-outline"
+        isBold
+        action={action}
+        style={style}
+      />
     );
   }
   if (!leadsToOutbox || refusedCount === 0) return null;
@@ -33,7 +40,7 @@ export function OfflineBanner({ style }: { style?: StyleProp<ViewStyle> }): Reac
       icon="alert-circle-outline"
       tone="error"
       isBold
-      action={{ label: "Open Outbox", onPress: openOutbox }}
+      action={{ label: t("Open Outbox"), onPress: openOutbox }}
       style={style}
     />
   );

@@ -1,5 +1,6 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
+import { t } from "@/core/i18n";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { EmptyState, type EmptyStateProps } from "./EmptyState";
 import { LoadingState } from "./LoadingState";
@@ -25,7 +26,7 @@ export function QueryState<Data>({
     return (
       <EmptyState
         icon="eye-off-outline"
-        title="Not available"
+        title={t("Not available")}
         message={error.message}
         {...missing}
       />
@@ -36,8 +37,8 @@ export function QueryState<Data>({
     return (
       <EmptyState
         icon="cloud-offline-outline"
-        title="Not saved on this device"
-        message="It will load as soon as you have a connection."
+        title={t("Not saved on this device")}
+        message={t("It will load as soon as you have a connection.")}
       />
     );
   }
@@ -45,9 +46,9 @@ export function QueryState<Data>({
   return (
     <EmptyState
       icon="alert-circle-outline"
-      title="That didn't load"
+      title={t("That didn't load")}
       message={error.message}
-      action={{ label: "Retry", onPress: refetch }}
+      action={{ label: t("Retry"), onPress: refetch }}
     />
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
+import { t } from "@/core/i18n";
 import { Notice } from "./Notice";
 
 interface RetryNoticeProps {
@@ -15,7 +16,7 @@ export function RetryNotice({ error, onRetry, style }: RetryNoticeProps): ReactN
       tone="error"
       icon="alert-circle-outline"
       text={error.message}
-      action={{ label: "Retry", onPress: onRetry }}
+      action={{ label: t("Retry"), onPress: onRetry }}
       style={style}
     />
   );

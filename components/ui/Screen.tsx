@@ -2,6 +2,7 @@ import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { use, type ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { t } from "@/core/i18n";
 import { goBack } from "@/lib/navigation";
 import { themedStyles } from "@/lib/theme/theme";
 import { space } from "@/lib/theme/tokens";
@@ -39,7 +40,7 @@ export function Screen({
     <KeyboardRoom style={[styles.screen, { paddingTop: insets.top }]}>
       <Row style={styles.header}>
         {!isTab && (
-          <IconButton icon="arrow-back" label="Back" onPress={goBack} style={styles.back} />
+          <IconButton icon="arrow-back" label={t("Back")} onPress={goBack} style={styles.back} />
         )}
         <AppText
           role="heading"

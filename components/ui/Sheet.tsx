@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { Modal, Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { t } from "@/core/i18n";
 import { useKeyboardHeight } from "@/hooks/use-is-keyboard-open";
 import { themedStyles } from "@/lib/theme/theme";
 import { radii, space } from "@/lib/theme/tokens";
@@ -38,7 +39,7 @@ function OpenSheet({ title, onClose, children, footer }: Omit<SheetProps, "isOpe
       <Modal
         visible
         onDismiss={onClose}
-        overlayAccessibilityLabel="Dismiss"
+        overlayAccessibilityLabel={t("Dismiss")}
         style={styles.modal}
         contentContainerStyle={styles.sheet}
       >
@@ -47,7 +48,7 @@ function OpenSheet({ title, onClose, children, footer }: Omit<SheetProps, "isOpe
             <AppText role="heading" variant="panelTitle" style={styles.title}>
               {title}
             </AppText>
-            <IconButton icon="close" label="Close" color="softInk" onPress={onClose} />
+            <IconButton icon="close" label={t("Close")} color="softInk" onPress={onClose} />
           </Row>
           <FieldScroll contentContainerStyle={styles.content}>{children}</FieldScroll>
           {footer && <View style={styles.content}>{footer}</View>}

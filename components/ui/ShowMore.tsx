@@ -1,5 +1,6 @@
 import type { UseInfiniteQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
+import { t } from "@/core/i18n";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { Button } from "./Button";
 
@@ -9,7 +10,7 @@ export function ShowMore({ query }: { query: UseInfiniteQueryResult }): ReactNod
   if (!query.hasNextPage) return null;
   return (
     <Button
-      label={query.isFetchNextPageError ? "That didn't load. Retry" : "Show more"}
+      label={query.isFetchNextPageError ? t("That didn't load. Retry") : t("Show more")}
       tone="plain"
       isCompact
       disabled={isOffline}

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { MAX_ZONE_NAME_LENGTH, UNNAMED_ZONE } from "@/core/api/zones";
+import { MAX_ZONE_NAME_LENGTH, unnamedZone } from "@/core/api/zones";
 import { offsetBy } from "@/core/geo";
+import { t } from "@/core/i18n";
 import { useZoneForm } from "@/hooks/zones/use-zone-form";
 import { radii } from "@/lib/theme/tokens";
 import { MapSurface } from "../map/MapSurface";
@@ -19,8 +20,8 @@ export function AddZoneScreen(): ReactNode {
     useZoneForm();
   return (
     <Screen
-      title="Add a watch zone"
-      footer={<Button label="Save zone" onPress={save} isBusy={isSaving} disabled={!centre} />}
+      title={t("Add a watch zone")}
+      footer={<Button label={t("Save zone")} onPress={save} isBusy={isSaving} disabled={!centre} />}
     >
       <PlaceSearch
         onChoose={setCentre}
@@ -28,7 +29,7 @@ export function AddZoneScreen(): ReactNode {
         beside={
           <IconButton
             icon="locate-outline"
-            label="Use my location"
+            label={t("Use my location")}
             look="floating"
             color="action"
             onPress={centreOnUser}
@@ -46,15 +47,17 @@ export function AddZoneScreen(): ReactNode {
         style={styles.map}
       />
       {!centre && (
-        <AppText color="softInk">Search for a place, or tap the map, to set the centre.</AppText>
+        <AppText color="softInk">
+          {t("Search for a place, or tap the map, to set the centre.")}
+        </AppText>
       )}
       <Card style={styles.card}>
         <RadiusSlider radiusM={radiusM} onChange={setRadiusM} />
         <TextField
           control={control}
           name="name"
-          label="Name"
-          placeholder={UNNAMED_ZONE}
+          label={t("Name")}
+          placeholder={unnamedZone()}
           countsTo={MAX_ZONE_NAME_LENGTH}
           onSubmitEditing={save}
         />

@@ -2,6 +2,7 @@ import Slider from "@react-native-community/slider";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { ZONE_RADIUS_M } from "@/core/api/zones";
+import { t } from "@/core/i18n";
 import { useDistanceFormat } from "@/hooks/use-distance-format";
 import { useColors } from "@/lib/theme/theme";
 import { TOUCH_SIZE } from "@/lib/theme/tokens";
@@ -22,17 +23,17 @@ export function RadiusSlider({
   const radius = useDistanceFormat()(radiusM);
   const { min, max } = ZONE_RADIUS_M;
   return (
-    <Field label="Radius" summary={radius}>
+    <Field label={t("Radius")} summary={radius}>
       <Row gap={12}>
         <IconButton
           icon="remove"
-          label="Smaller radius"
+          label={t("Smaller radius")}
           look="tinted"
           disabled={radiusM <= min}
           onPress={() => onChange(radiusM - STEP_M)}
         />
         <Slider
-          aria-label="Radius"
+          aria-label={t("Radius")}
           aria-valuemin={min}
           aria-valuemax={max}
           aria-valuenow={radiusM}
@@ -49,7 +50,7 @@ export function RadiusSlider({
         />
         <IconButton
           icon="add"
-          label="Larger radius"
+          label={t("Larger radius")}
           look="tinted"
           disabled={radiusM >= max}
           onPress={() => onChange(radiusM + STEP_M)}

@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import { placesApi } from "@/core/api/places";
 import { zonesApi, type Zone } from "@/core/api/zones";
 import { formatCoordinates } from "@/core/geo";
+import { t } from "@/core/i18n";
 import { useApiQuery } from "@/hooks/use-api-query";
 import { useApiWrite } from "@/hooks/use-api-write";
 import { useDistanceFormat } from "@/hooks/use-distance-format";
@@ -24,9 +25,9 @@ export function ZoneCard({ zone }: { zone: Zone }): ReactNode {
 
   const askToDelete = async (): Promise<void> => {
     const isConfirmed = await askToConfirm({
-      title: `Delete “${zone.name}”?`,
-      message: "You will no longer hear about new spots there.",
-      confirmLabel: "Delete zone",
+      title: t("Delete “{name}”?", { name: zone.name }),
+      message: t("You will no longer hear about new spots there."),
+      confirmLabel: t("Delete zone"),
       isDestructive: true,
     });
     if (isConfirmed) deletion.send({ params: zone });
@@ -34,14 +35,14 @@ export function ZoneCard({ zone }: { zone: Zone }): ReactNode {
   const controls = (
     <Row gap={0}>
       <Toggle
-        label={`Alerts for ${zone.name}`}
+        label={t("Alerts for {name}", { name: zone.name })}
         isOn={update.pendingInput?.body?.active ?? zone.active}
         disabled={isOffline}
         onChange={(active) => update.send({ params: zone, body: { active } })}
       />
       <IconButton
         icon="trash-outline"
-        label={`Delete ${zone.name}`}
+        label={t("Delete {name}", { name: zone.name })}
         color="softInk"
         disabled={isOffline || deletion.isPending}
         onPress={askToDelete}
@@ -54,7 +55,10 @@ export function ZoneCard({ zone }: { zone: Zone }): ReactNode {
       <MenuRow
         icon="radio-outline"
         title={zone.name}
-        subtitle={`${formatDistance(zone.radiusM)} around ${place.data?.name ?? formatCoordinates(zone)}`}
+        subtitle={t("{distance} around {place}", {
+          distance: formatDistance(zone.radiusM),
+          place: place.data?.name ?? formatCoordinates(zone),
+        })}
         trailing={controls}
       />
     </Card>

@@ -1,16 +1,20 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { zonesApi } from "@/core/api/zones";
+import { t } from "@/core/i18n";
 import { useApiPages } from "@/hooks/use-api-query";
 import { SilencedBanner } from "../notifications/SilencedBanner";
 import { PagedList } from "../ui/PagedList";
 import { ZoneCard } from "./ZoneCard";
 
-export const ZONES_PITCH = {
-  icon: "radio-outline",
-  title: "Hear about new spots nearby",
-  message: "Watch the area around your home or work, and get an alert when someone adds a spot.",
-} as const;
+export const zonesPitch = () =>
+  ({
+    icon: "radio-outline",
+    title: t("Hear about new spots nearby"),
+    message: t(
+      "Watch the area around your home or work, and get an alert when someone adds a spot.",
+    ),
+  }) as const;
 
 export function ZoneList(): ReactNode {
   return (
@@ -20,8 +24,8 @@ export function ZoneList(): ReactNode {
       keyOf={(zone) => zone.id}
       renderItem={(zone) => <ZoneCard zone={zone} />}
       empty={{
-        ...ZONES_PITCH,
-        action: { label: "Add a zone", onPress: () => router.push("/zone/new") },
+        ...zonesPitch(),
+        action: { label: t("Add a zone"), onPress: () => router.push("/zone/new") },
       }}
     />
   );

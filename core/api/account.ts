@@ -1,14 +1,15 @@
 import { z } from "zod";
+import { t } from "../i18n";
 import type { Endpoints } from "./endpoint";
 import { timeField } from "./fields";
 import { foragerSchema } from "./foragers";
 
 export const handleField = z
-  .string("Choose a handle.")
+  .string({ error: () => t("Choose a handle.") })
   .trim()
-  .regex(/^[A-Za-z0-9_]*$/, "Use only the letters A–Z, digits and underscores.")
-  .min(3, "A handle needs at least 3 characters.")
-  .max(20, "A handle can have at most 20 characters.");
+  .regex(/^[A-Za-z0-9_]*$/, { error: () => t("Use only the letters A–Z, digits and underscores.") })
+  .min(3, { error: () => t("A handle needs at least 3 characters.") })
+  .max(20, { error: () => t("A handle can have at most 20 characters.") });
 
 /** The signed-in user, as only they see themselves. */
 export const userSchema = z
@@ -35,7 +36,7 @@ const userChangesSchema = z
     handle: handleField,
     pushId: z
       .string()
-      .regex(/^[!-~]{1,500}$/, "That is not a push id.")
+      .regex(/^[!-~]{1,500}$/, { error: () => t("That is not a push id.") })
       .nullable(),
     wantsZoneAlerts: z.boolean(),
     wantsSeasonReminders: z.boolean(),

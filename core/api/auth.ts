@@ -1,25 +1,27 @@
 import { z } from "zod";
+import { t } from "../i18n";
 import { userSchema } from "./account";
 import type { Endpoints } from "./endpoint";
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_MINUTES = 10;
 
-const EMAIL_MESSAGE = "Enter an email address, such as name@example.com.";
-const CODE_MESSAGE = `Enter the ${SIGN_IN_CODE_LENGTH} digits from the email.`;
+const emailMessage = (): string => t("Enter an email address, such as name@example.com.");
+const codeMessage = (): string =>
+  t("Enter the {count} digits from the email.", { count: SIGN_IN_CODE_LENGTH });
 
 export const emailField = z
-  .string(EMAIL_MESSAGE)
+  .string({ error: emailMessage })
   .trim()
   .toLowerCase()
-  .max(254, { error: EMAIL_MESSAGE, abort: true })
-  .check(z.email({ pattern: z.regexes.html5Email, error: EMAIL_MESSAGE, abort: true }))
-  .regex(/@.+\./, EMAIL_MESSAGE);
+  .max(254, { error: emailMessage, abort: true })
+  .check(z.email({ pattern: z.regexes.html5Email, error: emailMessage, abort: true }))
+  .regex(/@.+\./, { error: emailMessage });
 
 export const codeField = z
-  .string(CODE_MESSAGE)
+  .string({ error: codeMessage })
   .overwrite((code) => code.replace(/[\s-]/g, ""))
-  .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), CODE_MESSAGE);
+  .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), { error: codeMessage });
 
 export const signedInSchema = z.object({ token: z.string(), user: userSchema });
 export type SignedIn = z.output<typeof signedInSchema>;

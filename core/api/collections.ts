@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { t } from "../i18n";
 import { userText } from "../text";
 import type { Endpoints } from "./endpoint";
 import { idField, idParams, snackTypeField, timeField, wholeNumberWithin } from "./fields";
@@ -33,8 +34,8 @@ const entrySchema = z.object({
 export type CollectionEntry = z.output<typeof entrySchema>;
 
 export const newCollectionSchema = z.object({
-  name: userText("The name", 1, MAX_COLLECTION_NAME_LENGTH),
-  isPublic: z.boolean("isPublic must be true or false.").optional(),
+  name: userText(() => t("The name"), 1, MAX_COLLECTION_NAME_LENGTH),
+  isPublic: z.boolean({ error: () => t("isPublic must be true or false.") }).optional(),
   firstSpotId: idField.optional(),
 });
 
@@ -120,7 +121,9 @@ export const collectionsApi = {
     access: "forager",
     params: entryParams,
     body: z.object({
-      index: wholeNumberWithin(0, MAX_COLLECTION_SPOTS - 1, "That is no place in a collection."),
+      index: wholeNumberWithin(0, MAX_COLLECTION_SPOTS - 1, () =>
+        t("That is no place in a collection."),
+      ),
     }),
     response: collectionSchema,
   },

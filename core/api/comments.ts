@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { t } from "../i18n";
 import { userText } from "../text";
 import type { Endpoints } from "./endpoint";
 import { idField, idParams, timeField } from "./fields";
@@ -22,7 +23,7 @@ export type SpotComment = z.output<typeof commentSchema>;
 
 export const newCommentSchema = z.object({
   id: idField.optional().describe("Sending the same id again changes nothing"),
-  text: userText("The comment", 1, MAX_COMMENT_LENGTH),
+  text: userText(() => t("The comment"), 1, MAX_COMMENT_LENGTH),
 });
 
 export type NewComment = z.output<typeof newCommentSchema>;

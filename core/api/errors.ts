@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { t } from "../i18n";
 import { TIER_LIMIT_NAMES } from "../tierLimits";
 
 export const ERROR_STATUS = {
@@ -44,9 +45,33 @@ export class Refusal extends Error {
   }
 }
 
+const UNAVAILABLE = {
+  alert: () => t("That alert is unavailable."),
+  collection: () => t("That collection is unavailable."),
+  comment: () => t("That comment is unavailable."),
+  correction: () => t("That correction is unavailable."),
+  endpoint: () => t("That endpoint is unavailable."),
+  file: () => t("That file is unavailable."),
+  forager: () => t("That forager is unavailable."),
+  group: () => t("That group is unavailable."),
+  harvest: () => t("That harvest is unavailable."),
+  item: () => t("That item is unavailable."),
+  member: () => t("That member is unavailable."),
+  page: () => t("That page is unavailable."),
+  photo: () => t("That photo is unavailable."),
+  reminder: () => t("That reminder is unavailable."),
+  route: () => t("That route is unavailable."),
+  "sign-in": () => t("That sign-in is unavailable."),
+  spot: () => t("That spot is unavailable."),
+  visit: () => t("That visit is unavailable."),
+  "watch zone": () => t("That watch zone is unavailable."),
+};
+
+export type Thing = keyof typeof UNAVAILABLE;
+
 /** The one answer for a thing that is missing and for one that the caller may not see. */
-export function notFound(thing: string): Refusal {
-  return new Refusal("not_found", `That ${thing} is unavailable.`);
+export function notFound(thing: Thing): Refusal {
+  return new Refusal("not_found", UNAVAILABLE[thing]());
 }
 
 export function fieldRefusal(field: string, message: string, code: ErrorCode = "invalid"): Refusal {

@@ -1,26 +1,26 @@
 import { z } from "zod";
-import { t } from "../i18n";
+import { t, type Words } from "../i18n";
 import { SNACK_TYPES } from "../snacks";
 
-export const idField = z.guid("That is not a valid id.").toLowerCase();
+export const idField = z.guid({ error: () => t("That is not a valid id.") }).toLowerCase();
 export const idParams = z.object({ id: idField });
 
 export const timeField = z.iso.datetime();
 
-export function numberWithin(min: number, max: number, message: string): z.ZodNumber {
-  return z.number(message).min(min, message).max(max, message);
+export function numberWithin(min: number, max: number, error: Words): z.ZodNumber {
+  return z.number({ error }).min(min, { error }).max(max, { error });
 }
 
-export function wholeNumberWithin(min: number, max: number, message: string): z.ZodNumber {
-  return numberWithin(min, max, message).int(message);
+export function wholeNumberWithin(min: number, max: number, error: Words): z.ZodNumber {
+  return numberWithin(min, max, error).int({ error });
 }
 
-export const latField = numberWithin(-90, 90, "Latitude must be between -90 and 90.");
-export const lngField = numberWithin(-180, 180, "Longitude must be between -180 and 180.");
+export const latField = numberWithin(-90, 90, () => t("Latitude must be between -90 and 90."));
+export const lngField = numberWithin(-180, 180, () => t("Longitude must be between -180 and 180."));
 export const positionSchema = z.object({ lat: latField, lng: lngField });
 
-export const snackTypeField = z.enum(SNACK_TYPES, "Choose a snack type.");
-export const monthField = wholeNumberWithin(1, 12, "A month is a number from 1 to 12.");
+export const snackTypeField = z.enum(SNACK_TYPES, { error: () => t("Choose a snack type.") });
+export const monthField = wholeNumberWithin(1, 12, () => t("A month is a number from 1 to 12."));
 
 const notAPlantId = {
   error: () => t("A plant's id is its botanical name, written as in juglans-regia."),

@@ -15,6 +15,3 @@ export const foragerSchema = z
   .meta({ id: "Forager" });
 
 export type Forager = z.output<typeof foragerSchema>;
-
-/** Stands in for the author of what a deleted account left behind. */
-export const FORMER_FORAGER = "former forager";

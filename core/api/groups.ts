@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { t } from "../i18n";
 import { readInviteCode } from "../inviteCodes";
 import { userText } from "../text";
 import type { Endpoints } from "./endpoint";
@@ -49,7 +50,7 @@ export type Invite = z.output<typeof inviteSchema>;
 
 // Long enough for a whole pasted invitation.
 const inviteCodeBody = z.object({
-  inviteCode: userText("The invite code", 1, 500).overwrite(readInviteCode),
+  inviteCode: userText(() => t("The invite code"), 1, 500).overwrite(readInviteCode),
 });
 
 export const groupsApi = {
@@ -66,7 +67,7 @@ export const groupsApi = {
     path: "/groups",
     summary: "Start a group",
     access: "forager",
-    body: z.object({ name: userText("The name", 1, MAX_GROUP_NAME_LENGTH) }),
+    body: z.object({ name: userText(() => t("The name"), 1, MAX_GROUP_NAME_LENGTH) }),
     response: groupSchema,
   },
   previewInvite: {

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { t } from "../i18n";
 import { HARVEST_UNITS, MAX_QUANTITY, roundQuantity } from "../quantities";
 import { optionalUserText } from "../text";
 import type { Endpoints } from "./endpoint";
@@ -8,24 +9,30 @@ import { earnedField } from "./spots";
 
 export const MAX_NOTE_LENGTH = 200;
 
-const DATE_MESSAGE = "Enter a real date, such as 2027-05-31.";
+const dateMessage = (): string => t("Enter a real date, such as 2027-05-31.");
 
 /** A day of the calendar, which no time zone shifts. The calendar has no year 0. */
-export const dateField = z.iso.date(DATE_MESSAGE).refine((date) => date >= "0001", DATE_MESSAGE);
+export const dateField = z.iso
+  .date({ error: dateMessage })
+  .refine((date) => date >= "0001", { error: dateMessage });
 
-const MONTH_MESSAGE = "Give a year and month, such as 2027-05.";
+const monthMessage = (): string => t("Give a year and month, such as 2027-05.");
 const yearMonthField = z
-  .string(MONTH_MESSAGE)
-  .regex(/^(?!0000)\d{4}-(0[1-9]|1[0-2])$/, MONTH_MESSAGE);
+  .string({ error: monthMessage })
+  .regex(/^(?!0000)\d{4}-(0[1-9]|1[0-2])$/, { error: monthMessage });
 
 export const quantityField = z
-  .number("The quantity must be a number.")
-  .min(0, "The quantity can't be negative.")
-  .positive("The quantity must be more than zero.")
-  .max(MAX_QUANTITY, `The quantity can be at most ${MAX_QUANTITY}.`)
-  .refine((quantity) => quantity === roundQuantity(quantity), "Use at most 3 decimals.");
+  .number({ error: () => t("The quantity must be a number.") })
+  .min(0, { error: () => t("The quantity can't be negative.") })
+  .positive({ error: () => t("The quantity must be more than zero.") })
+  .max(MAX_QUANTITY, {
+    error: () => t("The quantity can be at most {max}.", { max: MAX_QUANTITY }),
+  })
+  .refine((quantity) => quantity === roundQuantity(quantity), {
+    error: () => t("Use at most 3 decimals."),
+  });
 
-const unitField = z.enum(HARVEST_UNITS, "Choose g, kg, pieces or cups.");
+const unitField = z.enum(HARVEST_UNITS, { error: () => t("Choose g, kg, pieces or cups.") });
 
 const amountSchema = z.object({ snackType: snackTypeField, unit: unitField, quantity: z.number() });
 
@@ -49,7 +56,7 @@ const harvestFields = z.object({
   unit: unitField,
   date: dateField,
   spotId: idField.nullish(),
-  note: optionalUserText("The note", MAX_NOTE_LENGTH),
+  note: optionalUserText(() => t("The note"), MAX_NOTE_LENGTH),
 });
 
 export const newHarvestSchema = harvestFields.extend({ id: idField });

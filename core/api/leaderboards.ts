@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { t } from "../i18n";
 import type { Endpoints } from "./endpoint";
 import { foragerSchema } from "./foragers";
 import { pageOf, pageQuery } from "./paging";
@@ -14,8 +15,12 @@ const standingSchema = z
 export type Standing = z.output<typeof standingSchema>;
 
 const leaderboardQuery = pageQuery.extend({
-  period: z.enum(["month", "allTime"], "The period is month or allTime.").default("month"),
-  scope: z.enum(["global", "followed"], "The scope is global or followed.").default("global"),
+  period: z
+    .enum(["month", "allTime"], { error: () => t("The period is month or allTime.") })
+    .default("month"),
+  scope: z
+    .enum(["global", "followed"], { error: () => t("The scope is global or followed.") })
+    .default("global"),
 });
 
 export type LeaderboardQuery = z.output<typeof leaderboardQuery>;

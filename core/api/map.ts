@@ -1,5 +1,6 @@
 import { z } from "zod";
 import type { FilterName, SpotFilters } from "../spotFilters";
+import { t } from "../i18n";
 import type { Endpoints } from "./endpoint";
 import {
   idField,
@@ -22,22 +23,27 @@ export const MAX_MAP_SPOTS = 500;
 export const MAX_NEARBY_PAGE_SIZE = 500;
 
 const MAX_RADIUS_M = 20_100_000;
-const BBOX_MESSAGE = "A box is four numbers: west, south, east, north.";
+const bboxMessage = (): string => t("A box is four numbers: west, south, east, north.");
 
 const bboxField = urlList(
   z
-    .tuple(
-      [urlNumber(lngField), urlNumber(latField), urlNumber(lngField), urlNumber(latField)],
-      BBOX_MESSAGE,
-    )
-    .refine(([, south, , north]) => south <= north, "A box's south can't be above its north."),
+    .tuple([urlNumber(lngField), urlNumber(latField), urlNumber(lngField), urlNumber(latField)], {
+      error: bboxMessage,
+    })
+    .refine(([, south, , north]) => south <= north, {
+      error: () => t("A box's south can't be above its north."),
+    }),
 ).describe("west,south,east,north. A west greater than the east crosses the antimeridian");
 
 const filterFields = {
   types: urlList(z.array(snackTypeField)).optional(),
   month: urlNumber(monthField).optional(),
-  minRating: urlNumber(wholeNumberWithin(1, 5, "A minimum rating is 1 to 5 stars.")).optional(),
-  radiusM: urlNumber(numberWithin(0, MAX_RADIUS_M, "A distance is 0 to 20,100,000 metres."))
+  minRating: urlNumber(
+    wholeNumberWithin(1, 5, () => t("A minimum rating is 1 to 5 stars.")),
+  ).optional(),
+  radiusM: urlNumber(
+    numberWithin(0, MAX_RADIUS_M, () => t("A distance is 0 to 20,100,000 metres.")),
+  )
     .optional()
     .describe("Only spots this near to lat and lng"),
   groupId: idField.optional().describe("Only the spots of this group of the caller's"),
@@ -51,16 +57,16 @@ const filterFields = {
 const mapQuerySchema = z
   .object({
     bbox: bboxField,
-    zoom: urlNumber(numberWithin(0, MAX_ZOOM, `Zoom runs from 0 to ${MAX_ZOOM}.`)).describe(
-      "The world is 256 points wide at zoom 0. A fraction is rounded down",
-    ),
+    zoom: urlNumber(
+      numberWithin(0, MAX_ZOOM, () => t("Zoom runs from 0 to {max}.", { max: MAX_ZOOM })),
+    ).describe("The world is 256 points wide at zoom 0. A fraction is rounded down"),
     lat: urlNumber(latField).optional(),
     lng: urlNumber(lngField).optional(),
     ...filterFields,
   })
   .refine(
     ({ radiusM, lat, lng }) => radiusM === undefined || (lat !== undefined && lng !== undefined),
-    { path: ["radiusM"], error: "A distance needs the lat and lng that it runs from." },
+    { path: ["radiusM"], error: () => t("A distance needs the lat and lng that it runs from.") },
   );
 
 const nearbyQuerySchema = pageQuery.extend({
@@ -69,7 +75,9 @@ const nearbyQuerySchema = pageQuery.extend({
   bbox: bboxField.optional(),
   ...filterFields,
   limit: urlNumber(
-    wholeNumberWithin(1, MAX_NEARBY_PAGE_SIZE, `A page holds 1 to ${MAX_NEARBY_PAGE_SIZE} spots.`),
+    wholeNumberWithin(1, MAX_NEARBY_PAGE_SIZE, () =>
+      t("A page holds 1 to {max} spots.", { max: MAX_NEARBY_PAGE_SIZE }),
+    ),
   ).default(DEFAULT_PAGE_SIZE),
 });
 

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { t } from "../i18n";
 import { urlNumber, wholeNumberWithin } from "./fields";
 
 export const DEFAULT_PAGE_SIZE = 30;
@@ -7,7 +8,9 @@ export const MAX_PAGE_SIZE = 100;
 export const pageQuery = z.object({
   cursor: z.string().max(500).optional(),
   limit: urlNumber(
-    wholeNumberWithin(1, MAX_PAGE_SIZE, `A page holds 1 to ${MAX_PAGE_SIZE} items.`),
+    wholeNumberWithin(1, MAX_PAGE_SIZE, () =>
+      t("A page holds 1 to {max} items.", { max: MAX_PAGE_SIZE }),
+    ),
   ).default(DEFAULT_PAGE_SIZE),
 });
 

@@ -1,3 +1,4 @@
+import { t } from "../i18n";
 import type { Endpoints } from "./endpoint";
 import { idField, idParams } from "./fields";
 import { spotSchema } from "./spots";
@@ -22,7 +23,7 @@ export const photosApi = {
     access: "forager",
     upload: {
       maxBytes: MAX_PHOTO_MEGABYTES * 1_000_000,
-      tooLargeMessage: `A photo can be at most ${MAX_PHOTO_MEGABYTES} MB.`,
+      tooLargeMessage: () => t("A photo can be at most {max} MB.", { max: MAX_PHOTO_MEGABYTES }),
     },
     response: spotSchema,
   },

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { t } from "../i18n";
 import { userText } from "../text";
 import type { Endpoints } from "./endpoint";
 import { latField, lngField, urlNumber } from "./fields";
@@ -32,7 +33,9 @@ export const placesApi = {
     path: "/places",
     summary: "Towns, streets and parks by name, or typed coordinates. Favours those near lat, lng",
     access: "guest",
-    query: positionQuery.partial().extend({ q: userText("The search", 1, MAX_PLACE_QUERY_LENGTH) }),
+    query: positionQuery
+      .partial()
+      .extend({ q: userText(() => t("The search"), 1, MAX_PLACE_QUERY_LENGTH) }),
     response: z.object({ items: z.array(placeSchema), nextCursor: z.null() }),
   },
   namePlace: {

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { t } from "../i18n";
 import { userText } from "../text";
 import type { Endpoints } from "./endpoint";
 import { idParams } from "./fields";
@@ -25,7 +26,7 @@ export const profilesApi = {
     path: "/foragers",
     summary: "Foragers whose handle starts with `q`, in any case and with or without its @",
     access: "forager",
-    query: pageQuery.extend({ q: userText("The search", 1, 100) }),
+    query: pageQuery.extend({ q: userText(() => t("The search"), 1, 100) }),
     response: pageOf(foragerSchema),
   },
   getProfile: {

@@ -1,13 +1,14 @@
 import { z } from "zod";
+import { t } from "../i18n";
 import type { Endpoints } from "./endpoint";
 import { idField, idParams, wholeNumberWithin } from "./fields";
 import { earnedField, spotSchema } from "./spots";
 
-export const OWN_SPOT_MESSAGE = "You can't rate your own spot.";
+export const ownSpotMessage = (): string => t("You can't rate your own spot.");
 
 export const newRatingSchema = z.object({
   id: idField,
-  stars: wholeNumberWithin(1, 5, "Give 1 to 5 stars."),
+  stars: wholeNumberWithin(1, 5, () => t("Give 1 to 5 stars.")),
 });
 
 export type NewRating = z.output<typeof newRatingSchema>;

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { t } from "../i18n";
 import { userText } from "../text";
 import type { Endpoints } from "./endpoint";
 import { idField } from "./fields";
@@ -8,7 +9,9 @@ export const REPORTS_THAT_HIDE = 3;
 
 /** What a report is about. */
 export const reportTargetSchema = z.object({
-  kind: z.enum(["spot", "comment", "user"], "Report a spot, a comment or a user."),
+  kind: z.enum(["spot", "comment", "user"], {
+    error: () => t("Report a spot, a comment or a user."),
+  }),
   id: idField,
 });
 
@@ -21,6 +24,6 @@ export const reportsApi = {
     summary: "Report a spot, a comment or a user. Each forager's report of it counts once",
     access: "forager",
     params: reportTargetSchema,
-    body: z.object({ reason: userText("The reason", 1, MAX_REASON_LENGTH) }),
+    body: z.object({ reason: userText(() => t("The reason"), 1, MAX_REASON_LENGTH) }),
   },
 } as const satisfies Endpoints;

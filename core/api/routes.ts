@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { t } from "../i18n";
 import { userText } from "../text";
 import { TIER_LIMITS } from "../tierLimits";
 import { TRAVEL_MODES } from "../travelModes";
@@ -13,16 +14,20 @@ export const MAX_STOPS = TIER_LIMITS.routeStops.premium;
 export const MAX_ROUTE_NAME_LENGTH = 40;
 export const GPX_MEDIA_TYPE = "application/gpx+xml";
 
-export const TOO_FEW_STOPS = `A route needs at least ${MIN_STOPS} stops.`;
-export const TOO_MANY_STOPS = `A route can have at most ${MAX_STOPS} stops.`;
-const REPEATED_STOP = "A spot can be in a route only once.";
-const STOPS_MISSING = "List the route's stops.";
+export const tooFewStops = (): string =>
+  t("A route needs at least {min} stops.", { min: MIN_STOPS });
+export const tooManyStops = (): string =>
+  t("A route can have at most {max} stops.", { max: MAX_STOPS });
+const repeatedStop = (): string => t("A spot can be in a route only once.");
+const stopsMissing = (): string => t("List the route's stops.");
 
 function areDistinct(ids: string[]): boolean {
   return new Set(ids).size === ids.length;
 }
 
-const modeField = z.enum(TRAVEL_MODES, "The mode must be walk, cycle or drive.");
+const modeField = z.enum(TRAVEL_MODES, {
+  error: () => t("The mode must be walk, cycle or drive."),
+});
 
 /** Clients in many languages write a missing option as null. */
 function option<Value>(
@@ -35,13 +40,12 @@ function option<Value>(
 }
 
 function switchField(name: string): ReturnType<typeof option<boolean>> {
-  return option(z.boolean(`${name} must be true or false.`));
+  return option(z.boolean(t("{name} must be true or false.", { name })));
 }
 
-const planStopSchema = z.union(
-  [z.object({ spotId: idField }), positionSchema],
-  "A stop is a spotId, or a lat within ±90 and a lng within ±180.",
-);
+const planStopSchema = z.union([z.object({ spotId: idField }), positionSchema], {
+  error: () => t("A stop is a spotId, or a lat within ±90 and a lng within ±180."),
+});
 
 export function spotIdsAmong(stops: z.output<typeof planStopSchema>[]): string[] {
   return stops.filter((stop) => "spotId" in stop).map((stop) => stop.spotId);
@@ -50,14 +54,14 @@ export function spotIdsAmong(stops: z.output<typeof planStopSchema>[]): string[]
 const planRequestSchema = z.object({
   mode: modeField,
   stops: z
-    .array(planStopSchema, STOPS_MISSING)
-    .min(MIN_STOPS, TOO_FEW_STOPS)
-    .max(MAX_STOPS, TOO_MANY_STOPS)
-    .refine((stops) => areDistinct(spotIdsAmong(stops)), REPEATED_STOP),
+    .array(planStopSchema, { error: stopsMissing })
+    .min(MIN_STOPS, { error: tooFewStops })
+    .max(MAX_STOPS, { error: tooManyStops })
+    .refine((stops) => areDistinct(spotIdsAmong(stops)), { error: repeatedStop }),
   optimise: switchField("optimise"),
-  start: option(z.object(positionSchema.shape, "The start needs a lat and a lng.")).describe(
-    "A fixed place before the first stop. Never stored",
-  ),
+  start: option(
+    z.object(positionSchema.shape, { error: () => t("The start needs a lat and a lng.") }),
+  ).describe("A fixed place before the first stop. Never stored"),
   roundTrip: switchField("roundTrip"),
   steps: switchField("steps"),
 });
@@ -65,9 +69,9 @@ const planRequestSchema = z.object({
 export type PlanRequest = z.output<typeof planRequestSchema>;
 
 const stopSpotIdsField = z
-  .array(idField, STOPS_MISSING)
-  .max(MAX_STOPS, TOO_MANY_STOPS)
-  .refine(areDistinct, REPEATED_STOP);
+  .array(idField, { error: stopsMissing })
+  .max(MAX_STOPS, { error: tooManyStops })
+  .refine(areDistinct, { error: repeatedStop });
 
 const itineraryRequestSchema = planRequestSchema
   .omit({ stops: true, steps: true })
@@ -110,11 +114,13 @@ const itinerarySchema = z.object({
 /** Stops in the order of visiting, as they are now, with the way between them. */
 export type Itinerary = z.output<typeof itinerarySchema>;
 
-export const routeNameSchema = z.object({ name: userText("The name", 1, MAX_ROUTE_NAME_LENGTH) });
+export const routeNameSchema = z.object({
+  name: userText(() => t("The name"), 1, MAX_ROUTE_NAME_LENGTH),
+});
 
 const newRouteSchema = routeNameSchema.extend({
   mode: modeField,
-  stopSpotIds: stopSpotIdsField.min(MIN_STOPS, TOO_FEW_STOPS),
+  stopSpotIds: stopSpotIdsField.min(MIN_STOPS, { error: tooFewStops }),
   roundTrip: switchField("roundTrip"),
 });
 

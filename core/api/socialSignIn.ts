@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { t } from "../i18n";
 import { codeField, signedInSchema } from "./auth";
 import type { Endpoints } from "./endpoint";
 import { pageOf } from "./paging";
@@ -23,7 +24,9 @@ export function socialReturnUrl(returnTo: SocialStart["returnTo"], serverUrl: st
   return returnTo === "phone" ? "plumward://sign-in" : `${serverUrl}/sign-in`;
 }
 
-const secretField = z.string().regex(/^[\w-]{16,200}$/, "That sign-in is not valid.");
+const secretField = z
+  .string()
+  .regex(/^[\w-]{16,200}$/, { error: () => t("That sign-in is not valid.") });
 const ticketClaimSchema = z.object({
   ticket: secretField,
   verifier: secretField,

@@ -28,8 +28,6 @@ export const DUPLICATE_RADIUS_M = 15;
 /** A spot deleted sooner than this after its acceptance loses what it earned. */
 export const PIN_REVERSAL_MS = DAY_MS;
 
-const visibilityField = z.enum(VISIBILITIES, "Choose who can see the spot.");
-const yieldField = z.enum(YIELDS, "Choose a small, medium or large yield.");
 const accessField = z.enum(PICKING_ACCESSES, {
   error: () => t("Choose whether one may pick here."),
 });
@@ -38,6 +36,8 @@ export const sightingSchema = z.object({
   state: z.enum(VISIT_STATES, { error: () => t("Choose unripe, ripe, nothing left or gone.") }),
   seenOn: z.iso.date(),
 });
+const visibilityField = z.enum(VISIBILITIES, { error: () => t("Choose who can see the spot.") });
+const yieldField = z.enum(YIELDS, { error: () => t("Choose a small, medium or large yield.") });
 
 export const spotSchema = z
   .object({
@@ -80,24 +80,26 @@ export const spotFields = z.object({
   lat: latField,
   lng: lngField,
   snackType: snackTypeField,
-  description: userText("The description", DESCRIPTION_LENGTH.min, DESCRIPTION_LENGTH.max),
+  description: userText(() => t("The description"), DESCRIPTION_LENGTH.min, DESCRIPTION_LENGTH.max),
   yield: yieldField,
-  seasonMonths: z.array(monthField, "List the season's months.").max(12, "A year has 12 months."),
+  seasonMonths: z
+    .array(monthField, { error: () => t("List the season's months.") })
+    .max(12, { error: () => t("A year has 12 months.") }),
   visibility: visibilityField,
   groupId: idField.nullish(),
   yieldIsKnown: z.boolean().optional(),
   access: accessField.optional(),
   plantId: plantIdField.nullish(),
-  plantName: optionalUserText("The plant name", MAX_PLANT_NAME_LENGTH),
+  plantName: optionalUserText(() => t("The plant name"), MAX_PLANT_NAME_LENGTH),
 });
 
-export const CHOOSE_GROUP_MESSAGE = "Choose a group.";
+export const chooseGroupMessage = (): string => t("Choose a group.");
 
 export const newSpotSchema = spotFields
   .extend({ id: idField })
   .refine((spot) => spot.visibility !== "group" || spot.groupId, {
     path: ["groupId"],
-    error: CHOOSE_GROUP_MESSAGE,
+    error: chooseGroupMessage,
   });
 
 export type NewSpot = z.output<typeof newSpotSchema>;

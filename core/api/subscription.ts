@@ -1,22 +1,23 @@
 import { z } from "zod";
+import { t } from "../i18n";
 import { userSchema } from "./account";
 import type { Endpoints } from "./endpoint";
 import { timeField } from "./fields";
 
 export const STORES = ["apple", "google"] as const;
 export type StoreName = (typeof STORES)[number];
-export const STORE_LABELS: Record<StoreName, string> = {
-  apple: "the App Store",
-  google: "Google Play",
-};
+
+export function storeLabel(store: StoreName): string {
+  return store === "apple" ? t("the App Store") : t("Google Play");
+}
 
 export const SUBSCRIPTION_STATUSES = ["active", "past_due", "canceled"] as const;
 
 const receiptSchema = z.object({
-  store: z.enum(STORES, "The store must be apple or google."),
+  store: z.enum(STORES, { error: () => t("The store must be apple or google.") }),
   receipt: z
-    .string("That is not a receipt.")
-    .regex(/^\w[!-~]{0,19999}$/, "That is not a receipt.")
+    .string({ error: () => t("That is not a receipt.") })
+    .regex(/^\w[!-~]{0,19999}$/, { error: () => t("That is not a receipt.") })
     .describe("Apple's signed transaction, or Play's purchase token"),
 });
 

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { t } from "../i18n";
 import { userText } from "../text";
 import type { Endpoints } from "./endpoint";
 import {
@@ -15,7 +16,7 @@ import { spotSchema } from "./spots";
 
 export const ZONE_RADIUS_M = { min: 500, max: 5000 };
 export const MAX_ZONE_NAME_LENGTH = 40;
-export const UNNAMED_ZONE = "Watch zone";
+export const unnamedZone = (): string => t("Watch zone");
 
 const zoneSchema = z
   .object({
@@ -32,18 +33,16 @@ const zoneSchema = z
 
 export type Zone = z.output<typeof zoneSchema>;
 
-const zoneNameField = userText("The name", 0, MAX_ZONE_NAME_LENGTH)
+const zoneNameField = userText(() => t("The name"), 0, MAX_ZONE_NAME_LENGTH)
   .nullable()
-  .transform((name) => name || UNNAMED_ZONE);
+  .transform((name) => name || unnamedZone());
 
-const radiusField = wholeNumberWithin(
-  ZONE_RADIUS_M.min,
-  ZONE_RADIUS_M.max,
-  "The radius must be from 0.5 to 5 km, in whole metres.",
+const radiusField = wholeNumberWithin(ZONE_RADIUS_M.min, ZONE_RADIUS_M.max, () =>
+  t("The radius must be from 0.5 to 5 km, in whole metres."),
 );
 
 const newZoneSchema = z.object({
-  name: zoneNameField.default(UNNAMED_ZONE),
+  name: zoneNameField.default(unnamedZone),
   lat: latField,
   lng: lngField,
   radiusM: radiusField,

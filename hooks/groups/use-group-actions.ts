@@ -1,11 +1,12 @@
 import { groupsApi, type Group, type Member } from "@/core/api/groups";
+import { t } from "@/core/i18n";
 import { askToConfirm } from "@/lib/feedback/confirmation";
 import { showToast } from "@/lib/feedback/toast";
 import {
   deleteQuestion,
   handOverQuestion,
   leaveQuestion,
-  NEW_CODE_QUESTION,
+  newCodeQuestion,
   removeQuestion,
 } from "@/lib/groups/groupQuestions";
 import { goBack } from "@/lib/navigation";
@@ -33,11 +34,17 @@ export function useGroupActions(group: Group): GroupActions {
       showToast(message);
     },
   });
-  const leave = useApiWrite(groupsApi.removeMember, departing(`You have left ${name}.`));
-  const deletion = useApiWrite(groupsApi.deleteGroup, departing("Group deleted."));
-  const newCode = useApiWrite(groupsApi.regenerateCode, announcing("The group has a new code."));
-  const removal = useApiWrite(groupsApi.removeMember, announcing("Member removed."));
-  const handOver = useApiWrite(groupsApi.handOverGroup, announcing("The group has a new owner."));
+  const leave = useApiWrite(
+    groupsApi.removeMember,
+    departing(t("You have left {name}.", { name })),
+  );
+  const deletion = useApiWrite(groupsApi.deleteGroup, departing(t("Group deleted.")));
+  const newCode = useApiWrite(groupsApi.regenerateCode, announcing(t("The group has a new code.")));
+  const removal = useApiWrite(groupsApi.removeMember, announcing(t("Member removed.")));
+  const handOver = useApiWrite(
+    groupsApi.handOverGroup,
+    announcing(t("The group has a new owner.")),
+  );
 
   return {
     async leave() {
@@ -47,7 +54,7 @@ export function useGroupActions(group: Group): GroupActions {
       if (await askToConfirm(deleteQuestion(group))) deletion.send({ params: { id } });
     },
     async regenerateCode() {
-      if (await askToConfirm(NEW_CODE_QUESTION)) newCode.send({ params: { id } });
+      if (await askToConfirm(newCodeQuestion())) newCode.send({ params: { id } });
     },
     async remove(member) {
       if (await askToConfirm(removeQuestion(member)))

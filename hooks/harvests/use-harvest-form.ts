@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, useFormState, type DefaultValues, type UseFormReturn } from "react-hook-form";
 import { Keyboard } from "react-native";
 import { harvestsApi } from "@/core/api/harvests";
+import { t } from "@/core/i18n";
 import { callApi } from "@/lib/api/client";
 import { refreshAfterWrite } from "@/lib/api/queryCache";
 import { askToConfirm } from "@/lib/feedback/confirmation";
@@ -87,13 +88,16 @@ export function useHarvestForm(
     }),
     async confirmDelete() {
       const isConfirmed = await askToConfirm({
-        title: "Delete this harvest?",
-        message: "Any Snackberries that it earned are taken back.",
-        confirmLabel: "Delete",
+        title: t("Delete this harvest?"),
+        message: t("Any Snackberries that it earned are taken back."),
+        confirmLabel: t("Delete"),
         isDestructive: true,
       });
       if (isConfirmed)
-        await deleteHarvest(form.getValues("id")).then(() => leave("Harvest deleted"), showFailure);
+        await deleteHarvest(form.getValues("id")).then(
+          () => leave(t("Harvest deleted")),
+          showFailure,
+        );
     },
   };
 }

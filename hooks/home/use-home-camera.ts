@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 import { Linking, Platform } from "react-native";
 import type { LatLng } from "@/core/geo";
+import { t } from "@/core/i18n";
 import { askToConfirm } from "@/lib/feedback/confirmation";
 import { showToast } from "@/lib/feedback/toast";
 import { useWhereabouts } from "@/lib/location/locationStore";
@@ -22,14 +23,17 @@ export interface HomeCamera {
 
 async function explainMissingFix(): Promise<void> {
   if (useWhereabouts.getState().status !== "denied")
-    return showToast("Your position can't be found yet. Check that location is on.", "info");
+    return showToast(t("Your position can't be found yet. Check that location is on."), "info");
   if (Platform.OS === "web")
-    return showToast("Location is off for this site. Allow it in your browser's settings.", "info");
+    return showToast(
+      t("Location is off for this site. Allow it in your browser's settings."),
+      "info",
+    );
   const wantsSettings = await askToConfirm({
-    title: "Location is off",
-    message: "Allow Plumward to use your location to see what grows around you.",
-    confirmLabel: "Open settings",
-    cancelLabel: "Not now",
+    title: t("Location is off"),
+    message: t("Allow Plumward to use your location to see what grows around you."),
+    confirmLabel: t("Open settings"),
+    cancelLabel: t("Not now"),
   });
   if (wantsSettings) await Linking.openSettings();
 }

@@ -1,6 +1,7 @@
 import { useMutation, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { openURL } from "expo-linking";
 import { subscriptionApi, type Receipt, type Subscription } from "@/core/api/subscription";
+import { t } from "@/core/i18n";
 import { ApiError } from "@/lib/api/apiError";
 import { callApi } from "@/lib/api/client";
 import { refreshAfterWrite } from "@/lib/api/queryCache";
@@ -24,7 +25,7 @@ export function manageSubscription({ store }: Subscription): void {
 }
 
 function storeFailure(): never {
-  throw new ApiError("unavailable", "The store did not answer. Try again.");
+  throw new ApiError("unavailable", t("The store did not answer. Try again."));
 }
 
 async function receiptFrom(billing: Billing, action: StoreAction): Promise<Receipt | null> {
@@ -32,7 +33,7 @@ async function receiptFrom(billing: Billing, action: StoreAction): Promise<Recei
   if (!accountId) return null;
   const receipt = await billing[action](accountId).catch(storeFailure);
   if (!receipt && action === "restore")
-    throw new ApiError("not_found", "This store account has no subscription to restore.");
+    throw new ApiError("not_found", t("This store account has no subscription to restore."));
   return receipt;
 }
 
@@ -55,7 +56,7 @@ export function useUpgrade(billing: Billing): Upgrade {
       if (!receipt) return;
       await callApi(subscriptionApi.submitReceipt, { body: receipt });
       await refreshAfterWrite();
-      showToast("Premium is on. Happy foraging!");
+      showToast(t("Premium is on. Happy foraging!"));
     },
   });
   return {

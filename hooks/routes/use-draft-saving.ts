@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { routesApi } from "@/core/api/routes";
+import { t } from "@/core/i18n";
 import { showFailure } from "@/lib/feedback/failures";
 import { showToast } from "@/lib/feedback/toast";
 import { useDraft } from "@/lib/routes/draftStore";
@@ -27,14 +28,14 @@ export function useDraftSaving(): DraftSaving {
   const update = useApiWrite(routesApi.updateRoute, {
     onSuccess: (route) => {
       noteRouteChanged(route);
-      showToast("Route saved");
+      showToast(t("Route saved"));
     },
     // The route was deleted on another device, so it is saved anew.
     onError: (error) => (error.kind === "not_found" ? setIsNaming(true) : showFailure(error)),
   });
   return {
     canSave: !isOffline && canBeTravelled(draft) && hasUnsavedChanges(draft),
-    label: saved ? "Save changes" : "Save route",
+    label: saved ? t("Save changes") : t("Save route"),
     save: () =>
       saved
         ? update.send({ params: { id: saved.id }, body: savableFields(draft) })

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { distanceM } from "@/core/geo";
+import { t } from "@/core/i18n";
 import { showToast } from "@/lib/feedback/toast";
 import { useWhereabouts } from "@/lib/location/locationStore";
 import { editDraft, useDraft } from "@/lib/routes/draftStore";
@@ -29,8 +30,8 @@ export function useStartFromHere(): StartFromHere {
     if (here) return editDraft({ start: { lat: here.lat, lng: here.lng } });
     showToast(
       useWhereabouts.getState().status === "denied"
-        ? "Allow location in your settings to start from here."
-        : "Your position isn't known yet. Try again in a moment.",
+        ? t("Allow location in your settings to start from here.")
+        : t("Your position isn't known yet. Try again in a moment."),
       "info",
     );
   };

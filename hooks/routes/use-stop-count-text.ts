@@ -1,3 +1,4 @@
+import { t } from "@/core/i18n";
 import { tierAllowance } from "@/core/tierLimits";
 import { useDraft } from "@/lib/routes/draftStore";
 import { useUser } from "../use-user";
@@ -6,5 +7,7 @@ import { useUser } from "../use-user";
 export function useStopCountText(): string {
   const count = useDraft(({ stops }) => stops.length);
   const allowance = tierAllowance("routeStops", useUser()?.isPremium ?? false);
-  return count > allowance ? `${count} stops` : `${count} of ${allowance} stops`;
+  return count > allowance
+    ? t("{count} stops", { count })
+    : t("{count} of {allowance} stops", { count, allowance });
 }

@@ -2,6 +2,7 @@ import { useRef, useState } from "react";
 import { AccessibilityInfo } from "react-native";
 import type { SortableGridDragEndParams } from "react-native-sortables";
 import type { Stop } from "@/core/api/routes";
+import { t } from "@/core/i18n";
 import { withMove } from "@/core/lists";
 import { tick } from "@/lib/feedback/haptics";
 import { editDraft, useDraft } from "@/lib/routes/draftStore";
@@ -22,7 +23,9 @@ function move(from: number, to: number): void {
   const { stops } = useDraft.getState();
   editDraft({ stops: withMove(stops, from, to) });
   tick();
-  AccessibilityInfo.announceForAccessibility(`Moved to place ${to + 1} of ${stops.length}`);
+  AccessibilityInfo.announceForAccessibility(
+    t("Moved to place {number} of {count}", { number: to + 1, count: stops.length }),
+  );
 }
 
 export function useStopMoves(): StopMoves {

@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { t } from "@/core/i18n";
 import { refreshUser } from "@/lib/api/queryCache";
 import { onForeground } from "@/lib/appForeground";
 import { showToast } from "@/lib/feedback/toast";
@@ -22,7 +23,7 @@ export function useSessionUpkeep(): void {
     () =>
       onAccountChange((_accountId, { end }) => {
         if (end !== "expired") return;
-        showToast("Your sign-in has ended. Sign in again.", "info");
+        showToast(t("Your sign-in has ended. Sign in again."), "info");
         void requireForager();
       }),
     [],

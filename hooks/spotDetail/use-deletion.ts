@@ -1,6 +1,7 @@
 import { commentsApi } from "@/core/api/comments";
 import { reviewApi } from "@/core/api/review";
 import { PIN_REVERSAL_MS, spotsApi } from "@/core/api/spots";
+import { t } from "@/core/i18n";
 import { askToConfirm } from "@/lib/feedback/confirmation";
 import { showToast } from "@/lib/feedback/toast";
 import type { ShownSpot } from "@/lib/offline/shownSpots";
@@ -11,18 +12,20 @@ import { useAccountId } from "../use-user";
 
 function confirmDeletion(thing: string, message: string): Promise<boolean> {
   return askToConfirm({
-    title: `Delete this ${thing}?`,
+    title: thing === "spot" ? t("Delete this spot?") : t("Delete this comment?"),
     message,
-    confirmLabel: "Delete",
+    confirmLabel: t("Delete"),
     isDestructive: true,
   });
 }
 
 function whatIsLost(spot: ShownSpot): string {
-  if (spot.isWaiting) return "It has not synced yet, and will be removed from this device.";
+  if (spot.isWaiting) return t("It has not synced yet, and will be removed from this device.");
   const isRecent = !spot.credit && Date.now() - Date.parse(spot.createdAt) < PIN_REVERSAL_MS;
-  const earnings = isRecent ? ", as do the Snackberries it earned" : "";
-  return `Its photos, ratings and comments go with it${earnings}. This can't be undone.`;
+  const earnings = isRecent ? t(", as do the Snackberries it earned") : "";
+  return t("Its photos, ratings and comments go with it{earnings}. This can't be undone.", {
+    earnings,
+  });
 }
 
 /** Asks, then deletes a spot: as its author, or else as an admin. */
@@ -31,7 +34,7 @@ export function useDeleteSpot(spot: ShownSpot, onDeleted?: () => void): () => Pr
   const finish = (): void => {
     onDeleted?.();
     forgetSpot(spot.id);
-    showToast("Spot deleted.");
+    showToast(t("Spot deleted."));
   };
   const write = useApiWrite(isAuthor ? spotsApi.deleteSpot : reviewApi.removeSpot, {
     onSuccess: finish,
@@ -49,9 +52,10 @@ export function useDeleteComment(
   { asAdmin }: { asAdmin: boolean },
 ): () => Promise<void> {
   const write = useApiWrite(asAdmin ? reviewApi.removeComment : commentsApi.deleteComment, {
-    onSuccess: () => showToast("Comment deleted."),
+    onSuccess: () => showToast(t("Comment deleted.")),
   });
   return async () => {
-    if (await confirmDeletion("comment", "This can't be undone.")) write.send({ params: { id } });
+    if (await confirmDeletion("comment", t("This can't be undone.")))
+      write.send({ params: { id } });
   };
 }

@@ -1,12 +1,13 @@
 import { useState } from "react";
 import type { UseFormReturn } from "react-hook-form";
 import { MAX_PHOTOS } from "@/core/api/photos";
+import { t } from "@/core/i18n";
 import { newClientId } from "@/lib/clientId";
 import { showToast } from "@/lib/feedback/toast";
 import { pickPhotos, shrinkPhoto, type PhotoSource } from "@/lib/spotForm/photoPicking";
 import type { DraftPhoto, SpotDraft } from "@/lib/spotForm/spotDraft";
 
-const UNREADABLE = "That file could not be opened as a picture.";
+const unreadable = (): string => t("That file could not be opened as a picture.");
 
 export interface PhotoPicking {
   isShrinking: boolean;
@@ -24,14 +25,15 @@ export function usePhotoPicking(form: UseFormReturn<SpotDraft>): PhotoPicking {
     const room = MAX_PHOTOS - photos().length;
     const picked = await pickPhotos(source, room);
     if (!picked)
-      return showToast("Allow the camera in the phone's settings to take a photo.", "info");
-    if (picked.length > room) showToast(`A spot has room for ${MAX_PHOTOS} photos.`, "info");
+      return showToast(t("Allow the camera in the phone's settings to take a photo."), "info");
+    if (picked.length > room)
+      showToast(t("A spot has room for {max} photos.", { max: MAX_PHOTOS }), "info");
     setIsShrinking(true);
     // One at a time: a full-size picture takes tens of megabytes once decoded.
     for (const asset of picked.slice(0, room)) {
       await shrinkPhoto(asset).then(
         (uri) => setPhotos([...photos(), { id: newClientId(), uri }]),
-        () => showToast(UNREADABLE, "danger"),
+        () => showToast(unreadable(), "danger"),
       );
     }
     setIsShrinking(false);
@@ -41,7 +43,7 @@ export function usePhotoPicking(form: UseFormReturn<SpotDraft>): PhotoPicking {
     isShrinking,
     add: (source) =>
       void add(source).catch(() =>
-        showToast(source === "camera" ? "The camera isn't available." : UNREADABLE, "danger"),
+        showToast(source === "camera" ? t("The camera isn't available.") : unreadable(), "danger"),
       ),
     remove: (id) => setPhotos(photos().filter((photo) => photo.id !== id)),
   };

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useForm, type Control } from "react-hook-form";
 import { zonesApi } from "@/core/api/zones";
 import type { LatLng } from "@/core/geo";
+import { t } from "@/core/i18n";
 import { showFormFailure } from "@/lib/feedback/failures";
 import { showToast } from "@/lib/feedback/toast";
 import { goBack } from "@/lib/navigation";
@@ -38,7 +39,7 @@ export function useZoneForm(): ZoneForm {
     onSuccess: () => {
       allowLeaving();
       goBack();
-      showToast("Zone saved");
+      showToast(t("Zone saved"));
       void requestNotificationPermission();
     },
     onError: (error) => showFormFailure(form, error),
@@ -46,7 +47,7 @@ export function useZoneForm(): ZoneForm {
   const centreOnUser = async (): Promise<void> => {
     const here = await freshFix();
     if (here) setCentre(here);
-    else showToast("Your location isn't available. Search for a place instead.", "info");
+    else showToast(t("Your location isn't available. Search for a place instead."), "info");
   };
   const save = form.handleSubmit(({ name }) => {
     if (centre) creation.send({ body: { name, lat: centre.lat, lng: centre.lng, radiusM } });

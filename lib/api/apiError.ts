@@ -1,4 +1,5 @@
 import { errorBodySchema, type ErrorCode, type ErrorDetails } from "@/core/api/errors";
+import { t } from "@/core/i18n";
 
 /** The server's own codes, and two for a call that it never answered. */
 export type FailureKind = ErrorCode | "unreachable" | "slow";
@@ -22,13 +23,13 @@ export class ApiError extends Error {
 }
 
 export function unreachableError(): ApiError {
-  return new ApiError("unreachable", "You're offline. That needs a connection.");
+  return new ApiError("unreachable", t("You're offline. That needs a connection."));
 }
 
 export function toApiError(error: unknown): ApiError {
   return error instanceof ApiError
     ? error
-    : new ApiError("internal", "Something went wrong. Try again.");
+    : new ApiError("internal", t("Something went wrong. Try again."));
 }
 
 export function errorFromBody(body: unknown): ApiError {

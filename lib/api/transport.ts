@@ -7,6 +7,7 @@ import {
   type InputOf,
   type ResponseOf,
 } from "@/core/api/endpoint";
+import { t } from "@/core/i18n";
 import { ApiError, errorFromBody, unreachableError } from "./apiError";
 
 const SLOW_CALL_MS = 15_000;
@@ -53,7 +54,7 @@ export async function sendCall<E extends Endpoint>(
   } catch (error) {
     if (signal?.aborted) throw error;
     if (!canceller.signal.aborted) throw unreachableError();
-    throw new ApiError("slow", "Plumward is taking too long to answer. Try again.");
+    throw new ApiError("slow", t("Plumward is taking too long to answer. Try again."));
   } finally {
     clearTimeout(timer);
   }
@@ -61,7 +62,7 @@ export async function sendCall<E extends Endpoint>(
   if (!response.headers[API_MARK_HEADER]) {
     // A proxy refuses a large photo by itself, and sending it again would never help.
     if (response.status === 413)
-      throw new ApiError("too_large", "That is too large for the server to take.");
+      throw new ApiError("too_large", t("That is too large for the server to take."));
     throw unreachableError();
   }
   const file = endpoint.download && new Uint8Array(response.data as ArrayBuffer);

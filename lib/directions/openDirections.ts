@@ -1,5 +1,6 @@
 import { Platform } from "react-native";
 import type { LatLng } from "@/core/geo";
+import { t } from "@/core/i18n";
 import type { TravelMode } from "@/core/travelModes";
 import { showToast } from "../feedback/toast";
 import { navigationLinks, type Device } from "./navigationLinks";
@@ -22,6 +23,6 @@ export async function openDirections(
     );
     if (isOpen) return true;
   }
-  showToast("No maps app could be opened. Install one and try again.", "danger");
+  showToast(t("No maps app could be opened. Install one and try again."), "danger");
   return false;
 }

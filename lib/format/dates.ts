@@ -1,4 +1,6 @@
 import dayjs from "dayjs";
+import { formatDate } from "@/core/dates";
+import { t } from "@/core/i18n";
 
 /** From 1 to 12, in the device's time zone. */
 export function currentMonth(): number {
@@ -8,8 +10,8 @@ export function currentMonth(): number {
 /** "just now", "5 min ago", "2 h ago", "3 d ago", and then the date. */
 export function formatAge(time: string | number): string {
   const age = (unit: "minute" | "hour" | "day"): number => dayjs().diff(time, unit);
-  if (age("minute") < 1) return "just now";
-  if (age("hour") < 1) return `${age("minute")} min ago`;
-  if (age("day") < 1) return `${age("hour")} h ago`;
-  return age("day") < 7 ? `${age("day")} d ago` : dayjs(time).format("D MMM YYYY");
+  if (age("minute") < 1) return t("just now");
+  if (age("hour") < 1) return t("{minutes} min ago", { minutes: age("minute") });
+  if (age("day") < 1) return t("{hours} h ago", { hours: age("hour") });
+  return age("day") < 7 ? t("{days} d ago", { days: age("day") }) : formatDate(new Date(time));
 }

@@ -1,3 +1,4 @@
+import { formatNumber } from "@/core/i18n";
 import type { Units } from "../preferences/preferencesStore";
 
 const SCALES = {
@@ -12,5 +13,6 @@ export function formatDistance(distanceM: number, units: Units): string {
   const roundedShort = short < 100 ? Math.round(short) : Math.round(short / 10) * 10;
   if (roundedShort < 1000) return `${roundedShort} ${scale.short}`;
   const long = distanceM / scale.longM;
-  return `${long < 100 ? Math.round(long * 10) / 10 : Math.round(long)} ${scale.long}`;
+  const rounded = long < 100 ? Math.round(long * 10) / 10 : Math.round(long);
+  return `${formatNumber(rounded, { useGrouping: false })} ${scale.long}`;
 }

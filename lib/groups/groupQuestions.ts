@@ -1,49 +1,55 @@
 import type { Group, Member } from "@/core/api/groups";
-import { countOf } from "@/core/text";
+import { t } from "@/core/i18n";
 import type { Question } from "../feedback/confirmation";
-
-function spotsTurnPrivate(whose: string, count: number, toWhom: string): string {
-  return count > 0 ? ` ${whose} ${countOf(count, "spot")} will become private to ${toWhom}.` : "";
-}
 
 export function leaveQuestion({ name, mySpotCount }: Group): Question {
   return {
-    title: `Leave ${name}?`,
-    message: `You will no longer see the group's spots.${spotsTurnPrivate("Your", mySpotCount, "you")}`,
-    confirmLabel: "Leave",
+    title: t("Leave {name}?", { name }),
+    message: t(
+      "You will no longer see the group's spots.{count, plural, =0 {} one { Your # spot will become private to you.} other { Your # spots will become private to you.}}",
+      { count: mySpotCount },
+    ),
+    confirmLabel: t("Leave"),
     isDestructive: true,
   };
 }
 
 export function removeQuestion({ handle, spotCount }: Member): Question {
   return {
-    title: `Remove @${handle}?`,
-    message: `They can't rejoin until you make a new invite code.${spotsTurnPrivate("Their", spotCount, "them")}`,
-    confirmLabel: "Remove",
+    title: t("Remove @{handle}?", { handle }),
+    message: t(
+      "They can't rejoin until you make a new invite code.{count, plural, =0 {} one { Their # spot will become private to them.} other { Their # spots will become private to them.}}",
+      { count: spotCount },
+    ),
+    confirmLabel: t("Remove"),
     isDestructive: true,
   };
 }
 
 export function deleteQuestion({ name, spotCount }: Group): Question {
   return {
-    title: `Delete ${name}?`,
-    message: `The group ends for everyone, and this can't be undone.${spotsTurnPrivate("Its", spotCount, spotCount === 1 ? "whoever added it" : "whoever added them")}`,
-    confirmLabel: "Delete",
+    title: t("Delete {name}?", { name }),
+    message: t(
+      "The group ends for everyone, and this can't be undone.{count, plural, =0 {} one { Its # spot will become private to whoever added it.} other { Its # spots will become private to whoever added them.}}",
+      { count: spotCount },
+    ),
+    confirmLabel: t("Delete"),
     isDestructive: true,
   };
 }
 
 export function handOverQuestion({ handle }: Member): Question {
   return {
-    title: `Hand the group to @${handle}?`,
-    message:
+    title: t("Hand the group to @{handle}?", { handle }),
+    message: t(
       "You stay a member and are free to leave. Only they will be able to invite and remove members, or delete the group.",
-    confirmLabel: "Hand over",
+    ),
+    confirmLabel: t("Hand over"),
   };
 }
 
-export const NEW_CODE_QUESTION: Question = {
-  title: "Make a new invite code?",
-  message: "The present code and link stop working at once. Everyone who has joined stays.",
-  confirmLabel: "Make a new code",
-};
+export const newCodeQuestion = (): Question => ({
+  title: t("Make a new invite code?"),
+  message: t("The present code and link stop working at once. Everyone who has joined stays."),
+  confirmLabel: t("Make a new code"),
+});

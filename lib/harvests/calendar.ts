@@ -1,4 +1,5 @@
 import dayjs, { type Dayjs } from "dayjs";
+import { formatDate, type DateStyle } from "@/core/dates";
 
 // A date is "2027-05-31" and a month "2027-05". Neither goes through UTC, which would shift them.
 
@@ -27,12 +28,16 @@ export function shiftMonth(month: string, count: number): string {
   return firstOf(month).add(count, "month").format("YYYY-MM");
 }
 
-export function formatMonth(month: string, pattern: string = "MMMM YYYY"): string {
-  return firstOf(month).format(pattern);
+export function formatMonth(month: string): string {
+  return formatDay(`${month}-01`, "monthAndYear");
 }
 
-export function formatDay(date: string, pattern: string = "D MMM YYYY"): string {
-  return dayjs(localNoon(date)).format(pattern);
+export function monthNameOf(month: string): string {
+  return formatDay(`${month}-01`, "month");
+}
+
+export function formatDay(date: string, style?: DateStyle): string {
+  return formatDate(dayjs(localNoon(date)).toDate(), style);
 }
 
 /** The whole weeks that cover a month. `firstWeekday` is 0 for Sunday. */

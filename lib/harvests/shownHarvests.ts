@@ -1,4 +1,5 @@
 import type { Harvest } from "@/core/api/harvests";
+import { t } from "@/core/i18n";
 import type { ItemOfKind } from "../outbox/outboxItem";
 
 /** A harvest from the server, or one that is still in the outbox. */
@@ -34,5 +35,5 @@ export function harvestPlace({
   spotTitle: string | null;
 }): string | null {
   if (!spotId) return null;
-  return spotTitle ? `${spotTitle} spot` : "Spot unavailable";
+  return spotTitle ? t("{spotTitle} spot", { spotTitle }) : t("Spot unavailable");
 }

@@ -1,5 +1,6 @@
 import type { Visibility } from "@/core/api/spots";
 import type { LatLng } from "@/core/geo";
+import { t } from "@/core/i18n";
 import { snackLabel, type SnackType } from "@/core/snacks";
 
 export interface MarkedSpot extends LatLng {
@@ -32,13 +33,14 @@ export const PIN_SHAPE = {
   outline: "M24 60.5C17 50 1.5 39 1.5 24a22.5 22.5 0 0 1 45 0C46.5 39 31 50 24 60.5Z",
 };
 
-export const BADGES = {
-  private: { icon: "lock-closed", label: "private" },
-  group: { icon: "people", label: "group" },
-  waiting: { icon: "time", label: "waiting to sync" },
-} as const;
+export const badges = () =>
+  ({
+    private: { icon: "lock-closed", label: "private" },
+    group: { icon: "people", label: "group" },
+    waiting: { icon: "time", label: t("waiting to sync") },
+  }) as const;
 
-export type Badge = keyof typeof BADGES;
+export type Badge = keyof ReturnType<typeof badges>;
 
 type SpotLook = Omit<MarkedSpot, "id" | "lat" | "lng">;
 
@@ -50,14 +52,18 @@ export function badgeOf({ visibility, isWaiting }: SpotLook): Badge | undefined 
 /** "Plum spot", "Fig spot, private", "Apple spot, stop 2". */
 export function spotMarkerName(spot: SpotLook): string {
   const badge = badgeOf(spot);
-  const stop = spot.stopNumber && `stop ${spot.stopNumber}`;
-  return [`${snackLabel(spot.snackType)} spot`, badge && BADGES[badge].label, stop]
+  const stop = spot.stopNumber && t("stop {stopNumber}", { stopNumber: spot.stopNumber });
+  return [
+    t("{snack} spot", { snack: snackLabel(spot.snackType) }),
+    badge && badges()[badge].label,
+    stop,
+  ]
     .filter(Boolean)
     .join(", ");
 }
 
 export function clusterName(count: number): string {
-  return `Cluster of ${count} ${count === 1 ? "spot" : "spots"}`;
+  return t("Cluster of {count, plural, one {{count} spot} other {{count} spots}}", { count });
 }
 
 export function clusterText(count: number): string {

@@ -1,8 +1,9 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
+import { t } from "@/core/i18n";
 import type { Alert, NotificationPermission, Notifier } from "./notifierTypes";
 
-const ANDROID_CHANNELS = { zones: "Watch zone alerts", reminders: "Season reminders" };
+const androidChannels = () => ({ zones: t("Watch zone alerts"), reminders: t("Season reminders") });
 
 // Without a handler, nothing shows while the app is open.
 Notifications.setNotificationHandler({
@@ -17,7 +18,7 @@ Notifications.setNotificationHandler({
 /** Android shows no permission prompt until a channel exists. */
 async function createChannels(): Promise<void> {
   if (Platform.OS !== "android") return;
-  for (const [id, name] of Object.entries(ANDROID_CHANNELS)) {
+  for (const [id, name] of Object.entries(androidChannels())) {
     await Notifications.setNotificationChannelAsync(id, {
       name,
       importance: Notifications.AndroidImportance.DEFAULT,

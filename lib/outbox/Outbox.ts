@@ -1,3 +1,4 @@
+import { t } from "@/core/i18n";
 import { ApiError, toApiError } from "../api/apiError";
 import { deliver, isWorthWaiting, type Receipt } from "./delivery";
 import type { OutboxItem, OutboxWrite } from "./outboxItem";
@@ -43,7 +44,7 @@ const WAITING: Outcome = { state: "waiting" };
 function deviceFailure(): never {
   throw new ApiError(
     "internal",
-    "This device could not store that. Free some space and try again.",
+    t("This device could not store that. Free some space and try again."),
   );
 }
 

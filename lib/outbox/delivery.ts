@@ -2,6 +2,7 @@ import { harvestsApi } from "@/core/api/harvests";
 import { photosApi } from "@/core/api/photos";
 import { ratingsApi } from "@/core/api/ratings";
 import { spotsApi, type Spot } from "@/core/api/spots";
+import { t } from "@/core/i18n";
 import { ApiError, toApiError } from "../api/apiError";
 import type { OutboxItem } from "./outboxItem";
 import type { PhotoFiles, Transport } from "./outboxParts";
@@ -60,7 +61,7 @@ export async function deliver(
     }
     case "photo": {
       const bytes = await photoFiles.read(body.id);
-      if (!bytes) throw new ApiError("not_found", "The photo is no longer on this device.");
+      if (!bytes) throw new ApiError("not_found", t("The photo is no longer on this device."));
       const photo = { params: { id: body.spotId, photoId: body.id }, body: bytes };
       return { earned: 0, spot: await send(photosApi.uploadPhoto, photo) };
     }

@@ -1,5 +1,5 @@
+import { t } from "@/core/i18n";
 import { snackLabel, spotTitle } from "@/core/snacks";
-import { countOf } from "@/core/text";
 import { formatQuantity } from "../format/quantity";
 import { formatDay } from "../harvests/calendar";
 import type { OutboxItem } from "./outboxItem";
@@ -7,18 +7,29 @@ import type { OutboxItem } from "./outboxItem";
 export function describeItem(item: OutboxItem): { title: string; detail: string } {
   switch (item.kind) {
     case "spot":
-      return { title: `${spotTitle(item.body)} spot`, detail: item.body.description };
+      return {
+        title: t("{spot} spot", { spot: spotTitle(item.body) }),
+        detail: item.body.description,
+      };
     case "photo":
-      return { title: "Photo", detail: `For the ${item.spotTitle} spot` };
+      return {
+        title: t("Photo"),
+        detail: t("For the {spotTitle} spot", { spotTitle: item.spotTitle }),
+      };
     case "rating":
       return {
-        title: `Rating of ${countOf(item.body.stars, "star")}`,
-        detail: `For the ${item.spotTitle} spot`,
+        title: t("Rating of {count, plural, one {# star} other {# stars}}", {
+          count: item.body.stars,
+        }),
+        detail: t("For the {spotTitle} spot", { spotTitle: item.spotTitle }),
       };
     case "harvest":
       return {
-        title: `${snackLabel(item.body.snackType)} harvest`,
-        detail: `${formatQuantity(item.body)} on ${formatDay(item.body.date)}`,
+        title: t("{snack} harvest", { snack: snackLabel(item.body.snackType) }),
+        detail: t("{quantity} on {date}", {
+          quantity: formatQuantity(item.body),
+          date: formatDay(item.body.date),
+        }),
       };
   }
 }

@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { AppState } from "react-native";
+import { t } from "@/core/i18n";
 import { ApiError } from "../api/apiError";
 import { callApiUntil } from "../api/client";
 import { showFailure } from "../feedback/failures";
@@ -58,7 +59,7 @@ export function runOutbox(): () => void {
 }
 
 function opened(): NonNullable<typeof current> {
-  if (!current) throw new ApiError("not_signed_in", "Sign in to save that.");
+  if (!current) throw new ApiError("not_signed_in", t("Sign in to save that."));
   return current;
 }
 

@@ -1,4 +1,5 @@
 import type { ReminderMonth } from "@/core/api/reminders";
+import { t } from "@/core/i18n";
 import { monthName } from "@/core/seasons";
 import { snackLabel } from "@/core/snacks";
 import { notifier } from "../notifications/notifier";
@@ -10,8 +11,8 @@ export function scheduleReminders(months: ReminderMonth[]): void {
   const alerts = months.map(({ month, snackTypes }) => ({
     id: `season-${month}`,
     month,
-    title: `Ripe in ${monthName(month)}`,
-    body: `Time to look for: ${snackTypes.map(snackLabel).join(", ")}.`,
+    title: t("Ripe in {month}", { month: monthName(month) }),
+    body: t("Time to look for: {snacks}.", { snacks: snackTypes.map(snackLabel).join(", ") }),
     path: "/reminders",
   }));
   const apply = (): Promise<void> | undefined => notifier.scheduleYearly?.(alerts);

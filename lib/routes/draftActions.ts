@@ -1,4 +1,5 @@
-import { TOO_MANY_STOPS, type StopSpot } from "@/core/api/routes";
+import { tooManyStops, type StopSpot } from "@/core/api/routes";
+import { t } from "@/core/i18n";
 import { tierAllowance } from "@/core/tierLimits";
 import { tick } from "../feedback/haptics";
 import { showToast } from "../feedback/toast";
@@ -21,13 +22,13 @@ export function stopAllowance(): number {
 }
 
 export function showStopLimit(): void {
-  if (isPremium()) showToast(TOO_MANY_STOPS, "info");
+  if (isPremium()) showToast(tooManyStops(), "info");
   else showUpgradePrompt("routeStops");
 }
 
 function requireConnection(): boolean {
   const { isOffline } = useConnection.getState();
-  if (isOffline) showToast("You're offline. Planning a route needs a connection.", "info");
+  if (isOffline) showToast(t("You're offline. Planning a route needs a connection."), "info");
   return !isOffline;
 }
 
@@ -37,7 +38,7 @@ export async function addToRoute(given: AddableSpot): Promise<boolean> {
   const { stops } = useDraft.getState();
   if (stops.some(({ spotId }) => spotId === given.id)) return true;
   if (given.isWaiting) {
-    showToast("This spot can join a route once it has synced.", "info");
+    showToast(t("This spot can join a route once it has synced."), "info");
     return false;
   }
   if (stops.length >= stopAllowance()) {

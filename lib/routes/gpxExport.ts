@@ -1,4 +1,5 @@
 import { GPX_MEDIA_TYPE, routesApi, type SavedRoute } from "@/core/api/routes";
+import { t } from "@/core/i18n";
 import { callApi } from "../api/client";
 import { showFailure } from "../feedback/failures";
 import { shareFile } from "../files/shareFile";
@@ -11,7 +12,7 @@ function shareGpx(name: string, download: Promise<string | Uint8Array>): Promise
 }
 
 export function exportDraft(draft: RouteDraft): Promise<void> {
-  const name = draft.saved?.name ?? "Plumward route";
+  const name = draft.saved?.name ?? t("Plumward route");
   const body = { ...itineraryRequestOf(draft), name };
   return shareGpx(name, callApi(routesApi.exportItinerary, { body }));
 }

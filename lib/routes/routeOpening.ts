@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import type { SavedRoute, StopSpot } from "@/core/api/routes";
+import { t } from "@/core/i18n";
 import { askToConfirm } from "../feedback/confirmation";
 import { requireForager } from "../session/signInGate";
 import { showStopLimit, stopAllowance } from "./draftActions";
@@ -12,10 +13,13 @@ async function mayDropDraft(verb: "Replace" | "Clear"): Promise<boolean> {
   const isUnsaved = hasUnsavedChanges(draft);
   if (!isUnsaved && draft.handedOver.length === 0) return true;
   return askToConfirm({
-    title: `${verb} the route in the planner?`,
-    message: isUnsaved ? "It has changes that are not saved." : "You are partway through it.",
-    confirmLabel: verb,
-    cancelLabel: "Keep it",
+    title:
+      verb === "Clear"
+        ? t("Clear the route in the planner?")
+        : t("Replace the route in the planner?"),
+    message: isUnsaved ? t("It has changes that are not saved.") : t("You are partway through it."),
+    confirmLabel: verb === "Clear" ? t("Clear") : t("Replace"),
+    cancelLabel: t("Keep it"),
     isDestructive: true,
   });
 }

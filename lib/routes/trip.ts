@@ -1,3 +1,4 @@
+import { t } from "@/core/i18n";
 import { placesPerLink } from "../directions/navigationLinks";
 import { openDirections, thisDevice } from "../directions/openDirections";
 import { askToConfirm } from "../feedback/confirmation";
@@ -25,10 +26,10 @@ export async function endTrip(): Promise<void> {
   const mayEnd =
     !tripProgress(useDraft.getState()).next ||
     (await askToConfirm({
-      title: "End the trip here?",
-      message: "The route stays, and Start will begin again at its first stop.",
-      confirmLabel: "End it",
-      cancelLabel: "Keep going",
+      title: t("End the trip here?"),
+      message: t("The route stays, and Start will begin again at its first stop."),
+      confirmLabel: t("End it"),
+      cancelLabel: t("Keep going"),
     }));
   if (mayEnd) useDraft.setState({ handedOver: [] });
 }

@@ -1,6 +1,7 @@
 import type { Leg } from "@/core/api/plans";
 import { availableSpots, MIN_STOPS, type StopSpot } from "@/core/api/routes";
 import type { LatLng } from "@/core/geo";
+import { t } from "@/core/i18n";
 import { spotTitle } from "@/core/snacks";
 import type { RouteDraft } from "./routeDraft";
 
@@ -35,7 +36,9 @@ export function visitsOf(draft: RouteDraft): Visit[] {
 
 /** "stop 2, Plum" or "the start". */
 export function visitName({ stop }: Visit): string {
-  return stop ? `stop ${stop.number}, ${spotTitle(stop.spot)}` : "the start";
+  return stop
+    ? t("stop {number}, {spot}", { number: stop.number, spot: spotTitle(stop.spot) })
+    : t("the start");
 }
 
 /** Progress is kept by key, so that removing or reordering stops on the way skips none. */

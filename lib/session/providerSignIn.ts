@@ -8,6 +8,7 @@ import {
   type SocialStart,
   type TicketClaim,
 } from "@/core/api/socialSignIn";
+import { t } from "@/core/i18n";
 import { ApiError } from "../api/apiError";
 import { SERVER_URL } from "../api/serverUrl";
 import { newClientId } from "../clientId";
@@ -30,6 +31,6 @@ export async function visitProvider(provider: ProviderName): Promise<TicketClaim
   if (result.type !== "success") return null;
   const ticket = new URL(result.url).searchParams.get("ticket");
   if (!ticket)
-    throw new ApiError("invalid", "That sign-in did not finish. Try again, or use your email.");
+    throw new ApiError("invalid", t("That sign-in did not finish. Try again, or use your email."));
   return { ticket, verifier };
 }

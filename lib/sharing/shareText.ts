@@ -1,10 +1,11 @@
 import { setStringAsync } from "expo-clipboard";
 import { Share } from "react-native";
+import { t } from "@/core/i18n";
 import { showToast } from "../feedback/toast";
 
 export async function copyText(text: string): Promise<void> {
-  if (await setStringAsync(text)) showToast("Copied. Paste it wherever you like.");
-  else showToast("That could not be copied.", "danger");
+  if (await setStringAsync(text)) showToast(t("Copied. Paste it wherever you like."));
+  else showToast(t("That could not be copied."), "danger");
 }
 
 /** Opens the share sheet, or copies where a browser has none. Android drops a link given apart. */

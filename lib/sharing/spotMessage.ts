@@ -1,4 +1,5 @@
 import { formatCoordinates } from "@/core/geo";
+import { t } from "@/core/i18n";
 import { snackLabel } from "@/core/snacks";
 import { SERVER_URL } from "../api/serverUrl";
 import type { ShownSpot } from "../offline/shownSpots";
@@ -11,5 +12,5 @@ export function spotMessage(spot: ShownSpot): string | null {
   if (spot.visibility === "group") return link;
   const type = snackLabel(spot.snackType);
   const name = spot.plantName ? `${spot.plantName} (${type})` : type;
-  return `${name} at ${formatCoordinates(spot)}\n${link}`;
+  return t("{name} at {coordinates}\n{link}", { name, coordinates: formatCoordinates(spot), link });
 }

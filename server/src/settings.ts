@@ -8,9 +8,9 @@ export type Environment = Record<string, string | undefined>;
 const settingsSchema = z
   .object({
     HOST: z.string().default("127.0.0.1"),
-    PORT: urlNumber(wholeNumberWithin(0, 65535, "Use a port number from 0 to 65535.")).default(
-      4000,
-    ),
+    PORT: urlNumber(
+      wholeNumberWithin(0, 65535, () => "Use a port number from 0 to 65535."),
+    ).default(4000),
     PUBLIC_URL: z
       .url({
         protocol: /^https?$/,
@@ -33,9 +33,9 @@ const settingsSchema = z
       .optional(),
     MAIL_FROM: z.string().includes("@", "Use the address that mail is sent from.").optional(),
     ADMIN_EMAILS: urlList(z.array(emailField)).default([]),
-    TRUST_PROXY: urlNumber(wholeNumberWithin(0, 10, "Use the number of proxies in front.")).default(
-      0,
-    ),
+    TRUST_PROXY: urlNumber(
+      wholeNumberWithin(0, 10, () => "Use the number of proxies in front."),
+    ).default(0),
     RATE_LIMIT_FACTOR: urlNumber(
       z.number("Use a number above 0.").positive("Use a number above 0."),
     ).default(1),

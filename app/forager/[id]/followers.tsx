@@ -4,5 +4,5 @@ import { FollowsScreen } from "@/components/foragers/FollowsScreen";
 
 export default function FollowersScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <FollowsScreen foragerId={id} list="Followers" />;
+  return <FollowsScreen foragerId={id} list="followers" />;
 }

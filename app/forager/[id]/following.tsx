@@ -4,5 +4,5 @@ import { FollowsScreen } from "@/components/foragers/FollowsScreen";
 
 export default function FollowingScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <FollowsScreen foragerId={id} list="Following" />;
+  return <FollowsScreen foragerId={id} list="following" />;
 }

@@ -1,9 +1,10 @@
 import { memo, type ReactNode } from "react";
 import type { LatLng } from "@/core/geo";
+import { t } from "@/core/i18n";
 import { fromCoordinate } from "@/lib/map/mapRegion";
 import {
   badgeOf,
-  BADGES,
+  badges,
   clusterName,
   clusterText,
   PIN_SHAPE,
@@ -37,7 +38,7 @@ export const SpotMarker = memo(function SpotMarker({
         <PictureMarker
           {...shared}
           picture={`badge_${badge}`}
-          name={BADGES[badge].label}
+          name={badges()[badge].label}
           zIndex={level + 1}
         />
       )}
@@ -45,7 +46,7 @@ export const SpotMarker = memo(function SpotMarker({
         <PictureMarker
           {...shared}
           picture={`stop_${stopNumber}`}
-          name={`stop ${stopNumber}`}
+          name={t("stop {stopNumber}", { stopNumber })}
           zIndex={level + 1}
         />
       )}
@@ -71,7 +72,12 @@ export const ClusterMarker = memo(function ClusterMarker({
 
 export function UserMarker(position: LatLng): ReactNode {
   return (
-    <PictureMarker {...position} picture="user" name="Your position" zIndex={MARKER_LEVELS.user} />
+    <PictureMarker
+      {...position}
+      picture="user"
+      name={t("Your position")}
+      zIndex={MARKER_LEVELS.user}
+    />
   );
 }
 
@@ -88,7 +94,7 @@ export function PinMarker({
       lat={pin.lat}
       lng={pin.lng}
       picture={`pin_${pin.snackType ?? "plain"}`}
-      name="Pin"
+      name={t("Pin")}
       zIndex={MARKER_LEVELS.pin}
       draggable={Boolean(onMove)}
       onDragEnd={({ nativeEvent }) => onMove?.(fromCoordinate(nativeEvent.coordinate))}

@@ -1,8 +1,9 @@
 import { memo, type ReactNode } from "react";
+import { t } from "@/core/i18n";
 import { SNACK_TYPES } from "@/core/snacks";
 import {
   badgeOf,
-  BADGES,
+  badges,
   clusterName,
   clusterSize,
   clusterText,
@@ -54,7 +55,7 @@ const SpotMarker = memo(function SpotMarker({ onPress, ...spot }: SpotMarkerProp
         </svg>
         {badge && (
           <span className="marker-badge">
-            <Icon name={BADGES[badge].icon} size={11} color="surface" />
+            <Icon name={badges()[badge].icon} size={11} color="surface" />
           </span>
         )}
         {stopNumber !== undefined && (
@@ -108,7 +109,7 @@ export function WebMarkers({ pin, onPinMove, userPosition, ...content }: MapCont
       {GLYPHS}
       {userPosition && (
         <WebMarker lat={userPosition.lat} lng={userPosition.lng} level={MARKER_LEVELS.user}>
-          <div className="marker-user" role="img" aria-label="Your position" />
+          <div className="marker-user" role="img" aria-label={t("Your position")} />
         </WebMarker>
       )}
       {spots.map((spot) => (

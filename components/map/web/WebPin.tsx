@@ -1,4 +1,5 @@
 import { use, type KeyboardEvent, type ReactNode } from "react";
+import { t } from "@/core/i18n";
 import { MARKER_SIZES, PIN_SHAPE } from "@/lib/map/markers";
 import { useColors } from "@/lib/theme/theme";
 import { snackColors } from "@/lib/theme/tokens";
@@ -62,14 +63,14 @@ export function WebPin({ pin: { lat, lng, snackType }, onMove }: WebPinProps): R
       {onMove ? (
         <button
           className="marker marker-pin"
-          aria-label="Pin"
-          title="Drag it, or move it with the arrow keys"
+          aria-label={t("Pin")}
+          title={t("Drag it, or move it with the arrow keys")}
           onKeyDownCapture={nudge}
         >
           {drawing}
         </button>
       ) : (
-        <div className="marker marker-pin" role="img" aria-label="Pin">
+        <div className="marker marker-pin" role="img" aria-label={t("Pin")}>
           {drawing}
         </div>
       )}

@@ -1,6 +1,7 @@
 import { Map as MapLibre } from "maplibre-gl";
 import { useEffect, useRef, useState } from "react";
 import { MAX_ZOOM } from "@/core/api/map";
+import { t } from "@/core/i18n";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { useSteadyHandler } from "@/hooks/use-steady";
 import { MOTION_MS } from "@/lib/theme/tokens";
@@ -35,7 +36,7 @@ function createMap(container: HTMLElement, props: MapCanvasProps): MapLibre | nu
       dragRotate: false,
       touchPitch: false,
       maxPitch: 0,
-      locale: { "Map.Title": "Street map" },
+      locale: { "Map.Title": t("Street map") },
     });
     map.touchZoomRotate.disableRotation();
     map.keyboard.disableRotation();

@@ -32,7 +32,7 @@ const COLUMN_FLAGS: NamedColumns = {
   status: "words such as dead, stump or removed",
 };
 
-const creditField = userText("--credit", 1, 300);
+const creditField = userText(() => "--credit", 1, 300);
 
 async function importFile(file: string, flags: Flags): Promise<void> {
   const { data: credit, error } = creditField.safeParse(flags.credit);

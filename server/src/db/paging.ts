@@ -3,6 +3,7 @@ import { z } from "zod";
 import { fieldRefusal } from "@/core/api/errors";
 import { idField } from "@/core/api/fields";
 import type { Page } from "@/core/api/paging";
+import { t } from "@/core/i18n";
 
 const SEPARATOR = "~";
 const LAST_EPOCH_MS = Date.UTC(9999, 0);
@@ -10,7 +11,7 @@ const LAST_EPOCH_MS = Date.UTC(9999, 0);
 /** Reads a cursor that `toPage` wrote. Its parts arrive as text. */
 export function readCursor<Key>(cursor: string, key: z.ZodType<Key>): Key {
   const parsed = key.safeParse(cursor.split(SEPARATOR));
-  if (!parsed.success) throw fieldRefusal("cursor", "That cursor is not from this list.");
+  if (!parsed.success) throw fieldRefusal("cursor", t("That cursor is not from this list."));
   return parsed.data;
 }
 

@@ -1,5 +1,6 @@
 import { Router } from "express";
 import { notFound, Refusal } from "@/core/api/errors";
+import { t } from "@/core/i18n";
 import type { Context } from "../context";
 import { admit } from "./access";
 import { bodyReader, parseInput } from "./input";
@@ -14,7 +15,7 @@ async function identify(
 ): Promise<Viewer | null> {
   if (!authorization) return null;
   const viewer = await findViewer(authorization.replace(/^Bearer +/i, ""));
-  if (!viewer) throw new Refusal("not_signed_in", "Your sign-in has ended. Sign in again.");
+  if (!viewer) throw new Refusal("not_signed_in", t("Your sign-in has ended. Sign in again."));
   return viewer;
 }
 

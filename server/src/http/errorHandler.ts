@@ -1,6 +1,7 @@
 import type { ErrorRequestHandler } from "express";
 import type { Logger } from "pino";
 import { ERROR_STATUS, Refusal, type ErrorBody } from "@/core/api/errors";
+import { t } from "@/core/i18n";
 import { isRetryableFailure } from "../db/sqlErrors";
 
 function toRefusal(err: unknown, log: Logger): Refusal {
@@ -9,15 +10,15 @@ function toRefusal(err: unknown, log: Logger): Refusal {
   if (err instanceof Error && "statusCode" in err && Number(err.statusCode) < 500) {
     return new Refusal(
       err.statusCode === 413 ? "too_large" : "invalid",
-      "That request cannot be read.",
+      t("That request cannot be read."),
     );
   }
   log.error({ err }, "A request failed");
   return isRetryableFailure(err)
-    ? new Refusal("unavailable", "Plumward is briefly unavailable. Try again in a moment.", {
+    ? new Refusal("unavailable", t("Plumward is briefly unavailable. Try again in a moment."), {
         retryAfterS: 5,
       })
-    : new Refusal("internal", "Something went wrong on our side. Try again.");
+    : new Refusal("internal", t("Something went wrong on our side. Try again."));
 }
 
 /** The one place where a thrown error becomes an answer. */

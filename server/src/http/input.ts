@@ -3,6 +3,7 @@ import express, { type Request, type Response } from "express";
 import type { z } from "zod";
 import type { Endpoint } from "@/core/api/endpoint";
 import { Refusal } from "@/core/api/errors";
+import { t } from "@/core/i18n";
 
 const MAX_JSON_BYTES = 100_000;
 const MAX_JSON_DEPTH = 8;
@@ -11,10 +12,16 @@ const MAX_LIST_LENGTH = 2000;
 function refuseOversizedShape(value: unknown, depth: number = 1): void {
   if (typeof value !== "object" || value === null) return;
   if (depth > MAX_JSON_DEPTH)
-    throw new Refusal("too_large", `A request can nest at most ${MAX_JSON_DEPTH} levels deep.`);
+    throw new Refusal(
+      "too_large",
+      t("A request can nest at most {max} levels deep.", { max: MAX_JSON_DEPTH }),
+    );
   const items = Object.values(value);
   if (items.length > MAX_LIST_LENGTH)
-    throw new Refusal("too_large", `A list can hold at most ${MAX_LIST_LENGTH} items.`);
+    throw new Refusal(
+      "too_large",
+      t("A list can hold at most {max} items.", { max: MAX_LIST_LENGTH }),
+    );
   for (const item of items) refuseOversizedShape(item, depth + 1);
 }
 
@@ -40,15 +47,17 @@ export function bodyReader({
       : express.json({ type: anyType, limit: MAX_JSON_BYTES }),
   );
   const tooLarge =
-    upload?.tooLargeMessage ?? `A request can hold at most ${MAX_JSON_BYTES / 1000} kB.`;
-  const unreadable = upload ? "The file did not arrive whole." : "The request is not valid JSON.";
+    upload?.tooLargeMessage ??
+    (() => t("A request can hold at most {max} kB.", { max: MAX_JSON_BYTES / 1000 }));
+  const unreadable = (): string =>
+    upload ? t("The file did not arrive whole.") : t("The request is not valid JSON.");
 
   return async (request, response) => {
     if (!body && !upload) return undefined;
     await receive(request, response).catch((error: { status?: number }) => {
       throw error.status === 413
-        ? new Refusal("too_large", tooLarge)
-        : new Refusal("invalid", unreadable);
+        ? new Refusal("too_large", tooLarge())
+        : new Refusal("invalid", unreadable());
     });
     if (upload) return request.body ?? Buffer.alloc(0);
     refuseOversizedShape(request.body);

@@ -2,6 +2,7 @@ import { promisify } from "node:util";
 import type { NextFunction, Request, RequestHandler, Response } from "express";
 import { rateLimit, type Options } from "express-rate-limit";
 import { Refusal } from "@/core/api/errors";
+import { t } from "@/core/i18n";
 import { MINUTE_MS } from "@/core/time";
 
 /** Counted by each process. An address has room for a club of 40 that shares it. */
@@ -16,7 +17,9 @@ function limiter(perMinute: number, options: Partial<Options> = {}): RequestHand
     validate: { xForwardedForHeader: false, forwardedHeader: false },
     handler: (_request, _response, next) =>
       next(
-        new Refusal("too_fast", "Too many requests. Try again in a minute.", { retryAfterS: 60 }),
+        new Refusal("too_fast", t("Too many requests. Try again in a minute."), {
+          retryAfterS: 60,
+        }),
       ),
     ...options,
   });

@@ -1,5 +1,6 @@
 import { and, eq, gt, gte, sql, sum, type SQL } from "drizzle-orm";
 import { Refusal } from "@/core/api/errors";
+import { t } from "@/core/i18n";
 import { DAILY_GRANT_CAP, GRANTS, type GrantReason } from "@/core/snackberries";
 import { startOfUtcDay, utcMonthOf } from "@/core/time";
 import { currencyEvents, monthlyEarnings } from "../db/tables/ledger";
@@ -114,6 +115,6 @@ export async function reverseGrant(
 }
 
 export async function spend(lock: UserLock, price: number, refId: string): Promise<void> {
-  if (lock.user.balance < price) throw new Refusal("balance_too_low", "Not enough Snackberries");
+  if (lock.user.balance < price) throw new Refusal("balance_too_low", t("Not enough Snackberries"));
   await post(lock, { events: [{ amount: -price, reason: "purchase", refId }] });
 }

@@ -1,5 +1,6 @@
 import { sql } from "drizzle-orm";
 import { Refusal } from "@/core/api/errors";
+import { t } from "@/core/i18n";
 import { DAY_MS, SECOND_MS, startOfUtcDay } from "@/core/time";
 import { dailyUsage } from "../db/tables/limits";
 import type { UserLock } from "./userLock";
@@ -38,7 +39,7 @@ export async function drawOnQuota(
   if (used > Math.ceil(DAILY_QUOTAS[quota] * settings.RATE_LIMIT_FACTOR)) {
     throw new Refusal(
       "too_fast",
-      `You have added as many ${quota} as one day allows. Try again tomorrow.`,
+      t("You have added as many {quota} as one day allows. Try again tomorrow.", { quota }),
       {
         retryAfterS: Math.ceil((day.getTime() + DAY_MS - now.getTime()) / SECOND_MS),
       },

@@ -1,5 +1,6 @@
 import { eq } from "drizzle-orm";
 import { Refusal } from "@/core/api/errors";
+import { t } from "@/core/i18n";
 import type { Db, Tx } from "../db/database";
 import { users, type UserRow } from "../db/tables/users";
 
@@ -19,7 +20,7 @@ export function withUserLock<Result>(
 ): Promise<Result> {
   return context.db.transaction(async (tx) => {
     const [user] = await tx.select().from(users).where(eq(users.id, userId)).for("no key update");
-    if (!user) throw new Refusal("not_signed_in", "That account no longer exists.");
+    if (!user) throw new Refusal("not_signed_in", t("That account no longer exists."));
     return work({ tx, user, now: context.now() });
   });
 }

@@ -1,6 +1,7 @@
 import { eq } from "drizzle-orm";
 import type { User, UserChanges } from "@/core/api/account";
 import { fieldRefusal, Refusal } from "@/core/api/errors";
+import { t } from "@/core/i18n";
 import type { Context } from "../../context";
 import { toForager } from "../../db/foragerView";
 import { isUniqueViolation } from "../../db/sqlErrors";
@@ -29,7 +30,7 @@ export async function getUser(
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(eq(sessions.tokenHash, tokenHash));
-  if (!row) throw new Refusal("not_signed_in", "This device has been signed out.");
+  if (!row) throw new Refusal("not_signed_in", t("This device has been signed out."));
   const { user, pushId } = row;
   return {
     ...toForager(user),
@@ -53,7 +54,7 @@ export async function updateUser(
   { pushId, ...changes }: UserChanges,
 ): Promise<User> {
   admit({ ...viewer, hasHandle: viewer.hasHandle || changes.handle !== undefined }, "forager");
-  const handleTaken = (): Refusal => fieldRefusal("handle", "That handle is taken.", "conflict");
+  const handleTaken = (): Refusal => fieldRefusal("handle", t("That handle is taken."), "conflict");
   if (RESERVED_HANDLES.includes(changes.handle?.toLowerCase() ?? "")) throw handleTaken();
 
   await withUserLock(context, viewer.id, async ({ tx, user, now }) => {

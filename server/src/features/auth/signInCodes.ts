@@ -3,6 +3,7 @@ import { and, eq, gt, lt, lte } from "drizzle-orm";
 import { ipKeyGenerator } from "express-rate-limit";
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_MINUTES } from "@/core/api/auth";
 import { fieldRefusal, Refusal } from "@/core/api/errors";
+import { t } from "@/core/i18n";
 import { MINUTE_MS, shiftedBy } from "@/core/time";
 import type { Context } from "../../context";
 import { signInCodes } from "../../db/tables/sessions";
@@ -16,26 +17,31 @@ const CODES_PER_HOUR = { email: 5, network: 200 };
 function codeMail(to: string, code: string): Mail {
   return {
     to,
-    subject: `${code} is your Plumward code`,
+    subject: t("{code} is your Plumward code", { code }),
     text:
-      `Enter ${code} in Plumward to sign in. It works once, for ${SIGN_IN_CODE_MINUTES} minutes.\n\n` +
-      "If you did not ask for it, you can ignore this email.\n",
+      t("Enter {code} in Plumward to sign in. It works once, for {count} minutes.\n\n", {
+        code,
+        count: SIGN_IN_CODE_MINUTES,
+      }) + t("If you did not ask for it, you can ignore this email.\n"),
   };
 }
 
 export async function sendCode(context: Context, email: string, callerIp: string): Promise<void> {
   const { db, now, mailer, settings, log } = context;
   if (!mailer)
-    throw new Refusal("unavailable", "Mail is not set up on this server, so no code can be sent.");
+    throw new Refusal(
+      "unavailable",
+      t("Mail is not set up on this server, so no code can be sent."),
+    );
   const networkLimit: HourlyLimit = {
     key: `code from:${ipKeyGenerator(callerIp)}`,
     tries: CODES_PER_HOUR.network * settings.RATE_LIMIT_FACTOR,
-    message: "Too many codes were requested from this network. Try again in an hour.",
+    message: t("Too many codes were requested from this network. Try again in an hour."),
   };
   const emailLimit: HourlyLimit = {
     key: `code for:${email}`,
     tries: CODES_PER_HOUR.email,
-    message: "Too many codes were requested for this address. Try again in an hour.",
+    message: t("Too many codes were requested for this address. Try again in an hour."),
   };
   await countAttempt(db, networkLimit, now());
   await countAttempt(db, emailLimit, now());
@@ -47,7 +53,7 @@ export async function sendCode(context: Context, email: string, callerIp: string
     await refundAttempt(db, emailLimit);
     throw new Refusal(
       "unavailable",
-      "The code could not be sent. Check the address and try again.",
+      t("The code could not be sent. Check the address and try again."),
     );
   });
   const fresh = {
@@ -77,13 +83,13 @@ export async function redeemCode({ db, now }: Context, email: string, code: stri
         ),
       )
       .for("update");
-    if (!live) return "That code no longer works. Ask for a new one.";
+    if (!live) return t("That code no longer works. Ask for a new one.");
     if (live.codeHash !== digest(email + code)) {
       await tx
         .update(signInCodes)
         .set({ wrongTries: live.wrongTries + 1 })
         .where(isForEmail);
-      return "That code is wrong. Check the newest email.";
+      return t("That code is wrong. Check the newest email.");
     }
     await tx.delete(signInCodes).where(isForEmail);
     return null;

@@ -7,6 +7,7 @@ import {
   type NewCollection,
 } from "@/core/api/collections";
 import { notFound, Refusal } from "@/core/api/errors";
+import { t } from "@/core/i18n";
 import { withMove } from "@/core/lists";
 import type { Context } from "../../context";
 import type { Tx } from "../../db/database";
@@ -82,7 +83,10 @@ export function addCollectionSpot(
     await getSpot(tx, ownerId, spotId);
     if (spotIds.includes(spotId)) return {};
     if (spotIds.length >= MAX_COLLECTION_SPOTS) {
-      throw new Refusal("conflict", `A collection can hold at most ${MAX_COLLECTION_SPOTS} spots.`);
+      throw new Refusal(
+        "conflict",
+        t("A collection can hold at most {max} spots.", { max: MAX_COLLECTION_SPOTS }),
+      );
     }
     return { spotIds: [...spotIds, spotId] };
   });

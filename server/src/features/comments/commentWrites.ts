@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { and, eq, exists, or } from "drizzle-orm";
 import type { NewComment, SpotComment } from "@/core/api/comments";
 import { fieldRefusal, notFound, Refusal } from "@/core/api/errors";
+import { t } from "@/core/i18n";
 import type { Context } from "../../context";
 import { comments } from "../../db/tables/reactions";
 import { blocks } from "../../db/tables/social";
@@ -24,7 +25,7 @@ async function insertComment(
       blocks,
       and(eq(blocks.blockerId, spot.authorId), eq(blocks.blockedId, user.id)),
     ));
-  if (isBlocked) throw new Refusal("forbidden", "You can't comment on this spot.");
+  if (isBlocked) throw new Refusal("forbidden", t("You can't comment on this spot."));
 
   const inserted = await tx
     .insert(comments)
@@ -38,7 +39,7 @@ async function insertComment(
     })
     .onConflictDoNothing()
     .returning({ id: comments.id });
-  if (inserted.length === 0) throw fieldRefusal("id", "That id is already in use.", "conflict");
+  if (inserted.length === 0) throw fieldRefusal("id", t("That id is already in use."), "conflict");
 }
 
 export function createComment(
@@ -73,5 +74,5 @@ export async function deleteComment({ db }: Context, userId: string, id: string)
     .returning({ id: comments.id });
   if (deleted.length > 0) return;
   await getComment(db, userId, id);
-  throw new Refusal("forbidden", "Only its writer or the spot's author can delete a comment.");
+  throw new Refusal("forbidden", t("Only its writer or the spot's author can delete a comment."));
 }

@@ -1,6 +1,6 @@
 import { and, eq, inArray, isNotNull, or } from "drizzle-orm";
 import { notFound, Refusal } from "@/core/api/errors";
-import { countOf } from "@/core/text";
+import { t } from "@/core/i18n";
 import type { Context } from "../../context";
 import type { Tx } from "../../db/database";
 import { blocks, follows } from "../../db/tables/social";
@@ -12,7 +12,7 @@ export const MAX_FOLLOWING = 5000;
 
 /** Holds both users, in a fixed order, so that a follow cannot slip past a block made at that moment. */
 async function lockBoth(tx: Tx, userId: string, otherId: string): Promise<void> {
-  if (otherId === userId) throw new Refusal("invalid", "You can't follow or block yourself.");
+  if (otherId === userId) throw new Refusal("invalid", t("You can't follow or block yourself."));
   const found = await tx
     .select({ id: users.id })
     .from(users)
@@ -30,9 +30,9 @@ export function follow(
   return db.transaction(async (tx) => {
     await lockBoth(tx, followerId, followeeId);
     if (await tx.$count(blocks, isBlock(followerId, followeeId)))
-      throw new Refusal("forbidden", "Unblock this forager first.");
+      throw new Refusal("forbidden", t("Unblock this forager first."));
     if (await tx.$count(blocks, isBlock(followeeId, followerId)))
-      throw new Refusal("forbidden", "You can't follow this forager.");
+      throw new Refusal("forbidden", t("You can't follow this forager."));
 
     await tx
       .insert(follows)
@@ -41,7 +41,9 @@ export function follow(
     if ((await tx.$count(follows, eq(follows.followerId, followerId))) > MAX_FOLLOWING)
       throw new Refusal(
         "forbidden",
-        `You can follow at most ${countOf(MAX_FOLLOWING, "forager")}.`,
+        t("You can follow at most {count, plural, one {# forager} other {# foragers}}.", {
+          count: MAX_FOLLOWING,
+        }),
       );
   });
 }

@@ -2,6 +2,7 @@ import { randomInt } from "node:crypto";
 import { and, eq } from "drizzle-orm";
 import { fieldRefusal } from "@/core/api/errors";
 import type { Group, Invite } from "@/core/api/groups";
+import { t } from "@/core/i18n";
 import { INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH } from "@/core/inviteCodes";
 import type { Context } from "../../context";
 import { foragerColumns, toForager } from "../../db/foragerView";
@@ -30,7 +31,7 @@ async function withInvitedGroup<Result extends object>(
   const guesses: HourlyLimit = {
     key: `join:${userId}`,
     tries: WRONG_CODES_PER_HOUR,
-    message: "Too many wrong invite codes. Try again in an hour.",
+    message: t("Too many wrong invite codes. Try again in an hour."),
   };
   const result = await withUserLock(context, userId, async (lock) => {
     const { tx, now } = lock;
@@ -45,14 +46,14 @@ async function withInvitedGroup<Result extends object>(
 
     const wasRemoved = and(eq(groupRemovals.groupId, group.id), eq(groupRemovals.userId, userId));
     if (await tx.$count(groupRemovals, wasRemoved)) {
-      const message = "You were removed from that group. Only a new code lets you back in.";
+      const message = t("You were removed from that group. Only a new code lets you back in.");
       throw fieldRefusal("inviteCode", message, "forbidden");
     }
     return work(lock, group);
   });
   if (result) return result;
   // Thrown after the transaction, so that the wrong try stays counted.
-  const message = "That invite code doesn't work. Ask the group's owner for the current one.";
+  const message = t("That invite code doesn't work. Ask the group's owner for the current one.");
   throw fieldRefusal("inviteCode", message, "not_found");
 }
 

@@ -1,5 +1,6 @@
 import { and, eq } from "drizzle-orm";
 import { notFound, Refusal } from "@/core/api/errors";
+import { t } from "@/core/i18n";
 import type { Tx } from "../../db/database";
 import { groups, type GroupRow } from "../../db/tables/groups";
 import { hasMember } from "./groupReads";
@@ -18,6 +19,6 @@ export async function lockGroup(tx: Tx, viewerId: string, id: string): Promise<G
 export async function lockOwnGroup(tx: Tx, viewerId: string, id: string): Promise<GroupRow> {
   const group = await lockGroup(tx, viewerId, id);
   if (group.ownerId !== viewerId)
-    throw new Refusal("forbidden", "Only the group's owner can do that.");
+    throw new Refusal("forbidden", t("Only the group's owner can do that."));
   return group;
 }

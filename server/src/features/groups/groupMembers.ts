@@ -1,5 +1,6 @@
 import { and, eq, type SQL } from "drizzle-orm";
 import { notFound, Refusal } from "@/core/api/errors";
+import { t } from "@/core/i18n";
 import type { Context } from "../../context";
 import type { Tx } from "../../db/database";
 import { groupRemovals, memberships } from "../../db/tables/groups";
@@ -40,7 +41,7 @@ export function removeMember(
     await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for("no key update");
     const group = await (isLeaving ? lockGroup : lockOwnGroup)(tx, viewerId, groupId);
     if (group.ownerId === userId)
-      throw new Refusal("conflict", "Hand the group to another member first, or delete it.");
+      throw new Refusal("conflict", t("Hand the group to another member first, or delete it."));
 
     const ended = await tx.delete(memberships).where(isMembership(groupId, userId)).returning();
     if (ended.length === 0) throw notFound("member");

@@ -1,4 +1,5 @@
 import { Router } from "express";
+import { t } from "@/core/i18n";
 import { isInviteCode, readInviteCode } from "@/core/inviteCodes";
 import { appLink, renderPage } from "../../pages/renderPage";
 import type { Settings } from "../../settings";
@@ -13,11 +14,11 @@ export function invitePage(settings: Settings): Router {
     const code = readInviteCode(request.path);
     response.set("X-Robots-Tag", "noindex");
     if (!isInviteCode(code))
-      return renderPage(response.status(404), "invite", { title: "That is not an invite link" });
+      return renderPage(response.status(404), "invite", { title: t("That is not an invite link") });
     renderPage(response, "invite", {
-      title: "You're invited to a group",
+      title: t("You're invited to a group"),
       preview: {
-        description: "Share fruit spots with your family, friends or club.",
+        description: t("Share fruit spots with your family, friends or club."),
         image: `${settings.PUBLIC_URL}/glyphs/plum.png`,
         url: inviteLink(settings, code),
       },

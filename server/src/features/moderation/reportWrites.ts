@@ -1,6 +1,7 @@
 import { and, eq, isNotNull, type SQL } from "drizzle-orm";
 import { notFound, Refusal } from "@/core/api/errors";
 import { REPORTS_THAT_HIDE, type ReportTarget } from "@/core/api/reports";
+import { t } from "@/core/i18n";
 import type { Context } from "../../context";
 import type { Tx } from "../../db/database";
 import { comments } from "../../db/tables/reactions";
@@ -52,8 +53,13 @@ export function createReport(
 ): Promise<void> {
   return withUserLock(context, userId, async (lock) => {
     if ((await lockTarget(lock, target)) === userId) {
-      const what = target.kind === "user" ? "yourself" : `your own ${target.kind}`;
-      throw new Refusal("forbidden", `You can't report ${what}.`);
+      throw new Refusal(
+        "forbidden",
+        t(
+          "You can't report {kind, select, user {yourself} spot {your own spot} comment {your own comment} other {what you added yourself}}.",
+          { kind: target.kind },
+        ),
+      );
     }
     await drawOnQuota(lock, "reports", context.settings);
     await lock.tx

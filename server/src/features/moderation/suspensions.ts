@@ -2,6 +2,7 @@ import { and, desc, eq, isNotNull } from "drizzle-orm";
 import { notFound, Refusal } from "@/core/api/errors";
 import type { Page, PageQuery } from "@/core/api/paging";
 import type { Suspension } from "@/core/api/review";
+import { t } from "@/core/i18n";
 import type { Context } from "../../context";
 import { foragerColumns, toForager } from "../../db/foragerView";
 import { afterTimeCursor, timeKey, toPage } from "../../db/paging";
@@ -37,7 +38,7 @@ export async function setSuspension(
   const [user] = await db.select().from(users).where(eq(users.id, userId));
   if (!user?.handle) throw notFound("forager");
   if (isSuspended && isAdmin(user, settings)) {
-    throw new Refusal("forbidden", "An admin can't be suspended.");
+    throw new Refusal("forbidden", t("An admin can't be suspended."));
   }
   const suspendedAt = isSuspended ? (user.suspendedAt ?? now()) : null;
   await db.update(users).set({ suspendedAt }).where(eq(users.id, userId));

@@ -2,12 +2,13 @@ import { fileTypeFromBuffer } from "file-type";
 import sharp from "sharp";
 import { Refusal } from "@/core/api/errors";
 import { MAX_PHOTO_MEGAPIXELS, PHOTO_SIDE_PX } from "@/core/api/photos";
+import { t } from "@/core/i18n";
 
 // sharp would also draw an SVG, whose cost no limit on bytes or pixels bounds.
 const RASTER_TYPES = ["jpg", "png", "apng", "webp", "avif", "gif"];
 
 function refuseUnreadable(): never {
-  throw new Refusal("invalid", "That file is not a whole JPEG, PNG, WebP, AVIF or GIF picture.");
+  throw new Refusal("invalid", t("That file is not a whole JPEG, PNG, WebP, AVIF or GIF picture."));
 }
 
 /** An upload as an upright JPEG of at most `PHOTO_SIDE_PX`. sharp writes no metadata unless asked. */
@@ -18,7 +19,10 @@ export async function cleanPhoto(upload: Buffer): Promise<Buffer> {
   const header = sharp(upload, { limitInputPixels: false }).metadata();
   const { width, height } = await header.catch(refuseUnreadable);
   if (width * height > MAX_PHOTO_MEGAPIXELS * 1_000_000) {
-    throw new Refusal("too_large", `A photo can have at most ${MAX_PHOTO_MEGAPIXELS} megapixels.`);
+    throw new Refusal(
+      "too_large",
+      t("A photo can have at most {max} megapixels.", { max: MAX_PHOTO_MEGAPIXELS }),
+    );
   }
 
   // Some phones write JPEGs that draw a harmless warning from the decoder.

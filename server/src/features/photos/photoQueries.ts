@@ -2,6 +2,7 @@ import { and, eq, or } from "drizzle-orm";
 import { notFound, Refusal } from "@/core/api/errors";
 import { MAX_PHOTOS } from "@/core/api/photos";
 import type { Spot } from "@/core/api/spots";
+import { t } from "@/core/i18n";
 import type { Context } from "../../context";
 import { photos } from "../../db/tables/photos";
 import { spots } from "../../db/tables/spots";
@@ -51,7 +52,10 @@ export async function uploadPhoto(
     await lockOwnSpot(lock, id);
     if (await isFirstDelivery(lock, photoId)) {
       if ((await tx.$count(photos, eq(photos.spotId, id))) >= MAX_PHOTOS) {
-        throw new Refusal("conflict", `A spot can have at most ${MAX_PHOTOS} photos.`);
+        throw new Refusal(
+          "conflict",
+          t("A spot can have at most {max} photos.", { max: MAX_PHOTOS }),
+        );
       }
       await drawOnQuota(lock, "photos", context.settings);
       await tx.insert(photos).values({ spotId: id, id: photoId, image, createdAt: now });

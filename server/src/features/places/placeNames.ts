@@ -1,4 +1,5 @@
 import { bboxAround, distanceM, type LatLng } from "@/core/geo";
+import { t } from "@/core/i18n";
 import type { Region } from "../../routing/Region";
 import type { GazetteerEntry } from "./gazetteerData";
 import { regionPlaces } from "./regionPlaces";
@@ -47,5 +48,5 @@ export function namePlace(allRegions: readonly Region[], position: LatLng): stri
   const town = locality ? { name: locality, isInside: true } : worldTownAt(position);
   if (!town) return street ?? null;
   if (street) return `${street}, ${town.name}`;
-  return town.isInside ? town.name : `Near ${town.name}`;
+  return town.isInside ? town.name : t("Near {name}", { name: town.name });
 }

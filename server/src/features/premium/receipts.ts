@@ -1,7 +1,8 @@
 import { eq } from "drizzle-orm";
 import { fieldRefusal, Refusal } from "@/core/api/errors";
 import { idField } from "@/core/api/fields";
-import { STORE_LABELS, type Receipt } from "@/core/api/subscription";
+import { storeLabel, type Receipt } from "@/core/api/subscription";
+import { t } from "@/core/i18n";
 import type { Context } from "../../context";
 import { users } from "../../db/tables/users";
 import { countAttempt } from "../../policy/attempts";
@@ -17,15 +18,19 @@ export async function redeemReceipt(
   { store: storeName, receipt }: Receipt,
 ): Promise<void> {
   const { db, now, log, settings } = context;
-  const label = STORE_LABELS[storeName];
-  if (!store) throw new Refusal("forbidden", `This server takes no subscriptions from ${label}.`);
+  const label = storeLabel(storeName);
+  if (!store)
+    throw new Refusal(
+      "forbidden",
+      t("This server takes no subscriptions from {label}.", { label }),
+    );
   const tries = RECEIPTS_PER_HOUR * settings.RATE_LIMIT_FACTOR;
   await countAttempt(
     db,
     {
       key: `receipt:${userId}`,
       tries,
-      message: "Too many receipts were sent. Try again in an hour.",
+      message: t("Too many receipts were sent. Try again in an hour."),
     },
     now(),
   );
@@ -35,9 +40,13 @@ export async function redeemReceipt(
     providerRef &&
     (await store.findPurchase(providerRef).catch((err: unknown) => {
       log.error({ err }, "A store could not be asked about a receipt");
-      throw new Refusal("unavailable", `We couldn't reach ${label}. Try again in a moment.`);
+      throw new Refusal(
+        "unavailable",
+        t("We couldn't reach {label}. Try again in a moment.", { label }),
+      );
     }));
-  if (!purchase) throw fieldRefusal("receipt", `That purchase is not known to ${label}.`);
+  if (!purchase)
+    throw fieldRefusal("receipt", t("That purchase is not known to {label}.", { label }));
 
   // A deleted account's purchase may be restored to a new one.
   const buyerId = idField.safeParse(purchase.accountRef).data;
@@ -46,5 +55,5 @@ export async function redeemReceipt(
 
   await recordPurchase(context, userId, storeName, purchase);
   if (!purchase.isEntitled || purchase.expiresAt <= now())
-    throw fieldRefusal("receipt", "That subscription is no longer paid for.");
+    throw fieldRefusal("receipt", t("That subscription is no longer paid for."));
 }

@@ -1,6 +1,7 @@
 import { and, desc, eq, isNull, or, type SQL } from "drizzle-orm";
 import { Refusal } from "@/core/api/errors";
 import type { StoreName, Subscription } from "@/core/api/subscription";
+import { t } from "@/core/i18n";
 import { DAY_MS, HOUR_MS, MINUTE_MS, shiftedBy } from "@/core/time";
 import type { Context } from "../../context";
 import type { Db } from "../../db/database";
@@ -18,7 +19,7 @@ export function isSubscription(store: StoreName, providerRef: string): SQL | und
 }
 
 export function belongsToAnother(): Refusal {
-  return new Refusal("conflict", "That subscription belongs to another Plumward account.");
+  return new Refusal("conflict", t("That subscription belongs to another Plumward account."));
 }
 
 /** Daily for refunds, and closely around the period's end so that a renewal leaves no gap. */

@@ -1,6 +1,6 @@
 import { and, eq } from "drizzle-orm";
 import { Refusal } from "@/core/api/errors";
-import { OWN_SPOT_MESSAGE, type NewRating } from "@/core/api/ratings";
+import { ownSpotMessage, type NewRating } from "@/core/api/ratings";
 import type { Spot } from "@/core/api/spots";
 import type { Context } from "../../context";
 import { ratings } from "../../db/tables/reactions";
@@ -40,7 +40,7 @@ export async function rateSpot(
 ): Promise<Spot & { earned: number }> {
   const earned = await withUserLock(context, userId, async (lock) => {
     const spot = await lockSpot(lock.tx, userId, spotId);
-    if (spot.authorId === userId) throw new Refusal("forbidden", OWN_SPOT_MESSAGE);
+    if (spot.authorId === userId) throw new Refusal("forbidden", ownSpotMessage());
     return (await isFirstDelivery(lock, rating.id))
       ? saveRating(lock, spot, rating)
       : grantedFor(lock, "rating", rating.id);

@@ -2,7 +2,7 @@ import polyline from "@mapbox/polyline";
 import XMLBuilder from "fast-xml-builder";
 import { Refusal } from "@/core/api/errors";
 import { LINE_PRECISION } from "@/core/api/plans";
-import { availableSpots, TOO_FEW_STOPS, type Itinerary } from "@/core/api/routes";
+import { availableSpots, tooFewStops, type Itinerary } from "@/core/api/routes";
 import { spotTitle } from "@/core/snacks";
 
 /** XML 1.0 has no way to write these, not even as a character reference. */
@@ -23,7 +23,7 @@ function point(lat: number, lng: number): Record<"@lat" | "@lon", string> {
 
 /** The stops are written as waypoints and as a route, since apps show one or the other. */
 export function toGpx({ name, stops, legs }: Itinerary & { name: string }): string {
-  if (legs.length === 0) throw new Refusal("conflict", TOO_FEW_STOPS);
+  if (legs.length === 0) throw new Refusal("conflict", tooFewStops());
   const stopPoints = availableSpots(stops).map((spot, index) => ({
     ...point(spot.lat, spot.lng),
     name: `${index + 1}. ${spotTitle(spot)}`,

@@ -1,5 +1,6 @@
 import { Router, type RequestHandler } from "express";
 import { idField } from "@/core/api/fields";
+import { t } from "@/core/i18n";
 import type { Context } from "../../context";
 import type { Feature } from "../../http/feature";
 import { appLink, renderPage } from "../../pages/renderPage";
@@ -19,7 +20,8 @@ function sharePage(context: Context): RequestHandler {
     const webLink = id ? `/spot/${id}` : "/";
     const links = { webLink, appLink: appLink(webLink) };
     if (spot) renderPage(response, "spot", { ...spotPage(context, spot), ...links });
-    else renderPage(response.status(404), "missing-spot", { title: "Spot unavailable", ...links });
+    else
+      renderPage(response.status(404), "missing-spot", { title: t("Spot unavailable"), ...links });
   };
 }
 

@@ -1,12 +1,11 @@
 import { endpointUrl } from "@/core/api/endpoint";
-import { FORMER_FORAGER } from "@/core/api/foragers";
 import { photosApi } from "@/core/api/photos";
 import type { Spot } from "@/core/api/spots";
 import { formatCoordinates } from "@/core/geo";
-import { averageRating } from "@/core/ratings";
+import { t } from "@/core/i18n";
+import { formatAverage } from "@/core/ratings";
 import { formatSeason, monthName, MONTHS } from "@/core/seasons";
-import { safetyAdvice, snackLabel, spotTitle, YIELD_LABELS } from "@/core/snacks";
-import { countOf } from "@/core/text";
+import { safetyAdvice, snackLabel, spotTitle, yieldLabels } from "@/core/snacks";
 import type { Context } from "../../context";
 import type { PageHead } from "../../pages/renderPage";
 import { namePlace } from "../places/placeNames";
@@ -43,19 +42,21 @@ export function spotPage(
     snackType,
     description,
     photos,
-    seasonLabel: spot.seasonIsUsual ? "Usual season" : "Season",
+    seasonLabel: spot.seasonIsUsual ? t("Usual season") : t("Season"),
     season: formatSeason(seasonMonths),
     months: MONTHS.map((month) => ({
       initial: monthName(month)[0],
       isRipe: seasonMonths.includes(month),
     })),
-    yieldLabel: YIELD_LABELS[spot.yield],
-    average: averageRating(spot)?.toFixed(1),
-    ratings: countOf(spot.ratingCount, "rating"),
+    yieldLabel: yieldLabels()[spot.yield],
+    average: formatAverage(spot),
+    ratings: t("{count, plural, one {# rating} other {# ratings}}", { count: spot.ratingCount }),
     coordinates: formatCoordinates(spot),
     origin: spot.credit
-      ? `Source: ${spot.credit}`
-      : `Added by ${spot.author ? `@${spot.author.handle}` : `a ${FORMER_FORAGER}`}`,
+      ? t("Source: {credit}", { credit: spot.credit })
+      : spot.author
+        ? t("Added by @{handle}", { handle: spot.author.handle })
+        : t("Added by a former forager"),
     advice: safetyAdvice(snackType),
     mapLinks: mapLinks(spot),
   };

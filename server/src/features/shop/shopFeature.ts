@@ -1,6 +1,6 @@
 import type { User } from "@/core/api/account";
 import { shopApi } from "@/core/api/shop";
-import type { Cosmetic } from "@/core/cosmetics";
+import type { StockedCosmetic } from "@/core/cosmetics";
 import type { Context } from "../../context";
 import type { Feature } from "../../http/feature";
 import { route, type Viewer } from "../../http/route";
@@ -16,7 +16,7 @@ import {
 
 export function shopFeature(context: Context): Feature {
   const changeUser =
-    (change: (lock: UserLock, cosmetic: Cosmetic) => Promise<void>) =>
+    (change: (lock: UserLock, cosmetic: StockedCosmetic) => Promise<void>) =>
     async ({ viewer, params }: { viewer: Viewer; params: { id: string } }): Promise<User> => {
       await withUserLock(context, viewer.id, (lock) => change(lock, getCosmetic(params.id)));
       return getUser(context, viewer);

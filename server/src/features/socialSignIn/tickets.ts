@@ -2,6 +2,7 @@ import { hash } from "node:crypto";
 import { and, eq, gt } from "drizzle-orm";
 import { Refusal } from "@/core/api/errors";
 import type { Redemption, TicketClaim } from "@/core/api/socialSignIn";
+import { t } from "@/core/i18n";
 import type { Context } from "../../context";
 import { identities, signInTickets } from "../../db/tables/identities";
 import { digest } from "../../policy/digest";
@@ -13,7 +14,7 @@ export async function redeemTicket(
   { ticket, verifier, code }: TicketClaim,
 ): Promise<Redemption> {
   const { db, now } = context;
-  const expired = new Refusal("invalid", "That sign-in has expired. Start it again.");
+  const expired = new Refusal("invalid", t("That sign-in has expired. Start it again."));
   const isLiveTicket = and(
     eq(signInTickets.ticketHash, digest(ticket)),
     eq(signInTickets.challenge, hash("sha256", verifier)),
@@ -38,7 +39,7 @@ export async function redeemTicket(
     if (!email)
       throw new Refusal(
         "forbidden",
-        "That account has no verified email address. Sign in by email instead.",
+        t("That account has no verified email address. Sign in by email instead."),
       );
     if (!isEmailVouchedFor) {
       if (!code) return { emailToConfirm: email };

@@ -1,12 +1,13 @@
 import { and, eq } from "drizzle-orm";
 import { fieldRefusal, Refusal } from "@/core/api/errors";
 import {
-  CHOOSE_GROUP_MESSAGE,
+  chooseGroupMessage,
   type NewSpot,
   type Spot,
   type SpotChanges,
   type Visibility,
 } from "@/core/api/spots";
+import { t } from "@/core/i18n";
 import { toSeasonMask } from "@/core/seasons";
 import type { Context } from "../../context";
 import { positionColumns } from "../../db/spotGrid";
@@ -25,7 +26,7 @@ async function checkedGroupId(
   groupId: string | null | undefined,
 ): Promise<string | null> {
   if (visibility !== "group") return null;
-  if (!groupId) throw fieldRefusal("groupId", CHOOSE_GROUP_MESSAGE);
+  if (!groupId) throw fieldRefusal("groupId", chooseGroupMessage());
   await requireMembership(tx, groupId, user.id);
   return groupId;
 }
@@ -46,7 +47,7 @@ async function insertSpot(lock: UserLock, { seasonMonths, ...fields }: NewSpot):
     })
     .onConflictDoNothing()
     .returning({ id: spots.id });
-  if (inserted.length === 0) throw fieldRefusal("id", "That id is already in use.", "conflict");
+  if (inserted.length === 0) throw fieldRefusal("id", t("That id is already in use."), "conflict");
 
   if (fields.visibility === "private") return;
   const { id: spotId, lat, lng } = fields;
@@ -75,7 +76,7 @@ export async function createSpot(
 
 export function requireAuthor(spot: Pick<Spot, "authorId">, userId: string): void {
   if (spot.authorId !== userId)
-    throw new Refusal("forbidden", "Only its author can change a spot.");
+    throw new Refusal("forbidden", t("Only its author can change a spot."));
 }
 
 export async function lockOwnSpot({ tx, user }: UserLock, id: string): Promise<SpotRow> {

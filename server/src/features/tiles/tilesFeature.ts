@@ -18,10 +18,12 @@ const CACHE_TILES = 20_000;
 const CACHE_CONTROL = "public, max-age=600, stale-while-revalidate=2592000";
 
 const OFF_THE_WORLD = "A tile's x and y run from 0 to one less than 2 to the power of its zoom.";
-const placeField = urlNumber(wholeNumberWithin(0, 2 ** MAX_TILE_ZOOM, OFF_THE_WORLD));
+const placeField = urlNumber(wholeNumberWithin(0, 2 ** MAX_TILE_ZOOM, () => OFF_THE_WORLD));
 const addressSchema = z
   .object({
-    z: urlNumber(wholeNumberWithin(0, MAX_TILE_ZOOM, `A tile's zoom is 0 to ${MAX_TILE_ZOOM}.`)),
+    z: urlNumber(
+      wholeNumberWithin(0, MAX_TILE_ZOOM, () => `A tile's zoom is 0 to ${MAX_TILE_ZOOM}.`),
+    ),
     x: placeField,
     y: placeField,
   })
