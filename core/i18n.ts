@@ -3,6 +3,12 @@ import { IntlMessageFormat, type Formatters } from "intl-messageformat";
 export const LANGUAGES = ["en", "de", "fr", "es", "pt"] as const;
 export type Language = (typeof LANGUAGES)[number];
 
+/** The first of someone's languages that Plumward speaks, from tags such as "de-AT". */
+export function firstSpokenLanguage(tags: readonly string[]): Language {
+  const codes = tags.map((tag) => tag.toLowerCase().split(/[-_]/)[0]);
+  return codes.flatMap((code) => LANGUAGES.filter((language) => language === code))[0] ?? "en";
+}
+
 export type MessageValues = Record<string, string | number | null | undefined>;
 
 /** Words that are looked up when they are needed, for tables and schemas made as a module loads. */
@@ -66,11 +72,15 @@ export class Translator {
 
 export const ENGLISH = new Translator("en");
 
-let currentTranslator = (): Translator => ENGLISH;
+let translatorSource = (): Translator => ENGLISH;
+
+export function currentTranslator(): Translator {
+  return translatorSource();
+}
 
 /** The app answers with its user's language, and the server with that of the request in hand. */
 export function setTranslatorSource(source: () => Translator): void {
-  currentTranslator = source;
+  translatorSource = source;
 }
 
 export function currentLanguage(): Language {

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { t } from "../i18n";
+import { LANGUAGES, t } from "../i18n";
 import type { Endpoints } from "./endpoint";
 import { timeField } from "./fields";
 import { foragerSchema } from "./foragers";
@@ -10,6 +10,8 @@ export const handleField = z
   .regex(/^[A-Za-z0-9_]*$/, { error: () => t("Use only the letters A–Z, digits and underscores.") })
   .min(3, { error: () => t("A handle needs at least 3 characters.") })
   .max(20, { error: () => t("A handle can have at most 20 characters.") });
+
+const languageField = z.enum(LANGUAGES).describe("The language of the user's mail");
 
 /** The signed-in user, as only they see themselves. */
 export const userSchema = z
@@ -23,6 +25,7 @@ export const userSchema = z
     premiumUntil: timeField.nullable(),
     isAdmin: z.boolean(),
     pushId: z.string().nullable(),
+    language: languageField,
     wantsZoneAlerts: z.boolean(),
     wantsSeasonReminders: z.boolean(),
     createdAt: timeField,
@@ -38,6 +41,7 @@ const userChangesSchema = z
       .string()
       .regex(/^[!-~]{1,500}$/, { error: () => t("That is not a push id.") })
       .nullable(),
+    language: languageField,
     wantsZoneAlerts: z.boolean(),
     wantsSeasonReminders: z.boolean(),
   })

@@ -15,6 +15,7 @@ import { limitByAddress } from "./http/rateLimits";
 import { requestLog } from "./http/requestLog";
 import { securityHeaders } from "./http/securityHeaders";
 import type { Job } from "./jobs";
+import { speakCallersLanguage } from "./language";
 import { createLog } from "./log";
 import { createMailer } from "./mailer";
 import { openRegionStore } from "./routing/regionStore";
@@ -53,7 +54,12 @@ export function createService(context: Context, serveWebApp?: RequestHandler): S
   const app = express();
   app.set("trust proxy", settings.TRUST_PROXY);
   app.set("etag", false);
-  app.use(requestLog(log), securityHeaders(settings.PUBLIC_URL), compression());
+  app.use(
+    speakCallersLanguage,
+    requestLog(log),
+    securityHeaders(settings.PUBLIC_URL),
+    compression(),
+  );
   // Callers prove themselves by bearer token and never by cookie, so any origin may call.
   app.use(API_PREFIX, cors({ maxAge: 86_400, exposedHeaders: API_MARK_HEADER }));
   app.use(API_PREFIX, (_request, response, next) => {

@@ -1,8 +1,22 @@
 import { Eta } from "eta";
 import type { Response } from "express";
+import { currentLanguage, currentTranslator, t, type MessageValues } from "@/core/i18n";
 import { packageFile } from "../packageFiles";
 
-const templates = new Eta({ views: packageFile("server/templates"), cache: true });
+const templates = new Eta({
+  views: packageFile("server/templates"),
+  cache: true,
+  functionHeader: "const { t, tHtml } = it;",
+});
+
+/** For a message with markup of its own. Its values stay text. */
+function tHtml(english: string, values: MessageValues = {}): string {
+  const escaped = Object.entries(values).map(([name, value]) => [
+    name,
+    templates.config.escapeFunction(value),
+  ]);
+  return currentTranslator().format(english, Object.fromEntries(escaped));
+}
 
 /** What the layout reads. */
 export interface PageHead {
@@ -22,7 +36,8 @@ export function renderPage<Data extends PageHead>(
   template: string,
   data: Data,
 ): void {
-  const body = templates.render(template, data);
+  const page = { ...data, t, tHtml, language: currentLanguage() };
+  const body = templates.render(template, page);
   // Who may see a page can change by the next request.
-  response.set("Cache-Control", "no-store").send(templates.render("layout", { ...data, body }));
+  response.set("Cache-Control", "no-store").send(templates.render("layout", { ...page, body }));
 }

@@ -39,7 +39,7 @@ export async function drawOnQuota(
   if (used > Math.ceil(DAILY_QUOTAS[quota] * settings.RATE_LIMIT_FACTOR)) {
     throw new Refusal(
       "too_fast",
-      t("You have added as many {quota} as one day allows. Try again tomorrow.", { quota }),
+      t("You have added as many of these as one day allows. Try again tomorrow."),
       {
         retryAfterS: Math.ceil((day.getTime() + DAY_MS - now.getTime()) / SECOND_MS),
       },

@@ -9,6 +9,7 @@ import {
   uniqueIndex,
   uuid,
 } from "drizzle-orm/pg-core";
+import type { Language } from "@/core/i18n";
 import { instant } from "../columns";
 
 export const users = pgTable(
@@ -27,6 +28,8 @@ export const users = pgTable(
     premiumUntil: instant(),
     wantsZoneAlerts: boolean().notNull().default(true),
     wantsSeasonReminders: boolean().notNull().default(true),
+    /** For mail that no request of theirs asks for. */
+    language: text().$type<Language>().notNull().default("en"),
     termsAcceptedAt: instant(),
     suspendedAt: instant(),
     createdAt: instant().notNull(),

@@ -42,6 +42,7 @@ export async function getUser(
     premiumUntil: user.premiumUntil?.toISOString() ?? null,
     isAdmin: isAdmin(user, settings),
     pushId,
+    language: user.language,
     wantsZoneAlerts: user.wantsZoneAlerts,
     wantsSeasonReminders: user.wantsSeasonReminders,
     createdAt: user.createdAt.toISOString(),

@@ -4,20 +4,21 @@ import path from "node:path";
 import { Router } from "express";
 import { z } from "zod";
 import { emailField } from "@/core/api/auth";
+import { t } from "@/core/i18n";
 import type { Context } from "../../context";
 import type { Feature } from "../../http/feature";
 import { appLink, renderPage } from "../../pages/renderPage";
 import { parseSettings } from "../../settings";
 
 const PAGE_TITLES = {
-  terms: "Terms of use",
-  privacy: "Privacy",
-  contact: "Contact",
-  "delete-account": "Delete your account",
+  terms: () => t("Terms of use"),
+  privacy: () => t("Privacy"),
+  contact: () => t("Contact"),
+  "delete-account": () => t("Delete your account"),
 };
 
 const operatorSettings = z.object({
-  OPERATOR_NAME: z.string().default("an independent operator"),
+  OPERATOR_NAME: z.string().optional(),
   CONTACT_EMAIL: emailField.optional(),
 });
 
@@ -30,7 +31,7 @@ export function legalFeature({ environment, settings }: Context): Feature {
     pages.get(`/${name}`, async (_request, response) => {
       renderPage(response, "legal", {
         name,
-        title,
+        title: title(),
         ownText: existsSync(ownFile) ? await readFile(ownFile, "utf8") : null,
         operator: OPERATOR_NAME,
         email: CONTACT_EMAIL,
