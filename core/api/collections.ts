@@ -2,7 +2,14 @@ import { z } from "zod";
 import { t } from "../i18n";
 import { userText } from "../text";
 import type { Endpoints } from "./endpoint";
-import { idField, idParams, snackTypeField, timeField, wholeNumberWithin } from "./fields";
+import {
+  callerIdField,
+  idField,
+  idParams,
+  snackTypeField,
+  timeField,
+  wholeNumberWithin,
+} from "./fields";
 import { foragerSchema } from "./foragers";
 import { pageOf, pageQuery } from "./paging";
 import { spotSchema } from "./spots";
@@ -34,6 +41,7 @@ const entrySchema = z.object({
 export type CollectionEntry = z.output<typeof entrySchema>;
 
 export const newCollectionSchema = z.object({
+  id: callerIdField,
   name: userText(() => t("The name"), 1, MAX_COLLECTION_NAME_LENGTH),
   isPublic: z.boolean({ error: () => t("isPublic must be true or false.") }).optional(),
   firstSpotId: idField.optional(),
@@ -41,7 +49,7 @@ export const newCollectionSchema = z.object({
 
 export type NewCollection = z.output<typeof newCollectionSchema>;
 
-const collectionChangesSchema = newCollectionSchema.omit({ firstSpotId: true }).partial();
+const collectionChangesSchema = newCollectionSchema.omit({ id: true, firstSpotId: true }).partial();
 export type CollectionChanges = z.output<typeof collectionChangesSchema>;
 
 const entryParams = idParams.extend({ spotId: idField });

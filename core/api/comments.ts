@@ -2,7 +2,7 @@ import { z } from "zod";
 import { t } from "../i18n";
 import { userText } from "../text";
 import type { Endpoints } from "./endpoint";
-import { idField, idParams, timeField } from "./fields";
+import { callerIdField, idField, idParams, timeField } from "./fields";
 import { foragerSchema } from "./foragers";
 import { pageOf, pageQuery } from "./paging";
 
@@ -22,7 +22,7 @@ export const commentSchema = z
 export type SpotComment = z.output<typeof commentSchema>;
 
 export const newCommentSchema = z.object({
-  id: idField.optional().describe("Sending the same id again changes nothing"),
+  id: callerIdField,
   text: userText(() => t("The comment"), 1, MAX_COMMENT_LENGTH),
 });
 

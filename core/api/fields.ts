@@ -5,6 +5,11 @@ import { SNACK_TYPES } from "../snacks";
 export const idField = z.guid({ error: () => t("That is not a valid id.") }).toLowerCase();
 export const idParams = z.object({ id: idField });
 
+/** In the body of every call that makes something. */
+export const callerIdField = idField
+  .optional()
+  .describe("The caller's uuid for it. Sending the same one again makes no second");
+
 export const timeField = z.iso.datetime();
 
 export function numberWithin(min: number, max: number, error: Words): z.ZodNumber {

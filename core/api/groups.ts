@@ -3,7 +3,7 @@ import { t } from "../i18n";
 import { readInviteCode } from "../inviteCodes";
 import { userText } from "../text";
 import type { Endpoints } from "./endpoint";
-import { idField, idParams, positionSchema, timeField } from "./fields";
+import { callerIdField, idField, idParams, positionSchema, timeField } from "./fields";
 import { foragerSchema } from "./foragers";
 import { pageOf, pageQuery } from "./paging";
 import { spotSchema } from "./spots";
@@ -31,6 +31,13 @@ const groupSchema = z
   .meta({ id: "Group" });
 
 export type Group = z.output<typeof groupSchema>;
+
+const newGroupSchema = z.object({
+  id: callerIdField,
+  name: userText(() => t("The name"), 1, MAX_GROUP_NAME_LENGTH),
+});
+
+export type NewGroup = z.output<typeof newGroupSchema>;
 
 const memberSchema = z
   .object({ ...foragerSchema.shape, role: roleField, spotCount: z.int(), joinedAt: timeField })
@@ -67,7 +74,7 @@ export const groupsApi = {
     path: "/groups",
     summary: "Start a group",
     access: "forager",
-    body: z.object({ name: userText(() => t("The name"), 1, MAX_GROUP_NAME_LENGTH) }),
+    body: newGroupSchema,
     response: groupSchema,
   },
   previewInvite: {

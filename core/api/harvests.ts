@@ -5,7 +5,7 @@ import { optionalUserText } from "../text";
 import type { Endpoints } from "./endpoint";
 import { idField, idParams, snackTypeField, timeField } from "./fields";
 import { pageOf, pageQuery } from "./paging";
-import { earnedField } from "./spots";
+import { paySchema } from "./spots";
 
 export const MAX_NOTE_LENGTH = 200;
 
@@ -86,7 +86,7 @@ export const harvestsApi = {
     summary: "Log a harvest. Sending the same id again changes nothing",
     access: "forager",
     body: newHarvestSchema,
-    response: harvestSchema.extend({ earned: earnedField }),
+    response: harvestSchema.extend(paySchema.shape),
   },
   listHarvests: {
     method: "get",

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { t } from "../i18n";
 import type { Endpoints } from "./endpoint";
 import { idField, idParams, wholeNumberWithin } from "./fields";
-import { earnedField, spotSchema } from "./spots";
+import { paySchema, spotSchema } from "./spots";
 
 export const ownSpotMessage = (): string => t("You can't rate your own spot.");
 
@@ -22,6 +22,6 @@ export const ratingsApi = {
     access: "forager",
     params: idParams,
     body: newRatingSchema,
-    response: spotSchema.extend({ earned: earnedField }),
+    response: spotSchema.extend(paySchema.shape),
   },
 } as const satisfies Endpoints;

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import type { Endpoints } from "./endpoint";
-import { idField, idParams, monthField, snackTypeField, timeField } from "./fields";
+import { callerIdField, idField, idParams, monthField, snackTypeField, timeField } from "./fields";
 import { pageOf, pageQuery } from "./paging";
 import { spotSchema } from "./spots";
 
@@ -21,6 +21,7 @@ const reminderSchema = z
 export type Reminder = z.output<typeof reminderSchema>;
 
 const newReminderSchema = z.object({
+  id: callerIdField,
   spotId: idField.nullish(),
   snackType: snackTypeField,
   month: monthField,

@@ -4,7 +4,7 @@ import { userText } from "../text";
 import { TIER_LIMITS } from "../tierLimits";
 import { TRAVEL_MODES } from "../travelModes";
 import type { Endpoints } from "./endpoint";
-import { idField, idParams, positionSchema, timeField } from "./fields";
+import { callerIdField, idField, idParams, positionSchema, timeField } from "./fields";
 import { pageOf, pageQuery } from "./paging";
 import { legSchema, planSchema } from "./plans";
 import { spotSchema } from "./spots";
@@ -119,12 +119,17 @@ export const routeNameSchema = z.object({
 });
 
 const newRouteSchema = routeNameSchema.extend({
+  id: callerIdField,
   mode: modeField,
   stopSpotIds: stopSpotIdsField.min(MIN_STOPS, { error: tooFewStops }),
   roundTrip: switchField("roundTrip"),
+  startFromHere: switchField("startFromHere"),
 });
 
 export type NewRoute = z.output<typeof newRouteSchema>;
+
+const routeChangesSchema = newRouteSchema.omit({ id: true }).partial();
+export type RouteChanges = z.output<typeof routeChangesSchema>;
 
 const savedRouteSchema = itinerarySchema
   .extend({
@@ -133,6 +138,11 @@ const savedRouteSchema = itinerarySchema
     mode: modeField,
     stopSpotIds: z.array(idField),
     roundTrip: z.boolean(),
+    startFromHere: z
+      .boolean()
+      .describe(
+        "It starts wherever its user then is. The way from there and back is not in `legs`",
+      ),
     createdAt: timeField,
   })
   .meta({ id: "Route" });
@@ -194,7 +204,7 @@ export const routesApi = {
     summary: "Rename or change one's own saved route",
     access: "forager",
     params: idParams,
-    body: newRouteSchema.partial(),
+    body: routeChangesSchema,
     response: savedRouteSchema,
   },
   deleteRoute: {

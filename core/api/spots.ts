@@ -107,8 +107,12 @@ export type NewSpot = z.output<typeof newSpotSchema>;
 const spotChangesSchema = spotFields.partial();
 export type SpotChanges = z.output<typeof spotChangesSchema>;
 
-/** The Snackberries that a write earned: less than usual at the day's cap. */
-export const earnedField = z.int();
+export const paySchema = z.object({
+  earned: z.int().describe("The Snackberries granted: less than usual at the day's cap"),
+  repaid: z.int().describe("How many of those settled an earlier reversal, and missed the balance"),
+});
+
+export type Pay = z.output<typeof paySchema>;
 
 export const spotsApi = {
   createSpot: {
@@ -117,7 +121,7 @@ export const spotsApi = {
     summary: "Drop a marker. Sending the same id again changes nothing",
     access: "forager",
     body: newSpotSchema,
-    response: spotSchema.extend({ earned: earnedField }),
+    response: spotSchema.extend(paySchema.shape),
   },
   getSpot: {
     method: "get",

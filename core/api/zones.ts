@@ -3,6 +3,7 @@ import { t } from "../i18n";
 import { userText } from "../text";
 import type { Endpoints } from "./endpoint";
 import {
+  callerIdField,
   idField,
   idParams,
   latField,
@@ -42,6 +43,7 @@ const radiusField = wholeNumberWithin(ZONE_RADIUS_M.min, ZONE_RADIUS_M.max, () =
 );
 
 const newZoneSchema = z.object({
+  id: callerIdField,
   name: zoneNameField.default(unnamedZone),
   lat: latField,
   lng: lngField,

@@ -32,8 +32,8 @@ export function removeStop(spotId: string): void {
   else editDraft({ stops });
 }
 
-export function noteDraftSaved({ id, name, mode, roundTrip, stopSpotIds }: SavedRoute): void {
-  useDraft.setState({ saved: { id, name, mode, roundTrip, stopSpotIds } });
+export function noteDraftSaved({ id, name, mode, roundTrip, startFromHere, stopSpotIds }: SavedRoute): void {
+  useDraft.setState({ saved: { id, name, mode, roundTrip, startFromHere, stopSpotIds } });
 }
 
 export function loadSavedRoute(route: SavedRoute): void {

@@ -1,5 +1,6 @@
 import { and, eq, gt, gte, sql, sum, type SQL } from "drizzle-orm";
 import { Refusal } from "@/core/api/errors";
+import type { Pay } from "@/core/api/spots";
 import { t } from "@/core/i18n";
 import { DAILY_GRANT_CAP, GRANTS, type GrantReason } from "@/core/snackberries";
 import { startOfUtcDay, utcMonthOf } from "@/core/time";
@@ -52,8 +53,10 @@ function isGrantFor(userId: string, reason: GrantReason, refId: string): SQL | u
   );
 }
 
-/** Pays for a new item, as far as the day's cap allows, and returns the amount. */
-export async function grant(lock: UserLock, reason: GrantReason, refId: string): Promise<number> {
+export const UNPAID: Pay = { earned: 0, repaid: 0 };
+
+/** Pays for a new item, as far as the day's cap allows. */
+export async function grant(lock: UserLock, reason: GrantReason, refId: string): Promise<Pay> {
   const { tx, user, now } = lock;
   const [today] = await tx
     .select({ granted: sum(currencyEvents.amount) })
@@ -66,7 +69,7 @@ export async function grant(lock: UserLock, reason: GrantReason, refId: string):
       ),
     );
   const amount = Math.min(GRANTS[reason], DAILY_GRANT_CAP - Number(today.granted));
-  if (amount <= 0) return 0;
+  if (amount <= 0) return UNPAID;
 
   const repaid = Math.min(amount, user.shortfall);
   await post(lock, {
@@ -77,7 +80,7 @@ export async function grant(lock: UserLock, reason: GrantReason, refId: string):
     earnings: { amount, grantedAt: now },
     shortfall: -repaid,
   });
-  return amount;
+  return { earned: amount, repaid };
 }
 
 /** What an item earned when it was first accepted, for the answer to a retry. */
@@ -85,12 +88,24 @@ export async function grantedFor(
   { tx, user }: UserLock,
   reason: GrantReason,
   refId: string,
-): Promise<number> {
-  const [event] = await tx
-    .select({ amount: currencyEvents.amount })
+): Promise<Pay> {
+  const [granted] = await tx
+    .select()
     .from(currencyEvents)
     .where(isGrantFor(user.id, reason, refId));
-  return event?.amount ?? 0;
+  if (!granted) return UNPAID;
+  const [repayment] = await tx
+    .select()
+    .from(currencyEvents)
+    .where(
+      and(
+        eq(currencyEvents.userId, user.id),
+        eq(currencyEvents.createdAt, granted.createdAt),
+        eq(currencyEvents.reason, "reversal"),
+        eq(currencyEvents.refId, refId),
+      ),
+    );
+  return { earned: granted.amount, repaid: repayment ? -repayment.amount : 0 };
 }
 
 /** Takes back what an item earned, once. What the balance cannot cover comes out of later grants. */

@@ -47,6 +47,16 @@ describe("Snackberries", () => {
     expect((await amounts()).slice(11)).toEqual([5]);
   });
 
+  test("an answer says how much of a grant repaid a debt, also when it is sent again", async () => {
+    const first = await forager.dropSpot();
+    await buyFor(6);
+    await deleteSpot(forager, first);
+    const id = randomUUID();
+    const answers = [await forager.dropSpot({ id }), await forager.dropSpot({ id })];
+    expect(first).toMatchObject({ earned: 10, repaid: 0 });
+    expect(answers).toMatchObject(Array(2).fill({ earned: 10, repaid: 6 }));
+  });
+
   test("only the next UTC day reopens the cap, and the rest is never paid", async () => {
     await earn95();
     await deleteSpot(forager, await forager.dropSpot());

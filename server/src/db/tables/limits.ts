@@ -1,4 +1,4 @@
-import { integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import { index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { instant } from "../columns";
 import { owningUser } from "../userColumns";
 
@@ -23,5 +23,8 @@ export const dailyUsage = pgTable(
 export const clientWrites = pgTable(
   "client_writes",
   { userId: owningUser(), id: uuid().notNull() },
-  (write) => [primaryKey({ columns: [write.userId, write.id] })],
+  (write) => [
+    primaryKey({ columns: [write.userId, write.id] }),
+    index("client_writes_by_id").on(write.id),
+  ],
 );

@@ -14,6 +14,7 @@ export const routes = pgTable(
     name: text().notNull(),
     mode: travelMode().notNull(),
     roundTrip: boolean().notNull().default(false),
+    startFromHere: boolean().notNull().default(false),
     stopSpotIds: uuid().array().notNull(),
     createdAt: instant().notNull(),
   },

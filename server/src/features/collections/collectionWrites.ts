@@ -12,6 +12,7 @@ import { withMove } from "@/core/lists";
 import type { Context } from "../../context";
 import type { Tx } from "../../db/database";
 import { collections, type CollectionRow } from "../../db/tables/collections";
+import { makeOnce } from "../../policy/clientWrites";
 import { drawOnQuota } from "../../policy/quotas";
 import { enforceTierLimit } from "../../policy/tiers";
 import { withUserLock } from "../../policy/userLock";
@@ -46,14 +47,17 @@ export function createCollection(
 ): Promise<Collection> {
   return withUserLock(context, ownerId, async (lock) => {
     const { tx, now } = lock;
-    const owned = await tx.$count(collections, eq(collections.ownerId, ownerId));
-    enforceTierLimit(lock, "collections", owned + 1);
-    await drawOnQuota(lock, "collections", context.settings);
-    const spotIds = firstSpotId ? [(await getSpot(tx, ownerId, firstSpotId)).id] : [];
-    const [{ id }] = await tx
-      .insert(collections)
-      .values({ ...fields, ownerId, spotIds, createdAt: now })
-      .returning({ id: collections.id });
+    const id = await makeOnce(lock, fields.id, async (id) => {
+      const owned = await tx.$count(collections, eq(collections.ownerId, ownerId));
+      enforceTierLimit(lock, "collections", owned + 1);
+      await drawOnQuota(lock, "collections", context.settings);
+      const spotIds = firstSpotId ? [(await getSpot(tx, ownerId, firstSpotId)).id] : [];
+      return tx
+        .insert(collections)
+        .values({ ...fields, id, ownerId, spotIds, createdAt: now })
+        .onConflictDoNothing()
+        .returning();
+    });
     return getCollection(tx, ownerId, id);
   });
 }

@@ -1,13 +1,12 @@
-import { randomUUID } from "node:crypto";
 import { and, eq, exists, or } from "drizzle-orm";
 import type { NewComment, SpotComment } from "@/core/api/comments";
-import { fieldRefusal, notFound, Refusal } from "@/core/api/errors";
+import { Refusal } from "@/core/api/errors";
 import { t } from "@/core/i18n";
 import type { Context } from "../../context";
 import { comments } from "../../db/tables/reactions";
 import { blocks } from "../../db/tables/social";
 import { spots, type SpotRow } from "../../db/tables/spots";
-import { isFirstDelivery } from "../../policy/clientWrites";
+import { makeOnce } from "../../policy/clientWrites";
 import { drawOnQuota } from "../../policy/quotas";
 import { canSeeSpot } from "../../policy/spotSight";
 import { withUserLock, type UserLock } from "../../policy/userLock";
@@ -18,7 +17,7 @@ async function insertComment(
   { tx, user, now }: UserLock,
   spot: SpotRow,
   comment: Required<NewComment>,
-): Promise<void> {
+): Promise<unknown[]> {
   const isBlocked =
     spot.authorId &&
     (await tx.$count(
@@ -27,7 +26,7 @@ async function insertComment(
     ));
   if (isBlocked) throw new Refusal("forbidden", t("You can't comment on this spot."));
 
-  const inserted = await tx
+  return tx
     .insert(comments)
     .values({
       ...comment,
@@ -39,25 +38,21 @@ async function insertComment(
     })
     .onConflictDoNothing()
     .returning({ id: comments.id });
-  if (inserted.length === 0) throw fieldRefusal("id", t("That id is already in use."), "conflict");
 }
 
 export function createComment(
   context: Context,
   userId: string,
   spotId: string,
-  { id = randomUUID(), text }: NewComment,
+  { id: callerId, text }: NewComment,
 ): Promise<SpotComment> {
   return withUserLock(context, userId, async (lock) => {
     const spot = await lockSpot(lock.tx, userId, spotId);
-    if (await isFirstDelivery(lock, id)) {
+    const id = await makeOnce(lock, callerId, async (id) => {
       await drawOnQuota(lock, "comments", context.settings);
-      await insertComment(lock, spot, { id, text });
-    }
-    const comment = await getComment(lock.tx, userId, id);
-    // A deleted comment's id may since have been taken by someone else.
-    if (comment.userId !== userId) throw notFound("comment");
-    return comment;
+      return insertComment(lock, spot, { id, text });
+    });
+    return getComment(lock.tx, userId, id);
   });
 }
 

@@ -1,9 +1,10 @@
 import { eq } from "drizzle-orm";
 import { notFound } from "@/core/api/errors";
-import type { Group } from "@/core/api/groups";
+import type { Group, NewGroup } from "@/core/api/groups";
 import type { Context } from "../../context";
 import { groups, memberships } from "../../db/tables/groups";
 import { spots } from "../../db/tables/spots";
+import { makeOnce } from "../../policy/clientWrites";
 import { drawOnQuota } from "../../policy/quotas";
 import { withUserLock, type UserLock } from "../../policy/userLock";
 import { newInviteCode } from "./groupInvites";
@@ -11,14 +12,18 @@ import { lockOwnGroup } from "./groupLocks";
 import { addMember, isMembership, makeSpotsPrivate } from "./groupMembers";
 import { getGroup, hasMember } from "./groupReads";
 
-export function createGroup(context: Context, ownerId: string, name: string): Promise<Group> {
+export function createGroup(context: Context, ownerId: string, group: NewGroup): Promise<Group> {
   return withUserLock(context, ownerId, async (lock) => {
-    const [{ id }] = await lock.tx
-      .insert(groups)
-      .values({ ownerId, name, inviteCode: newInviteCode(), createdAt: lock.now })
-      .returning({ id: groups.id });
-    await addMember(lock, id);
-    await drawOnQuota(lock, "groups", context.settings);
+    const id = await makeOnce(lock, group.id, async (id) => {
+      const made = await lock.tx
+        .insert(groups)
+        .values({ ...group, id, ownerId, inviteCode: newInviteCode(), createdAt: lock.now })
+        .onConflictDoNothing({ target: groups.id })
+        .returning();
+      if (made.length > 0) await addMember(lock, id);
+      await drawOnQuota(lock, "groups", context.settings);
+      return made;
+    });
     return getGroup({ ...context, db: lock.tx }, ownerId, id);
   });
 }

@@ -14,9 +14,7 @@ export function groupsFeature(context: Context): Feature {
     pages: invitePage(context.settings),
     routes: [
       route(groupsApi.listGroups, ({ viewerId, query }) => listGroups(context, viewerId, query)),
-      route(groupsApi.createGroup, ({ viewerId, body }) =>
-        createGroup(context, viewerId, body.name),
-      ),
+      route(groupsApi.createGroup, ({ viewerId, body }) => createGroup(context, viewerId, body)),
       route(groupsApi.previewInvite, ({ viewerId, body }) =>
         previewInvite(context, viewerId, body.inviteCode),
       ),

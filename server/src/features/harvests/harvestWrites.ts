@@ -1,6 +1,7 @@
 import { and, eq, gte, type SQL } from "drizzle-orm";
 import { notFound } from "@/core/api/errors";
 import type { Harvest, HarvestChanges, NewHarvest } from "@/core/api/harvests";
+import type { Pay } from "@/core/api/spots";
 import { startOfUtcMonth } from "@/core/time";
 import type { Context } from "../../context";
 import { harvests } from "../../db/tables/harvests";
@@ -12,7 +13,7 @@ import { withUserLock } from "../../policy/userLock";
 import { getSpot } from "../spots/spotReads";
 import { getHarvest } from "./harvestReads";
 
-type CreatedHarvest = Harvest & { earned: number };
+type CreatedHarvest = Harvest & Pay;
 
 function isOwnHarvest(userId: string, id: string): SQL | undefined {
   return and(eq(harvests.userId, userId), eq(harvests.id, id));
@@ -25,9 +26,9 @@ export function createHarvest(
 ): Promise<CreatedHarvest> {
   return withUserLock(context, userId, async (lock) => {
     const { tx, now } = lock;
-    const answer = async (earned: number): Promise<CreatedHarvest> => ({
+    const answer = async (pay: Pay): Promise<CreatedHarvest> => ({
       ...(await getHarvest(tx, userId, harvest.id)),
-      earned,
+      ...pay,
     });
     if (!(await isFirstDelivery(lock, harvest.id))) {
       return answer(await grantedFor(lock, "harvest", harvest.id));

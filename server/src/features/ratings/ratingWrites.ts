@@ -1,21 +1,17 @@
 import { and, eq } from "drizzle-orm";
 import { Refusal } from "@/core/api/errors";
 import { ownSpotMessage, type NewRating } from "@/core/api/ratings";
-import type { Spot } from "@/core/api/spots";
+import type { Pay, Spot } from "@/core/api/spots";
 import type { Context } from "../../context";
 import { ratings } from "../../db/tables/reactions";
 import { spots, type SpotRow } from "../../db/tables/spots";
 import { isFirstDelivery } from "../../policy/clientWrites";
-import { grant, grantedFor } from "../../policy/ledger";
+import { grant, grantedFor, UNPAID } from "../../policy/ledger";
 import { withUserLock, type UserLock } from "../../policy/userLock";
 import { getSpot, lockSpot } from "../spots/spotReads";
 
 /** Returns what it earned: only a user's first rating of a spot pays. */
-async function saveRating(
-  lock: UserLock,
-  spot: SpotRow,
-  { id, stars }: NewRating,
-): Promise<number> {
+async function saveRating(lock: UserLock, spot: SpotRow, { id, stars }: NewRating): Promise<Pay> {
   const { tx, user, now } = lock;
   const [earlier] = await tx
     .delete(ratings)
@@ -29,7 +25,7 @@ async function saveRating(
       ratingCount: spot.ratingCount + (earlier ? 0 : 1),
     })
     .where(eq(spots.id, spot.id));
-  return earlier ? 0 : grant(lock, "rating", id);
+  return earlier ? UNPAID : grant(lock, "rating", id);
 }
 
 export async function rateSpot(
@@ -37,13 +33,13 @@ export async function rateSpot(
   userId: string,
   spotId: string,
   rating: NewRating,
-): Promise<Spot & { earned: number }> {
-  const earned = await withUserLock(context, userId, async (lock) => {
+): Promise<Spot & Pay> {
+  const pay = await withUserLock(context, userId, async (lock) => {
     const spot = await lockSpot(lock.tx, userId, spotId);
     if (spot.authorId === userId) throw new Refusal("forbidden", ownSpotMessage());
     return (await isFirstDelivery(lock, rating.id))
       ? saveRating(lock, spot, rating)
       : grantedFor(lock, "rating", rating.id);
   });
-  return { ...(await getSpot(context.db, userId, spotId)), earned };
+  return { ...(await getSpot(context.db, userId, spotId)), ...pay };
 }

@@ -1,4 +1,4 @@
-import { and, desc, eq, sql, type SQL } from "drizzle-orm";
+import { and, desc, eq, isNull, ne, or, sql, type SQL } from "drizzle-orm";
 import { notFound } from "@/core/api/errors";
 import type { Page, PageQuery } from "@/core/api/paging";
 import type { NewReminder, Reminder, ReminderMonth } from "@/core/api/reminders";
@@ -7,7 +7,10 @@ import type { Context } from "../../context";
 import type { Db } from "../../db/database";
 import { afterTimeCursor, timeKey, toPage } from "../../db/paging";
 import { seasonReminders as reminders } from "../../db/tables/reminders";
+import { spots } from "../../db/tables/spots";
+import { makeOnce } from "../../policy/clientWrites";
 import { drawOnQuota } from "../../policy/quotas";
+import { canSeeSpot } from "../../policy/spotSight";
 import { withUserLock } from "../../policy/userLock";
 import { findSpots, getSpot } from "../spots/spotReads";
 
@@ -36,6 +39,25 @@ async function toReminders(
   });
 }
 
+/**
+ * Gives each reminder its spot's present type. It is stored, so that a reminder carries on for the
+ * type that its user last saw, and tells nothing of a change made out of their sight.
+ */
+async function followCorrections(db: Db, userId: string): Promise<void> {
+  await db
+    .update(reminders)
+    .set({ snackType: sql`${spots.snackType}` })
+    .from(spots)
+    .where(
+      and(
+        eq(reminders.userId, userId),
+        eq(reminders.spotId, spots.id),
+        ne(reminders.snackType, spots.snackType),
+        canSeeSpot(userId),
+      ),
+    );
+}
+
 function isOwnReminder(userId: string, id: string): SQL | undefined {
   return and(eq(reminders.id, id), eq(reminders.userId, userId));
 }
@@ -45,6 +67,7 @@ export async function listReminders(
   userId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Reminder>> {
+  await followCorrections(db, userId);
   const rows = await db
     .select()
     .from(reminders)
@@ -55,6 +78,7 @@ export async function listReminders(
 }
 
 export async function listReminderMonths(db: Db, userId: string): Promise<Page<ReminderMonth>> {
+  await followCorrections(db, userId);
   const items = await db
     .select({
       month: reminders.month,
@@ -70,25 +94,33 @@ export async function listReminderMonths(db: Db, userId: string): Promise<Page<R
 export function createReminder(
   context: Context,
   userId: string,
-  { spotId = null, snackType, month }: NewReminder,
+  { id: callerId, spotId = null, snackType, month }: NewReminder,
 ): Promise<Reminder> {
   return withUserLock(context, userId, async (lock) => {
     const { tx, now } = lock;
     if (spotId) await getSpot(tx, userId, spotId);
     const isSame = and(
       eq(reminders.userId, userId),
-      eq(reminders.snackType, snackType),
       eq(reminders.month, month),
-      sql`${reminders.spotId} is not distinct from ${spotId}`,
+      spotId
+        ? eq(reminders.spotId, spotId)
+        : and(isNull(reminders.spotId), eq(reminders.snackType, snackType)),
     );
-    let rows = await tx.update(reminders).set({ enabled: true }).where(isSame).returning();
-    if (rows.length === 0) {
+    const id = await makeOnce(lock, callerId, async (id) => {
+      const same = await tx.update(reminders).set({ enabled: true }).where(isSame).returning();
+      if (same.length > 0) return same;
       await drawOnQuota(lock, "reminders", context.settings);
-      rows = await tx
+      return tx
         .insert(reminders)
-        .values({ userId, spotId, snackType, month, createdAt: now })
+        .values({ id, userId, spotId, snackType, month, createdAt: now })
+        .onConflictDoNothing()
         .returning();
-    }
+    });
+    const rows = await tx
+      .select()
+      .from(reminders)
+      .where(or(isOwnReminder(userId, id), isSame));
+    if (rows.length === 0) throw notFound("reminder");
     return (await toReminders(tx, userId, rows))[0];
   });
 }

@@ -1,11 +1,12 @@
 import { and, desc, eq, type SQL } from "drizzle-orm";
 import { notFound } from "@/core/api/errors";
 import type { Page, PageQuery } from "@/core/api/paging";
-import type { NewRoute, SavedRoute } from "@/core/api/routes";
+import type { NewRoute, RouteChanges, SavedRoute } from "@/core/api/routes";
 import type { Context } from "../../context";
 import type { Db } from "../../db/database";
 import { afterTimeCursor, timeKey, toPage } from "../../db/paging";
 import { routes, type RouteRow } from "../../db/tables/routes";
+import { makeOnce } from "../../policy/clientWrites";
 import { drawOnQuota } from "../../policy/quotas";
 import { enforceTierLimit } from "../../policy/tiers";
 import { withUserLock, type UserLock } from "../../policy/userLock";
@@ -29,7 +30,9 @@ async function toSavedRoute(
   context: Context,
   { id, userId, name, createdAt, ...request }: RouteRow,
 ): Promise<SavedRoute> {
-  const itinerary = await planItinerary(context, userId, request);
+  // A round trip from wherever its user is returns there, and not to the first stop.
+  const roundTrip = request.roundTrip && !request.startFromHere;
+  const itinerary = await planItinerary(context, userId, { ...request, roundTrip });
   return { id, name, ...request, ...itinerary, createdAt: createdAt.toISOString() };
 }
 
@@ -37,9 +40,9 @@ async function toSavedRoute(
 async function admitStops(lock: UserLock, spotIds: string[], held: string[] = []): Promise<void> {
   const added = spotIds.filter((spotId) => !held.includes(spotId));
   if (added.length === 0) return;
-  enforceTierLimit(lock, "routeStops", spotIds.length);
-  const visible = await findSpots(lock.tx, lock.user.id, added);
-  if (visible.size < added.length) throw notFound("spot");
+  const visible = await findSpots(lock.tx, lock.user.id, spotIds);
+  if (!added.every((spotId) => visible.has(spotId))) throw notFound("spot");
+  enforceTierLimit(lock, "routeStops", visible.size);
 }
 
 export async function listRoutes(
@@ -67,22 +70,25 @@ export async function createRoute(
   userId: string,
   route: NewRoute,
 ): Promise<SavedRoute> {
-  const [row] = await withUserLock(context, userId, async (lock) => {
-    await admitStops(lock, route.stopSpotIds);
-    await drawOnQuota(lock, "routes", context.settings);
-    return lock.tx
-      .insert(routes)
-      .values({ ...route, userId, createdAt: lock.now })
-      .returning();
-  });
-  return toSavedRoute(context, row);
+  const id = await withUserLock(context, userId, (lock) =>
+    makeOnce(lock, route.id, async (id) => {
+      await admitStops(lock, route.stopSpotIds);
+      await drawOnQuota(lock, "routes", context.settings);
+      return lock.tx
+        .insert(routes)
+        .values({ ...route, id, userId, createdAt: lock.now })
+        .onConflictDoNothing()
+        .returning();
+    }),
+  );
+  return getRoute(context, userId, id);
 }
 
 export async function updateRoute(
   context: Context,
   userId: string,
   id: string,
-  changes: Partial<NewRoute>,
+  changes: RouteChanges,
 ): Promise<SavedRoute> {
   const [row] = await withUserLock(context, userId, async (lock) => {
     const before = await getRouteRow(lock.tx, userId, id);

@@ -4,8 +4,12 @@ import type { Context } from "../../context";
 import { routes } from "../../db/tables/routes";
 import type { Viewer } from "../../http/route";
 import { enforceTierLimit, isPremium } from "../../policy/tiers";
+import { findSpots } from "../spots/spotReads";
 
-/** Refuses a plan past the viewer's tier, unless its stops all come from one route that they saved. */
+/**
+ * Refuses a plan past the viewer's tier, unless its stops all come from one route that they saved.
+ * Unavailable stops do not count.
+ */
 export async function enforceStopLimit(
   { db, now }: Context,
   viewer: Viewer,
@@ -19,5 +23,7 @@ export async function enforceStopLimit(
       routes,
       and(eq(routes.userId, viewer.id), arrayContains(routes.stopSpotIds, spotIds)),
     )) > 0;
-  if (!isSaved) enforceTierLimit({ user: viewer, now: now() }, "routeStops", stopCount);
+  if (isSaved) return;
+  const unavailable = spotIds.length - (await findSpots(db, viewer.id, spotIds)).size;
+  enforceTierLimit({ user: viewer, now: now() }, "routeStops", stopCount - unavailable);
 }

@@ -3,6 +3,7 @@ import { fieldRefusal, Refusal } from "@/core/api/errors";
 import {
   chooseGroupMessage,
   type NewSpot,
+  type Pay,
   type Spot,
   type SpotChanges,
   type Visibility,
@@ -12,13 +13,14 @@ import { toSeasonMask } from "@/core/seasons";
 import type { Context } from "../../context";
 import { positionColumns } from "../../db/spotGrid";
 import { spotAnnouncements, spots, type SpotRow } from "../../db/tables/spots";
+import { idInUse } from "../../policy/clientWrites";
 import { grant, grantedFor } from "../../policy/ledger";
 import { requireMembership } from "../../policy/membership";
 import { drawOnQuota } from "../../policy/quotas";
 import { withUserLock, type UserLock } from "../../policy/userLock";
 import { getSpot, lockSpot } from "./spotReads";
 
-type CreatedSpot = Spot & { earned: number };
+type CreatedSpot = Spot & Pay;
 
 async function checkedGroupId(
   { tx, user }: UserLock,
@@ -47,7 +49,7 @@ async function insertSpot(lock: UserLock, { seasonMonths, ...fields }: NewSpot):
     })
     .onConflictDoNothing()
     .returning({ id: spots.id });
-  if (inserted.length === 0) throw fieldRefusal("id", t("That id is already in use."), "conflict");
+  if (inserted.length === 0) throw idInUse();
 
   if (fields.visibility === "private") return;
   const { id: spotId, lat, lng } = fields;
@@ -60,7 +62,7 @@ export async function createSpot(
   authorId: string,
   spot: NewSpot,
 ): Promise<CreatedSpot> {
-  const earned = await withUserLock(context, authorId, async (lock) => {
+  const pay = await withUserLock(context, authorId, async (lock) => {
     const isRetry = await lock.tx.$count(
       spots,
       and(eq(spots.id, spot.id), eq(spots.authorId, authorId)),
@@ -71,7 +73,7 @@ export async function createSpot(
     await insertSpot(lock, spot);
     return grant(lock, "pin", spot.id);
   });
-  return { ...(await getSpot(context.db, authorId, spot.id)), earned };
+  return { ...(await getSpot(context.db, authorId, spot.id)), ...pay };
 }
 
 export function requireAuthor(spot: Pick<Spot, "authorId">, userId: string): void {

@@ -6,6 +6,7 @@ import type { Context } from "../../context";
 import type { Db } from "../../db/database";
 import { afterTimeCursor, timeKey, toPage } from "../../db/paging";
 import { watchZones } from "../../db/tables/zones";
+import { makeOnce } from "../../policy/clientWrites";
 import { drawOnQuota } from "../../policy/quotas";
 import { enforceTierLimit } from "../../policy/tiers";
 import { withUserLock } from "../../policy/userLock";
@@ -44,16 +45,19 @@ export async function listZones(
 
 export function createZone(context: Context, userId: string, zone: NewZone): Promise<Zone> {
   return withUserLock(context, userId, async (lock) => {
-    enforceTierLimit(
-      lock,
-      "zones",
-      (await lock.tx.$count(watchZones, eq(watchZones.userId, userId))) + 1,
-    );
-    await drawOnQuota(lock, "zones", context.settings);
-    const [row] = await lock.tx
-      .insert(watchZones)
-      .values({ ...zone, userId, createdAt: lock.now })
-      .returning();
+    const { tx, now } = lock;
+    const id = await makeOnce(lock, zone.id, async (id) => {
+      const owned = await tx.$count(watchZones, eq(watchZones.userId, userId));
+      enforceTierLimit(lock, "zones", owned + 1);
+      await drawOnQuota(lock, "zones", context.settings);
+      return tx
+        .insert(watchZones)
+        .values({ ...zone, id, userId, createdAt: now })
+        .onConflictDoNothing()
+        .returning();
+    });
+    const [row] = await tx.select().from(watchZones).where(isOwnZone(userId, id));
+    if (!row) throw notFound("watch zone");
     return toZone(row);
   });
 }

@@ -45,6 +45,18 @@ describe("season reminders", () => {
     ]);
   });
 
+  test("one follows its spot's correction, but none made out of sight", async () => {
+    const [author, forager] = [await server.forager(), await server.forager()];
+    const spot = await author.dropSpot({ snackType: "apple" });
+    const correct = (body) => author.call(spotsApi.updateSpot, { params: spot, body });
+    const ringsAs = async () => (await forager.call(remindersApi.listReminderMonths)).items;
+    await remind(forager, { spotId: spot.id });
+    await correct({ snackType: "pear" });
+    expect(await ringsAs()).toEqual([{ month: 8, snackTypes: ["pear"] }]);
+    await correct({ snackType: "fig", visibility: "private" });
+    expect(await ringsAs()).toEqual([{ month: 8, snackTypes: ["pear"] }]);
+  });
+
   test("one whose spot is out of sight carries on for its type, and no new one links to that spot", async () => {
     const [author, forager] = [await server.forager(), await server.forager()];
     const spot = await author.dropSpot();

@@ -79,6 +79,30 @@ test("the start is never stored", async () => {
   expect(JSON.stringify(await server.db.select().from(routes))).not.toMatch(/52\.2812|3\.7256/);
 });
 
+test("a round trip from here keeps the choice, and does not return to its first stop", async () => {
+  const forager = await server.forager();
+  const spots = await dropRow(forager, TOWN_CENTRE, evenly(3));
+  const route = await saveRoute(forager, spots, { roundTrip: true, startFromHere: true });
+  expect(await read(forager, route)).toMatchObject({ roundTrip: true, startFromHere: true });
+  expect(route.legs).toHaveLength(2);
+  expect((await change(forager, route, { startFromHere: false })).legs).toHaveLength(3);
+});
+
+test("an unavailable stop leaves room for another", async () => {
+  const forager = await server.forager();
+  const spots = await dropRow(forager, TOWN_CENTRE, evenly(7));
+  const route = await saveRoute(forager, spots.slice(0, 5));
+  await deleteSpot(forager, spots[0]);
+  const show = (some) =>
+    forager.call(routesApi.planItinerary, { body: { mode: "walk", stopSpotIds: idsOf(some) } });
+  const six = spots.slice(0, 6);
+  expect(await outcomesOf([show(six), show(spots)])).toEqual(["ok", "limit_reached"]);
+  expect(await outcomesOf([six, spots].map((some) => setStops(forager, route, some)))).toEqual([
+    "ok",
+    "limit_reached",
+  ]);
+});
+
 test("a route is worked out again after one of its spots has moved", async () => {
   const forager = await server.forager();
   const spots = await dropRow(forager, TOWN_CENTRE, evenly(2));
