@@ -1,11 +1,12 @@
 import { useMutation } from "@tanstack/react-query";
+import { useRef } from "react";
 import type { Endpoint, InputOf, ResponseOf } from "@/core/api/endpoint";
-import { unreachableError, type ApiError } from "@/lib/api/apiError";
-import { callApiUntil } from "@/lib/api/client";
-import { refreshAfterWrite } from "@/lib/api/queryCache";
+import type { ApiError } from "@/lib/api/apiError";
+import type { WriteEndpoint } from "@/lib/api/staleReads";
+import { sendWrite, writeKeyOf } from "@/lib/api/writes";
+import { forgetLastTap, isSecondTap } from "@/lib/feedback/doubleTap";
 import { showFailure } from "@/lib/feedback/failures";
 import { requireForager } from "@/lib/session/signInGate";
-import { useIsOffline } from "./use-is-offline";
 
 export interface WriteOptions<E extends Endpoint> {
   onSuccess?: (answer: ResponseOf<E>, input: InputOf<E>) => void;
@@ -21,29 +22,40 @@ export interface ApiWrite<E extends Endpoint> {
 }
 
 /**
- * A write that needs a connection. A guest is asked to sign in first. It stays pending until the
- * screen's data has been reloaded.
+ * `sendWrite` for a screen. A guest is asked to sign in first, and a double tap sends once. It
+ * stays pending until the screen's data has been reloaded.
  */
-export function useApiWrite<E extends Endpoint>(
+export function useApiWrite<E extends WriteEndpoint>(
   endpoint: E,
   { onSuccess, onError = showFailure }: WriteOptions<E> = {},
 ): ApiWrite<E> {
-  const isOffline = useIsOffline();
+  const refreshed = useRef<Promise<void>>(undefined);
   const { mutate, isPending, variables } = useMutation({
     mutationFn: (input: InputOf<E>) =>
-      isOffline ? Promise.reject(unreachableError()) : callApiUntil(undefined, endpoint, input),
+      sendWrite(endpoint, input, (wait) => (refreshed.current = wait)),
     onSuccess: (answer, input) => {
       onSuccess?.(answer, input);
-      return refreshAfterWrite();
+      return refreshed.current;
     },
-    onError: (error) => onError(error),
+    onError: (error) => {
+      forgetLastTap();
+      onError(error);
+    },
   });
+  const pendingInput = isPending ? variables : undefined;
+  const isRepeat = (input: InputOf<E>): boolean => {
+    const key = writeKeyOf(endpoint, input as AnyInput);
+    if (pendingInput && key === writeKeyOf(endpoint, pendingInput)) return true;
+    // Once a row is deleted, the next one slides under the finger.
+    const deletesRow = endpoint.method === "delete" && !("response" in endpoint);
+    return isSecondTap(deletesRow ? endpoint.path : key);
+  };
   const needsForager = endpoint.access === "forager" || endpoint.access === "admin";
   return {
     send: async (input) => {
-      if (!needsForager || (await requireForager())) mutate(input);
+      if (!isRepeat(input) && (!needsForager || (await requireForager()))) mutate(input);
     },
     isPending,
-    pendingInput: isPending ? variables : undefined,
+    pendingInput,
   };
 }

@@ -3,8 +3,7 @@ import { useForm, useFormState, type DefaultValues, type UseFormReturn } from "r
 import { Keyboard } from "react-native";
 import { harvestsApi } from "@/core/api/harvests";
 import { t } from "@/core/i18n";
-import { callApi } from "@/lib/api/client";
-import { refreshAfterWrite } from "@/lib/api/queryCache";
+import { sendWrite } from "@/lib/api/writes";
 import { askToConfirm } from "@/lib/feedback/confirmation";
 import { showFailure, showFormFailure } from "@/lib/feedback/failures";
 import { tick } from "@/lib/feedback/haptics";
@@ -44,15 +43,13 @@ async function saveHarvest(
       true,
     );
   }
-  await callApi(harvestsApi.updateHarvest, { params: { id: body.id }, body });
-  void refreshAfterWrite();
+  await sendWrite(harvestsApi.updateHarvest, { params: { id: body.id }, body });
   return savedMessage("harvest", { earned: 0 }, false);
 }
 
 async function deleteHarvest(id: string): Promise<void> {
   if (isQueued(id)) return discardItem(id);
-  await callApi(harvestsApi.deleteHarvest, { params: { id } });
-  void refreshAfterWrite();
+  await sendWrite(harvestsApi.deleteHarvest, { params: { id } });
 }
 
 export function useHarvestForm(

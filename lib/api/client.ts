@@ -1,15 +1,16 @@
 import type { Endpoint, InputArgument, InputOf, ResponseOf } from "@/core/api/endpoint";
 import { noteReachability } from "../network/connection";
-import { endSession, useSession } from "../session/sessionStore";
+import { endSession, useSession, type SessionEnd } from "../session/sessionStore";
 import { ApiError } from "./apiError";
 import { SERVER_URL } from "./serverUrl";
 import { sendCall } from "./transport";
 
-/** Like `callApi`, for a call that may be cancelled. */
+/** Like `callApi`, for a call that may be cancelled. `sessionEnd` is what a 401 means. */
 export async function callApiUntil<E extends Endpoint>(
   signal: AbortSignal | undefined,
   endpoint: E,
   input: InputOf<E> | undefined,
+  sessionEnd: SessionEnd = "expired",
 ): Promise<ResponseOf<E>> {
   const { token } = useSession.getState();
   try {
@@ -21,7 +22,7 @@ export async function callApiUntil<E extends Endpoint>(
       noteReachability(error.kind !== "unreachable");
       // A late 401 for an earlier token must not end the sign-in that replaced it.
       if (error.kind === "not_signed_in" && token && token === useSession.getState().token)
-        endSession("expired");
+        endSession(sessionEnd);
     }
     throw error;
   }

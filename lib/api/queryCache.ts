@@ -1,4 +1,10 @@
-import { focusManager, onlineManager, QueryClient } from "@tanstack/react-query";
+import {
+  focusManager,
+  onlineManager,
+  QueryCache,
+  QueryClient,
+  type Query,
+} from "@tanstack/react-query";
 import { AppState } from "react-native";
 import { accountApi } from "@/core/api/account";
 import type { Endpoint, InputOf } from "@/core/api/endpoint";
@@ -7,6 +13,8 @@ import { useConnection } from "../network/connection";
 import { currentAccountId, onAccountChange, updateSessionUser } from "../session/sessionStore";
 import type { ApiError } from "./apiError";
 import { callApi } from "./client";
+import { spreadNotFound, subjectOf, unlist } from "./goneThings";
+import { pathsStaleAfter, type WriteEndpoint } from "./staleReads";
 
 declare module "@tanstack/react-query" {
   interface Register {
@@ -17,7 +25,19 @@ declare module "@tanstack/react-query" {
 
 export const CACHE_LIFE_MS = 21 * DAY_MS;
 
+const answers: QueryCache = new QueryCache({
+  onError(error, query) {
+    const id = subjectOf(query);
+    if (id && error.kind === "not_found") spreadNotFound(answersOf(query.queryKey[0]), id, error);
+  },
+});
+
+function answersOf(accountId: unknown): Query[] {
+  return answers.findAll({ queryKey: [accountId] });
+}
+
 export const queryClient = new QueryClient({
+  queryCache: answers,
   defaultOptions: {
     queries: { staleTime: 20 * SECOND_MS, gcTime: CACHE_LIFE_MS, retry: false },
     // The outbox is the only queue: any other write fails at once when offline.
@@ -37,6 +57,24 @@ export function queryKeyOf<E extends Endpoint>(
 export async function refreshUser(): Promise<void> {
   // On a failure the last known user stays, and the next write or return to the app asks again.
   if (currentAccountId()) await callApi(accountApi.getMe).then(updateSessionUser, () => {});
+}
+
+function isOn(paths: Set<string>): (query: Query) => boolean {
+  return ({ queryKey }) => paths.has(String(queryKey[1]));
+}
+
+/** Reads again what these writes can change: now on the screen in view, elsewhere when next shown. */
+export async function refreshAfter(...writes: WriteEndpoint[]): Promise<void> {
+  const paths = pathsStaleAfter(writes);
+  await Promise.all([
+    queryClient.invalidateQueries({ predicate: isOn(paths) }),
+    paths.has(accountApi.getMe.path) && refreshUser(),
+  ]);
+}
+
+/** Takes a deleted thing off its lists at once, in case they cannot be read again. */
+export function forgetDeleted(id: string, deletion: WriteEndpoint): void {
+  for (const query of answers.getAll().filter(isOn(pathsStaleAfter([deletion])))) unlist(query, id);
 }
 
 /** Reloads the screen in view and the user, and has every other screen reload when next shown. */

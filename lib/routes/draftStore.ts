@@ -32,7 +32,14 @@ export function removeStop(spotId: string): void {
   else editDraft({ stops });
 }
 
-export function noteDraftSaved({ id, name, mode, roundTrip, startFromHere, stopSpotIds }: SavedRoute): void {
+export function noteDraftSaved({
+  id,
+  name,
+  mode,
+  roundTrip,
+  startFromHere,
+  stopSpotIds,
+}: SavedRoute): void {
   useDraft.setState({ saved: { id, name, mode, roundTrip, startFromHere, stopSpotIds } });
 }
 

@@ -1,0 +1,19 @@
+const DOUBLE_TAP_MS = 500;
+
+let last: { action: string; at: number } | null = null;
+
+/**
+ * Whether a tap is the second half of a double tap. It is told by the action and not the button,
+ * since the first tap may have put another row or another step under the finger.
+ */
+export function isSecondTap(action: string): boolean {
+  const at = performance.now();
+  if (last?.action === action && at - last.at < DOUBLE_TAP_MS) return true;
+  last = { action, at };
+  return false;
+}
+
+/** After a failure, the same tap again is meant. */
+export function forgetLastTap(): void {
+  last = null;
+}
