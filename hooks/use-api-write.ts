@@ -1,6 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import { useRef } from "react";
-import type { Endpoint, InputOf, ResponseOf } from "@/core/api/endpoint";
+import type { AnyInput, Endpoint, InputOf, ResponseOf } from "@/core/api/endpoint";
 import type { ApiError } from "@/lib/api/apiError";
 import type { WriteEndpoint } from "@/lib/api/staleReads";
 import { sendWrite, writeKeyOf } from "@/lib/api/writes";
