@@ -4,12 +4,10 @@ import { useOfflineUpkeep } from "@/hooks/outbox/use-outbox";
 import { useReminderSchedule } from "@/hooks/reminders/use-reminder-schedule";
 import { useSessionUpkeep } from "@/hooks/shell/use-session-upkeep";
 import { watchConnection } from "@/lib/network/connection";
-import { watchRouteOwner } from "@/lib/routes/routeUpkeep";
 
 /** What goes on while the app is open, whichever screen shows. */
 export function BackgroundWork(): null {
   useEffect(() => watchConnection(), []);
-  useEffect(() => watchRouteOwner(), []);
   useSessionUpkeep();
   useOfflineUpkeep();
   usePushes();

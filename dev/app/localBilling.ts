@@ -1,4 +1,5 @@
 import { Platform } from "react-native";
+import { z } from "zod";
 import type { Receipt } from "@/core/api/subscription";
 import { refreshAfterWrite } from "@/lib/api/queryCache";
 import type { Billing } from "@/lib/billing/billing";
@@ -6,10 +7,12 @@ import { askToConfirm } from "@/lib/feedback/confirmation";
 import { createStoredState } from "@/lib/storage/storedState";
 import { devServer } from "./devServer";
 
-const useTestPurchase = createStoredState<{ accountId?: string; receipt?: Receipt }>(
-  "testPurchase",
-  {},
-);
+const useTestPurchase = createStoredState({
+  name: "testPurchase",
+  scope: "device",
+  schema: z.object({ accountId: z.string(), receipt: z.custom<Receipt>() }).partial(),
+  initial: {},
+});
 
 /** Buys a test subscription from the fake backend's stores. */
 export const localBilling: Billing = {

@@ -1,10 +1,10 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import type {
   PersistedClient,
   PersistQueryClientOptions,
 } from "@tanstack/react-query-persist-client";
 import Constants from "expo-constants";
+import { deviceStorage } from "../storage/deviceStorage";
 import { CACHE_LIFE_MS } from "./queryCache";
 
 // Android cannot read back a value over 2 MB, and a character can take three bytes.
@@ -36,7 +36,11 @@ function serializeRecent(client: PersistedClient): string {
 
 export const queryPersistence: Omit<PersistQueryClientOptions, "queryClient"> = {
   persister: createAsyncStoragePersister({
-    storage: AsyncStorage,
+    storage: {
+      getItem: deviceStorage.get,
+      setItem: (key, text) => deviceStorage.write([[key, text]]),
+      removeItem: (key) => deviceStorage.write([[key, null]]),
+    },
     key: "plumward.answers",
     serialize: serializeRecent,
   }),

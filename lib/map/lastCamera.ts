@@ -1,8 +1,19 @@
-import { onAccountChange } from "../session/sessionStore";
+import { z } from "zod";
 import { createStoredState } from "../storage/storedState";
 import { ZOOMS, type Camera } from "./camera";
 
-const useLastCamera = createStoredState<{ camera: Camera | null }>("lastCamera", { camera: null });
+const cameraSchema = z.object({
+  centre: z.object({ lat: z.number(), lng: z.number() }),
+  zoom: z.number(),
+});
+
+// It goes with the sign-in, since it may show the next person where a private spot is.
+const useLastCamera = createStoredState({
+  name: "lastCamera",
+  scope: "signIn",
+  schema: z.object({ camera: cameraSchema.nullable() }),
+  initial: { camera: null },
+});
 
 /** Where the Map tab was left. */
 export function lastCamera(): Camera | null {
@@ -12,8 +23,3 @@ export function lastCamera(): Camera | null {
 export function rememberCamera({ centre, zoom }: Camera): void {
   if (zoom >= ZOOMS.country) useLastCamera.setState({ camera: { centre, zoom } });
 }
-
-// It may show the next person where a private spot is.
-onAccountChange((_accountId, previous) => {
-  if (previous.accountId) useLastCamera.setState({ camera: null });
-});

@@ -1,7 +1,8 @@
+import { z } from "zod";
 import { MAX_NEARBY_PAGE_SIZE } from "@/core/api/map";
 import { spotsApi, type Spot } from "@/core/api/spots";
 import { queryClient, queryKeyOf } from "../api/queryCache";
-import { currentAccountId, onAccountChange } from "../session/sessionStore";
+import { currentAccountId } from "../session/sessionStore";
 import { createStoredState } from "../storage/storedState";
 import { mergeSpots } from "./shownSpots";
 
@@ -18,9 +19,11 @@ interface SpotCache {
 const NO_SPOTS: Spot[] = [];
 
 /** The whole spots nearest the last view, for use offline. */
-export const useSpotCache = createStoredState<SpotCache>("spots", {
-  accountId: null,
-  spots: NO_SPOTS,
+export const useSpotCache = createStoredState({
+  name: "spots",
+  scope: "signIn",
+  schema: z.custom<SpotCache>(),
+  initial: { accountId: null, spots: NO_SPOTS },
 });
 
 export function spotsCachedFor(cache: SpotCache, accountId: string | null): Spot[] {
@@ -54,7 +57,3 @@ export function showWrittenSpot(spot: Spot): void {
     spot,
   );
 }
-
-onAccountChange((_accountId, previous) => {
-  if (previous.accountId) keepSpots([]);
-});

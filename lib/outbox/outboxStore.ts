@@ -1,4 +1,3 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { AppState } from "react-native";
 import { t } from "@/core/i18n";
 import { ApiError } from "../api/apiError";
@@ -7,6 +6,7 @@ import { showFailure } from "../feedback/failures";
 import { useConnection } from "../network/connection";
 import { currentAccountId, onAccountChange } from "../session/sessionStore";
 import { requireForager } from "../session/signInGate";
+import { deviceStorage } from "../storage/deviceStorage";
 import type { Receipt } from "./delivery";
 import { Outbox, type Submission } from "./Outbox";
 import { createOutboxListener } from "./outboxListener";
@@ -27,7 +27,13 @@ function switchTo(accountId: string | null): void {
   const photoFiles = photoFilesOf(accountId);
   const outbox = new Outbox({
     accountId,
-    storage: AsyncStorage,
+    storage: {
+      getAllKeys: async () => [...(await deviceStorage.read("plumward.outbox.")).keys()],
+      multiGet: async (keys) =>
+        [...(await deviceStorage.read("plumward.outbox."))].filter(([key]) => keys.includes(key)),
+      multiSet: deviceStorage.write,
+      multiRemove: (keys) => deviceStorage.write(keys.map((key) => [key, null])),
+    },
     photoFiles,
     transport: (endpoint, input) => callApiUntil(undefined, endpoint, input),
     clock: systemClock,

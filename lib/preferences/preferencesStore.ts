@@ -1,9 +1,15 @@
 import { getLocales } from "expo-localization";
+import { z } from "zod";
 import { createStoredState } from "../storage/storedState";
 
-export type Units = "metric" | "imperial";
+const preferencesSchema = z.object({ units: z.enum(["metric", "imperial"]) });
+
+export type Units = z.output<typeof preferencesSchema>["units"];
 
 /** Settings of this device, whoever is signed in. */
-export const usePreferences = createStoredState<{ units: Units }>("preferences", {
-  units: getLocales()[0]?.measurementSystem === "us" ? "imperial" : "metric",
+export const usePreferences = createStoredState({
+  name: "preferences",
+  scope: "device",
+  schema: preferencesSchema,
+  initial: { units: getLocales()[0]?.measurementSystem === "us" ? "imperial" : "metric" },
 });

@@ -1,3 +1,4 @@
+import { z } from "zod";
 import { SECOND_MS } from "@/core/time";
 import { onForeground } from "../appForeground";
 import { newClientId } from "../clientId";
@@ -9,14 +10,20 @@ import type { PushGateway } from "./pushGateway";
 
 const COLLECT_EVERY_MS = 30 * SECOND_MS;
 
-const usePushDevice = createStoredState<{ pushId: string | null }>("pushDevice", { pushId: null });
+const usePushDevice = createStoredState({
+  name: "pushDevice",
+  scope: "device",
+  schema: z.object({ pushId: z.string().nullable() }),
+  initial: { pushId: null },
+});
 
 /** Uses no vendor: it collects pushes from the server and shows them as local notifications. */
 export const devicePushGateway: PushGateway = {
   async register() {
     if ((await notifier.getPermission()) !== "granted") return null;
     await collectPushesInBackground();
-    usePushDevice.setState(({ pushId }) => ({ pushId: pushId ?? newClientId() }));
+    const newId = newClientId();
+    usePushDevice.setState(({ pushId }) => ({ pushId: pushId ?? newId }));
     return usePushDevice.getState().pushId;
   },
 

@@ -1,19 +1,19 @@
+import { z } from "zod";
 import { zonesApi, type Push } from "@/core/api/zones";
 import { callApi } from "../api/client";
 import { notifier } from "../notifications/notifier";
-import { currentAccountId, onAccountChange, useSession } from "../session/sessionStore";
+import { currentAccountId, useSession } from "../session/sessionStore";
 import { createStoredState, storedStateLoaded } from "../storage/storedState";
 import { alertForPush } from "./pushAlert";
 
 const PUSHES_PER_COLLECTION = 20;
 const REMEMBERED_PUSHES = 500;
 
-/** The ids of the pushes that this device has shown, by account. */
-const useShownPushes = createStoredState<Record<string, string[] | undefined>>("shownPushes", {});
-
-onAccountChange((_accountId, previous) => {
-  if (previous.end === "account deleted")
-    useShownPushes.setState({ [String(previous.accountId)]: undefined });
+const useShownPushes = createStoredState({
+  name: "shownPushes",
+  scope: "account",
+  schema: z.object({ ids: z.array(z.string()) }),
+  initial: { ids: [] },
 });
 
 /** Fetches the user's pushes, and shows and returns those that are new to this device. */
@@ -25,12 +25,12 @@ export async function collectPushes(): Promise<Push[]> {
 
   const { items } = await callApi(zonesApi.listPushes, { query: { limit: PUSHES_PER_COLLECTION } });
   if (user.id !== currentAccountId()) return [];
-  const shownIds = useShownPushes.getState()[user.id] ?? [];
+  const shownIds = useShownPushes.getState().ids;
   const fresh = items.filter(({ id }) => !shownIds.includes(id)).reverse();
   if (fresh.length === 0) return [];
 
   useShownPushes.setState({
-    [user.id]: [...shownIds, ...fresh.map(({ id }) => id)].slice(-REMEMBERED_PUSHES),
+    ids: [...shownIds, ...fresh.map(({ id }) => id)].slice(-REMEMBERED_PUSHES),
   });
   for (const push of fresh) await notifier.show(alertForPush(push));
   return fresh;

@@ -1,3 +1,4 @@
+import { z } from "zod";
 import type { SavedRoute, StopSpot } from "@/core/api/routes";
 import { createStoredState } from "../storage/storedState";
 import { EMPTY_DRAFT, UNPLANNED, type RouteDraft } from "./routeDraft";
@@ -7,7 +8,12 @@ interface DraftState extends RouteDraft {
   edition: number;
 }
 
-export const useDraft = createStoredState<DraftState>("routeDraft", { ...EMPTY_DRAFT, edition: 0 });
+export const useDraft = createStoredState({
+  name: "routeDraft",
+  scope: "signIn",
+  schema: z.custom<DraftState>(),
+  initial: { ...EMPTY_DRAFT, edition: 0 },
+});
 
 export function reviseDraft(changes: Partial<RouteDraft>): void {
   useDraft.setState(({ edition }) => ({ ...changes, edition: edition + 1 }));

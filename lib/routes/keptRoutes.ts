@@ -1,3 +1,4 @@
+import { z } from "zod";
 import type { SavedRoute } from "@/core/api/routes";
 import { createStoredState } from "../storage/storedState";
 import { noteDraftSaved, useDraft } from "./draftStore";
@@ -15,7 +16,12 @@ interface KeptRoutes {
 export const NO_KEPT_ROUTES: KeptRoutes = { routes: null, refreshedOn: null };
 
 /** Saved routes for offline use, apart from the answer cache so that browsing never pushes them out. */
-export const useKeptRoutes = createStoredState("savedRoutes", NO_KEPT_ROUTES);
+export const useKeptRoutes = createStoredState({
+  name: "savedRoutes",
+  scope: "signIn",
+  schema: z.custom<KeptRoutes>(),
+  initial: NO_KEPT_ROUTES,
+});
 
 export function keptRoutes(): SavedRoute[] {
   return useKeptRoutes.getState().routes ?? [];

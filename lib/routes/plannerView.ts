@@ -1,4 +1,5 @@
 import { create } from "zustand";
+import { onAccountChange } from "../session/sessionStore";
 
 /** What the planner's map and panel show. */
 export type PlannerView =
@@ -17,3 +18,5 @@ export function showPicker(): void {
 export function showLeg(visitKey: string, stepIndex?: number): void {
   usePlannerView.setState({ kind: "leg", visitKey, stepIndex }, true);
 }
+
+onAccountChange(showWholeRoute);

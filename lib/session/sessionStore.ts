@@ -1,20 +1,31 @@
+import { z } from "zod";
 import type { User } from "@/core/api/account";
 import type { SignedIn } from "@/core/api/auth";
-import { createStoredState } from "../storage/storedState";
+import { deviceStorage } from "../storage/deviceStorage";
+import { createStoredState, handRecordsTo, isStoredStateLoaded } from "../storage/storedState";
 
-export type SessionEnd = "signed out" | "expired" | "account deleted";
+// A field that a later release adds must sign nobody out, and comes with the next read.
+const storedUserSchema = z.object({ id: z.string(), handle: z.string().nullable() });
 
-interface Session {
-  token: string | null;
+const sessionSchema = z.object({
+  token: z.string().nullable(),
   /** As last heard from the server. */
-  user: User | null;
-  lastEnd: SessionEnd | null;
-}
+  user: z.custom<User>((user) => storedUserSchema.safeParse(user).success).nullable(),
+  lastEnd: z.enum(["signed out", "expired", "account deleted"]).nullable(),
+});
 
-export const useSession = createStoredState<Session>("session", {
-  token: null,
-  user: null,
-  lastEnd: null,
+export type SessionEnd = NonNullable<z.output<typeof sessionSchema>["lastEnd"]>;
+
+export const useSession = createStoredState({
+  name: "session",
+  scope: "device",
+  schema: sessionSchema,
+  initial: { token: null, user: null, lastEnd: null },
+});
+
+// The first listener, so that every other finds the new account's records in place.
+useSession.subscribe(({ user, lastEnd }, before) => {
+  if (user?.id !== before.user?.id) handRecordsTo(user?.id ?? null, lastEnd === "account deleted");
 });
 
 /** Null for a guest. */
@@ -24,21 +35,23 @@ export function currentAccountId(): string | null {
 
 export function startSession({ token, user }: SignedIn): void {
   useSession.setState({ token, user, lastEnd: null });
+  deviceStorage.protect();
 }
 
+/** Leaves alone a sign-in that another tab has begun meanwhile. */
 export function endSession(why: SessionEnd): void {
-  useSession.setState({ token: null, user: null, lastEnd: why });
+  const ended = useSession.getState().token;
+  useSession.setState(({ token }) =>
+    token === ended ? { token: null, user: null, lastEnd: why } : {},
+  );
 }
 
 /** Ignores an answer that arrives after its account has signed out. */
 export function updateSessionUser(user: User): void {
-  if (user.id === currentAccountId()) useSession.setState({ user });
+  useSession.setState((session) => (session.user?.id === user.id ? { user } : {}));
 }
 
-/**
- * For whatever is kept per account. It also fires at launch, from null to the stored account.
- * Returns a stop.
- */
+/** Finding the stored account at launch is no change. Returns a stop. */
 export function onAccountChange(
   listener: (
     accountId: string | null,
@@ -46,7 +59,7 @@ export function onAccountChange(
   ) => void,
 ): () => void {
   return useSession.subscribe(({ user, lastEnd }, before) => {
-    if (user?.id !== before.user?.id)
+    if (isStoredStateLoaded() && user?.id !== before.user?.id)
       listener(user?.id ?? null, { accountId: before.user?.id ?? null, end: lastEnd });
   });
 }

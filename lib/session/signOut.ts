@@ -1,3 +1,4 @@
+import { z } from "zod";
 import { authApi } from "@/core/api/auth";
 import { toApiError } from "../api/apiError";
 import { SERVER_URL } from "../api/serverUrl";
@@ -5,7 +6,12 @@ import { sendCall } from "../api/transport";
 import { createStoredState } from "../storage/storedState";
 import { endSession, useSession } from "./sessionStore";
 
-const useUnrevoked = createStoredState("unrevokedTokens", { tokens: [] as string[] });
+const useUnrevoked = createStoredState({
+  name: "unrevokedTokens",
+  scope: "device",
+  schema: z.object({ tokens: z.array(z.string()) }),
+  initial: { tokens: [] },
+});
 
 /** Tells the server of sign-outs that it has not heard of, such as those made offline. */
 export async function revokeOldTokens(): Promise<void> {

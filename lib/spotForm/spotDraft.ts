@@ -4,7 +4,6 @@ import { newSpotSchema, type NewSpot, type Spot } from "@/core/api/spots";
 import type { LatLng } from "@/core/geo";
 import { newClientId } from "../clientId";
 import { queuedPhotoIds } from "../outbox/outboxState";
-import { currentAccountId, onAccountChange } from "../session/sessionStore";
 import { createStoredState } from "../storage/storedState";
 
 /** Only a photo picked in this form has a `uri`. */
@@ -16,19 +15,19 @@ export type SpotDraft = z.output<typeof spotDraftSchema>;
 
 type Audience = Pick<NewSpot, "visibility" | "groupId">;
 
-const useLastAudiences = createStoredState<Record<string, Audience | undefined>>(
-  "lastAudiences",
-  {},
-);
+const useLastAudience = createStoredState<Audience>({
+  name: "lastAudience",
+  scope: "account",
+  schema: z.object({
+    visibility: z.enum(["public", "private", "group"]),
+    groupId: z.string().nullish(),
+  }),
+  initial: { visibility: "public", groupId: null },
+});
 
 export function noteAudience({ visibility, groupId }: Audience): void {
-  const accountId = currentAccountId();
-  if (accountId) useLastAudiences.setState({ [accountId]: { visibility, groupId } });
+  useLastAudience.setState({ visibility, groupId });
 }
-
-onAccountChange((_accountId, { accountId, end }) => {
-  if (accountId && end === "account deleted") useLastAudiences.setState({ [accountId]: undefined });
-});
 
 export function draftAt({ lat, lng }: LatLng): DefaultValues<SpotDraft> {
   return {
@@ -39,9 +38,7 @@ export function draftAt({ lat, lng }: LatLng): DefaultValues<SpotDraft> {
     description: "",
     yield: "medium",
     seasonMonths: [],
-    visibility: "public",
-    groupId: null,
-    ...useLastAudiences.getState()[currentAccountId() ?? ""],
+    ...useLastAudience.getState(),
     plantName: "",
     photos: [],
   };

@@ -1,3 +1,4 @@
+import { storedInBrowser } from "@/dev/browserStorage";
 import { startLocalProvider } from "../support/localProvider";
 import { comment } from "../support/spotActs";
 import { startTestServer } from "../support/testServer";
@@ -21,9 +22,7 @@ test("a deleted account's data can be exported first, and what stays reads forme
   await button(page, "Delete my account").click();
   await button(page, "Delete for good").click();
   await expect(text(page, "Your account has been deleted")).toBeVisible();
-  await expect
-    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
-    .not.toContain(forager.id);
+  await expect.poll(() => storedInBrowser(page)).not.toContain(forager.id);
 
   await page.goto(`/spot/${spot.id}`);
   await expect(text(page, "former forager")).toHaveCount(2);

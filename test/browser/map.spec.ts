@@ -1,5 +1,6 @@
 import AxeBuilder from "@axe-core/playwright";
 import { distanceM, offsetBy } from "@/core/geo";
+import { storedInBrowser } from "@/dev/browserStorage";
 import { LINZ } from "../support/factories";
 import { button, expect, openAs, test, text } from "./fixtures";
 import { countOnMap, drawnOnMap, longPressMap, mapOf, marker } from "./mapActions";
@@ -77,7 +78,7 @@ test("a failed load offers Retry, and a restart shows the cached map before any 
   server.faults.set({ kind: "fail", only: "GET /map" });
   await page.goto("/");
   await expect(button(page, "Retry")).toBeVisible();
-  await page.waitForFunction(() => localStorage.getItem("plumward.spots")?.includes("cherry"));
+  await expect.poll(() => storedInBrowser(page, "plumward.records.signIn")).toContain("cherry");
   server.faults.set(null);
   await button(page, "Retry").click();
   await expect(button(page, "Retry")).toHaveCount(0);

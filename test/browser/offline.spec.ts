@@ -1,6 +1,7 @@
 import sharp from "sharp";
 import { groupsApi } from "@/core/api/groups";
 import { photosApi } from "@/core/api/photos";
+import { storedInBrowser } from "@/dev/browserStorage";
 import { spotsSeenBy } from "../support/nearbySpots";
 import { plainPicture } from "../support/pictures";
 import { me, readSpot, shareAmong } from "../support/spotActs";
@@ -8,8 +9,6 @@ import { button, expect, openAs, test, text } from "./fixtures";
 import { marker } from "./mapActions";
 import { pickFromLibrary, shownBalance, startSpot } from "./spotFormSteps";
 import { choose, openTab } from "./userSteps";
-
-const stored = (page) => page.evaluate(() => JSON.stringify(localStorage));
 
 test("acceptance check 11: offline sync", async ({ page, context, server }) => {
   await openAs(page, await server.forager());
@@ -74,9 +73,7 @@ test("a spot never opened can be read and rated after an offline restart", async
   ).dropSpot({ description: "Russets along the towpath" });
   const rater = await server.forager();
   await openAs(page, rater);
-  await expect
-    .poll(() => page.evaluate(() => localStorage.getItem("plumward.spots") ?? ""))
-    .toContain(spot.id);
+  await expect.poll(() => storedInBrowser(page, "plumward.records.signIn")).toContain(spot.id);
   server.faults.set({ kind: "unreachable" });
   await page.reload();
   await expect(text(page, /^Offline$/)).toBeVisible();
@@ -116,7 +113,7 @@ for (const screen of ["the map", "the Outbox"])
     const inGroup = await shareAmong(owner, member);
     await owner.dropSpot({ ...inGroup, description: "The family's secret morels" });
     await openAs(page, member);
-    await expect.poll(() => stored(page)).toMatch(/(?=.*secret morels)(?=.*Family)/);
+    await expect.poll(() => storedInBrowser(page)).toMatch(/(?=.*secret morels)(?=.*Family)/);
     await context.setOffline(true);
     await startSpot(page, "Plum");
     await choose(page, "Group");
@@ -133,7 +130,7 @@ for (const screen of ["the map", "the Outbox"])
     await context.setOffline(false);
     if (screen === "the map") await button(page, "Open Outbox").click();
     await expect(text(page, "That group is unavailable.")).toHaveCount(2);
-    await expect.poll(() => stored(page)).not.toContain("secret morels");
+    await expect.poll(() => storedInBrowser(page)).not.toContain("secret morels");
 
     await page.getByRole("group", { name: "Pear spot" }).getByLabel("Discard this spot").click();
     await button(page, "Discard").click();

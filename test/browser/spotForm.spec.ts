@@ -72,16 +72,11 @@ test("what a guest typed outlasts a slip, sign-in, a duplicate, a drag and a ful
   await duplicate.getByRole("button", { name: "Keep editing" }).click();
   await dragPin(page, 70, 20);
 
-  await page.evaluate(() => {
-    for (let size = 2 ** 22; size >= 1; size /= 2) {
-      try {
-        localStorage.setItem("ballast", (localStorage.getItem("ballast") ?? "") + "x".repeat(size));
-      } catch {}
-    }
-  });
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send("Storage.overrideQuotaForOrigin", { origin: server.url, quotaSize: 1 });
   await button(page, "Save spot").click();
   await expect(text(page, "This device could not store that.")).toBeVisible();
-  await page.evaluate(() => localStorage.removeItem("ballast"));
+  await devtools.send("Storage.overrideQuotaForOrigin", { origin: server.url });
   await button(page, "Save spot").click();
 
   await expect(text(page, "+10 Snackberries")).toBeVisible();

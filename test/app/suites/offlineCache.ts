@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto";
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { Platform } from "react-native";
 import { groupsApi } from "@/core/api/groups";
 import { mapApi } from "@/core/api/map";
@@ -14,6 +13,7 @@ import { endSession, startSession } from "@/lib/session/sessionStore";
 import { findDuplicate } from "@/lib/spotForm/duplicateCheck";
 import { storedStateLoaded } from "@/lib/storage/storedState";
 import { at, deleteSpot, editSpot, shareAmong } from "@/test/support/spotActs";
+import { storedOnPhone } from "../support/phoneStorage";
 import { server } from "../support/renderApp";
 
 let here = { lat: -41.4, lng: Platform.OS === "ios" ? 146 : 147 };
@@ -86,9 +86,9 @@ test("a group's spots go once the list of groups no longer has it", async () => 
 
 test("an ended sign-in takes the cache off the device", async () => {
   await cacheSpots();
-  expect(await AsyncStorage.getItem("plumward.spots")).toContain(gone.id);
+  expect(await storedOnPhone(/\.spots/)).toContain(gone.id);
   endSession("expired");
-  expect(await AsyncStorage.getItem("plumward.spots")).not.toContain(gone.id);
+  expect(await storedOnPhone(/\.spots/)).not.toContain(gone.id);
 });
 
 test("500 spots with the longest texts fit in a value that Android can read back", async () => {
@@ -99,7 +99,7 @@ test("500 spots with the longest texts fit in a value that Android can read back
   });
   const storedBytes = async (fields) => {
     keepSpots(Array.from({ length: 500 }, () => ({ ...spot, ...fields, id: randomUUID() })));
-    return Buffer.byteLength(await AsyncStorage.getItem("plumward.spots"));
+    return Buffer.byteLength(await storedOnPhone(/\.spots/));
   };
   expect(await storedBytes({ credit: "©".repeat(2000) })).toBeLessThan(2_000_000);
   expect(await storedBytes({})).toBeLessThan(2_000_000);

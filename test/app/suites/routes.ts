@@ -1,4 +1,3 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
@@ -10,11 +9,11 @@ import { addToRoute } from "@/lib/routes/draftActions";
 import { editDraft, loadSavedRoute, useDraft } from "@/lib/routes/draftStore";
 import { keptRoutes } from "@/lib/routes/keptRoutes";
 import { optimiseDraft } from "@/lib/routes/planning";
-import { EMPTY_DRAFT } from "@/lib/routes/routeDraft";
 import { endSession, startSession } from "@/lib/session/sessionStore";
 import { createCollection, dropRow, evenly, saveRoute } from "@/test/support/routeActs";
 import { deleteSpot, shareAmong } from "@/test/support/spotActs";
 import { drawnLines, setPhonePosition } from "../support/mapActions";
+import { storedOnPhone } from "../support/phoneStorage";
 import { renderApp, server, setAirplaneMode } from "../support/renderApp";
 import { press } from "../support/screenActions";
 
@@ -26,8 +25,7 @@ const pair = ({ lat, lng }) => `${lat.toFixed(6)},${lng.toFixed(6)}`;
 const openedLinks = () => openURL.mock.calls.map(([url]) => decodeURIComponent(url));
 const handedPlaces = () => openedLinks().map((url) => url.match(/-?\d+\.\d+,-?\d+\.\d+/g));
 const setOsVersion = (version) => jest.spyOn(Platform, "Version", "get").mockReturnValue(version);
-const storedRoutes = async () =>
-  String(await AsyncStorage.multiGet(["plumward.routeDraft", "plumward.savedRoutes"]));
+const storedRoutes = () => storedOnPhone(/routeDraft|savedRoutes/);
 
 async function openPlanner(forager, spots, fields = {}) {
   const route = await saveRoute(forager, spots, fields);
@@ -45,10 +43,8 @@ async function planRow(count, fields = {}) {
 
 async function restart(forager) {
   screen.unmount();
-  const stored = await AsyncStorage.getItem("plumward.routeDraft");
-  useDraft.setState(EMPTY_DRAFT);
-  await AsyncStorage.setItem("plumward.routeDraft", stored);
-  await useDraft.persist.rehydrate();
+  const stored = await storedOnPhone(/routeDraft/);
+  useDraft.setState(JSON.parse(stored.slice(stored.indexOf("{"))).state, true);
   await renderApp("/routes", forager);
 }
 

@@ -1,0 +1,18 @@
+/** A key with its new text, or with null to remove it. */
+export type Change = [key: string, text: string | null];
+
+/** Text that outlives the app. A browser's tabs all share it. */
+export interface DeviceStorage {
+  get(key: string): Promise<string | null>;
+  /** Every entry whose key starts with `prefix`. */
+  read(prefix: string): Promise<Map<string, string>>;
+  write(changes: Change[]): Promise<void>;
+  /** No other update, of any tab, comes between the reading and the writing. */
+  update(key: string, change: (text: string | null) => string): Promise<void>;
+  /** Runs `work` once nothing else, in any tab, is running under this name. */
+  withLock<Result>(name: string, work: () => Promise<Result>): Promise<Result>;
+  /** Tells which keys another tab has written. Returns a stop. */
+  onWriteElsewhere(listener: (keys: string[]) => void): () => void;
+  /** Asks that nothing be cleared when space runs low. */
+  protect(): void;
+}
