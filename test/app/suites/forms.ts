@@ -70,7 +70,8 @@ test("signing out keeps the queue, and deleting the account erases it", async ()
   await queueSpotWithPhotos(offsetBy(HOBART, 5000, 0), forager);
   await act(async () => endSession("signed out"));
   expect(screen.queryByLabelText("Fig spot, waiting to sync")).toBeNull();
-  expect(await traces()).toHaveLength(5);
+  // Three items, two photo files and the last audience.
+  expect(await traces()).toHaveLength(6);
 
   await act(async () => startSession(forager));
   await screen.findByText("3 in Outbox");
