@@ -48,6 +48,7 @@ export function ReportedSpot({ spot }: { spot: Spot }): ReactNode {
               <CoverPhoto
                 spot={spot}
                 photo={{ id }}
+                size="small"
                 label={t("Photo {number}", { number: index + 1 })}
               />
             </View>

@@ -1,6 +1,7 @@
 import { Image, type ImageProps } from "expo-image";
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import type { PhotoSize } from "@/core/api/photos";
 import type { Spot } from "@/core/api/spots";
 import { midSentence, t } from "@/core/i18n";
 import { themedStyles } from "@/lib/theme/theme";
@@ -15,17 +16,23 @@ interface CoverPhotoProps {
   /** It has a `uri` while it is still only on this device. */
   photo: { id: string; uri?: string };
   label: string;
+  size?: PhotoSize;
 }
 
 /** A photo cropped to fill its parent, which a tap shows whole. */
-export function CoverPhoto({ spot, photo: { id, uri }, label }: CoverPhotoProps): ReactNode {
+export function CoverPhoto({
+  spot,
+  photo: { id, uri },
+  label,
+  size = "full",
+}: CoverPhotoProps): ReactNode {
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
-  const draw = (look: Pick<ImageProps, "style" | "contentFit">): ReactNode =>
+  const draw = (drawnSize: PhotoSize, look: Pick<ImageProps, "style" | "contentFit">): ReactNode =>
     uri ? (
       <Image source={{ uri }} accessibilityLabel={label} {...look} />
     ) : (
-      <SpotPhoto spot={spot} photoId={id} label={label} {...look} />
+      <SpotPhoto spot={spot} photoId={id} size={drawnSize} label={label} {...look} />
     );
   return (
     <>
@@ -35,10 +42,10 @@ export function CoverPhoto({ spot, photo: { id, uri }, label }: CoverPhotoProps)
         style={styles.frame}
       >
         <Icon name="image-outline" size={32} color="fieldEdge" />
-        {draw({ style: StyleSheet.absoluteFill })}
+        {draw(size, { style: StyleSheet.absoluteFill })}
       </Touchable>
       <Sheet title={label} isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        {draw({ style: styles.whole, contentFit: "contain" })}
+        {draw("full", { style: styles.whole, contentFit: "contain" })}
       </Sheet>
     </>
   );

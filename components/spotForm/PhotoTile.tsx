@@ -38,6 +38,7 @@ export function PhotoTile({ spotId, photo, number, onRemove }: PhotoTileProps): 
         <SpotPhoto
           spot={{ id: spotId, visibility: "private" }}
           photoId={photo.id}
+          size="small"
           label={label}
           style={styles.picture}
         />

@@ -1,7 +1,7 @@
 import { Image, type ImageProps } from "expo-image";
 import type { ReactNode } from "react";
 import { endpointUrl } from "@/core/api/endpoint";
-import { photosApi } from "@/core/api/photos";
+import { photosApi, type PhotoSize } from "@/core/api/photos";
 import type { Spot } from "@/core/api/spots";
 import { SERVER_URL } from "@/lib/api/serverUrl";
 import { useSession } from "@/lib/session/sessionStore";
@@ -9,14 +9,18 @@ import { useSession } from "@/lib/session/sessionStore";
 interface SpotPhotoProps extends Pick<ImageProps, "style" | "contentFit"> {
   spot: Pick<Spot, "id" | "visibility">;
   photoId: string;
+  /** Small is sharp up to about 100 points, and a tenth of the download. */
+  size: PhotoSize;
   /** What a screen reader says. */
   label: string;
 }
 
 /** A photo that the server holds, fetched as whoever is signed in. */
-export function SpotPhoto({ spot, photoId, label, ...props }: SpotPhotoProps): ReactNode {
+export function SpotPhoto({ spot, photoId, size, label, ...props }: SpotPhotoProps): ReactNode {
   const token = useSession((session) => session.token);
-  const uri = SERVER_URL + endpointUrl(photosApi.getPhoto, { params: { id: spot.id, photoId } });
+  const uri =
+    SERVER_URL +
+    endpointUrl(photosApi.getPhoto, { params: { id: spot.id, photoId }, query: { size } });
   return (
     <Image
       source={{ uri, headers: token ? { Authorization: `Bearer ${token}` } : undefined }}

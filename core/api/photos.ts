@@ -1,3 +1,4 @@
+import { z } from "zod";
 import { t } from "../i18n";
 import type { Endpoints } from "./endpoint";
 import { idField, idParams } from "./fields";
@@ -9,6 +10,21 @@ export const MAX_PHOTO_MEGAPIXELS = 50;
 
 /** The longest side that is kept, so there is no use in sending more. */
 export const PHOTO_SIDE_PX = 1600;
+export const SMALL_PHOTO_SIDE_PX = 400;
+
+export const photoUpload = {
+  maxBytes: MAX_PHOTO_MEGABYTES * 1_000_000,
+  tooLargeMessage: (): string =>
+    t("A photo can be at most {megabytes} MB.", { megabytes: MAX_PHOTO_MEGABYTES }),
+};
+
+export const photoQuery = z.object({
+  size: z
+    .enum(["full", "small"], { error: () => t("A photo's size is full or small.") })
+    .default("full"),
+});
+
+export type PhotoSize = z.output<typeof photoQuery>["size"];
 
 const photo = {
   path: "/spots/:id/photos/:photoId",
@@ -21,17 +37,15 @@ export const photosApi = {
     method: "put",
     summary: "Add a photo to one's own spot. Sending the same photoId again changes nothing",
     access: "forager",
-    upload: {
-      maxBytes: MAX_PHOTO_MEGABYTES * 1_000_000,
-      tooLargeMessage: () => t("A photo can be at most {max} MB.", { max: MAX_PHOTO_MEGABYTES }),
-    },
+    upload: photoUpload,
     response: spotSchema,
   },
   getPhoto: {
     ...photo,
     method: "get",
-    summary: "One of a spot's photos",
+    summary: "One of a spot's photos, or a 304 when If-None-Match holds its ETag",
     access: "guest",
+    query: photoQuery,
     download: "image/jpeg",
   },
   deletePhoto: {

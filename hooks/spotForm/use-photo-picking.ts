@@ -26,11 +26,13 @@ export function usePhotoPicking(form: UseFormReturn<SpotDraft>): PhotoPicking {
     const picked = await pickPhotos(source, room);
     if (!picked)
       return showToast(t("Allow the camera in the phone's settings to take a photo."), "info");
-    if (picked.length > room)
-      showToast(t("A spot has room for {max} photos.", { max: MAX_PHOTOS }), "info");
     setIsShrinking(true);
     // One at a time: a full-size picture takes tens of megabytes once decoded.
-    for (const asset of picked.slice(0, room)) {
+    for (const asset of picked) {
+      if (photos().length >= MAX_PHOTOS) {
+        showToast(t("A spot has room for {count} photos.", { count: MAX_PHOTOS }), "info");
+        break;
+      }
       await shrinkPhoto(asset).then(
         (uri) => setPhotos([...photos(), { id: newClientId(), uri }]),
         () => showToast(unreadable(), "danger"),

@@ -1,6 +1,6 @@
 import compression from "compression";
 import cors from "cors";
-import express, { type Express, type RequestHandler } from "express";
+import express, { Router, type Express, type RequestHandler } from "express";
 import { API_MARK_HEADER, API_PREFIX } from "@/core/api/endpoint";
 import { notFound } from "@/core/api/errors";
 import { MINUTE_MS, SECOND_MS } from "@/core/time";
@@ -10,8 +10,9 @@ import { FEATURES } from "./features";
 import { viewerFinder } from "./features/auth/sessions";
 import { apiRouter } from "./http/apiRouter";
 import { errorHandler } from "./http/errorHandler";
+import { fairTurns, inTurn } from "./http/fairTurns";
 import { openApiDocument } from "./http/openApi";
-import { limitByAddress } from "./http/rateLimits";
+import { limitByAddress, warnOfUntrustedProxy } from "./http/rateLimits";
 import { requestLog } from "./http/requestLog";
 import { securityHeaders } from "./http/securityHeaders";
 import type { Job } from "./jobs";
@@ -49,6 +50,7 @@ export function createService(context: Context, serveWebApp?: RequestHandler): S
   const { settings, log, regionStore } = context;
   const features = FEATURES.map((feature) => feature(context));
   const routes = features.flatMap((feature) => feature.routes ?? []);
+  const takeTurn = fairTurns(settings.RATE_LIMIT_FACTOR);
   let apiDocument: object | undefined;
 
   const app = express();
@@ -66,6 +68,7 @@ export function createService(context: Context, serveWebApp?: RequestHandler): S
     response.set({ [API_MARK_HEADER]: "1", "Cache-Control": "no-store" });
     next();
   });
+  if (settings.TRUST_PROXY === 0) app.use(warnOfUntrustedProxy(log));
   app.use(limitByAddress(settings.RATE_LIMIT_FACTOR));
   app.get(`${API_PREFIX}/openapi.json`, (_request, response) => {
     apiDocument ??= openApiDocument(
@@ -74,8 +77,8 @@ export function createService(context: Context, serveWebApp?: RequestHandler): S
     );
     response.json(apiDocument);
   });
-  app.use(API_PREFIX, apiRouter(context, routes, viewerFinder(context)));
-  for (const { pages } of features) if (pages) app.use(pages);
+  app.use(API_PREFIX, apiRouter(context, routes, viewerFinder(context), takeTurn));
+  app.use(inTurn(takeTurn, Router().use(features.flatMap(({ pages }) => pages ?? []))));
   if (serveWebApp) app.use(serveWebApp);
   app.use(() => {
     throw notFound("page");

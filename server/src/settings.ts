@@ -39,6 +39,10 @@ const settingsSchema = z
     RATE_LIMIT_FACTOR: urlNumber(
       z.number("Use a number above 0.").positive("Use a number above 0."),
     ).default(1),
+    PHOTO_MB_PER_ACCOUNT: urlNumber(
+      wholeNumberWithin(1, 1_000_000, () => "Use a whole number of megabytes."),
+    ).default(250),
+    EVERYONE_PREMIUM: z.stringbool("Use true or false.").default(false),
     LOG_LEVEL: z
       .enum(["info", "warn", "error", "silent"], "Use info, warn, error or silent.")
       .default("info"),

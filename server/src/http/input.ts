@@ -1,7 +1,6 @@
 import { promisify } from "node:util";
 import express, { type Request, type Response } from "express";
 import type { z } from "zod";
-import type { Endpoint } from "@/core/api/endpoint";
 import { Refusal } from "@/core/api/errors";
 import { t } from "@/core/i18n";
 
@@ -36,31 +35,17 @@ export function parseInput(schema: z.ZodType | undefined, input: unknown): unkno
   throw new Refusal("invalid", parsed.error.issues[0].message, { fields });
 }
 
-export function bodyReader({
-  body,
-  upload,
-}: Endpoint): (request: Request, response: Response) => Promise<unknown> {
-  const anyType = (): boolean => true;
-  const receive = promisify(
-    upload
-      ? express.raw({ type: anyType, limit: upload.maxBytes })
-      : express.json({ type: anyType, limit: MAX_JSON_BYTES }),
-  );
-  const tooLarge =
-    upload?.tooLargeMessage ??
-    (() => t("A request can hold at most {max} kB.", { max: MAX_JSON_BYTES / 1000 }));
-  const unreadable = (): string =>
-    upload ? t("The file did not arrive whole.") : t("The request is not valid JSON.");
+const receiveJson = promisify(express.json({ type: () => true, limit: MAX_JSON_BYTES }));
 
-  return async (request, response) => {
-    if (!body && !upload) return undefined;
-    await receive(request, response).catch((error: { status?: number }) => {
-      throw error.status === 413
-        ? new Refusal("too_large", tooLarge())
-        : new Refusal("invalid", unreadable());
-    });
-    if (upload) return request.body ?? Buffer.alloc(0);
-    refuseOversizedShape(request.body);
-    return parseInput(body, request.body ?? {});
-  };
+export async function readJson(request: Request, response: Response): Promise<unknown> {
+  await receiveJson(request, response).catch((error: { status?: number }) => {
+    throw error.status === 413
+      ? new Refusal(
+          "too_large",
+          t("A request can hold at most {kilobytes} kB.", { kilobytes: MAX_JSON_BYTES / 1000 }),
+        )
+      : new Refusal("invalid", t("The request is not valid JSON."));
+  });
+  refuseOversizedShape(request.body);
+  return request.body ?? {};
 }

@@ -1,6 +1,7 @@
 import { promisify } from "node:util";
 import type { NextFunction, Request, RequestHandler, Response } from "express";
 import { rateLimit, type Options } from "express-rate-limit";
+import type { Logger } from "pino";
 import { Refusal } from "@/core/api/errors";
 import { t } from "@/core/i18n";
 import { MINUTE_MS } from "@/core/time";
@@ -27,6 +28,20 @@ function limiter(perMinute: number, options: Partial<Options> = {}): RequestHand
 
 export function limitByAddress(factor: number): RequestHandler {
   return limiter(REQUESTS_PER_MINUTE.address * factor);
+}
+
+/** Says it once, since any caller can send such a header. */
+export function warnOfUntrustedProxy(log: Logger): RequestHandler {
+  let hasWarned = false;
+  return ({ headers }, _response, next) => {
+    if (!hasWarned && (headers["x-forwarded-for"] || headers.forwarded || headers["x-real-ip"])) {
+      hasWarned = true;
+      log.warn(
+        "A request came through a proxy, but TRUST_PROXY is not set. If the proxy is yours, all guests share one address's limits until you set TRUST_PROXY=1.",
+      );
+    }
+    next();
+  };
 }
 
 export function limitByUser(

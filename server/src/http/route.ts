@@ -1,6 +1,7 @@
 import type { Request, Response } from "express";
 import type { z } from "zod";
 import type { Endpoint, ResponseOf } from "@/core/api/endpoint";
+import type { Upload } from "./uploads";
 
 /** The signed-in caller. */
 export interface Viewer {
@@ -19,12 +20,14 @@ type Parsed<E, Part extends string> =
 export interface Call<E extends Endpoint> {
   params: Parsed<E, "params">;
   query: Parsed<E, "query">;
-  body: E extends { upload: object } ? Buffer : Parsed<E, "body">;
+  body: E extends { upload: object } ? Upload : Parsed<E, "body">;
   viewer: "guest" extends E["access"] ? Viewer | null : Viewer;
   viewerId: "guest" extends E["access"] ? string | null : string;
   request: Request;
   /** For headers only: the answer is what the handler returns. */
   response: Response;
+  /** Lets the caller's next request start. Call it before a long wait for another service. */
+  endTurn: () => void;
 }
 
 export interface Route {

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { eq } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import { fieldRefusal, type Refusal } from "@/core/api/errors";
 import { t } from "@/core/i18n";
 import { clientWrites } from "../db/tables/limits";
@@ -34,4 +34,9 @@ export async function makeOnce(
   const wasAnothers = (await lock.tx.$count(clientWrites, eq(clientWrites.id, id))) > 1;
   if (wasAnothers || (await make(id)).length === 0) throw idInUse();
   return id;
+}
+
+export async function wasDelivered({ tx, user }: UserLock, id: string): Promise<boolean> {
+  const isThisWrite = and(eq(clientWrites.userId, user.id), eq(clientWrites.id, id));
+  return (await tx.$count(clientWrites, isThisWrite)) > 0;
 }

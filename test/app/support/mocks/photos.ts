@@ -15,7 +15,7 @@ jest.mock("expo-image-picker", () => ({
 jest.mock("expo-image-manipulator", () => {
   const { resize, savePicture } = jest.requireActual("../phoneFiles");
   return {
-    SaveFormat: { JPEG: "jpeg" },
+    SaveFormat: { JPEG: "jpeg", WEBP: "webp" },
     ImageManipulator: {
       manipulate: (uri) => ({
         resize: (size) => resize(uri, size),

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { sql } from "drizzle-orm";
 import sharp from "sharp";
 import { beforeEach, describe, expect, test } from "vitest";
 import { photosApi } from "@/core/api/photos";
@@ -6,20 +7,22 @@ import { photos } from "@/server/src/db/tables/photos";
 import { plainPicture } from "@/test/support/pictures";
 import { serverPerTest } from "@/test/support/serverPerTest";
 import { addPhoto, deleteSpot, editSpot, readSpot, shareAmong } from "@/test/support/spotActs";
+import { stalledUpload } from "@/test/support/stalledUpload";
 
 const jpeg = await plainPicture().jpeg().toBuffer();
+const progressiveJpeg = await plainPicture().jpeg({ progressive: true }).toBuffer();
 
 /** A JPEG whose header claims a size that its data does not fill. */
-function claiming(width, height) {
-  const forged = Buffer.from(jpeg);
-  const frame = forged.indexOf(Buffer.from([0xff, 0xc0]));
+function claiming(width, height, original = jpeg) {
+  const forged = Buffer.from(original);
+  const frame = forged.indexOf(Buffer.from([0xff, original === jpeg ? 0xc0 : 0xc2]));
   forged.writeUInt16BE(height, frame + 5);
   forged.writeUInt16BE(width, frame + 7);
   return forged;
 }
 
 describe("a spot's photos", () => {
-  const server = serverPerTest();
+  const server = serverPerTest({ environment: { PHOTO_MB_PER_ACCOUNT: "1" } });
   let author, spot;
   beforeEach(async () => {
     author = await server.forager();
@@ -69,6 +72,11 @@ describe("a spot's photos", () => {
       [cutShort, noPicture],
       [Buffer.alloc(10_000_001), { status: 413, message: "A photo can be at most 10 MB." }],
       [claiming(10_000, 5001), { status: 413, message: "A photo can have at most 50 megapixels." }],
+      [claiming(20_001, 8), { status: 413, message: expect.stringContaining("20,000 pixels") }],
+      [
+        claiming(5001, 5000, progressiveJpeg),
+        { status: 413, message: expect.stringContaining("25 megapixels") },
+      ],
     ]) {
       await expect(addPhoto(author, spot, upload)).rejects.toMatchObject(refusal);
     }
@@ -105,7 +113,58 @@ describe("a spot's photos", () => {
     });
   });
 
-  test("it is served uncached to those who see the spot, and is erased with it", async () => {
+  test("lists get a small size, also of a photo that release 1.0.0 stored", async () => {
+    const upload = await plainPicture(1600, 1200).jpeg().toBuffer();
+    const [photoId] = (await addPhoto(author, spot, upload)).photoIds;
+    const small = { ...address(photoId), query: { size: "small" } } as const;
+    const smallWidth = async () =>
+      (await sharp(await author.call(photosApi.getPhoto, small)).metadata()).width;
+    expect(await smallWidth()).toBe(400);
+    await server.db.update(photos).set({ small: null });
+    expect(await smallWidth()).toBe(1600);
+    await server.runJobs();
+    expect(await smallWidth()).toBe(400);
+  });
+
+  test("a kept copy is confirmed with no bytes, for its own size and only while in sight", async () => {
+    const upload = await plainPicture(800, 600).jpeg().toBuffer();
+    const [photoId] = (await addPhoto(author, spot, upload)).photoIds;
+    const url = `${server.url}/api/v1/spots/${spot.id}/photos/${photoId}`;
+    const headers = { "If-None-Match": (await fetch(url)).headers.get("etag") };
+    const confirmed = await fetch(url, { headers });
+    expect([confirmed.status, await confirmed.text()]).toEqual([304, ""]);
+    expect((await fetch(`${url}?size=small`, { headers })).status).toBe(200);
+    await editSpot(author, spot, { visibility: "private" });
+    expect((await fetch(url, { headers })).status).toBe(404);
+  });
+
+  test("the right, the room and the stated size are checked before the file has arrived", async () => {
+    const answerTo = (sender, target, bytes?) =>
+      stalledUpload(server.url, sender.token, target.id, { statedBytes: bytes }).status;
+    expect(await answerTo(author, { id: randomUUID() })).toBe(404);
+    expect(await answerTo(await server.forager(), spot)).toBe(403);
+    expect(await answerTo(author, spot, 10_000_001)).toBe(413);
+
+    const [photoId] = (await addPhoto(author, spot, jpeg)).photoIds;
+    await server.db.update(photos).set({ image: sql`repeat('x', 1000000)::bytea` });
+    expect(await answerTo(author, spot)).toBe(413);
+    await expect(addPhoto(author, spot, jpeg)).rejects.toThrow("Your photos fill the 1 MB");
+    await author.call(photosApi.deletePhoto, address(photoId));
+    expect((await addPhoto(author, spot, jpeg)).photoIds).toHaveLength(1);
+  });
+
+  test("stalled uploads hold up neither their sender's other calls nor anyone's photo", async () => {
+    const stalled = Array.from({ length: 10 }, () =>
+      stalledUpload(server.url, author.token, spot.id),
+    );
+    const other = await server.forager();
+    expect((await addPhoto(other, await other.dropSpot(), jpeg)).photoIds).toHaveLength(1);
+    expect(await readSpot(author, spot)).toMatchObject({ photoIds: [] });
+    for (const upload of stalled) upload.abandon();
+    expect((await addPhoto(author, spot, jpeg)).photoIds).toHaveLength(1);
+  });
+
+  test("it is served only to those who see the spot, and is erased with it", async () => {
     const [member, admin] = [await server.forager(), await server.admin()];
     const [photoId] = (await addPhoto(author, spot, jpeg)).photoIds;
     await editSpot(author, spot, await shareAmong(author, member));
@@ -113,7 +172,7 @@ describe("a spot's photos", () => {
       reader.request("get", `/spots/${id}/photos/${photoId}`);
     expect((await fetchAs(member)).headers).toMatchObject({
       "content-type": "image/jpeg",
-      "cache-control": "no-store",
+      "cache-control": "private, no-cache",
     });
     const refused = [
       await fetchAs(server.guest),
