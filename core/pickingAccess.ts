@@ -1,10 +1,10 @@
-import { t } from "./i18n";
+import { t, type Words } from "./i18n";
 
 /** Whether one may pick at a spot. */
 export const PICKING_ACCESSES = ["public", "overhanging", "permitted", "ask", "unknown"] as const;
 export type PickingAccess = (typeof PICKING_ACCESSES)[number];
 
-const LABELS: Record<PickingAccess, () => string> = {
+const LABELS: Record<PickingAccess, Words> = {
   public: () => t("Public ground"),
   overhanging: () => t("Overhangs a path"),
   permitted: () => t("Owner permits"),
@@ -12,7 +12,7 @@ const LABELS: Record<PickingAccess, () => string> = {
   unknown: () => t("Not known"),
 };
 
-const ADVICE: Record<PickingAccess, () => string> = {
+const ADVICE: Record<PickingAccess, Words> = {
   public: () => t("It stands on public ground. Local rules may limit how much you take."),
   overhanging: () =>
     t(

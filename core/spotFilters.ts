@@ -1,5 +1,6 @@
 import type { Spot } from "./api/spots";
 import { distanceM, type LatLng } from "./geo";
+import { isPlantUnder } from "./plants/catalogue";
 import { averageRating } from "./ratings";
 import type { SnackType } from "./snacks";
 import { isSeenRipe } from "./visits";
@@ -69,8 +70,7 @@ const FILTER_TESTS: FilterTests = {
   radiusM: (spot, radiusM, { origin }) =>
     !origin || distanceM(origin, spot) <= radiusM + RADIUS_SLACK_M,
   groupId: (spot, groupId) => spot.groupId === groupId,
-  // A species' id is its genus's, a hyphen and more.
-  plant: ({ plantId }, plant) => plantId !== null && `${plantId}-`.startsWith(`${plant}-`),
+  plant: (spot, plant) => isPlantUnder(spot.plantId, plant),
   ripe: (spot, _isOn, { now }) => isSeenRipe(spot.lastVisit, now),
   mine: (spot, _isOn, { viewerId }) => viewerId !== null && spot.authorId === viewerId,
 };

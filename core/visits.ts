@@ -1,3 +1,5 @@
+import { formatDate } from "./dates";
+import { t, type Words } from "./i18n";
 import { DAY_MS, shiftedBy, utcDayOf } from "./time";
 
 /** `over` is a plant with nothing left on it, and `gone` one that no longer stands. */
@@ -20,4 +22,27 @@ export function firstRipeDay(now: Date): string {
 
 export function isSeenRipe(lastVisit: Sighting | null | undefined, now: Date): boolean {
   return lastVisit?.state === "ripe" && lastVisit.seenOn >= firstRipeDay(now);
+}
+
+const STATE_LABELS: Record<VisitState, Words> = {
+  unripe: () => t("Unripe"),
+  ripe: () => t("Ripe"),
+  over: () => t("Nothing left"),
+  gone: () => t("Gone"),
+};
+
+export function visitLabel(state: VisitState): string {
+  return STATE_LABELS[state]();
+}
+
+const MOST_DAYS_COUNTED = 30;
+
+/** "Ripe, seen 2 days ago". `today` is the reader's date, written as `seenOn` is. */
+export function sightingPhrase({ state, seenOn }: Sighting, today: string): string {
+  const days = (Date.parse(today) - Date.parse(seenOn)) / DAY_MS;
+  const values = { state: visitLabel(state), days };
+  if (days <= 0) return t("{state}, seen today", values);
+  if (days === 1) return t("{state}, seen yesterday", values);
+  if (days <= MOST_DAYS_COUNTED) return t("{state}, seen {days} days ago", values);
+  return t("{state}, seen on {date}", { ...values, date: formatDate(new Date(`${seenOn}T12:00`)) });
 }

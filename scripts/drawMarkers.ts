@@ -10,10 +10,12 @@ import {
   clusterSize,
   clusterText,
   clusterTextSize,
+  MARKED_STATES,
   MARKER_SIZES,
   PIN_SHAPE,
 } from "@/lib/map/markers";
 import { lightColors as colors, snackColors, tintOf } from "@/lib/theme/colors";
+import { VISIT_LOOKS } from "@/lib/visits/visitLooks";
 
 interface Lettering {
   text: string;
@@ -100,6 +102,16 @@ const pictures: Picture[] = await Promise.all([
       text: String.fromCodePoint(ICON_CODES[icon]),
       font: ICON_FONT,
       y: badgeOffset,
+    }),
+  ),
+  ...MARKED_STATES.map((state) =>
+    badgePicture(`seen_${state}`, badge, colors[VISIT_LOOKS[state].color], {
+      ...onBadge,
+      text: String.fromCodePoint(ICON_CODES[VISIT_LOOKS[state].icon]),
+      font: ICON_FONT,
+      size: 12,
+      x: -badgeOffset,
+      y: -badgeOffset,
     }),
   ),
   // A route that starts from the user's position has one number more than it has stops.

@@ -46,6 +46,8 @@ export const MARKER_PICTURES: Record<string, number> = {
   badge_private: require("./badge_private.png"),
   badge_group: require("./badge_group.png"),
   badge_waiting: require("./badge_waiting.png"),
+  seen_ripe: require("./seen_ripe.png"),
+  seen_gone: require("./seen_gone.png"),
   stop_1: require("./stop_1.png"),
   stop_2: require("./stop_2.png"),
   stop_3: require("./stop_3.png"),

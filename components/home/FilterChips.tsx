@@ -1,10 +1,13 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { t } from "@/core/i18n";
+import { monthName } from "@/core/seasons";
 import { SNACK_TYPES, snackLabel, type SnackType } from "@/core/snacks";
 import { useIsPastFirstFrame } from "@/hooks/use-first-frame";
-import { setFilters, toggleType, useMapFilters } from "@/lib/map/mapFilters";
+import { useUser } from "@/hooks/use-user";
+import { setInSeason, toggleFlag, toggleType, useMapFilters } from "@/lib/map/mapFilters";
 import { space } from "@/lib/theme/tokens";
+import { VISIT_LOOKS } from "@/lib/visits/visitLooks";
 import { SnackGlyph } from "../spots/SnackGlyph";
 import { Chip } from "../ui/Chip";
 import { Icon } from "../ui/Icon";
@@ -30,12 +33,39 @@ export function SnackChip({ snackType }: { snackType: SnackType }): ReactNode {
 
 function SeasonChip(): ReactNode {
   const isInSeason = useMapFilters((filters) => filters.isInSeason);
+  const month = useMapFilters((filters) => filters.month);
+  const isChosen = isInSeason || month !== undefined;
   return (
     <Chip
-      label={t("In season now")}
-      leading={<Icon name="sunny-outline" size={16} color="action" />}
-      isChosen={isInSeason}
-      onPress={() => setFilters({ isInSeason: !isInSeason })}
+      label={month ? t("In season in {month}", { month: monthName(month) }) : t("In season now")}
+      leading={<Icon name="sunny-outline" size={GLYPH_SIZE} color="action" />}
+      isChosen={isChosen}
+      onPress={() => setInSeason(!isChosen)}
+    />
+  );
+}
+
+export function RipeChip(): ReactNode {
+  return (
+    <Chip
+      label={t("Seen ripe")}
+      leading={<Icon name={VISIT_LOOKS.ripe.icon} size={GLYPH_SIZE} color="ripe" />}
+      isChosen={useMapFilters(({ ripe }) => ripe === true)}
+      onPress={() => toggleFlag("ripe")}
+    />
+  );
+}
+
+/** A guest has no spots, and so no chip. */
+export function MineChip(): ReactNode {
+  const isChosen = useMapFilters(({ mine }) => mine === true);
+  if (!useUser()) return null;
+  return (
+    <Chip
+      label={t("Mine")}
+      leading={<Icon name="person-outline" size={GLYPH_SIZE} color="action" />}
+      isChosen={isChosen}
+      onPress={() => toggleFlag("mine")}
     />
   );
 }
@@ -50,6 +80,8 @@ export function FilterChips(): ReactNode {
       contentContainerStyle={styles.chips}
     >
       <SeasonChip />
+      <RipeChip />
+      <MineChip />
       {SNACK_TYPES.map((snackType) => (
         <SnackChip key={snackType} snackType={snackType} />
       ))}

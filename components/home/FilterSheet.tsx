@@ -7,16 +7,24 @@ import { FILTER_RADII_M } from "@/core/spotFilters";
 import { useDistanceFormat } from "@/hooks/use-distance-format";
 import { currentMonth } from "@/lib/format/dates";
 import { useWhereabouts } from "@/lib/location/locationStore";
-import { clearFilters, countFilters, setFilters, useMapFilters } from "@/lib/map/mapFilters";
+import {
+  clearFilters,
+  countFilters,
+  setFilters,
+  setInSeason,
+  toggleMonth,
+  useMapFilters,
+} from "@/lib/map/mapFilters";
 import { space } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
 import { Field } from "../ui/Field";
+import { MonthPicker } from "../ui/MonthPicker";
 import { Row } from "../ui/Row";
 import { SegmentedControl } from "../ui/SegmentedControl";
 import { Sheet, type SheetProps } from "../ui/Sheet";
 import { Toggle } from "../ui/Toggle";
-import { SnackChip } from "./FilterChips";
+import { MineChip, RipeChip, SnackChip } from "./FilterChips";
 
 const anyChoice = () => ({ value: undefined, label: t("Any") });
 const RATINGS = [1, 2, 3, 4, 5].map((stars) => ({
@@ -49,7 +57,8 @@ export function FilterSheet({
 }
 
 function FilterFields(): ReactNode {
-  const { types, isInSeason, minRating, radiusM } = useMapFilters();
+  const { types, isInSeason, month, minRating, radiusM } = useMapFilters();
+  const chosenMonth = isInSeason ? currentMonth() : month;
   const hasFix = useWhereabouts(({ fix }) => fix !== null);
   const formatDistance = useDistanceFormat();
   return (
@@ -61,12 +70,19 @@ function FilterFields(): ReactNode {
         <AppText variant="secondary" color="softInk">
           {monthName(currentMonth())}
         </AppText>
-        <Toggle
-          label={t("In season now")}
-          isOn={isInSeason}
-          onChange={(isOn) => setFilters({ isInSeason: isOn })}
-        />
+        <Toggle label={t("In season now")} isOn={isInSeason} onChange={setInSeason} />
       </Row>
+      <MonthPicker
+        role="checkbox"
+        chosen={chosenMonth ? [chosenMonth] : []}
+        onPress={toggleMonth}
+      />
+      <Field label={t("Show only")}>
+        <Row wraps style={styles.chips}>
+          <RipeChip />
+          <MineChip />
+        </Row>
+      </Field>
       <Field
         label={t("Snack type")}
         summary={types.length > 0 ? t("{count} chosen", { count: types.length }) : t("All")}

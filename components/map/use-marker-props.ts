@@ -1,10 +1,11 @@
 import { useDeferredValue } from "react";
 import type { LatLng } from "@/core/geo";
 import { useSteadyHandler } from "@/hooks/use-steady";
-import type { MarkedSpot } from "@/lib/map/markers";
+import { markedStateOf, type MarkedSpot, type MarkedState } from "@/lib/map/markers";
 import type { MapContent } from "./mapProps";
 
-export interface SpotMarkerProps extends MarkedSpot {
+export interface SpotMarkerProps extends Omit<MarkedSpot, "lastVisit"> {
+  markedState: MarkedState | undefined;
   onPress: MapContent["onSpotPress"];
 }
 
@@ -30,16 +31,19 @@ export function useMarkerProps(content: MapContent): {
     if (cluster) onClusterPress?.(cluster);
   });
   return {
-    spots: spots.map(({ id, lat, lng, snackType, visibility, isWaiting, stopNumber }) => ({
-      id,
-      lat,
-      lng,
-      snackType,
-      visibility,
-      isWaiting: Boolean(isWaiting),
-      stopNumber,
-      onPress: onSpotPress && pressSpot,
-    })),
+    spots: spots.map(
+      ({ id, lat, lng, snackType, visibility, lastVisit, isWaiting, stopNumber }) => ({
+        id,
+        lat,
+        lng,
+        snackType,
+        visibility,
+        markedState: markedStateOf(lastVisit),
+        isWaiting: Boolean(isWaiting),
+        stopNumber,
+        onPress: onSpotPress && pressSpot,
+      }),
+    ),
     clusters: clusters.map(({ lat, lng, count }) => ({
       lat,
       lng,

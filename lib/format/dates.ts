@@ -1,10 +1,16 @@
 import dayjs from "dayjs";
 import { formatDate } from "@/core/dates";
 import { t } from "@/core/i18n";
+import { sightingPhrase, type Sighting } from "@/core/visits";
 
 /** From 1 to 12, in the device's time zone. */
 export function currentMonth(): number {
   return dayjs().month() + 1;
+}
+
+/** "Ripe, seen 2 days ago", by the device's calendar. */
+export function formatSighting(sighting: Sighting): string {
+  return sightingPhrase(sighting, dayjs().format("YYYY-MM-DD"));
 }
 
 /** "just now", "5 min ago", "2 h ago", "3 d ago", and then the date. */

@@ -1,27 +1,32 @@
 import { create } from "zustand";
 import { SNACK_TYPES, type SnackType } from "@/core/snacks";
 import {
+  activeFilters,
   passesFilters,
   type FilterableSpot,
   type SpotFilters,
   type Viewpoint,
 } from "@/core/spotFilters";
 import { currentMonth } from "../format/dates";
+import { onAccountChange } from "../session/sessionStore";
 
 /** The Map tab's filters as the user chose them. */
-export interface MapFilters {
-  types: SnackType[];
+export interface MapFilters extends Omit<SpotFilters, "groupId"> {
+  types: readonly SnackType[];
+  /** Stands in for `month`, and moves on with the calendar. */
   isInSeason: boolean;
-  minRating: number | undefined;
-  radiusM: number | undefined;
 }
 
-const NO_FILTERS: MapFilters = {
+const NO_FILTERS = {
   types: [],
   isInSeason: false,
+  month: undefined,
   minRating: undefined,
   radiusM: undefined,
-};
+  plant: undefined,
+  ripe: undefined,
+  mine: undefined,
+} satisfies Record<keyof MapFilters, unknown>;
 
 export const useMapFilters = create<MapFilters>(() => NO_FILTERS);
 
@@ -33,17 +38,41 @@ export function clearFilters(): void {
   setFilters(NO_FILTERS);
 }
 
+/** The next account, or a guest, would be left looking at an empty map. */
+onAccountChange((_accountId, previous) => {
+  if (previous.accountId) setFilters({ mine: undefined });
+});
+
+export function setInSeason(isInSeason: boolean): void {
+  setFilters({ isInSeason, month: undefined });
+}
+
+export function toggleMonth(toggled: number): void {
+  const { month } = toSpotFilters(useMapFilters.getState(), currentMonth());
+  const isChosen = month !== toggled;
+  if (toggled === currentMonth()) setInSeason(isChosen);
+  else setFilters({ isInSeason: false, month: isChosen ? toggled : undefined });
+}
+
+/** Off is left out and not false, so that it asks the server the same as a filter never touched. */
+export function toggleFlag(name: "ripe" | "mine"): void {
+  setFilters({ [name]: useMapFilters.getState()[name] ? undefined : true });
+}
+
 export function toggleType(toggled: SnackType): void {
   const { types } = useMapFilters.getState();
   setFilters({ types: SNACK_TYPES.filter((type) => types.includes(type) !== (type === toggled)) });
 }
 
-export function countFilters({ types, isInSeason, minRating, radiusM }: MapFilters): number {
-  return [types.length, isInSeason, minRating, radiusM].filter(Boolean).length;
+export function toSpotFilters(
+  { isInSeason, ...filters }: MapFilters,
+  monthNow: number,
+): SpotFilters {
+  return isInSeason ? { ...filters, month: monthNow } : filters;
 }
 
-export function toSpotFilters({ isInSeason, ...filters }: MapFilters, month: number): SpotFilters {
-  return { ...filters, month: isInSeason ? month : undefined };
+export function countFilters(filters: MapFilters): number {
+  return activeFilters(toSpotFilters(filters, currentMonth())).length;
 }
 
 /** Leaves on those that the spot passes. */

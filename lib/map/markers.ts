@@ -2,11 +2,13 @@ import type { Visibility } from "@/core/api/spots";
 import type { LatLng } from "@/core/geo";
 import { t } from "@/core/i18n";
 import { snackLabel, type SnackType } from "@/core/snacks";
+import { isSeenRipe, type Sighting } from "@/core/visits";
 
 export interface MarkedSpot extends LatLng {
   id: string;
   snackType: SnackType;
   visibility?: Visibility;
+  lastVisit?: Sighting | null;
   isWaiting?: boolean;
   /** Its place in a route, from 1. */
   stopNumber?: number;
@@ -35,14 +37,29 @@ export const PIN_SHAPE = {
 
 export const badges = () =>
   ({
-    private: { icon: "lock-closed", label: "private" },
-    group: { icon: "people", label: "group" },
+    private: { icon: "lock-closed", label: t("private") },
+    group: { icon: "people", label: t("group") },
     waiting: { icon: "time", label: t("waiting to sync") },
   }) as const;
 
 export type Badge = keyof ReturnType<typeof badges>;
 
-type SpotLook = Omit<MarkedSpot, "id" | "lat" | "lng">;
+/** The visits that a marker tells of, in a badge of its own. */
+export const MARKED_STATES = ["ripe", "gone"] as const;
+export type MarkedState = (typeof MARKED_STATES)[number];
+
+export const GONE_OPACITY = 0.45;
+
+export function markedStateOf(lastVisit: MarkedSpot["lastVisit"]): MarkedState | undefined {
+  if (lastVisit?.state === "gone") return "gone";
+  return isSeenRipe(lastVisit, new Date()) ? "ripe" : undefined;
+}
+
+export function markedStateName(state: MarkedState): string {
+  return state === "ripe" ? t("seen ripe") : t("seen as gone");
+}
+
+type SpotLook = Omit<MarkedSpot, "id" | "lat" | "lng"> & { markedState?: MarkedState };
 
 export function badgeOf({ visibility, isWaiting }: SpotLook): Badge | undefined {
   if (isWaiting) return "waiting";
@@ -55,6 +72,7 @@ export function spotMarkerName(spot: SpotLook): string {
   const stop = spot.stopNumber && t("stop {stopNumber}", { stopNumber: spot.stopNumber });
   return [
     t("{snack} spot", { snack: snackLabel(spot.snackType) }),
+    spot.markedState && markedStateName(spot.markedState),
     badge && badges()[badge].label,
     stop,
   ]

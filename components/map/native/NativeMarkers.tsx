@@ -7,6 +7,8 @@ import {
   badges,
   clusterName,
   clusterText,
+  GONE_OPACITY,
+  markedStateName,
   PIN_SHAPE,
   spotMarkerName,
 } from "@/lib/map/markers";
@@ -22,7 +24,7 @@ export const SpotMarker = memo(function SpotMarker({
   onPress,
   ...spot
 }: SpotMarkerProps): ReactNode {
-  const { id, lat, lng, snackType, isWaiting, stopNumber } = spot;
+  const { id, lat, lng, snackType, markedState, isWaiting, stopNumber } = spot;
   const badge = badgeOf(spot);
   const level = stopNumber ? MARKER_LEVELS.stop : MARKER_LEVELS.spot;
   const shared = { lat, lng, onPress: () => onPress?.(id) };
@@ -32,8 +34,17 @@ export const SpotMarker = memo(function SpotMarker({
         {...shared}
         picture={`${isWaiting ? "waiting" : "spot"}_${snackType}`}
         name={spotMarkerName(spot)}
+        opacity={markedState === "gone" ? GONE_OPACITY : 1}
         zIndex={level}
       />
+      {markedState && (
+        <PictureMarker
+          {...shared}
+          picture={`seen_${markedState}`}
+          name={markedStateName(markedState)}
+          zIndex={level + 1}
+        />
+      )}
       {badge && (
         <PictureMarker
           {...shared}

@@ -8,11 +8,13 @@ import {
   clusterSize,
   clusterText,
   clusterTextSize,
+  GONE_OPACITY,
   MARKER_SIZES,
   spotMarkerName,
 } from "@/lib/map/markers";
 import { useColors } from "@/lib/theme/theme";
 import { snackColors } from "@/lib/theme/tokens";
+import { VISIT_LOOKS } from "@/lib/visits/visitLooks";
 import { SnackGlyph } from "../../spots/SnackGlyph";
 import { Icon } from "../../ui/Icon";
 import type { MapContent } from "../mapProps";
@@ -41,7 +43,7 @@ function Target({ name, onPress, children }: TargetProps): ReactNode {
 
 const SpotMarker = memo(function SpotMarker({ onPress, ...spot }: SpotMarkerProps): ReactNode {
   const colors = useColors();
-  const { id, lat, lng, snackType, isWaiting, stopNumber } = spot;
+  const { id, lat, lng, snackType, markedState, isWaiting, stopNumber } = spot;
   const badge = badgeOf(spot);
   return (
     <WebMarker lat={lat} lng={lng} level={stopNumber ? MARKER_LEVELS.stop : MARKER_LEVELS.spot}>
@@ -49,10 +51,19 @@ const SpotMarker = memo(function SpotMarker({ onPress, ...spot }: SpotMarkerProp
         <svg
           className="marker-disc"
           style={{ color: snackColors[snackType], borderStyle: isWaiting ? "dashed" : "solid" }}
+          opacity={markedState === "gone" ? GONE_OPACITY : 1}
           aria-hidden
         >
           <use href={`#glyph-${snackType}`} />
         </svg>
+        {markedState && (
+          <span
+            className="marker-badge marker-seen"
+            style={{ background: colors[VISIT_LOOKS[markedState].color] }}
+          >
+            <Icon name={VISIT_LOOKS[markedState].icon} size={12} color="surface" />
+          </span>
+        )}
         {badge && (
           <span className="marker-badge">
             <Icon name={badges()[badge].icon} size={11} color="surface" />

@@ -107,6 +107,10 @@ button.marker:active {
   translate: var(--badgeOffsetSize) calc(-1 * var(--badgeOffsetSize));
 }
 
+.marker-seen {
+  translate: calc(-1 * var(--badgeOffsetSize)) calc(-1 * var(--badgeOffsetSize));
+}
+
 .marker-pin {
   border-radius: 24px;
   filter: drop-shadow(0 3px 3px rgb(0 0 0 / 25%));

@@ -50,7 +50,7 @@ const FILTER_RULES: { [Name in FilterName]: FilterRule<FilterValues[Name]> } = {
   plant: {
     source: "plant",
     type: "text",
-    test: (id) => sql`(plant_id = ${id} or starts_with(plant_id, (select ${id} || '-')))`,
+    test: (id) => sql`(plant_id = ${id} or split_part(plant_id, '-', 1) = ${id})`,
   },
   ripe: {
     source: "ripe",

@@ -1,5 +1,6 @@
 import { sql, type SQL } from "drizzle-orm";
 import type { MapSpot } from "@/core/api/map";
+import { namesPoisonousPlant } from "@/core/plants/spotPlant";
 import type { Db } from "../../db/database";
 import {
   askedRanges,
@@ -28,9 +29,15 @@ export interface RangeScans {
 }
 
 const MARKER_COLUMNS = sql`id, lat, lng, snack_type as "snackType", visibility,
-  plant_id as "plantId", is_poisonous as "isPoisonous",
+  plant_id as "plantId", plant_name as "plantName",
   case when last_state is not null
     then json_build_object('state', last_state, 'seenOn', last_seen_on) end as "lastVisit"`;
+
+type MarkerRow = Omit<MapSpot, "isPoisonous"> & { plantName: string | null };
+
+function toMarker({ plantName, ...marker }: MarkerRow): MapSpot {
+  return { ...marker, isPoisonous: namesPoisonousPlant({ plantId: marker.plantId, plantName }) };
+}
 
 function foundSpots(shape: SearchShape, columns: SQL): SQL {
   const listed = sql`select listed.* from ${askedRanges}, lateral (
@@ -45,7 +52,7 @@ function inOrder(ranges: KeyRange[]): KeyRange[] {
 }
 
 export function rangeScans(db: Db): RangeScans {
-  const markers = searchStatement<MapSpot>(
+  const markers = searchStatement<MarkerRow>(
     db,
     "list_markers",
     (shape) => sql`select json_agg(found) from ${foundSpots(shape, MARKER_COLUMNS)}`,
@@ -62,7 +69,7 @@ export function rangeScans(db: Db): RangeScans {
     ) nearest`,
   );
   return {
-    listMarkers: (search, ranges) => markers(search, inOrder(ranges)),
+    listMarkers: async (search, ranges) => (await markers(search, inOrder(ranges))).map(toMarker),
     listNearest: (search, ranges, after, limit) =>
       nearest(search, inOrder(ranges), { ...after, limit }),
   };

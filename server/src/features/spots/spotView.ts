@@ -1,5 +1,6 @@
 import { sql, type SQL } from "drizzle-orm";
 import type { Spot } from "@/core/api/spots";
+import { namesPoisonousPlant } from "@/core/plants/spotPlant";
 import { fromSeasonMask } from "@/core/seasons";
 import { foragerColumns, toForager } from "../../db/foragerView";
 import { photos } from "../../db/tables/photos";
@@ -42,7 +43,7 @@ export function toSpot({ spot, author, ...extras }: SelectedSpot): Spot {
     snackType: spot.snackType,
     plantId: spot.plantId,
     plantName: spot.plantName,
-    isPoisonous: spot.isPoisonous,
+    isPoisonous: namesPoisonousPlant(spot),
     description: spot.description,
     yield: spot.yield,
     yieldIsKnown: spot.yieldIsKnown,
