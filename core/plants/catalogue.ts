@@ -2,9 +2,14 @@ import { currentLanguage, LANGUAGES, type Language } from "../i18n";
 import { monthsFrom } from "../seasons";
 import type { SnackType } from "../snacks";
 import type { Caution } from "./cautions";
+import { BERRIES } from "./entries/berries";
+import { GREENS } from "./entries/greens";
+import { HERBS } from "./entries/herbs";
+import { MUSHROOMS } from "./entries/mushrooms";
 import { NUTS } from "./entries/nuts";
 import { ORCHARD_FRUIT } from "./entries/orchardFruit";
 import { POISONOUS_PLANTS } from "./entries/poisonousPlants";
+import { WARM_FRUIT } from "./entries/warmFruit";
 import type { PlantEntries, PlantEntry } from "./plantEntry";
 import type { PlantPart } from "./plantParts";
 
@@ -52,9 +57,11 @@ function toPlants(files: PlantEntries[], { isPoisonous }: Pick<Plant, "isPoisono
     .flatMap(([type, entries]) => entries.map((entry) => toPlant(entry, type, isPoisonous)));
 }
 
+const EDIBLE_FILES = [ORCHARD_FRUIT, NUTS, BERRIES, GREENS, WARM_FRUIT, HERBS, MUSHROOMS];
+
 /** Within a file, the plants that more people look for come first. */
 export const PLANTS: readonly Plant[] = [
-  ...toPlants([ORCHARD_FRUIT, NUTS], { isPoisonous: false }),
+  ...toPlants(EDIBLE_FILES, { isPoisonous: false }),
   ...toPlants([POISONOUS_PLANTS], { isPoisonous: true }),
 ];
 

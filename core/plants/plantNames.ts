@@ -8,12 +8,17 @@ interface Naming {
   isSynonym: boolean;
 }
 
+const PLURALS = [[/s$/, ""], [/es$/, ""], [/ies$/, "y"], [/en$/, "e"]] as const;
+
 let namings: Map<string, Naming[]> | undefined;
 
-/** "Süß-Kirsche" is also typed "Süßkirsche" and "Suesskirsche". */
-function spellingsOf(name: string, language: Naming["language"]): Set<string> {
-  const written = language === "de" ? [name, name.replace(/[äöü]/gi, "$&e")] : [name];
-  return new Set(written.flatMap((each) => [each, each.replaceAll("-", "")]).map(foldText));
+/** "Bärlauch" is also typed "Baerlauch". */
+function spellingsOf(name: string): string[] {
+  return [...new Set([name, name.replace(/[äöü]/gi, "$&e")])].map(foldText);
+}
+
+function foldName(text: string): string {
+  return foldText(text).replace(" x ", " ");
 }
 
 /** By folded name. Made on first use, which keeps it out of the app's start. */
@@ -54,9 +59,11 @@ export function plantOfBotanicalName([genus, species, ...lowerRanks]: string[]):
 
 /** Every plant that the whole text is a name of, in any language. "Kastanie" gives several. */
 export function plantsNamed(text: string): Plant[] {
-  const key = foldText(text).replace(" x ", " ");
-  const singulars = [key.replace(/s$/, ""), key.replace(/ies$/, "y"), key.replace(/en$/, "e")];
-  const found = [key, ...singulars].map((each) => allNamings().get(each)).find(Boolean);
+  const key = foldName(text);
+  const found = [key, foldName(text.replaceAll("-", "")), key.replaceAll(" ", "")]
+    .flatMap((each) => [each, ...PLURALS.map(([ending, stem]) => each.replace(ending, stem))])
+    .map((each) => allNamings().get(each))
+    .find(Boolean);
   return [...new Set(found?.map(({ plant }) => plant))];
 }
 
@@ -80,7 +87,7 @@ function closeness(name: string, query: string): number | undefined {
 
 /** The plants with a name that starts with the text, in any language, best first. */
 export function searchPlants(text: string): Plant[] {
-  const query = foldText(text).replace(" x ", " ");
+  const query = foldName(text);
   if (!query) return [];
   const readers = currentLanguage();
   const ranks = new Map(plantsNamed(text).map((plant) => [plant, 10]));

@@ -19,7 +19,6 @@ export const PLANT_PARTS = {
   tubers: () => t("Tubers"),
   bulbs: () => t("Bulbs"),
   sap: () => t("Sap"),
-  gel: () => t("Clear inner gel"),
   mushroom: () => t("Young, fresh mushrooms"),
 } satisfies Record<string, () => string>;
 

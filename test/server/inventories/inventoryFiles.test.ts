@@ -195,7 +195,7 @@ Tilia cordata,48.3,14.29,,,`);
             1  poisonous (such as Taxus baccata)
             1  ornamental, bitter or fruitless (such as Prunus serrulata)
             1  named too vaguely to be safe (such as Prunus)
-            1  not on the edible list (such as Tilia cordata)
+            1  not a listed fruit or nut (such as Tilia cordata)
     This was a dry run: the database was neither read nor changed."
   `);
 });

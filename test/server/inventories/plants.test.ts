@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
+import { PLANTS } from "@/core/plants/catalogue";
 import { plantJudge } from "@/server/src/features/inventories/plantJudge";
-import { EDIBLE_PLANTS } from "@/server/src/features/inventories/plants/ediblePlants";
 
 const judge = (botanical: string, common = "") =>
   plantJudge()({ botanical, cultivar: "", common })!;
@@ -80,6 +80,9 @@ const NAMES_BY_OUTCOME = {
     "Cornus sanguinea",
     "Pterocarya fraxinifolia",
     "Quercus castaneifolia",
+    "Tilia cordata",
+    "Acer saccharum",
+    "Ginkgo biloba",
     "Apple",
   ],
   gone: ["Malus stump", "Malus domestica|Dead tree"],
@@ -95,10 +98,10 @@ test.each(Object.entries(NAMES_BY_OUTCOME))(
   },
 );
 
-test("every name on the edible list leads to its own plant", () => {
-  for (const [name, botanicalNames] of Object.values(EDIBLE_PLANTS).flat()) {
-    for (const botanical of botanicalNames.split(", ")) {
-      expect(judge(botanical).verdict, botanical).toMatchObject({ name });
+test("every name of a crop leads to its own plant", () => {
+  for (const plant of PLANTS.filter(({ inInventories }) => inInventories === "crop")) {
+    for (const botanical of [plant.botanicalName, ...plant.botanicalSynonyms]) {
+      expect(judge(botanical).verdict, botanical).toMatchObject({ id: plant.id });
     }
   }
 });

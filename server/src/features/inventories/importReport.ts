@@ -1,7 +1,7 @@
 import { countOf } from "@/core/text";
 
 const SKIP_REASONS = {
-  unlisted: "not on the edible list",
+  unlisted: "not a listed fruit or nut",
   poisonous: "poisonous",
   ornamental: "ornamental, bitter or fruitless",
   vague: "named too vaguely to be safe",

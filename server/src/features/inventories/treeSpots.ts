@@ -8,7 +8,7 @@ import type { Tree } from "./inventoryTrees";
 type TreeSpot = ReturnType<typeof positionColumns> &
   Pick<
     SpotRow,
-    "id" | "snackType" | "plantName" | "description" | "seasonMask" | "seasonIsUsual"
+    "id" | "snackType" | "plantId" | "plantName" | "description" | "seasonMask" | "seasonIsUsual"
   > & {
     occurrence: number;
     /** The range of grid cells that holds everything on the same point. */
@@ -21,13 +21,14 @@ const SAME_POINT = 1e-6;
 
 /** Of the file's own text only the botanical name is kept, so no address can reach a spot. */
 function toSpot(tree: Tree): TreeSpot {
-  const { name, snackType, northernMonths, caution = "" } = tree.plant;
+  const { id: plantId, name, snackType, northernMonths } = tree.plant;
   const usualMonths = tree.ripeMonths.length > 0 ? [] : seasonAtLatitude(northernMonths, tree.lat);
   return {
     id: tree.id,
     snackType,
+    plantId,
     plantName: name,
-    description: `Listed in a tree inventory as ${tree.botanicalName}. ${caution}`.trim(),
+    description: `Listed in a tree inventory as ${tree.botanicalName}.`,
     seasonMask: toSeasonMask([...tree.ripeMonths, ...usualMonths]),
     seasonIsUsual: usualMonths.length > 0,
     occurrence: tree.occurrence,
@@ -64,16 +65,18 @@ export async function insertTreeSpots(
   const [{ added }] = await queryRows<{ added: number }>(
     tx,
     sql`with inserted as (
-      insert into ${spots} (id, lat, lng, x, y, cell, snack_type, plant_name, description,
-        season_mask, season_is_usual, yield, visibility, source_id, created_at, updated_at)
-      select id, lat, lng, x, y, cell, type::snack_type, name, description,
-        mask, is_usual, 'medium', 'public', ${sourceId}::int, ${time}, ${time}
+      insert into ${spots} (id, lat, lng, x, y, cell, snack_type, plant_id, plant_name, description,
+        season_mask, season_is_usual, yield, yield_is_known, visibility, source_id,
+        created_at, updated_at)
+      select id, lat, lng, x, y, cell, type::snack_type, plant, name, description,
+        mask, is_usual, 'medium', false, 'public', ${sourceId}::int, ${time}, ${time}
       from unnest(${all("id", "uuid")}, ${all("lat", "float8")}, ${all("lng", "float8")},
         ${all("x", "int")}, ${all("y", "int")}, ${all("cell", "bigint")},
-        ${all("snackType", "text")}, ${all("plantName", "text")}, ${all("description", "text")},
+        ${all("snackType", "text")}, ${all("plantId", "text")}, ${all("plantName", "text")},
+        ${all("description", "text")},
         ${all("seasonMask", "smallint")}, ${all("seasonIsUsual", "boolean")},
         ${all("occurrence", "int")}, ${all("firstCell", "bigint")}, ${all("lastCell", "bigint")})
-        as tree (id, lat, lng, x, y, cell, type, name, description, mask, is_usual,
+        as tree (id, lat, lng, x, y, cell, type, plant, name, description, mask, is_usual,
           occurrence, first_cell, last_cell)
       where not exists (select from ${spots} as earlier
         where earlier.is_listed and earlier.cell between first_cell and last_cell

@@ -1,56 +1,40 @@
 import { foldText } from "@/core/foldText";
-import { monthsFrom } from "@/core/seasons";
-import type { SnackType } from "@/core/snacks";
+import { PLANTS, type Plant } from "@/core/plants/catalogue";
+import { plantOfBotanicalName } from "@/core/plants/plantNames";
 import type { BotanicalName } from "./botanicalName";
-import { EDIBLE_PLANTS } from "./ediblePlants";
 import {
   FRUITLESS_CULTIVARS,
   FRUITLESS_WORDS,
   LOOK_ALIKE_NAMES,
-  ORNAMENTAL_PLANTS,
-  POISONOUS_PLANTS,
   SHOWY_OR_BITTER_WORDS,
 } from "./unfitPlants";
 
-export interface EdiblePlant {
-  name: string;
-  snackType: SnackType;
-  northernMonths: number[];
-  caution?: string;
-}
+/** What an imported spot says of its plant. The name is the English one. */
+export type EdiblePlant = Pick<Plant, "id" | "snackType" | "northernMonths"> & { name: string };
 
 export type PlantVerdict = EdiblePlant | "poisonous" | "ornamental" | "vague" | "unlisted";
 
-const SOME_PLUM: EdiblePlant = { name: "Plum", snackType: "plum", northernMonths: [7, 8, 9] };
-const SOME_CHERRY: EdiblePlant = { name: "Cherry", snackType: "cherry", northernMonths: [6, 7] };
+const SOME_PLUM: EdiblePlant = { id: "prunus", name: "Plum", snackType: "plum", northernMonths: [7, 8, 9] };
+const SOME_CHERRY: EdiblePlant = { id: "prunus", name: "Cherry", snackType: "cherry", northernMonths: [6, 7] };
 const PLUM_WORDS =
   /plum|damson|gage\b|pflaume|zwetsch|mirabell|prunier|pruim|ciruelo|ameix|susino|plommon/;
 const CHERRY_WORDS = /cherry|kirsch|weichsel|[cm]erisier|kers\b|cerezo|cerej|ciliegio|korsbar/;
 
-const VERDICTS = new Map<string, PlantVerdict>();
+/** Towns plant the species of these that the catalogue does not list for their blossom. */
+const SHOWY_GENERA = ["prunus", "cerasus", "padus", "pyrus"];
 
-function enter(botanicalNames: string, verdict: PlantVerdict): void {
-  for (const name of botanicalNames.split(",")) {
-    VERDICTS.set(foldText(name) + (name.endsWith("*") ? " *" : ""), verdict);
-  }
-}
+export const LISTED_GENERA = PLANTS.flatMap((plant) =>
+  [plant.botanicalName, ...plant.botanicalSynonyms].map((name) => foldText(name).split(" ")[0]),
+);
 
-for (const [snackType, rows] of Object.entries(EDIBLE_PLANTS)) {
-  for (const [name, botanicalNames, months, caution] of rows) {
-    const northernMonths = months ? monthsFrom(...months) : [];
-    enter(botanicalNames, { name, snackType: snackType as SnackType, northernMonths, caution });
-  }
-}
-enter(ORNAMENTAL_PLANTS, "ornamental");
-enter(POISONOUS_PLANTS, "poisonous");
-
-export const LISTED_GENERA = Array.from(VERDICTS.keys(), (name) => name.split(" ")[0]);
-
-function listedVerdict([genus, species, ...lowerRanks]: string[]): PlantVerdict {
-  const names = species
-    ? [...lowerRanks.map((rank) => `${genus} ${species} ${rank}`), `${genus} ${species}`]
-    : [genus];
-  return [...names, `${genus} *`].map((name) => VERDICTS.get(name)).find(Boolean) ?? "unlisted";
+function listedVerdict(words: string[]): PlantVerdict {
+  const [genus, species] = words;
+  const plant = plantOfBotanicalName(words);
+  if (plant?.isPoisonous) return "poisonous";
+  if (SHOWY_GENERA.includes(genus) && (!plant || (species && plant.isGenus))) return "ornamental";
+  if (plant?.inInventories !== "crop") return plant?.inInventories ?? "unlisted";
+  const { id, snackType, northernMonths, names } = plant;
+  return { id, snackType, northernMonths, name: names.en[0] };
 }
 
 /** The botanical name decides. A common name can only rule a plant out, or sort a bare Prunus. */

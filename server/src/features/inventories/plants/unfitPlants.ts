@@ -1,18 +1,4 @@
-// Names are written as in ediblePlants.ts, and the more exact of two matching names wins.
-
-/** A plant that is on no list is left out too. These only earn a more exact reason. */
-export const POISONOUS_PLANTS = `Aesculus *, Taxus *, Laburnum *, Robinia *, Gymnocladus *, Wisteria *,
-  Rhamnus *, Frangula *, Ilex *, Euonymus *, Ligustrum *, Daphne *, Buxus *, Nerium *, Thevetia *,
-  Cascabela *, Cerbera *, Melia *, Ricinus *, Hippomane *, Blighia *, Cycas *, Castanospermum *,
-  Toxicodendron *, Laurocerasus *, Prunus laurocerasus, Prunus lusitanica, Prunus caroliniana,
-  Prunus dulcis amara, Prunus amygdalus amara, Amygdalus communis amara, Sambucus racemosa,
-  Sambucus ebulus, Castanea hippocastanum, Castanea carnea`;
-
-/** Grown for show, or with fruit too bitter to be worth the walk. */
-export const ORNAMENTAL_PLANTS = `Prunus *, Cerasus *, Padus *, Pyrus *, Carya cordiformis,
-  Carya aquatica, Citrus trifoliata, Morus papyrifera`;
-
-// These are matched against folded text.
+// What rules out a row of a plant that the catalogue lists as a crop. All match folded text.
 
 /** Cultivars of edible species that are double-flowered, male or otherwise bred to bear nothing. */
 export const FRUITLESS_CULTIVARS: Partial<Record<string, RegExp>> = {
