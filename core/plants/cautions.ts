@@ -10,16 +10,21 @@ export const CAUTIONS = {
   garlicSmell: () =>
     t("Check every leaf: deadly plants grow among it. Smell misleads once it is on your hands."),
   chestnut: () =>
-    t("Sweet chestnuts have a pointed tip and a husk of dense, fine spines. Poisonous horse chestnuts are round, in a husk with few spikes or none."),
+    t(
+      "Sweet chestnuts have a pointed tip and a husk of dense, fine spines. Poisonous horse chestnuts are round, in a husk with few spikes or none.",
+    ),
   bitterAlmond: () =>
     t("Bitter almonds look the same, and a few can kill a child. Eat none that tastes bitter."),
   bitterNuts: () => t("Some wild kinds release cyanide. Eat none that tastes bitter."),
   sumac: () => t("Do not touch a sumac with white or pale berries: it is poisonous."),
   milkySap: () => t("A stem that bleeds milky sap is a poisonous spurge."),
   puffball: () =>
-    t("Cut each one in half. Leave any that is not plain white inside, or shows the outline of a cap."),
+    t(
+      "Cut each one in half. Leave any that is not plain white inside, or shows the outline of a cap.",
+    ),
   whiteGills: () => t("One with white gills, or a bag at the foot of its stem, may be deadly."),
-  hostTree: () => t("Leave any that grows on yew, laburnum, black locust, eucalyptus or a conifer."),
+  hostTree: () =>
+    t("Leave any that grows on yew, laburnum, black locust, eucalyptus or a conifer."),
 
   // Parts to leave
   pips: () => t("Do not chew or crush the pips: they release cyanide."),
@@ -39,12 +44,15 @@ export const CAUTIONS = {
   roseHairs: () => t("Strain out the hairs inside the hips: they irritate the throat and gut."),
   safrole: () => t("The roots and bark hold safrole, which may cause cancer."),
   mapleSeeds: () => t("The seeds and seedlings of some maples are poisonous."),
-  cashew: () => t("Do not open or roast the nut yourself: the oil in its shell burns skin and lungs."),
+  cashew: () =>
+    t("Do not open or roast the nut yourself: the oil in its shell burns skin and lungs."),
 
   // Preparing it
   cookFirst: () => t("It can make you ill raw. Cook it well."),
   elder: () =>
-    t("Raw or unripe berries, and the leaves and stalks, are poisonous. Cook the ripe berries well."),
+    t(
+      "Raw or unripe berries, and the leaves and stalks, are poisonous. Cook the ripe berries well.",
+    ),
   letSoften: () => t("Let the fruit go soft before eating it."),
   cure: () => t("It needs curing in salt or brine."),
   tannins: () => t("The bitter tannins harm the gut and kidneys unless they are soaked out."),
@@ -53,7 +61,9 @@ export const CAUTIONS = {
   freshFlowers: () => t("Use only flowers that have just opened."),
   stings: () => t("It stings until it is cooked or dried. Wear gloves."),
   fiddleheads: () =>
-    t("Raw or lightly cooked, it causes food poisoning. Boil it for 15 minutes and discard the water."),
+    t(
+      "Raw or lightly cooked, it causes food poisoning. Boil it for 15 minutes and discard the water.",
+    ),
   morels: () => t("Raw or undercooked morels have killed. Cook them right through."),
   whiteInside: () => t("Use it within hours, and only while its gills are white."),
   liverFluke: () => t("Wild plants can carry liver fluke, which washing does not remove. Cook it."),
@@ -73,9 +83,11 @@ export const CAUTIONS = {
   unripePregnancy: () => t("Avoid the unripe fruit if you are pregnant."),
   notChildren: () => t("Do not give it to children."),
   kidneys: () => t("Avoid it if you have kidney disease."),
-  oxalates: () => t("It holds oxalates. Eat little, and none if you have kidney disease or stones."),
+  oxalates: () =>
+    t("It holds oxalates. Eat little, and none if you have kidney disease or stones."),
   medicines: () => t("It changes how some medicines work. Ask a pharmacist if you take any."),
-  heartMedicine: () => t("Ask a doctor first if you take medicine for your heart or blood pressure."),
+  heartMedicine: () =>
+    t("Ask a doctor first if you take medicine for your heart or blood pressure."),
   bloodThinners: () => t("Ask a doctor first if you take blood thinners."),
   aspirin: () =>
     t("It acts like aspirin. Keep it from children, and from anyone who must avoid aspirin."),
@@ -88,7 +100,9 @@ export const CAUTIONS = {
     t("It can drop a child’s blood sugar dangerously, above all unripe or on an empty stomach."),
   starFruit: () => t("Even one fruit can kill someone with kidney disease. Many can harm anyone."),
   ginkgo: () =>
-    t("The seeds can cause fits even when cooked. Never eat them raw or more than a few, and keep them from children."),
+    t(
+      "The seeds can cause fits even when cooked. Never eat them raw or more than a few, and keep them from children.",
+    ),
   headache: () => t("Its scent gives some people a bad headache."),
 
   // Picking it
@@ -100,7 +114,9 @@ export const CAUTIONS = {
   skinRash: () => t("Handling it gives some people a rash."),
   heavyCones: () => t("What falls from it is heavy. Do not linger underneath."),
   knotweed: () =>
-    t("It is often sprayed with weedkiller. Drop no scraps: spreading it is illegal in many places."),
+    t(
+      "It is often sprayed with weedkiller. Drop no scraps: spreading it is illegal in many places.",
+    ),
   protected: () => t("It is protected by law in some places."),
   digging: () => t("Digging needs the landowner’s permission."),
   tapping: () => t("Tapping wounds the tree and needs the owner’s permission. Boil the sap."),
@@ -128,9 +144,15 @@ export const CAUTIONS = {
   redElder: () => t("The raw berries are poisonous, and their seeds stay so when cooked."),
   moonseed: () => t("Its fruit looks like a grape, but has one flat, crescent-shaped seed."),
   mayapple: () => t("The leaves, roots, seeds and any fruit that is not fully ripe can kill."),
+  pennyroyal: () =>
+    t(
+      "Though used as a herb in places, it harms the liver and causes miscarriage. Its oil has killed.",
+    ),
   ackee: () => t("The seeds, and any fruit that has not opened by itself, can kill."),
   robinia: () =>
-    t("The bark, leaves, pods and seeds are poisonous. Some people cook the flowers, and mistake laburnum for it."),
+    t(
+      "The bark, leaves, pods and seeds are poisonous. Some people cook the flowers, and mistake laburnum for it.",
+    ),
 } satisfies Record<string, () => string>;
 
 export type Caution = keyof typeof CAUTIONS;

@@ -8,7 +8,12 @@ interface Naming {
   isSynonym: boolean;
 }
 
-const PLURALS = [[/s$/, ""], [/es$/, ""], [/ies$/, "y"], [/en$/, "e"]] as const;
+const PLURALS = [
+  [/s$/, ""],
+  [/es$/, ""],
+  [/ies$/, "y"],
+  [/en$/, "e"],
+] as const;
 
 let namings: Map<string, Naming[]> | undefined;
 
@@ -30,7 +35,7 @@ function allNamings(): Map<string, Naming[]> {
     for (const language of [...LANGUAGES, "latin"] as const) {
       for (const [place, name] of names[language].entries()) {
         const naming = { plant, language, isSynonym: place > 0 };
-        for (const key of spellingsOf(name, language)) {
+        for (const key of spellingsOf(name)) {
           namings.set(key, [...(namings.get(key) ?? []), naming]);
         }
       }

@@ -56,7 +56,8 @@ test("an unlisted species never counts as a genus with a poisonous member", () =
     // Inventories misfile horse chestnuts under Castanea, to which they do not belong.
     .filter((name) => !name.startsWith("Castanea "))
     .map((name) => name.split(" ")[0]);
-  for (const genus of riskyGenera) expect(plantOf(`${genus} ignota`)?.isPoisonous, genus).not.toBe(false);
+  for (const genus of riskyGenera)
+    expect(plantOf(`${genus} ignota`)?.isPoisonous, genus).not.toBe(false);
   expect(plantOf("Juglans ailantifolia")?.id).toBe("juglans");
   expect(plantOf("Taxus cuspidata")?.id).toBe("taxus");
   expect(plantOf("Sambucus australis")).toBeUndefined();
@@ -70,7 +71,12 @@ test("a plant's shown name says whether it is poisonous, in every language", () 
 });
 
 test("a genus includes its species and no others", () => {
-  expect(plantIdsUnder("juglans")).toEqual(["juglans", "juglans-regia", "juglans-nigra", "juglans-cinerea"]);
+  expect(plantIdsUnder("juglans")).toEqual([
+    "juglans",
+    "juglans-regia",
+    "juglans-nigra",
+    "juglans-cinerea",
+  ]);
   expect(plantIdsUnder("juglans-regia")).toEqual(["juglans-regia"]);
   expect(new Set(plantIdsUnder("castanea").map(genusIdOf))).toEqual(new Set(["castanea"]));
 });

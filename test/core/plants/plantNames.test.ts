@@ -36,7 +36,11 @@ test.each([
 });
 
 test("a name with two meanings gives both", () => {
-  expect(plantsNamed("Kastanie").map(({ id }) => id)).toEqual(["castanea-sativa", "castanea", "aesculus-hippocastanum"]);
+  expect(plantsNamed("Kastanie").map(({ id }) => id)).toEqual([
+    "castanea-sativa",
+    "castanea",
+    "aesculus-hippocastanum",
+  ]);
 });
 
 test.each([

@@ -14,8 +14,18 @@ export type EdiblePlant = Pick<Plant, "id" | "snackType" | "northernMonths"> & {
 
 export type PlantVerdict = EdiblePlant | "poisonous" | "ornamental" | "vague" | "unlisted";
 
-const SOME_PLUM: EdiblePlant = { id: "prunus", name: "Plum", snackType: "plum", northernMonths: [7, 8, 9] };
-const SOME_CHERRY: EdiblePlant = { id: "prunus", name: "Cherry", snackType: "cherry", northernMonths: [6, 7] };
+const SOME_PLUM: EdiblePlant = {
+  id: "prunus",
+  name: "Plum",
+  snackType: "plum",
+  northernMonths: [7, 8, 9],
+};
+const SOME_CHERRY: EdiblePlant = {
+  id: "prunus",
+  name: "Cherry",
+  snackType: "cherry",
+  northernMonths: [6, 7],
+};
 const PLUM_WORDS =
   /plum|damson|gage\b|pflaume|zwetsch|mirabell|prunier|pruim|ciruelo|ameix|susino|plommon/;
 const CHERRY_WORDS = /cherry|kirsch|weichsel|[cm]erisier|kers\b|cerezo|cerej|ciliegio|korsbar/;
