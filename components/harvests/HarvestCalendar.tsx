@@ -2,13 +2,14 @@ import { useRef, useState, type ReactNode } from "react";
 import { FlatList, StyleSheet, View, type LayoutChangeEvent } from "react-native";
 import { t } from "@/core/i18n";
 import { useHarvestMonth } from "@/hooks/harvests/use-harvests";
+import { useIsOffline } from "@/hooks/use-is-offline";
 import { useToday } from "@/hooks/use-today";
 import { formatDay, monthNameOf, monthOf } from "@/lib/harvests/calendar";
 import { logHarvest, showDate, useCalendarView } from "@/lib/harvests/calendarStore";
 import { space, TOUCH_SIZE } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
-import { EmptyState } from "../ui/EmptyState";
+import type { EmptyStateProps } from "../ui/EmptyState";
 import { QueryState } from "../ui/QueryState";
 import { Row } from "../ui/Row";
 import { HarvestRow } from "./HarvestRow";
@@ -19,6 +20,7 @@ const HEADING_AND_ROW_HEIGHT = 140;
 
 /** A month's grid over its totals and entries, or over the entries of the day that was tapped. */
 export function HarvestCalendar(): ReactNode {
+  const isOffline = useIsOffline();
   const today = useToday();
   const { month: chosenMonth, date } = useCalendarView();
   const month = chosenMonth ?? monthOf(date ?? today);
@@ -33,18 +35,16 @@ export function HarvestCalendar(): ReactNode {
     if (offset > 0 && listHeight > 0) list.current?.scrollToOffset({ offset });
   };
 
-  const empty = (
-    <EmptyState
-      icon="basket-outline"
-      title={
-        date
-          ? t("Nothing picked on {date}", { date: formatDay(date, "dayAndMonth") })
-          : t("Nothing picked in {month}", { month: monthNameOf(month) })
-      }
-      message={t("Log what you bring home, and it adds up here.")}
-      action={{ label: t("Log a harvest"), onPress: logHarvest }}
-    />
-  );
+  const empty: EmptyStateProps = {
+    icon: "basket-outline",
+    title: date
+      ? t("Nothing picked on {date}", { date: formatDay(date, "dayAndMonth") })
+      : t("Nothing picked in {month}", { month: monthNameOf(month) }),
+    message: isOffline
+      ? t("That is as far as this device last heard. What you log now syncs later.")
+      : t("Log what you bring home, and it adds up here."),
+    action: { label: t("Log a harvest"), onPress: logHarvest },
+  };
   const header = (
     <View style={styles.header}>
       <MonthCard month={month} today={today} chosenDate={date} snackTypesByDay={snackTypesByDay} />
@@ -62,10 +62,8 @@ export function HarvestCalendar(): ReactNode {
           />
         </Row>
       )}
-      <QueryState query={stats} skeletons={2}>
-        {(data) =>
-          listed.length === 0 ? empty : !date && <MonthTotals month={month} stats={data} />
-        }
+      <QueryState query={stats} skeletons={2} empty={listed.length === 0 && empty}>
+        {(data) => !date && <MonthTotals month={month} stats={data} />}
       </QueryState>
     </View>
   );

@@ -16,6 +16,7 @@ export function HarvestHistory(): ReactNode {
   return (
     <PagedList
       query={{ ...synced, data } as UseInfiniteQueryResult<ShownHarvest[]>}
+      isPartial={!synced.data}
       renderItem={(harvest) => <HarvestRow harvest={harvest} />}
       keyOf={({ id }) => id}
       empty={{

@@ -4,20 +4,24 @@ import { t } from "@/core/i18n";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { EmptyState, type EmptyStateProps } from "./EmptyState";
 import { LoadingState } from "./LoadingState";
+import { RetryNotice } from "./RetryNotice";
 
 interface QueryStateProps<Data> {
   query: Pick<UseQueryResult<Data>, "data" | "error" | "isFetching"> & { refetch: () => unknown };
   skeletons?: number;
   /** What to show once the server says that the thing is gone. */
   missing?: EmptyStateProps;
-  children: (data: Data) => ReactNode;
+  /** Given when the data holds nothing. It is not claimed while the latest read has failed. */
+  empty?: EmptyStateProps | false;
+  children?: (data: Data) => ReactNode;
 }
 
-/** Shows a read's data, or why there is none yet: loading, offline, gone or failed. */
+/** Shows a read's data and any failure to refresh it, or why there is none: loading, offline or gone. */
 export function QueryState<Data>({
   query,
   skeletons,
   missing,
+  empty,
   children,
 }: QueryStateProps<Data>): ReactNode {
   const isOffline = useIsOffline();
@@ -32,7 +36,15 @@ export function QueryState<Data>({
       />
     );
   }
-  if (data !== undefined) return children(data);
+  if (data !== undefined && empty && !error) return <EmptyState {...empty} />;
+  if (data !== undefined && !empty) {
+    return (
+      <>
+        {error && !isFetching && !isOffline && <RetryNotice error={error} onRetry={refetch} />}
+        {children?.(data)}
+      </>
+    );
+  }
   if (isOffline) {
     return (
       <EmptyState

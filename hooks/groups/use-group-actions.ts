@@ -1,5 +1,6 @@
 import { groupsApi, type Group, type Member } from "@/core/api/groups";
 import { t } from "@/core/i18n";
+import { forgetDeleted } from "@/lib/api/queryCache";
 import { askToConfirm } from "@/lib/feedback/confirmation";
 import { showToast } from "@/lib/feedback/toast";
 import {
@@ -30,6 +31,7 @@ export function useGroupActions(group: Group): GroupActions {
   const departing = (message: string) => ({
     onSuccess: () => {
       goBack();
+      forgetDeleted(id, groupsApi.deleteGroup);
       forgetGroupSpots(id);
       showToast(message);
     },

@@ -50,7 +50,10 @@ export function useZoneForm(): ZoneForm {
     else showToast(t("Your location isn't available. Search for a place instead."), "info");
   };
   const save = form.handleSubmit(({ name }) => {
-    if (centre) creation.send({ body: { name, lat: centre.lat, lng: centre.lng, radiusM } });
+    if (!centre) return;
+    // A second try must be the same zone, wherever the user has drifted to since.
+    setCentre(centre);
+    creation.send({ body: { name, lat: centre.lat, lng: centre.lng, radiusM } });
   });
 
   return {

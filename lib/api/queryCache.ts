@@ -72,9 +72,12 @@ export async function refreshAfter(...writes: WriteEndpoint[]): Promise<void> {
   ]);
 }
 
-/** Takes a deleted thing off its lists at once, in case they cannot be read again. */
+/** Drops a deleted thing from the cached reads at once, in case they cannot be made again. */
 export function forgetDeleted(id: string, deletion: WriteEndpoint): void {
-  for (const query of answers.getAll().filter(isOn(pathsStaleAfter([deletion])))) unlist(query, id);
+  for (const query of answers.getAll().filter(isOn(pathsStaleAfter([deletion])))) {
+    if (subjectOf(query) === id) query.setState({ data: undefined });
+    else unlist(query, id);
+  }
 }
 
 /** Reloads the screen in view and the user, and has every other screen reload when next shown. */

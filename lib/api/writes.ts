@@ -83,8 +83,12 @@ export async function sendWrite<E extends WriteEndpoint>(
 ): Promise<ResponseOf<E>> {
   if (useConnection.getState().isOffline) throw unreachableError();
   const given = input as AnyInput;
+  const accountId = currentAccountId();
   try {
     const answer = await deliver(endpoint, given);
+    // The caller would store the answer for whoever is signed in by now.
+    if (endpoint.access === "forager" && accountId !== currentAccountId())
+      throw new ApiError("not_signed_in", t("That was saved for the account that has signed out."));
     if (endpoint.method === "delete" && endpoint.path.endsWith("/:id"))
       forgetDeleted(String(given.params?.id), endpoint);
     return answer as ResponseOf<E>;

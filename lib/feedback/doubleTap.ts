@@ -1,4 +1,4 @@
-const DOUBLE_TAP_MS = 500;
+const DOUBLE_TAP_MS = 400;
 
 let last: { action: string; at: number } | null = null;
 
