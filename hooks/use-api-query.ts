@@ -12,7 +12,7 @@ import type { AnyInput, Endpoint, InputOf, ResponseOf } from "@/core/api/endpoin
 import type { Page } from "@/core/api/paging";
 import { MINUTE_MS } from "@/core/time";
 import { callApiUntil } from "@/lib/api/client";
-import { CACHE_LIFE_MS, queryKeyOf } from "@/lib/api/queryCache";
+import { CACHE_LIFE_MS, FRESH_FOR_MS, queryKeyOf } from "@/lib/api/queryCache";
 import { useAccountId, useIsForager } from "./use-user";
 
 export interface ReadOptions {
@@ -21,12 +21,15 @@ export interface ReadOptions {
   keepsPrevious?: boolean;
   /** False for answers that are of no use later, such as search results. */
   isKeptOffline?: boolean;
+  /** How long an answer is used without asking again, unless a write makes it stale. */
+  freshForMs?: number;
 }
 
 interface SharedOptions {
   queryKey: unknown[];
   enabled: boolean;
   subscribed: boolean;
+  staleTime: number;
   gcTime: number;
   meta: { isKeptOffline: boolean };
   placeholderData: <Data>(
@@ -38,7 +41,12 @@ interface SharedOptions {
 function useSharedOptions<E extends Endpoint>(
   endpoint: E,
   input: InputOf<E>,
-  { enabled = true, keepsPrevious = false, isKeptOffline = true }: ReadOptions,
+  {
+    enabled = true,
+    keepsPrevious = false,
+    isKeptOffline = true,
+    freshForMs = FRESH_FOR_MS,
+  }: ReadOptions,
 ): SharedOptions {
   const accountId = useAccountId();
   const mayRead = useIsForager() || endpoint.access === "guest";
@@ -47,6 +55,7 @@ function useSharedOptions<E extends Endpoint>(
     enabled: enabled && mayRead,
     // A screen that is out of view loads nothing, and catches up once it has been drawn again.
     subscribed: useDeferredValue(useIsFocused()),
+    staleTime: freshForMs,
     gcTime: isKeptOffline ? CACHE_LIFE_MS : MINUTE_MS,
     meta: { isKeptOffline },
     placeholderData: (previous, query) =>

@@ -4,6 +4,7 @@ import { useForm } from "react-hook-form";
 import { authApi, SIGN_IN_CODE_LENGTH } from "@/core/api/auth";
 import { socialSignInApi } from "@/core/api/socialSignIn";
 import { t } from "@/core/i18n";
+import { setAwaitedCode } from "@/hooks/auth/use-awaited-code";
 import type { AwaitedCode } from "@/hooks/auth/use-social-sign-in";
 import { useApiWrite } from "@/hooks/use-api-write";
 import { showFormFailure } from "@/lib/feedback/failures";
@@ -31,7 +32,10 @@ export function CodeStep({
     onError: (error) => showFormFailure(form, error),
   });
   const resend = useApiWrite(authApi.requestCode, {
-    onSuccess: () => showToast(t("We sent a new code.")),
+    onSuccess: () => {
+      setAwaitedCode({ email, claim });
+      showToast(t("We sent a new code."));
+    },
   });
   const submit = form.handleSubmit((body) =>
     claim ? redeem.send({ body: { ...claim, code: body.code } }) : verify.send({ body }),

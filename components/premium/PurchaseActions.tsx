@@ -10,8 +10,25 @@ import { Notice } from "../ui/Notice";
 import { Row } from "../ui/Row";
 
 export function PurchaseActions({ billing }: { billing: Billing }): ReactNode {
-  const { offer, start, pendingAction, failure } = useUpgrade(billing);
+  const { offer, start, isUnconfirmed, pendingAction, failure } = useUpgrade(billing);
   const problem = failure ?? offer.error?.message;
+  if (isUnconfirmed) {
+    return (
+      <>
+        <Notice
+          tone="action"
+          icon="time-outline"
+          text={t("Your purchase is safe. Premium starts as soon as the store confirms it to us.")}
+        />
+        {failure && <Notice tone="error" icon="alert-circle-outline" text={failure} />}
+        <Button
+          label={t("Check again")}
+          isBusy={pendingAction !== undefined}
+          onPress={() => start("purchase")}
+        />
+      </>
+    );
+  }
   return (
     <>
       {problem && (

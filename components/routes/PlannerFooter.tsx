@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { t } from "@/core/i18n";
 import type { PlannerScene } from "@/hooks/routes/use-planner-scene";
-import { useSavedRoutes } from "@/hooks/routes/use-saved-routes";
 import { useStopCountText } from "@/hooks/routes/use-stop-count-text";
 import { useIsOffline } from "@/hooks/use-is-offline";
+import { useKeptRoutes } from "@/lib/routes/keptRoutes";
 import { showPicker, showWholeRoute } from "@/lib/routes/plannerView";
 import { themedStyles } from "@/lib/theme/theme";
 import { space } from "@/lib/theme/tokens";
@@ -17,8 +17,7 @@ export function PlannerFooter({ kind }: Pick<PlannerScene, "kind">): ReactNode {
   const styles = useStyles();
   const isOffline = useIsOffline();
   const stopCount = useStopCountText();
-  // Whole routes are a large download, and this screen is opened at every stop of a trip.
-  const hasSavedRoutes = Boolean(useSavedRoutes("daily").data?.length);
+  const hasSavedRoutes = useKeptRoutes(({ routes }) => Boolean(routes?.length));
   return (
     <View style={styles.footer}>
       {kind === "empty" && hasSavedRoutes && (

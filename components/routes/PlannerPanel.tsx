@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { ScrollView } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
@@ -29,7 +30,7 @@ export function PlannerPanel({
   room,
   ...panel
 }: PlannerPanelProps): ReactNode {
-  const planning = useDraftPlanning();
+  const planning = useDraftPlanning(useIsFocused());
   const centre = useRestingView(view)?.centre;
   const top = useSharedValue(room - panel.heights[panel.step]);
   // The content is only as tall as what shows of the panel, so it scrolls to its end at any height.

@@ -8,7 +8,7 @@ import { showUpgradePrompt } from "@/lib/feedback/upgradePrompt";
 import { formatDuration } from "@/lib/format/duration";
 import { useDraft } from "@/lib/routes/draftStore";
 import { undoOptimise } from "@/lib/routes/planning";
-import { canBeTravelled } from "@/lib/routes/visits";
+import { canBeTravelled, leavesOutStart } from "@/lib/routes/visits";
 import { fonts, space, TOUCH_SIZE } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import { Notice } from "../ui/Notice";
@@ -85,33 +85,49 @@ function WhyNoTotals({ error, retry }: DraftPlanning): ReactNode {
 
 export function RouteTotals({ planning }: { planning: DraftPlanning }): ReactNode {
   const formatDistance = useDistanceFormat();
-  const { durationS, distanceM, legs, optimisation } = useDraft();
+  const isOffline = useIsOffline();
+  const draft = useDraft();
+  const { durationS, distanceM, legs, optimisation } = draft;
   if (durationS === null || distanceM === null) return <WhyNoTotals {...planning} />;
   return (
-    <Row
-      wraps
-      spreads
-      role="group"
-      aria-label={t("Totals")}
-      aria-live="polite"
-      style={styles.totals}
-    >
-      <Row wraps gap={8} style={styles.figures}>
-        <AppText variant="screenTitle">{formatDuration(durationS)}</AppText>
-        <AppText color="softInk" style={styles.distance}>
-          {formatDistance(distanceM)}
-        </AppText>
+    <>
+      <Row
+        wraps
+        spreads
+        role="group"
+        aria-label={t("Totals")}
+        aria-live="polite"
+        style={styles.totals}
+      >
+        <Row wraps gap={8} style={styles.figures}>
+          <AppText variant="screenTitle">{formatDuration(durationS)}</AppText>
+          <AppText color="softInk" style={styles.distance}>
+            {formatDistance(distanceM)}
+          </AppText>
+        </Row>
+        {optimisation && <Saving savedS={optimisation.savedS} />}
+        {legs.some((leg) => leg.estimated) && (
+          <Pill label={t("Includes an estimate")} tone="caution" />
+        )}
+        {leavesOutStart(draft) && (
+          <Pill label={t("From the first stop to the last")} tone="quiet" />
+        )}
       </Row>
-      {optimisation && <Saving savedS={optimisation.savedS} />}
-      {legs.some((leg) => leg.estimated) && (
-        <Pill label={t("Includes an estimate")} tone="caution" />
+      {planning.error && !isOffline && (
+        <Notice
+          icon="alert-circle-outline"
+          text={t("The route could not be checked, and may be out of date.")}
+          action={{ label: t("Retry"), onPress: planning.retry }}
+          style={styles.outdated}
+        />
       )}
-    </Row>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   totals: { minHeight: TOUCH_SIZE, alignContent: "center", marginTop: 4 },
+  outdated: { marginBottom: 4 },
   notice: { marginTop: 8 },
   figures: { alignItems: "baseline", flexShrink: 1 },
   distance: { fontFamily: fonts.semibold },

@@ -11,8 +11,9 @@ import { RowNote } from "./StopRow";
 export function StartRow(): ReactNode {
   const formatDistance = useDistanceFormat();
   const isOffline = useIsOffline();
-  const { awayM, isLocating, moveHere } = useStartFromHere();
+  const { awayM, isPlaced, isLocating, moveHere } = useStartFromHere();
   const isHere = awayM === null;
+  const hereNote = isPlaced ? t("Starting point") : t("Not known yet");
   return (
     <RailRow
       isFirst
@@ -21,10 +22,9 @@ export function StartRow(): ReactNode {
       picture={{ icon: "locate-outline" }}
       title={isHere ? t("Your position") : t("Where you started")}
       trailing={
-        !isHere &&
-        !isOffline && (
+        (!isPlaced || (!isHere && !isOffline)) && (
           <Button
-            label={t("Move here")}
+            label={isPlaced ? t("Move here") : t("Find me")}
             tone="plain"
             isCompact
             isBusy={isLocating}
@@ -34,11 +34,7 @@ export function StartRow(): ReactNode {
       }
     >
       <RowNote
-        text={
-          isHere
-            ? t("Starting point")
-            : t("{distance} from you", { distance: formatDistance(awayM) })
-        }
+        text={isHere ? hereNote : t("{distance} from you", { distance: formatDistance(awayM) })}
       />
     </RailRow>
   );

@@ -6,6 +6,7 @@ import type { Stop } from "@/core/api/routes";
 import { t } from "@/core/i18n";
 import { useStopMoves } from "@/hooks/routes/use-stop-moves";
 import { useIsOffline } from "@/hooks/use-is-offline";
+import { oncePerTap } from "@/lib/feedback/doubleTap";
 import { removeStop, useDraft } from "@/lib/routes/draftStore";
 import { showLeg } from "@/lib/routes/plannerView";
 import { RETURN_KEY, visitName, visitsOf } from "@/lib/routes/visits";
@@ -25,7 +26,7 @@ export function StopList({ scrollRef }: StopListProps): ReactNode {
   const draft = useDraft();
   const isOffline = useIsOffline();
   const { movedSpotId, move, pressHandle, dragHandlers } = useStopMoves();
-  const { stops, start, handedOver } = draft;
+  const { stops, startFromHere, handedOver } = draft;
   const visits = visitsOf(draft);
   const wayBack = visits.find(({ key }) => key === RETURN_KEY);
 
@@ -41,9 +42,9 @@ export function StopList({ scrollRef }: StopListProps): ReactNode {
     return (
       <StopRow
         visit={visit}
-        isFirst={index === 0 && !start}
+        isFirst={index === 0 && !startFromHere}
         isLast={isLastStop && !wayBack}
-        isStart={visit === visits[0] && !start}
+        isStart={visit === visits[0] && !startFromHere}
         isPassed={handedOver.slice(0, -1).includes(spotId)}
         showsDescription={
           stops.filter((stop) => stop.spot?.snackType === spot?.snackType).length > 1
@@ -55,7 +56,7 @@ export function StopList({ scrollRef }: StopListProps): ReactNode {
               isBeingMoved={movedSpotId === spotId}
               onMoveUp={index === 0 ? undefined : () => move(index, index - 1)}
               onMoveDown={isLastStop ? undefined : () => move(index, index + 1)}
-              onRemove={() => removeStop(spotId)}
+              onRemove={oncePerTap("remove stop", () => removeStop(spotId))}
               onHandlePress={() => pressHandle(spotId)}
             />
           )
@@ -66,7 +67,7 @@ export function StopList({ scrollRef }: StopListProps): ReactNode {
 
   return (
     <View role="list" aria-label={t("Stops")}>
-      {start && <StartRow />}
+      {startFromHere && <StartRow />}
       <Sortable.Grid
         data={stops}
         keyExtractor={({ spotId }) => spotId}

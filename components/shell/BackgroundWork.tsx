@@ -1,7 +1,9 @@
 import { useEffect } from "react";
 import { usePushes } from "@/hooks/notifications/use-pushes";
 import { useOfflineUpkeep } from "@/hooks/outbox/use-outbox";
+import { usePremiumUpkeep } from "@/hooks/premium/use-premium-upkeep";
 import { useReminderSchedule } from "@/hooks/reminders/use-reminder-schedule";
+import { useRouteUpkeep } from "@/hooks/routes/use-route-upkeep";
 import { useSessionUpkeep } from "@/hooks/shell/use-session-upkeep";
 import { watchConnection } from "@/lib/network/connection";
 
@@ -10,6 +12,8 @@ export function BackgroundWork(): null {
   useEffect(() => watchConnection(), []);
   useSessionUpkeep();
   useOfflineUpkeep();
+  useRouteUpkeep();
+  usePremiumUpkeep();
   usePushes();
   useReminderSchedule();
   return null;

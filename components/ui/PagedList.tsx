@@ -60,7 +60,9 @@ export function PagedList<Item>({
       renderItem={({ item, index }) => renderItem(item, index)}
       keyExtractor={keyOf}
       ListHeaderComponent={header}
-      ListEmptyComponent={<QueryState query={query} skeletons={3} missing={missing} empty={empty} />}
+      ListEmptyComponent={
+        <QueryState query={query} skeletons={3} missing={missing} empty={empty} />
+      }
       ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : failure || cutShort || null}
       onEndReached={() => hasNextPage && !error && fetchNextPage({ cancelRefetch: false })}
       refreshing={isPulled}

@@ -1,7 +1,7 @@
 import { Platform } from "react-native";
 import { z } from "zod";
-import type { Receipt } from "@/core/api/subscription";
-import { refreshAfterWrite } from "@/lib/api/queryCache";
+import { subscriptionApi, type Receipt } from "@/core/api/subscription";
+import { refreshAfter } from "@/lib/api/queryCache";
 import type { Billing } from "@/lib/billing/billing";
 import { askToConfirm } from "@/lib/feedback/confirmation";
 import { createStoredState } from "@/lib/storage/storedState";
@@ -36,6 +36,6 @@ export const localBilling: Billing = {
     };
     if (!(await askToConfirm(question))) return;
     await devServer.delete(`/sales/${useTestPurchase.getState().accountId}`);
-    await refreshAfterWrite();
+    await refreshAfter(subscriptionApi.submitReceipt);
   },
 };

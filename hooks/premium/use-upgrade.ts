@@ -3,11 +3,10 @@ import { openURL } from "expo-linking";
 import { subscriptionApi, type Receipt, type Subscription } from "@/core/api/subscription";
 import { t } from "@/core/i18n";
 import { ApiError } from "@/lib/api/apiError";
-import { callApi } from "@/lib/api/client";
-import { refreshAfterWrite } from "@/lib/api/queryCache";
 import { SUBSCRIPTION_PAGES, type Billing, type Offer } from "@/lib/billing/billing";
+import { submitReceipt, useUncheckedReceipt } from "@/lib/billing/receipts";
+import { forgetLastTap, isSecondTap } from "@/lib/feedback/doubleTap";
 import { showFailure } from "@/lib/feedback/failures";
-import { showToast } from "@/lib/feedback/toast";
 import { currentAccountId } from "@/lib/session/sessionStore";
 import { requireForager } from "@/lib/session/signInGate";
 import { wiring } from "@/lib/wiring";
@@ -31,7 +30,9 @@ function storeFailure(): never {
 async function receiptFrom(billing: Billing, action: StoreAction): Promise<Receipt | null> {
   const accountId = (await requireForager()) && currentAccountId();
   if (!accountId) return null;
-  const receipt = await billing[action](accountId).catch(storeFailure);
+  // What has been paid for is never sold again.
+  const paid = action === "purchase" ? useUncheckedReceipt.getState().receipt : null;
+  const receipt = paid ?? (await billing[action](accountId).catch(storeFailure));
   if (!receipt && action === "restore")
     throw new ApiError("not_found", t("This store account has no subscription to restore."));
   return receipt;
@@ -40,6 +41,8 @@ async function receiptFrom(billing: Billing, action: StoreAction): Promise<Recei
 interface Upgrade {
   offer: UseQueryResult<Offer>;
   start: (action: StoreAction) => void;
+  /** The store has been paid, but the server has not confirmed it yet. */
+  isUnconfirmed: boolean;
   pendingAction: StoreAction | undefined;
   failure: string | undefined;
 }
@@ -53,15 +56,14 @@ export function useUpgrade(billing: Billing): Upgrade {
   const { mutate, isPending, variables, error } = useMutation({
     async mutationFn(action: StoreAction) {
       const receipt = await receiptFrom(billing, action);
-      if (!receipt) return;
-      await callApi(subscriptionApi.submitReceipt, { body: receipt });
-      await refreshAfterWrite();
-      showToast(t("Premium is on. Happy foraging!"));
+      if (receipt) await submitReceipt(receipt);
     },
+    onError: forgetLastTap,
   });
   return {
     offer,
-    start: mutate,
+    start: (action) => isPending || isSecondTap(action) || mutate(action),
+    isUnconfirmed: useUncheckedReceipt(({ receipt }) => receipt !== null),
     pendingAction: isPending ? variables : undefined,
     failure: error?.message,
   };

@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 import { routesApi } from "@/core/api/routes";
 import type { ApiError } from "@/lib/api/apiError";
@@ -12,15 +11,15 @@ export interface DraftPlanning {
   retry: () => void;
 }
 
-/** Works the route out after each change, and again whenever the planner is shown or reconnects. */
-export function useDraftPlanning(): DraftPlanning {
+/** Works the route out when it comes to be wanted, and then after each change or reconnection. */
+export function useDraftPlanning(isWanted: boolean): DraftPlanning {
   const edition = useDraft((draft) => draft.edition);
   const { error, isFetching, refetch } = useQuery({
     queryKey: [...queryKeyOf(useAccountId(), routesApi.planItinerary), { edition }],
     // The answer goes into the draft, which outlives a restart, so there is nothing to cache.
     queryFn: ({ signal }) => workOutDraft(signal).then(() => null),
     enabled: useDraft((draft) => draft.stops.length > 0),
-    subscribed: useIsFocused(),
+    subscribed: isWanted,
     staleTime: 0,
     gcTime: 0,
     meta: { isKeptOffline: false },

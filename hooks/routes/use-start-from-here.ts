@@ -1,16 +1,14 @@
-import { useState } from "react";
 import { distanceM } from "@/core/geo";
-import { t } from "@/core/i18n";
-import { showToast } from "@/lib/feedback/toast";
 import { useWhereabouts } from "@/lib/location/locationStore";
 import { editDraft, useDraft } from "@/lib/routes/draftStore";
-import { freshFix } from "../use-location";
+import { startHere, useIsLocatingStart } from "@/lib/routes/startFromHere";
 
 /** Further than this from the start, the user is offered to move it. */
 const MOVED_M = 200;
 
 interface StartFromHere {
   isOn: boolean;
+  isPlaced: boolean;
   isLocating: boolean;
   toggle: () => void;
   /** How far the user is from the start, once they have left it. */
@@ -21,26 +19,14 @@ interface StartFromHere {
 export function useStartFromHere(): StartFromHere {
   const start = useDraft((draft) => draft.start);
   const fix = useWhereabouts((whereabouts) => whereabouts.fix);
-  const [isLocating, setIsLocating] = useState(false);
-
-  const moveHere = async (): Promise<void> => {
-    setIsLocating(true);
-    const here = fix ?? (await freshFix());
-    setIsLocating(false);
-    if (here) return editDraft({ start: { lat: here.lat, lng: here.lng } });
-    showToast(
-      useWhereabouts.getState().status === "denied"
-        ? t("Allow location in your settings to start from here.")
-        : t("Your position isn't known yet. Try again in a moment."),
-      "info",
-    );
-  };
+  const isOn = useDraft((draft) => draft.startFromHere);
   const awayM = start && fix ? distanceM(start, fix) : 0;
   return {
-    isOn: start !== null,
-    isLocating,
-    toggle: () => (start ? editDraft({ start: null }) : void moveHere()),
+    isOn,
+    isPlaced: start !== null,
+    isLocating: useIsLocatingStart(),
+    toggle: () => (isOn ? editDraft({ startFromHere: false, start: null }) : void startHere()),
     awayM: awayM > MOVED_M ? awayM : null,
-    moveHere,
+    moveHere: startHere,
   };
 }

@@ -5,7 +5,7 @@ import type { Stop } from "@/core/api/routes";
 import { t } from "@/core/i18n";
 import { withMove } from "@/core/lists";
 import { tick } from "@/lib/feedback/haptics";
-import { editDraft, useDraft } from "@/lib/routes/draftStore";
+import { editStops, useDraft } from "@/lib/routes/draftStore";
 
 interface StopMoves {
   /** The stop that shows Move up and Move down. */
@@ -21,7 +21,10 @@ interface StopMoves {
 
 function move(from: number, to: number): void {
   const { stops } = useDraft.getState();
-  editDraft({ stops: withMove(stops, from, to) });
+  editStops((present) => {
+    const at = present.findIndex(({ spotId }) => spotId === stops[from].spotId);
+    return at < 0 ? present : withMove(present, at, to);
+  });
   tick();
   AccessibilityInfo.announceForAccessibility(
     t("Moved to place {number} of {count}", { number: to + 1, count: stops.length }),

@@ -12,7 +12,10 @@ function knownBalance(): number {
 }
 
 /** Buys a cosmetic, and never without asking. */
-export function usePurchase({ id, name, price }: ShopItem): { start: () => void; isPending: boolean } {
+export function usePurchase({ id, name, price }: ShopItem): {
+  start: () => void;
+  isPending: boolean;
+} {
   const [isChecking, setIsChecking] = useState(false);
   const buy = useApiWrite(shopApi.buyCosmetic, {
     onSuccess: (buyer) => {

@@ -23,6 +23,7 @@ declare module "@tanstack/react-query" {
   }
 }
 
+export const FRESH_FOR_MS = 20 * SECOND_MS;
 export const CACHE_LIFE_MS = 21 * DAY_MS;
 
 const answers: QueryCache = new QueryCache({
@@ -39,7 +40,7 @@ function answersOf(accountId: unknown): Query[] {
 export const queryClient = new QueryClient({
   queryCache: answers,
   defaultOptions: {
-    queries: { staleTime: 20 * SECOND_MS, gcTime: CACHE_LIFE_MS, retry: false },
+    queries: { staleTime: FRESH_FOR_MS, gcTime: CACHE_LIFE_MS, retry: false },
     // The outbox is the only queue: any other write fails at once when offline.
     mutations: { networkMode: "always", gcTime: 0 },
   },

@@ -28,10 +28,10 @@ function all<Api extends Endpoints>(api: Api): Api[keyof Api][] {
   return Object.values(api) as Api[keyof Api][];
 }
 
-/** Wherever a spot is shown or counted. */
+/** Wherever a spot is shown or counted. Routes follow their own stops. */
 const SPOTS: Endpoint[] = [
   ...[spotsApi, mapApi, feedApi, profilesApi, collectionsApi].flatMap<Endpoint>(all),
-  ...[groupsApi, harvestsApi, remindersApi, routesApi, reviewApi].flatMap<Endpoint>(all),
+  ...[groupsApi, harvestsApi, remindersApi, reviewApi].flatMap<Endpoint>(all),
   zonesApi.listPushSpots,
 ];
 const COMMENTS: Endpoint[] = [...all(commentsApi), ...all(feedApi), ...all(reviewApi)];
@@ -61,7 +61,7 @@ const RULES = [
   { after: all(groupsApi), stale: all(groupsApi) },
   {
     after: [groupsApi.joinGroup, groupsApi.removeMember, groupsApi.deleteGroup],
-    stale: [...SPOTS, ...COMMENTS],
+    stale: [...SPOTS, ...COMMENTS, routesApi.listRoutes],
   },
   { after: all(followsApi), stale: FORAGERS },
   { after: all(routesApi), stale: [routesApi.listRoutes, routesApi.getRoute] },

@@ -7,8 +7,8 @@ let last: { action: string; at: number } | null = null;
  * since the first tap may have put another row or another step under the finger.
  */
 export function isSecondTap(action: string): boolean {
-  const at = performance.now();
-  if (last?.action === action && at - last.at < DOUBLE_TAP_MS) return true;
+  const at = Date.now();
+  if (last?.action === action && Math.abs(at - last.at) < DOUBLE_TAP_MS) return true;
   last = { action, at };
   return false;
 }
@@ -16,4 +16,9 @@ export function isSecondTap(action: string): boolean {
 /** After a failure, the same tap again is meant. */
 export function forgetLastTap(): void {
   last = null;
+}
+
+/** A handler that lets the second half of a double tap go by. */
+export function oncePerTap(action: string, handle: () => unknown): () => void {
+  return () => void (isSecondTap(action) || handle());
 }

@@ -1,4 +1,10 @@
-import { tooManyStops, type StopSpot } from "@/core/api/routes";
+import {
+  availableSpots,
+  MAX_STOPS,
+  tooManyStops,
+  type Stop,
+  type StopSpot,
+} from "@/core/api/routes";
 import { t } from "@/core/i18n";
 import { tierAllowance } from "@/core/tierLimits";
 import { tick } from "../feedback/haptics";
@@ -7,7 +13,7 @@ import { showUpgradePrompt } from "../feedback/upgradePrompt";
 import { useConnection } from "../network/connection";
 import { useSession } from "../session/sessionStore";
 import { requireForager } from "../session/signInGate";
-import { editDraft, removeStop, useDraft } from "./draftStore";
+import { editStops, removeStop, useDraft } from "./draftStore";
 
 /** A whole spot, or the little that a marker knows: the server fills in the rest. */
 export type AddableSpot = Pick<StopSpot, "id" | "lat" | "lng" | "snackType" | "visibility"> &
@@ -32,6 +38,13 @@ function requireConnection(): boolean {
   return !isOffline;
 }
 
+/** Unavailable stops count towards no limit, so they give way in a route that is full. */
+function withStop(stops: Stop[], spot: StopSpot): Stop[] {
+  const others = stops.filter(({ spotId }) => spotId !== spot.id);
+  const kept = others.length < MAX_STOPS ? others : others.filter((stop) => stop.spot);
+  return [...kept, { spotId: spot.id, spot }];
+}
+
 /** Resolves to whether the spot is in the route afterwards, having told the user why not. */
 export async function addToRoute(given: AddableSpot): Promise<boolean> {
   if (!requireConnection() || !(await requireForager())) return false;
@@ -41,12 +54,12 @@ export async function addToRoute(given: AddableSpot): Promise<boolean> {
     showToast(t("This spot can join a route once it has synced."), "info");
     return false;
   }
-  if (stops.length >= stopAllowance()) {
+  if (availableSpots(stops).length >= stopAllowance()) {
     showStopLimit();
     return false;
   }
   const spot = { plantName: null, description: "", seasonMonths: [], groupId: null, ...given };
-  editDraft({ stops: [...stops, { spotId: spot.id, spot }] });
+  editStops((present) => withStop(present, spot));
   tick();
   return true;
 }

@@ -1,56 +1,55 @@
-import { z } from "zod";
-import type { SavedRoute, StopSpot } from "@/core/api/routes";
+import type { SavedRoute, Stop, StopSpot } from "@/core/api/routes";
 import { createStoredState } from "../storage/storedState";
 import { EMPTY_DRAFT, UNPLANNED, type RouteDraft } from "./routeDraft";
-
-interface DraftState extends RouteDraft {
-  /** Goes up with every change, so that an answer for an earlier route is known and dropped. */
-  edition: number;
-}
+import { storedDraftSchema } from "./storedRoutes";
 
 export const useDraft = createStoredState({
   name: "routeDraft",
   scope: "signIn",
-  schema: z.custom<DraftState>(),
-  initial: { ...EMPTY_DRAFT, edition: 0 },
+  schema: storedDraftSchema,
+  initial: EMPTY_DRAFT,
 });
 
-export function reviseDraft(changes: Partial<RouteDraft>): void {
-  useDraft.setState(({ edition }) => ({ ...changes, edition: edition + 1 }));
+const CLEARED = { ...UNPLANNED, optimisation: null };
+
+/** `change` must be pure: it is run again on the draft as another tab has left it. */
+export function reviseDraft(change: (draft: RouteDraft) => Partial<RouteDraft>): void {
+  useDraft.setState((draft) => ({ ...change(draft), edition: draft.edition + 1 }));
 }
 
 /** Changes what the line and totals depend on, and so clears them. */
 export function editDraft(
-  changes: Partial<Pick<RouteDraft, "stops" | "mode" | "roundTrip" | "start">>,
+  changes: Partial<Pick<RouteDraft, "mode" | "roundTrip" | "startFromHere" | "start">>,
 ): void {
-  reviseDraft({ ...changes, ...UNPLANNED, optimisation: null });
+  reviseDraft(() => ({ ...changes, ...CLEARED }));
+}
+
+/** Like `editDraft`. Taking out the last stop ends the route. */
+export function editStops(change: (stops: Stop[]) => Stop[]): void {
+  reviseDraft((draft) => {
+    const stops = change(draft.stops);
+    return stops.length > 0 ? { stops, ...CLEARED } : { ...EMPTY_DRAFT, mode: draft.mode };
+  });
 }
 
 /** Begins a new route, in the mode last used. */
 export function restartDraft(spots: StopSpot[] = []): void {
   const stops = spots.map((spot) => ({ spotId: spot.id, spot }));
-  reviseDraft({ ...EMPTY_DRAFT, stops, mode: useDraft.getState().mode });
+  reviseDraft(({ mode }) => ({ ...EMPTY_DRAFT, stops, mode }));
 }
 
 export function removeStop(spotId: string): void {
-  const stops = useDraft.getState().stops.filter((stop) => stop.spotId !== spotId);
-  if (stops.length === 0) restartDraft();
-  else editDraft({ stops });
+  editStops((stops) => stops.filter((stop) => stop.spotId !== spotId));
 }
 
-export function noteDraftSaved({
-  id,
-  name,
-  mode,
-  roundTrip,
-  startFromHere,
-  stopSpotIds,
-}: SavedRoute): void {
-  useDraft.setState({ saved: { id, name, mode, roundTrip, startFromHere, stopSpotIds } });
+export function noteDraftSaved(route: SavedRoute): void {
+  const { stops, legs, distanceM, durationS, createdAt, ...saved } = route;
+  useDraft.setState({ saved });
 }
 
 export function loadSavedRoute(route: SavedRoute): void {
-  const { stops, legs, distanceM, durationS, mode, roundTrip } = route;
-  reviseDraft({ ...EMPTY_DRAFT, stops, legs, distanceM, durationS, mode, roundTrip });
+  const { stops, legs, distanceM, durationS, mode, roundTrip, startFromHere } = route;
+  const plan = { stops, legs, distanceM, durationS };
+  reviseDraft(() => ({ ...EMPTY_DRAFT, ...plan, mode, roundTrip, startFromHere }));
   noteDraftSaved(route);
 }

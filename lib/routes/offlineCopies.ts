@@ -1,5 +1,4 @@
-import type { Itinerary, SavedRoute, StopSpot } from "@/core/api/routes";
-import { UNPLANNED } from "./routeDraft";
+import type { SavedRoute } from "@/core/api/routes";
 
 function sizeOf(route: SavedRoute): number {
   return JSON.stringify(route).length;
@@ -21,16 +20,4 @@ export function copiesWithin(routes: SavedRoute[], characters: number): SavedRou
     .map((whole) => ({ whole, brief: withoutDirections(whole) }))
     .filter(({ brief }) => takeRoom(sizeOf(brief)))
     .map(({ whole, brief }) => (takeRoom(sizeOf(whole) - sizeOf(brief)) ? whole : brief));
-}
-
-/** What is left once some spots are out of sight, or null if none is. The line would give them away. */
-export function withoutSpots(
-  { stops }: Itinerary,
-  isGone: (spot: StopSpot) => boolean,
-): Itinerary | null {
-  if (!stops.some(({ spot }) => spot && isGone(spot))) return null;
-  return {
-    ...UNPLANNED,
-    stops: stops.map((stop) => (stop.spot && isGone(stop.spot) ? { ...stop, spot: null } : stop)),
-  };
 }

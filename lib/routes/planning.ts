@@ -1,21 +1,24 @@
-import { routesApi } from "@/core/api/routes";
+import { routesApi, type Itinerary } from "@/core/api/routes";
 import { callApi, callApiUntil } from "../api/client";
 import { forgetSpot } from "../offline/spotForgetting";
-import { editDraft, reviseDraft, useDraft } from "./draftStore";
-import { itineraryRequestOf } from "./routeDraft";
+import { editStops, useDraft } from "./draftStore";
+import { itineraryRequestOf, type RouteDraft } from "./routeDraft";
+import { reviseStops } from "./routeUpkeep";
+import { newsOfStops } from "./stopNews";
 
-function isCurrent({ edition }: { edition: number }): boolean {
-  return useDraft.getState().edition === edition;
+/** Drops an answer for a route that has changed since it was asked about. */
+function takePlan({ edition }: RouteDraft, plan: Itinerary & Partial<RouteDraft>): void {
+  if (useDraft.getState().edition !== edition) return;
+  useDraft.setState((draft) => (draft.edition === edition ? plan : {}));
+  reviseStops(newsOfStops(plan.stops));
+  for (const { spotId, spot } of plan.stops) if (!spot) forgetSpot(spotId);
 }
 
 /** Brings the draft's spots, line and totals up to date. */
 export async function workOutDraft(signal: AbortSignal): Promise<void> {
   const draft = useDraft.getState();
   const body = itineraryRequestOf(draft);
-  const itinerary = await callApiUntil(signal, routesApi.planItinerary, { body });
-  if (!isCurrent(draft)) return;
-  useDraft.setState(itinerary);
-  for (const { spotId, spot } of itinerary.stops) if (!spot) forgetSpot(spotId);
+  takePlan(draft, await callApiUntil(signal, routesApi.planItinerary, { body }));
 }
 
 export async function optimiseDraft(): Promise<void> {
@@ -24,17 +27,16 @@ export async function optimiseDraft(): Promise<void> {
   const { givenOrderDurationS = 0, ...itinerary } = await callApi(routesApi.planItinerary, {
     body,
   });
-  if (!isCurrent(draft)) return;
   const savedS = givenOrderDurationS - (itinerary.durationS ?? 0);
   const gain = { savedS, previousSpotIds: body.stopSpotIds };
   // A second tap finds nothing more, and must not take away the first one's Undo.
-  reviseDraft({ ...itinerary, optimisation: savedS > 0 ? gain : (draft.optimisation ?? gain) });
+  const optimisation = savedS > 0 ? gain : (draft.optimisation ?? gain);
+  takePlan(draft, { ...itinerary, optimisation, edition: draft.edition + 1 });
 }
 
 export function undoOptimise(): void {
-  const { stops, optimisation } = useDraft.getState();
-  const order = optimisation?.previousSpotIds ?? [];
-  editDraft({
-    stops: [...stops].sort((a, b) => order.indexOf(a.spotId) - order.indexOf(b.spotId)),
-  });
+  const order = useDraft.getState().optimisation?.previousSpotIds ?? [];
+  editStops((stops) =>
+    [...stops].sort((a, b) => order.indexOf(a.spotId) - order.indexOf(b.spotId)),
+  );
 }

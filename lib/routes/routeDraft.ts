@@ -6,7 +6,8 @@ import type { TravelMode } from "@/core/travelModes";
 export interface RouteDraft extends Itinerary {
   mode: TravelMode;
   roundTrip: boolean;
-  /** Where the user stood, while "Start from here" is on. */
+  startFromHere: boolean;
+  /** Where the user stood then. Null until a saved route has been given its start. */
   start: LatLng | null;
   /** The saved route that it was opened from, as it is saved. */
   saved: Omit<SavedRoute, keyof Itinerary | "createdAt"> | null;
@@ -14,6 +15,8 @@ export interface RouteDraft extends Itinerary {
   optimisation: { savedS: number; previousSpotIds: string[] } | null;
   /** On a trip that goes stop by stop: the keys of the visits handed to navigation so far. */
   handedOver: string[];
+  /** Goes up with every change, so that an answer for an earlier route is known and dropped. */
+  edition: number;
 }
 
 export const UNPLANNED: Omit<Itinerary, "stops"> = { legs: [], distanceM: null, durationS: null };
@@ -23,21 +26,25 @@ export const EMPTY_DRAFT: RouteDraft = {
   stops: [],
   mode: "walk",
   roundTrip: false,
+  startFromHere: false,
   start: null,
   saved: null,
   optimisation: null,
   handedOver: [],
+  edition: 0,
 };
 
 export function itineraryRequestOf({
   mode,
   roundTrip,
+  startFromHere,
   start,
   stops,
 }: RouteDraft): ItineraryRequest {
   return {
     mode,
-    roundTrip,
+    // There is no way back to a start that is not known yet.
+    roundTrip: roundTrip && (start !== null || !startFromHere),
     start: start ?? undefined,
     stopSpotIds: stops.map(({ spotId }) => spotId),
   };
@@ -47,20 +54,22 @@ export function itineraryRequestOf({
 export function savableFields({
   mode,
   roundTrip,
+  startFromHere,
   stops,
   saved,
 }: RouteDraft): Omit<NewRoute, "name"> {
   const kept = stops.filter(({ spot, spotId }) => spot ?? saved?.stopSpotIds.includes(spotId));
-  return { mode, roundTrip, stopSpotIds: kept.map(({ spotId }) => spotId) };
+  return { mode, roundTrip, startFromHere, stopSpotIds: kept.map(({ spotId }) => spotId) };
 }
 
 export function hasUnsavedChanges(draft: RouteDraft): boolean {
   const { saved } = draft;
-  const { mode, roundTrip, stopSpotIds } = savableFields(draft);
+  const { mode, roundTrip, startFromHere, stopSpotIds } = savableFields(draft);
   if (stopSpotIds.length === 0) return false;
   return (
     mode !== saved?.mode ||
     roundTrip !== saved.roundTrip ||
+    startFromHere !== saved.startFromHere ||
     stopSpotIds.join() !== saved.stopSpotIds.join()
   );
 }

@@ -7,6 +7,7 @@ import { showStopLimit, stopAllowance } from "./draftActions";
 import { loadSavedRoute, restartDraft, useDraft } from "./draftStore";
 import { showWholeRoute } from "./plannerView";
 import { hasUnsavedChanges } from "./routeDraft";
+import { startHere } from "./startFromHere";
 
 async function mayDropDraft(verb: "Replace" | "Clear"): Promise<boolean> {
   const draft = useDraft.getState();
@@ -39,6 +40,7 @@ export async function openSavedRoute(route: SavedRoute): Promise<void> {
   if (!isBeingFollowed) {
     if (!(await mayDropDraft("Replace"))) return;
     loadSavedRoute(route);
+    if (route.startFromHere) void startHere();
   }
   showPlanner();
 }

@@ -1,14 +1,19 @@
 import type { StopSpot } from "@/core/api/routes";
 import { reviseDraft, useDraft } from "./draftStore";
-import { keepRoutes, keptRoutes } from "./keptRoutes";
-import { withoutSpots } from "./offlineCopies";
+import { changeKeptRoutes, keptRoutes } from "./keptRoutes";
+import { changesFrom, type StopNews } from "./stopNews";
 
-/** Makes spots that have gone out of sight unavailable in every route on the device. */
+/** The one way in which news of a spot reaches the planner and every kept route. */
+export function reviseStops(news: StopNews): void {
+  const changes = changesFrom(news, useDraft.getState());
+  if (changes?.legs) reviseDraft((draft) => ({ ...changesFrom(news, draft), optimisation: null }));
+  else if (changes) useDraft.setState((draft) => changesFrom(news, draft) ?? {});
+  if (keptRoutes().some((route) => changesFrom(news, route)))
+    changeKeptRoutes((routes) =>
+      routes.map((route) => ({ ...route, ...changesFrom(news, route) })),
+    );
+}
+
 export function forgetStopsThat(areGone: (spot: StopSpot) => boolean): void {
-  const draftLeft = withoutSpots(useDraft.getState(), areGone);
-  if (draftLeft) reviseDraft({ ...draftLeft, optimisation: null });
-  const routes = keptRoutes();
-  if (routes.some((route) => withoutSpots(route, areGone))) {
-    keepRoutes(routes.map((route) => ({ ...route, ...withoutSpots(route, areGone) })));
-  }
+  reviseStops(({ spot }) => (spot && areGone(spot) ? null : spot));
 }

@@ -10,8 +10,15 @@ export async function goToNextStop(): Promise<void> {
   const { next } = tripProgress(draft);
   // A stop counts as handed over only once an app has taken it.
   if (next && (await openDirections(next.position, draft.mode))) {
-    useDraft.setState({ handedOver: [...draft.handedOver, next.key] });
+    useDraft.setState(({ handedOver }) => ({ handedOver: [...new Set(handedOver).add(next.key)] }));
   }
+}
+
+export function returnToPreviousStop(): void {
+  const skipped = useDraft.getState().handedOver.at(-1);
+  useDraft.setState(({ handedOver }) => ({
+    handedOver: handedOver.filter((key) => key !== skipped),
+  }));
 }
 
 /** Hands the whole route to navigation if one link can carry it, and otherwise its first stop. */

@@ -1,5 +1,5 @@
 import type { Leg } from "@/core/api/plans";
-import { availableSpots, MIN_STOPS, type StopSpot } from "@/core/api/routes";
+import { availableSpots, MIN_STOPS, type Itinerary, type StopSpot } from "@/core/api/routes";
 import type { LatLng } from "@/core/geo";
 import { t } from "@/core/i18n";
 import { spotTitle } from "@/core/snacks";
@@ -17,21 +17,30 @@ export interface Visit {
 
 export const RETURN_KEY = "return";
 
-export function canBeTravelled({ stops }: RouteDraft): boolean {
+export function canBeTravelled({ stops }: Itinerary): boolean {
   return availableSpots(stops).length >= MIN_STOPS;
 }
 
+export function awaitsPlan(route: Itinerary): boolean {
+  return canBeTravelled(route) && route.legs.length === 0;
+}
+
+/** Whether the route starts from here, but has only the way between its stops, as it is saved. */
+export function leavesOutStart({ startFromHere, stops, legs }: RouteDraft): boolean {
+  return startFromHere && legs.length === availableSpots(stops).length - 1;
+}
+
 export function visitsOf(draft: RouteDraft): Visit[] {
-  const { stops, start, roundTrip, legs } = draft;
+  const { stops, startFromHere, start, roundTrip, legs } = draft;
   const visits = availableSpots(stops).map((spot, index): Visit => ({
     key: spot.id,
     position: spot,
     stop: { number: index + 1, spot },
   }));
-  if (roundTrip && canBeTravelled(draft)) {
-    visits.push({ key: RETURN_KEY, position: start ?? visits[0].position });
-  }
-  return visits.map((visit, index) => ({ ...visit, leg: legs[start ? index : index - 1] }));
+  const home = startFromHere ? start : visits.at(0)?.position;
+  if (roundTrip && home && canBeTravelled(draft)) visits.push({ key: RETURN_KEY, position: home });
+  const firstLeg = start && !leavesOutStart(draft) ? 0 : -1;
+  return visits.map((visit, index) => ({ ...visit, leg: legs[firstLeg + index] }));
 }
 
 /** "stop 2, Plum" or "the start". */

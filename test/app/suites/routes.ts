@@ -4,18 +4,21 @@ import { shareAsync } from "expo-sharing";
 import { Linking, Platform } from "react-native";
 import { routesApi } from "@/core/api/routes";
 import { offsetBy } from "@/core/geo";
+import { HOUR_MS } from "@/core/time";
+import { queryClient } from "@/lib/api/queryCache";
+import { useWhereabouts } from "@/lib/location/locationStore";
 import { forgetGroupSpots } from "@/lib/offline/spotForgetting";
 import { addToRoute } from "@/lib/routes/draftActions";
-import { editDraft, loadSavedRoute, useDraft } from "@/lib/routes/draftStore";
+import { loadSavedRoute, removeStop, useDraft } from "@/lib/routes/draftStore";
 import { keptRoutes } from "@/lib/routes/keptRoutes";
 import { optimiseDraft } from "@/lib/routes/planning";
 import { endSession, startSession } from "@/lib/session/sessionStore";
 import { createCollection, dropRow, evenly, saveRoute } from "@/test/support/routeActs";
-import { deleteSpot, shareAmong } from "@/test/support/spotActs";
+import { deleteSpot, editSpot, shareAmong } from "@/test/support/spotActs";
 import { drawnLines, setPhonePosition } from "../support/mapActions";
 import { storedOnPhone } from "../support/phoneStorage";
 import { renderApp, server, setAirplaneMode } from "../support/renderApp";
-import { press } from "../support/screenActions";
+import { press, pressAgain, pressText, see } from "../support/screenActions";
 
 const ORCHARD = { lat: -41.25, lng: 173.1 };
 const openURL = jest.mocked(Linking.openURL);
@@ -95,6 +98,53 @@ test("a round trip from here goes stop by stop, through a restart, a lost signal
   expect(await screen.findByLabelText("Start")).toBeEnabled();
 });
 
+test("a double tap skips no stop, and a stop can be gone back to", async () => {
+  await planRow(6);
+  await press("Start");
+  pressAgain(await screen.findByLabelText("Next stop"));
+  await press("Next stop");
+  await see("Heading to stop 2, Pear");
+  expect(openURL).toHaveBeenCalledTimes(2);
+  await press("Previous stop");
+  await see("Heading to stop 1, Apple");
+});
+
+test("a kept route follows a moved and a deleted stop, with its line and directions", async () => {
+  const { forager, spots } = await planRow(5);
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  await editSpot(forager, spots[0], offsetBy(ORCHARD, 300, 0));
+  await deleteSpot(forager, spots[1]);
+  await press("Optimise");
+  await see("Spot unavailable");
+  const { items } = await forager.call(routesApi.listRoutes);
+  await waitFor(() => expect(keptRoutes()).toEqual(items));
+  expect(await addToRoute(await forager.dropSpot({ ...ORCHARD, visibility: "private" }))).toBe(
+    true,
+  );
+});
+
+test("a round trip from here reaches a new device, and offline returns to where it is opened", async () => {
+  const forager = await server.forager();
+  const spots = await dropRow(forager, ORCHARD, evenly(2), { visibility: "private" });
+  await saveRoute(forager, spots, { roundTrip: true, startFromHere: true });
+  await renderApp("/profile", forager);
+  await waitFor(() => expect(keptRoutes()).toHaveLength(1));
+  screen.unmount();
+
+  const here = offsetBy(ORCHARD, -400, 0);
+  setPhonePosition(here);
+  useWhereabouts.setState({
+    fix: { ...ORCHARD, accuracyM: 5, takenAtMs: Date.now() - 2 * HOUR_MS },
+  });
+  await renderApp("/saved-routes", forager);
+  await setAirplaneMode(true);
+  await pressText("Sunday round");
+  await see("Back to the start");
+  expect(drawnLines("dashed")).toHaveLength(1);
+  await press("Start");
+  expect(handedPlaces()).toEqual([[here, ...spots].map(pair)]);
+});
+
 test("an unavailable stop is left out of the hand-off, and one stop cannot be started", async () => {
   const { forager, spots } = await planRow(3);
   await deleteSpot(forager, spots[1]);
@@ -143,7 +193,7 @@ test("an answer for an earlier route never replaces a later change", async () =>
   const { spots } = await planRow(3);
   await act(async () => {
     const optimising = optimiseDraft();
-    editDraft({ stops: useDraft.getState().stops.slice(1) });
+    removeStop(spots[0].id);
     await optimising;
   });
   expect(useDraft.getState().stops.map(({ spotId }) => spotId)).toEqual([spots[1].id, spots[2].id]);

@@ -12,6 +12,7 @@ import { noteReachability } from "@/lib/network/connection";
 import { endSession, startSession } from "@/lib/session/sessionStore";
 import { storedStateLoaded } from "@/lib/storage/storedState";
 import { callersOf, type TestForager } from "@/test/support/apiClient";
+import { mendSignal } from "./badSignal";
 import { setPhonePosition } from "./mapActions";
 import { closeKeyboard } from "./systemActions";
 
@@ -44,6 +45,7 @@ export async function setAirplaneMode(isOn: boolean) {
 /** Undoes what the test before may have left in the phone and in the app's stores. */
 export async function resetPhone() {
   isInAirplaneMode = false;
+  mendSignal();
   setPhonePosition(null);
   clearFilters();
   closeUpgradePrompt();

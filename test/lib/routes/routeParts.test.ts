@@ -2,8 +2,9 @@ import polyline from "@mapbox/polyline";
 import { expect, test } from "vitest";
 import { formatDuration } from "@/lib/format/duration";
 import { linesOf } from "@/lib/routes/legLines";
-import { copiesWithin, withoutSpots } from "@/lib/routes/offlineCopies";
+import { copiesWithin } from "@/lib/routes/offlineCopies";
 import { EMPTY_DRAFT, hasUnsavedChanges, savableFields } from "@/lib/routes/routeDraft";
+import { changesFrom, newsOfSpots, newsOfStops } from "@/lib/routes/stopNews";
 import { canBeTravelled, tripProgress, visitsOf } from "@/lib/routes/visits";
 
 const stop = (id, lng = 0) => ({ spotId: id, spot: { id, lat: 0, lng } });
@@ -21,7 +22,7 @@ test("each visit has the leg that leads to it, past an unavailable stop", () => 
     [2, 1, "one"],
   ]);
   expect(outline({ roundTrip: true }).at(-1)).toEqual([undefined, 0, "two"]);
-  expect(outline({ roundTrip: true, start: { lat: 0, lng: 9 } })).toEqual([
+  expect(outline({ roundTrip: true, startFromHere: true, start: { lat: 0, lng: 9 } })).toEqual([
     [1, 0, "one"],
     [2, 1, "two"],
     [undefined, 9, "three"],
@@ -44,9 +45,15 @@ test("no stop is skipped when others are removed or moved on the way", () => {
 
 test("an unavailable stop stays in its saved route, and enters no other", () => {
   const stops = [A, GONE, B];
-  const saved = { mode: "walk", roundTrip: false, stopSpotIds: ["a", "gone", "b"] };
+  const saved = {
+    mode: "walk",
+    roundTrip: false,
+    startFromHere: false,
+    stopSpotIds: ["a", "gone", "b"],
+  };
   expect(savableFields(draft({ stops })).stopSpotIds).toEqual(["a", "b"]);
   expect(hasUnsavedChanges(draft({ stops, saved, start: C.spot }))).toBe(false);
+  expect(hasUnsavedChanges(draft({ stops, saved, startFromHere: true }))).toBe(true);
   expect(hasUnsavedChanges(draft({ stops: [A, B], saved }))).toBe(true);
 });
 
@@ -82,12 +89,25 @@ test("when room runs out, directions go before routes, and the oldest first", ()
 
 test("a forgotten spot takes the line and totals with it", () => {
   const route = { stops: [A, B], legs: ["one"], distanceM: 5, durationS: 5 };
-  expect(withoutSpots(route, () => false)).toBeNull();
-  expect(withoutSpots(route, ({ id }) => id === "b")).toEqual({
+  expect(changesFrom(newsOfStops([C]), route)).toBeNull();
+  expect(changesFrom(newsOfStops([{ spotId: "b", spot: null }]), route)).toEqual({
     stops: [A, { spotId: "b", spot: null }],
     legs: [],
     distanceM: null,
     durationS: null,
+  });
+});
+
+test("a moved spot takes the line with it, and a renamed one does not", () => {
+  const route = { stops: [{ ...A, spot: { ...A.spot, plantName: null } }, GONE], legs: ["one"] };
+  const after = (news) => changesFrom(newsOfSpots([news, { id: "gone", lat: 1 }]), route);
+  expect(after({ id: "a", lat: 0, likeCount: 3 })).toBeNull();
+  expect(after({ id: "a", plantName: "Quince" })).toEqual({
+    stops: [{ ...A, spot: { ...A.spot, plantName: "Quince" } }, GONE],
+  });
+  expect(after({ id: "a", lat: 2 })).toMatchObject({
+    stops: [{ spot: { lat: 2 } }, GONE],
+    legs: [],
   });
 });
 

@@ -1,0 +1,75 @@
+import { z } from "zod";
+import { TURNS, type Leg } from "@/core/api/plans";
+import type { SavedRoute, StopSpot } from "@/core/api/routes";
+import { VISIBILITIES } from "@/core/api/spots";
+import { SNACK_TYPES } from "@/core/snacks";
+import { TRAVEL_MODES } from "@/core/travelModes";
+import type { RouteDraft } from "./routeDraft";
+
+// What devices hold. A field that earlier releases did not store needs a default here.
+
+const position = z.object({ lat: z.number(), lng: z.number() });
+
+const step = position.extend({
+  turn: z.enum(TURNS),
+  street: z.string().nullable(),
+  distanceM: z.number(),
+  text: z.string(),
+});
+
+const leg: z.ZodType<Leg> = z.object({
+  distanceM: z.number(),
+  durationS: z.number(),
+  offRoadM: z.number(),
+  estimated: z.boolean(),
+  line: z.string(),
+  startsOffRoad: z.boolean(),
+  endsOffRoad: z.boolean(),
+  steps: z.array(step).optional(),
+});
+
+const stopSpot: z.ZodType<StopSpot> = position.extend({
+  id: z.string(),
+  snackType: z.enum(SNACK_TYPES),
+  plantName: z.string().nullable(),
+  description: z.string(),
+  seasonMonths: z.array(z.int()),
+  visibility: z.enum(VISIBILITIES),
+  groupId: z.string().nullable(),
+});
+
+const plan = z.object({
+  stops: z.array(z.object({ spotId: z.string(), spot: stopSpot.nullable() })),
+  legs: z.array(leg),
+  distanceM: z.number().nullable(),
+  durationS: z.number().nullable(),
+});
+
+const options = z.object({
+  mode: z.enum(TRAVEL_MODES),
+  roundTrip: z.boolean(),
+  startFromHere: z.boolean().default(false),
+});
+
+const saved = options.extend({
+  id: z.string(),
+  name: z.string(),
+  stopSpotIds: z.array(z.string()),
+});
+
+export const storedRouteSchema: z.ZodType<SavedRoute> = saved.extend({
+  ...plan.shape,
+  createdAt: z.string(),
+});
+
+export const storedDraftSchema: z.ZodType<RouteDraft> = options
+  .extend({
+    ...plan.shape,
+    start: position.nullable(),
+    saved: saved.nullable(),
+    optimisation: z.object({ savedS: z.number(), previousSpotIds: z.array(z.string()) }).nullable(),
+    handedOver: z.array(z.string()),
+    edition: z.int(),
+  })
+  // Release 1.0.0 stored the position alone.
+  .overwrite((draft) => ({ ...draft, startFromHere: draft.startFromHere || draft.start !== null }));

@@ -1,0 +1,101 @@
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { collectionsApi } from "@/core/api/collections";
+import { commentsApi } from "@/core/api/comments";
+import { remindersApi } from "@/core/api/reminders";
+import { queryClient } from "@/lib/api/queryCache";
+import { earn } from "@/test/support/communityActs";
+import { createCollection } from "@/test/support/routeActs";
+import { at, me } from "@/test/support/spotActs";
+import { answeredCalls, failReplies, loseReplies, mendSignal } from "../support/badSignal";
+import { renderApp, server, setAirplaneMode } from "../support/renderApp";
+import { press, pressAgain, pressText, see, type } from "../support/screenActions";
+
+const HEDGE = { lat: -43.61, lng: 171.42 };
+const readAgain = () => act(() => queryClient.invalidateQueries());
+
+test("a comment whose reply is lost is posted once, and reloads only the comments", async () => {
+  const forager = await server.forager();
+  const spot = await forager.dropSpot(HEDGE);
+  await renderApp(`/spot/${spot.id}`, forager);
+  await screen.findByLabelText("Add a comment");
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  mendSignal();
+  loseReplies(/^POST/);
+  type("Add a comment", "Ripe this week");
+  await press("Post comment");
+  await see("Ripe this week");
+  expect(screen.getByLabelText("Add a comment")).toHaveDisplayValue("");
+  expect((await forager.call(commentsApi.listComments, at(spot))).total).toBe(1);
+  expect(answeredCalls.filter((call) => !/comments|health/.test(call))).toEqual([]);
+});
+
+test("a collection sent again after every reply was lost is made once", async () => {
+  const forager = await server.forager();
+  await renderApp("/collections", forager);
+  await press("Create");
+  await screen.findByLabelText("Name");
+  type("Name", "Jam fruit");
+  loseReplies(/^POST/, 2);
+  await press("Create collection");
+  await see(/may not have gone through/);
+  await setAirplaneMode(false);
+  await see("Jam fruit");
+  await press("Create collection");
+  await waitFor(() => expect(screen.queryByLabelText("Name")).toBeNull());
+  expect((await forager.call(collectionsApi.listCollections)).items).toHaveLength(1);
+});
+
+test("a double tap deletes one reminder, even when its reply is lost", async () => {
+  const forager = await server.forager();
+  for (const snackType of ["pear", "plum"])
+    await forager.call(remindersApi.createReminder, { body: { snackType, month: 9 } });
+  await renderApp("/reminders", forager);
+  loseReplies(/^DELETE/);
+  const next = await screen.findByLabelText(/^Delete Pear/);
+  await press(/^Delete Plum/);
+  pressAgain(next);
+  await see("Reminder deleted");
+  expect(screen.queryByText("Plum")).toBeNull();
+  expect((await forager.call(remindersApi.listReminders)).items).toMatchObject([
+    { snackType: "pear" },
+  ]);
+});
+
+test("a collection that has been answered 404 does not come back offline", async () => {
+  const owner = await server.forager();
+  const collection = await createCollection(owner, { name: "Secret figs", isPublic: true });
+  await renderApp(`/collection/${collection.id}`, await server.forager());
+  await see("Secret figs");
+  await owner.call(collectionsApi.deleteCollection, at(collection));
+  await readAgain();
+  await see("Not available");
+  await setAirplaneMode(true);
+  const cached = queryClient.getQueriesData({}).map(([, data]) => data);
+  expect(JSON.stringify(cached)).not.toContain("Secret figs");
+  expect(screen.queryByText("Secret figs")).toBeNull();
+});
+
+test("the calendar claims no empty month after a failed read", async () => {
+  await renderApp("/harvests", await server.forager());
+  await see(/^Nothing picked/);
+  failReplies(/^GET \/harvests/);
+  await readAgain();
+  await see("It broke.");
+  expect(screen.queryByText(/^Nothing picked/)).toBeNull();
+  mendSignal();
+  await pressText("Retry");
+  await see(/^Nothing picked/);
+});
+
+test("with a stale balance, Buy still asks first", async () => {
+  const forager = await server.forager();
+  await renderApp("/shop", forager);
+  await waitFor(() => expect(answeredCalls).toContain("GET /me"));
+  await earn(forager, 50);
+  await press("Buy Willow Wreath");
+  await see(/It costs 50 of your 50 Snackberries/);
+  expect((await me(forager)).balance).toBe(50);
+  loseReplies(/buy$/);
+  await press("Buy for 50");
+  await see("Willow Wreath is yours.");
+});
