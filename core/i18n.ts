@@ -14,6 +14,15 @@ export type MessageValues = Record<string, string | number | null | undefined>;
 /** Words that are looked up when they are needed, for tables and schemas made as a module loads. */
 export type Words = () => string;
 
+/** What a message is filed under in core/messages. */
+export function messageKey(english: string, meaning?: string): string {
+  return meaning ? `${english}|${meaning}` : english;
+}
+
+export function englishOf(key: string): string {
+  return key.split("|")[0];
+}
+
 /** Intl's formatters are slow to make. */
 function memoized<Options, Made>(make: (options?: Options) => Made): (options?: Options) => Made {
   const made = new Map<string, Made>();
@@ -55,7 +64,7 @@ export class Translator {
   };
 
   format(english: string, values?: MessageValues, meaning?: string): string {
-    const key = meaning ? `${english}|${meaning}` : english;
+    const key = messageKey(english, meaning);
     const message = this.messages[key] || english;
     if (!message.includes("{")) return message;
     let compiled = this.compiled.get(key);
