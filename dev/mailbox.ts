@@ -9,20 +9,25 @@ import type { Mail } from "@/server/src/mailer";
 export interface Mailbox {
   smtpUrl: string;
   /** Newest first. */
-  mails: Mail[];
+  mails: (Mail & { headers: Record<string, string> })[];
   latestCode(email: string): string | undefined;
   close(): Promise<void>;
 }
 
 export async function startMailbox(port: number = 0): Promise<Mailbox> {
-  const mails: Mail[] = [];
+  const mails: Mailbox["mails"] = [];
   const smtp = new SMTPServer({
     disabledCommands: ["AUTH", "STARTTLS"],
     disableReverseLookup: true,
     closeTimeout: 100,
     async onData(stream, session, done) {
-      const { subject = "", text = "" } = await PostalMime.parse(await buffer(stream));
-      mails.unshift({ to: session.envelope.rcptTo[0].address, subject, text });
+      const { subject = "", text = "", headers } = await PostalMime.parse(await buffer(stream));
+      mails.unshift({
+        to: session.envelope.rcptTo[0].address,
+        subject,
+        text,
+        headers: Object.fromEntries(headers.map(({ key, value }) => [key, value])),
+      });
       done();
     },
   });

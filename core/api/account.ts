@@ -13,6 +13,22 @@ export const handleField = z
 
 const languageField = z.enum(LANGUAGES).describe("The language of the user's mail");
 
+/** Intl takes any case and old names too, and answers with the proper one. */
+function properTimeZone(timeZone: string): string {
+  try {
+    return new Intl.DateTimeFormat("en", { timeZone }).resolvedOptions().timeZone;
+  } catch {
+    return "";
+  }
+}
+
+const mailFields = {
+  wantsAlertMail: z.boolean(),
+  wantsReminderMail: z.boolean(),
+  wantsReviewMail: z.boolean().describe("For admins: a mail a day while something waits"),
+  timeZone: z.string().describe("Where it is 09:00 when a season reminder is mailed"),
+};
+
 /** The signed-in user, as only they see themselves. */
 export const userSchema = z
   .object({
@@ -24,10 +40,12 @@ export const userSchema = z
     isPremium: z.boolean(),
     premiumUntil: timeField.nullable(),
     isAdmin: z.boolean(),
+    canGetMail: z.boolean().describe("The account has an address, and the server can send mail"),
     pushId: z.string().nullable(),
     language: languageField,
     wantsZoneAlerts: z.boolean(),
     wantsSeasonReminders: z.boolean(),
+    ...mailFields,
     createdAt: timeField,
   })
   .meta({ id: "User" });
@@ -44,6 +62,10 @@ const userChangesSchema = z
     language: languageField,
     wantsZoneAlerts: z.boolean(),
     wantsSeasonReminders: z.boolean(),
+    ...mailFields,
+    timeZone: mailFields.timeZone
+      .overwrite(properTimeZone)
+      .min(1, { error: () => t("Name a time zone, such as Europe/Vienna.") }),
   })
   .partial();
 

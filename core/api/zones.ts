@@ -12,7 +12,7 @@ import {
   timeField,
   wholeNumberWithin,
 } from "./fields";
-import { pageOf, pageQuery } from "./paging";
+import { MAX_PAGE_SIZE, pageOf, pageQuery } from "./paging";
 import { spotSchema } from "./spots";
 
 export const ZONE_RADIUS_M = { min: 500, max: 5000 };
@@ -56,13 +56,15 @@ const zoneChangesSchema = z
   .partial();
 export type ZoneChanges = z.output<typeof zoneChangesSchema>;
 
-const pushSchema = z
+export const pushSchema = z
   .object({
     id: idField,
     zoneId: idField,
     zoneName: z.string(),
     spotIds: z.array(idField),
     snackType: snackTypeField.nullable().describe("Null when the spots are of several types"),
+    wasShown: z.boolean().describe("One of the user's devices has shown it"),
+    isRead: z.boolean().describe("It has been read in the inbox"),
     createdAt: timeField,
   })
   .meta({ id: "Push" });
@@ -109,6 +111,14 @@ export const zonesApi = {
     access: "forager",
     query: pageQuery,
     response: pageOf(pushSchema),
+  },
+  markPushesShown: {
+    method: "post",
+    path: "/pushes/shown",
+    summary:
+      "Say that this device has shown some alerts, so that one which signs in later does not",
+    access: "forager",
+    body: z.object({ ids: z.array(idField).max(MAX_PAGE_SIZE) }),
   },
   listPushSpots: {
     method: "get",

@@ -1,5 +1,6 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
+import { REMINDER_HOUR } from "@/core/alerts";
 import { t } from "@/core/i18n";
 import type { Alert, NotificationPermission, Notifier } from "./notifierTypes";
 
@@ -84,7 +85,7 @@ export const notifier: Notifier = {
         // The trigger counts months from 0.
         month: alert.month - 1,
         day: 1,
-        hour: 9,
+        hour: REMINDER_HOUR,
         minute: 0,
       });
     }

@@ -1,9 +1,7 @@
-/** What a notification says, and the screen that a tap on it opens. */
-export interface Alert {
+import type { AlertWords } from "@/core/alerts";
+
+export interface Alert extends AlertWords {
   id: string;
-  title: string;
-  body: string;
-  path: string;
 }
 
 /** "blocked" can be undone only in the system's settings. */

@@ -139,8 +139,10 @@ footer a {
   place-items: center;
   min-height: 52px;
   padding: 6px 12px;
+  border: 0;
   border-radius: 12px;
   background: var(--action-tint);
+  font: inherit;
   font-weight: 700;
   text-align: center;
   text-decoration: none;

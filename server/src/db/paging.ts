@@ -1,4 +1,4 @@
-import { sql, type AnyColumn, type SQL } from "drizzle-orm";
+import { and, eq, sql, type AnyColumn, type SQL } from "drizzle-orm";
 import { z } from "zod";
 import { fieldRefusal } from "@/core/api/errors";
 import { idField } from "@/core/api/fields";
@@ -45,4 +45,26 @@ export function afterTimeCursor(
   const beyond = sql.raw(order === "newest first" ? "<" : ">");
   const time = new Date(epochMs).toISOString();
   return sql`(${columns.createdAt}, ${columns.id}) ${beyond} (${time}::timestamptz, ${id}::uuid)`;
+}
+
+/** A cursor that gives no time away: it only names the row. */
+export function rowKey({ id }: { id: string }): [string] {
+  return [id];
+}
+
+/** Some columns of the one matching row of their table. */
+export function keyOfRow(columns: AnyColumn[], where: SQL | undefined): SQL {
+  return sql`(select ${sql.join(columns, sql`, `)} from ${columns[0].table} where ${where})`;
+}
+
+/** The rows after a `rowKey` cursor, in a list that falls by `order`, whose last column is the id. */
+export function afterRowCursor(
+  cursor: string | undefined,
+  order: AnyColumn[],
+  isInList: SQL,
+): SQL | undefined {
+  if (cursor === undefined) return undefined;
+  const [id] = readCursor(cursor, z.tuple([idField]));
+  const isCursorRow = and(isInList, eq(order[order.length - 1], id));
+  return sql`(${sql.join(order, sql`, `)}) < ${keyOfRow(order, isCursorRow)}`;
 }

@@ -2,14 +2,17 @@ import { accountFeature } from "./account/accountFeature";
 import { authFeature } from "./auth/authFeature";
 import { collectionsFeature } from "./collections/collectionsFeature";
 import { commentsFeature } from "./comments/commentsFeature";
+import { correctionsFeature } from "./corrections/correctionsFeature";
 import { feedFeature } from "./feed/feedFeature";
 import { followsFeature } from "./follows/followsFeature";
 import { groupsFeature } from "./groups/groupsFeature";
 import { harvestsFeature } from "./harvests/harvestsFeature";
 import { healthFeature } from "./health/healthFeature";
+import { inboxFeature } from "./inbox/inboxFeature";
 import { leaderboardsFeature } from "./leaderboards/leaderboardsFeature";
 import { legalFeature } from "./legal/legalFeature";
 import { likesFeature } from "./likes/likesFeature";
+import { mailingsFeature } from "./mailings/mailingsFeature";
 import { mapFeature } from "./map/mapFeature";
 import { moderationFeature } from "./moderation/moderationFeature";
 import { ownDataFeature } from "./ownData/ownDataFeature";
@@ -25,6 +28,7 @@ import { shopFeature } from "./shop/shopFeature";
 import { socialSignInFeature } from "./socialSignIn/socialSignInFeature";
 import { spotsFeature } from "./spots/spotsFeature";
 import { tilesFeature } from "./tiles/tilesFeature";
+import { visitsFeature } from "./visits/visitsFeature";
 import { zonesFeature } from "./zones/zonesFeature";
 
 export const FEATURES = [
@@ -32,14 +36,17 @@ export const FEATURES = [
   authFeature,
   collectionsFeature,
   commentsFeature,
+  correctionsFeature,
   feedFeature,
   followsFeature,
   groupsFeature,
   harvestsFeature,
   healthFeature,
+  inboxFeature,
   leaderboardsFeature,
   legalFeature,
   likesFeature,
+  mailingsFeature,
   mapFeature,
   moderationFeature,
   ownDataFeature,
@@ -55,5 +62,6 @@ export const FEATURES = [
   socialSignInFeature,
   spotsFeature,
   tilesFeature,
+  visitsFeature,
   zonesFeature,
 ];

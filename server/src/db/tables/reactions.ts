@@ -1,9 +1,8 @@
 import { index, pgTable, primaryKey, smallint, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import { audienceColumns } from "../audienceColumns";
 import { instant } from "../columns";
 import { owningSpot } from "../spotColumns";
 import { creditedUser, owningUser } from "../userColumns";
-import { groups } from "./groups";
-import { visibility } from "./spots";
 
 export const ratings = pgTable(
   "ratings",
@@ -32,9 +31,7 @@ export const comments = pgTable(
     spotId: owningSpot(),
     userId: creditedUser(),
     text: text().notNull(),
-    /** The spot's visibility when this was written, which a later, wider one does not widen. */
-    audience: visibility().notNull(),
-    audienceGroupId: uuid().references(() => groups.id, { onDelete: "set null" }),
+    ...audienceColumns,
     createdAt: instant().notNull(),
   },
   (comment) => [

@@ -14,6 +14,7 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 import { VISIBILITIES } from "@/core/api/spots";
+import type { CorrectedPart } from "@/core/corrections";
 import { PICKING_ACCESSES } from "@/core/pickingAccess";
 import { SNACK_TYPES, YIELDS } from "@/core/snacks";
 import { VISIT_STATES } from "@/core/visits";
@@ -69,13 +70,12 @@ export const spots = pgTable(
       .notNull()
       .generatedAlwaysAs(sql`visibility = 'public' and status = 'active'`),
     yieldIsKnown: boolean().notNull().default(true),
-    isPoisonous: boolean().notNull().default(false),
     access: pickingAccess().notNull().default("unknown"),
     /** With `lastSeenOn`, a copy of the visit that counts, which the map filters on. */
     lastState: visitState(),
     lastSeenOn: date(),
     /** The fields that an accepted correction has set, which importing the spot again leaves alone. */
-    correctedFields: text().array(),
+    correctedFields: text().$type<CorrectedPart>().array(),
     plantId: text(),
     plantName: text(),
     description: text().notNull(),
@@ -90,6 +90,9 @@ export const spots = pgTable(
     index("spots_unlisted_by_author")
       .on(spot.authorId, spot.cell)
       .where(sql`not is_listed and status <> 'deleted'`),
+    index("spots_gone_without_author")
+      .on(spot.createdAt, spot.id)
+      .where(sql`last_state = 'gone' and author_id is null`),
     check("spots_group_matches_visibility", sql`(visibility = 'group') = (group_id is not null)`),
   ],
 );

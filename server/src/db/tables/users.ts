@@ -30,12 +30,23 @@ export const users = pgTable(
     wantsSeasonReminders: boolean().notNull().default(true),
     /** For mail that no request of theirs asks for. */
     language: text().$type<Language>().notNull().default("en"),
+    wantsAlertMail: boolean().notNull().default(false),
+    wantsReminderMail: boolean().notNull().default(false),
+    /** Means something only for an admin. */
+    wantsReviewMail: boolean().notNull().default(true),
+    /** In the link that stops a mail, and good for nothing else. */
+    unsubscribeKey: uuid().notNull().defaultRandom(),
+    timeZone: text().notNull().default("UTC"),
     termsAcceptedAt: instant(),
     suspendedAt: instant(),
     createdAt: instant().notNull(),
   },
   (user) => [
     uniqueIndex("users_handle").on(sql`lower(${user.handle}) text_pattern_ops`),
+    uniqueIndex("users_by_unsubscribe_key").on(user.unsubscribeKey),
+    index("users_reminded_by_mail")
+      .on(user.timeZone)
+      .where(sql`wants_reminder_mail`),
     index("users_by_earnings").on(user.earnedTotal, user.id),
     index("users_suspended")
       .on(user.suspendedAt, user.id)

@@ -64,6 +64,7 @@ export const pushes = pgTable(
       .notNull()
       .references(() => watchZones.id, { onDelete: "cascade" }),
     spotIds: uuid().array().notNull(),
+    wasShown: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
   (push) => [

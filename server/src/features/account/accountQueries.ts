@@ -22,7 +22,7 @@ export function isAdmin({ email }: { email: string | null }, settings: Settings)
 
 /** The user of one signed-in device. */
 export async function getUser(
-  { db, now, settings }: Context,
+  { db, now, settings, mailer }: Context,
   { tokenHash }: Pick<Viewer, "tokenHash">,
 ): Promise<User> {
   const [row] = await db
@@ -41,10 +41,15 @@ export async function getUser(
     isPremium: isPremium(user, now()),
     premiumUntil: user.premiumUntil?.toISOString() ?? null,
     isAdmin: isAdmin(user, settings),
+    canGetMail: mailer !== null && user.email !== null,
     pushId,
     language: user.language,
     wantsZoneAlerts: user.wantsZoneAlerts,
     wantsSeasonReminders: user.wantsSeasonReminders,
+    wantsAlertMail: user.wantsAlertMail,
+    wantsReminderMail: user.wantsReminderMail,
+    wantsReviewMail: user.wantsReviewMail,
+    timeZone: user.timeZone,
     createdAt: user.createdAt.toISOString(),
   };
 }

@@ -6,10 +6,12 @@ import type { Context } from "../../context";
 import { comments } from "../../db/tables/reactions";
 import { blocks } from "../../db/tables/social";
 import { spots, type SpotRow } from "../../db/tables/spots";
+import { audienceOf } from "../../policy/audience";
 import { makeOnce } from "../../policy/clientWrites";
 import { drawOnQuota } from "../../policy/quotas";
 import { canSeeSpot } from "../../policy/spotSight";
 import { withUserLock, type UserLock } from "../../policy/userLock";
+import { tell } from "../inbox/inboxWrites";
 import { lockSpot } from "../spots/spotReads";
 import { getComment } from "./commentReads";
 
@@ -32,12 +34,22 @@ async function insertComment(
       ...comment,
       spotId: spot.id,
       userId: user.id,
-      audience: spot.visibility,
-      audienceGroupId: spot.groupId,
+      ...audienceOf(spot),
       createdAt: now,
     })
     .onConflictDoNothing()
     .returning({ id: comments.id });
+}
+
+async function tellOfComment(lock: UserLock, spot: SpotRow, commentId: string): Promise<void> {
+  const writers = await lock.tx
+    .selectDistinct({ id: comments.userId })
+    .from(comments)
+    .where(eq(comments.spotId, spot.id));
+  const writerIds = writers.map(({ id }) => id).filter((id) => id !== spot.authorId);
+  const news = { spotId: spot.id, commentId, foragerId: lock.user.id };
+  await tell(lock, [spot.authorId], { kind: "comment", ...news });
+  await tell(lock, writerIds, { kind: "reply", ...news });
 }
 
 export function createComment(
@@ -50,7 +62,9 @@ export function createComment(
     const spot = await lockSpot(lock.tx, userId, spotId);
     const id = await makeOnce(lock, callerId, async (id) => {
       await drawOnQuota(lock, "comments", context.settings);
-      return insertComment(lock, spot, { id, text });
+      const inserted = await insertComment(lock, spot, { id, text });
+      await tellOfComment(lock, spot, id);
+      return inserted;
     });
     return getComment(lock.tx, userId, id);
   });

@@ -5,6 +5,7 @@ import type { Context } from "../../context";
 import type { Tx } from "../../db/database";
 import { blocks, follows } from "../../db/tables/social";
 import { users } from "../../db/tables/users";
+import { tell } from "../inbox/inboxWrites";
 import { isBlock, isFollow } from "./followReads";
 
 /** Far above real use. It bounds the work of one feed page. */
@@ -38,6 +39,8 @@ export function follow(
       .insert(follows)
       .values({ followerId, followeeId, createdAt: now() })
       .onConflictDoNothing();
+    const follower = { tx, user: { id: followerId }, now: now() };
+    await tell(follower, [followeeId], { kind: "follow", foragerId: followerId });
     if ((await tx.$count(follows, eq(follows.followerId, followerId))) > MAX_FOLLOWING)
       throw new Refusal(
         "forbidden",

@@ -9,6 +9,7 @@ import { digest } from "../../policy/digest";
 import { withUserLock, type UserLock } from "../../policy/userLock";
 import { leaveEveryGroup } from "../groups/groupOwnership";
 import { eraseSpots } from "../spots/spotDeletion";
+import { eraseVisitPhotos } from "../visits/visitPhotos";
 
 async function eraseUnsharedSpots({ tx, user, now }: UserLock): Promise<void> {
   const unshared = await tx
@@ -46,6 +47,7 @@ export function deleteAccount(context: Context, userId: string): Promise<void> {
   return withUserLock(context, userId, async (lock) => {
     await leaveEveryGroup(lock);
     await eraseUnsharedSpots(lock);
+    await eraseVisitPhotos(lock);
     await uncountLikes(lock);
     await cutOutsideTies(lock);
     // Each table's foreign key then erases its rows or takes the name off them.

@@ -1,4 +1,4 @@
-import { and, eq, or, type SQL } from "drizzle-orm";
+import { and, eq, isNull, type SQL } from "drizzle-orm";
 import { Refusal } from "@/core/api/errors";
 import { MAX_PHOTOS } from "@/core/api/photos";
 import type { Spot } from "@/core/api/spots";
@@ -7,8 +7,7 @@ import type { Context } from "../../context";
 import { photos } from "../../db/tables/photos";
 import type { Viewer } from "../../http/route";
 import type { Upload } from "../../http/uploads";
-import { isReviewable } from "../../policy/reviewSight";
-import { canSeeSpot } from "../../policy/spotSight";
+import { canSeePhoto } from "../../policy/photoSight";
 import { withUserLock } from "../../policy/userLock";
 import { getSpot } from "../spots/spotReads";
 import { lockOwnSpot } from "../spots/spotWrites";
@@ -25,8 +24,7 @@ function isPhotoAt({ id, photoId }: PhotoAddress): SQL | undefined {
 }
 
 export function isPhotoInSight(viewer: Viewer | null, address: PhotoAddress): SQL | undefined {
-  const sight = or(canSeeSpot(viewer?.id ?? null), viewer?.isAdmin ? isReviewable() : undefined);
-  return and(isPhotoAt(address), sight);
+  return and(isPhotoAt(address), canSeePhoto(viewer));
 }
 
 export async function uploadPhoto(
@@ -41,7 +39,10 @@ export async function uploadPhoto(
     upload,
     async claimPlace(lock) {
       await lockOwnSpot(lock, id);
-      if ((await lock.tx.$count(photos, eq(photos.spotId, id))) >= MAX_PHOTOS) {
+      if (
+        (await lock.tx.$count(photos, and(eq(photos.spotId, id), isNull(photos.visitId)))) >=
+        MAX_PHOTOS
+      ) {
         throw new Refusal(
           "conflict",
           t("A spot can have at most {count} photos.", { count: MAX_PHOTOS }),

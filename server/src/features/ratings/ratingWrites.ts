@@ -8,6 +8,7 @@ import { spots, type SpotRow } from "../../db/tables/spots";
 import { isFirstDelivery } from "../../policy/clientWrites";
 import { grant, grantedFor, UNPAID } from "../../policy/ledger";
 import { withUserLock, type UserLock } from "../../policy/userLock";
+import { tell } from "../inbox/inboxWrites";
 import { getSpot, lockSpot } from "../spots/spotReads";
 
 /** Returns what it earned: only a user's first rating of a spot pays. */
@@ -25,7 +26,9 @@ async function saveRating(lock: UserLock, spot: SpotRow, { id, stars }: NewRatin
       ratingCount: spot.ratingCount + (earlier ? 0 : 1),
     })
     .where(eq(spots.id, spot.id));
-  return earlier ? UNPAID : grant(lock, "rating", id);
+  if (earlier) return UNPAID;
+  await tell(lock, [spot.authorId], { kind: "rating", spotId: spot.id });
+  return grant(lock, "rating", id);
 }
 
 export async function rateSpot(

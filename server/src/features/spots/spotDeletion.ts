@@ -3,10 +3,13 @@ import { PIN_REVERSAL_MS, type Spot } from "@/core/api/spots";
 import type { Context } from "../../context";
 import type { Tx } from "../../db/database";
 import { positionColumns } from "../../db/spotGrid";
+import { corrections } from "../../db/tables/corrections";
+import { inboxItems } from "../../db/tables/inbox";
 import { photos } from "../../db/tables/photos";
 import { comments, likes, ratings } from "../../db/tables/reactions";
 import { reports } from "../../db/tables/reports";
 import { spotAnnouncements, spots, type SpotRow } from "../../db/tables/spots";
+import { visits } from "../../db/tables/visits";
 import { reverseGrant } from "../../policy/ledger";
 import { withUserLock, type UserLock } from "../../policy/userLock";
 import { getSpot } from "./spotReads";
@@ -27,7 +30,17 @@ export async function eraseSpots(tx: Tx, ids: string[], now: Date): Promise<void
     .update(spots)
     .set({ ...blank, status: "deleted", visibility: "private", groupId: null, updatedAt: now })
     .where(sql`${spots.id} = ${anyId}`);
-  for (const table of [photos, comments, likes, ratings, reports, spotAnnouncements]) {
+  for (const table of [
+    photos,
+    comments,
+    likes,
+    ratings,
+    reports,
+    spotAnnouncements,
+    visits,
+    corrections,
+    inboxItems,
+  ]) {
     await tx.delete(table).where(sql`${table.spotId} = ${anyId}`);
   }
 }

@@ -27,7 +27,8 @@ export function spotSelection(viewer: ViewerRef): SpotSelection {
     credit: sql<string | null>`(select ${spotSources.credit} from ${spotSources}
         where ${spotSources.id} = ${spots.sourceId})`,
     photoIds: sql<string[]>`array(select ${photos.id}::text from ${photos}
-        where ${photos.spotId} = ${spots.id} order by ${photos.createdAt}, ${photos.id})`,
+        where ${photos.spotId} = ${spots.id} and ${photos.visitId} is null
+        order by ${photos.createdAt}, ${photos.id})`,
     myStars: sql<number | null>`(select ${ratings.stars} from ${ratings}
         where ${ratings.spotId} = ${spots.id} and ${ratings.userId} = ${viewer})`,
     likedByMe: sql<boolean>`exists (select from ${likes}

@@ -87,25 +87,36 @@ export async function lockOwnSpot({ tx, user }: UserLock, id: string): Promise<S
   return spot;
 }
 
+/** The caller holds the spot, and has checked that the lock's user may make these changes. */
+export async function changeSpot(
+  lock: UserLock,
+  spot: SpotRow,
+  { seasonMonths, ...changes }: SpotChanges,
+): Promise<void> {
+  const edited = { ...spot, ...changes };
+  const seasonMask = seasonMonths ? toSeasonMask(seasonMonths) : spot.seasonMask;
+  await lock.tx
+    .update(spots)
+    .set({
+      ...changes,
+      ...positionColumns(edited),
+      yieldIsKnown: changes.yieldIsKnown ?? (changes.yield && true),
+      seasonMask,
+      seasonIsUsual: spot.seasonIsUsual && seasonMask === spot.seasonMask,
+      groupId: await checkedGroupId(lock, edited.visibility, edited.groupId),
+      updatedAt: lock.now,
+    })
+    .where(eq(spots.id, spot.id));
+}
+
 export function updateSpot(
   context: Context,
   authorId: string,
   id: string,
-  { seasonMonths, ...changes }: SpotChanges,
+  changes: SpotChanges,
 ): Promise<Spot> {
   return withUserLock(context, authorId, async (lock) => {
-    const edited = { ...(await lockOwnSpot(lock, id)), ...changes };
-    await lock.tx
-      .update(spots)
-      .set({
-        ...changes,
-        ...positionColumns(edited),
-        yieldIsKnown: changes.yieldIsKnown ?? (changes.yield && true),
-        seasonMask: seasonMonths && toSeasonMask(seasonMonths),
-        groupId: await checkedGroupId(lock, edited.visibility, edited.groupId),
-        updatedAt: lock.now,
-      })
-      .where(eq(spots.id, id));
+    await changeSpot(lock, await lockOwnSpot(lock, id), changes);
     return getSpot(lock.tx, authorId, id);
   });
 }

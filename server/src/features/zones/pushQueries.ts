@@ -1,4 +1,4 @@
-import { and, desc, eq, lt, sql } from "drizzle-orm";
+import { and, desc, eq, inArray, lt, sql, type SQL } from "drizzle-orm";
 import { notFound } from "@/core/api/errors";
 import type { Page, PageQuery } from "@/core/api/paging";
 import type { Spot } from "@/core/api/spots";
@@ -8,6 +8,7 @@ import { DAY_MS, shiftedBy } from "@/core/time";
 import type { Context } from "../../context";
 import type { Db } from "../../db/database";
 import { afterTimeCursor, timeKey, toPage } from "../../db/paging";
+import { inboxItems } from "../../db/tables/inbox";
 import { spots } from "../../db/tables/spots";
 import { pushes, watchZones } from "../../db/tables/zones";
 import { canSeeSpot } from "../../policy/spotSight";
@@ -16,11 +17,12 @@ import { listSpots } from "../spots/spotReads";
 const KEPT_FOR_MS = 30 * DAY_MS;
 
 /** A device may collect a push long after it was made, so sight is checked here once more. */
-export async function listPushes(
+export async function readPushes(
   db: Db,
   userId: string,
-  { cursor, limit }: PageQuery,
-): Promise<Page<Push>> {
+  where: SQL | undefined,
+  limit: number,
+): Promise<Push[]> {
   const visible = db
     .select({
       spotIds: sql<
@@ -39,21 +41,39 @@ export async function listPushes(
       zoneName: watchZones.name,
       spotIds: visible.spotIds,
       snackTypes: visible.snackTypes,
+      wasShown: pushes.wasShown,
+      isRead: inboxItems.isRead,
       createdAt: pushes.createdAt,
     })
     .from(pushes)
     .innerJoin(watchZones, eq(watchZones.id, pushes.zoneId))
+    .innerJoin(inboxItems, eq(inboxItems.pushId, pushes.id))
     .crossJoinLateral(visible)
-    .where(and(eq(pushes.userId, userId), afterTimeCursor(cursor, pushes)))
+    .where(and(eq(pushes.userId, userId), where))
     .orderBy(desc(pushes.createdAt), desc(pushes.id))
-    .limit(limit + 1);
+    .limit(limit);
 
-  const items = rows.map(({ snackTypes, createdAt, ...push }) => ({
+  return rows.map(({ snackTypes, createdAt, ...push }) => ({
     ...push,
     snackType: snackTypes.length === 1 ? snackTypes[0] : null,
     createdAt: createdAt.toISOString(),
   }));
-  return toPage(items, limit, timeKey);
+}
+
+export async function listPushes(
+  db: Db,
+  userId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Push>> {
+  const found = await readPushes(db, userId, afterTimeCursor(cursor, pushes), limit + 1);
+  return toPage(found, limit, timeKey);
+}
+
+export async function markPushesShown(db: Db, userId: string, ids: string[]): Promise<void> {
+  await db
+    .update(pushes)
+    .set({ wasShown: true })
+    .where(and(eq(pushes.userId, userId), inArray(pushes.id, ids)));
 }
 
 export async function listPushSpots(

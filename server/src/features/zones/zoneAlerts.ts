@@ -2,6 +2,8 @@ import { setImmediate as letRequestsIn } from "node:timers/promises";
 import { eq, inArray, sql, type SQL } from "drizzle-orm";
 import type { Context } from "../../context";
 import { queryRows, type Db, type Tx } from "../../db/database";
+import { inboxItems } from "../../db/tables/inbox";
+import { mailings } from "../../db/tables/mailings";
 import { spotAnnouncements, spots } from "../../db/tables/spots";
 import { users } from "../../db/tables/users";
 import { heldAlerts, pushes, watchZones } from "../../db/tables/zones";
@@ -27,7 +29,7 @@ async function holdAlerts(tx: Tx, spotId: string, zoneIds: string[], now: SQL): 
     from ${watchZones} where id = any(${sql.param(zoneIds)}::uuid[]) for key share`);
 }
 
-/** One push for each zone with due alerts, holding the spots that its owner can still see. */
+/** One push, inbox item and mail for each zone with due alerts, of the spots that its owner can still see. */
 async function pushDueAlerts(tx: Tx, now: SQL): Promise<void> {
   await tx.execute(sql`
     with due as (delete from ${heldAlerts} where due_at <= ${now} returning zone_id, spot_id),
@@ -41,7 +43,14 @@ async function pushDueAlerts(tx: Tx, now: SQL): Promise<void> {
       join ${spots} on ${spots.id} = due.spot_id
       where ${watchZones.active} and ${users.wantsZoneAlerts} and ${canSeeSpot(watchZones.userId)}
       group by ${watchZones.id}
-      returning zone_id)
+      returning id, user_id, zone_id),
+    kept as (
+      insert into ${inboxItems} (user_id, kind, push_id, created_at)
+      select user_id, 'zone_alert', id, ${now} from sent),
+    mailed as (
+      insert into ${mailings} (user_id, topic, occasion, due_at, created_at)
+      select user_id, 'alerts', sent.id, ${now}, ${now}
+      from sent join ${users} on ${users.id} = sent.user_id where ${users.wantsAlertMail})
     update ${watchZones} set last_push_at = ${now} where id = any(array(select zone_id from sent))`);
 }
 

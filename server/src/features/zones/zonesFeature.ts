@@ -3,7 +3,7 @@ import { HOUR_MS } from "@/core/time";
 import type { Context } from "../../context";
 import type { Feature } from "../../http/feature";
 import { route } from "../../http/route";
-import { deleteOldPushes, listPushes, listPushSpots } from "./pushQueries";
+import { deleteOldPushes, listPushes, listPushSpots, markPushesShown } from "./pushQueries";
 import { sendZoneAlerts } from "./zoneAlerts";
 import { createZone, deleteZone, listZones, updateZone } from "./zoneQueries";
 
@@ -18,6 +18,9 @@ export function zonesFeature(context: Context): Feature {
       ),
       route(zonesApi.deleteZone, ({ viewerId, params }) => deleteZone(db, viewerId, params.id)),
       route(zonesApi.listPushes, ({ viewerId, query }) => listPushes(db, viewerId, query)),
+      route(zonesApi.markPushesShown, ({ viewerId, body }) =>
+        markPushesShown(db, viewerId, body.ids),
+      ),
       route(zonesApi.listPushSpots, ({ viewerId, params, query }) =>
         listPushSpots(db, viewerId, params.id, query),
       ),
