@@ -20,15 +20,16 @@ export async function startSampleBackend(
   const DATA_DIR = await dataDirWithRegion(await chooseExtract(region));
   const [streets] = (await openRegionStore(regionsDirectory({ DATA_DIR }))).regions();
   const standInPosition = busiestPlace(streets);
-  const backend = await startFakeBackend(await openMemoryDatabase(), {
+  const database = await openMemoryDatabase();
+  const backend = await startFakeBackend(database, {
     ...options,
     environment: { ...options.environment, DATA_DIR },
     standInPosition,
   });
-  const { db, now, log } = backend.context;
+  const { now, log } = backend.context;
   await addSampleCommunity(backend, streets, standInPosition);
   const trees = sampleFile("trees/linz-obst-degrees.csv");
-  if (trees) await importInventory(db, trees, { credit: LINZ_CREDIT, now: now() });
+  if (trees) await importInventory(database, trees, { credit: LINZ_CREDIT, now: now() });
   startJobs(backend.jobs, log);
   return {
     url: backend.url,

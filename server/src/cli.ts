@@ -12,9 +12,7 @@ for (const command of await loadCommands(process.argv[2])) program.addCommand(co
 try {
   await program.parseAsync();
 } catch (thrown) {
-  const { driverError, errorCode } = await import("./db/sqlErrors");
-  const error = driverError(thrown);
-  const reason = (error instanceof Error && error.message) || errorCode(error) || String(error);
-  console.error(`plumward: ${reason.split("\n")[0]}`);
+  const { reasonOf } = await import("./db/sqlErrors");
+  console.error(`plumward: ${reasonOf(thrown)}`);
   process.exit(1);
 }

@@ -7,6 +7,8 @@ import type { Environment, Settings } from "./settings";
 /** What a feature is given to work with. */
 export interface Context {
   db: Db;
+  /** While its disk is, the database refuses writes. */
+  isShortOfRoom: () => boolean;
   /** The only clock that rules may read. */
   now: () => Date;
   settings: Settings;

@@ -3,7 +3,7 @@ import cors from "cors";
 import express, { Router, type Express, type RequestHandler } from "express";
 import { API_MARK_HEADER, API_PREFIX } from "@/core/api/endpoint";
 import { notFound } from "@/core/api/errors";
-import { MINUTE_MS, SECOND_MS } from "@/core/time";
+import { SECOND_MS } from "@/core/time";
 import type { Context } from "./context";
 import type { Database } from "./db/database";
 import { FEATURES } from "./features";
@@ -28,10 +28,14 @@ export interface Service {
   jobs: Job[];
 }
 
-export async function createContext({ db }: Database, environment: Environment): Promise<Context> {
+export async function createContext(
+  { db, isShortOfRoom }: Database,
+  environment: Environment,
+): Promise<Context> {
   const settings = readSettings(environment);
   return {
     db,
+    isShortOfRoom,
     now: () => new Date(),
     settings,
     environment,
@@ -40,10 +44,6 @@ export async function createContext({ db }: Database, environment: Environment):
     regionStore: await openRegionStore(regionsDirectory(settings)),
     fetch,
   };
-}
-
-export function upkeepJobs({ maintain }: Database): Job[] {
-  return maintain ? [{ name: "database upkeep", everyMs: 10 * MINUTE_MS, run: maintain }] : [];
 }
 
 export function createService(context: Context, serveWebApp?: RequestHandler): Service {

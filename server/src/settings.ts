@@ -28,6 +28,9 @@ const settingsSchema = z
       .string()
       .regex(/^postgres(ql)?:\/\//, "Use postgres://USER:PASSWORD@HOST/NAME.")
       .optional(),
+    BACKUPS_KEPT: urlNumber(
+      wholeNumberWithin(0, 365, () => "Use a number of days from 0 to 365."),
+    ).default(3),
     SMTP_URL: z
       .url({ protocol: /^smtps?$/, error: "Use an address such as smtp://127.0.0.1:2525." })
       .optional(),

@@ -6,10 +6,10 @@ import { beforeAll, describe, expect, test, vi } from "vitest";
 import { writeInventory } from "@/dev/madeUpInventory";
 import { runPlumward } from "@/dev/serverProcess";
 import { listForeignKeys, listTables } from "@/server/src/backup/catalogue";
-import { withDatabaseAt, type DatabaseAddress } from "@/server/src/backup/migrationLevels";
 import { restore } from "@/server/src/backup/restore";
 import { queryRows } from "@/server/src/db/database";
 import { MIGRATIONS } from "@/server/src/db/migrations";
+import { withDatabaseAt, type DatabaseAddress } from "@/server/src/db/openDatabase";
 import { apiClient } from "../support/apiClient";
 import { plainPicture } from "../support/pictures";
 import { realServers } from "../support/realServer";
@@ -34,7 +34,7 @@ async function backupOf(settings: DatabaseAddress) {
 }
 
 function contentsOf(settings: DatabaseAddress) {
-  return withDatabaseAt(settings, null, async ({ db }) => {
+  return withDatabaseAt(settings, { migrations: null }, async ({ db }) => {
     const tables: Record<string, string[]> = {};
     for (const { name } of await listTables(db)) {
       const rows = await db.transaction(async (tx) => {

@@ -4,9 +4,11 @@ import path from "node:path";
 import { sql } from "drizzle-orm";
 import { expect, test, vi } from "vitest";
 import { healthApi } from "@/core/api/health";
+import { databaseOn } from "@/dev/memoryDatabase";
 import { runPlumward, spawnPlumward } from "@/dev/serverProcess";
 import { queryRows } from "@/server/src/db/database";
-import { openEmbedded } from "@/server/src/db/embedded";
+import { openDurably } from "@/server/src/db/engine/durablePglite";
+import { maintainEmbedded } from "@/server/src/db/engine/upkeep";
 import { apiClient } from "../support/apiClient";
 import { realServers } from "../support/realServer";
 
@@ -35,7 +37,9 @@ test("a kill while the first start writes its files leaves a folder that starts"
 });
 
 test("every commit is synced to the disk, and upkeep stops updates from growing the files", async () => {
-  const { db, maintain, close } = await openEmbedded((await rig.installation("embedded")).DATA_DIR);
+  const directory = path.join((await rig.installation("embedded")).DATA_DIR, "database");
+  // On this thread, where its calls can be counted.
+  const { db, close } = databaseOn(await openDurably(directory, expect.unreachable));
   await db.execute(sql`create table counters as select 0 as count from generate_series(1, 2000)`);
   const fsync = vi.spyOn(fs, "fsyncSync");
   const sizes = [];
@@ -44,7 +48,7 @@ test("every commit is synced to the disk, and upkeep stops updates from growing 
     for (let commit = 0; commit < 20; commit++)
       await db.execute(sql`update counters set count = count + 1`);
     expect(fsync.mock.calls.length).toBeGreaterThanOrEqual(20);
-    await maintain();
+    await maintainEmbedded(db);
     sizes.push(
       (await queryRows(db, sql`select pg_relation_size('counters')::int as size`))[0].size,
     );

@@ -1,83 +1,90 @@
-import { existsSync } from "node:fs";
+import { existsSync, statSync } from "node:fs";
 import path from "node:path";
-import { sql } from "drizzle-orm";
-import { queryRows, type Tx } from "../db/database";
-import { VERSION } from "../packageFiles";
+import type { Database } from "../db/database";
+import { isEmbedded } from "../db/embedded";
+import { withLock } from "../db/locks";
+import { migrationLevel } from "../db/migrations";
+import { withDatabaseAt, type DatabaseAddress } from "../db/openDatabase";
+import { freeBytes, RESERVE_BYTES } from "../db/diskRoom";
 import {
-  BACKUP_FORMAT,
   LAST_LINE,
   refuseExistingFile,
   rowCountOf,
   writeBackupFile,
   type BackupHeading,
 } from "./backupFile";
-import { commaList, listSequences, listTables, migrationLevel, type TableShape } from "./catalogue";
-import { mayExist, withDatabaseAt, type DatabaseAddress } from "./migrationLevels";
+import { tablesBytes } from "./catalogue";
+import { withEmbeddedMoment } from "./embeddedMoment";
+import { mayExist } from "./migrationLevels";
+import { withPostgresMoment, type Moment } from "./moment";
 
-const BATCH_ROWS = { plain: 2000, withFiles: 8 };
-
-/** Whatever the server's own settings, values are written in a form that loses nothing. */
-const EXACT_TEXT = sql`select set_config('datestyle', 'ISO', true), set_config('timezone', 'UTC', true),
-  set_config('extra_float_digits', '3', true), set_config('bytea_output', 'hex', true)`;
-
-async function headingOf(tx: Tx, shapes: TableShape[]): Promise<BackupHeading> {
-  const tables: BackupHeading["tables"] = [];
-  for (const { name, columns } of shapes) {
-    const rowCount = await tx.$count(sql`${sql.identifier(name)}`);
-    tables.push({ name, columns: columns.map((column) => column.name), rowCount });
-  }
-  return {
-    format: BACKUP_FORMAT,
-    release: VERSION,
-    migrationLevel: await migrationLevel(tx),
-    madeAt: new Date().toISOString(),
-    tables,
-    sequences: await listSequences(tx),
-  };
+export interface BackupOptions {
+  onProgress?: (share: number) => void;
+  signal?: AbortSignal;
 }
 
-async function* batchesOf(tx: Tx, { name, columns }: TableShape): AsyncGenerator<string[]> {
-  const values = commaList(columns.map((column) => sql`${sql.identifier(column.name)}::text`));
-  const size = BATCH_ROWS[columns.some(({ type }) => type === "bytea") ? "withFiles" : "plain"];
-  await tx.execute(sql`declare saved_rows no scroll cursor for
-    select to_json(array[${values}])::text as json from ${sql.identifier(name)}`);
-  for (;;) {
-    const rows = await queryRows<{ json: string }>(tx, sql.raw(`fetch ${size} from saved_rows`));
-    if (rows.length === 0) break;
-    yield rows.map(({ json }) => json);
-  }
-  await tx.execute(sql`close saved_rows`);
+/** Photos take more room in a backup than in their table, and all else far less. */
+const BACKUP_BYTES_PER_TABLE_BYTE = 1.2;
+
+/** A backup must never be what makes the database refuse writes. */
+const LEFT_FREE_BYTES = 2 * RESERVE_BYTES;
+
+function refuseWithoutRoom(folder: string, backupBytes: number): void {
+  const missingMb = Math.ceil((backupBytes + LEFT_FREE_BYTES - freeBytes(folder)) / 1e6);
+  if (missingMb <= 0) return;
+  throw new Error(`There is no room for a backup in ${folder}. Free ${missingMb} MB or more.`);
 }
 
-async function saveSnapshot(
-  tx: Tx,
-  file: string,
-  onProgress: (share: number) => void,
-): Promise<BackupHeading> {
-  await tx.execute(EXACT_TEXT);
-  const shapes = await listTables(tx);
-  const heading = await headingOf(tx, shapes);
-  async function* lines(): AsyncIterable<string> {
-    let saved = 0;
-    yield JSON.stringify(heading);
-    for (const shape of shapes) {
-      yield JSON.stringify(shape.name);
-      for await (const rows of batchesOf(tx, shape)) {
-        yield `[${rows.join(",")}]`;
-        onProgress((saved += rows.length) / rowCountOf(heading));
-      }
+async function* linesOf(
+  { heading, shapes, batchesOf }: Moment,
+  onBatch: (share: number) => void,
+): AsyncIterable<string> {
+  let saved = 0;
+  yield JSON.stringify(heading);
+  for (const shape of shapes) {
+    yield JSON.stringify(shape.name);
+    for await (const rows of batchesOf(shape)) {
+      yield `[${rows.join(",")}]`;
+      onBatch((saved += rows.length) / rowCountOf(heading));
     }
-    yield LAST_LINE;
   }
-  await writeBackupFile(file, lines());
-  return heading;
+  if (saved !== rowCountOf(heading)) throw new Error("The backup missed rows, so it was not kept.");
+  yield LAST_LINE;
 }
 
-/** Saves one moment's state of the database, which it neither migrates nor creates. */
+/** Saves one moment's state of an open database, which goes on reading and writing meanwhile. */
+export function saveBackup(
+  database: Database,
+  { DATA_DIR }: DatabaseAddress,
+  file: string,
+  { onProgress, signal }: BackupOptions,
+): Promise<BackupHeading> {
+  const { db } = database;
+  const folder = path.dirname(file);
+  const sharesDisk = isEmbedded(db) && statSync(folder).dev === statSync(DATA_DIR).dev;
+
+  async function write(moment: Moment): Promise<BackupHeading> {
+    const lines = linesOf(moment, (share) => {
+      if (sharesDisk) refuseWithoutRoom(folder, 0);
+      onProgress?.(share);
+    });
+    await writeBackupFile(file, lines, signal);
+    return moment.heading;
+  }
+
+  async function save(): Promise<BackupHeading> {
+    if (sharesDisk)
+      refuseWithoutRoom(folder, BACKUP_BYTES_PER_TABLE_BYTE * (await tablesBytes(db)));
+    return (isEmbedded(db) ? withEmbeddedMoment : withPostgresMoment)(db, write);
+  }
+  return withLock(database, "backup", save, signal);
+}
+
+/** Backs up a database that it neither migrates nor creates. */
 export async function backUp(
   address: DatabaseAddress,
   file: string,
-  onProgress: (share: number) => void = () => {},
+  options: BackupOptions = {},
 ): Promise<BackupHeading> {
   refuseExistingFile(file);
   if (!existsSync(path.dirname(file))) throw new Error(`There is no folder ${path.dirname(file)}.`);
@@ -87,11 +94,8 @@ export async function backUp(
   );
   if (!mayExist(address)) throw missing;
 
-  return withDatabaseAt(address, null, async ({ db }) => {
-    if ((await migrationLevel(db)) === 0) throw missing;
-    return db.transaction((tx) => saveSnapshot(tx, file, onProgress), {
-      isolationLevel: "repeatable read",
-      accessMode: "read only",
-    });
+  return withDatabaseAt(address, { migrations: null }, async (database) => {
+    if ((await migrationLevel(database.db)) === 0) throw missing;
+    return saveBackup(database, address, file, options);
   });
 }

@@ -1,9 +1,11 @@
-import { createReadStream, createWriteStream, existsSync } from "node:fs";
-import { rename, rm } from "node:fs/promises";
+import { createReadStream, existsSync } from "node:fs";
+import { open, readdir, rename, rm } from "node:fs/promises";
+import path from "node:path";
 import { pipeline as connect } from "node:stream";
 import { pipeline } from "node:stream/promises";
 import { constants, createGunzip, createGzip } from "node:zlib";
 import { z } from "zod";
+import { tryFileLock } from "../db/fileLock";
 
 /*
  * A backup is gzipped text with one JSON value to a line: the heading, then for each table its
@@ -13,6 +15,8 @@ import { z } from "zod";
 
 export const BACKUP_FORMAT = "Plumward backup";
 export const LAST_LINE = "null";
+const CHUNK_BYTES = 1 << 18;
+const DRAFT_ENDING = ".plumward.partial";
 
 const headingSchema = z.object({
   format: z.literal(BACKUP_FORMAT),
@@ -33,22 +37,41 @@ export function refuseExistingFile(file: string): void {
   if (existsSync(file)) throw new Error(`${file} already exists. Choose another name.`);
 }
 
-/** The file appears whole or not at all, and only its owner can read it. */
-export async function writeBackupFile(file: string, lines: AsyncIterable<string>): Promise<void> {
-  const draft = `${file}.${process.pid}.partial`;
+/** A kill leaves a draft behind. One that is still being written is locked. */
+export async function removeAbandonedDrafts(folder: string): Promise<void> {
+  for (const name of await readdir(folder)) {
+    if (!name.endsWith(DRAFT_ENDING)) continue;
+    const unlock = tryFileLock(path.join(folder, name));
+    if (unlock) await rm(path.join(folder, name)).finally(unlock);
+  }
+}
+
+/** The file appears whole and read back, or not at all. Only its owner can read it. */
+export async function writeBackupFile(
+  file: string,
+  lines: AsyncIterable<string>,
+  signal?: AbortSignal,
+): Promise<void> {
+  await removeAbandonedDrafts(path.dirname(file));
+  const draft = file + DRAFT_ENDING;
+  const handle = await open(draft, "wx", 0o600);
+  const unlock = tryFileLock(draft);
   async function* text(): AsyncIterable<string> {
     for await (const line of lines) yield `${line}\n`;
   }
   try {
     await pipeline(
       text,
-      createGzip({ level: constants.Z_BEST_SPEED }),
-      createWriteStream(draft, { flags: "wx", mode: 0o600, flush: true }),
+      createGzip({ level: constants.Z_BEST_SPEED, chunkSize: CHUNK_BYTES }),
+      handle.createWriteStream({ flush: true }),
+      { signal },
     );
+    await refuseDamagedFile(draft, signal);
     refuseExistingFile(file);
     await rename(draft, file);
   } finally {
     await rm(draft, { force: true });
+    unlock?.();
   }
 }
 
@@ -56,7 +79,7 @@ export async function writeBackupFile(file: string, lines: AsyncIterable<string>
 async function* linesOf(file: string): AsyncGenerator<string> {
   const text = connect(
     createReadStream(file),
-    createGunzip({ chunkSize: 1 << 18 }),
+    createGunzip({ chunkSize: CHUNK_BYTES }),
     () => {},
   ).setEncoding("utf8");
   let unfinished = "";
@@ -97,4 +120,10 @@ export async function* readBatches(file: string): AsyncGenerator<{ table: string
     throw damaged(file, error);
   }
   if (line !== LAST_LINE) throw damaged(file);
+}
+
+/** Reads the whole file, which also tests its checksum. */
+export async function refuseDamagedFile(file: string, signal?: AbortSignal): Promise<void> {
+  const batches = readBatches(file);
+  while (!(await batches.next()).done) signal?.throwIfAborted();
 }

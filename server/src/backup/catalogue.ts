@@ -1,4 +1,4 @@
-import { sql, type SQL } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 import { queryRows, type Db } from "../db/database";
 
 // The database is asked for its own shape, so that a new table needs no change here.
@@ -50,15 +50,12 @@ export function listSequences(db: Db): Promise<SequenceState[]> {
   );
 }
 
-/** How many migrations the database has had: 0 if Plumward has never opened it. */
-export async function migrationLevel(db: Db): Promise<number> {
-  const isSetUp = await db.$count(
-    sql`pg_tables`,
-    sql`schemaname = 'drizzle' and tablename = '__drizzle_migrations'`,
+/** Without their indexes. */
+export async function tablesBytes(db: Db): Promise<number> {
+  const [{ bytes }] = await queryRows<{ bytes: number }>(
+    db,
+    sql`select sum(pg_table_size(oid))::float8 as bytes from pg_class
+      where relnamespace = ${IN_OUR_SCHEMA} and relkind = 'r'`,
   );
-  return isSetUp && db.$count(sql`drizzle.__drizzle_migrations`);
-}
-
-export function commaList(parts: Parameters<typeof sql.join>[0]): SQL {
-  return sql.join(parts, sql`, `);
+  return bytes;
 }

@@ -1,23 +1,18 @@
 import { sql } from "drizzle-orm";
 import { readMigrationFiles } from "drizzle-orm/migrator";
-import type { Db } from "../db/database";
-import { MIGRATIONS } from "../db/migrations";
-import { readBatches, readHeading, type BackupHeading } from "./backupFile";
-import { migrationLevel } from "./catalogue";
-import {
-  mayExist,
-  withDatabaseAt,
-  withFirstMigrations,
-  type DatabaseAddress,
-} from "./migrationLevels";
+import type { Database } from "../db/database";
+import { migrationLevel, MIGRATIONS } from "../db/migrations";
+import { withDatabaseAt, type DatabaseAddress } from "../db/openDatabase";
+import { readHeading, refuseDamagedFile, type BackupHeading } from "./backupFile";
+import { mayExist, withFirstMigrations } from "./migrationLevels";
 import { loadRows, refuseUsedDatabase } from "./rowLoading";
 
-async function refuseDamagedFile(file: string): Promise<void> {
-  const batches = readBatches(file);
-  while (!(await batches.next()).done);
-}
-
-async function refuseUnfitTarget(db: Db, heading: BackupHeading): Promise<void> {
+async function refuseUnfitTarget(
+  { db, takesTurnsWithMembers }: Database,
+  heading: BackupHeading,
+): Promise<void> {
+  if (takesTurnsWithMembers)
+    throw new Error("A server is running on this database. Stop it first.");
   await refuseUsedDatabase(db);
   if ((await migrationLevel(db)) <= heading.migrationLevel) return;
   throw new Error(
@@ -43,15 +38,17 @@ export async function restore(
   }
   await refuseDamagedFile(file);
   if (mayExist(address)) {
-    await withDatabaseAt(address, null, ({ db }) => refuseUnfitTarget(db, heading));
+    await withDatabaseAt(address, { migrations: null }, (target) =>
+      refuseUnfitTarget(target, heading),
+    );
   }
 
   await withFirstMigrations(MIGRATIONS, heading.migrationLevel, (first) =>
-    withDatabaseAt(address, first, async ({ db }) => {
+    withDatabaseAt(address, { migrations: first }, async ({ db }) => {
       await db.transaction((tx) => loadRows(tx, file, heading, onProgress));
       await db.execute(sql`vacuum analyze`);
     }),
   );
-  if (heading.migrationLevel < ownLevel) await withDatabaseAt(address, MIGRATIONS, async () => {});
+  if (heading.migrationLevel < ownLevel) await withDatabaseAt(address, {}, async () => {});
   return heading;
 }

@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from "node:util";
 import { sql } from "drizzle-orm";
-import { queryRows, type Db, type Tx } from "../db/database";
+import { commaList, queryRows, type Db, type Tx } from "../db/database";
 import { damaged, readBatches, rowCountOf, type BackupHeading } from "./backupFile";
-import { commaList, listForeignKeys, listTables, type TableShape } from "./catalogue";
+import { listForeignKeys, listTables, type TableShape } from "./catalogue";
 
 export async function refuseUsedDatabase(db: Db): Promise<void> {
   for (const { name } of await listTables(db)) {

@@ -5,12 +5,15 @@ import type { AddressInfo } from "node:net";
 import { Command } from "commander";
 import type { Context } from "../context";
 import type { Database } from "../db/database";
+import { withDatabaseAt } from "../db/openDatabase";
 import { webApp } from "../http/webApp";
-import { startJobs } from "../jobs";
+import { runJob, startJobs } from "../jobs";
+import { createLog } from "../log";
 import { packageFile } from "../packageFiles";
-import { createContext, createService, upkeepJobs } from "../service";
-import { httpUrl } from "../settings";
-import { withDatabase } from "./withDatabase";
+import { createContext, createService } from "../service";
+import { httpUrl, readSettings } from "../settings";
+import { bulkChangeJob, upkeepJobs } from "../upkeepJobs";
+import { stopSignal } from "./stopSignal";
 
 const SHUTDOWN_GRACE_MS = 10_000;
 
@@ -39,11 +42,14 @@ async function serve(database: Database): Promise<void> {
   const { settings, log } = context;
   const webBuild = packageFile("dist/web");
   const { app, jobs } = createService(context, existsSync(webBuild) ? webApp(webBuild) : undefined);
-  const stopRequested = Promise.race([once(process, "SIGTERM"), once(process, "SIGINT")]);
+  const stopping = stopSignal();
+  const stopRequested = once(stopping, "abort");
+  // So that nobody is shown half of an import that a kill cut short.
+  await runJob(bulkChangeJob(database), log, stopping);
 
   const server = createServer(app).listen(settings.PORT, settings.HOST);
   await once(server, "listening");
-  const stopJobs = startJobs([...jobs, ...upkeepJobs(database)], log);
+  const stopJobs = startJobs([...jobs, ...upkeepJobs(database, context)], log);
   for (const warning of whatIsNotSetUp(context)) log.warn(warning);
   log.info(
     { url: httpUrl(settings.HOST, (server.address() as AddressInfo).port) },
@@ -57,4 +63,7 @@ async function serve(database: Database): Promise<void> {
 
 export const serveCommand = new Command("serve")
   .description("migrate the database, then serve the API, the share pages and the web app")
-  .action(() => withDatabase(serve));
+  .action(() => {
+    const settings = readSettings();
+    return withDatabaseAt(settings, { serverLog: createLog(settings.LOG_LEVEL) }, serve);
+  });

@@ -48,8 +48,13 @@ async function importFile(file: string, flags: Flags): Promise<void> {
     };
     return flags.dryRun
       ? surveyInventory(file, options)
-      : withDatabase(({ db }) =>
-          importInventory(db, file, { ...options, credit, now: new Date() }),
+      : withDatabase((database) =>
+          importInventory(database, file, {
+            ...options,
+            credit,
+            now: new Date(),
+            onWritten: (share) => show("Adding the spots", share),
+          }),
         );
   });
   console.log(String(report));

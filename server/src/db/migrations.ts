@@ -1,17 +1,30 @@
 import { sql } from "drizzle-orm";
-import { readMigrationFiles } from "drizzle-orm/migrator";
+import { readMigrationFiles, type MigrationConfig } from "drizzle-orm/migrator";
+import type { NodePgDatabase } from "drizzle-orm/node-postgres";
+import { migrate } from "drizzle-orm/node-postgres/migrator";
 import { packageFile } from "../packageFiles";
-import { queryRows, type Db } from "./database";
+import type { Db } from "./database";
 
 export const MIGRATIONS = { migrationsFolder: packageFile("server/migrations") };
 
-/** Call after migrating, which leaves a database from a newer release untouched. */
-export async function refuseNewerDatabase(db: Db): Promise<void> {
-  const [{ applied }] = await queryRows<{ applied: number }>(
-    db,
-    sql`select count(*)::int as applied from drizzle.__drizzle_migrations`,
+/** How many migrations the database has had: 0 if Plumward has never opened it. */
+export async function migrationLevel(db: Db): Promise<number> {
+  const isSetUp = await db.$count(
+    sql`pg_tables`,
+    sql`schemaname = 'drizzle' and tablename = '__drizzle_migrations'`,
   );
-  if (applied > readMigrationFiles(MIGRATIONS).length) {
+  return isSetUp && db.$count(sql`drizzle.__drizzle_migrations`);
+}
+
+export async function isAtLevelOf(db: Db, migrations: MigrationConfig): Promise<boolean> {
+  return (await migrationLevel(db)) === readMigrationFiles(migrations).length;
+}
+
+/** Writes nothing to a database that is up to date, which therefore opens on a full disk too. */
+export async function migrateDatabase(db: Db, migrations: MigrationConfig): Promise<void> {
+  const dueCount = readMigrationFiles(migrations).length - (await migrationLevel(db));
+  if (dueCount < 0) {
     throw new Error("A newer release of Plumward has migrated this database. Run that release.");
   }
+  if (dueCount > 0) await migrate(db as NodePgDatabase, migrations);
 }

@@ -1,14 +1,27 @@
-import type { MigrationConfig } from "drizzle-orm/migrator";
-import type { Database } from "./database";
+import type { Database, OpeningOptions } from "./database";
 import { openEmbedded } from "./embedded";
 import { openPostgres } from "./postgres";
 
-/** Applies this release's migrations, or those given, or with null none. */
+export interface DatabaseAddress {
+  DATABASE_URL?: string;
+  DATA_DIR: string;
+}
+
 export function openDatabase(
-  settings: { DATABASE_URL?: string; DATA_DIR: string },
-  migrations?: MigrationConfig | null,
+  address: DatabaseAddress,
+  options?: OpeningOptions,
 ): Promise<Database> {
-  return settings.DATABASE_URL
-    ? openPostgres(settings.DATABASE_URL, migrations)
-    : openEmbedded(settings.DATA_DIR, migrations);
+  return address.DATABASE_URL
+    ? openPostgres(address.DATABASE_URL, options)
+    : openEmbedded(address.DATA_DIR, options);
+}
+
+/** Opens a database for the length of `work`. */
+export async function withDatabaseAt<Result>(
+  address: DatabaseAddress,
+  options: OpeningOptions,
+  work: (database: Database) => Promise<Result>,
+): Promise<Result> {
+  const database = await openDatabase(address, options);
+  return work(database).finally(() => database.close());
 }

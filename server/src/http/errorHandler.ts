@@ -2,7 +2,15 @@ import type { ErrorRequestHandler } from "express";
 import type { Logger } from "pino";
 import { ERROR_STATUS, Refusal, type ErrorBody } from "@/core/api/errors";
 import { t } from "@/core/i18n";
-import { isRetryableFailure } from "../db/sqlErrors";
+import { isDiskFull, isRetryableFailure } from "../db/sqlErrors";
+
+export function diskFullRefusal(): Refusal {
+  return new Refusal(
+    "unavailable",
+    t("The server's disk is full, so nothing can be saved for now. Try again later."),
+    { retryAfterS: 60 },
+  );
+}
 
 function toRefusal(err: unknown, log: Logger): Refusal {
   if (err instanceof Refusal) return err;
@@ -13,6 +21,8 @@ function toRefusal(err: unknown, log: Logger): Refusal {
       t("That request cannot be read."),
     );
   }
+  // The job that watches the disk logs this once.
+  if (isDiskFull(err)) return diskFullRefusal();
   log.error({ err }, "A request failed");
   return isRetryableFailure(err)
     ? new Refusal("unavailable", t("Plumward is briefly unavailable. Try again in a moment."), {

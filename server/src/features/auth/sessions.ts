@@ -3,6 +3,7 @@ import { eq, lte, sql } from "drizzle-orm";
 import type { SignedIn } from "@/core/api/auth";
 import { DAY_MS, HOUR_MS, shiftedBy } from "@/core/time";
 import type { Context } from "../../context";
+import { isDiskFull } from "../../db/sqlErrors";
 import { sessions } from "../../db/tables/sessions";
 import { users } from "../../db/tables/users";
 import type { FindViewer } from "../../http/apiRouter";
@@ -61,7 +62,14 @@ export function viewerFinder({ db, now, settings }: Context): FindViewer {
     const idleMs = now().getTime() - found.lastUsedAt.getTime();
     if (idleMs >= IDLE_LIMIT_MS) return undefined;
     if (idleMs >= USE_NOTED_EVERY_MS) {
-      await db.update(sessions).set({ lastUsedAt: now() }).where(eq(sessions.tokenHash, tokenHash));
+      await db
+        .update(sessions)
+        .set({ lastUsedAt: now() })
+        .where(eq(sessions.tokenHash, tokenHash))
+        .catch((error: unknown) => {
+          // Reading goes on while the disk is full.
+          if (!isDiskFull(error)) throw error;
+        });
     }
     return {
       id: found.id,

@@ -1,10 +1,9 @@
-import { sql } from "drizzle-orm";
-import type { Db } from "../../db/database";
-import { loadSpotsInBulk } from "../map/mapUpkeep";
+import type { Database } from "../../db/database";
+import { changeSpotsInBulk } from "../bulkChanges/bulkChanges";
 import { withTable } from "./files/withTable";
 import { ImportReport } from "./importReport";
 import { readTrees, type ReadingOptions, type Tree } from "./inventoryTrees";
-import { insertTreeSpots, sourceIdFor } from "./treeSpots";
+import { stageSource, stageTreeSpots } from "./treeSpots";
 
 export interface SurveyOptions extends ReadingOptions {
   onProgress?: (shareRead: number) => void;
@@ -14,6 +13,7 @@ export interface ImportOptions extends SurveyOptions {
   /** The source and licence, as each spot shows them. */
   credit: string;
   now: Date;
+  onWritten?: (share: number) => void;
 }
 
 /** Reads a whole inventory and says what it holds. On its own, this is a dry run. */
@@ -34,19 +34,23 @@ export function surveyInventory(
 
 /** Adds an inventory's edible trees as public spots: all of them, or on any failure none. */
 export function importInventory(
-  db: Db,
+  database: Database,
   file: string,
   options: ImportOptions,
 ): Promise<ImportReport> {
-  return loadSpotsInBulk(db, async (tx) => {
-    // Two imports of the same trees in another order would deadlock.
-    await tx.execute(sql`select pg_advisory_xact_lock(hashtext('plumward import'))`);
-    const sourceId = await sourceIdFor(tx, options.credit);
-    let added = 0;
-    const report = await surveyInventory(file, options, async (trees) => {
-      added += await insertTreeSpots(tx, trees, sourceId, options.now);
-    });
-    report.added = added;
-    return report;
-  });
+  const { db } = database;
+  const { credit, now, onWritten } = options;
+  return changeSpotsInBulk(
+    database,
+    async (stage) => {
+      const sourceId = await stageSource(db, stage, credit);
+      let added = 0;
+      const report = await surveyInventory(file, options, async (trees) => {
+        added += await stageTreeSpots(db, stage, trees, { sourceId, now });
+      });
+      report.added = added;
+      return report;
+    },
+    onWritten,
+  );
 }

@@ -18,7 +18,7 @@ const server = serverPerTest();
 const file = path.join(scratchFolders()(), "trees.csv");
 
 const importFile = (source: string, crs?: string) =>
-  importInventory(server.db, source, { credit: CREDIT, now: server.context.now(), crs });
+  importInventory(server.database, source, { credit: CREDIT, now: server.context.now(), crs });
 const nearby = async () => (await server.guest.call(mapApi.listNearby, { query: LINZ })).items;
 
 function importRows(...rows: string[]) {

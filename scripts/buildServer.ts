@@ -1,0 +1,32 @@
+import { rmSync } from "node:fs";
+import { build, type BuildOptions } from "esbuild";
+import { THREAD_PROGRAM } from "@/server/src/db/engine/ThreadKeeper";
+import { packageFile } from "@/server/src/packageFiles";
+
+const FOR_NODE: BuildOptions = {
+  bundle: true,
+  packages: "external",
+  platform: "node",
+  target: "node20",
+  format: "esm",
+};
+
+export async function buildDatabaseThread(): Promise<void> {
+  await build({
+    ...FOR_NODE,
+    entryPoints: [packageFile("server/src/db/engine/databaseThread.ts")],
+    outfile: THREAD_PROGRAM,
+  });
+}
+
+export async function buildCommand(): Promise<void> {
+  rmSync(packageFile("dist/server"), { recursive: true, force: true });
+  await build({
+    ...FOR_NODE,
+    entryPoints: { plumward: packageFile("server/src/cli.ts") },
+    outdir: packageFile("dist"),
+    splitting: true,
+    chunkNames: "server/[name]-[hash]",
+    banner: { js: "#!/usr/bin/env node" },
+  });
+}
