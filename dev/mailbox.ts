@@ -11,6 +11,7 @@ export interface Mailbox {
   /** Newest first. */
   mails: (Mail & { headers: Record<string, string> })[];
   latestCode(email: string): string | undefined;
+  latestLink(email: string): string | undefined;
   close(): Promise<void>;
 }
 
@@ -36,6 +37,7 @@ export async function startMailbox(port: number = 0): Promise<Mailbox> {
     smtpUrl: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
     mails,
     latestCode: (email) => mails.find(({ to }) => to === email)?.subject.match(/\d{6}/)?.[0],
+    latestLink: (email) => mails.find(({ to }) => to === email)?.text.match(/^http\S+/m)?.[0],
     close: () => new Promise((resolve) => smtp.close(() => resolve())),
   };
 }

@@ -6,6 +6,7 @@ import { t } from "@/core/i18n";
 import { useGroupActions } from "@/hooks/groups/use-group-actions";
 import { useApiPages } from "@/hooks/use-api-query";
 import { space } from "@/lib/theme/tokens";
+import { GroupReports } from "../moderation/GroupReports";
 import { SpotRowCard } from "../spots/SpotRowCard";
 import { BandPage } from "../ui/BandPage";
 import { OfflineBanner } from "../ui/OfflineBanner";
@@ -38,6 +39,7 @@ export function GroupDetail({ group }: { group: Group }): ReactNode {
         }
       />
       <OfflineBanner />
+      {group.reportedSpotCount > 0 && <GroupReports groupId={group.id} />}
       <InviteCard group={group} />
       <SegmentedControl label={t("List")} segments={lists()} value={shown} onChange={setShown} />
     </View>

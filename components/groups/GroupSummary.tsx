@@ -18,7 +18,7 @@ interface GroupSummaryProps {
 
 export function GroupSummary({ group, isHeading, trailing }: GroupSummaryProps): ReactNode {
   const styles = useStyles();
-  const { name, memberCount, spotCount, role } = group;
+  const { name, memberCount, spotCount, role, reportedSpotCount = 0 } = group;
   return (
     <Row gap={12}>
       <View style={styles.tile}>
@@ -38,6 +38,15 @@ export function GroupSummary({ group, isHeading, trailing }: GroupSummaryProps):
               ` · ${t("{count, plural, one {# spot} other {# spots}}", { count: spotCount })}`}
           </AppText>
           {role === "owner" && <Pill label={t("Owner")} />}
+          {reportedSpotCount > 0 && (
+            <Pill
+              label={t("{count, plural, one {# spot reported} other {# spots reported}}", {
+                count: reportedSpotCount,
+              })}
+              tone="caution"
+              icon="flag"
+            />
+          )}
         </Row>
       </View>
       {trailing}

@@ -1,14 +1,11 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
 import type { Forager } from "@/core/api/foragers";
 import { reviewApi } from "@/core/api/review";
 import { t } from "@/core/i18n";
 import { useApiWrite } from "@/hooks/use-api-write";
 import { askToConfirm } from "@/lib/feedback/confirmation";
 import { showToast } from "@/lib/feedback/toast";
-import { ForagerName } from "../foragers/ForagerName";
-import { Button } from "../ui/Button";
-import { Row } from "../ui/Row";
+import { DecisionRow } from "./DecisionRow";
 
 interface AccountRowProps {
   forager: Forager;
@@ -26,28 +23,21 @@ export function AccountRow({ forager, isSuspended, detail }: AccountRowProps): R
       isSuspended ||
       (await askToConfirm({
         title: t("Suspend @{handle}?", { handle: forager.handle }),
-        message: t("They can only browse as a guest until you lift it. What they posted stays."),
+        message: t(
+          "They can only browse as a guest until you lift it. What they posted stays. Their reports are withdrawn, and spots that they helped to hide come back.",
+        ),
         confirmLabel: t("Suspend account"),
         isDestructive: true,
       }));
     if (isSure) write.send({ params: { id: forager.id } });
   };
   return (
-    <Row spreads wraps>
-      <ForagerName forager={forager} detail={detail} style={styles.name} />
-      <Button
-        label={isSuspended ? t("Lift suspension") : t("Suspend")}
-        tone="plain"
-        isCompact
-        isBusy={write.isPending}
-        onPress={change}
-        style={styles.button}
-      />
-    </Row>
+    <DecisionRow
+      forager={forager}
+      detail={detail}
+      label={isSuspended ? t("Lift suspension") : t("Suspend")}
+      isBusy={write.isPending}
+      onPress={change}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  name: { flex: 1, minWidth: 130 },
-  button: { paddingHorizontal: 0 },
-});

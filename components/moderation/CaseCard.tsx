@@ -1,10 +1,7 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import type { ReviewCase } from "@/core/api/review";
 import { t } from "@/core/i18n";
 import { formatAge } from "@/lib/format/dates";
-import { themedStyles } from "@/lib/theme/theme";
-import { radii, space } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
 import { Pill } from "../ui/Pill";
@@ -12,11 +9,11 @@ import { Row } from "../ui/Row";
 import { AccountRow } from "./AccountRow";
 import { CaseDecisions } from "./CaseDecisions";
 import { ReportedComment, ReportedSpot } from "./ReportedContent";
+import { ReporterRow } from "./ReporterRow";
 
 const kindLabels = () => ({ spot: t("Spot"), comment: t("Comment"), user: t("Forager") });
 
 export function CaseCard({ reported }: { reported: ReviewCase }): ReactNode {
-  const styles = useStyles();
   const { kind, spot, comment, forager } = reported;
   return (
     <Card>
@@ -34,24 +31,13 @@ export function CaseCard({ reported }: { reported: ReviewCase }): ReactNode {
       {spot && <ReportedSpot spot={spot} />}
       {comment && <ReportedComment {...comment} />}
       {forager && <AccountRow forager={forager} isSuspended={reported.isSuspended} />}
-      <View style={styles.reasons}>
-        {[...new Set(reported.reasons)].map((reason) => (
-          <AppText key={reason} variant="secondary" color="caution">
-            “{reason}”
-          </AppText>
-        ))}
-      </View>
+      <AppText variant="pill" color="softInk">
+        {t("Reported by")}
+      </AppText>
+      {reported.reporters.map((reporter) => (
+        <ReporterRow key={reporter.reportId} reporter={reporter} />
+      ))}
       <CaseDecisions reported={reported} />
     </Card>
   );
 }
-
-const useStyles = themedStyles((colors) => ({
-  reasons: {
-    gap: 4,
-    paddingHorizontal: 12,
-    paddingVertical: space.sm,
-    borderRadius: radii.control,
-    backgroundColor: colors.cautionTint,
-  },
-}));

@@ -1,7 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useForm, useWatch } from "react-hook-form";
-import { MAX_REASON_LENGTH, reportsApi, type ReportTarget } from "@/core/api/reports";
+import {
+  MAX_REASON_LENGTH,
+  reportsApi,
+  REPORTS_THAT_HIDE,
+  type ReportTarget,
+} from "@/core/api/reports";
 import { t } from "@/core/i18n";
 import { useApiWrite } from "@/hooks/use-api-write";
 import { showFormFailure } from "@/lib/feedback/failures";
@@ -28,10 +33,17 @@ const wording = () => ({
   },
 });
 
-type ReportSheetProps = ReportTarget & Pick<SheetProps, "isOpen" | "onClose">;
+type ReportSheetProps = ReportTarget &
+  Pick<SheetProps, "isOpen" | "onClose"> & { isGroupSpot?: boolean };
 
 /** The form outlives the sheet, so that a reason survives closing it or a trip through sign-in. */
-export function ReportSheet({ kind, id, isOpen, onClose }: ReportSheetProps): ReactNode {
+export function ReportSheet({
+  kind,
+  id,
+  isGroupSpot,
+  isOpen,
+  onClose,
+}: ReportSheetProps): ReactNode {
   const { title, usualReasons } = wording()[kind];
   const form = useForm({
     resolver: zodResolver(reportsApi.createReport.body),
@@ -56,7 +68,12 @@ export function ReportSheet({ kind, id, isOpen, onClose }: ReportSheetProps): Re
       footer={<Button label={t("Send report")} onPress={submit} isBusy={report.isPending} />}
     >
       <AppText color="softInk">
-        {t("Only admins read your reason, and nobody sees your name.")}
+        {isGroupSpot
+          ? t(
+              "The group's owner reads your reason, without your name. If {count} members report the spot, it is hidden, and admins then see your reason and name.",
+              { count: REPORTS_THAT_HIDE },
+            )
+          : t("Only admins see your reason and your name.")}
       </AppText>
       <Row wraps role="radiogroup" aria-label={t("Usual reasons")}>
         {usualReasons.map((reason) => (

@@ -1,4 +1,3 @@
-import dayjs from "dayjs";
 import type { ReactNode } from "react";
 import { formatDate } from "@/core/dates";
 import { t } from "@/core/i18n";
@@ -12,17 +11,18 @@ export function PremiumStatus(): ReactNode {
   const user = useUser();
   const subscription = useSubscription();
   const isOffline = useIsOffline();
-  const lastDay = formatDate(dayjs(user?.premiumUntil).toDate(), "long");
+  const lastDay = formatDate(new Date(user?.premiumUntil ?? 0), "long");
   const isOwing = subscription?.status === "past_due";
-  const term =
+  const ownTerm =
     subscription?.status === "active"
-      ? t("It renews on {lastDay}.", { lastDay })
-      : t("It lasts until {lastDay}.", { lastDay });
+      ? t("You have Premium. It renews on {lastDay}.", { lastDay })
+      : t("You have Premium. It lasts until {lastDay}.", { lastDay });
+  const term = user?.isEveryonePremium
+    ? t("Everyone on this server has Premium. You need no subscription.")
+    : ownTerm;
   return (
     <>
-      {user?.isPremium && (
-        <Notice tone="ripe" icon="sparkles" isBold text={t("You have Premium. {term}", { term })} />
-      )}
+      {user?.isPremium && <Notice tone="ripe" icon="sparkles" isBold text={term} />}
       {isOwing && (
         <Notice icon="card-outline" text={t("The store could not take your last payment.")} />
       )}

@@ -63,7 +63,13 @@ export function SpotMenu({
           },
         ]}
       />
-      <ReportSheet kind="spot" id={spot.id} isOpen={sheet === "report"} onClose={close} />
+      <ReportSheet
+        kind="spot"
+        id={spot.id}
+        isGroupSpot={spot.visibility === "group"}
+        isOpen={sheet === "report"}
+        onClose={close}
+      />
     </>
   );
 }

@@ -23,6 +23,32 @@ export const codeField = z
   .overwrite((code) => code.replace(/[\s-]/g, ""))
   .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), { error: codeMessage });
 
+export const SIGN_IN_LINK_PATH = "/sign-in/link";
+
+export const brokenLinkMessage = (): string =>
+  t("This link is incomplete. Open it straight from the email.");
+
+const signInLinkSchema = z.object({
+  email: emailField,
+  secret: z
+    .string({ error: brokenLinkMessage })
+    .regex(/^[0-9a-f]{64}$/, { error: brokenLinkMessage }),
+});
+
+export type SignInLink = z.output<typeof signInLinkSchema>;
+
+/** The secret is in the fragment, which a browser sends to no server, proxy or log. */
+export function signInLinkPath({ email, secret }: SignInLink): string {
+  return `${SIGN_IN_LINK_PATH}#email=${encodeURIComponent(email)}&secret=${secret}`;
+}
+
+export function readSignInLink(url: string): SignInLink | undefined {
+  // Some mail programs decode the link, and a "+" in an address is never a space.
+  const fields = new URLSearchParams(url.slice(url.indexOf("#") + 1).replaceAll("+", "%2B"));
+  return signInLinkSchema.safeParse({ email: fields.get("email"), secret: fields.get("secret") })
+    .data;
+}
+
 export const signedInSchema = z.object({ token: z.string(), user: userSchema });
 export type SignedIn = z.output<typeof signedInSchema>;
 
@@ -30,7 +56,7 @@ export const authApi = {
   requestCode: {
     method: "post",
     path: "/auth/code",
-    summary: "Mail a sign-in code",
+    summary: "Mail a sign-in code, and a link that does the same",
     access: "guest",
     body: z.object({ email: emailField }),
   },
@@ -40,6 +66,15 @@ export const authApi = {
     summary: "Trade a mailed code for a bearer token",
     access: "guest",
     body: z.object({ email: emailField, code: codeField }),
+    response: signedInSchema,
+  },
+  verifyLink: {
+    method: "post",
+    path: "/auth/link",
+    summary:
+      "Trade what follows the # of a mailed link for a bearer token, unless already signed in",
+    access: "guest",
+    body: signInLinkSchema,
     response: signedInSchema,
   },
   signOut: {

@@ -23,6 +23,7 @@ const groupSchema = z
     memberCount: z.int(),
     spotCount: z.int(),
     mySpotCount: z.int(),
+    reportedSpotCount: z.int().describe("0 for everyone but the owner"),
     corners: z
       .array(positionSchema)
       .describe("South-west and north-east of its spots, if it has any"),

@@ -6,12 +6,21 @@ import { pageOf, pageQuery } from "./paging";
 import { reportTargetSchema } from "./reports";
 import { spotSchema } from "./spots";
 
-/** The open reports of one spot, comment or user. It never says who made them. */
+const reporterSchema = z.object({
+  reportId: idField,
+  forager: foragerSchema.nullable().describe("Null once the account is deleted"),
+  reasons: z.array(z.string()).describe("The newest few"),
+});
+
+export type Reporter = z.output<typeof reporterSchema>;
+
+/** The open reports of one spot, comment or user. */
 const reviewCaseSchema = reportTargetSchema
   .extend({
     createdAt: timeField.describe("When it was first reported"),
     reportCount: z.int(),
     reasons: z.array(z.string()).describe("The newest few"),
+    reporters: z.array(reporterSchema).describe("The earliest 20"),
     forager: foragerSchema.nullable().describe("Who was reported, or wrote what was"),
     isSuspended: z.boolean(),
     spot: spotSchema.nullable(),
@@ -45,6 +54,14 @@ export const reviewApi = {
     access: "admin",
     params: reportTargetSchema,
   },
+  undoReporter: {
+    method: "delete",
+    path: "/review/reporter/:id",
+    summary:
+      "Undo all reports by the maker of this report, as a suspension does, even if the account is gone",
+    access: "admin",
+    params: idParams,
+  },
   removeSpot: {
     method: "delete",
     path: "/review/spot/:id",
@@ -70,7 +87,7 @@ export const reviewApi = {
   suspendUser: {
     method: "put",
     path: "/suspensions/:id",
-    summary: "Suspend an account, which can then do only what a guest can",
+    summary: "Suspend an account, which can then do only what a guest can, and undo its reports",
     access: "admin",
     params: idParams,
   },

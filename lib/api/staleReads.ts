@@ -33,6 +33,7 @@ const SPOTS: Endpoint[] = [
   ...[spotsApi, mapApi, feedApi, profilesApi, collectionsApi].flatMap<Endpoint>(all),
   ...[groupsApi, harvestsApi, remindersApi, reviewApi].flatMap<Endpoint>(all),
   zonesApi.listPushSpots,
+  reportsApi.listGroupReports,
 ];
 const COMMENTS: Endpoint[] = [...all(commentsApi), ...all(feedApi), ...all(reviewApi)];
 const EARNINGS: Endpoint[] = [accountApi.getMe, profilesApi.getProfile, ...all(leaderboardsApi)];

@@ -1,12 +1,16 @@
 import { Command } from "commander";
 import { z } from "zod";
 import { emailField } from "@/core/api/auth";
-import { giftPremium } from "../features/premium/premiumUntil";
+import { everyAddressLike, giftPremium } from "../features/premium/premiumUntil";
 import { withDatabase } from "./withDatabase";
 
 async function grant(address: string, { until }: { until: string }): Promise<void> {
   const { data: email } = emailField.safeParse(address);
   if (!email) throw new Error(`"${address}" is not an email address.`);
+  const isDomain = email === everyAddressLike(email);
+  if (email.includes("*") && !isDomain)
+    throw new Error(`A * can only stand for a whole name, as in "${everyAddressLike(email)}".`);
+  const named = isDomain ? `Every address at ${email.split("@")[1]}` : email;
   const day = until
     .trim()
     .split(/[-/.]/)
@@ -19,8 +23,8 @@ async function grant(address: string, { until }: { until: string }): Promise<voi
   await withDatabase(({ db }) => giftPremium(db, email, end));
   console.log(
     end > new Date()
-      ? `${email} has premium until the end of ${day} (UTC).`
-      : `${day} has passed, so ${email} has no complimentary premium.`,
+      ? `${named} has premium until the end of ${day} (UTC).`
+      : `${day} has passed, so ${email} has no complimentary premium of its own.`,
   );
 }
 
@@ -29,6 +33,6 @@ export const premiumCommand = new Command("premium").description("manage complim
 premiumCommand
   .command("grant")
   .description("give premium to an address, whether or not it has signed in yet")
-  .argument("<email>")
+  .argument("<email>", "an address, or '*@club.example' for all of a domain")
   .requiredOption("--until <YYYY-MM-DD>", "its last day; a past day takes an earlier grant back")
   .action(grant);

@@ -9,7 +9,7 @@ export interface Viewer {
   hasHandle: boolean;
   isAdmin: boolean;
   isSuspended: boolean;
-  premiumUntil: Date | null;
+  isPremium: boolean;
   tokenHash: string;
 }
 

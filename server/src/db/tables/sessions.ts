@@ -21,3 +21,15 @@ export const signInCodes = pgTable("sign_in_codes", {
   wrongTries: integer().notNull().default(0),
   expiresAt: instant().notNull(),
 });
+
+/** The link in each mail of the past hour. Unlike a code, no later request or guess ends it. */
+export const signInLinks = pgTable(
+  "sign_in_links",
+  {
+    linkHash: text().primaryKey(),
+    /** Of the code in the same mail. Using either ends both. */
+    codeHash: text().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (link) => [index("sign_in_links_by_code").on(link.codeHash)],
+);

@@ -22,9 +22,10 @@ export function isAdmin({ email }: { email: string | null }, settings: Settings)
 
 /** The user of one signed-in device. */
 export async function getUser(
-  { db, now, settings, mailer }: Context,
+  context: Context,
   { tokenHash }: Pick<Viewer, "tokenHash">,
 ): Promise<User> {
+  const { db, settings, mailer } = context;
   const [row] = await db
     .select({ user: users, pushId: sessions.pushId })
     .from(sessions)
@@ -38,10 +39,12 @@ export async function getUser(
     email: user.email,
     balance: user.balance,
     earnedTotal: user.earnedTotal,
-    isPremium: isPremium(user, now()),
+    isPremium: isPremium(context, user),
+    isEveryonePremium: settings.EVERYONE_PREMIUM,
     premiumUntil: user.premiumUntil?.toISOString() ?? null,
     isAdmin: isAdmin(user, settings),
     canGetMail: mailer !== null && user.email !== null,
+    isSuspended: user.suspendedAt !== null,
     pushId,
     language: user.language,
     wantsZoneAlerts: user.wantsZoneAlerts,

@@ -8,6 +8,7 @@ import { sessions } from "../../db/tables/sessions";
 import { users } from "../../db/tables/users";
 import type { FindViewer } from "../../http/apiRouter";
 import { digest } from "../../policy/digest";
+import { isPremium } from "../../policy/tiers";
 import { getUser, isAdmin } from "../account/accountQueries";
 import { giftedUntil } from "../premium/premiumUntil";
 
@@ -40,7 +41,8 @@ export async function deleteIdleSessions({ db, now }: Context): Promise<void> {
   await db.delete(sessions).where(lte(sessions.lastUsedAt, shiftedBy(now(), -IDLE_LIMIT_MS)));
 }
 
-export function viewerFinder({ db, now, settings }: Context): FindViewer {
+export function viewerFinder(context: Context): FindViewer {
+  const { db, now, settings } = context;
   const findSession = db
     .select({
       id: users.id,
@@ -76,7 +78,7 @@ export function viewerFinder({ db, now, settings }: Context): FindViewer {
       hasHandle: found.handle !== null,
       isAdmin: isAdmin(found, settings),
       isSuspended: found.suspendedAt !== null,
-      premiumUntil: found.premiumUntil,
+      isPremium: isPremium(context, found),
       tokenHash,
     };
   };

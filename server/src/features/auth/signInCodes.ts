@@ -1,28 +1,33 @@
-import { randomInt } from "node:crypto";
+import { randomBytes, randomInt } from "node:crypto";
 import { and, eq, gt, lt, lte } from "drizzle-orm";
 import { ipKeyGenerator } from "express-rate-limit";
-import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_MINUTES } from "@/core/api/auth";
+import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_MINUTES, signInLinkPath } from "@/core/api/auth";
 import { fieldRefusal, Refusal } from "@/core/api/errors";
 import { t } from "@/core/i18n";
-import { MINUTE_MS, shiftedBy } from "@/core/time";
+import { HOUR_MS, MINUTE_MS, shiftedBy } from "@/core/time";
 import type { Context } from "../../context";
-import { signInCodes } from "../../db/tables/sessions";
+import { signInCodes, signInLinks } from "../../db/tables/sessions";
 import type { Mail } from "../../mailer";
 import { countAttempt, refundAttempt, type HourlyLimit } from "../../policy/attempts";
 import { digest } from "../../policy/digest";
+import { linkHashOf } from "./signInLinks";
 
 const MAX_WRONG_TRIES = 5;
 const CODES_PER_HOUR = { email: 5, network: 200 };
 
-function codeMail(to: string, code: string): Mail {
+function codeMail(to: string, code: string, linkUrl: string): Mail {
   return {
     to,
     subject: t("{code} is your Plumward code", { code }),
-    text:
-      t("Enter {code} in Plumward to sign in. It works once, for {count} minutes.\n\n", {
+    text: [
+      t("Enter {code} in Plumward to sign in. It works once, for {count} minutes.", {
         code,
         count: SIGN_IN_CODE_MINUTES,
-      }) + t("If you did not ask for it, you can ignore this email.\n"),
+      }),
+      t("Or sign in with this link. It works once, for an hour, even if the code is refused:"),
+      linkUrl,
+      t("Pass neither on to anyone. If you did not ask to sign in, you can ignore this email."),
+    ].join("\n\n"),
   };
 }
 
@@ -41,14 +46,18 @@ export async function sendCode(context: Context, email: string, callerIp: string
   const emailLimit: HourlyLimit = {
     key: `code for:${email}`,
     tries: CODES_PER_HOUR.email,
-    message: t("Too many codes were requested for this address. Try again in an hour."),
+    message: t(
+      "Too many codes were requested for this address. Sign in with the link in the newest email from Plumward, or try again in an hour.",
+    ),
   };
   await countAttempt(db, networkLimit, now());
   await countAttempt(db, emailLimit, now());
 
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, "0");
+  const link = { email, secret: randomBytes(32).toString("hex") };
+  const mail = codeMail(email, code, settings.PUBLIC_URL + signInLinkPath(link));
   // Mailed before it is stored: a failed mail is not counted, so it must leave no code to guess.
-  await mailer.send(codeMail(email, code)).catch(async (err: unknown) => {
+  await mailer.send(mail).catch(async (err: unknown) => {
     log.error({ err }, "A sign-in code could not be mailed");
     await refundAttempt(db, emailLimit);
     throw new Refusal(
@@ -61,6 +70,11 @@ export async function sendCode(context: Context, email: string, callerIp: string
     wrongTries: 0,
     expiresAt: shiftedBy(now(), SIGN_IN_CODE_MINUTES * MINUTE_MS),
   };
+  await db.insert(signInLinks).values({
+    linkHash: linkHashOf(link),
+    codeHash: fresh.codeHash,
+    expiresAt: shiftedBy(now(), HOUR_MS),
+  });
   await db
     .insert(signInCodes)
     .values({ emailHash: digest(email), ...fresh })
@@ -83,7 +97,8 @@ export async function redeemCode({ db, now }: Context, email: string, code: stri
         ),
       )
       .for("update");
-    if (!live) return t("That code no longer works. Ask for a new one.");
+    if (!live)
+      return t("That code no longer works. Use the link in the email, or ask for a new code.");
     if (live.codeHash !== digest(email + code)) {
       await tx
         .update(signInCodes)
@@ -92,6 +107,7 @@ export async function redeemCode({ db, now }: Context, email: string, code: stri
       return t("That code is wrong. Check the newest email.");
     }
     await tx.delete(signInCodes).where(isForEmail);
+    await tx.delete(signInLinks).where(eq(signInLinks.codeHash, live.codeHash));
     return null;
   });
   if (problem) throw fieldRefusal("code", problem);
@@ -99,4 +115,5 @@ export async function redeemCode({ db, now }: Context, email: string, code: stri
 
 export async function deleteExpiredCodes({ db, now }: Context): Promise<void> {
   await db.delete(signInCodes).where(lte(signInCodes.expiresAt, now()));
+  await db.delete(signInLinks).where(lte(signInLinks.expiresAt, now()));
 }

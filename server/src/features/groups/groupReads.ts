@@ -9,9 +9,11 @@ import type { Db } from "../../db/database";
 import { foragerColumns, toForager } from "../../db/foragerView";
 import { afterTimeCursor, timeKey, toPage } from "../../db/paging";
 import { groups, memberships } from "../../db/tables/groups";
+import { reports } from "../../db/tables/reports";
 import { spots } from "../../db/tables/spots";
 import { users } from "../../db/tables/users";
 import { requireMembership } from "../../policy/membership";
+import { awaitsGroupOwner } from "../../policy/reviewSight";
 import { canSeeSpot, groupIdsOf } from "../../policy/spotSight";
 import { listNewestSpots } from "../spots/newestSpots";
 import { inviteLink } from "./invitePage";
@@ -46,6 +48,9 @@ async function findGroups(
       memberCount: db.$count(memberships, eq(memberships.groupId, groups.id)),
       spotCount: seen.spotCount,
       mySpotCount: seen.mySpotCount,
+      reportedSpotCount: sql<number>`(select count(distinct ${spots.id})::int
+        from ${reports} join ${spots} on ${awaitsGroupOwner()}
+        where ${reports.groupId} = ${groups.id} and ${groups.ownerId} = ${viewerId})`,
       corners: seen.corners,
     })
     .from(groups)

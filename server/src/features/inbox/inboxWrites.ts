@@ -12,7 +12,7 @@ const KEPT_FOR_MS = 90 * DAY_MS;
 const READERS_PER_INSERT = 1000;
 
 type News = Omit<typeof inboxItems.$inferInsert, "id" | "userId" | "isRead" | "createdAt">;
-type Doer = Omit<UserLock, "user"> & { user: { id: string } };
+type Doer = Pick<UserLock, "tx" | "now"> & { user: { id: string } };
 
 /** Puts an item in each reader's inbox, leaving out whoever caused it. Sight is checked on reading. */
 export async function tell(

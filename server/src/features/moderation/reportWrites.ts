@@ -1,17 +1,17 @@
 import { and, eq, isNotNull, type SQL } from "drizzle-orm";
 import { notFound, Refusal } from "@/core/api/errors";
-import { REPORTS_THAT_HIDE, type ReportTarget } from "@/core/api/reports";
+import type { ReportTarget } from "@/core/api/reports";
 import { t } from "@/core/i18n";
 import type { Context } from "../../context";
-import type { Tx } from "../../db/database";
 import { comments } from "../../db/tables/reactions";
 import { reports } from "../../db/tables/reports";
-import { spots } from "../../db/tables/spots";
 import { users } from "../../db/tables/users";
 import { drawOnQuota } from "../../policy/quotas";
 import { withUserLock, type UserLock } from "../../policy/userLock";
 import { getComment } from "../comments/commentReads";
 import { lockSpot } from "../spots/spotReads";
+import { hideIfReportedEnough } from "./hiding";
+import { countReportedSpot, lockReporter, mailboxHashOf } from "./reporters";
 
 const TARGET_COLUMNS = { spot: "spotId", comment: "commentId", user: "reportedUserId" } as const;
 
@@ -19,15 +19,15 @@ export function isOpenReportOf({ kind, id }: ReportTarget): SQL | undefined {
   return and(eq(reports[TARGET_COLUMNS[kind]], id), eq(reports.isOpen, true));
 }
 
-/** Holds a target that the reporter can see, and returns whose it is. */
+/** Holds a target that the reporter can see, and says whose it is and, of a spot, which group's. */
 async function lockTarget(
   { tx, user }: UserLock,
   { kind, id }: ReportTarget,
-): Promise<string | null> {
-  if (kind === "spot") return (await lockSpot(tx, user.id, id)).authorId;
+): Promise<{ authorId: string | null; groupId?: string | null }> {
+  if (kind === "spot") return lockSpot(tx, user.id, id);
   if (kind === "comment") {
     await tx.select({ id: comments.id }).from(comments).where(eq(comments.id, id)).for("key share");
-    return (await getComment(tx, user.id, id)).userId;
+    return { authorId: (await getComment(tx, user.id, id)).userId };
   }
   const [forager] = await tx
     .select({ id: users.id })
@@ -35,14 +35,7 @@ async function lockTarget(
     .where(and(eq(users.id, id), isNotNull(users.handle)))
     .for("key share");
   if (!forager) throw notFound("forager");
-  return forager.id;
-}
-
-async function hideIfReportedEnough(tx: Tx, spot: ReportTarget): Promise<void> {
-  // A deleted account's reports stay for an admin to read, but hide nothing.
-  const counted = await tx.$count(reports, and(isOpenReportOf(spot), isNotNull(reports.userId)));
-  if (counted < REPORTS_THAT_HIDE) return;
-  await tx.update(spots).set({ status: "hidden" }).where(eq(spots.id, spot.id));
+  return { authorId: forager.id };
 }
 
 export function createReport(
@@ -52,7 +45,11 @@ export function createReport(
   reason: string,
 ): Promise<void> {
   return withUserLock(context, userId, async (lock) => {
-    if ((await lockTarget(lock, target)) === userId) {
+    const { tx, user, now } = lock;
+    const mailboxHash = mailboxHashOf(user);
+    const reporter = await lockReporter(tx, mailboxHash, now);
+    const { authorId, groupId = null } = await lockTarget(lock, target);
+    if (authorId === userId) {
       throw new Refusal(
         "forbidden",
         t(
@@ -61,11 +58,26 @@ export function createReport(
         ),
       );
     }
+
+    const waiting = await tx
+      .select()
+      .from(reports)
+      .where(and(isOpenReportOf(target), eq(reports.mailboxHash, mailboxHash)));
+    const isRepeat = waiting.some(
+      (sent) => sent.userId === userId && sent.reason === reason && sent.groupId === groupId,
+    );
+    if (isRepeat) return;
     await drawOnQuota(lock, "reports", context.settings);
-    await lock.tx
-      .insert(reports)
-      .values({ [TARGET_COLUMNS[target.kind]]: target.id, userId, reason, createdAt: lock.now })
-      .onConflictDoNothing();
-    if (target.kind === "spot") await hideIfReportedEnough(lock.tx, target);
+    await tx.insert(reports).values({
+      [TARGET_COLUMNS[target.kind]]: target.id,
+      userId,
+      mailboxHash,
+      groupId,
+      reason,
+      createdAt: now,
+    });
+    if (target.kind !== "spot") return;
+    if (waiting.length === 0) await countReportedSpot(tx, reporter);
+    await hideIfReportedEnough(tx, target.id);
   });
 }

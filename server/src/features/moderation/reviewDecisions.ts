@@ -7,7 +7,9 @@ import { reports } from "../../db/tables/reports";
 import { spots } from "../../db/tables/spots";
 import { users } from "../../db/tables/users";
 import { isReviewable } from "../../policy/reviewSight";
+import { userLockOf } from "../../policy/userLock";
 import { eraseSpots, reverseRecentPin } from "../spots/spotDeletion";
+import { undoReportsOf } from "./hiding";
 import { isOpenReportOf } from "./reportWrites";
 
 /** Closed reports stay, so that those who made them cannot hide the spot a second time. */
@@ -25,7 +27,16 @@ export function dismissCase({ db }: Context, target: ReportTarget): Promise<void
   });
 }
 
-export function removeSpot({ db, now }: Context, id: string): Promise<void> {
+export function undoReporter({ db, now }: Context, reportId: string): Promise<void> {
+  return db.transaction(async (tx) => {
+    const [report] = await tx.select().from(reports).where(eq(reports.id, reportId));
+    if (!report) throw notFound("item");
+    await undoReportsOf(tx, report.mailboxHash, now());
+  });
+}
+
+export function removeSpot(context: Context, id: string): Promise<void> {
+  const { db, now } = context;
   return db.transaction(async (tx) => {
     // The author is locked before the spot, as in their own writes. An imported spot has none.
     const authorId = tx.select({ id: spots.authorId }).from(spots).where(eq(spots.id, id));
@@ -37,7 +48,7 @@ export function removeSpot({ db, now }: Context, id: string): Promise<void> {
       .for("no key update");
     if (!spot) throw notFound("spot");
     await eraseSpots(tx, [id], now());
-    if (user) await reverseRecentPin({ tx, user, now: now() }, spot);
+    if (user) await reverseRecentPin(userLockOf(context, tx, user), spot);
   });
 }
 

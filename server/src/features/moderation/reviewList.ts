@@ -1,4 +1,4 @@
-import { and, count, eq, inArray, isNull, or, sql } from "drizzle-orm";
+import { and, countDistinct, eq, inArray, isNull, or, sql } from "drizzle-orm";
 import type { Page, PageQuery } from "@/core/api/paging";
 import type { ReviewCase } from "@/core/api/review";
 import type { Db } from "../../db/database";
@@ -11,6 +11,7 @@ import { users } from "../../db/tables/users";
 import { isReviewable } from "../../policy/reviewSight";
 import { canSeeSpot } from "../../policy/spotSight";
 import { listSpots } from "../spots/spotReads";
+import { findReporters, reportedId } from "./caseReporters";
 
 const REASONS_SHOWN = 10;
 
@@ -23,7 +24,7 @@ export async function listCases(
   const cases = db
     .select({
       firstReportId: sql`(array_agg(${id} order by ${createdAt}, ${id}))[1]`.as("first_report_id"),
-      reportCount: count().as("report_count"),
+      reportCount: countDistinct(reports.mailboxHash).as("report_count"),
       reasons: sql<
         string[]
       >`(array_agg(${reason} order by ${createdAt} desc))[:${REASONS_SHOWN}]`.as("reasons"),
@@ -35,7 +36,7 @@ export async function listCases(
 
   const rows = await db
     .select({
-      id: sql<string>`coalesce(${spotId}, ${commentId}, ${reportedUserId})`,
+      id: reportedId,
       firstReport: { id, createdAt, spotId },
       reportCount: cases.reportCount,
       reasons: cases.reasons,
@@ -67,12 +68,17 @@ export async function listCases(
     items.flatMap(({ firstReport }) => firstReport.spotId ?? []),
   );
   const reportedSpots = await listSpots(db, adminId, { where, limit, sight: isReviewable() });
+  const reporters = await findReporters(
+    db,
+    items.map((reported) => reported.id),
+  );
   return {
     nextCursor,
     items: items.map(({ firstReport, comment, isSpotInSight, user, ...reported }) => ({
       ...reported,
       kind: firstReport.spotId ? "spot" : comment ? "comment" : "user",
       createdAt: firstReport.createdAt.toISOString(),
+      reporters: reporters.get(reported.id) ?? [],
       forager: user && toForager(user),
       isSuspended: Boolean(user?.suspendedAt),
       spot: reportedSpots.find((spot) => spot.id === firstReport.spotId) ?? null,

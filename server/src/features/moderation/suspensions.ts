@@ -8,6 +8,8 @@ import { foragerColumns, toForager } from "../../db/foragerView";
 import { afterTimeCursor, timeKey, toPage } from "../../db/paging";
 import { users } from "../../db/tables/users";
 import { isAdmin } from "../account/accountQueries";
+import { undoReportsOf } from "./hiding";
+import { mailboxHashOf, updateReporter } from "./reporters";
 
 export async function listSuspensions(
   { db }: Context,
@@ -41,5 +43,9 @@ export async function setSuspension(
     throw new Refusal("forbidden", t("An admin can't be suspended."));
   }
   const suspendedAt = isSuspended ? (user.suspendedAt ?? now()) : null;
-  await db.update(users).set({ suspendedAt }).where(eq(users.id, userId));
+  await db.transaction(async (tx) => {
+    await tx.update(users).set({ suspendedAt }).where(eq(users.id, userId));
+    if (isSuspended) await undoReportsOf(tx, mailboxHashOf(user), now());
+    else await updateReporter(tx, mailboxHashOf(user), { isTrusted: true });
+  });
 }

@@ -4,9 +4,16 @@ import { premiumGifts, subscriptions } from "../../db/tables/premium";
 import { users } from "../../db/tables/users";
 import { digest } from "../../policy/digest";
 
-/** The end of the operator's gift to an address, or SQL's null. */
+/** How the operator names every address of a domain: `*@club.example`. */
+export function everyAddressLike(email: string): string {
+  return email.replace(/.*@/, "*@");
+}
+
+/** The end of the operator's gift to an address or to its whole domain, or SQL's null. */
 export function giftedUntil(email: string | null): SQL {
-  return sql`(select until from ${premiumGifts} where email_hash = ${email && digest(email)})`;
+  const names = email ? [email, everyAddressLike(email)] : [];
+  return sql`(select max(until) from ${premiumGifts}
+    where email_hash = any(${sql.param(names.map(digest))}::text[]))`;
 }
 
 /** Sets `premiumUntil` to the latest end among the user's subscriptions and gift. */
@@ -28,7 +35,11 @@ export function giftPremium(db: Db, email: string, until: Date): Promise<void> {
       .insert(premiumGifts)
       .values({ emailHash: digest(email), until })
       .onConflictDoUpdate({ target: premiumGifts.emailHash, set: { until } });
-    const [user] = await tx.select().from(users).where(eq(users.email, email)).for("no key update");
-    if (user) await refreshPremium(tx, user);
+    const isNamed =
+      email === everyAddressLike(email)
+        ? sql`'*@' || split_part(${users.email}, '@', 2) = ${email}`
+        : eq(users.email, email);
+    const named = await tx.select().from(users).where(isNamed).for("no key update");
+    for (const user of named) await refreshPremium(tx, user);
   });
 }

@@ -3,7 +3,7 @@ import { tierAllowance } from "@/core/tierLimits";
 import type { Context } from "../../context";
 import { routes } from "../../db/tables/routes";
 import type { Viewer } from "../../http/route";
-import { enforceTierLimit, isPremium } from "../../policy/tiers";
+import { enforceTierLimit } from "../../policy/tiers";
 import { findSpots } from "../spots/spotReads";
 
 /**
@@ -11,12 +11,12 @@ import { findSpots } from "../spots/spotReads";
  * Unavailable stops do not count.
  */
 export async function enforceStopLimit(
-  { db, now }: Context,
+  { db }: Context,
   viewer: Viewer,
   spotIds: string[],
   stopCount: number = spotIds.length,
 ): Promise<void> {
-  if (stopCount <= tierAllowance("routeStops", isPremium(viewer, now()))) return;
+  if (stopCount <= tierAllowance("routeStops", viewer.isPremium)) return;
   const isSaved =
     spotIds.length === stopCount &&
     (await db.$count(
@@ -25,5 +25,5 @@ export async function enforceStopLimit(
     )) > 0;
   if (isSaved) return;
   const unavailable = spotIds.length - (await findSpots(db, viewer.id, spotIds)).size;
-  enforceTierLimit({ user: viewer, now: now() }, "routeStops", stopCount - unavailable);
+  enforceTierLimit(viewer, "routeStops", stopCount - unavailable);
 }

@@ -16,7 +16,6 @@ import type { Db } from "../../db/database";
 import { ownerships } from "../../db/tables/ownerships";
 import { users } from "../../db/tables/users";
 import { spend } from "../../policy/ledger";
-import { isPremium } from "../../policy/tiers";
 import type { UserLock } from "../../policy/userLock";
 
 export async function listCosmetics(db: Db, userId: string): Promise<Page<ShopItem>> {
@@ -36,9 +35,9 @@ export function getCosmetic(id: string): StockedCosmetic {
   return cosmetic;
 }
 
-function refuseIfLocked({ user, now }: UserLock, cosmetic: StockedCosmetic): void {
+function refuseIfLocked({ isPremium }: UserLock, cosmetic: StockedCosmetic): void {
   const name = cosmeticName(cosmetic);
-  if (cosmetic.exclusive && !isPremium(user, now))
+  if (cosmetic.exclusive && !isPremium)
     throw new Refusal("forbidden", t("{name} needs Premium.", { name }));
 }
 

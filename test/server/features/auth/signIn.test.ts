@@ -1,9 +1,10 @@
 import { describe, expect, test } from "vitest";
 import { accountApi } from "@/core/api/account";
-import { authApi } from "@/core/api/auth";
+import { authApi, readSignInLink } from "@/core/api/auth";
 import { spotsApi } from "@/core/api/spots";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/core/time";
 import { apiClient } from "@/test/support/apiClient";
+import { everythingStored } from "@/test/support/everythingStored";
 import { serverPerTest } from "@/test/support/serverPerTest";
 
 const EMAIL = "picker@plumward.test";
@@ -64,6 +65,46 @@ describe("signing in by email", () => {
     await expect(mailedCode(EMAIL.toUpperCase())).rejects.toMatchObject({ status: 429 });
     server.clock.advance(HOUR_MS);
     await expect(mailedCode()).resolves.toMatch(/^\d{6}$/);
+  });
+
+  const mailedLink = (email = EMAIL) => readSignInLink(server.mailbox.latestLink(email));
+  const follow = (body, caller = server.guest) => caller.call(authApi.verifyLink, { body });
+
+  test("a link signs in once, whatever a stranger has requested and guessed since", async () => {
+    await mailedCode();
+    const link = mailedLink();
+    for (let request = 0; request < 4; request++) await mailedCode();
+    const code = server.mailbox.latestCode(EMAIL);
+    await Promise.allSettled(Array.from({ length: 5 }, () => verify(otherThan(code))));
+    await expect(follow({ ...link, secret: "0".repeat(64) })).rejects.toMatchObject({
+      status: 400,
+    });
+    await expect(verify(code)).rejects.toThrow("Use the link in the email");
+    await expect(mailedCode()).rejects.toThrow("Sign in with the link");
+    expect(await everythingStored(server.db)).not.toMatch(new RegExp(`${EMAIL}|${link.secret}`));
+
+    server.clock.advance(59 * MINUTE_MS);
+    const outcomes = await Promise.allSettled([follow(link), follow(link)]);
+    expect(outcomes.flatMap(({ value }) => value?.user.email ?? [])).toEqual([EMAIL]);
+    server.clock.advance(MINUTE_MS);
+    await expect(follow(mailedLink())).rejects.toThrow("more than an hour old");
+  });
+
+  test("using a mail's code ends its link, and using its link ends its code", async () => {
+    await verify(await mailedCode());
+    await expect(follow(mailedLink())).rejects.toMatchObject({ status: 400 });
+    const code = await mailedCode();
+    await follow(mailedLink());
+    await expect(verify(code)).rejects.toMatchObject(codeRefusal);
+  });
+
+  test("a link works only for the address that it names, and replaces no sign-in", async () => {
+    const email = "stranger+tag@plumward.test";
+    await mailedCode(email);
+    const link = readSignInLink(decodeURIComponent(server.mailbox.latestLink(email)));
+    await expect(follow({ ...link, email: EMAIL })).rejects.toMatchObject({ status: 400 });
+    await expect(follow(link, await server.forager())).rejects.toMatchObject({ status: 409 });
+    expect((await follow(link)).user.email).toBe(email);
   });
 
   test("requests that could not be mailed do not use up the hour's five", async () => {

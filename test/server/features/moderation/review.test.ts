@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, test } from "vitest";
+import { ownDataApi } from "@/core/api/ownData";
 import { reviewApi } from "@/core/api/review";
 import { SECOND_MS } from "@/core/time";
 import { plainPicture } from "@/test/support/pictures";
@@ -33,7 +34,7 @@ describe("an admin's review", () => {
     }
   });
 
-  test("spots, comments and users share one list, longest waiting first, that names no reporter", async () => {
+  test("spots, comments and users share one list, longest waiting first, that names the reporters", async () => {
     const [writer, reporter] = [await server.forager(), await server.forager()];
     const rude = await comment(writer, spot, "Rude words");
     for (const [kind, target] of Object.entries({ spot, comment: rude, user: writer })) {
@@ -60,9 +61,10 @@ describe("an admin's review", () => {
       },
       { kind: "user", id: writer.id, spot: null, comment: null, forager: { id: writer.id } },
     ]);
-    expect(JSON.stringify([first, second])).not.toMatch(
-      new RegExp(`${reporter.id}|${reporter.handle}`),
-    );
+    expect(first.items[0].reporters).toMatchObject([
+      { forager: { id: reporter.id }, reasons: ["Bad spot"] },
+      { forager: { id: writer.id }, reasons: ["Felled"] },
+    ]);
     for (const each of await cases()) await dismiss(each.kind, each);
     expect(await cases()).toEqual([]);
   });
@@ -74,7 +76,54 @@ describe("an admin's review", () => {
       await report(reporter, "spot", spot);
     expect(await readSpot(server.guest, spot)).toMatchObject({ status: "active" });
     await report(await server.forager(), "spot", spot);
-    expect(await cases()).toMatchObject([{ reportCount: 3, spot: { status: "hidden" } }]);
+    expect(await cases()).toMatchObject([{ reportCount: 6, spot: { status: "hidden" } }]);
+  });
+
+  test("a second report reaches the admins, before a dismissal and after, and a retry adds none", async () => {
+    const victim = await server.forager();
+    for (const reason of ["Insults", "Insults", "Threats"]) {
+      await report(victim, "user", author, reason);
+      server.clock.advance(SECOND_MS);
+    }
+    expect(await cases()).toMatchObject([{ reportCount: 1, reasons: ["Threats", "Insults"] }]);
+    await dismiss("user", author);
+    await report(victim, "user", author, "Insults");
+    expect(await cases()).toMatchObject([{ id: author.id, reasons: ["Insults"] }]);
+  });
+
+  test("suspending a reporter restores what they hid, and a remade account hides no more", async () => {
+    const [second, third, rightlyHidden] = [
+      await author.dropSpot(),
+      await author.dropSpot(),
+      await author.dropSpot(),
+    ];
+    const statuses = () =>
+      Promise.all(
+        [spot, second, third, rightlyHidden].map(
+          async (each) => (await readSpot(author, each)).status,
+        ),
+      );
+    const [vandal, ...helpers] = await hideByReports(server, spot);
+    for (const reporter of [vandal, ...helpers]) await report(reporter, "spot", second);
+    await hideByReports(server, rightlyHidden);
+    expect(await statuses()).toEqual(["hidden", "hidden", "active", "hidden"]);
+
+    await admin.call(reviewApi.suspendUser, at(vandal));
+    await vandal.call(ownDataApi.deleteMe);
+    for (const reporter of [await server.forager(vandal.handle), ...helpers])
+      await report(reporter, "spot", third);
+    expect(await statuses()).toEqual(["active", "active", "active", "hidden"]);
+  });
+
+  test("a reporter who has deleted their account is undone in one step too", async () => {
+    const second = await author.dropSpot();
+    const vandals = await hideByReports(server, spot);
+    for (const vandal of vandals) await report(vandal, "spot", second);
+    for (const vandal of vandals) await vandal.call(ownDataApi.deleteMe);
+    const [{ reportId, forager }] = (await cases())[0].reporters;
+    expect(forager).toBeNull();
+    await admin.call(reviewApi.undoReporter, { params: { id: reportId } });
+    expect((await cases()).map((each) => each.spot.status)).toEqual(["active", "active"]);
   });
 
   test("a deleted spot loses what it just earned and cannot be restored", async () => {
@@ -135,6 +184,7 @@ describe("an admin's review", () => {
       status: 403,
       message: "This account has been suspended.",
     });
+    expect(await me(author)).toMatchObject({ isSuspended: true });
     expect(await suspended()).toMatchObject([{ forager: { id: author.id } }]);
     expect(await cases()).toMatchObject([{ isSuspended: true }]);
     await admin.call(reviewApi.liftSuspension, at(author));

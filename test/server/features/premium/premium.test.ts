@@ -7,6 +7,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, shiftedBy } from "@/core/time";
 import { testEmail } from "@/dev/testLogins";
 import { subscriptions } from "@/server/src/db/tables/premium";
 import { giftPremium } from "@/server/src/features/premium/premiumUntil";
+import { createGroup } from "@/test/support/communityActs";
 import { serverPerTest } from "@/test/support/serverPerTest";
 
 const submit = (forager, body) => forager.call(subscriptionApi.submitReceipt, { body });
@@ -172,6 +173,20 @@ describe("with no store set up", () => {
     await expect(submit(forager, receipt)).rejects.toMatchObject({ status: 403 });
   });
 
+  test("a gift to a whole domain reaches its addresses alone, and can be taken back", async () => {
+    const early = await server.forager();
+    const grant = (name, days) =>
+      giftPremium(server.db, name, shiftedBy(server.context.now(), days * DAY_MS));
+    await grant("*@ward.test", 1);
+    expect(await isPremium(early)).toBe(false);
+    await grant(testEmail("*"), 1);
+    const foragers = [early, await server.forager()];
+    expect(await Promise.all(foragers.map(isPremium))).toEqual([true, true]);
+    await grant(early.user.email, 1);
+    await grant(testEmail("*"), -1);
+    expect(await Promise.all(foragers.map(isPremium))).toEqual([true, false]);
+  });
+
   test("the operator's gift reaches an account, and an address that signs in later", async () => {
     const early = await server.forager("early");
     for (const handle of ["early", "late"])
@@ -180,5 +195,22 @@ describe("with no store set up", () => {
     expect(await Promise.all(foragers.map(isPremium))).toEqual([true, true]);
     server.clock.advance(DAY_MS);
     expect(await Promise.all(foragers.map(isPremium))).toEqual([false, false]);
+  });
+});
+
+describe("with EVERYONE_PREMIUM", () => {
+  const server = serverPerTest({ environment: { EVERYONE_PREMIUM: "true" } });
+
+  test("a new account has the premium limits, and is told why", async () => {
+    const forager = await server.forager();
+    expect(forager.user).toMatchObject({
+      isPremium: true,
+      isEveryonePremium: true,
+      premiumUntil: null,
+    });
+    for (let count = 0; count < 3; count++) await createGroup(forager);
+    const stops = Array.from({ length: 25 }, (_, index) => ({ lat: 48 + index / 1000, lng: 14 }));
+    const plan = await forager.request("post", "/routes/plan", { mode: "walk", stops });
+    expect(plan.status).toBe(200);
   });
 });
