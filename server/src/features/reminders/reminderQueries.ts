@@ -6,6 +6,7 @@ import type { SnackType } from "@/core/snacks";
 import type { Context } from "../../context";
 import type { Db } from "../../db/database";
 import { afterTimeCursor, timeKey, toPage } from "../../db/paging";
+import { isDiskFull } from "../../db/sqlErrors";
 import { seasonReminders as reminders } from "../../db/tables/reminders";
 import { spots } from "../../db/tables/spots";
 import { makeOnce } from "../../policy/clientWrites";
@@ -55,7 +56,10 @@ async function followCorrections(db: Db, userId: string): Promise<void> {
         ne(reminders.snackType, spots.snackType),
         canSeeSpot(userId),
       ),
-    );
+    )
+    .catch((error: unknown) => {
+      if (!isDiskFull(error)) throw error;
+    });
 }
 
 function isOwnReminder(userId: string, id: string): SQL | undefined {
