@@ -26,3 +26,8 @@ export function foldText(text: string): string {
     .replace(/[^\p{L}\p{N}]+/gu, " ")
     .trim();
 }
+
+/** A name folded, and again as it is typed without umlauts: "Fürst" is also "Fuerst". */
+export function foldedSpellings(name: string): string[] {
+  return [...new Set([name, name.replace(/[äöü]/gi, "$&e")])].map(foldText);
+}

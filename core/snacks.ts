@@ -1,4 +1,5 @@
 import { t, type Words } from "./i18n";
+import { shownPlantName, type PlantFields } from "./plants/spotPlant";
 
 export const SNACK_TYPES = [
   "apple",
@@ -54,8 +55,13 @@ export function yieldPhrase(size: Yield): string {
   });
 }
 
-export function spotTitle(spot: { snackType: SnackType; plantName?: string | null }): string {
-  return spot.plantName || snackLabel(spot.snackType);
+export function spotTitle(spot: PlantFields & { snackType: SnackType }): string {
+  return shownPlantName(spot) ?? snackLabel(spot.snackType);
+}
+
+/** For plain text, where no pill or glyph can say so. */
+export function markedIfPoisonous(name: string, { isPoisonous }: { isPoisonous: boolean }): string {
+  return isPoisonous ? t("Poisonous: {name}", { name }) : name;
 }
 
 export function safetyAdvice(snackType: SnackType): string {

@@ -29,6 +29,8 @@ export const CAUTIONS = {
   // Parts to leave
   pips: () => t("Do not chew or crush the pips: they release cyanide."),
   stones: () => t("Do not eat the kernels in the stones, or the leaves: they release cyanide."),
+  apricotKernels: () =>
+    t("Do not eat the kernels in the stones: they release cyanide, and a few can kill a child."),
   cyanideSeeds: () => t("Do not eat the seeds: they release cyanide."),
   notSeeds: () => t("Do not eat the seeds."),
   notSkinOrSeeds: () => t("Do not eat the skin or the seeds."),
@@ -64,7 +66,10 @@ export const CAUTIONS = {
     t(
       "Raw or lightly cooked, it causes food poisoning. Boil it for 15 minutes and discard the water.",
     ),
-  morels: () => t("Raw or undercooked morels have killed. Cook them right through."),
+  morels: () =>
+    t(
+      "Raw or undercooked morels have killed. Thorough cooking lowers the risk, but does not end it.",
+    ),
   whiteInside: () => t("Use it within hours, and only while its gills are white."),
   liverFluke: () => t("Wild plants can carry liver fluke, which washing does not remove. Cook it."),
   cleanWater: () => t("It takes up germs and pollution from the water it grows in."),
@@ -123,8 +128,9 @@ export const CAUTIONS = {
 
   // Poisonous plants
   deadly: () => t("Eating even a little can kill."),
+  canKill: () => t("Eating it can kill."),
   deadlyKinds: () => t("Several kinds are deadly, and cooking does not help."),
-  hasKilled: () => t("Old books call it edible, but it has killed people."),
+  onceCalledEdible: () => t("Old books call it edible, but it has killed people."),
   allParts: () => t("All parts are poisonous."),
   delayed: () => t("Signs of poisoning may take hours or days. Do not wait for them."),
   doNotTouch: () => t("Do not touch it."),
@@ -156,3 +162,10 @@ export const CAUTIONS = {
 } satisfies Record<string, () => string>;
 
 export type Caution = keyof typeof CAUTIONS;
+
+export const LETHAL_CAUTIONS: readonly Caution[] = [
+  "deadly",
+  "canKill",
+  "deadlyKinds",
+  "onceCalledEdible",
+];

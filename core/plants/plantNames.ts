@@ -1,4 +1,4 @@
-import { foldText } from "../foldText";
+import { foldedSpellings, foldText } from "../foldText";
 import { currentLanguage, LANGUAGES, type Language } from "../i18n";
 import { isPlantUnder, PLANTS, type Plant } from "./catalogue";
 
@@ -8,6 +8,7 @@ interface Naming {
   isSynonym: boolean;
 }
 
+const NAMING_LANGUAGES = [...LANGUAGES, "latin"] as const;
 const PLURALS = [
   [/s$/, ""],
   [/es$/, ""],
@@ -16,11 +17,6 @@ const PLURALS = [
 ] as const;
 
 let namings: Map<string, Naming[]> | undefined;
-
-/** "Bärlauch" is also typed "Baerlauch". */
-function spellingsOf(name: string): string[] {
-  return [...new Set([name, name.replace(/[äöü]/gi, "$&e")])].map(foldText);
-}
 
 function foldName(text: string): string {
   return foldText(text).replace(" x ", " ");
@@ -32,10 +28,10 @@ function allNamings(): Map<string, Naming[]> {
   namings = new Map();
   for (const plant of PLANTS) {
     const names = { ...plant.names, latin: [plant.botanicalName, ...plant.botanicalSynonyms] };
-    for (const language of [...LANGUAGES, "latin"] as const) {
+    for (const language of NAMING_LANGUAGES) {
       for (const [place, name] of names[language].entries()) {
         const naming = { plant, language, isSynonym: place > 0 };
-        for (const key of spellingsOf(name)) {
+        for (const key of foldedSpellings(name)) {
           namings.set(key, [...(namings.get(key) ?? []), naming]);
         }
       }
@@ -62,14 +58,18 @@ export function plantOfBotanicalName([genus, species, ...lowerRanks]: string[]):
   return listed ?? (wholeGenus?.takesUnlistedSpecies ? wholeGenus : undefined);
 }
 
-/** Every plant that the whole text is a name of, in any language. "Kastanie" gives several. */
-export function plantsNamed(text: string): Plant[] {
+/** Every plant that the whole text is a name of. "Kastanie" gives several. */
+export function plantsNamed(
+  text: string,
+  languages: readonly Naming["language"][] = NAMING_LANGUAGES,
+): Plant[] {
   const key = foldName(text);
   const found = [key, foldName(text.replaceAll("-", "")), key.replaceAll(" ", "")]
     .flatMap((each) => [each, ...PLURALS.map(([ending, stem]) => each.replace(ending, stem))])
     .map((each) => allNamings().get(each))
     .find(Boolean);
-  return [...new Set(found?.map(({ plant }) => plant))];
+  const spoken = found?.filter(({ language }) => languages.includes(language));
+  return [...new Set(spoken?.map(({ plant }) => plant))];
 }
 
 /** The plant that the whole text names beyond doubt. A name of a genus and its species is the genus. */

@@ -1,7 +1,7 @@
 import { foldText } from "../foldText";
 import type { SnackType } from "../snacks";
-import { plantById, plantIdsUnder, type Plant } from "./catalogue";
-import { plantOfBotanicalName, plantsNamed } from "./plantNames";
+import { plantById, plantIdsUnder, plantLabel, type Plant } from "./catalogue";
+import { plantNamed, plantOfBotanicalName, plantsNamed } from "./plantNames";
 
 /** How a spot says what grows there: a plant from the catalogue, free text, both or neither. */
 export interface PlantFields {
@@ -31,4 +31,29 @@ export function namesPoisonousPlant(spot: PlantFields): boolean {
 /** A plant has one type, but a genus such as Prunus may stand under that of any of its species. */
 export function plantFitsType(plant: Plant, snackType: SnackType): boolean {
   return plantIdsUnder(plant.id).some((id) => plantById(id)?.snackType === snackType);
+}
+
+export function snackTypeFor(plant: Plant, wanted: SnackType | undefined): SnackType {
+  return wanted && plantFitsType(plant, wanted) ? wanted : plant.snackType;
+}
+
+/** The plant that free text means beyond doubt. A type that is at odds with it is a doubt. */
+export function plantMeantBy(text: string, snackType: SnackType = "other"): Plant | undefined {
+  const plant = plantNamed(text);
+  const agrees =
+    plant && (plant.isPoisonous || snackType === "other" || plantFitsType(plant, snackType));
+  return agrees ? plant : undefined;
+}
+
+/** A name from the catalogue is shown in the reader's language, and an author's own as written. */
+export function shownPlantName(spot: PlantFields & { snackType: SnackType }): string | undefined {
+  const { plantName, snackType } = spot;
+  const plant = plantById(spot.plantId);
+  const isListedName = plant && Object.values(plant.names).some(([shown]) => shown === plantName);
+  // An import calls a Prunus of unknown species by its type, in English.
+  const isTypeName = plant?.id === "prunus" && plantName?.toLowerCase() === snackType;
+  if (plantName && !isListedName && !isTypeName) return plantName;
+  // "Plum" says more than "Cherry or plum".
+  const isTypeMoreExact = plant?.isGenus && snackType !== plant.snackType && snackType !== "other";
+  return plant && (plant.isPoisonous || !isTypeMoreExact) ? plantLabel(plant) : undefined;
 }

@@ -10,6 +10,8 @@
   --star: #b7791f;
   --caution: #92400e;
   --caution-tint: #fef3c7;
+  --error: #b91c1c;
+  --error-tint: #fdecec;
 }
 
 * {
@@ -170,6 +172,30 @@ footer a {
 }
 .caution.grave {
   font-weight: 700;
+}
+.caution.poison,
+.deadly {
+  background: var(--error-tint);
+  color: var(--error);
+}
+.deadly {
+  padding: 2px 8px;
+  border-radius: 999px;
+  font-size: 0.75rem;
+  white-space: nowrap;
+}
+
+.plant h2 {
+  margin-top: 0;
+}
+.plant h3 {
+  margin-bottom: -10px;
+  color: var(--soft-ink);
+  font-size: 0.8125rem;
+}
+.plant i {
+  font-size: 0.875rem;
+  font-weight: 400;
 }
 
 .photos {

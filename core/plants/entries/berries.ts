@@ -270,7 +270,13 @@ export const BERRIES: PlantEntries = {
       parts: ["fruit", "flowers"],
       months: [8, 9],
       cautions: ["elder"],
-      lookAlikes: ["sambucus-ebulus", "sambucus-racemosa", "phytolacca", "cicuta"],
+      lookAlikes: [
+        "sambucus-ebulus",
+        "sambucus-racemosa",
+        "phytolacca",
+        "cicuta",
+        "conium-maculatum",
+      ],
       inInventories: "crop",
     },
     {
@@ -283,7 +289,7 @@ export const BERRIES: PlantEntries = {
       parts: ["fruit", "flowers"],
       months: [8, 9],
       cautions: ["elder"],
-      lookAlikes: ["cicuta", "phytolacca", "sambucus-racemosa"],
+      lookAlikes: ["cicuta", "phytolacca", "sambucus-racemosa", "conium-maculatum"],
       inInventories: "crop",
     },
     {
@@ -296,7 +302,7 @@ export const BERRIES: PlantEntries = {
       parts: ["fruit", "flowers"],
       months: [7, 9],
       cautions: ["elder"],
-      lookAlikes: ["cicuta", "phytolacca", "sambucus-racemosa"],
+      lookAlikes: ["cicuta", "phytolacca", "sambucus-racemosa", "conium-maculatum"],
       inInventories: "crop",
     },
     {
@@ -309,7 +315,13 @@ export const BERRIES: PlantEntries = {
       parts: ["fruit", "flowers"],
       months: [8, 9],
       cautions: ["mixedGenus", "elder"],
-      lookAlikes: ["sambucus-ebulus", "sambucus-racemosa", "phytolacca", "cicuta"],
+      lookAlikes: [
+        "sambucus-ebulus",
+        "sambucus-racemosa",
+        "phytolacca",
+        "cicuta",
+        "conium-maculatum",
+      ],
     },
   ],
   other: [
@@ -497,7 +509,7 @@ export const BERRIES: PlantEntries = {
       pt: "Videira, Uva",
       parts: ["fruit", "youngLeaves"],
       months: [8, 10],
-      lookAlikes: ["parthenocissus", "phytolacca"],
+      lookAlikes: ["parthenocissus", "phytolacca", "atropa-belladonna"],
       inInventories: "crop",
     },
     {
@@ -509,7 +521,7 @@ export const BERRIES: PlantEntries = {
       pt: "Videira, Uva, Videira-brava",
       parts: ["fruit", "youngLeaves"],
       months: [8, 10],
-      lookAlikes: ["menispermum", "parthenocissus", "phytolacca"],
+      lookAlikes: ["menispermum", "parthenocissus", "phytolacca", "atropa-belladonna"],
     },
     {
       latin: "Vitis labrusca",
@@ -588,7 +600,7 @@ export const BERRIES: PlantEntries = {
       pt: "Groselheira-preta, Groselha-preta",
       parts: ["fruit"],
       months: [7, 8],
-      lookAlikes: ["ligustrum"],
+      lookAlikes: ["ligustrum", "atropa-belladonna"],
       inInventories: "crop",
     },
     {
@@ -612,7 +624,7 @@ export const BERRIES: PlantEntries = {
       pt: "Groselheira",
       parts: ["fruit"],
       months: [6, 8],
-      lookAlikes: ["lonicera", "daphne"],
+      lookAlikes: ["lonicera", "daphne", "atropa-belladonna"],
     },
     {
       latin: "Vaccinium vitis-idaea",

@@ -129,7 +129,7 @@ export const GREENS: PlantEntries = {
       parts: ["roots", "flowers"],
       months: [6, 10],
       cautions: ["carrotFamily", "pregnancy", "sapBurns"],
-      lookAlikes: ["conium-maculatum", "cicuta", "aethusa-cynapium"],
+      lookAlikes: ["conium-maculatum", "cicuta", "aethusa-cynapium", "oenanthe"],
     },
     {
       latin: "Heracleum sphondylium",
@@ -404,6 +404,7 @@ export const GREENS: PlantEntries = {
       parts: ["leaves"],
       months: [5, 10],
       cautions: ["cookFirst", "oxalates"],
+      lookAlikes: ["datura"],
     },
     {
       latin: "Malva *",

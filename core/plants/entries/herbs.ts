@@ -183,7 +183,7 @@ export const HERBS: PlantEntries = {
       parts: ["leaves"],
       months: [4, 10],
       cautions: ["carrotFamily"],
-      lookAlikes: ["aethusa-cynapium", "conium-maculatum"],
+      lookAlikes: ["aethusa-cynapium", "conium-maculatum", "oenanthe"],
     },
     {
       latin: "Anethum graveolens",

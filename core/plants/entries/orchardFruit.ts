@@ -472,7 +472,7 @@ export const ORCHARD_FRUIT: PlantEntries = {
       pt: "Damasqueiro, Damasco, Alperce",
       parts: ["fruit"],
       months: [6, 8],
-      cautions: ["stones"],
+      cautions: ["apricotKernels"],
       inInventories: "crop",
     },
     {

@@ -189,7 +189,7 @@ export const POISONOUS_PLANTS: PlantEntries = {
       fr: "Muguet",
       es: "Lirio de los valles, Muguete",
       pt: "Lírio-do-vale",
-      cautions: ["allParts", "heart"],
+      cautions: ["canKill", "allParts", "heart"],
     },
     {
       latin: "Arum *",
@@ -360,7 +360,7 @@ export const POISONOUS_PLANTS: PlantEntries = {
       fr: "Raisin d’Amérique, Phytolaque",
       es: "Hierba carmín",
       pt: "Tintureira",
-      cautions: ["deadly", "allParts"],
+      cautions: ["canKill", "allParts"],
     },
     {
       latin: "Sambucus ebulus",
@@ -639,7 +639,7 @@ export const POISONOUS_PLANTS: PlantEntries = {
       fr: "Cytise",
       es: "Lluvia de oro",
       pt: "Laburno",
-      cautions: ["deadly", "allParts"],
+      cautions: ["canKill", "allParts"],
     },
     {
       latin: "Robinia *",
@@ -884,7 +884,7 @@ export const POISONOUS_PLANTS: PlantEntries = {
       fr: "Paxille enroulé",
       es: "Paxilo enrollado",
       pt: "Paxilo-enrolado",
-      cautions: ["hasKilled"],
+      cautions: ["onceCalledEdible"],
     },
     {
       latin: "Pleurocybella porrigens",
@@ -893,7 +893,7 @@ export const POISONOUS_PLANTS: PlantEntries = {
       fr: "Pleurote en oreille",
       es: "Alas de ángel",
       pt: "Asas-de-anjo",
-      cautions: ["hasKilled"],
+      cautions: ["onceCalledEdible"],
     },
     {
       latin: "Coprinopsis atramentaria, Coprinus atramentarius",

@@ -4,6 +4,7 @@ import type { NodePgDatabase } from "drizzle-orm/node-postgres";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
 import { packageFile } from "../packageFiles";
 import type { Db } from "./database";
+import { upgradeSpotPlants } from "./plantUpgrade";
 
 export const MIGRATIONS = { migrationsFolder: packageFile("server/migrations") };
 
@@ -27,4 +28,5 @@ export async function migrateDatabase(db: Db, migrations: MigrationConfig): Prom
     throw new Error("A newer release of Plumward has migrated this database. Run that release.");
   }
   if (dueCount > 0) await migrate(db as NodePgDatabase, migrations);
+  if (migrations === MIGRATIONS) await upgradeSpotPlants(db);
 }

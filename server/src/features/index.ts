@@ -18,6 +18,7 @@ import { moderationFeature } from "./moderation/moderationFeature";
 import { ownDataFeature } from "./ownData/ownDataFeature";
 import { photosFeature } from "./photos/photosFeature";
 import { placesFeature } from "./places/placesFeature";
+import { plantsFeature } from "./plants/plantsFeature";
 import { premiumFeature } from "./premium/premiumFeature";
 import { profilesFeature } from "./profiles/profilesFeature";
 import { ratingsFeature } from "./ratings/ratingsFeature";
@@ -52,6 +53,7 @@ export const FEATURES = [
   ownDataFeature,
   photosFeature,
   placesFeature,
+  plantsFeature,
   premiumFeature,
   profilesFeature,
   ratingsFeature,

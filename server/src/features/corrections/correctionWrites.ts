@@ -12,6 +12,7 @@ import { makeOnce } from "../../policy/clientWrites";
 import { drawOnQuota } from "../../policy/quotas";
 import { withUserLock } from "../../policy/userLock";
 import { tell } from "../inbox/inboxWrites";
+import { requireListedPlant } from "../spots/spotPlantRules";
 import { lockSpot } from "../spots/spotReads";
 import { getCorrection } from "./correctionReads";
 
@@ -30,6 +31,7 @@ export async function createCorrection(
     return makeOnce(lock, callerId, async (id) => {
       const changes = changesTo(spot, proposed);
       if (partsOf(changes).length === 0) throw new Refusal("invalid", nothingChangedMessage());
+      if (changes.plantId) requireListedPlant(changes.plantId);
       await drawOnQuota(lock, "corrections", context.settings);
       const inserted = await lock.tx
         .insert(corrections)

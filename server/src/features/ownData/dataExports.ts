@@ -1,6 +1,8 @@
 import { setImmediate as letRequestsIn } from "node:timers/promises";
 import { stringify } from "csv-stringify/sync";
 import { and, eq } from "drizzle-orm";
+import { plantById } from "@/core/plants/catalogue";
+import { namesPoisonousPlant } from "@/core/plants/spotPlant";
 import { fromSeasonMask } from "@/core/seasons";
 import type { Db } from "../../db/database";
 import { afterTimeCursor, timeKey, toPage } from "../../db/paging";
@@ -15,9 +17,12 @@ const EXPORTED_COLUMNS = {
   lat: spots.lat,
   lng: spots.lng,
   snackType: spots.snackType,
+  plantId: spots.plantId,
   plantName: spots.plantName,
   description: spots.description,
   yield: spots.yield,
+  yieldIsKnown: spots.yieldIsKnown,
+  access: spots.access,
   seasonMask: spots.seasonMask,
   visibility: spots.visibility,
   ratingSum: spots.ratingSum,
@@ -36,7 +41,11 @@ function featureJson({
     type: "Feature",
     id,
     geometry: { type: "Point", coordinates: [lng, lat] },
-    properties: Object.assign(properties, { seasonMonths: fromSeasonMask(seasonMask) }),
+    properties: Object.assign(properties, {
+      botanicalName: plantById(properties.plantId)?.botanicalName ?? null,
+      isPoisonous: namesPoisonousPlant(properties),
+      seasonMonths: fromSeasonMask(seasonMask),
+    }),
   });
 }
 

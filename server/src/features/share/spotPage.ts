@@ -3,9 +3,12 @@ import { photosApi } from "@/core/api/photos";
 import type { Spot } from "@/core/api/spots";
 import { formatCoordinates } from "@/core/geo";
 import { t } from "@/core/i18n";
+import { glyphOf } from "@/core/plants/glyphs";
+import { adviceOrigin, plantAdvice, poisonWarning } from "@/core/plants/plantAdvice";
+import { plantOfSpot } from "@/core/plants/spotPlant";
 import { formatAverage } from "@/core/ratings";
 import { formatSeason, monthName, MONTHS } from "@/core/seasons";
-import { safetyAdvice, snackLabel, spotTitle, yieldLabels } from "@/core/snacks";
+import { markedIfPoisonous, safetyAdvice, snackLabel, spotTitle, yieldLabels } from "@/core/snacks";
 import type { Context } from "../../context";
 import type { PageHead } from "../../pages/renderPage";
 import { namePlace } from "../places/placeNames";
@@ -25,21 +28,28 @@ export function spotPage(
 ): PageHead & Record<string, unknown> {
   const { id, snackType, description, seasonMonths } = spot;
   const name = spotTitle(spot);
+  const glyph = glyphOf(spot);
+  const plant = plantOfSpot(spot);
   const place = namePlace(regionStore.regions(), spot);
   const photos = spot.photoIds.map((photoId) =>
     endpointUrl(photosApi.getPhoto, { params: { id, photoId } }),
   );
   return {
-    title: place ? `${name} · ${place}` : name,
+    title: markedIfPoisonous(place ? `${name} · ${place}` : name, spot),
     preview: {
       description,
-      image: settings.PUBLIC_URL + (photos[0] ?? `/glyphs/${snackType}.png`),
+      image: settings.PUBLIC_URL + (photos[0] ?? `/glyphs/${glyph}.png`),
       url: `${settings.PUBLIC_URL}/s/${id}`,
     },
     name,
     place,
-    subtitle: [spot.plantName && snackLabel(snackType), place].filter(Boolean).join(" · "),
+    subtitle: [name !== snackLabel(snackType) && snackLabel(snackType), place]
+      .filter(Boolean)
+      .join(" · "),
     snackType,
+    glyph,
+    poisonWarning: poisonWarning(spot),
+    plant: plant && { ...plantAdvice(plant), origin: adviceOrigin() },
     description,
     photos,
     seasonLabel: spot.seasonIsUsual ? t("Usual season") : t("Season"),
@@ -48,7 +58,7 @@ export function spotPage(
       initial: monthName(month)[0],
       isRipe: seasonMonths.includes(month),
     })),
-    yieldLabel: yieldLabels()[spot.yield],
+    yieldLabel: spot.yieldIsKnown && yieldLabels()[spot.yield],
     average: formatAverage(spot),
     ratings: t("{count, plural, one {# rating} other {# ratings}}", { count: spot.ratingCount }),
     coordinates: formatCoordinates(spot),

@@ -18,6 +18,7 @@ import { grant, grantedFor } from "../../policy/ledger";
 import { requireMembership } from "../../policy/membership";
 import { drawOnQuota } from "../../policy/quotas";
 import { withUserLock, type UserLock } from "../../policy/userLock";
+import { plantConsequences } from "./spotPlantRules";
 import { getSpot, lockSpot } from "./spotReads";
 
 type CreatedSpot = Spot & Pay;
@@ -40,6 +41,7 @@ async function insertSpot(lock: UserLock, { seasonMonths, ...fields }: NewSpot):
     .insert(spots)
     .values({
       ...fields,
+      ...plantConsequences(fields),
       ...positionColumns(fields),
       seasonMask: toSeasonMask(seasonMonths),
       groupId,
@@ -99,6 +101,7 @@ export async function changeSpot(
     .update(spots)
     .set({
       ...changes,
+      ...plantConsequences(edited, spot),
       ...positionColumns(edited),
       yieldIsKnown: changes.yieldIsKnown ?? (changes.yield && true),
       seasonMask,
