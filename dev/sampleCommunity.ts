@@ -5,30 +5,31 @@ import { ratingsApi } from "@/core/api/ratings";
 import { spotsApi } from "@/core/api/spots";
 import { distanceM, type LatLng } from "@/core/geo";
 import { HOUR_MS } from "@/core/time";
-import { sendCall, type Caller } from "@/lib/api/transport";
+import { sendCall } from "@/lib/api/transport";
 import type { Region } from "@/server/src/routing/Region";
 import type { FakeBackend } from "./fakeBackend";
+import { addSampleCases, CASE_SPOT_COUNT } from "./sampleCases";
+import { sampleForagers } from "./sampleForagers";
 import { sampleSpot } from "./sampleSpots";
-import { signInForTesting } from "./testLogins";
 import { Dice } from "./town/Dice";
 import { pointsAlongStreets } from "./town/streetPoints";
 
 const SPOT_COUNT = 120;
-const VISITED_SPOT_COUNT = 16;
+const RATED_SPOT_COUNT = 16;
 const HOURS_BETWEEN_SPOTS = 5;
-const HANDLES = ["sample_bramble", "sample_sloe", "sample_quince", "sample_hazel"];
 const COMMENTS = [
   "Plenty left on the far side.",
   "Worth the detour.",
   "The lowest branches are picked clean.",
 ];
 
-/** Has sample accounts drop spots along the streets over past weeks, and visit the nearest ones. */
+/** Has sample accounts drop spots along the streets over past weeks, and rate the nearest ones. */
 export async function addSampleCommunity(
-  { url, context, clock }: FakeBackend,
+  backend: FakeBackend,
   region: Region,
   centre: LatLng,
 ): Promise<void> {
+  const { clock } = backend;
   const dice = new Dice(7);
   const farthestFirst = pointsAlongStreets(region, {
     count: SPOT_COUNT,
@@ -36,9 +37,7 @@ export async function addSampleCommunity(
     centre,
     radiusM: 1100,
   }).sort((a, b) => distanceM(centre, b) - distanceM(centre, a));
-  const foragers: Caller[] = [];
-  for (const handle of HANDLES)
-    foragers.push({ serverUrl: url, ...(await signInForTesting(context, { handle })) });
+  const foragers = await sampleForagers(backend);
 
   clock.advance(-SPOT_COUNT * HOURS_BETWEEN_SPOTS * HOUR_MS);
   for (const [index, position] of farthestFirst.entries()) {
@@ -46,9 +45,9 @@ export async function addSampleCommunity(
     const params = await sendCall(author, spotsApi.createSpot, {
       body: sampleSpot(position, dice),
     });
-    const isVisited = index >= SPOT_COUNT - VISITED_SPOT_COUNT;
+    const isRated = index >= SPOT_COUNT - RATED_SPOT_COUNT;
     for (const visitor of foragers.filter(
-      (other) => isVisited && other !== author && dice.chance(0.8),
+      (other) => isRated && other !== author && dice.chance(0.8),
     )) {
       await sendCall(visitor, ratingsApi.rateSpot, {
         params,
@@ -61,4 +60,6 @@ export async function addSampleCommunity(
     }
     clock.advance(HOURS_BETWEEN_SPOTS * HOUR_MS);
   }
+  const near = { count: CASE_SPOT_COUNT, seed: 8, centre, radiusM: 500 };
+  await addSampleCases(backend, pointsAlongStreets(region, near), dice);
 }

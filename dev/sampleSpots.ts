@@ -1,3 +1,4 @@
+import { PICKING_ACCESSES } from "@/core/pickingAccess";
 import { randomUUID } from "node:crypto";
 import type { NewSpot } from "@/core/api/spots";
 import type { LatLng } from "@/core/geo";
@@ -42,6 +43,7 @@ export function sampleSpot(position: LatLng, dice: Dice): NewSpot {
     plantId,
     description: `${description} (Sample spot)`,
     yield: dice.pick([...YIELDS]),
+    access: dice.pick(["public", "public", ...PICKING_ACCESSES]),
     seasonMonths: seasonAtLatitude(northernMonths, position.lat),
     visibility: "public",
   };

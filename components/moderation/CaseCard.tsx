@@ -11,7 +11,12 @@ import { CaseDecisions } from "./CaseDecisions";
 import { ReportedComment, ReportedSpot } from "./ReportedContent";
 import { ReporterRow } from "./ReporterRow";
 
-const kindLabels = () => ({ spot: t("Spot"), comment: t("Comment"), user: t("Forager") });
+const kindLabels = () => ({
+  spot: t("Spot"),
+  comment: t("Comment"),
+  visit: t("Visit"),
+  user: t("Forager"),
+});
 
 export function CaseCard({ reported }: { reported: ReviewCase }): ReactNode {
   const { kind, spot, comment, forager } = reported;

@@ -27,6 +27,10 @@ const wording = () => ({
     title: t("Report this comment"),
     usualReasons: [t("Abusive"), t("Dangerous advice"), t("Spam")],
   },
+  visit: {
+    title: t("Report this visit"),
+    usualReasons: [t("Offensive photo"), t("Shows a person"), t("Made up")],
+  },
   user: {
     title: t("Report this forager"),
     usualReasons: [t("Abusive"), t("Made-up spots"), t("Spam")],

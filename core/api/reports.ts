@@ -11,8 +11,8 @@ export const SPOT_REPORTS_PER_DAY = 20;
 
 /** What a report is about. */
 export const reportTargetSchema = z.object({
-  kind: z.enum(["spot", "comment", "user"], {
-    error: () => t("Report a spot, a comment or a user."),
+  kind: z.enum(["spot", "comment", "visit", "user"], {
+    error: () => t("Report a spot, a comment, a visit or a user."),
   }),
   id: idField,
 });
@@ -26,7 +26,8 @@ export const reportsApi = {
   createReport: {
     method: "put",
     path: "/reports/:kind/:id",
-    summary: "Report a spot, a comment or a user. One mailbox counts once towards hiding a spot",
+    summary:
+      "Report a spot, a comment, a visit or a user. One mailbox counts once towards hiding a spot",
     access: "forager",
     params: reportTargetSchema,
     body: z.object({ reason: userText(() => t("The reason"), 1, MAX_REASON_LENGTH) }),

@@ -5,6 +5,7 @@ import { foragerSchema } from "./foragers";
 import { pageOf, pageQuery } from "./paging";
 import { reportTargetSchema } from "./reports";
 import { spotSchema } from "./spots";
+import { visitSchema } from "./visits";
 
 const reporterSchema = z.object({
   reportId: idField,
@@ -14,7 +15,7 @@ const reporterSchema = z.object({
 
 export type Reporter = z.output<typeof reporterSchema>;
 
-/** The open reports of one spot, comment or user. */
+/** The open reports of one spot, comment, visit or user. */
 const reviewCaseSchema = reportTargetSchema
   .extend({
     createdAt: timeField.describe("When it was first reported"),
@@ -30,6 +31,10 @@ const reviewCaseSchema = reportTargetSchema
         spotId: idField.nullable().describe("Null when the admin cannot see the spot"),
       })
       .nullable(),
+    visit: visitSchema
+      .pick({ state: true, seenOn: true, spotId: true, photoId: true })
+      .extend({ isSpotInSight: z.boolean() })
+      .nullable(),
   })
   .meta({ id: "ReviewCase" });
 
@@ -38,11 +43,27 @@ export type ReviewCase = z.output<typeof reviewCaseSchema>;
 const suspensionSchema = z.object({ forager: foragerSchema, suspendedAt: timeField });
 export type Suspension = z.output<typeof suspensionSchema>;
 
+const waitingSchema = z.object({
+  reports: z.int(),
+  corrections: z.int(),
+  gone: z.int(),
+  total: z.int(),
+});
+export type Waiting = z.output<typeof waitingSchema>;
+
 export const reviewApi = {
+  countWaiting: {
+    method: "get",
+    path: "/review/count",
+    summary: "How many cases wait for an admin",
+    access: "admin",
+    response: waitingSchema,
+  },
   listCases: {
     method: "get",
     path: "/review",
-    summary: "Hidden spots, and reported public spots, comments and users, longest waiting first",
+    summary:
+      "Hidden spots, and reported public spots, comments, visits and users, longest waiting first",
     access: "admin",
     query: pageQuery,
     response: pageOf(reviewCaseSchema),
@@ -50,7 +71,7 @@ export const reviewApi = {
   dismissCase: {
     method: "post",
     path: "/review/:kind/:id/dismiss",
-    summary: "Close the reports of a spot, comment or user. A hidden spot is restored",
+    summary: "Close the reports of a spot, comment, visit or user. A hidden spot is restored",
     access: "admin",
     params: reportTargetSchema,
   },
@@ -73,6 +94,13 @@ export const reviewApi = {
     method: "delete",
     path: "/review/comment/:id",
     summary: "Delete a reported comment, or any on a public spot",
+    access: "admin",
+    params: idParams,
+  },
+  removeVisit: {
+    method: "delete",
+    path: "/review/visit/:id",
+    summary: "Delete a reported visit, or any at a public spot, with its photo",
     access: "admin",
     params: idParams,
   },

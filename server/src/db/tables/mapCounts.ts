@@ -5,6 +5,7 @@ import {
   pgTable,
   primaryKey,
   smallint,
+  text,
 } from "drizzle-orm/pg-core";
 import { snackType } from "./spots";
 
@@ -24,7 +25,7 @@ export const mapSquares = pgTable("map_squares", {
   ...sums,
 });
 
-/** The spots of each of `mapSquares`, by all that a filter can ask. */
+/** The spots of each of `mapSquares`, by type, month and rating. */
 export const mapTallies = pgTable(
   "map_tallies",
   {
@@ -40,6 +41,18 @@ export const mapTallies = pgTable(
   ],
 );
 
+/** The spots of each of the larger `mapSquares`, by plant. */
+export const mapPlantTallies = pgTable(
+  "map_plant_tallies",
+  {
+    squareId: bigint({ mode: "number" }).notNull(),
+    ...sums,
+    genus: text().notNull(),
+    plantId: text().notNull(),
+  },
+  (tally) => [primaryKey({ columns: [tally.squareId, tally.genus, tally.plantId] })],
+);
+
 /** Written by triggers on `spots`. Writers only append here, so they never wait for each other. */
 export const mapChanges = pgTable("map_changes", {
   cell: bigint({ mode: "number" }).notNull(),
@@ -50,4 +63,5 @@ export const mapChanges = pgTable("map_changes", {
   ratingBand: smallint().notNull(),
   /** 1 for a spot that joined the public map and -1 for one that left it. An edit is both. */
   sign: smallint().notNull(),
+  plantId: text(),
 });

@@ -6,6 +6,7 @@ import { groups } from "./groups";
 import { comments } from "./reactions";
 import { spots } from "./spots";
 import { users } from "./users";
+import { visits } from "./visits";
 
 export const reports = pgTable(
   "reports",
@@ -17,6 +18,7 @@ export const reports = pgTable(
     mailboxHash: text().notNull(),
     spotId: uuid().references(() => spots.id, { onDelete: "cascade" }),
     commentId: uuid().references(() => comments.id, { onDelete: "cascade" }),
+    visitId: uuid().references(() => visits.id, { onDelete: "cascade" }),
     reportedUserId: uuid().references(() => users.id, { onDelete: "cascade" }),
     /** The group whose owner it went to, until they have dealt with it. */
     groupId: uuid().references(() => groups.id, { onDelete: "set null" }),
@@ -28,6 +30,7 @@ export const reports = pgTable(
   (report) => [
     index("reports_of_spot").on(report.spotId),
     index("reports_of_comment").on(report.commentId),
+    index("reports_of_visit").on(report.visitId),
     index("reports_of_user").on(report.reportedUserId),
     index("reports_by_user").on(report.userId),
     index("reports_by_mailbox").on(report.mailboxHash),
@@ -35,7 +38,10 @@ export const reports = pgTable(
     index("reports_open")
       .on(report.createdAt)
       .where(sql`is_open`),
-    check("reports_have_one_target", sql`num_nonnulls(spot_id, comment_id, reported_user_id) = 1`),
+    check(
+      "reports_have_one_target",
+      sql`num_nonnulls(spot_id, comment_id, visit_id, reported_user_id) = 1`,
+    ),
   ],
 );
 

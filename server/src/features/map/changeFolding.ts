@@ -7,6 +7,7 @@ import {
   THINNED_SPOTS,
   underEachMonth,
 } from "./crowdedSquares";
+import { foldIntoPlantTallies } from "./plantTallies";
 import { BOTTOM_LEVEL, halfRangeAt, TOP_LEVEL } from "./squares";
 import { isTallied, keyArray, squareAround } from "./squareSql";
 
@@ -32,6 +33,8 @@ export async function foldChanges(tx: Tx, limit: number): Promise<number> {
       delete from ${mapChanges}
       where ctid = any(array(select ctid from ${mapChanges} limit ${limit}))
       returning *
+    ), plants as (
+      ${foldIntoPlantTallies(sql`taken`)}
     ), placed as (
       select taken.*, half_range, square_id, ${isTallied(sql`square_id`)} as is_tallied
       from taken, unnest(${keyArray(HALF_RANGES)}) half_range,

@@ -1,7 +1,8 @@
 import { sql, type SQL } from "drizzle-orm";
 import { queryRows, type Tx } from "../../db/database";
-import { mapChanges, mapSquares, mapTallies } from "../../db/tables/mapCounts";
+import { mapChanges, mapPlantTallies, mapSquares, mapTallies } from "../../db/tables/mapCounts";
 import { spots } from "../../db/tables/spots";
+import { tallyPlants } from "./plantTallies";
 import { BOTTOM_LEVEL, halfRangeAt } from "./squares";
 import {
   halfRangeOf,
@@ -83,7 +84,10 @@ export async function tallyCrowdedSquares(tx: Tx, squareIds: number[]): Promise<
     select ${halfRangeOf(sql`id`)}::float8 as "halfRange", json_agg(distinct id) as ids
     from crowded where not ${isTallied(sql`crowded.id`)} group by 1 order by 1`,
   );
-  for (const { ids, halfRange } of smallestFirst) await tallyLevel(tx, ids, halfRange);
+  for (const { ids, halfRange } of smallestFirst) {
+    await tallyLevel(tx, ids, halfRange);
+    await tallyPlants(tx, ids, halfRange);
+  }
 }
 
 export async function dropThinnedSquares(tx: Tx, squareIds: number[]): Promise<void> {
@@ -93,6 +97,8 @@ export async function dropThinnedSquares(tx: Tx, squareIds: number[]): Promise<v
       delete from ${mapSquares} square
       where id = any(${keyArray(squareIds)}) and not ${holdsAtLeast(sql`square.id`, THINNED_SPOTS)}
       returning id
+    ), plants as (
+      delete from ${mapPlantTallies} where square_id = any(array(select id from dropped))
     )
     delete from ${mapTallies} where square_id = any(array(select id from dropped))`);
 }

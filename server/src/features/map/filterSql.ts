@@ -74,8 +74,13 @@ export function sourceOf(search: SpotSearch): Source {
   return SOURCES[Math.max(0, ...ranks)];
 }
 
-export function hasTallies(source: Source): boolean {
-  return rankOf(source) <= rankOf("tallies");
+/** Whether crowded squares keep the count that a search asks for. A plant's is kept for it alone. */
+export function hasTallies(search: SpotSearch): boolean {
+  const tested = activeFilters(search).filter((name) => FILTER_RULES[name].test);
+  return (
+    tested.every((name) => FILTER_RULES[name].source === "tallies") ||
+    tested.every((name) => name === "plant")
+  );
 }
 
 /** Null for each filter that is off. */

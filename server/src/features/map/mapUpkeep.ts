@@ -3,7 +3,7 @@ import { sql } from "drizzle-orm";
 import { SECOND_MS } from "@/core/time";
 import { queryRows, type Db, type Tx } from "../../db/database";
 import { isEmbedded } from "../../db/embedded";
-import { mapChanges, mapSquares, mapTallies } from "../../db/tables/mapCounts";
+import { mapChanges, mapPlantTallies, mapSquares, mapTallies } from "../../db/tables/mapCounts";
 import { spots } from "../../db/tables/spots";
 import { foldChanges } from "./changeFolding";
 import { tallyCrowdedSquares } from "./crowdedSquares";
@@ -19,6 +19,8 @@ const CHANGES_PER_FOLD = { embedded: 50, postgres: 5000 };
 
 /** A load of more spots than this is counted afresh, which is quicker than folding it. */
 const MAX_FOLDED_LOAD = 5000;
+
+const COUNT_TABLES = [mapChanges, mapSquares, mapTallies, mapPlantTallies];
 
 /** Folds the waiting changes, unless another process is at it. */
 export async function foldMapChanges(db: Db): Promise<void> {
@@ -43,7 +45,7 @@ async function countAfresh(tx: Tx): Promise<void> {
   await tx.execute(sql`select pg_advisory_xact_lock(${UPKEEP_LOCK})`);
   // With the statistics from before the load, the planner might read the whole table for each square.
   await tx.execute(sql`analyze ${spots} (cell, is_listed)`);
-  for (const table of [mapChanges, mapSquares, mapTallies]) await tx.delete(table);
+  for (const table of COUNT_TABLES) await tx.delete(table);
   await tallyCrowdedSquares(
     tx,
     TOP_SQUARES.map(({ id }) => id),
@@ -72,6 +74,6 @@ export async function loadSpotsInBulk<Result>(
     return loaded;
   });
   // Until a vacuum, a read has to visit the table for each new spot that it finds in the index.
-  await db.execute(sql`vacuum analyze ${spots}, ${mapChanges}, ${mapSquares}, ${mapTallies}`);
+  await db.execute(sql`vacuum analyze ${spots}, ${sql.join(COUNT_TABLES, sql`, `)}`);
   return result;
 }

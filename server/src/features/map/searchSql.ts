@@ -8,6 +8,7 @@ import { given } from "./statementValues";
 /** All that a statement's text depends on. The rest of a search arrives as values. */
 export interface SearchShape {
   source: Source;
+  hasTallies: boolean;
   hasViewer: boolean;
   hasBox: boolean;
   hasRadius: boolean;
@@ -44,13 +45,15 @@ export const askedRanges = sql`unnest(${firstKeys}, ${endKeys}) with ordinality 
 
 const viewerId = given("viewerId", "uuid");
 
+export const askedGenus = sql`(select split_part(${givenFilter("plant")}, '-', 1))`;
+
 /** What lets the planner use the source's index of listed spots by cell. The last two have none. */
 const IN_RANGE_INDEX: Record<Source, SQL> = {
   totals: TRUE,
   tallies: TRUE,
   plant: sql`plant_id is not null
-    and split_part(plant_id, '-', 1) collate "C" = (select split_part(${givenFilter("plant")}, '-', 1))`,
-  ripe: sql`last_state = 'ripe'`,
+    and split_part(plant_id, '-', 1) collate "C" = ${askedGenus}`,
+  ripe: sql`last_state = 'ripe' and last_seen_on >= ${givenFilter("ripe")}`,
   author: sql`false`,
   nowhere: sql`false`,
 };

@@ -1,6 +1,6 @@
 import { sql, type SQL } from "drizzle-orm";
 import type { Db } from "../../db/database";
-import { filterValues, sourceOf } from "./filterSql";
+import { filterValues, hasTallies, sourceOf } from "./filterSql";
 import type { SearchShape } from "./searchSql";
 import type { SpotSearch } from "./spotSearch";
 import type { KeyRange } from "./squares";
@@ -18,6 +18,7 @@ export type SearchStatement<Row> = (
 function shapeOf(search: SpotSearch): SearchShape {
   return {
     source: sourceOf(search),
+    hasTallies: hasTallies(search),
     hasViewer: search.viewerId !== null,
     hasBox: search.bbox !== undefined,
     hasRadius: search.radiusM !== undefined,

@@ -1,7 +1,8 @@
 import type { Db } from "../../db/database";
 import type { Bunch } from "./bunches";
 import type { CrowdChart } from "./crowdChart";
-import { hasTallies, sourceOf } from "./filterSql";
+import { hasTallies } from "./filterSql";
+import { PLANT_BOTTOM_LEVEL } from "./plantTallies";
 import { searchStatement } from "./searchStatement";
 import type { SpotSearch } from "./spotSearch";
 import { boundsOf, halfRangeAt, keyRange, type KeyRange, type Square } from "./squares";
@@ -48,9 +49,10 @@ export function squareCounter(db: Db, crowdChart: CrowdChart): CountSquares {
 
   const countSquares: CountSquares = async (search, whole, onRim) => {
     const crowds = await crowdChart.read();
-    const isTallied = hasTallies(sourceOf(search));
-    const readingOf = ({ id }: Square): number =>
-      isTallied && crowds.has(id) ? READINGS.tally : READINGS.scan;
+    const isTallied = hasTallies(search);
+    const bottomLevel = search.plant ? PLANT_BOTTOM_LEVEL : Infinity;
+    const readingOf = ({ id, level }: Square): number =>
+      isTallied && level <= bottomLevel && crowds.has(id) ? READINGS.tally : READINGS.scan;
     const asked = [
       ...whole.map((square) => ({ square, reading: readingOf(square) })),
       ...onRim.map((square) => ({ square, reading: READINGS.rim })),

@@ -29,3 +29,7 @@ export function isTallied(squareId: SQL): SQL {
 export function keyArray(keys: number[]): SQL {
   return sql`${sql.param(keys)}::int8[]`;
 }
+
+/** For an insert into one of the tallies, named `kept`, that meets a row. */
+export const addToKept = sql`set count = kept.count + excluded.count,
+  sum_x = kept.sum_x + excluded.sum_x, sum_y = kept.sum_y + excluded.sum_y`;

@@ -1,7 +1,8 @@
 import { sql, type SQL } from "drizzle-orm";
-import { mapChanges, mapSquares, mapTallies } from "../../db/tables/mapCounts";
-import { givenFilter, hasTallies, passesAll, passesFilters } from "./filterSql";
+import { mapChanges, mapPlantTallies, mapSquares, mapTallies } from "../../db/tables/mapCounts";
+import { givenFilter, passesAll, passesFilters, type Source } from "./filterSql";
 import {
+  askedGenus,
   askedRanges,
   fromListedSpots,
   fromPersonalSpots,
@@ -59,13 +60,19 @@ function scannedSums(shape: SearchShape): SQL {
   );
 }
 
+/** Selects the count and sums of a row of `mapSquares`, named `square`. */
+function sumsOfSquare(source: Source): SQL {
+  const summed = sql`select sum(count) as count, sum(sum_x) as sum_x, sum(sum_y) as sum_y`;
+  if (source === "totals") return sql`select count, sum_x, sum_y`;
+  return source === "plant"
+    ? sql`${summed} from ${mapPlantTallies}
+      where square_id = square.id and genus = ${askedGenus} and ${passesAll(["plant"])}`
+    : sql`${summed} from ${mapTallies} where square_id = square.id
+      and month = coalesce(${givenFilter("month")}, 0) and ${passesAll(["types", "minRating"])}`;
+}
+
 function talliedSums({ source }: SearchShape): SQL {
-  const sums =
-    source === "tallies"
-      ? sql`select sum(count) as count, sum(sum_x) as sum_x, sum(sum_y) as sum_y from ${mapTallies}
-      where square_id = square.id and month = coalesce(${givenFilter("month")}, 0)
-        and ${passesAll(["types", "minRating"])}`
-      : sql`select count, sum_x, sum_y`;
+  const sums = sumsOfSquare(source);
   return sql`select id, 1, sums.*, ${noBounds} from ${mapSquares} square, lateral (${sums}) sums
     where id = any(${given("talliedIds", "int8[]")})`;
 }
@@ -77,7 +84,7 @@ function unfoldedSums(shape: SearchShape): SQL {
 
 /** One statement reads spots, tallies and unfolded changes, so no write or fold falls between them. */
 export function selectSquareSums(shape: SearchShape): SQL {
-  const parts = hasTallies(shape.source) ? [scannedSums, talliedSums, unfoldedSums] : [scannedSums];
+  const parts = shape.hasTallies ? [scannedSums, talliedSums, unfoldedSums] : [scannedSums];
   return sql`select to_json(array_agg(sums)) from (
     select array[id, sum(tallies), coalesce(sum(count), 0), sum(sum_x), sum(sum_y),
       min(west), min(south), max(east), max(north)] as sums

@@ -29,6 +29,13 @@ export function halfRangeAt(level: number): number {
   return (sideAt(level) * sideAt(level)) / 2;
 }
 
+/** Of each level from the top one, largest first. */
+export function halfRangesDownTo(level: number): number[] {
+  return Array.from({ length: level - TOP_LEVEL + 1 }, (_, depth) =>
+    halfRangeAt(TOP_LEVEL + depth),
+  );
+}
+
 function squareAt(level: number, column: number, row: number): Square {
   return { level, column, row, id: (2 * mortonKey(column, row) + 1) * halfRangeAt(level) };
 }

@@ -8,7 +8,7 @@ import { users } from "../../db/tables/users";
 const REPORTERS_SHOWN = 20;
 const REASONS_OF_EACH = 5;
 
-export const reportedId = sql<string>`coalesce(${reports.spotId}, ${reports.commentId}, ${reports.reportedUserId})`;
+export const reportedId = sql<string>`coalesce(${reports.spotId}, ${reports.commentId}, ${reports.visitId}, ${reports.reportedUserId})`;
 
 /** Who has an open report of each of these spots, comments or users, earliest first. */
 export async function findReporters(db: Db, ids: string[]): Promise<Map<string, Reporter[]>> {

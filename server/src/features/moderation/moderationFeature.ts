@@ -7,9 +7,16 @@ import { route } from "../../http/route";
 import { listGroupReports, settleGroupReports } from "./groupReports";
 import { forgetPastReporters } from "./reporters";
 import { createReport } from "./reportWrites";
-import { dismissCase, removeComment, removeSpot, undoReporter } from "./reviewDecisions";
+import {
+  dismissCase,
+  removeComment,
+  removeSpot,
+  removeVisit,
+  undoReporter,
+} from "./reviewDecisions";
 import { listCases } from "./reviewList";
 import { listSuspensions, setSuspension } from "./suspensions";
+import { countWaiting } from "./waitingCounts";
 
 export function moderationFeature(context: Context): Feature {
   return {
@@ -23,11 +30,13 @@ export function moderationFeature(context: Context): Feature {
       route(reportsApi.settleGroupReports, ({ viewerId, params }) =>
         settleGroupReports(context.db, viewerId, params),
       ),
+      route(reviewApi.countWaiting, () => countWaiting(context)),
       route(reviewApi.listCases, ({ viewerId, query }) => listCases(context.db, viewerId, query)),
       route(reviewApi.dismissCase, ({ params }) => dismissCase(context, params)),
       route(reviewApi.undoReporter, ({ params }) => undoReporter(context, params.id)),
       route(reviewApi.removeSpot, ({ params }) => removeSpot(context, params.id)),
       route(reviewApi.removeComment, ({ params }) => removeComment(context, params.id)),
+      route(reviewApi.removeVisit, ({ params }) => removeVisit(context, params.id)),
       route(reviewApi.listSuspensions, ({ query }) => listSuspensions(context, query)),
       route(reviewApi.suspendUser, ({ params }) => setSuspension(context, params.id, true)),
       route(reviewApi.liftSuspension, ({ params }) => setSuspension(context, params.id, false)),

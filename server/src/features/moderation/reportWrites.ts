@@ -5,15 +5,23 @@ import { t } from "@/core/i18n";
 import type { Context } from "../../context";
 import { comments } from "../../db/tables/reactions";
 import { reports } from "../../db/tables/reports";
+import { spots } from "../../db/tables/spots";
 import { users } from "../../db/tables/users";
+import { visits } from "../../db/tables/visits";
 import { drawOnQuota } from "../../policy/quotas";
+import { canSeeSpot } from "../../policy/spotSight";
 import { withUserLock, type UserLock } from "../../policy/userLock";
 import { getComment } from "../comments/commentReads";
 import { lockSpot } from "../spots/spotReads";
 import { hideIfReportedEnough } from "./hiding";
 import { countReportedSpot, lockReporter, mailboxHashOf } from "./reporters";
 
-const TARGET_COLUMNS = { spot: "spotId", comment: "commentId", user: "reportedUserId" } as const;
+const TARGET_COLUMNS = {
+  spot: "spotId",
+  comment: "commentId",
+  visit: "visitId",
+  user: "reportedUserId",
+} as const;
 
 export function isOpenReportOf({ kind, id }: ReportTarget): SQL | undefined {
   return and(eq(reports[TARGET_COLUMNS[kind]], id), eq(reports.isOpen, true));
@@ -28,6 +36,16 @@ async function lockTarget(
   if (kind === "comment") {
     await tx.select({ id: comments.id }).from(comments).where(eq(comments.id, id)).for("key share");
     return { authorId: (await getComment(tx, user.id, id)).userId };
+  }
+  if (kind === "visit") {
+    const [visit] = await tx
+      .select({ authorId: visits.userId })
+      .from(visits)
+      .innerJoin(spots, eq(spots.id, visits.spotId))
+      .where(and(eq(visits.id, id), canSeeSpot(user.id)))
+      .for("key share", { of: visits });
+    if (!visit) throw notFound("visit");
+    return visit;
   }
   const [forager] = await tx
     .select({ id: users.id })

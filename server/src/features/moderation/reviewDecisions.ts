@@ -1,14 +1,17 @@
-import { and, eq, exists, or } from "drizzle-orm";
+import { and, eq, exists, or, type SQL } from "drizzle-orm";
 import { notFound } from "@/core/api/errors";
 import type { ReportTarget } from "@/core/api/reports";
 import type { Context } from "../../context";
+import type { Db } from "../../db/database";
 import { comments } from "../../db/tables/reactions";
 import { reports } from "../../db/tables/reports";
 import { spots } from "../../db/tables/spots";
 import { users } from "../../db/tables/users";
+import { visits } from "../../db/tables/visits";
 import { isReviewable } from "../../policy/reviewSight";
 import { userLockOf } from "../../policy/userLock";
 import { eraseSpots, reverseRecentPin } from "../spots/spotDeletion";
+import { withdrawVisits } from "../visits/visitWrites";
 import { undoReportsOf } from "./hiding";
 import { isOpenReportOf } from "./reportWrites";
 
@@ -52,18 +55,30 @@ export function removeSpot(context: Context, id: string): Promise<void> {
   });
 }
 
-export async function removeComment({ db }: Context, id: string): Promise<void> {
+/** True of a comment or visit that has been reported, or whose spot an admin may review. */
+function isRemovable(
+  db: Db,
+  table: typeof comments | typeof visits,
+  target: ReportTarget,
+): SQL | undefined {
   const itsSpot = db
     .select()
     .from(spots)
-    .where(and(eq(spots.id, comments.spotId), isReviewable()));
-  const itsReports = db
-    .select()
-    .from(reports)
-    .where(isOpenReportOf({ kind: "comment", id }));
+    .where(and(eq(spots.id, table.spotId), isReviewable()));
+  const itsReports = db.select().from(reports).where(isOpenReportOf(target));
+  return and(eq(table.id, target.id), or(exists(itsSpot), exists(itsReports)));
+}
+
+export async function removeComment({ db }: Context, id: string): Promise<void> {
   const removed = await db
     .delete(comments)
-    .where(and(eq(comments.id, id), or(exists(itsSpot), exists(itsReports))))
+    .where(isRemovable(db, comments, { kind: "comment", id }))
     .returning({ id: comments.id });
   if (removed.length === 0) throw notFound("comment");
+}
+
+export async function removeVisit({ db }: Context, id: string): Promise<void> {
+  if (!(await db.$count(visits, isRemovable(db, visits, { kind: "visit", id }))))
+    throw notFound("visit");
+  await db.transaction((tx) => withdrawVisits(tx, eq(visits.id, id)));
 }

@@ -7,7 +7,10 @@ import type { Context } from "../../context";
 import { foragerColumns, toForager } from "../../db/foragerView";
 import { afterTimeCursor, timeKey, toPage } from "../../db/paging";
 import { users } from "../../db/tables/users";
+import { visits } from "../../db/tables/visits";
 import { isAdmin } from "../account/accountQueries";
+import { withdrawCorrectionsOf } from "../corrections/correctionWrites";
+import { withdrawVisits } from "../visits/visitWrites";
 import { undoReportsOf } from "./hiding";
 import { mailboxHashOf, updateReporter } from "./reporters";
 
@@ -45,7 +48,9 @@ export async function setSuspension(
   const suspendedAt = isSuspended ? (user.suspendedAt ?? now()) : null;
   await db.transaction(async (tx) => {
     await tx.update(users).set({ suspendedAt }).where(eq(users.id, userId));
-    if (isSuspended) await undoReportsOf(tx, mailboxHashOf(user), now());
-    else await updateReporter(tx, mailboxHashOf(user), { isTrusted: true });
+    if (!isSuspended) return updateReporter(tx, mailboxHashOf(user), { isTrusted: true });
+    await undoReportsOf(tx, mailboxHashOf(user), now());
+    await withdrawVisits(tx, eq(visits.userId, userId));
+    await withdrawCorrectionsOf(tx, userId);
   });
 }

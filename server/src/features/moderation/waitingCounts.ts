@@ -1,24 +1,14 @@
-import { eq } from "drizzle-orm";
+import type { Waiting } from "@/core/api/review";
 import type { Context } from "../../context";
-import { reports } from "../../db/tables/reports";
 import { countCorrectionCases } from "../corrections/correctionReads";
 import { countGoneCases } from "../visits/goneSpots";
+import { countCases } from "./reviewList";
 
-export async function countWaiting({
-  db,
-  now,
-}: Context): Promise<Record<"reports" | "corrections" | "gone" | "total", number>> {
-  const { spotId, commentId, reportedUserId, isOpen } = reports;
-  const counts = {
-    reports: await db.$count(
-      db
-        .selectDistinct({ spotId, commentId, reportedUserId })
-        .from(reports)
-        .where(eq(isOpen, true))
-        .as("cases"),
-    ),
-    corrections: await countCorrectionCases(db, now()),
-    gone: await countGoneCases(db),
-  };
-  return { ...counts, total: counts.reports + counts.corrections + counts.gone };
+export async function countWaiting({ db, now }: Context): Promise<Waiting> {
+  const [reports, corrections, gone] = await Promise.all([
+    countCases(db),
+    countCorrectionCases(db, now()),
+    countGoneCases(db),
+  ]);
+  return { reports, corrections, gone, total: reports + corrections + gone };
 }

@@ -1,4 +1,4 @@
-import { and, eq, inArray } from "drizzle-orm";
+import { and, eq, inArray, type SQL } from "drizzle-orm";
 import { Refusal } from "@/core/api/errors";
 import type { Spot } from "@/core/api/spots";
 import type { NewVisit, VisitAddress } from "@/core/api/visits";
@@ -76,13 +76,8 @@ export async function deleteVisit(
   return getSpot(context.db, userId, spotId);
 }
 
-/** Deletes one visit or all of one user's, whoever can see their spots. Returns whether there were any. */
-export async function withdrawVisits(
-  tx: Tx,
-  column: "id" | "userId",
-  id: string,
-): Promise<boolean> {
-  const isWithdrawn = eq(visits[column], id);
+/** For admins, whoever can see the spots. */
+export async function withdrawVisits(tx: Tx, isWithdrawn: SQL): Promise<void> {
   const visited = await tx
     .select({ id: spots.id })
     .from(spots)
@@ -94,5 +89,4 @@ export async function withdrawVisits(
     tx,
     visited.map((spot) => spot.id),
   );
-  return visited.length > 0;
 }

@@ -3,18 +3,27 @@ import { expect, test } from "vitest";
 import { mapApi } from "@/core/api/map";
 import { ownDataApi } from "@/core/api/ownData";
 import { photosApi } from "@/core/api/photos";
+import { reviewApi } from "@/core/api/review";
 import { visitsApi } from "@/core/api/visits";
 import { DAY_MS } from "@/core/time";
 import { foragers, outcomesOf, readAll } from "@/test/support/communityActs";
 import { LINZ } from "@/test/support/factories";
 import { serverPerTest } from "@/test/support/serverPerTest";
-import { at, editSpot, me, readSpot, shareAmong } from "@/test/support/spotActs";
-import { addVisitPhoto, inboxOf, spotWithNoAuthor, visit, visitsOf } from "@/test/support/visitActs";
+import { at, editSpot, me, readSpot, report, shareAmong } from "@/test/support/spotActs";
+import {
+  addVisitPhoto,
+  inboxOf,
+  propose,
+  spotWithNoAuthor,
+  visit,
+  visitsOf,
+} from "@/test/support/visitActs";
 
 const server = serverPerTest();
 
 const lastVisitOf = async (spot) => (await readSpot(server.guest, spot)).lastVisit;
-const answer = (forager, spot, isGone) => forager.call(visitsApi.answerGone, { ...at(spot), body: { isGone } });
+const answer = (forager, spot, isGone) =>
+  forager.call(visitsApi.answerGone, { ...at(spot), body: { isGone } });
 
 async function scene(fields = {}) {
   server.clock.set("2027-09-10T12:00:00Z");
@@ -46,7 +55,9 @@ test("a time in the future counts as now, and the day is the visitor's own", asy
   await visit(visitor, spot, "ripe", "2027-09-11T06:00:00+12:00");
   expect(await lastVisitOf(spot)).toEqual({ state: "ripe", seenOn: "2027-09-11" });
   for (const seenAt of ["yesterday", "2027-09-10", "0001-01-01T00:00:00Z"]) {
-    await expect(visit(visitor, spot, "ripe", seenAt)).rejects.toMatchObject({ fields: { seenAt: expect.any(String) } });
+    await expect(visit(visitor, spot, "ripe", seenAt)).rejects.toMatchObject({
+      fields: { seenAt: expect.any(String) },
+    });
   }
 });
 
@@ -93,13 +104,20 @@ test("a spot is seen ripe on the map and in Nearby for ten days", async () => {
   };
   server.clock.advance(10 * DAY_MS);
   expect(await marked(server.guest, { ripe: true })).toMatchObject([
-    { id: spot.id, plantId: "malus", isPoisonous: false, lastVisit: { state: "ripe", seenOn: "2027-09-10" } },
+    {
+      id: spot.id,
+      plantId: "malus",
+      isPoisonous: false,
+      lastVisit: { state: "ripe", seenOn: "2027-09-10" },
+    },
   ]);
   expect(await marked(author, { mine: true })).toMatchObject([{ id: spot.id }]);
   expect(await marked(server.guest, { mine: true })).toEqual([]);
   expect(await marked(server.guest, { ripe: false })).toHaveLength(2);
   server.clock.advance(DAY_MS);
-  expect(await author.call(mapApi.listNearby, { query: { ...LINZ, ripe: true } })).toMatchObject({ total: 0 });
+  expect(await author.call(mapApi.listNearby, { query: { ...LINZ, ripe: true } })).toMatchObject({
+    total: 0,
+  });
 });
 
 test("strangers' visits remove nothing: the author denies or confirms that a spot is gone", async () => {
@@ -107,9 +125,16 @@ test("strangers' visits remove nothing: the author denies or confirms that a spo
   await visit(visitor, spot, "over");
   for (const stranger of [visitor, other]) await visit(stranger, spot, "gone");
   expect((await lastVisitOf(spot)).state).toBe("gone");
-  expect((await inboxOf(author)).map(({ needsAnswer }) => needsAnswer)).toEqual([true, true, false]);
+  expect((await inboxOf(author)).map(({ needsAnswer }) => needsAnswer)).toEqual([
+    true,
+    true,
+    false,
+  ]);
   const admin = await server.admin();
-  expect(await outcomesOf([answer(visitor, spot, true), answer(admin, spot, true)])).toEqual(["forbidden", "forbidden"]);
+  expect(await outcomesOf([answer(visitor, spot, true), answer(admin, spot, true)])).toEqual([
+    "forbidden",
+    "forbidden",
+  ]);
 
   await answer(author, spot, false);
   expect((await lastVisitOf(spot)).state).toBe("over");
@@ -136,7 +161,10 @@ test("admins are asked about a gone spot that has no author, and see who said so
 test("one account can say gone 20 times a day", async () => {
   const { visitor, spot } = await scene();
   for (let count = 0; count < 20; count++) await visit(visitor, spot, "gone");
-  expect(await outcomesOf([visit(visitor, spot, "gone"), visit(visitor, spot, "ripe")])).toEqual(["too_fast", "ok"]);
+  expect(await outcomesOf([visit(visitor, spot, "gone"), visit(visitor, spot, "ripe")])).toEqual([
+    "too_fast",
+    "ok",
+  ]);
   server.clock.advance(DAY_MS);
   expect((await visit(visitor, spot, "gone")).spot.lastVisit.state).toBe("gone");
 });
@@ -153,7 +181,9 @@ test("a visit has one photo, which its maker, the spot's author or an admin can 
     expect((await server.guest.call(photosApi.getPhoto, photo)).length).toBeGreaterThan(0);
     expect((await readSpot(author, spot)).photoIds).toEqual([]);
 
-    await expect(other.call(visitsApi.deleteVisitPhoto, made)).rejects.toMatchObject({ status: 403 });
+    await expect(other.call(visitsApi.deleteVisitPhoto, made)).rejects.toMatchObject({
+      status: 403,
+    });
     await remover.call(visitsApi.deleteVisitPhoto, made);
     await expect(visitor.call(photosApi.getPhoto, photo)).rejects.toMatchObject({ status: 404 });
   }
@@ -163,15 +193,23 @@ test("a photo left in a group stays with the group when its spot becomes public"
   const { author, visitor, other, spot } = await scene();
   const inPublic = await visit(visitor, spot, "unripe");
   await editSpot(author, spot, await shareAmong(author, visitor));
-  const photos = [await addVisitPhoto(visitor, inPublic), await addVisitPhoto(visitor, await visit(visitor, spot, "ripe"))];
+  const photos = [
+    await addVisitPhoto(visitor, inPublic),
+    await addVisitPhoto(visitor, await visit(visitor, spot, "ripe")),
+  ];
   await expect(visit(other, spot, "ripe")).rejects.toMatchObject({ status: 404 });
   await editSpot(author, spot, { visibility: "public" });
 
   const readers = [author, visitor, other, await server.admin(), server.guest];
   for (const photo of photos) {
-    expect(await outcomesOf(readers.map((reader) => reader.call(photosApi.getPhoto, photo)))).toEqual(["ok", "ok", "not_found", "not_found", "not_found"]);
+    expect(
+      await outcomesOf(readers.map((reader) => reader.call(photosApi.getPhoto, photo))),
+    ).toEqual(["ok", "ok", "not_found", "not_found", "not_found"]);
   }
-  expect(await visitsOf(other, spot)).toMatchObject([{ state: "ripe", photoId: null }, { photoId: null }]);
+  expect(await visitsOf(other, spot)).toMatchObject([
+    { state: "ripe", photoId: null },
+    { photoId: null },
+  ]);
 });
 
 test("deleting an account erases its visits' photos and leaves the visits with no maker", async () => {
@@ -181,4 +219,47 @@ test("deleting an account erases its visits' photos and leaves the visits with n
   const [left] = await visitsOf(await server.admin(), spot);
   expect([left.state, left.photoId, left.maker]).toEqual(["gone", null, undefined]);
   await expect(author.call(photosApi.getPhoto, photo)).rejects.toMatchObject({ status: 404 });
+});
+
+test("a report shows admins a visit's photo and maker, and they can delete it", async () => {
+  const { author, visitor, other, spot } = await scene();
+  const admin = await server.admin();
+  await editSpot(author, spot, await shareAmong(author, visitor));
+  const made = await visit(visitor, spot, "ripe");
+  const photo = await addVisitPhoto(visitor, made);
+  const remove = () => admin.call(reviewApi.removeVisit, at(made));
+  expect(
+    await outcomesOf([report(other, "visit", made), report(visitor, "visit", made), remove()]),
+  ).toEqual(["not_found", "forbidden", "not_found"]);
+
+  await report(author, "visit", made);
+  expect((await admin.call(reviewApi.listCases)).items).toMatchObject([
+    {
+      kind: "visit",
+      id: made.id,
+      forager: { id: visitor.id },
+      spot: null,
+      visit: { photoId: photo.params.photoId, isSpotInSight: false },
+    },
+  ]);
+  await admin.call(photosApi.getPhoto, photo);
+  await remove();
+  expect((await readSpot(author, spot)).lastVisit).toBeNull();
+});
+
+test("a suspension withdraws all of an account's visits and proposals", async () => {
+  const { visitor, other } = await scene();
+  const [admin, spot] = [await server.admin(), await spotWithNoAuthor(server)];
+  await visit(other, spot, "ripe");
+  await report(other, "visit", await visit(visitor, spot, "gone"));
+  await propose(visitor, spot, { access: "ask" });
+  expect(await admin.call(reviewApi.countWaiting)).toEqual({
+    reports: 1,
+    corrections: 1,
+    gone: 1,
+    total: 3,
+  });
+  await admin.call(reviewApi.suspendUser, at(visitor));
+  expect((await admin.call(reviewApi.countWaiting)).total).toBe(0);
+  expect((await lastVisitOf(spot)).state).toBe("ripe");
 });

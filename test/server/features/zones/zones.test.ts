@@ -91,6 +91,8 @@ describe("zone alerts", () => {
         zoneName: "Home",
         snackType: "apple",
         spotIds: [inside.id],
+        wasShown: false,
+        isRead: false,
         createdAt: expect.any(String),
       },
     ]);

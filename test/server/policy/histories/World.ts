@@ -1,3 +1,5 @@
+export const STARTED_AT = new Date("2027-09-10T12:00:00Z");
+
 /** The plain reference: what has happened so far, and who may see what by the rules as written. */
 export class World {
   spots = [];
@@ -15,6 +17,7 @@ export class World {
       harvested: [],
       reminded: new Set(),
       routes: [],
+      news: [],
     }));
     [this.admin] = this.foragers;
   }
@@ -37,12 +40,53 @@ export class World {
     return [...spots].filter((spot) => this.canSee(reader, spot));
   }
 
+  isInAudience(reader, spot, { wasPublic, group }) {
+    return (
+      this.canSee(reader, spot) &&
+      Boolean(wasPublic || reader === spot.author || group?.members.has(reader))
+    );
+  }
+
   commentsFor(reader, spot) {
-    if (!this.canSee(reader, spot)) return [];
     return spot.comments.filter(
-      ({ writer, wasPublic, group }) =>
-        (wasPublic || reader === spot.author || group?.members.has(reader)) &&
-        !reader.blocks?.has(writer),
+      (comment) => this.isInAudience(reader, spot, comment) && !reader.blocks?.has(comment.writer),
+    );
+  }
+
+  visitsOf(spot) {
+    return spot.visits.toSorted((a, b) => b.seenAt.localeCompare(a.seenAt));
+  }
+
+  lastVisitOf(spot) {
+    const last = this.visitsOf(spot).find(({ isDenied }) => !isDenied);
+    return last ? { state: last.state, seenOn: last.seenAt.slice(0, 10) } : null;
+  }
+
+  correctionsFor(reader, spot) {
+    if (!this.canSee(reader, spot)) return [];
+    return spot.corrections.filter(
+      ({ proposer }) =>
+        reader === proposer || (reader === spot.author && !reader.blocks.has(proposer)),
+    );
+  }
+
+  /** An item has a `kind`, and may have a `spot`, a `named` forager and a test of whether it still `stands`. */
+  tell(actor, readers, item) {
+    for (const reader of new Set(readers))
+      if (reader !== actor) reader.news.unshift({ ...item, isRead: false });
+  }
+
+  tellOnce(reader, item) {
+    const isSame = (old) => ["kind", "spot", "named"].every((field) => old[field] === item[field]);
+    if (!reader.news.some(isSame)) this.tell(item.named, [reader], item);
+  }
+
+  inboxOf(reader) {
+    return reader.news.filter(
+      ({ spot, named, stands }) =>
+        (!spot || this.canSee(reader, spot)) &&
+        !reader.blocks.has(named) &&
+        (stands?.(reader) ?? true),
     );
   }
 

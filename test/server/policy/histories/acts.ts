@@ -3,7 +3,7 @@ import { offsetBy } from "@/core/geo";
 import { LINZ, newSpot } from "@/test/support/factories";
 import { plainPicture } from "@/test/support/pictures";
 
-const PHOTO = await plainPicture(8, 8).jpeg().toBuffer();
+export const PHOTO = await plainPicture(8, 8).jpeg().toBuffer();
 
 const somewhere = (dice) => offsetBy(LINZ, dice.between(-3000, 3000), dice.between(-3000, 3000));
 
@@ -19,12 +19,12 @@ function someAudience({ world, dice, actor, group: drawn }) {
   };
 }
 
-const unlessSeen = ({ world, actor, spot }) => !world.canSee(actor, spot) && 404;
-const unlessOwn = (turn) => unlessSeen(turn) || (turn.actor !== turn.spot.author && 403);
+export const unlessSeen = ({ world, actor, spot }) => !world.canSee(actor, spot) && 404;
+export const unlessOwn = (turn) => unlessSeen(turn) || (turn.actor !== turn.spot.author && 403);
 const unlessOthers = (turn) => unlessSeen(turn) || (turn.actor === turn.spot.author && 403);
 const unlessReviewable = ({ world, actor, spot }) => !world.canReview(actor, spot) && 404;
 
-const mostlyAuthor = ({ dice, spot, actor }) => (dice.chance(0.8) ? spot.author : actor);
+export const mostlyAuthor = ({ dice, spot, actor }) => (dice.chance(0.8) ? spot.author : actor);
 const admin = ({ world }) => world.admin;
 
 /**
@@ -41,6 +41,9 @@ export const ACTS = {
         stars: new Map(),
         likers: new Set(),
         comments: [],
+        visits: [],
+        corrections: [],
+        access: "unknown",
         photoIds: [],
         reporters: new Set(),
         openReports: 0,
@@ -112,7 +115,11 @@ export const ACTS = {
       return {
         request: ["put", `/spots/${turn.spot.id}/rating`, { id: randomUUID(), stars }],
         refusal: unlessOthers(turn),
-        effect: () => turn.spot.stars.set(turn.actor, stars),
+        effect() {
+          const { world, actor, spot } = turn;
+          if (!spot.stars.has(actor)) world.tell(actor, [spot.author], { kind: "rating", spot });
+          spot.stars.set(actor, stars);
+        },
       };
     },
   },
@@ -123,7 +130,12 @@ export const ACTS = {
       return {
         request: [isLiked ? "put" : "delete", `/spots/${turn.spot.id}/like`],
         refusal: unlessSeen(turn),
-        effect: () => turn.spot.likers[isLiked ? "add" : "delete"](turn.actor),
+        effect() {
+          const { world, actor, spot } = turn;
+          const stands = () => spot.likers.has(actor);
+          spot.likers[isLiked ? "add" : "delete"](actor);
+          if (isLiked) world.tellOnce(spot.author, { kind: "like", spot, named: actor, stands });
+        },
       };
     },
   },
@@ -133,13 +145,21 @@ export const ACTS = {
       return {
         request: ["post", `/spots/${spot.id}/comments`, { text: "Ripe now" }],
         refusal: unlessSeen({ actor, spot, world }) || (spot.author.blocks.has(actor) && 403),
-        effect: ({ id }) =>
-          spot.comments.push({
+        effect({ id }) {
+          const comment = {
             id,
             writer: actor,
             wasPublic: spot.visibility === "public",
             group: spot.group,
-          }),
+          };
+          const stands = (reader) => world.commentsFor(reader, spot).includes(comment);
+          const writers = spot.comments
+            .map(({ writer }) => writer)
+            .filter((writer) => writer !== spot.author);
+          world.tell(actor, [spot.author], { kind: "comment", spot, named: actor, stands });
+          world.tell(actor, writers, { kind: "reply", spot, named: actor, stands });
+          spot.comments.push(comment);
+        },
       };
     },
   },
@@ -222,10 +242,17 @@ export const ACTS = {
   },
   follow: {
     often: 2,
-    plan: ({ actor, other }) => ({
+    plan: ({ world, actor, other }) => ({
       request: ["put", `/follows/${other.id}`],
       refusal: (other.blocks.has(actor) || actor.blocks.has(other)) && 403,
-      effect: () => actor.follows.add(other),
+      effect() {
+        actor.follows.add(other);
+        world.tellOnce(other, {
+          kind: "follow",
+          named: actor,
+          stands: () => actor.follows.has(other),
+        });
+      },
     }),
   },
   block: {

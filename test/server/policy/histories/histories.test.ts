@@ -7,21 +7,24 @@ import { Dice } from "@/dev/town/Dice";
 import { serverPerTest } from "@/test/support/serverPerTest";
 import { ACTS } from "./acts";
 import { FORAGER_VIEWS, GUEST_VIEWS } from "./views";
-import { World } from "./World";
+import { VISIT_ACTS } from "./visitActs";
+import { STARTED_AT, World } from "./World";
 
 /** Set HISTORIES for a longer search. */
 const SEEDS = Array.from({ length: Number(process.env.HISTORIES ?? 2) }, (_, index) => index + 1);
 const ROUNDS = 2;
-const ACTS_PER_ROUND = 80;
+const ACTS_PER_ROUND = 115;
+const EVERY_ACT = { ...ACTS, ...VISIT_ACTS };
 
 const times = (count, name) => Array(count).fill(name);
 const OPENING = [...times(8, "join"), ...times(12, "follow")];
-const LOTTERY = Object.entries(ACTS).flatMap(([name, { often }]) => times(2 * often, name));
+const LOTTERY = Object.entries(EVERY_ACT).flatMap(([name, { often }]) => times(2 * often, name));
 
 describe("after any history, each reader sees exactly what the rules allow", () => {
   const server = serverPerTest();
 
   async function newWorld() {
+    server.clock.set(STARTED_AT);
     const others = ["ash", "birch", "cedar", "damson"].map((handle) =>
       server.forager(handle, { isPremium: true }),
     );
@@ -38,7 +41,7 @@ describe("after any history, each reader sees exactly what the rules allow", () 
   }
 
   async function perform(name, world, dice) {
-    const { by, plan } = ACTS[name];
+    const { by, plan } = EVERY_ACT[name];
     const drawn = {
       world,
       dice,

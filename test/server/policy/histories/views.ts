@@ -31,6 +31,19 @@ export const GUEST_VIEWS = {
       world.seenBy(reader).filter(isGood).length,
     ];
   },
+  async "maps of ripe spots and of one's own"(reader, world) {
+    const isRipe = (visit) => visit?.state === "ripe" && visit.seenOn >= "2027-08-31";
+    const seen = world.seenBy(reader);
+    return [
+      await forEach(["ripe", "mine"], (filter) =>
+        countOnMap(reader, `bbox=14,48,15,49&zoom=9&${filter}=true`),
+      ),
+      [
+        seen.filter((spot) => isRipe(world.lastVisitOf(spot))).length,
+        seen.filter(({ author }) => author === reader).length,
+      ],
+    ];
+  },
   async nearby(reader, world) {
     const { items, total } = await get(reader, `/nearby?lat=${LINZ.lat}&lng=${LINZ.lng}`);
     const due = world.seenBy(reader).sort((a, b) => distanceM(LINZ, a) - distanceM(LINZ, b));
@@ -40,7 +53,8 @@ export const GUEST_VIEWS = {
     ];
   },
   async spots(reader, world) {
-    const due = ({ lat, lng, visibility, group, status, stars, likers, photoIds }) => ({
+    const due = ({ lat, lng, visibility, group, status, stars, likers, photoIds, access }) => ({
+      access,
       lat,
       lng,
       visibility,
@@ -55,7 +69,9 @@ export const GUEST_VIEWS = {
     });
     return [
       await forEach(world.spots, ({ id }) => get(reader, `/spots/${id}`)),
-      world.spots.map((spot) => (world.canSee(reader, spot) ? due(spot) : null)),
+      world.spots.map((spot) =>
+        world.canSee(reader, spot) ? { ...due(spot), lastVisit: world.lastVisitOf(spot) } : null,
+      ),
     ];
   },
   async comments(reader, world) {
@@ -77,6 +93,30 @@ export const GUEST_VIEWS = {
     return [
       await forEach(pictured, isServed),
       pictured.map((spot) => world.canSee(reader, spot) || world.canReview(reader, spot)),
+    ];
+  },
+  async visits(reader, world) {
+    const due = (spot) =>
+      world.visitsOf(spot).map((visit) => ({
+        id: visit.id,
+        photoId: (world.isInAudience(reader, spot, visit) && visit.photoId) || null,
+        isMine: visit.maker === reader,
+        isDenied: Boolean(visit.isDenied),
+      }));
+    return [
+      await forEach(world.spots, ({ id }) => list(reader, `/spots/${id}/visits`)),
+      world.spots.map((spot) => (world.canSee(reader, spot) ? due(spot) : undefined)),
+    ];
+  },
+  async "visits' photos"(reader, world) {
+    const pictured = world.spots.flatMap((spot) =>
+      spot.visits.filter(({ photoId }) => photoId).map((visit) => ({ spot, visit })),
+    );
+    const isServed = async ({ spot, visit }) =>
+      (await get(reader, `/spots/${spot.id}/photos/${visit.photoId}`)) !== null;
+    return [
+      await forEach(pictured, isServed),
+      pictured.map(({ spot, visit }) => world.isInAudience(reader, spot, visit)),
     ];
   },
   async profiles(reader, world) {
@@ -122,6 +162,26 @@ export const FORAGER_VIEWS = {
     const { body } = await reader.request("get", "/review");
     const due = world.spots.filter((spot) => spot.openReports > 0 && world.canReview(reader, spot));
     return [(body.items ?? []).map(({ spot }) => placeOf(spot)).sort(), due.map(placeOf).sort()];
+  },
+  async corrections(reader, world) {
+    return [
+      await forEach(world.spots, async ({ id }) =>
+        ((await list(reader, `/spots/${id}/corrections`)) ?? []).map(idOf),
+      ),
+      world.spots.map((spot) => world.correctionsFor(reader, spot).map(idOf)),
+    ];
+  },
+  async inbox(reader, world) {
+    const items = world.inboxOf(reader).map(({ kind, isRead, spot, named }) => ({
+      kind,
+      isRead,
+      spot: spot ? { id: spot.id } : null,
+      forager: named ? { id: named.id } : null,
+    }));
+    return [
+      await get(reader, "/inbox?limit=100"),
+      { items, unreadCount: items.filter(({ isRead }) => !isRead).length },
+    ];
   },
   async feed(reader, world) {
     const spots = world.seenBy(reader).filter(({ author }) => reader.follows.has(author));
