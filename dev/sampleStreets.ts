@@ -3,7 +3,9 @@ import { mkdir } from "node:fs/promises";
 import path from "node:path";
 import { download } from "@/server/src/commands/regionsDownload";
 import { cached, fingerprintOf } from "./cache";
+import { terrainFolderOf } from "./preparedRegions";
 import { sampleFile } from "./sampleData";
+import { writeHill } from "./town/hill";
 import { writeTown } from "./town/town";
 
 async function cachedExtract(
@@ -19,7 +21,11 @@ async function cachedExtract(
 }
 
 export function townExtract(): Promise<string> {
-  return cachedExtract(fingerprintOf("dev/town"), "made-up-town.osm.pbf", writeTown);
+  return cachedExtract(fingerprintOf("dev/town"), "made-up-town.osm.pbf", async (file) => {
+    await writeTown(file);
+    await mkdir(terrainFolderOf(file));
+    await writeHill(terrainFolderOf(file));
+  });
 }
 
 /** The extract that development runs on: the one asked for, a real sample, or the made-up town. */

@@ -8,6 +8,13 @@ export function addRiver(site: Site): void {
     along.map((x) => [x, SOUTH_BANK + 0.5 + side * (0.3 + 0.05 * Math.sin(x * 0.9 + side))]);
   site.line(bank(0), { waterway: "river", name: "River Perry" });
   site.area([...bank(-1), ...bank(1).reverse()], { natural: "water", water: "river" });
+  site.road(
+    [
+      [3, SOUTH_BANK],
+      [3, SOUTH_BANK + 1],
+    ],
+    { highway: "path", ford: "stepping_stones" },
+  );
 }
 
 /** Woods, orchards and meadows in a ring around the town. */

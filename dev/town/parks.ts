@@ -3,6 +3,13 @@ import { SOUTH_BANK, steps, type Site, type Plot } from "./Site";
 /** Main roads run along every so many rows and columns, and the land between them is a quarter. */
 export const QUARTER_BLOCKS = 7;
 
+const WAYS_IN = [
+  { highway: "path", sac_scale: "mountain_hiking" },
+  { highway: "path" },
+  { highway: "steps" },
+  { highway: "path", opening_hours: "sunrise-sunset" },
+];
+
 export interface Park {
   west: number;
   south: number;
@@ -70,6 +77,6 @@ function layOut(site: Site, park: Park): void {
     return [x + 0.3 * (east - west) * Math.cos(angle), y + 0.3 * (north - south) * Math.sin(angle)];
   });
   site.road([...round, round[0]], { highway: "path", surface: "compacted" });
-  gates.forEach((gate, index) => site.road([gate, round[3 * index]], { highway: "path" }));
+  gates.forEach((gate, index) => site.road([gate, round[3 * index]], WAYS_IN[index]));
   if (site.dice.chance(0.5)) site.area(site.blob([x, y], 0.33), { natural: "water" });
 }

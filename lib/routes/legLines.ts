@@ -11,15 +11,16 @@ export function pointsOf({ line }: Leg): LatLng[] {
   return polyline.decode(line, LINE_PRECISION).map(([lat, lng]) => ({ lat, lng }));
 }
 
-/** A leg as it is drawn: solid along the ways, and dashed off them or where it is an estimate. */
+/** A leg as it is drawn: dashed off the ways, on foot from a vehicle, or where it is an estimate. */
 export function linesOf(leg: Leg): LinePart[] {
-  const { estimated, startsOffRoad, endsOffRoad } = leg;
   const points = pointsOf(leg);
-  const onWays = points.slice(startsOffRoad ? 1 : 0, endsOffRoad ? -1 : undefined);
-  if (estimated || onWays.length < 2) return [{ points, isDashed: true }];
+  const first = leg.startParking?.point ?? (leg.startsOffRoad ? 1 : 0);
+  const last = leg.endParking?.point ?? points.length - (leg.endsOffRoad ? 2 : 1);
+  const isAllDashed = leg.estimated || leg.onFoot || last <= first;
+  if (isAllDashed) return [{ points, isDashed: true }];
   return [
-    startsOffRoad && { points: points.slice(0, 2), isDashed: true },
-    { points: onWays, isDashed: false },
-    endsOffRoad && { points: points.slice(-2), isDashed: true },
-  ].filter((part) => part !== false);
+    { points: points.slice(0, first + 1), isDashed: true },
+    { points: points.slice(first, last + 1), isDashed: false },
+    { points: points.slice(last), isDashed: true },
+  ].filter((part) => part.points.length > 1);
 }

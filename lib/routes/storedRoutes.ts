@@ -1,32 +1,14 @@
 import { z } from "zod";
-import { TURNS, type Leg } from "@/core/api/plans";
 import type { SavedRoute, StopSpot } from "@/core/api/routes";
 import { VISIBILITIES } from "@/core/api/spots";
 import { SNACK_TYPES } from "@/core/snacks";
 import { TRAVEL_MODES } from "@/core/travelModes";
 import type { RouteDraft } from "./routeDraft";
+import { storedLegSchema } from "./storedLegs";
 
 // What devices hold. A field that earlier releases did not store needs a default here.
 
 const position = z.object({ lat: z.number(), lng: z.number() });
-
-const step = position.extend({
-  turn: z.enum(TURNS),
-  street: z.string().nullable(),
-  distanceM: z.number(),
-  text: z.string(),
-});
-
-const leg: z.ZodType<Leg> = z.object({
-  distanceM: z.number(),
-  durationS: z.number(),
-  offRoadM: z.number(),
-  estimated: z.boolean(),
-  line: z.string(),
-  startsOffRoad: z.boolean(),
-  endsOffRoad: z.boolean(),
-  steps: z.array(step).optional(),
-});
 
 const stopSpot: z.ZodType<StopSpot> = position.extend({
   id: z.string(),
@@ -40,7 +22,7 @@ const stopSpot: z.ZodType<StopSpot> = position.extend({
 
 const plan = z.object({
   stops: z.array(z.object({ spotId: z.string(), spot: stopSpot.nullable() })),
-  legs: z.array(leg),
+  legs: z.array(storedLegSchema),
   distanceM: z.number().nullable(),
   durationS: z.number().nullable(),
 });

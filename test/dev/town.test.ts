@@ -38,7 +38,9 @@ test("points along its streets lie near the centre asked for, beside a way", () 
   const points = pointsAlongStreets(town, options);
   expect(points).toEqual(pointsAlongStreets(town, options));
   expect(Math.max(...points.map((point) => distanceM(point, TOWN_CENTRE)))).toBeLessThan(350);
-  expect(Math.max(...points.map((point) => town.join(point, "walk")!.gapM))).toBeLessThan(10.2);
+  expect(Math.max(...points.map((point) => town.joins.nearest(point, "walk")!.gapM))).toBeLessThan(
+    10.2,
+  );
 });
 
 test("a country's towns are linked in every mode, and lines, steps and totals agree", async () => {

@@ -5,8 +5,10 @@ import {
   addRegion,
   listRegions,
   loadRegion,
+  outdatedRegions,
   regionNameFrom,
   removeRegion,
+  renewRegion,
   withScratchFile,
 } from "../routing/regionFolder";
 import { readSettings, regionsDirectory } from "../settings";
@@ -16,9 +18,15 @@ import { download } from "./regionsDownload";
 type Stage = Progress["stage"] | "download";
 type ShowProgress = (progress: { stage: Stage; share: number }) => void;
 
+interface AddOptions {
+  name?: string;
+  terrain?: string[];
+}
+
 const STAGE_LABELS: Record<Stage, string> = {
   download: "Downloading",
   read: "Reading the extract (1 of 4)",
+  terrain: "Reading the terrain",
   walk: "Preparing walking routes (2 of 4)",
   cycle: "Preparing cycling routes (3 of 4)",
   drive: "Preparing driving routes (4 of 4)",
@@ -26,13 +34,14 @@ const STAGE_LABELS: Record<Stage, string> = {
 
 function addFrom(
   source: string,
-  name: string | undefined,
+  { name, terrain }: AddOptions,
   onProgress: ShowProgress,
 ): Promise<Region> {
   const directory = regionsDirectory(readSettings());
-  if (!/^https?:\/\//i.test(source)) return addRegion(directory, source, { name, onProgress });
+  if (!/^https?:\/\//i.test(source))
+    return addRegion(directory, source, { name, terrain, onProgress });
   const url = new URL(source);
-  const options = { name: regionNameFrom(name ?? url.pathname), source, onProgress };
+  const options = { name: regionNameFrom(name ?? url.pathname), source, terrain, onProgress };
   return withScratchFile(directory, async (file) => {
     onProgress({ stage: "download", share: 0 });
     await download(url, file, (share) => onProgress({ stage: "download", share }));
@@ -43,13 +52,21 @@ function addFrom(
 function describe({ data, bbox }: Region): string {
   const km = Math.ceil(data.network.lengthM.reduce((sum, each) => sum + each, 0) / 1000);
   const [west, south, east, north] = bbox.map((degrees) => degrees.toFixed(2));
-  return `${km.toLocaleString("en")} km of ways from ${south}, ${west} to ${north}, ${east}`;
+  const ways = `${km.toLocaleString("en")} km of ways from ${south}, ${west} to ${north}, ${east}`;
+  return `${ways}, ${describeTerrain(data.network.heightsM)}`;
 }
 
-async function add(source: string, { name }: { name?: string }): Promise<void> {
+function describeTerrain(heightsM: Float32Array | null): string {
+  if (!heightsM) return "without terrain";
+  const known = heightsM.reduce((count, heightM) => count + Number(!Number.isNaN(heightM)), 0);
+  const percent = Math.floor((100 * known) / heightsM.length);
+  return percent === 100 ? "with terrain" : `with terrain under ${percent}% of them`;
+}
+
+async function add(source: string, options: AddOptions): Promise<void> {
   const before = await listRegions(regionsDirectory(readSettings()));
   const region = await withProgressBar((show) =>
-    addFrom(source, name, ({ stage, share }) => show(STAGE_LABELS[stage], share)),
+    addFrom(source, options, ({ stage, share }) => show(STAGE_LABELS[stage], share)),
   );
   const verb = before.some((entry) => entry.name === region.name) ? "Replaced" : "Added";
   console.log(
@@ -72,6 +89,24 @@ async function list(): Promise<void> {
   }
 }
 
+async function renew(): Promise<void> {
+  const directory = regionsDirectory(readSettings());
+  const names = await outdatedRegions(directory);
+  if (names.length === 0) console.log("No region needs renewing.");
+  for (const name of names) {
+    await withProgressBar((show) =>
+      renewRegion(directory, name, ({ stage, share }) => show(STAGE_LABELS[stage], share)),
+    ).then(
+      () => console.log(`Renewed ${name}.`),
+      // The other regions still get their turn.
+      (error: Error) => {
+        console.error(`plumward: ${name} could not be renewed, so add it again: ${error.message}`);
+        process.exitCode = 1;
+      },
+    );
+  }
+}
+
 async function remove(name: string): Promise<void> {
   await removeRegion(regionsDirectory(readSettings()), name);
   console.log(`Removed ${regionNameFrom(name)}.`);
@@ -86,7 +121,17 @@ regionsCommand
   .description("prepare an OpenStreetMap extract, replacing any region of the same name")
   .argument("<file-or-url>", "an .osm.pbf extract")
   .option("--name <name>", "what to call the region (default: after the file)")
+  .option(
+    "--terrain <file>",
+    "heights as .hgt, .hgt.zip, .hgt.gz or GeoTIFF, so that hills count (may be repeated)",
+    (file, earlier: string[] = []) => [...earlier, file],
+  )
   .action(add);
+
+regionsCommand
+  .command("renew")
+  .description("prepare an earlier release's regions again, as a server does when it starts")
+  .action(renew);
 
 regionsCommand.command("list").description("show the prepared regions").action(list);
 

@@ -13,6 +13,7 @@ import { packageFile } from "../packageFiles";
 import { createContext, createService } from "../service";
 import { httpUrl, readSettings } from "../settings";
 import { bulkChangeJob, upkeepJobs } from "../upkeepJobs";
+import { renewRegionsAside } from "./regionsRenewal";
 import { stopSignal } from "./stopSignal";
 
 const SHUTDOWN_GRACE_MS = 10_000;
@@ -50,6 +51,7 @@ async function serve(database: Database): Promise<void> {
   const server = createServer(app).listen(settings.PORT, settings.HOST);
   await once(server, "listening");
   const stopJobs = startJobs([...jobs, ...upkeepJobs(database, context)], log);
+  await renewRegionsAside(context, stopping);
   for (const warning of whatIsNotSetUp(context)) log.warn(warning);
   log.info(
     { url: httpUrl(settings.HOST, (server.address() as AddressInfo).port) },

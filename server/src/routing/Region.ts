@@ -1,17 +1,21 @@
-import type { Bbox, LatLng } from "@/core/geo";
-import type { TravelMode } from "@/core/travelModes";
-import { JoinFinder, type Join } from "./network/joins";
+import { bboxAround, distanceM, type Bbox, type LatLng } from "@/core/geo";
+import { JoinFinder } from "./network/joins";
+import { Obstacles } from "./obstacles/Obstacles";
+import { toUnits } from "./packed/points";
 import type { RegionData } from "./regionData";
 import { nameAt } from "./scenery/nameAt";
 import { namedPlacesOf, type NamedPlace } from "./scenery/namedPlaces";
 import { Scenery, type SceneryFeature } from "./scenery/Scenery";
+import { Terrain } from "./terrain/Terrain";
 
 export type { NamedPlace, SceneryFeature };
 
 /** A prepared extract, ready to be routed on, drawn and searched. */
 export class Region {
   readonly bbox: Bbox;
-  private readonly joins: JoinFinder;
+  readonly joins: JoinFinder;
+  readonly terrain: Terrain | undefined;
+  private readonly obstacles: Obstacles | undefined;
   private readonly scenery: Scenery;
 
   constructor(
@@ -19,13 +23,24 @@ export class Region {
     readonly data: RegionData,
   ) {
     this.bbox = data.bbox;
-    this.joins = new JoinFinder(data.network, data.stretches);
+    this.obstacles = data.obstacles ? new Obstacles(data.obstacles) : undefined;
+    this.joins = new JoinFinder(data, this.obstacles);
+    this.terrain = data.terrain.length > 0 ? new Terrain(data.terrain) : undefined;
     this.scenery = new Scenery(data.scenery, data.names);
   }
 
-  /** Where a stop meets the nearest way that the mode can use, if there is one within reach. */
-  join(stop: LatLng, mode: TravelMode): Join | undefined {
-    return this.joins.join(stop, this.data.modes[mode]);
+  /** Whether the box around its ways comes within so many metres of a position. */
+  isNear(position: LatLng, withinM: number): boolean {
+    const [west, south, east, north] = bboxAround(position, withinM);
+    const [reachesEast, reachesWest] = [east >= this.bbox[0], west <= this.bbox[2]];
+    const isAbreast = west <= east ? reachesEast && reachesWest : reachesEast || reachesWest;
+    return isAbreast && north >= this.bbox[1] && south <= this.bbox[3];
+  }
+
+  /** Whether a straight walk crosses no water, railway, motorway or cliff. */
+  isClearBetween(from: LatLng, to: LatLng): boolean {
+    const isClear = this.obstacles?.around(from, distanceM(from, to));
+    return isClear?.(toUnits(to.lat), toUnits(to.lng)) ?? true;
   }
 
   /**

@@ -1,8 +1,7 @@
-import type { Leg, Plan } from "@/core/api/plans";
+import type { Plan } from "@/core/api/plans";
 import type { LatLng } from "@/core/geo";
 import type { TravelMode } from "@/core/travelModes";
 import { ConnectionTable } from "./plan/ConnectionTable";
-import { directionsOf } from "./plan/directions";
 import { legOf } from "./plan/legs";
 import { fastestOrder } from "./plan/optimise";
 import type { Region } from "./Region";
@@ -19,7 +18,7 @@ export interface RouteRequest {
 }
 
 export function planRoute(regions: readonly Region[], request: RouteRequest): Plan {
-  const { mode, stops, start, roundTrip = false, optimise, steps } = request;
+  const { mode, stops, start, roundTrip = false, optimise, steps = false } = request;
   const places = start ? [start, ...stops] : stops;
   const table = new ConnectionTable(regions, mode, places);
 
@@ -35,11 +34,7 @@ export function planRoute(regions: readonly Region[], request: RouteRequest): Pl
   const givenOrderDurationS = durationOf(given);
   const order = durationOf(found) < givenOrderDurationS ? found : given;
 
-  const legs = eachLeg(order, (from, to): Leg => {
-    const connection = table.connection(from, to);
-    const leg = legOf(connection);
-    return steps ? { ...leg, steps: directionsOf(connection, leg.distanceM) } : leg;
-  });
+  const legs = eachLeg(order, (from, to) => legOf(table.connection(from, to), steps));
   return {
     order: start ? order.slice(1).map((place) => place - 1) : order,
     distanceM: sum(legs.map((leg) => leg.distanceM)),

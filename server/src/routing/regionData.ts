@@ -1,13 +1,15 @@
 import type { Bbox } from "@/core/geo";
 import type { TravelMode } from "@/core/travelModes";
-import type { Stretches } from "./network/joins";
 import type { ModeGraph } from "./network/modeGraph";
 import type { Network } from "./network/network";
+import type { ObstacleData } from "./obstacles/Obstacles";
 import type { Names } from "./packed/names";
+import type { Stretches } from "./packed/stretches";
 import type { SceneryData } from "./scenery/buildScenery";
+import type { HeightGrid } from "./terrain/Terrain";
 
-/** Raise it with any change to what `RegionData` holds or means. Other versions are refused. */
-export const REGION_FORMAT = 1;
+/** Raise it with any change to what `RegionData` holds or means. Older regions are then prepared again. */
+export const REGION_FORMAT = 2;
 
 /** Everything that is prepared from an extract: a few plain values, and the rest typed arrays. */
 export interface RegionData {
@@ -17,5 +19,8 @@ export interface RegionData {
   network: Network;
   stretches: Stretches;
   modes: Record<TravelMode, ModeGraph>;
+  obstacles: ObstacleData | null;
+  /** Empty without terrain. */
+  terrain: HeightGrid[];
   scenery: SceneryData;
 }

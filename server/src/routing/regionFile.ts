@@ -1,77 +1,126 @@
-import { crc32 } from "node:zlib";
-import { ExtractError } from "./osm/elements";
+import { createReadStream, createWriteStream } from "node:fs";
+import { mkdir, open, stat, writeFile, type FileHandle } from "node:fs/promises";
+import { basename, dirname, join } from "node:path";
+import { pipeline } from "node:stream/promises";
+import { z } from "zod";
+import type { RegionSources } from "./prepareRegion";
+import { DAMAGED, decodeRegion, encodeRegion } from "./regionBytes";
 import { REGION_FORMAT, type RegionData } from "./regionData";
 
 /*
- * A region file is the signature; its format, checksum and outline length as 32-bit numbers; the
- * outline, which is `RegionData` as JSON with a reference in place of each typed array; and the
- * arrays' bytes. Those are used where they lie, so a loaded region takes the memory of its file.
+ * A region file is the signature; its format and the length of its contents list as 32-bit numbers;
+ * that list as JSON; the extract and the terrain files as they were given; and the prepared region.
+ * Only the last may change with the format, so that every later release can prepare it again.
  */
 const SIGNATURE = "PLUMWARD MAP";
-const [FORMAT_AT, CHECKSUM_AT, OUTLINE_LENGTH_AT, OUTLINE_AT] = [12, 16, 20, 24];
-const ALIGNMENT = 8;
-/** The most that Node reads in one piece. */
-const MAX_FILE_BYTES = 2 ** 31 - 1;
+const [FORMAT_AT, LIST_LENGTH_AT, LIST_AT] = [12, 16, 20];
 
-const ARRAY_TYPES = { Uint8Array, Int32Array, Float32Array };
+/** The extract comes first. */
+const listSchema = z.array(z.object({ name: z.string(), bytes: z.int().positive() })).min(1);
 
-interface ArrayReference {
-  arrayType: keyof typeof ARRAY_TYPES;
-  offset: number;
-  byteLength: number;
+interface Contents {
+  format: number;
+  /** Undefined if the list cannot be read. The first format has none. */
+  kept: { name: string; start: number; end: number }[] | undefined;
 }
 
-const paddingAfter = (byteLength: number): number => -byteLength & (ALIGNMENT - 1);
-
-export function refuseIfTooLarge(fileBytes: number): void {
-  if (fileBytes > MAX_FILE_BYTES) {
-    throw new ExtractError("would be over 2 GB once prepared. Add its parts as separate regions.");
-  }
-}
-
-/** The file's bytes, in pieces to be written one after another. */
-export function encodeRegion(data: RegionData): Uint8Array[] {
-  const arrays: Uint8Array[] = [];
-  let end = 0;
-  const json = JSON.stringify(data, (_key, value: unknown) => {
-    if (!ArrayBuffer.isView(value)) return value;
-    const { buffer, byteOffset, byteLength } = value;
-    const reference = { arrayType: value.constructor.name, offset: end, byteLength };
-    arrays.push(new Uint8Array(buffer, byteOffset, byteLength));
-    end += byteLength + paddingAfter(byteLength);
-    return reference;
-  });
-  const outline = Buffer.from(json);
-  const body = [outline, ...arrays]
-    .flatMap((bytes) => [bytes, new Uint8Array(paddingAfter(bytes.length))])
-    .filter((bytes) => bytes.length > 0);
-  refuseIfTooLarge(body.reduce((total, bytes) => total + bytes.length, OUTLINE_AT));
-
-  const head = Buffer.alloc(OUTLINE_AT);
+export async function writeRegionFile(
+  path: string,
+  { extract, terrain }: RegionSources,
+  data: RegionData,
+): Promise<void> {
+  const prepared = encodeRegion(data);
+  const files = [extract, ...terrain];
+  const entries = files.map(async (file) => ({
+    name: basename(file),
+    bytes: (await stat(file)).size,
+  }));
+  const list = Buffer.from(JSON.stringify(await Promise.all(entries)));
+  const head = Buffer.alloc(LIST_AT);
   head.write(SIGNATURE);
   head.writeUInt32LE(REGION_FORMAT, FORMAT_AT);
-  head.writeUInt32LE(
-    body.reduce((checksum, bytes) => crc32(bytes, checksum), 0),
-    CHECKSUM_AT,
-  );
-  head.writeUInt32LE(outline.length, OUTLINE_LENGTH_AT);
-  return [head, ...body];
+  head.writeUInt32LE(list.length, LIST_LENGTH_AT);
+  async function* pieces(): AsyncIterable<Uint8Array> {
+    yield* [head, list];
+    for (const file of files) yield* createReadStream(file, { highWaterMark: 2 ** 20 });
+    yield* prepared;
+  }
+  await writeFile(path, pieces(), { flush: true });
 }
 
-export function decodeRegion(file: Buffer<ArrayBuffer>): RegionData {
-  const isSigned = file.length >= OUTLINE_AT && file.toString("latin1", 0, FORMAT_AT) === SIGNATURE;
-  if (isSigned && file.readUInt32LE(FORMAT_AT) !== REGION_FORMAT) {
-    throw new Error("it was prepared by another version of Plumward");
-  }
-  if (!isSigned || file.readUInt32LE(CHECKSUM_AT) !== crc32(file.subarray(OUTLINE_AT))) {
-    throw new Error("its file is damaged");
-  }
-  const outlineEnd = OUTLINE_AT + file.readUInt32LE(OUTLINE_LENGTH_AT);
-  const arraysAt = file.byteOffset + outlineEnd + paddingAfter(outlineEnd);
-  return JSON.parse(file.toString("utf8", OUTLINE_AT, outlineEnd), (_key, value: unknown) => {
-    if (!(value instanceof Object && "arrayType" in value)) return value;
-    const { arrayType, offset, byteLength } = value as ArrayReference;
-    const ArrayType = ARRAY_TYPES[arrayType];
-    return new ArrayType(file.buffer, arraysAt + offset, byteLength / ArrayType.BYTES_PER_ELEMENT);
+export function readRegionFile(path: string): Promise<RegionData> {
+  return withContents(path, async ({ format, kept }, file) => {
+    if (format !== REGION_FORMAT) throw new Error("it was prepared by another version of Plumward");
+    if (!kept) throw new Error(DAMAGED);
+    return decodeRegion(await readUpTo(file, kept[kept.length - 1].end, Infinity));
   });
+}
+
+/** A later format is left alone, or two releases on one folder would undo each other's work. */
+export function isRenewable(path: string): Promise<boolean> {
+  return withContents(path, async ({ format, kept }) => format < REGION_FORMAT && !!kept).catch(
+    () => false,
+  );
+}
+
+/** Each goes in a folder of its own, since a tile is placed by its name and two may share one. */
+export function unpackSources(path: string, folder: string): Promise<RegionSources> {
+  return withContents(path, async ({ kept }) => {
+    if (!kept) throw new Error(DAMAGED);
+    const files = kept.map(({ name }, index) => join(folder, String(index), basename(name)));
+    for (const [index, { start, end }] of kept.entries()) {
+      await mkdir(dirname(files[index]), { recursive: true });
+      await pipeline(
+        createReadStream(path, { start, end: end - 1 }),
+        createWriteStream(files[index]),
+      );
+    }
+    const [extract, ...terrain] = files;
+    return { extract, terrain };
+  });
+}
+
+async function withContents<Result>(
+  path: string,
+  work: (contents: Contents, file: FileHandle) => Promise<Result>,
+): Promise<Result> {
+  const file = await open(path);
+  try {
+    const head = await readUpTo(file, 0, LIST_AT);
+    const isSigned = head.length === LIST_AT && head.toString("latin1", 0, FORMAT_AT) === SIGNATURE;
+    if (!isSigned) throw new Error(DAMAGED);
+    const list = await readUpTo(
+      file,
+      LIST_AT,
+      Math.min(2 ** 20, head.readUInt32LE(LIST_LENGTH_AT)),
+    );
+    return await work({ format: head.readUInt32LE(FORMAT_AT), kept: keptIn(list) }, file);
+  } finally {
+    await file.close();
+  }
+}
+
+function keptIn(list: Buffer): Contents["kept"] {
+  try {
+    let end = LIST_AT + list.length;
+    const entries = listSchema.parse(JSON.parse(list.toString()));
+    return entries.map(({ name, bytes }) => ({ name, start: end, end: (end += bytes) }));
+  } catch {
+    return undefined;
+  }
+}
+
+async function readUpTo(
+  file: FileHandle,
+  start: number,
+  most: number,
+): Promise<Buffer<ArrayBuffer>> {
+  const length = Math.max(0, Math.min(most, (await file.stat()).size - start));
+  const bytes = Buffer.allocUnsafeSlow(length);
+  for (let done = 0; done < length;) {
+    const { bytesRead } = await file.read(bytes, done, length - done, start + done);
+    if (bytesRead === 0) throw new Error(DAMAGED);
+    done += bytesRead;
+  }
+  return bytes;
 }

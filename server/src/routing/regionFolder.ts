@@ -1,16 +1,17 @@
 import { randomUUID } from "node:crypto";
-import { mkdir, readdir, readFile, rename, rm, stat, writeFile } from "node:fs/promises";
+import { mkdir, readdir, rename, rm, stat } from "node:fs/promises";
 import { basename, join } from "node:path";
 import { ExtractError } from "./osm/elements";
 import { prepareRegion, type Progress } from "./prepareRegion";
 import { Region } from "./Region";
-import { decodeRegion, encodeRegion } from "./regionFile";
+import { isRenewable, readRegionFile, unpackSources, writeRegionFile } from "./regionFile";
 
 const REGION_SUFFIX = ".region";
 const SCRATCH_SUFFIX = ".partial";
 /** A scratch file that has lain untouched this long was left by a command that was killed. */
 const ABANDONED_AFTER_MS = 24 * 3600 * 1000;
 const MAX_NAME_LENGTH = 60;
+const WHATEVER_IS_THERE = { force: true, recursive: true };
 
 export interface RegionEntry {
   name: string;
@@ -23,6 +24,8 @@ export interface AddRegionOptions {
   name?: string;
   /** What to call the extract in a message, if not by its path. */
   source?: string;
+  /** The paths of files with heights. */
+  terrain?: string[];
   onProgress?: (progress: Progress) => void;
 }
 
@@ -42,19 +45,49 @@ export function regionNameFrom(text: string): string {
 export async function addRegion(
   directory: string,
   file: string,
-  { name = file, source = file, onProgress }: AddRegionOptions = {},
+  { name = file, source = file, terrain = [], onProgress }: AddRegionOptions = {},
 ): Promise<Region> {
   const regionName = regionNameFrom(name);
-  if (!(await stat(file).catch(ignoreMissing))?.isFile())
-    throw new Error(`There is no file ${source}.`);
+  for (const path of [file, ...terrain]) {
+    const isFile = (await stat(path).catch(ignoreMissing))?.isFile();
+    if (!isFile) throw new Error(`There is no file ${path === file ? source : path}.`);
+  }
   // The folder is made first, so that a wrong DATA_DIR fails before the long work.
   return withScratchFile(directory, async (scratch) => {
-    const data = await prepareRegion(file, onProgress);
-    await writeFile(scratch, encodeRegion(data), { flush: true });
+    const sources = { extract: file, terrain };
+    const data = await prepareRegion(sources, onProgress);
+    await writeRegionFile(scratch, sources, data);
     await rename(scratch, pathOf(directory, regionName));
     return new Region(regionName, data);
   }).catch((error: unknown) => {
     throw error instanceof ExtractError ? new Error(`${source} ${error.message}`) : error;
+  });
+}
+
+/** The regions that an earlier release prepared, and whose files hold what they were made from. */
+export async function outdatedRegions(directory: string): Promise<string[]> {
+  const names: string[] = [];
+  for (const { name } of await listRegions(directory)) {
+    if (await isRenewable(pathOf(directory, name))) names.push(name);
+  }
+  return names;
+}
+
+/** Prepares a region again from what its file keeps. One replaced or removed meanwhile stays so. */
+export async function renewRegion(
+  directory: string,
+  name: string,
+  onProgress?: AddRegionOptions["onProgress"],
+): Promise<void> {
+  const path = pathOf(directory, name);
+  const version = async (): Promise<number | undefined> =>
+    (await stat(path).catch(ignoreMissing))?.mtimeMs;
+  const before = await version();
+  await withScratchFile(directory, async (folder) => {
+    const sources = await unpackSources(path, folder);
+    const renewed = join(folder, "renewed");
+    await writeRegionFile(renewed, sources, await prepareRegion(sources, onProgress));
+    if ((await version()) === before) await rename(renewed, path);
   });
 }
 
@@ -74,10 +107,13 @@ export async function listRegions(directory: string): Promise<RegionEntry[]> {
 
 export async function loadRegion(directory: string, name: string): Promise<Region> {
   try {
-    return new Region(name, decodeRegion(await readFile(pathOf(directory, name))));
+    return new Region(name, await readRegionFile(pathOf(directory, name)));
   } catch (error) {
     const reason = error instanceof Error ? error.message : error;
-    throw new Error(`The region "${name}" cannot be used: ${reason}. Add it again.`);
+    const remedy = (await isRenewable(pathOf(directory, name)))
+      ? "A server prepares it again as it starts, and so does plumward regions renew."
+      : "Add it again.";
+    throw new Error(`The region "${name}" cannot be used: ${reason}. ${remedy}`);
   }
 }
 
@@ -89,13 +125,13 @@ export async function withScratchFile<Result>(
   await mkdir(directory, { recursive: true });
   for (const { name, preparedAt } of await listFiles(directory, SCRATCH_SUFFIX)) {
     const isAbandoned = Date.now() - preparedAt.getTime() > ABANDONED_AFTER_MS;
-    if (isAbandoned) await rm(join(directory, name + SCRATCH_SUFFIX), { force: true });
+    if (isAbandoned) await rm(join(directory, name + SCRATCH_SUFFIX), WHATEVER_IS_THERE);
   }
   const path = join(directory, randomUUID() + SCRATCH_SUFFIX);
   try {
     return await work(path);
   } finally {
-    await rm(path, { force: true });
+    await rm(path, WHATEVER_IS_THERE);
   }
 }
 

@@ -68,6 +68,12 @@ test("a leg is dashed off the ways and where it is an estimate", () => {
       ...flags,
     }).map(({ points, isDashed }) => points.map(({ lng }) => lng).join(isDashed ? ":" : "-"));
   expect(drawn(4, { startsOffRoad: true, endsOffRoad: true })).toEqual(["0:1", "1-2", "2:3"]);
+  expect(drawn(7, { startParking: { point: 2 }, endParking: { point: 4 } })).toEqual([
+    "0:1:2",
+    "2-3-4",
+    "4:5:6",
+  ]);
+  expect(drawn(3, { onFoot: true })).toEqual(["0:1:2"]);
   expect(drawn(4, { endsOffRoad: true })).toEqual(["0-1-2", "2:3"]);
   expect(drawn(2, { startsOffRoad: true, endsOffRoad: true })).toEqual(["0:1"]);
   expect(drawn(2, { estimated: true })).toEqual(["0:1"]);

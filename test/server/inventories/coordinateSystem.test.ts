@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { distanceM } from "@/core/geo";
-import { coordinateSystem } from "@/server/src/features/inventories/columns/coordinateSystem";
+import { coordinateSystem } from "@/server/src/routing/coordinateSystem";
 
 // The projected values are PROJ's.
 test.each([

@@ -35,7 +35,7 @@ test("directions give each turn with its street and distance, from the tree to t
     "arrive: Arrive at the stop, 0",
   ]);
   expect(route.steps?.map((step) => step.street)).toEqual([
-    null,
+    "Mill Lane",
     "Mill Lane",
     "Große Gasse",
     null,

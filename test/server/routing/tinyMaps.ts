@@ -24,6 +24,7 @@ export interface Sketch {
   /** Members are a role and a node or way, such as "from:ab via:b to:bc". */
   relations?: [members: string, tags: Tags][];
   origin?: LatLng;
+  terrain?: Record<string, Uint8Array>;
 }
 
 const newFolder = () => mkdtemp(join(tmpdir(), "plumward-routing-"));
@@ -34,11 +35,14 @@ export async function scratchFolder() {
   return folder;
 }
 
-export async function regionOfBytes(extract: Uint8Array) {
+/** Terrain files are given by name. */
+export async function regionOfBytes(bytes: Uint8Array, terrainFiles: Sketch["terrain"] = {}) {
   const folder = await newFolder();
   try {
-    await writeFile(join(folder, "map.osm.pbf"), extract);
-    return new Region("map", await prepareRegion(join(folder, "map.osm.pbf")));
+    const files = Object.entries({ "map.osm.pbf": bytes, ...terrainFiles });
+    for (const [name, content] of files) await writeFile(join(folder, name), content);
+    const [extract, ...terrain] = files.map(([name]) => join(folder, name));
+    return new Region("map", await prepareRegion({ extract, terrain }));
   } finally {
     await rm(folder, { recursive: true });
   }
@@ -72,7 +76,7 @@ export const lengthOf = (line: LatLng[]) =>
 export type Place = string | [east: number, north: number];
 
 export async function tinyMap(sketch: Sketch) {
-  const region = await regionOfBytes(extractOf(sketch));
+  const region = await regionOfBytes(extractOf(sketch), sketch.terrain);
   const at = (place: Place) => {
     const [east, north] = typeof place === "string" ? sketch.nodes[place] : place;
     return offsetBy(sketch.origin ?? ORIGIN, north, east);

@@ -1,8 +1,9 @@
 import polyline from "@mapbox/polyline";
 import XMLBuilder from "fast-xml-builder";
 import { Refusal } from "@/core/api/errors";
-import { LINE_PRECISION } from "@/core/api/plans";
+import { LINE_PRECISION, PROFILE_PRECISION, type Leg } from "@/core/api/plans";
 import { availableSpots, tooFewStops, type Itinerary } from "@/core/api/routes";
+import { distanceM } from "@/core/geo";
 import { spotTitle } from "@/core/snacks";
 
 /** XML 1.0 has no way to write these, not even as a character reference. */
@@ -21,6 +22,22 @@ function point(lat: number, lng: number): Record<"@lat" | "@lon", string> {
   return { "@lat": lat.toFixed(LINE_PRECISION), "@lon": Number(lon) === 180 ? `-${lon}` : lon };
 }
 
+/** Each point takes its height from where it falls on the leg's profile. */
+function trackPointsOf({ line, profile }: Leg): Record<string, string>[] {
+  const positions = polyline.decode(line, LINE_PRECISION).map(([lat, lng]) => ({ lat, lng }));
+  if (!profile) return positions.map(({ lat, lng }) => point(lat, lng));
+  const corners = polyline.decode(profile, PROFILE_PRECISION);
+  let [alongM, next] = [0, 1];
+  return positions.map((position, index) => {
+    alongM += distanceM(positions[index - 1] ?? position, position);
+    while (next < corners.length - 1 && corners[next][0] < alongM) next++;
+    const [[fromM, fromHeightM], [toM, toHeightM]] = corners.slice(next - 1, next + 1);
+    const share = Math.min(1, (alongM - fromM) / (toM - fromM) || 0);
+    const heightM = fromHeightM + share * (toHeightM - fromHeightM);
+    return { ...point(position.lat, position.lng), ele: heightM.toFixed(PROFILE_PRECISION) };
+  });
+}
+
 /** The stops are written as waypoints and as a route, since apps show one or the other. */
 export function toGpx({ name, stops, legs }: Itinerary & { name: string }): string {
   if (legs.length === 0) throw new Refusal("conflict", tooFewStops());
@@ -30,9 +47,7 @@ export function toGpx({ name, stops, legs }: Itinerary & { name: string }): stri
     desc: spot.description,
     type: spot.snackType,
   }));
-  const trackPoints = legs
-    .flatMap(({ line }, index) => polyline.decode(line, LINE_PRECISION).slice(index === 0 ? 0 : 1))
-    .map(([lat, lng]) => point(lat, lng));
+  const trackPoints = legs.flatMap((leg, index) => trackPointsOf(leg).slice(index === 0 ? 0 : 1));
 
   return builder.build({
     "?xml": { "@version": "1.0", "@encoding": "UTF-8" },

@@ -12,7 +12,7 @@ const NO_ENTRY = -1;
 
 // Per vertex, a chain of the targets whose searches visited it. Shared like the searches' workspace.
 let firstEntry = new Int32Array();
-/** Triples of target, cost and next entry. */
+/** For each inward visit, at its own offset: its target, its cost and the next entry. */
 const entries = intList();
 
 /**
@@ -23,20 +23,29 @@ export class PathTable<End extends Seed> {
   private readonly outward: SearchTrees;
   private readonly inward: SearchTrees;
   private readonly costs: Int32Array;
-  /** Per pair, the source's visit to the vertex at which the two searches meet. */
+  /** Per pair, the source's and the target's visit to the vertex at which their searches meet. */
   private readonly summits: Int32Array;
+  /** Per visit of each side, the penalty on the way to it. */
+  private readonly penalties: Int32Array[];
 
   constructor(
     private readonly hierarchy: Hierarchy,
     private readonly sources: End[][],
     private readonly targets: End[][],
     private readonly maxCost: number = UNREACHABLE,
+    arcPenalty?: Int32Array,
   ) {
     const vertexCount = hierarchy.firstArc.length >> 1;
     this.outward = climb(hierarchy, LEAVING, sources, maxCost);
     this.inward = climb(hierarchy, ARRIVING, targets, maxCost);
     this.costs = new Int32Array(sources.length * targets.length).fill(UNREACHABLE);
-    this.summits = new Int32Array(this.costs.length);
+    this.summits = new Int32Array(2 * this.costs.length);
+    this.penalties = arcPenalty
+      ? [
+          penaltiesOf(this.outward, sources, arcPenalty),
+          penaltiesOf(this.inward, targets, arcPenalty),
+        ]
+      : [];
     if (firstEntry.length < vertexCount) {
       firstEntry = new Int32Array(vertexCount).fill(NO_ENTRY);
     }
@@ -51,16 +60,18 @@ export class PathTable<End extends Seed> {
     return cost <= this.maxCost ? cost : UNREACHABLE;
   }
 
+  /** The part of a path's cost that is penalty. Only for a table that was given the arcs' own. */
+  penalty(source: number, target: number): number {
+    const { penalties, summits } = this;
+    const at = 2 * (source * this.targets.length + target);
+    return penalties[0][summits[at] / VISIT_SIZE] + penalties[1][summits[at + 1] / VISIT_SIZE];
+  }
+
   /** Only for a pair that has a path. */
   path(source: number, target: number): Path<End> {
-    const { outward, inward } = this;
-    const summit = this.summits[source * this.targets.length + target];
-    let meeting = inward.first[target];
-    while (inward.visits[meeting + VERTEX] !== outward.visits[summit + VERTEX]) {
-      meeting += VISIT_SIZE;
-    }
-    const up = traceBack(outward, summit);
-    const down = traceBack(inward, meeting);
+    const at = 2 * (source * this.targets.length + target);
+    const up = traceBack(this.outward, this.summits[at]);
+    const down = traceBack(this.inward, this.summits[at + 1]);
     return {
       source: this.sources[source][up.seed],
       target: this.targets[target][down.seed],
@@ -72,7 +83,7 @@ export class PathTable<End extends Seed> {
     const { first, visits } = this.inward;
     for (let target = 0; target < this.targets.length; target++) {
       for (let visit = first[target]; visit < first[target + 1]; visit += VISIT_SIZE) {
-        const entry = entries.extend(3);
+        const entry = entries.extend(VISIT_SIZE);
         entries.values[entry] = target;
         entries.values[entry + 1] = visits[visit + COST];
         entries.values[entry + 2] = firstEntry[visits[visit + VERTEX]];
@@ -95,7 +106,8 @@ export class PathTable<End extends Seed> {
           const cost = costUp + chains[entry + 1];
           if (cost >= costs[pair]) continue;
           costs[pair] = cost;
-          summits[pair] = visit;
+          summits[2 * pair] = visit;
+          summits[2 * pair + 1] = entry;
         }
       }
     }
@@ -108,6 +120,24 @@ export class PathTable<End extends Seed> {
     }
     entries.length = 0;
   }
+}
+
+function penaltiesOf(
+  { first, visits }: SearchTrees,
+  seedSets: Seed[][],
+  arcPenalty: Int32Array,
+): Int32Array {
+  const penalties = new Int32Array(visits.length / VISIT_SIZE);
+  seedSets.forEach((seeds, search) => {
+    for (let visit = first[search]; visit < first[search + 1]; visit += VISIT_SIZE) {
+      const parent = visits[visit + PARENT];
+      penalties[visit / VISIT_SIZE] =
+        parent < 0
+          ? (seeds[~parent].penalty ?? 0)
+          : penalties[parent / VISIT_SIZE] + arcPenalty[visits[visit + ARC]];
+    }
+  });
+  return penalties;
 }
 
 function traceBack({ visits }: SearchTrees, from: number): { arcs: number[]; seed: number } {

@@ -6,6 +6,8 @@ import { UNREACHABLE, type Hierarchy, type Side } from "./hierarchy";
 export interface Seed {
   vertex: number;
   cost: number;
+  /** The part of that cost which is a penalty. */
+  penalty?: number;
 }
 
 /** A visit is four consecutive numbers, at these offsets. */

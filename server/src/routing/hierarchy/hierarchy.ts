@@ -43,3 +43,14 @@ export function unpack(hierarchy: Hierarchy, arcs: number[]): number[] {
   }
   return labels;
 }
+
+/** Per arc, the sum of some value over the labels that it stands for. */
+export function sumOverArcs({ piece, halves }: Hierarchy, perLabel: Int32Array): Int32Array {
+  const perShortcut = new Int32Array(halves.length / 2);
+  const sumOf = (each: number): number => (each < 0 ? perLabel[~each] : perShortcut[each]);
+  // A shortcut is always made after its halves.
+  for (let at = 0; at < perShortcut.length; at++) {
+    perShortcut[at] = sumOf(halves[2 * at]) + sumOf(halves[2 * at + 1]);
+  }
+  return piece.map(sumOf);
+}

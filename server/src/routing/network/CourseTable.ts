@@ -1,42 +1,78 @@
+import type { TravelMode } from "@/core/travelModes";
 import type { Seed } from "../hierarchy/climb";
 import { UNREACHABLE } from "../hierarchy/hierarchy";
 import { PathTable } from "../hierarchy/PathTable";
-import { costOfSeconds, secondsOfCost } from "./costs";
-import type { Course } from "./course";
+import { secondsOfCost } from "./costs";
 import type { Foothold, Join } from "./joins";
 import type { ModeGraph } from "./modeGraph";
+
+/** A way through the network. Its first and last links are followed only in part. */
+export interface Course {
+  from: Foothold;
+  to: Foothold;
+  links: number[];
+}
+
+/** The part of a leg that is made in one mode. */
+export interface Stage {
+  mode: TravelMode;
+  from: Join;
+  to: Join;
+  course: Course;
+}
 
 interface FootholdSeed extends Seed {
   foothold: Foothold;
 }
 
-/** The fastest course from each join to each other. A stop with no join has none. */
+/** The part of a link's cost or penalty that lies behind a foothold. */
+function behind({ link, share }: Foothold, perLink: Int32Array): number {
+  return Math.round(share * perLink[link]);
+}
+
+/** The best course from each join to each other, up to a cost. A stop with no join has none. */
 export class CourseTable {
   private readonly paths: PathTable<FootholdSeed>;
   /** By pair, the courses that stay on one link and so never reach a vertex. */
-  private readonly hops = new Map<number, { cost: number; course: Course }>();
+  private readonly hops = new Map<number, { cost: number; penalty: number; course: Course }>();
 
-  /** `likelyLongestS` is a guess that speeds up the search. A wrong one changes no result. */
   constructor(
     private readonly graph: ModeGraph,
+    private readonly mode: TravelMode,
     private readonly joins: (Join | undefined)[],
-    likelyLongestS: number,
+    maxCost?: number,
   ) {
     const footholds = joins.map((join) => join?.footholds ?? []);
     const sources = footholds.map((own) => this.departures(own));
     const targets = footholds.map((own) => this.approaches(own));
-    this.paths = new PathTable(graph.hierarchy, sources, targets, costOfSeconds(likelyLongestS));
-    if (this.lacksPath()) this.paths = new PathTable(graph.hierarchy, sources, targets);
+    this.paths = new PathTable(graph.hierarchy, sources, targets, maxCost, graph.arcPenalty);
     this.findHops(footholds);
   }
 
   durationS(from: number, to: number): number | undefined {
-    const cost = this.cost(from, to);
-    return cost === UNREACHABLE ? undefined : secondsOfCost(cost);
+    const hop = this.hops.get(from * this.joins.length + to);
+    if (hop) return secondsOfCost(hop.cost - hop.penalty);
+    const cost = this.paths.cost(from, to);
+    return cost === UNREACHABLE ? undefined : secondsOfCost(cost - this.paths.penalty(from, to));
   }
 
   /** Only for a pair that has a duration. */
-  course(from: number, to: number): Course {
+  stage(from: number, to: number): Stage {
+    const [start, end] = [this.joins[from], this.joins[to]] as Join[];
+    return { mode: this.mode, from: start, to: end, course: this.course(from, to) };
+  }
+
+  /** Whether each join has a path to each other. */
+  isComplete(): boolean {
+    const { joins, paths } = this;
+    return joins.every(
+      (start, from) =>
+        !start ||
+        joins.every((end, to) => !end || from === to || paths.cost(from, to) !== UNREACHABLE),
+    );
+  }
+
+  private course(from: number, to: number): Course {
     const hop = this.hops.get(from * this.joins.length + to);
     if (hop) return hop.course;
     const { source, target, labels: links } = this.paths.path(from, to);
@@ -45,54 +81,42 @@ export class CourseTable {
     return { from: source.foothold, to: target.foothold, links };
   }
 
-  private lacksPath(): boolean {
-    const { joins, paths } = this;
-    return joins.some(
-      (start, from) =>
-        start &&
-        joins.some((end, to) => end && from !== to && paths.cost(from, to) === UNREACHABLE),
-    );
-  }
-
-  private cost(from: number, to: number): number {
-    return this.hops.get(from * this.joins.length + to)?.cost ?? this.paths.cost(from, to);
-  }
-
-  private costBehind({ link, share }: Foothold): number {
-    return Math.round(share * this.graph.linkCost[link]);
-  }
-
   private departures(footholds: Foothold[]): FootholdSeed[] {
-    const { endVertex, linkCost } = this.graph;
+    const { endVertex, linkCost, linkPenalty } = this.graph;
     return footholds.map((foothold) => ({
       vertex: endVertex[foothold.link],
-      cost: linkCost[foothold.link] - this.costBehind(foothold),
+      cost: linkCost[foothold.link] - behind(foothold, linkCost),
+      penalty: linkPenalty[foothold.link] - behind(foothold, linkPenalty),
       foothold,
     }));
   }
 
   private approaches(footholds: Foothold[]): FootholdSeed[] {
-    const { first, vertex, turnCost } = this.graph.entries;
+    const { entries, linkCost, linkPenalty } = this.graph;
+    const { first, vertex, turnCost } = entries;
     const seeds: FootholdSeed[] = [];
     for (const foothold of footholds) {
+      const penalty = behind(foothold, linkPenalty);
       for (let entry = first[foothold.link]; entry < first[foothold.link + 1]; entry++) {
-        const cost = turnCost[entry] + this.costBehind(foothold);
-        seeds.push({ vertex: vertex[entry], cost, foothold });
+        const cost = turnCost[entry] + behind(foothold, linkCost);
+        seeds.push({ vertex: vertex[entry], cost, penalty, foothold });
       }
     }
     return seeds;
   }
 
   private findHops(footholds: Foothold[][]): void {
+    const { linkCost, linkPenalty } = this.graph;
     const placed: { stop: number; foothold: Foothold }[] = [];
     footholds.forEach((own, stop) => own.forEach((foothold) => placed.push({ stop, foothold })));
     for (const { stop: fromStop, foothold: from } of placed) {
       for (const { stop: toStop, foothold: to } of placed) {
-        if (from.link !== to.link || from.share > to.share) continue;
-        const cost = this.costBehind(to) - this.costBehind(from);
-        if (cost > this.cost(fromStop, toStop)) continue;
-        const course = { from, to, links: [from.link] };
-        this.hops.set(fromStop * footholds.length + toStop, { cost, course });
+        if (from.link !== to.link || from.behindM > to.behindM) continue;
+        const pair = fromStop * footholds.length + toStop;
+        const cost = behind(to, linkCost) - behind(from, linkCost);
+        if (cost > (this.hops.get(pair)?.cost ?? this.paths.cost(fromStop, toStop))) continue;
+        const penalty = Math.min(cost, behind(to, linkPenalty) - behind(from, linkPenalty));
+        this.hops.set(pair, { cost, penalty, course: { from, to, links: [from.link] } });
       }
     }
   }

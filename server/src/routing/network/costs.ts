@@ -1,3 +1,8 @@
+import type { TravelMode } from "@/core/travelModes";
+
+/** For where no way gives a speed. */
+export const USUAL_KMH: Record<TravelMode, number> = { walk: 4.5, cycle: 15, drive: 40 };
+
 /** Searches count time in whole ticks, so that sums are exact and every search agrees. */
 const TICKS_PER_SECOND = 10;
 

@@ -1,10 +1,11 @@
 import type { TravelMode } from "@/core/travelModes";
 import { contract } from "../hierarchy/contract";
-import type { Hierarchy } from "../hierarchy/hierarchy";
+import { sumOverArcs, type Hierarchy } from "../hierarchy/hierarchy";
 import { groupByKey } from "../packed/grouping";
 import type { Survey } from "./buildNetwork";
 import { strongComponents } from "./components";
 import { edgeOf } from "./network";
+import { rankParking } from "./parkingRanks";
 import { buildTravelGraph, type TravelGraph } from "./travelGraph";
 
 /** What one mode needs to answer a plan. Vertices are numbered as in the hierarchy. */
@@ -12,12 +13,20 @@ export interface ModeGraph {
   hierarchy: Hierarchy;
   /** Per link, the cost of following it, or `CLOSED`. */
   linkCost: Int32Array;
+  /** Per link, and per arc of the hierarchy: the part of its cost that takes no time. */
+  linkPenalty: Int32Array;
+  arcPenalty: Int32Array;
   /** Per open link, the vertex reached by a trip that starts on it. */
   endVertex: Int32Array;
   /** Link `l` is entered from the vertices `first[l]` up to `first[l + 1]`, each at a cost. */
   entries: { first: Int32Array; vertex: Int32Array; turnCost: Int32Array };
   /** Per edge, whether a stop may join it. */
   isJoinable: Uint8Array;
+  /** A `CautionSet` for each. */
+  edgeCautions: Uint8Array;
+  junctionCautions: Uint8Array;
+  /** Per junction, one of `PARKING`. */
+  parkingRanks: Uint8Array;
 }
 
 /** With fewer edges, a part of the network is a cut-off scrap, unless it rivals the largest. */
@@ -29,19 +38,30 @@ export function buildModeGraph(
   onProgress: (share: number) => void,
 ): ModeGraph {
   const graph = buildTravelGraph(survey, mode);
-  const { linkCost, tails, costs, labels } = graph;
+  const { linkCost, linkPenalty, tails, costs, labels } = graph;
   const { hierarchy, rankOf } = contract(graph, onProgress);
   const { first, members: arcs } = groupByKey(labels, linkCost.length);
+  const isJoinable = findJoinableEdges(survey, graph);
+  const { roads, firstEdge, junctionNodes, nodeCautions } = survey;
+  const edgeCautions = new Uint8Array(isJoinable.length);
+  roads.forEach(({ passages }, road) =>
+    edgeCautions.fill(passages[mode]?.cautions ?? 0, firstEdge[road], firstEdge[road + 1]),
+  );
   return {
     hierarchy,
     linkCost,
+    linkPenalty,
+    arcPenalty: sumOverArcs(hierarchy, linkPenalty),
     endVertex: graph.endVertex.map((vertex) => (vertex < 0 ? vertex : rankOf[vertex])),
     entries: {
       first,
       vertex: arcs.map((arc) => rankOf[tails[arc]]),
       turnCost: arcs.map((arc) => costs[arc] - linkCost[labels[arc]]),
     },
-    isJoinable: findJoinableEdges(survey, graph),
+    isJoinable,
+    edgeCautions,
+    junctionCautions: Uint8Array.from(junctionNodes, (node) => nodeCautions[mode].get(node) ?? 0),
+    parkingRanks: rankParking(survey, mode, isJoinable),
   };
 }
 

@@ -1,30 +1,22 @@
-import { distanceM, RADIANS_PER_DEGREE, wrapLng, type LatLng } from "@/core/geo";
+import { WAY_KINDS, type WayKind } from "@/core/api/plans";
+import { wrapLng } from "@/core/geo";
 import { membersOf, type Grouping } from "../packed/grouping";
-import { pointAt, type Points } from "../packed/points";
-
-export const EDGE_KINDS = [
-  "road",
-  "motorway",
-  "slipRoad",
-  "roundabout",
-  "track",
-  "path",
-  "cycleway",
-  "steps",
-  "ferry",
-] as const;
-export type EdgeKind = (typeof EDGE_KINDS)[number];
+import { bearingAlong, type Points } from "../packed/points";
 
 /**
- * The ways of all modes, cut at their junctions into edges. A link is an edge taken in one
+ * The ways, open or not, cut at their junctions into edges. A link is an edge taken in one
  * direction: link `2e` follows the points of edge `e`, and link `2e + 1` runs against them.
  */
 export interface Network {
   points: Points;
   /** Edge `e` owns the points from `firstPoint[e]` up to `firstPoint[e + 1]`. */
   firstPoint: Int32Array;
+  /** Per point, how far along its edge it lies. */
+  alongM: Float32Array;
+  /** Per point. Null without terrain, and NaN beyond it. */
+  heightsM: Float32Array | null;
   lengthM: Float32Array;
-  /** Per edge, an index into `EDGE_KINDS`. */
+  /** Per edge, an index into `WAY_KINDS`. */
   kind: Uint8Array;
   name: Int32Array;
   /** Per link, the junction that it leaves. */
@@ -33,17 +25,24 @@ export interface Network {
   exits: Grouping;
 }
 
+/** A position on an edge: `share` of the way from one of its points to the next. */
+export interface Contact {
+  edge: number;
+  point: number;
+  share: number;
+}
+
 export const NO_LINK = -1;
 
 /** Short enough to follow a bend, long enough to overlook a kink at the kerb. */
-const BEARING_SPAN_M = 12;
+export const BEARING_SPAN_M = 12;
 
 export const edgeOf = (link: number): number => link >> 1;
 export const reverseOf = (link: number): number => link ^ 1;
 export const isBackward = (link: number): boolean => (link & 1) === 1;
 
-export function kindOf(network: Network, link: number): EdgeKind {
-  return EDGE_KINDS[network.kind[edgeOf(link)]];
+export function kindOf(network: Network, link: number): WayKind {
+  return WAY_KINDS[network.kind[edgeOf(link)]];
 }
 
 export function endJunction(network: Network, link: number): number {
@@ -63,29 +62,13 @@ export function endPoint(network: Network, link: number): number {
   return startPoint(network, reverseOf(link));
 }
 
-/** The length of the line through the points from `first` to `last`. */
-export function lengthBetween(points: Points, first: number, last: number): number {
-  let lengthM = 0;
-  for (let point = first; point < last; point++) {
-    lengthM += distanceM(pointAt(points, point), pointAt(points, point + 1));
-  }
-  return lengthM;
-}
-
-/** Degrees clockwise from north, within ±180, of the straight line on a map. */
-export function bearingBetween(from: LatLng, to: LatLng): number {
-  const east = wrapLng(to.lng - from.lng) * Math.cos(from.lat * RADIANS_PER_DEGREE);
-  return Math.atan2(east, to.lat - from.lat) / RADIANS_PER_DEGREE;
+/** NaN without terrain. */
+export function heightAfter({ heightsM }: Network, { point, share }: Contact): number {
+  return heightsM ? heightsM[point] + share * (heightsM[point + 1] - heightsM[point]) : NaN;
 }
 
 export function startBearing(network: Network, link: number): number {
-  const step = isBackward(link) ? -1 : 1;
-  const last = endPoint(network, link);
-  let point = startPoint(network, link);
-  const start = pointAt(network.points, point);
-  do point += step;
-  while (point !== last && distanceM(start, pointAt(network.points, point)) < BEARING_SPAN_M);
-  return bearingBetween(start, pointAt(network.points, point));
+  return bearingAlong(network, startPoint(network, link), endPoint(network, link), BEARING_SPAN_M);
 }
 
 /**

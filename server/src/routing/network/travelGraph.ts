@@ -5,7 +5,7 @@ import { intList } from "../packed/NumberList";
 import { PROFILES } from "../profiles/profiles";
 import { bannedSequences } from "./bannedSequences";
 import type { Survey } from "./buildNetwork";
-import { CLOSED, priceLinks, turnPricer } from "./linkCosts";
+import { CLOSED, priceLinks, turnPricer, type LinkPrices } from "./linkCosts";
 import { endJunction, NO_LINK, reverseOf } from "./network";
 import { TurnBans, type Trail } from "./TurnBans";
 
@@ -14,9 +14,7 @@ import { TurnBans, type Trail } from "./TurnBans";
  * matters: nothing for most walks and rides, the last link where turns cost time or a barrier
  * stands, and several links inside a restriction. An arc turns onto a link and follows it.
  */
-export interface TravelGraph extends Graph {
-  /** Per link, the cost of following it, or `CLOSED`. */
-  linkCost: Int32Array;
+export interface TravelGraph extends Graph, Pick<LinkPrices, "linkCost" | "linkPenalty"> {
   /** Per open link, the vertex reached by a trip that starts on it. */
   endVertex: Int32Array;
 }
@@ -25,7 +23,7 @@ export function buildTravelGraph(survey: Survey, mode: TravelMode): TravelGraph 
   const { network, junctionNodes } = survey;
   const profile = PROFILES[mode];
   const prices = priceLinks(survey, mode);
-  const { linkCost } = prices;
+  const { linkCost, linkPenalty } = prices;
   const turnCost = turnPricer(network, profile, prices);
   const isOpen = (link: number): boolean => linkCost[link] !== CLOSED;
   const isBarrier = (junction: number): boolean =>
@@ -90,6 +88,7 @@ export function buildTravelGraph(survey: Survey, mode: TravelMode): TravelGraph 
     costs: costs.toArray(),
     labels: labels.toArray(),
     linkCost,
+    linkPenalty,
     endVertex,
   };
 }

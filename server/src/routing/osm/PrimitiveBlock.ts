@@ -46,14 +46,18 @@ export class PrimitiveBlock {
   ways(): OsmWay[] {
     return this.readAll(GROUP_FIELDS.way, (pbf, end) => {
       let id = 0;
-      const [keys, values, nodeIds]: number[][] = [[], [], []];
+      const [keys, values, nodeIds, lats, lngs]: number[][] = [[], [], [], [], []];
       for (let field; (field = pbf.nextField(end));) {
         if (field === 1) id = pbf.readVarint(true);
         else if (field === 2) pbf.readPackedVarint(keys);
         else if (field === 3) pbf.readPackedVarint(values);
         else if (field === 8) pbf.readPackedSVarint(nodeIds);
+        else if (field === 9) pbf.readPackedSVarint(lats);
+        else if (field === 10) pbf.readPackedSVarint(lngs);
       }
-      return { id, tags: this.tagsOf(keys, values), nodeIds: sumDeltas(nodeIds) };
+      const positions =
+        lats.length > 0 ? this.batchOf(nodeIds, sumDeltas(lats), sumDeltas(lngs)) : undefined;
+      return { id, tags: this.tagsOf(keys, values), nodeIds: sumDeltas(nodeIds), positions };
     });
   }
 

@@ -1,4 +1,5 @@
 import { membersOf, type Grouping } from "../packed/grouping";
+import type { IntList } from "../packed/NumberList";
 import { toUnits, type Points } from "../packed/points";
 
 const UNPLACED = -(2 ** 31);
@@ -41,6 +42,11 @@ export class WayShapes {
   place(node: number, lat: number, lng: number): void {
     this.points[2 * node] = lat;
     this.points[2 * node + 1] = lng;
+  }
+
+  copyPosition(node: number, into: IntList): void {
+    into.push(this.points[2 * node]);
+    into.push(this.points[2 * node + 1]);
   }
 
   /** False for a node that lies beyond the extract's edge. */

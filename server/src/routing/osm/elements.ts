@@ -4,6 +4,8 @@ export interface OsmWay {
   id: number;
   tags: Tags;
   nodeIds: number[];
+  /** Per node, in the units of `Points`. Only in a file that keeps positions on its ways. */
+  positions?: { lats: number[]; lngs: number[] };
 }
 
 /** In the order of their numbers in a PBF file. */
@@ -37,6 +39,23 @@ export function tagValues(...values: string[]): TagValues {
 /** The items of a value such as "agricultural; forestry". */
 export function listedValues(value: string | undefined): string[] {
   return value === undefined ? [] : value.split(";").map((item) => item.trim());
+}
+
+/** By key: some of its values. */
+export type ValuesByKey = Record<string, TagValues>;
+
+/** Whether any key has one of its values, alone or in a list. */
+export function hasAny(tags: Tags, valuesByKey: ValuesByKey): boolean {
+  for (const key in valuesByKey) {
+    const value = tags[key];
+    if (value && listedValues(value).some((item) => valuesByKey[key].has(item))) return true;
+  }
+  return false;
+}
+
+/** For a key such as `bridge`, where any value but "no" names a kind of yes. */
+export function isSet(value: string | undefined): boolean {
+  return Boolean(value) && value !== "no";
 }
 
 /** Says what is wrong with an extract, in words that follow its name. */

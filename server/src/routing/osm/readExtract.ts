@@ -1,4 +1,5 @@
 import { intList, NumberList } from "../packed/NumberList";
+import { toUnits } from "../packed/points";
 import type { OsmRelation, OsmWay, Tags } from "./elements";
 import { decoding, forEachBlock } from "./pbfBlocks";
 import { PrimitiveBlock } from "./PrimitiveBlock";
@@ -17,7 +18,7 @@ export interface Collector {
   takeRelation(relation: OsmRelation): void;
   /** Returns whether it wants the way's shape, which is then kept under the number `shape`. */
   takeWay(way: OsmWay, shape: number): boolean;
-  takeNode(node: TaggedNode): void;
+  takeNode?(node: TaggedNode): void;
 }
 
 const PASS_COUNT = 3;
@@ -50,18 +51,31 @@ export async function readExtract(
 
   const firstNode = intList();
   const nodeIds = new NumberList<Float64Array>(Float64Array);
+  /** Triples of an index into `nodeIds`, a latitude and a longitude. */
+  const placedByWays = intList();
   await pass(
     (block) => block.ways(),
     (way) => {
       const answers = collectors.map((collector) => collector.takeWay(way, firstNode.length));
       if (!answers.includes(true)) return;
       firstNode.push(nodeIds.length);
-      for (const id of way.nodeIds) nodeIds.push(id);
+      way.nodeIds.forEach((id, index) => {
+        // A node beyond the extract's edge is given a latitude that does not exist.
+        if (way.positions && Math.abs(way.positions.lats[index]) <= toUnits(90)) {
+          placedByWays.push(nodeIds.length);
+          placedByWays.push(way.positions.lats[index]);
+          placedByWays.push(way.positions.lngs[index]);
+        }
+        nodeIds.push(id);
+      });
     },
   );
   firstNode.push(nodeIds.length);
 
   const shapes = new WayShapes(firstNode.toArray(), nodeIds.values.subarray(0, nodeIds.length));
+  for (let at = 0, { values } = placedByWays; at < placedByWays.length; at += 3) {
+    shapes.place(shapes.nodeWithId(nodeIds.values[values[at]]), values[at + 1], values[at + 2]);
+  }
   await pass(
     (block) => block.nodes(),
     ({ ids, lats, lngs, tagsByIndex }) => {
@@ -71,7 +85,7 @@ export async function readExtract(
       });
       for (const [index, tags] of tagsByIndex) {
         const tagged = { node: nodes[index], lat: lats[index], lng: lngs[index], tags };
-        for (const collector of collectors) collector.takeNode(tagged);
+        for (const collector of collectors) collector.takeNode?.(tagged);
       }
     },
   );

@@ -1,4 +1,4 @@
-import { EARTH_RADIUS_M, RADIANS_PER_DEGREE, type LatLng } from "@/core/geo";
+import { EARTH_RADIUS_M, RADIANS_PER_DEGREE, wrapLng, type LatLng } from "@/core/geo";
 
 /** Latitude then longitude of each point, in millionths of a degree: about 11 cm. */
 export type Points = Int32Array;
@@ -22,6 +22,38 @@ export function pointAfter(points: Points, point: number, share: number): LatLng
   const between = (at: number): number =>
     Math.round(points[at] + share * (points[at + 2] - points[at])) / UNITS_PER_DEGREE;
   return { lat: between(2 * point), lng: between(2 * point + 1) };
+}
+
+export interface MeasuredPoints {
+  points: Points;
+  /** Per point, how far along its line it lies. */
+  alongM: Float64Array | Float32Array;
+}
+
+/**
+ * Degrees clockwise from north, within ±180, from one point of a line to the place `spanM` farther
+ * along it towards `last`, or to `last` if that is nearer.
+ */
+export function bearingAlong(
+  { points, alongM }: MeasuredPoints,
+  from: number,
+  last: number,
+  spanM: number,
+): number {
+  const step = Math.sign(last - from);
+  let to = from;
+  while (to !== last && (alongM[to] - alongM[from]) * step < spanM) to += step;
+  const overM = (alongM[to] - alongM[from]) * step - spanM;
+  const back = overM > 0 ? overM / Math.abs(alongM[to] - alongM[to - step]) : 0;
+  const north =
+    points[2 * to] - points[2 * from] + back * (points[2 * (to - step)] - points[2 * to]);
+  const east =
+    points[2 * to + 1] -
+    points[2 * from + 1] +
+    back * (points[2 * (to - step) + 1] - points[2 * to + 1]);
+  const cosLat = Math.cos((points[2 * from] / UNITS_PER_DEGREE) * RADIANS_PER_DEGREE);
+  const eastDegrees = wrapLng(east / UNITS_PER_DEGREE) * cosLat;
+  return Math.atan2(eastDegrees, north / UNITS_PER_DEGREE) / RADIANS_PER_DEGREE;
 }
 
 /** Measures from one position to nearby segments, taking the ground around it as flat. */

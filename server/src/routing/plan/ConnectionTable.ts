@@ -1,34 +1,25 @@
 import { distanceM, type LatLng } from "@/core/geo";
 import type { TravelMode } from "@/core/travelModes";
-import { secondsToCover } from "../network/costs";
-import { CourseTable } from "../network/CourseTable";
-import { MAX_GAP_M, type Join } from "../network/joins";
+import { secondsToCover, USUAL_KMH } from "../network/costs";
+import { MAX_GAP_M } from "../network/joins";
 import type { Region } from "../Region";
 import type { Connection } from "./connection";
+import { pathlessSeconds, RegionRoutes, type Landing } from "./RegionRoutes";
 
-export const STRAIGHT_LINE_KMH: Record<TravelMode, number> = { walk: 4.5, cycle: 15, drive: 40 };
 const MAX_STRAIGHT_WALK_M = 100;
 /** Two extracts of one place differ by about this much. A wider gap means that ways are missing. */
 const SAME_GAPS_M = 20;
 
-/** Few routes take longer than this, counted in straight lines at the speeds above. */
-const LIKELY_DETOUR = { factor: 2, extraM: 2000 };
-
-interface RegionRoutes {
-  region: Region;
-  joins: (Join | undefined)[];
-  courses: CourseTable;
-}
-
-type Choice =
-  | { kind: "walk" | "estimate"; durationS: number }
-  | { kind: "routed"; durationS: number; routes: RegionRoutes; fromJoin: Join; toJoin: Join };
+type Choice = { durationS: number; crossesObstacle: boolean } & (
+  | { kind: "walk" | "estimate" }
+  | { kind: "routed"; routes: RegionRoutes; start: Landing; end: Landing }
+);
 
 /** How each stop connects to each other, over whichever region knows that pair best. */
 export class ConnectionTable {
-  private readonly routes: RegionRoutes[] = [];
-  /** Per stop, how far it is from the nearest way in any region. */
-  private readonly gapsM: number[];
+  private readonly routes: RegionRoutes[];
+  /** Per stop, as the region with the nearest way sees it. */
+  private readonly landings: (Landing | undefined)[];
   /** Per stop, how far it is from itself and each stop before it. */
   private readonly straightM: number[][];
 
@@ -41,41 +32,42 @@ export class ConnectionTable {
       stops.slice(0, index + 1).map((to) => distanceM(from, to)),
     );
     const spanM = Math.max(...this.straightM.map((row) => Math.max(...row)));
-    const likelyLongestM = LIKELY_DETOUR.factor * spanM + LIKELY_DETOUR.extraM;
-    const likelyLongestS = secondsToCover(likelyLongestM, STRAIGHT_LINE_KMH[mode]);
-    for (const region of regions) {
-      const joins = stops.map((stop) => region.join(stop, mode));
-      if (!joins.some(Boolean)) continue;
-      const courses = new CourseTable(region.data.modes[mode], joins, likelyLongestS);
-      this.routes.push({ region, joins, courses });
-    }
-    this.gapsM = stops.map((_, stop) =>
-      Math.min(...this.routes.map(({ joins }) => joins[stop]?.gapM ?? Infinity)),
+    this.routes = regions
+      .filter((region) => stops.some((stop) => region.isNear(stop, MAX_GAP_M)))
+      .map((region) => new RegionRoutes(region, mode, stops, spanM));
+    this.landings = stops.map(
+      (_, stop) =>
+        this.routes
+          .flatMap(({ landings }) => landings[stop] ?? [])
+          .sort((a, b) => a.join.gapM - b.join.gapM)[0],
     );
   }
 
   /** The kind of a connection and its whole seconds, without the work of tracing it. */
   choose(from: number, to: number): Choice {
-    if (this.isStraightWalk(from, to)) return this.straight("walk", "walk", from, to);
-    return this.bestRoute(from, to) ?? this.straight("estimate", this.mode, from, to);
+    return this.straightWalk(from, to) ?? this.bestRoute(from, to) ?? this.estimate(from, to);
   }
 
   connection(from: number, to: number): Connection {
     const choice = this.choose(from, to);
-    const { mode, stops } = this;
-    const { kind, durationS } = choice;
-    if (kind !== "routed") return { kind, from: stops[from], to: stops[to], durationS };
-    const { routes, fromJoin, toJoin } = choice;
+    const { kind, durationS, crossesObstacle } = choice;
+    const landings =
+      kind === "routed" ? choice.routes.landings : kind === "walk" ? this.landings : [];
+    const endAt = (stop: number): Connection["from"] => ({
+      position: this.stops[stop],
+      heightM: landings[stop]?.heightM ?? NaN,
+    });
     return {
-      kind,
-      from: stops[from],
-      to: stops[to],
+      mode: this.mode,
+      from: endAt(from),
+      to: endAt(to),
       durationS,
-      mode,
-      region: routes.region.data,
-      fromJoin,
-      toJoin,
-      course: routes.courses.course(from, to),
+      crossesObstacle,
+      isEstimate: kind === "estimate",
+      ways:
+        kind === "routed"
+          ? { region: choice.routes.region.data, stages: choice.routes.stages(from, to) }
+          : undefined,
     };
   }
 
@@ -83,34 +75,50 @@ export class ConnectionTable {
     return this.straightM[Math.max(from, to)][Math.min(from, to)];
   }
 
-  private isStraightWalk(from: number, to: number): boolean {
-    const { gapsM } = this;
+  private straightWalk(from: number, to: number): Choice | undefined {
     const apartM = this.apartM(from, to);
-    if (apartM > MAX_STRAIGHT_WALK_M) return false;
-    const hasRoadData = Math.min(gapsM[from], gapsM[to]) <= MAX_GAP_M;
-    return apartM === 0 || (hasRoadData && apartM < gapsM[from] + gapsM[to]);
+    if (apartM > MAX_STRAIGHT_WALK_M) return undefined;
+    const [start, end] = [this.landings[from], this.landings[to]];
+    const gapsM = (start?.join.gapM ?? Infinity) + (end?.join.gapM ?? Infinity);
+    const isWalked =
+      apartM === 0 ||
+      ((start || end) &&
+        apartM < gapsM &&
+        this.routes.every(({ region }) => region.isClearBetween(this.stops[from], this.stops[to])));
+    if (!isWalked) return undefined;
+    const riseM = start && end ? end.heightM - start.heightM : NaN;
+    const durationS = Math.round(pathlessSeconds(apartM, riseM));
+    return { kind: "walk", durationS, crossesObstacle: false };
   }
 
-  private straight(kind: "walk" | "estimate", pace: TravelMode, from: number, to: number): Choice {
-    const apartM = this.apartM(from, to);
-    return { kind, durationS: Math.round(secondsToCover(apartM, STRAIGHT_LINE_KMH[pace])) };
+  private estimate(from: number, to: number): Choice {
+    const durationS = Math.round(secondsToCover(this.apartM(from, to), USUAL_KMH[this.mode]));
+    return { kind: "estimate", durationS, crossesObstacle: false };
   }
 
   private bestRoute(from: number, to: number): Choice | undefined {
-    let best: Choice | undefined;
-    let bestGapsM = Infinity;
+    let best: RoutedChoice | undefined;
     for (const routes of this.routes) {
-      const fromJoin = routes.joins[from];
-      const toJoin = routes.joins[to];
-      const onWaysS = routes.courses.durationS(from, to);
-      if (!fromJoin || !toJoin || onWaysS === undefined) continue;
-      const gapsM = fromJoin.gapM + toJoin.gapM;
-      const durationS = Math.round(onWaysS + secondsToCover(gapsM, STRAIGHT_LINE_KMH.walk));
-      const isAsClose = Math.abs(gapsM - bestGapsM) <= SAME_GAPS_M;
-      if (best && (isAsClose ? durationS >= best.durationS : gapsM > bestGapsM)) continue;
-      best = { kind: "routed", durationS, routes, fromJoin, toJoin };
-      bestGapsM = gapsM;
+      const start = routes.landings[from];
+      const end = routes.landings[to];
+      const exactS = routes.durationS(from, to);
+      if (!start || !end || exactS === undefined) continue;
+      const crossesObstacle = start.join.crossesObstacle || end.join.crossesObstacle;
+      const durationS = Math.round(exactS);
+      const choice = { kind: "routed" as const, durationS, crossesObstacle, routes, start, end };
+      if (!best || isBetter(choice, best)) best = choice;
     }
     return best;
   }
+}
+
+type RoutedChoice = Extract<Choice, { kind: "routed" }>;
+
+/** Of two regions, the one whose ways come nearer, then the one that knows the hills, then the faster. */
+function isBetter(choice: RoutedChoice, rival: RoutedChoice): boolean {
+  const gapsM = ({ start, end }: RoutedChoice): number => start.join.gapM + end.join.gapM;
+  const isFlat = ({ start, end }: RoutedChoice): boolean =>
+    Number.isNaN(start.heightM + end.heightM);
+  if (Math.abs(gapsM(choice) - gapsM(rival)) > SAME_GAPS_M) return gapsM(choice) < gapsM(rival);
+  return isFlat(choice) === isFlat(rival) ? choice.durationS < rival.durationS : isFlat(rival);
 }

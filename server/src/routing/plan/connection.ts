@@ -1,28 +1,23 @@
 import type { LatLng } from "@/core/geo";
 import type { TravelMode } from "@/core/travelModes";
-import type { Course } from "../network/course";
-import type { Join } from "../network/joins";
+import type { Stage } from "../network/CourseTable";
 import type { RegionData } from "../regionData";
 
-interface Ends {
-  from: LatLng;
-  to: LatLng;
-  durationS: number;
-}
-
-/** A short walk past the ways, or a guess for lack of any. */
-export interface StraightConnection extends Ends {
-  kind: "walk" | "estimate";
-}
-
-export interface RoutedConnection extends Ends {
-  kind: "routed";
-  mode: TravelMode;
-  region: RegionData;
-  fromJoin: Join;
-  toJoin: Join;
-  course: Course;
+export interface Place {
+  position: LatLng;
+  /** NaN without terrain. */
+  heightM: number;
 }
 
 /** How one gets from one stop to another. */
-export type Connection = StraightConnection | RoutedConnection;
+export interface Connection {
+  mode: TravelMode;
+  from: Place;
+  to: Place;
+  durationS: number;
+  crossesObstacle: boolean;
+  /** A straight guess, for lack of any ways. */
+  isEstimate: boolean;
+  /** Missing for an estimate, and for a short walk past the ways. */
+  ways: { region: RegionData; stages: Stage[] } | undefined;
+}

@@ -1,126 +1,107 @@
-import type { Step, Turn } from "@/core/api/plans";
-import { distanceM, type LatLng } from "@/core/geo";
-import { bearingBetween, type EdgeKind } from "../network/network";
+import { HEADINGS, type Heading, type Step, type StepAction, type Turn } from "@/core/api/plans";
 import { nameOf } from "../packed/names";
-import type { Connection, RoutedConnection } from "./connection";
+import { bearingAlong } from "../packed/points";
+import type { RegionData } from "../regionData";
+import type { Connection } from "./connection";
 import { isSameWay, manoeuvresOf, TURN_DEGREES, type Manoeuvre } from "./manoeuvres";
+import { stepText } from "./stepText";
+import { positionOn, type Track } from "./track";
 
 /** A shorter gap between a stop and its way goes without saying. */
 const MIN_WORDED_GAP_M = 10;
 
-const COMPASS = [
-  "north",
-  "north-east",
-  "east",
-  "south-east",
-  "south",
-  "south-west",
-  "west",
-  "north-west",
-];
-
-const UNNAMED: Record<EdgeKind, string> = {
-  road: "the road",
-  motorway: "the motorway",
-  slipRoad: "the slip road",
-  roundabout: "the roundabout",
-  track: "the track",
-  path: "the path",
-  cycleway: "the cycle path",
-  steps: "the steps",
-  ferry: "the ferry",
-};
-
-const ORDINAL_SUFFIXES: Partial<Record<Intl.LDMLPluralRule, string>> = {
-  one: "st",
-  two: "nd",
-  few: "rd",
-};
-const ordinalRules = new Intl.PluralRules("en", { type: "ordinal" });
-
-type Wording = [turn: Turn, text: string];
-
-/** The steps of a leg, whose whole metres add up to `legM`. */
-export function directionsOf(connection: Connection, legM: number): Step[] {
-  const { from, to } = connection;
-  const heading = compassPoint(bearingBetween(from, to));
-  const straightOn: Wording =
-    connection.kind === "walk"
-      ? ["off_road", `Walk ${heading} to the stop`]
-      : ["depart", `No route is known here. The stop lies to the ${heading}`];
-  const steps =
-    connection.kind === "routed"
-      ? routedSteps(connection)
-      : [stepAt(from, straightOn, distanceM(from, to))];
-  return [
-    ...(legM > 0 ? roundedTo(legM, steps) : []),
-    stepAt(to, ["arrive", "Arrive at the stop"], 0),
-  ];
-}
-
-function routedSteps(connection: RoutedConnection): Step[] {
-  const { from, to, fromJoin, toJoin, region, mode } = connection;
-  const manoeuvres = manoeuvresOf(connection);
-  const steps = manoeuvres.map((manoeuvre, index) => {
-    const street = nameOf(region.names, manoeuvre.name);
-    const staysOnWay = index > 0 && isSameWay(manoeuvres[index - 1], manoeuvre);
-    const wording = wordingOf(manoeuvre, street, staysOnWay);
-    return stepAt(manoeuvre.position, wording, manoeuvre.distanceM, street);
+/** The steps of a leg. The first is at its start, and their whole metres add up to its own. */
+export function directionsOf({ ways, isEstimate }: Connection, track: Track): Step[] {
+  const lastPoint = track.count - 1;
+  const atM = ({ point }: Step): number => Math.round(track.alongM[point]);
+  const arrival = stepAt(track, lastPoint, "arrive", "arrive");
+  const steps: Step[] = [];
+  if (atM(arrival) > 0) {
+    if (ways) addRoutedSteps(steps, ways.region, track);
+    else steps.push(straightStep(track, 0, isEstimate ? "estimate" : "walk"));
+  }
+  steps.push(arrival);
+  steps.forEach((step, index) => {
+    if (step !== arrival) step.distanceM = atM(steps[index + 1]) - atM(step);
+    step.text = stepText(step);
   });
-  if (fromJoin.gapM >= MIN_WORDED_GAP_M) {
-    const way = steps[0]?.street ?? UNNAMED[manoeuvres[0]?.kind ?? "road"];
-    const text = `Walk ${compassPoint(bearingBetween(from, fromJoin.position))} to ${way}`;
-    steps.unshift(stepAt(from, ["off_road", text], fromJoin.gapM));
-  }
-  if (toJoin.gapM >= MIN_WORDED_GAP_M || steps.length === 0) {
-    const heading = compassPoint(bearingBetween(toJoin.position, to));
-    const text = `${mode === "walk" ? "Walk" : "Park and walk"} ${heading} to the stop`;
-    steps.push(stepAt(toJoin.position, ["off_road", text], toJoin.gapM));
-  }
   return steps;
 }
 
-function wordingOf(manoeuvre: Manoeuvre, street: string | undefined, staysOnWay: boolean): Wording {
-  const { action, angle, exit, kind } = manoeuvre;
-  const way = street ?? UNNAMED[kind];
-  const onto = `${street && staysOnWay ? "to stay on" : "onto"} ${way}`;
-  const side = angle < 0 ? "left" : "right";
-  const degrees = Math.abs(angle);
-  if (kind === "ferry") return ["ferry", street ? `Take the ferry: ${street}` : "Take the ferry"];
-  if (action === "depart") return ["depart", `Head ${compassPoint(angle)} on ${way}`];
-  if (action === "roundabout") {
-    if (kind === "roundabout") return ["roundabout", "Enter the roundabout"];
-    const suffix = ORDINAL_SUFFIXES[ordinalRules.select(exit)] ?? "th";
-    return ["roundabout", `At the roundabout, take the ${exit}${suffix} exit ${onto}`];
+function addRoutedSteps(steps: Step[], region: RegionData, track: Track): void {
+  const { stages, count } = track;
+  const isStartWorded = stages[0].stage.from.gapM >= MIN_WORDED_GAP_M;
+  let isRiding = false;
+  for (const traced of stages) {
+    const { mode } = traced.stage;
+    const changeOver = isRiding ? "park" : mode;
+    const manoeuvres = manoeuvresOf(region, track, traced);
+    manoeuvres.forEach((manoeuvre, index) => {
+      const point = steps.length > 0 || isStartWorded ? manoeuvre.point : 0;
+      const step = stepAt(track, point, manoeuvre.action, turnOf(manoeuvre));
+      step.street = nameOf(region.names, manoeuvre.name) ?? null;
+      step.way = manoeuvre.kind;
+      if (step.turn === "ferry") step.action = "ferry";
+      else if (step.action === "depart") {
+        step.heading = headingOf(manoeuvre.angle);
+        if (steps.length > 0 || (mode === "walk" && stages.length > 1)) step.action = changeOver;
+        if (step.action === "park" || step.action === "walk") step.turn = "off_road";
+      } else if (step.action === "roundabout") {
+        if (step.way !== "roundabout") step.exit = manoeuvre.exit;
+      } else if (step.action === "turn" && step.street) {
+        if (isSameWay(manoeuvres[index - 1], manoeuvre)) step.action = "stay";
+      }
+      steps.push(step);
+    });
+    if (manoeuvres.length > 0) isRiding = mode !== "walk";
   }
-  if (action === "fork") return [`slight_${side}`, `Keep ${side} on ${way}`];
-  if (degrees < 20) return ["straight", `Continue onto ${way}`];
-  if (degrees < TURN_DEGREES) return [`slight_${side}`, `Bear ${side} ${onto}`];
-  if (degrees < 135) return [side, `Turn ${side} ${onto}`];
-  if (degrees < 175) return [`sharp_${side}`, `Turn sharp ${side} ${onto}`];
-  return ["u_turn", `Turn around and follow ${way}`];
+
+  const isEndWorded = stages[stages.length - 1].stage.to.gapM >= MIN_WORDED_GAP_M;
+  if (isStartWorded) {
+    const { street = null, way = "road" } = steps[0] ?? {};
+    steps.unshift(Object.assign(straightStep(track, 0, "walk_to_way", 1), { street, way }));
+  }
+  if (steps.length === 0) steps.push(straightStep(track, 0, "walk"));
+  else if (isEndWorded) steps.push(straightStep(track, count - 2, isRiding ? "park" : "walk"));
 }
 
-function compassPoint(bearing: number): string {
-  return COMPASS[Math.round((bearing + 360) / 45) % COMPASS.length];
+function turnOf({ action, angle, kind }: Manoeuvre): Turn {
+  if (kind === "ferry") return "ferry";
+  if (action === "depart" || action === "roundabout") return action;
+  const [isLeft, degrees] = [angle < 0, Math.abs(angle)];
+  if (action === "turn" && degrees < 20) return "straight";
+  if (action === "fork" || degrees < TURN_DEGREES) return isLeft ? "slight_left" : "slight_right";
+  if (degrees < 135) return isLeft ? "left" : "right";
+  if (degrees < 175) return isLeft ? "sharp_left" : "sharp_right";
+  return "u_turn";
 }
 
-function stepAt(
-  { lat, lng }: LatLng,
-  [turn, text]: Wording,
-  lengthM: number,
-  street?: string,
-): Step {
-  return { turn, street: street ?? null, distanceM: lengthM, lat, lng, text };
+function headingOf(bearing: number): Heading {
+  return HEADINGS[Math.round((bearing + 360) / 45) % HEADINGS.length];
 }
 
-/** Rounds the running total, so that errors do not pile up. The last step takes what is left. */
-function roundedTo(legM: number, steps: Step[]): Step[] {
-  let [exactM, roundedM] = [0, 0];
-  return steps.map((step, index) => {
-    const beforeM = roundedM;
-    exactM += step.distanceM;
-    roundedM = index === steps.length - 1 ? legM : Math.min(legM, Math.round(exactM));
-    return { ...step, distanceM: roundedM - beforeM };
-  });
+/** Off the ways, from one point of the track to another. */
+function straightStep(track: Track, point: number, action: StepAction, to = track.count - 1): Step {
+  const step = stepAt(track, point, action, action === "estimate" ? "depart" : "off_road");
+  step.heading = headingOf(bearingAlong(track, point, to, Infinity));
+  return step;
+}
+
+/** All steps have one shape, which is far quicker to fill in and to send. */
+function stepAt(track: Track, point: number, action: StepAction, turn: Turn): Step {
+  const { lat, lng } = positionOn(track, point);
+  const [way, heading, exit] = [undefined, undefined, undefined];
+  return {
+    turn,
+    action,
+    street: null,
+    way,
+    heading,
+    exit,
+    distanceM: 0,
+    point,
+    lat,
+    lng,
+    text: "",
+  };
 }

@@ -1,60 +1,66 @@
-import type { Leg } from "@/core/api/plans";
-import { distanceM } from "@/core/geo";
-import { linkLengthsM } from "../network/course";
-import { endPoint, isBackward, startPoint } from "../network/network";
-import type { Connection, RoutedConnection, StraightConnection } from "./connection";
-import { LineWriter } from "./LineWriter";
+import type { Leg, Parking } from "@/core/api/plans";
+import { edgeOf } from "../network/network";
+import { cautionsIn, type CautionSet } from "../profiles/cautions";
+import type { RegionData } from "../regionData";
+import { climbOf } from "./climbs";
+import type { Connection } from "./connection";
+import { directionsOf } from "./directions";
+import { encodePairs } from "./encodePairs";
+import { lengthOn, NO_DISTANCE_M, positionOn, trackOf, type Track } from "./track";
 
-/** A stop that is closer than this to a way stands on it. */
-const MIN_DRAWN_GAP_M = 0.5;
+export function legOf(connection: Connection, hasSteps: boolean): Leg {
+  const { mode, durationS, isEstimate, crossesObstacle, ways } = connection;
+  const track = trackOf(connection);
+  const { stages } = track;
+  const lengthM = track.alongM[track.count - 1];
+  const walkM = isEstimate ? 0 : lengthM;
+  const startGapM = stages[0]?.stage.from.gapM ?? walkM;
+  const endGapM = stages.at(-1)?.stage.to.gapM ?? walkM;
+  const { ascentM, descentM, profile } = climbOf(track);
+  const ride = stages.find(({ stage }) => stage.mode !== "walk");
 
-export function legOf(connection: Connection): Leg {
-  return connection.kind === "routed" ? routedLeg(connection) : straightLeg(connection);
-}
-
-function straightLeg({ kind, from, to, durationS }: StraightConnection): Leg {
-  const lengthM = Math.round(distanceM(from, to));
-  const isOffRoad = kind === "walk";
-  return {
-    distanceM: lengthM,
-    durationS,
-    offRoadM: isOffRoad ? lengthM : 0,
-    estimated: kind === "estimate",
-    line: new LineWriter().add(from).add(to).toString(),
-    startsOffRoad: isOffRoad,
-    endsOffRoad: isOffRoad,
-  };
-}
-
-function routedLeg(connection: RoutedConnection): Leg {
-  const { from, to, fromJoin, toJoin, durationS, region, course } = connection;
-  const startsOffRoad = fromJoin.gapM >= MIN_DRAWN_GAP_M;
-  const endsOffRoad = toJoin.gapM >= MIN_DRAWN_GAP_M;
-  const line = new LineWriter().add(from);
-  if (startsOffRoad) line.add(fromJoin.position);
-  traceCourse(connection, line);
-  if (endsOffRoad) line.add(toJoin.position);
-  const onWaysM = linkLengthsM(region.network, course).reduce((sum, each) => sum + each);
-  const offRoadM = Math.round(fromJoin.gapM + toJoin.gapM);
-  return {
-    distanceM: Math.round(onWaysM) + offRoadM,
-    durationS,
-    offRoadM,
-    estimated: false,
-    line: line.add(to).toString(),
-    startsOffRoad,
-    endsOffRoad,
-  };
-}
-
-/** Adds the points that lie between the course's two footholds. */
-function traceCourse({ region: { network }, course }: RoutedConnection, line: LineWriter): void {
-  const { from, to, links } = course;
-  for (let index = 0; index < links.length; index++) {
-    const link = links[index];
-    const step = isBackward(link) ? -1 : 1;
-    const first = index === 0 ? from.pointAhead : startPoint(network, link) + step;
-    const last = index === links.length - 1 ? to.pointBehind : endPoint(network, link);
-    line.addRun(network.points, first, (last - first) * step + 1, step);
+  function parkingAt(point: number, stopAtM: number): Parking {
+    const { lat, lng } = positionOn(track, point);
+    return { lat, lng, point, walkM: Math.round(Math.abs(track.alongM[point] - stopAtM)) };
   }
+
+  const leg: Leg = {
+    distanceM: Math.round(lengthM),
+    durationS,
+    ascentM,
+    descentM,
+    cautions: cautionsIn(ways ? cautionsAlong(track, ways.region) : 0),
+    offRoadM: Math.round(ways ? startGapM + endGapM : walkM),
+    estimated: isEstimate,
+    crossesObstacle,
+    onFoot: mode !== "walk" && !isEstimate && !ride,
+    startParking: ride && ride !== stages[0] ? parkingAt(ride.starts[0], 0) : null,
+    endParking:
+      ride && ride !== stages.at(-1)
+        ? parkingAt(ride.starts[ride.starts.length - 1], lengthM)
+        : null,
+    line: encodePairs(track.points, track.count),
+    profile,
+    startsOffRoad: startGapM >= NO_DISTANCE_M,
+    endsOffRoad: endGapM >= NO_DISTANCE_M,
+  };
+  if (hasSteps) leg.steps = directionsOf(connection, track);
+  return leg;
+}
+
+/** Of the ways that are followed, and of the fords and gates between one and the next. */
+function cautionsAlong(track: Track, { network, modes }: RegionData): CautionSet {
+  let cautions = 0;
+  let hasSetOut = false;
+  for (const traced of track.stages) {
+    const { edgeCautions, junctionCautions } = modes[traced.stage.mode];
+    const { links } = traced.stage.course;
+    for (let index = 0; index < links.length; index++) {
+      if (lengthOn(track, traced, index) < NO_DISTANCE_M) continue;
+      cautions |= edgeCautions[edgeOf(links[index])];
+      if (hasSetOut) cautions |= junctionCautions[network.startJunction[links[index]]];
+      hasSetOut = true;
+    }
+  }
+  return cautions;
 }

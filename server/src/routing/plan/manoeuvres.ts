@@ -1,121 +1,180 @@
-import type { LatLng } from "@/core/geo";
-import { linkLengthsM } from "../network/course";
+import type { WayKind } from "@/core/api/plans";
 import { CLOSED } from "../network/linkCosts";
 import {
-  bearingBetween,
+  BEARING_SPAN_M,
   edgeOf,
   kindOf,
-  linksAfter,
   reverseOf,
   startBearing,
-  startPoint,
   turnAngle,
-  type EdgeKind,
 } from "../network/network";
 import { NO_NAME } from "../packed/names";
-import { pointAt } from "../packed/points";
-import type { RoutedConnection } from "./connection";
+import { bearingAlong } from "../packed/points";
+import type { RegionData } from "../regionData";
+import { lengthOn, NO_DISTANCE_M, type TracedStage, type Track } from "./track";
 
-/** Something that a traveller has to do, and the stretch that follows it. */
-export interface Manoeuvre {
+interface Way {
+  name: number;
+  kind: WayKind;
+}
+
+/** Something that a traveller has to do, and the way that follows it. */
+export interface Manoeuvre extends Way {
   action: "depart" | "turn" | "fork" | "roundabout";
   /** The bearing of a departure. Otherwise the degrees turned, positive to the right. */
   angle: number;
   /** Which exit to take from a roundabout. */
   exit: number;
-  position: LatLng;
-  name: number;
-  kind: EdgeKind;
-  distanceM: number;
+  /** Where on the track it begins. */
+  point: number;
+  /** Whether one could go wrong without being told. */
+  isChoice: boolean;
 }
 
 /** A change of direction this great is a turn, even where the street keeps its name. */
 export const TURN_DEGREES = 45;
+/** A kink at the kerb or a curve through the junction is a turn too, from this angle on. */
+const PLAIN_TURN_DEGREES = 50;
+const OTHER_SPANS_M = [NO_DISTANCE_M, 22];
+/** Another way that leads ahead misleads unless it turns off this much more than the right one. */
+const CLEARLY_ASIDE_DEGREES = 25;
 /** A stretch this short is a jog across a junction, and not worth an instruction of its own. */
 const JOG_M = 12;
-const UNTRAVELLED_M = 0.5;
 
-export function manoeuvresOf(connection: RoutedConnection): Manoeuvre[] {
-  const { region, course, mode, fromJoin } = connection;
+const isUnpaved = (kind: WayKind): boolean => kind === "path" || kind === "track";
+const isRoad = (kind: WayKind): boolean =>
+  !(isUnpaved(kind) || kind === "cycleway" || kind === "steps");
+
+export function manoeuvresOf(region: RegionData, track: Track, traced: TracedStage): Manoeuvre[] {
   const { network } = region;
+  const { stage, starts } = traced;
+  const { mode, course } = stage;
   const { linkCost } = region.modes[mode];
-  const lengthsM = linkLengthsM(network, course);
+  const [firstPoint, lastPoint] = [starts[0], starts[starts.length - 1]];
   const isCircling = (link: number): boolean =>
     mode !== "walk" && kindOf(network, link) === "roundabout";
 
-  function onto(link: number, action: Manoeuvre["action"], angle: number): Manoeuvre {
-    const position = pointAt(network.points, startPoint(network, link));
-    const [name, kind] = [network.name[edgeOf(link)], kindOf(network, link)];
-    return { action, angle, exit: 0, position, name, kind, distanceM: 0 };
+  function onto(
+    index: number,
+    action: Manoeuvre["action"],
+    angle: number,
+    isChoice = true,
+  ): Manoeuvre {
+    const link = course.links[index];
+    const name = network.name[edgeOf(link)];
+    const kind = kindOf(network, link);
+    return { action, angle, exit: 0, point: starts[index], name, kind, isChoice };
   }
 
-  function departure(link: number): Manoeuvre {
-    const { position } = fromJoin;
-    const { link: firstLink, pointBehind, pointAhead } = course.from;
-    const bearing =
-      link === firstLink
-        ? bearingBetween(pointAt(network.points, pointBehind), pointAt(network.points, pointAhead))
-        : startBearing(network, link);
-    return { ...onto(link, "depart", bearing), position };
+  /** A way that one may not take misleads as much as any. Only a driver overlooks the paths. */
+  function otherWays(before: number, link: number): number[] {
+    const { first, members } = network.exits;
+    const junction = network.startJunction[link];
+    const others: number[] = [];
+    for (let at = first[junction]; at < first[junction + 1]; at++) {
+      const other = members[at];
+      if (other === link || other === reverseOf(before)) continue;
+      const isSeen =
+        mode !== "drive" || linkCost[other] !== CLOSED || isRoad(kindOf(network, other));
+      if (isSeen) others.push(other);
+    }
+    return others;
+  }
+
+  const angleAt = (point: number, spanM: number): number =>
+    turnAngle(
+      bearingAlong(track, point, firstPoint, spanM),
+      bearingAlong(track, point, lastPoint, spanM),
+    );
+
+  /** The angle of a way that could be taken for the right one. */
+  function rivalAngle(
+    others: number[],
+    link: number,
+    point: number,
+    angle: number,
+  ): number | undefined {
+    const name = network.name[edgeOf(link)];
+    const isOnRoad = isRoad(kindOf(network, link));
+    for (const other of others) {
+      if (mode === "drive" && linkCost[other] === CLOSED) continue;
+      const isAlike = isRoad(kindOf(network, other)) === isOnRoad;
+      if (isOnRoad && !isAlike) continue;
+      const backBearing = bearingAlong(track, point, firstPoint, BEARING_SPAN_M);
+      const rival = turnAngle(backBearing, startBearing(network, other));
+      // A street's name tells it from a side street, unless that one is what leads straight on.
+      const isTwin = isAlike && (name === NO_NAME || name === network.name[edgeOf(other)]);
+      if (Math.abs(rival) < Math.abs(angle) + (isTwin ? CLEARLY_ASIDE_DEGREES : 0)) return rival;
+    }
+    return undefined;
   }
 
   /** Returns a new manoeuvre if the junction needs one. On a roundabout, counts the exits. */
-  function atJunction(current: Manoeuvre, before: number, link: number): Manoeuvre | undefined {
-    const others = linksAfter(network, before).filter(
-      (other) => other !== link && other !== reverseOf(before) && linkCost[other] !== CLOSED,
-    );
-    const backBearing = startBearing(network, reverseOf(before));
-    const angleTo = (onward: number): number =>
-      turnAngle(backBearing, startBearing(network, onward));
-    const turn = onto(link, "turn", angleTo(link));
+  function atJunction(current: Manoeuvre, index: number): Manoeuvre | undefined {
+    const before = course.links[index - 1];
+    const link = course.links[index];
+    const others = otherWays(before, link);
+    const next = onto(index, "turn", 0);
 
     if (current.action === "roundabout" && isCircling(before)) {
-      const passesExit = others.some((other) => kindOf(network, other) !== "path");
+      const passesExit = others.some(
+        (other) => linkCost[other] !== CLOSED && kindOf(network, other) !== "path",
+      );
       if (passesExit || !isCircling(link)) current.exit++;
-      if (!isCircling(link)) Object.assign(current, { name: turn.name, kind: turn.kind });
+      if (!isCircling(link)) Object.assign(current, { name: next.name, kind: next.kind });
       return undefined;
     }
-    if (isCircling(link) && !isCircling(before)) return onto(link, "roundabout", 0);
-    if (!isSameWay(current, turn)) return turn;
-    if (others.length === 0 || turn.kind === "ferry") return undefined;
-    if (Math.abs(turn.angle) >= TURN_DEGREES) return turn;
-    const rival = others
-      .filter((other) => kindOf(network, other) === turn.kind)
-      .map(angleTo)
-      .find((angle) => Math.abs(angle) < Math.abs(turn.angle));
-    return rival === undefined ? undefined : onto(link, "fork", turn.angle - rival);
+    if (isCircling(link) && !isCircling(before)) return onto(index, "roundabout", 0);
+    if (link === reverseOf(before)) return onto(index, "turn", 180);
+    const isNewWay = !isSameWay(current, next);
+    const hasChoice = others.length > 0 && next.kind !== "ferry";
+    if (!isNewWay && !hasChoice) return undefined;
+
+    const angle = angleAt(next.point, BEARING_SPAN_M);
+    if (Math.abs(angle) >= TURN_DEGREES) return onto(index, "turn", angle);
+    if (hasChoice) {
+      const rival = rivalAngle(others, link, next.point, angle);
+      if (rival !== undefined) return onto(index, "fork", angle - rival);
+      for (const spanM of OTHER_SPANS_M) {
+        const other = angleAt(next.point, spanM);
+        if (Math.abs(other) >= PLAIN_TURN_DEGREES) return onto(index, "turn", other);
+      }
+    }
+    return isNewWay ? onto(index, "turn", angle, false) : undefined;
   }
 
   const manoeuvres: Manoeuvre[] = [];
-  const lastTravelled = lengthsM.findLastIndex((lengthM) => lengthM >= UNTRAVELLED_M);
-  for (let index = 0; index <= lastTravelled; index++) {
-    const [before, link] = [course.links[index - 1], course.links[index]];
-    const current = manoeuvres.at(-1);
-    if (!current && lengthsM[index] < UNTRAVELLED_M) continue;
-    const next = current ? atJunction(current, before, link) : departure(link);
+  const isTravelled = (_: number, index: number): boolean =>
+    lengthOn(track, traced, index) >= NO_DISTANCE_M;
+  const [first, last] = [
+    course.links.findIndex(isTravelled),
+    course.links.findLastIndex(isTravelled),
+  ];
+  if (first < 0) return [];
+  const bearing = bearingAlong(track, firstPoint, starts[first + 1], BEARING_SPAN_M);
+  manoeuvres.push({ ...onto(first, "depart", bearing), point: firstPoint });
+  for (let index = first + 1; index <= last; index++) {
+    const next = atJunction(manoeuvres[manoeuvres.length - 1], index);
     if (next) manoeuvres.push(next);
-    manoeuvres[manoeuvres.length - 1].distanceM += lengthsM[index];
   }
-  return withoutJogs(manoeuvres);
+  return withoutJogs(manoeuvres, track, lastPoint);
 }
 
-export function isSameWay(a: Manoeuvre, b: Manoeuvre): boolean {
+const standsOut = (kind: WayKind): boolean => kind === "ferry" || kind === "steps";
+
+export function isSameWay(a: Way, b: Way): boolean {
   if (a.name !== b.name) return false;
-  const standsOut = (kind: EdgeKind): boolean => kind === "ferry" || kind === "steps";
   return a.kind === b.kind || !(a.name === NO_NAME || standsOut(a.kind) || standsOut(b.kind));
 }
 
 /** Folds a few metres straight ahead, such as a crossing, into the stretch before them. */
-function withoutJogs(manoeuvres: Manoeuvre[]): Manoeuvre[] {
+function withoutJogs(manoeuvres: Manoeuvre[], { alongM }: Track, lastPoint: number): Manoeuvre[] {
   const kept: Manoeuvre[] = [];
-  for (const manoeuvre of manoeuvres) {
-    const previous = kept.at(-1);
-    const { action, angle, kind, distanceM } = manoeuvre;
-    const isAhead = action === "turn" && Math.abs(angle) < TURN_DEGREES;
-    const isJog = distanceM < JOG_M && kind !== "steps";
-    if (previous && isAhead && (isJog || isSameWay(previous, manoeuvre))) {
-      previous.distanceM += distanceM;
-    } else kept.push(manoeuvre);
-  }
+  manoeuvres.forEach((manoeuvre, index) => {
+    const { isChoice, kind, point } = manoeuvre;
+    const endPoint = index + 1 < manoeuvres.length ? manoeuvres[index + 1].point : lastPoint;
+    const isJog = alongM[endPoint] - alongM[point] < JOG_M && kind !== "steps";
+    if (isChoice || !(isJog || isSameWay(kept[kept.length - 1], manoeuvre))) kept.push(manoeuvre);
+  });
   return kept;
 }

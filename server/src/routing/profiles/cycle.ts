@@ -1,10 +1,15 @@
 import { tagTable, tagValues } from "../osm/elements";
+import { bikingGradeOf, isMountainPath } from "./hazards";
+import { parseSizeLimit } from "./measures";
 import type { Profile } from "./profile";
+import { cyclingSeconds } from "./slopes";
+import { busynessOf, hasCycleLane, isFast } from "./traffic";
 import { WALK } from "./walk";
 
 const RIDING = 15;
 const PUSHING = 4;
 const CARRYING = 2;
+const BICYCLE_WIDTH_M = 0.5;
 
 const CONTRAFLOW_LANES = tagValues("opposite", "opposite_lane", "opposite_track");
 const AGAINST_TRAFFIC = tagValues("-1", "no");
@@ -39,9 +44,25 @@ export const CYCLE: Profile = {
     footway: 13,
     bridleway: 12,
   }),
-  closingTags: { ...WALK.closingTags, smoothness: tagValues("impassable") },
+  isProvidedFor: hasCycleLane,
+  isUnfit: (tags) =>
+    WALK.isUnfit(tags) ||
+    tags.smoothness === "impassable" ||
+    bikingGradeOf(tags) > 2 ||
+    // A track is wide enough to push on, however steep.
+    (isMountainPath(tags) && tags.highway !== "track"),
+  isBarredBy: (tags) =>
+    WALK.isBarredBy(tags) ||
+    tags.barrier === "full-height_turnstile" ||
+    parseSizeLimit(tags["maxwidth:physical"]) < BICYCLE_WIDTH_M,
+  reluctanceOf(tags) {
+    const busyness = busynessOf(tags);
+    return busyness === 0 || hasCycleLane(tags) ? 0 : busyness * (isFast(tags) ? 0.25 : 0.1);
+  },
   speedCaps: {
     bicycle: tagTable({ dismount: PUSHING }),
+    "mtb:scale": tagTable({ "2-": PUSHING, "2": PUSHING, "2+": PUSHING }),
+    smoothness: tagTable({ horrible: 6, very_horrible: PUSHING }),
     surface: tagTable({
       compacted: 10,
       fine_gravel: 10,
@@ -64,7 +85,6 @@ export const CYCLE: Profile = {
       woodchips: 3,
     }),
   },
-  onewayKey: "oneway:bicycle",
   isVehicle: true,
   contraflowTags: {
     cycleway: CONTRAFLOW_LANES,
@@ -73,7 +93,7 @@ export const CYCLE: Profile = {
     "cycleway:left:oneway": AGAINST_TRAFFIC,
     "cycleway:right:oneway": AGAINST_TRAFFIC,
   },
-  barriers: WALK.barriers,
   avoidsLocalOnly: false,
   signalWaitS: 3,
+  slopeSeconds: cyclingSeconds,
 };

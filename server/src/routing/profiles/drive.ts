@@ -1,5 +1,59 @@
-import { tagTable, tagValues } from "../osm/elements";
+import { hasAny, tagTable, tagValues, type Tags } from "../osm/elements";
+import { generalAccess } from "./accessRules";
+import { bikingGradeOf, isMountainPath, isUnfitForAll } from "./hazards";
+import { parseSizeLimit, parseWeightLimit } from "./measures";
 import type { Profile } from "./profile";
+
+/** By the keys that limit it: the metres that a family car needs. */
+const CAR_SIZE_M = Object.entries({
+  width: 1.8,
+  maxwidth: 1.8,
+  "maxwidth:physical": 1.8,
+  maxheight: 1.7,
+  "maxheight:physical": 1.7,
+  maxlength: 4.5,
+});
+const CAR_TONNES = 2;
+
+const NOT_FOR_CARS = {
+  "4wd_only": tagValues("yes", "recommended"),
+  area: tagValues("yes"),
+  abandoned: tagValues("yes"),
+  disused: tagValues("yes"),
+  ford: tagValues("stepping_stones"),
+  oneway: tagValues("reversible"),
+  service: tagValues("emergency_access"),
+  smoothness: tagValues("horrible", "very_horrible", "impassable"),
+  tracktype: tagValues("grade4", "grade5"),
+};
+
+/** The barriers that a car gets through. Any other, known or not, was put there to stop one. */
+const OPENINGS = tagValues(
+  "arch",
+  "border_control",
+  "bump_gate",
+  "cattle_grid",
+  "checkpoint",
+  "coupure",
+  "entrance",
+  "gate",
+  "hampshire_gate",
+  "height_restrictor",
+  "kerb",
+  "lift_gate",
+  "sally_port",
+  "sliding_beam",
+  "sliding_gate",
+  "swing_gate",
+  "toll_booth",
+);
+
+function isTooTight(tags: Tags): boolean {
+  return (
+    CAR_SIZE_M.some(([key, neededM]) => parseSizeLimit(tags[key]) < neededM) ||
+    parseWeightLimit(tags.maxweight) < CAR_TONNES
+  );
+}
 
 export const DRIVE: Profile = {
   modeKeys: ["motorcar", "motor_vehicle", "vehicle"],
@@ -19,20 +73,21 @@ export const DRIVE: Profile = {
     road: 15,
     service: 15,
     living_street: 10,
-    track: 8,
   }),
-  signedHighways: tagTable({}),
-  closingTags: {
-    area: tagValues("yes"),
-    oneway: tagValues("reversible"),
-    service: tagValues("emergency_access"),
-    smoothness: tagValues("impassable"),
-    tracktype: tagValues("grade4", "grade5"),
-  },
+  signedHighways: tagTable({ track: 8 }),
+  isProvidedFor: (tags) => generalAccess(tags) !== undefined,
+  isUnfit: (tags) =>
+    isUnfitForAll(tags) ||
+    hasAny(tags, NOT_FOR_CARS) ||
+    isMountainPath(tags) ||
+    bikingGradeOf(tags) > 1 ||
+    isTooTight(tags),
+  isBarredBy: (tags) => !OPENINGS.has(tags.barrier) || tags.kerb === "raised" || isTooTight(tags),
+  reluctanceOf: (tags) => (tags.smoothness === "very_bad" ? 1 : 0),
   speedCaps: {
     highway: tagTable({ track: 15 }),
     service: tagTable({ alley: 10, driveway: 10, parking_aisle: 10, "drive-through": 10 }),
-    smoothness: tagTable({ bad: 40, very_bad: 20, horrible: 10, very_horrible: 5 }),
+    smoothness: tagTable({ bad: 40, very_bad: 20 }),
     surface: tagTable({
       paving_stones: 60,
       dirt: 40,
@@ -50,24 +105,8 @@ export const DRIVE: Profile = {
     }),
   },
   shareOfMaxspeed: 0.8,
-  onewayKey: "oneway:motor_vehicle",
   isVehicle: true,
   contraflowTags: {},
-  barriers: tagValues(
-    "wall",
-    "fence",
-    "block",
-    "bollard",
-    "bus_trap",
-    "chain",
-    "cycle_barrier",
-    "jersey_barrier",
-    "kissing_gate",
-    "motorcycle_barrier",
-    "stile",
-    "sump_buster",
-    "turnstile",
-  ),
   avoidsLocalOnly: true,
   signalWaitS: 3,
   turning: { rightAngleS: 4, aboutS: 25 },

@@ -1,94 +1,85 @@
-import { tagTable, tagValues, type Tags, type TagValues } from "../osm/elements";
-import { accessOf, signedAccess } from "./accessRules";
+import { hasAny, isSet, tagTable, type Tags } from "../osm/elements";
+import { generalAccess, signedAccess, type Direction } from "./accessRules";
+import { cautionsOf, reluctanceFor, type CautionSet } from "./cautions";
 import { DRIVE } from "./drive";
 import { parseMaxspeed } from "./measures";
 import type { Profile } from "./profile";
-import { WALK } from "./walk";
+import { highwayOf, isFerry, isRoundabout } from "./wayKinds";
 
 /** How a mode may use a way. Forward follows the way's nodes; a speed of 0 closes a direction. */
 export interface Passage {
   forwardKmh: number;
   backwardKmh: number;
   isLocalOnly: boolean;
+  cautions: CautionSet;
+  reluctance: number;
 }
 
-type Flow = "forward" | "backward" | "both";
-
-const FLOWS = tagTable<Flow>({
+const FLOWS = tagTable<Direction | "both">({
   yes: "forward",
   true: "forward",
   "1": "forward",
   "-1": "backward",
+  reverse: "backward",
   no: "both",
   false: "both",
   "0": "both",
 });
 
-const ROUNDABOUTS = tagValues("roundabout", "circular");
-const SIDEWALKS = tagValues("yes", "both", "left", "right");
-
 /** For a ferry with no `duration`. It is slow because it stands for the wait as well. */
 const FERRY_KMH = 5;
 
-/** A way's `highway` class. Piers and platforms have no such tag, yet people walk along them. */
-export function highwayOf(tags: Tags): string | undefined {
-  if (tags.highway) return tags.highway;
-  if (tags.man_made === "pier") return "footway";
-  return tags.railway === "platform" ? "platform" : undefined;
-}
-
-export function isFerry(tags: Tags): boolean {
-  return tags.route === "ferry";
-}
-
-export function isRoundabout(tags: Tags): boolean {
-  return ROUNDABOUTS.has(tags.junction);
-}
-
 export function passageOf(profile: Profile, tags: Tags): Passage | undefined {
-  const classKmh = isFerry(tags) ? ferrySpeed(profile, tags) : highwaySpeed(profile, tags);
-  if (!classKmh) return undefined;
-  const access = accessOf(profile, tags);
-  if (access === "closed" || hasAny(tags, profile.closingTags)) return undefined;
-
-  const flow = flowOf(profile, tags);
+  const forwardKmh = speedOf(profile, tags, "forward");
+  const backwardKmh = speedOf(profile, tags, "backward");
+  if (!(forwardKmh || backwardKmh) || profile.isUnfit(tags)) return undefined;
+  const access = signedAccess(profile, tags) ?? generalAccess(tags);
+  const cautions = cautionsOf(profile, tags);
   return {
-    forwardKmh: flow === "backward" ? 0 : speedOf(profile, tags, classKmh, "maxspeed:forward"),
-    backwardKmh: flow === "forward" ? 0 : speedOf(profile, tags, classKmh, "maxspeed:backward"),
+    forwardKmh,
+    backwardKmh,
     isLocalOnly: profile.avoidsLocalOnly && access === "localOnly",
+    cautions,
+    reluctance: profile.reluctanceOf(tags) + reluctanceFor(cautions),
   };
 }
 
-function highwaySpeed(profile: Profile, tags: Tags): number | undefined {
-  const highway = highwayOf(tags);
-  const isSigned =
-    signedAccess(profile, tags) || (profile === WALK && SIDEWALKS.has(tags.sidewalk));
-  return (isSigned && profile.signedHighways.get(highway)) || profile.openHighways.get(highway);
-}
+function speedOf(profile: Profile, tags: Tags, direction: Direction): number {
+  const signed = signedAccess(profile, tags, direction);
+  const classKmh = (isFerry(tags) ? ferrySpeed : highwaySpeed)(profile, tags, Boolean(signed));
+  const isBanned = (signed ?? generalAccess(tags, direction)) === "closed";
+  if (!classKmh || isBanned || !flows(profile, tags, direction)) return 0;
 
-function ferrySpeed(profile: Profile, tags: Tags): number | undefined {
-  const isForPassengers = [tags.foot, tags.bicycle].some((value) => value && value !== "no");
-  return profile === DRIVE && isForPassengers && !signedAccess(DRIVE, tags) ? undefined : FERRY_KMH;
-}
-
-function speedOf(profile: Profile, tags: Tags, classKmh: number, maxspeedKey: string): number {
   const { shareOfMaxspeed, speedCaps } = profile;
-  const limit = parseMaxspeed(tags[maxspeedKey] ?? tags.maxspeed);
+  const limit = parseMaxspeed(tags[`maxspeed:${direction}`] ?? tags.maxspeed);
   let speed = classKmh;
   if (limit) speed = shareOfMaxspeed ? limit * shareOfMaxspeed : Math.min(limit, classKmh);
   for (const key in speedCaps) speed = Math.min(speed, speedCaps[key].get(tags[key]) ?? speed);
   return speed;
 }
 
-function flowOf(profile: Profile, tags: Tags): Flow {
-  const own = FLOWS.get(tags[profile.onewayKey]);
-  if (own) return own;
-  if (!profile.isVehicle || hasAny(tags, profile.contraflowTags)) return "both";
-  const isImplied = isRoundabout(tags) || tags.highway === "motorway";
-  return FLOWS.get(tags.oneway) ?? (isImplied ? "forward" : "both");
+function highwaySpeed(profile: Profile, tags: Tags, isSigned: boolean): number | undefined {
+  const highway = highwayOf(tags);
+  const signedKmh = profile.signedHighways.get(highway);
+  const isOpened = signedKmh && (isSigned || profile.isProvidedFor(tags));
+  return isOpened ? signedKmh : profile.openHighways.get(highway);
 }
 
-function hasAny(tags: Tags, valuesByKey: Record<string, TagValues>): boolean {
-  for (const key in valuesByKey) if (valuesByKey[key].has(tags[key])) return true;
-  return false;
+function ferrySpeed(profile: Profile, tags: Tags, isSigned: boolean): number | undefined {
+  const isForPassengers = isSet(tags.foot) || isSet(tags.bicycle);
+  return profile === DRIVE && isForPassengers && !isSigned ? undefined : FERRY_KMH;
+}
+
+/** Whether one-way rules let the mode go in this direction. */
+function flows(profile: Profile, tags: Tags, direction: Direction): boolean {
+  for (const key of profile.modeKeys) {
+    const own = FLOWS.get(tags[`oneway:${key}`]);
+    if (own) return own === "both" || own === direction;
+    const exception = tags[`${key}:${direction}`];
+    if (exception === "yes" || exception === "designated") return true;
+  }
+  if (!profile.isVehicle) return true;
+  const isImplied = isRoundabout(tags) || tags.highway === "motorway";
+  const flow = FLOWS.get(tags.oneway) ?? (isImplied ? "forward" : "both");
+  return flow === "both" || flow === direction || hasAny(tags, profile.contraflowTags);
 }

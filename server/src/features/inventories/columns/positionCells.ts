@@ -1,4 +1,4 @@
-import type { Pair } from "./coordinateSystem";
+import type { Pair } from "../../../routing/coordinateSystem";
 
 const NUMBER = /-?\d+(?:\.\d+)?(?:e[+-]?\d+)?/gi;
 const WHOLE_IN_THOUSANDS = /^-?\d{1,3}([.,]\d{3})*$/;

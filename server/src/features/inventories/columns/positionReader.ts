@@ -1,13 +1,13 @@
 import { foldText } from "@/core/foldText";
 import { bboxContains, type LatLng } from "@/core/geo";
-import { cellOf, shareOf, type Row } from "../files/table";
-import { columnKey, type ColumnKind, type Header } from "./columnNames";
 import {
   coordinateSystem,
   PLAIN_DEGREES,
   type CoordinateSystem,
   type Pair,
-} from "./coordinateSystem";
+} from "../../../routing/coordinateSystem";
+import { cellOf, shareOf, type Row } from "../files/table";
+import { columnKey, type ColumnKind, type Header } from "./columnNames";
 import { couldBeDegrees, parseAxes, parsePoint } from "./positionCells";
 
 /** One or two columns that may hold the position. */

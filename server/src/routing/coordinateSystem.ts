@@ -13,6 +13,7 @@ export interface CoordinateSystem {
   /** Where its positions can plausibly lie. */
   area: Bbox;
   toPosition(pair: Pair): LatLng;
+  toPair(position: LatLng): Pair;
 }
 
 interface EpsgEntry {
@@ -32,6 +33,7 @@ export const PLAIN_DEGREES: CoordinateSystem = {
   isDegrees: true,
   area: WORLD,
   toPosition: ([lng, lat]) => ({ lat, lng }),
+  toPair: ({ lat, lng }) => [lng, lat],
 };
 
 /**
@@ -88,6 +90,7 @@ function systemOf(name: string, definition: string, area: Bbox): CoordinateSyste
     isDegrees: definition.includes("+proj=longlat"),
     area,
     toPosition: (pair) => PLAIN_DEGREES.toPosition(converter.forward(pair)),
+    toPair: (position) => converter.inverse(PLAIN_DEGREES.toPair(position)),
   };
 }
 

@@ -1,0 +1,86 @@
+import type { Step } from "@/core/api/plans";
+import { t } from "@/core/i18n";
+
+/** A step as one sentence in the current language. It holds no distance. */
+export function stepText(step: Step): string {
+  const { action, turn, heading = "", exit } = step;
+  const street = step.street ?? "";
+  const way = street ? "named" : (step.way ?? "");
+  if (turn === "u_turn")
+    return t(
+      "Turn around and follow {way, select, named {{street}} motorway {the motorway} slip_road {the slip road} roundabout {the roundabout} track {the track} path {the path} cycleway {the cycle path} steps {the steps} other {the road}}",
+      { way, street },
+    );
+  switch (action) {
+    case "depart":
+      return t(
+        "Head {heading, select, n {north} ne {north-east} e {east} se {south-east} s {south} sw {south-west} w {west} other {north-west}} on {way, select, named {{street}} motorway {the motorway} slip_road {the slip road} roundabout {the roundabout} track {the track} path {the path} cycleway {the cycle path} steps {the steps} other {the road}}",
+        { heading, way, street },
+      );
+    case "turn":
+      return t(
+        "{turn, select, slight_left {Bear left} slight_right {Bear right} left {Turn left} right {Turn right} sharp_left {Turn sharp left} sharp_right {Turn sharp right} other {Continue}} onto {way, select, named {{street}} motorway {the motorway} slip_road {the slip road} roundabout {the roundabout} track {the track} path {the path} cycleway {the cycle path} steps {the steps} other {the road}}",
+        { turn, way, street },
+      );
+    case "stay":
+      return t(
+        "{turn, select, slight_left {Bear left} slight_right {Bear right} left {Turn left} right {Turn right} sharp_left {Turn sharp left} sharp_right {Turn sharp right} other {Continue}} to stay on {street}",
+        { turn, street },
+      );
+    case "fork":
+      return t(
+        "Keep {turn, select, slight_left {left} other {right}} on {way, select, named {{street}} motorway {the motorway} slip_road {the slip road} roundabout {the roundabout} track {the track} path {the path} cycleway {the cycle path} steps {the steps} other {the road}}",
+        { turn, way, street },
+      );
+    case "roundabout":
+      if (!exit) return t("Enter the roundabout");
+      return t(
+        "At the roundabout, take the {exit, selectordinal, one {#st} two {#nd} few {#rd} other {#th}} exit onto {way, select, named {{street}} motorway {the motorway} slip_road {the slip road} roundabout {the roundabout} track {the track} path {the path} cycleway {the cycle path} steps {the steps} other {the road}}",
+        { exit, way, street },
+      );
+    case "ferry":
+      return street ? t("Take the ferry: {street}", { street }) : t("Take the ferry");
+    case "walk_to_way":
+      return t(
+        "Walk {heading, select, n {north} ne {north-east} e {east} se {south-east} s {south} sw {south-west} w {west} other {north-west}} to {way, select, named {{street}} motorway {the motorway} slip_road {the slip road} roundabout {the roundabout} track {the track} path {the path} cycleway {the cycle path} steps {the steps} other {the road}}",
+        { heading, way, street },
+      );
+    case "walk":
+      if (!way)
+        return t(
+          "Walk {heading, select, n {north} ne {north-east} e {east} se {south-east} s {south} sw {south-west} w {west} other {north-west}} to the stop",
+          { heading },
+        );
+      return t(
+        "Walk {heading, select, n {north} ne {north-east} e {east} se {south-east} s {south} sw {south-west} w {west} other {north-west}} on {way, select, named {{street}} motorway {the motorway} slip_road {the slip road} roundabout {the roundabout} track {the track} path {the path} cycleway {the cycle path} steps {the steps} other {the road}}",
+        { heading, way, street },
+      );
+    case "park":
+      if (!way)
+        return t(
+          "Park and walk {heading, select, n {north} ne {north-east} e {east} se {south-east} s {south} sw {south-west} w {west} other {north-west}} to the stop",
+          { heading },
+        );
+      return t(
+        "Park and walk {heading, select, n {north} ne {north-east} e {east} se {south-east} s {south} sw {south-west} w {west} other {north-west}} on {way, select, named {{street}} motorway {the motorway} slip_road {the slip road} roundabout {the roundabout} track {the track} path {the path} cycleway {the cycle path} steps {the steps} other {the road}}",
+        { heading, way, street },
+      );
+    case "cycle":
+      return t(
+        "Cycle {heading, select, n {north} ne {north-east} e {east} se {south-east} s {south} sw {south-west} w {west} other {north-west}} on {way, select, named {{street}} motorway {the motorway} slip_road {the slip road} roundabout {the roundabout} track {the track} path {the path} cycleway {the cycle path} steps {the steps} other {the road}}",
+        { heading, way, street },
+      );
+    case "drive":
+      return t(
+        "Drive {heading, select, n {north} ne {north-east} e {east} se {south-east} s {south} sw {south-west} w {west} other {north-west}} on {way, select, named {{street}} motorway {the motorway} slip_road {the slip road} roundabout {the roundabout} track {the track} path {the path} cycleway {the cycle path} steps {the steps} other {the road}}",
+        { heading, way, street },
+      );
+    case "estimate":
+      return t(
+        "No route is known here. The stop lies to the {heading, select, n {north} ne {north-east} e {east} se {south-east} s {south} sw {south-west} w {west} other {north-west}}",
+        { heading },
+      );
+    case "arrive":
+      return t("Arrive at the stop");
+  }
+}
