@@ -65,7 +65,8 @@ const config: ExpoConfig = {
   web: { output: "single", favicon: "./assets/brand/favicon.png", themeColor: PAGE_COLOR },
   plugins: [
     "./scripts/releasePlugin.cjs",
-    ["expo-router", { sitemap: false }],
+    // An app built with Xcode 27 does not launch without the scene life cycle.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     [
       "expo-splash-screen",
       { image: "./assets/brand/splash.png", imageWidth: 160, backgroundColor: PAGE_COLOR },
@@ -92,7 +93,7 @@ const config: ExpoConfig = {
     ["expo-notifications", { icon: "./assets/brand/notification-icon.png", color: "#0F766E" }],
     "expo-background-task",
   ],
-  experiments: { typedRoutes: true, reactCompiler: true },
+  experiments: { reactCompiler: true },
 };
 
 export default config;

@@ -1,5 +1,4 @@
 export default {
-  // zustand's middleware reads import.meta, which Hermes lacks.
-  presets: [["babel-preset-expo", { unstable_transformImportMeta: true }]],
+  presets: ["babel-preset-expo"],
   env: { production: { plugins: ["react-native-paper/babel"] } },
 };

@@ -30,16 +30,7 @@ function withGlobalsForJavaScriptOnly(config) {
 }
 
 export default defineConfig([
-  globalIgnores([
-    "dist",
-    ".cache",
-    ".expo",
-    "ios",
-    "android",
-    "plumward-data",
-    "test-results",
-    "expo-env.d.ts",
-  ]),
+  globalIgnores(["dist", ".cache", ".expo", "ios", "android", "plumward-data", "test-results"]),
   expo.flatMap(withGlobalsForJavaScriptOnly),
   {
     settings: {

@@ -1,3 +1,6 @@
-// The system may start the app with no screen, only to run this task, so it is defined before any route.
+// The system may start the app with no screen, only to run this task, so it is defined before any screen.
 import "./lib/push/backgroundCollection";
-import "expo-router/entry";
+import { registerRootComponent } from "expo";
+import App from "./app/App";
+
+registerRootComponent(App);

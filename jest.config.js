@@ -25,6 +25,7 @@ function projectFor(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   return {
     ...preset,
+    displayName: platform,
     roots: ["app", "components", "hooks", "lib", "test/app"].map((folder) => `<rootDir>/${folder}`),
     testMatch: ["<rootDir>/test/app/*.test.ts"],
     setupFilesAfterEnv: ["<rootDir>/test/app/support/setup.ts"],

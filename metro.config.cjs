@@ -3,9 +3,8 @@ const { getDefaultConfig } = require("expo/metro-config");
 const LEFT_OUT_MODULES = [
   // Registers the phone with a push vendor as soon as expo-notifications is imported.
   /DevicePushTokenAutoRegistration\.fx$/,
-  // Icon sets that libraries fall back on. The app gives them Ionicons.
+  // The icon set that Paper falls back on. The app gives it Ionicons.
   /vector-icons\/MaterialCommunityIcons$/,
-  /^expo-symbols$/,
   // zod's messages in every language but English.
   /^\.\.\/locales\/index\.c?js$/,
 ];

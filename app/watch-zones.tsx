@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { AddButton } from "@/components/ui/AddButton";
 import { ForagersOnly } from "@/components/ui/ForagersOnly";
@@ -7,10 +7,11 @@ import { ZoneList, zonesPitch } from "@/components/zones/ZoneList";
 import { t } from "@/core/i18n";
 
 export default function WatchZonesScreen(): ReactNode {
+  const navigation = useNavigation();
   return (
     <Screen
       title={t("Watch zones")}
-      actions={<AddButton onPress={() => router.push("/zone/new")} />}
+      actions={<AddButton onPress={() => navigation.navigate("NewZone")} />}
       scrolls={false}
     >
       <ForagersOnly {...zonesPitch()}>

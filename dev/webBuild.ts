@@ -16,6 +16,7 @@ const APP_SOURCES = [
   "public",
   "app.config.ts",
   "babel.config.js",
+  "index.ts",
   "metro.config.cjs",
   "package-lock.json",
 ];

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { collectionsApi, type CollectionEntry } from "@/core/api/collections";
 import { availableSpots, MIN_STOPS } from "@/core/api/routes";
@@ -6,6 +5,7 @@ import { t } from "@/core/i18n";
 import { useApiPages, useApiQuery } from "@/hooks/use-api-query";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { useAccountId } from "@/hooks/use-user";
+import { openMap } from "@/lib/navigation";
 import { planRouteThrough } from "@/lib/routes/routeOpening";
 import { ForagerName } from "../foragers/ForagerName";
 import { AddToRouteButton } from "../routes/AddToRouteButton";
@@ -29,7 +29,7 @@ const empty = (): EmptyStateProps => ({
 const ownEmpty = (): EmptyStateProps => ({
   ...empty(),
   message: t("Open any spot and tap Collect to add it."),
-  action: { label: t("Open the map"), onPress: () => router.dismissTo("/") },
+  action: { label: t("Open the map"), onPress: openMap },
 });
 
 export function CollectionDetail({ id }: { id: string }): ReactNode {

@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import type { Collection } from "@/core/api/collections";
@@ -10,8 +10,9 @@ import { CollectionSummary } from "./CollectionSummary";
 
 /** A card that opens its collection. */
 export function CollectionRow({ collection }: { collection: Collection }): ReactNode {
+  const navigation = useNavigation();
   return (
-    <Touchable onPress={() => router.push(`/collection/${collection.id}`)}>
+    <Touchable onPress={() => navigation.navigate("Collection", { id: collection.id })}>
       <Card style={styles.card}>
         <CollectionSummary
           collection={collection}

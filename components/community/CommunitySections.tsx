@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from "expo-router";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { t } from "@/core/i18n";
 import { GroupList } from "../groups/GroupList";
@@ -34,13 +34,11 @@ const pitches = () =>
     },
   }) as const;
 
-function showSection(section: (typeof SECTIONS)[number]): void {
-  router.setParams({ section });
-}
-
-export function CommunitySections(): ReactNode {
-  const params = useLocalSearchParams();
-  const section = SECTIONS.find((name) => name === params.section) ?? "Feed";
+export function CommunitySections({ chosen }: { chosen?: string }): ReactNode {
+  const navigation = useNavigation();
+  const showSection = (section: string): void =>
+    navigation.navigate("Tabs", { screen: "Community", params: { section } });
+  const section = SECTIONS.find((name) => name === chosen) ?? "Feed";
   return (
     <>
       <SectionTabs

@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { feedApi, type FeedItem } from "@/core/api/feed";
 import { t } from "@/core/i18n";
@@ -30,6 +30,7 @@ function FeedCard({
 }
 
 export function Feed({ onOpenLeaderboards }: { onOpenLeaderboards: () => void }): ReactNode {
+  const navigation = useNavigation();
   return (
     <PagedList
       query={useApiPages(feedApi.listFeed, {})}
@@ -40,7 +41,10 @@ export function Feed({ onOpenLeaderboards }: { onOpenLeaderboards: () => void })
         title: t("Follow foragers to see their finds"),
         message: t("Their new spots and comments will show here."),
         action: { label: t("See the leaderboards"), onPress: onOpenLeaderboards },
-        secondAction: { label: t("Search by handle"), onPress: () => router.push("/foragers") },
+        secondAction: {
+          label: t("Search by handle"),
+          onPress: () => navigation.navigate("FindForager"),
+        },
       }}
     />
   );

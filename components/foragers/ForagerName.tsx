@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { type Forager } from "@/core/api/foragers";
@@ -27,6 +27,7 @@ export function ForagerName({
   avatarSize = 32,
   style,
 }: ForagerNameProps): ReactNode {
+  const navigation = useNavigation();
   const content = (
     <>
       <Avatar forager={forager} size={avatarSize} />
@@ -53,7 +54,10 @@ export function ForagerName({
   );
   if (!forager) return <View style={[styles.name, style]}>{content}</View>;
   return (
-    <Touchable onPress={() => router.push(`/forager/${forager.id}`)} style={[styles.name, style]}>
+    <Touchable
+      onPress={() => navigation.navigate("Forager", { id: forager.id })}
+      style={[styles.name, style]}
+    >
       {content}
     </Touchable>
   );

@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { groupsApi, type Group } from "@/core/api/groups";
@@ -17,12 +17,13 @@ import { GroupSummary } from "./GroupSummary";
 import { JoinGroupSheet } from "./JoinGroupSheet";
 
 export function GroupList(): ReactNode {
+  const navigation = useNavigation();
   const groups = useApiPages(groupsApi.listGroups, {});
   const [openSheet, setOpenSheet] = useState<"create" | "join" | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const openGroup = ({ id }: Group): void => {
     closeSheet();
-    router.push(`/group/${id}`);
+    navigation.navigate("Group", { id });
   };
   const opener = { isCompact: true, disabled: useIsOffline(), style: styles.opener };
 

@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { useNavigation } from "@react-navigation/native";
 import { useRef, useState, type ReactNode } from "react";
 import type { Group } from "@/core/api/groups";
 import { useClusterOpening } from "@/hooks/map/use-cluster-opening";
@@ -16,6 +16,7 @@ export function GroupMap({
   group: Group;
   padding: Partial<Padding>;
 }): ReactNode {
+  const navigation = useNavigation();
   const map = useRef<MapHandle>(null);
   const [view, setView] = useState<MapView | null>(null);
   const choice = { groupId: group.id };
@@ -31,7 +32,7 @@ export function GroupMap({
         spots={spots}
         clusters={clusters}
         onViewChange={setView}
-        onSpotPress={(id) => router.push(`/spot/${id}`)}
+        onSpotPress={(id) => navigation.navigate("Spot", { id })}
         onClusterPress={opening.open}
       />
       <ClusterSheet cluster={opening.listed} choice={choice} onClose={opening.closeList} />

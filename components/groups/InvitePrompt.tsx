@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { groupsApi } from "@/core/api/groups";
@@ -7,7 +7,7 @@ import { useApiQuery } from "@/hooks/use-api-query";
 import { useApiWrite } from "@/hooks/use-api-write";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { showToast } from "@/lib/feedback/toast";
-import { goBack } from "@/lib/navigation";
+import { goBack, openMap } from "@/lib/navigation";
 import { ForagerName } from "../foragers/ForagerName";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
@@ -18,12 +18,15 @@ import { GroupSummary } from "./GroupSummary";
 
 /** Shows what an invite leads to, and asks before joining. */
 export function InvitePrompt({ inviteCode }: { inviteCode: string }): ReactNode {
+  const navigation = useNavigation();
+  const openGroup = (id: string): void =>
+    navigation.dispatch(StackActions.replace("Group", { id }));
   const isOffline = useIsOffline();
   const input = { body: { inviteCode } };
   const preview = useApiQuery(groupsApi.previewInvite, input, { isKeptOffline: false });
   const join = useApiWrite(groupsApi.joinGroup, {
     onSuccess: ({ id, name }) => {
-      router.replace(`/group/${id}`);
+      openGroup(id);
       showToast(t("You have joined {name}.", { name }));
     },
   });
@@ -34,7 +37,7 @@ export function InvitePrompt({ inviteCode }: { inviteCode: string }): ReactNode 
         icon="key-outline"
         title={t("This invite can't be used")}
         message={preview.error.message}
-        action={{ label: t("Open the map"), onPress: () => router.dismissTo("/") }}
+        action={{ label: t("Open the map"), onPress: openMap }}
       />
     );
   }
@@ -49,7 +52,7 @@ export function InvitePrompt({ inviteCode }: { inviteCode: string }): ReactNode 
               <AppText color="softInk">{t("You are a member already.")}</AppText>
               <Button
                 label={t("Open group")}
-                onPress={() => router.replace(`/group/${invite.groupId}`)}
+                onPress={() => invite.groupId && openGroup(invite.groupId)}
               />
             </>
           ) : (

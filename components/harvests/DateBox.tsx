@@ -1,7 +1,4 @@
-import DateTimePicker, {
-  DateTimePickerAndroid,
-  type DateTimePickerEvent,
-} from "@react-native-community/datetimepicker";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useState, type ReactNode } from "react";
 import { Keyboard, Platform, StyleSheet } from "react-native";
 import { t } from "@/core/i18n";
@@ -23,9 +20,7 @@ export function DateBox({ label, date, onChange }: DateBoxProps): ReactNode {
   const picker = {
     mode: "date" as const,
     value: localNoon(date),
-    onChange: ({ type }: DateTimePickerEvent, picked?: Date) => {
-      if (type === "set" && picked) onChange(dateOf(picked));
-    },
+    onValueChange: (_event: unknown, picked: Date) => onChange(dateOf(picked)),
   };
   const open = (): void => {
     Keyboard.dismiss();

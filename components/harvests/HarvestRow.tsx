@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { snackLabel } from "@/core/snacks";
@@ -7,6 +6,7 @@ import { showFailure } from "@/lib/feedback/failures";
 import { formatQuantity } from "@/lib/format/quantity";
 import { formatDay } from "@/lib/harvests/calendar";
 import { harvestPlace, type ShownHarvest } from "@/lib/harvests/shownHarvests";
+import { navigationRef } from "@/lib/navigation";
 import { useConnection } from "@/lib/network/connection";
 import { space } from "@/lib/theme/tokens";
 import { ItemStatus } from "../outbox/ItemStatus";
@@ -19,7 +19,7 @@ import { Touchable } from "../ui/Touchable";
 
 function edit({ id, queueState }: ShownHarvest): void {
   if (!queueState && useConnection.getState().isOffline) showFailure(unreachableError());
-  else router.push(`/harvest/${id}`);
+  else navigationRef.navigate("EditHarvest", { id });
 }
 
 export function HarvestRow({ harvest }: { harvest: ShownHarvest }): ReactNode {

@@ -58,7 +58,7 @@ export function MapHeader({
 
 const styles = StyleSheet.create({
   header: {
-    ...StyleSheet.absoluteFillObject,
+    ...StyleSheet.absoluteFill,
     zIndex: 2,
     padding: space.md,
     pointerEvents: "box-none",

@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { useNavigation } from "@react-navigation/native";
 import { useRef, useState, type ReactNode } from "react";
 import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
@@ -18,6 +18,7 @@ import { MAP_HEADER_HEIGHT, MapHeader } from "./MapHeader";
 import { NearbyPanel, nearbyPanelHeights } from "./NearbyPanel";
 
 export function MapScreen(): ReactNode {
+  const navigation = useNavigation();
   const map = useRef<MapHandle>(null);
   const moveTo = (centre: LatLng, zoom: number): void => map.current?.moveTo(centre, zoom);
   const { opening, view, noteView, fix, isLost, locate } = useHomeCamera(moveTo);
@@ -76,7 +77,7 @@ export function MapScreen(): ReactNode {
         userPosition={fix}
         isSatellite={isSatellite}
         onViewChange={noteView}
-        onSpotPress={(id) => router.navigate(`/spot/${id}`)}
+        onSpotPress={(id) => navigation.navigate("Spot", { id })}
         onClusterPress={clusters.open}
         onPress={() => Keyboard.dismiss()}
         onLongPress={pinAt}
@@ -88,5 +89,5 @@ export function MapScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: "hidden" },
-  overMap: { ...StyleSheet.absoluteFillObject, zIndex: 1, pointerEvents: "box-none" },
+  overMap: { ...StyleSheet.absoluteFill, zIndex: 1, pointerEvents: "box-none" },
 });

@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { ReviewCase } from "@/core/api/review";
@@ -15,12 +15,13 @@ import { IconButton } from "../ui/IconButton";
 import { Row } from "../ui/Row";
 
 function OpenSpotButton({ id }: { id: string }): ReactNode {
+  const navigation = useNavigation();
   return (
     <IconButton
       icon="arrow-forward"
       label={t("Open the spot")}
       look="tinted"
-      onPress={() => router.push(`/spot/${id}`)}
+      onPress={() => navigation.navigate("Spot", { id })}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { t } from "@/core/i18n";
 import { spotNeededBy, type OutboxItem } from "@/lib/outbox/outboxItem";
@@ -16,6 +16,7 @@ export function ItemStatus({ isRefused }: { isRefused: boolean }): ReactNode {
 
 /** Why an item is still here, when it is more than the lack of a signal. */
 export function ItemReason({ item }: { item: OutboxItem }): ReactNode {
+  const navigation = useNavigation();
   const setback = useOutboxState(({ items, setbacks }) =>
     items.some(({ body, refusal }) => refusal && body.id === spotNeededBy(item))
       ? t("It waits for its spot, which was refused.")
@@ -29,7 +30,7 @@ export function ItemReason({ item }: { item: OutboxItem }): ReactNode {
       tone="error"
       icon="alert-circle-outline"
       text={message}
-      action={limit && { label: t("See Premium"), onPress: () => router.push("/upgrade") }}
+      action={limit && { label: t("See Premium"), onPress: () => navigation.navigate("Upgrade") }}
     />
   );
 }

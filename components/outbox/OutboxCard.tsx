@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { t } from "@/core/i18n";
@@ -33,11 +33,12 @@ async function confirmDiscard({ kind, body }: OutboxItem): Promise<void> {
 }
 
 export function OutboxCard({ item }: { item: OutboxItem }): ReactNode {
+  const navigation = useNavigation();
   const [isRetrying, setIsRetrying] = useState(false);
   const { kind, body } = item;
   const { title, detail } = describeItem(item);
   const edit = (): void =>
-    router.push(kind === "spot" ? `/spot/edit/${body.id}` : `/harvest/${body.id}`);
+    navigation.navigate(kind === "spot" ? "EditSpot" : "EditHarvest", { id: body.id });
   const retry = async (): Promise<void> => {
     setIsRetrying(true);
     await retryItem(body.id);

@@ -1,7 +1,7 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { t } from "@/core/i18n";
+import { openMap } from "@/lib/navigation";
 import { useOutboxState } from "@/lib/outbox/outboxState";
 import { space } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
@@ -20,7 +20,7 @@ export function OutboxList(): ReactNode {
         icon="cloud-done-outline"
         title={t("Everything is synced")}
         message={t("Spots, photos, ratings and harvests that you save without a signal wait here.")}
-        action={{ label: t("Open the map"), onPress: () => router.dismissTo("/") }}
+        action={{ label: t("Open the map"), onPress: openMap }}
       />
     );
   }

@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { profilesApi } from "@/core/api/profiles";
 import { t } from "@/core/i18n";
@@ -34,6 +34,7 @@ function OwnCard({ user }: { user: SignedInForager }): ReactNode {
 }
 
 export function OwnProfile(): ReactNode {
+  const navigation = useNavigation();
   const user = useUser();
   const card = (
     <ForagersOnly
@@ -49,7 +50,7 @@ export function OwnProfile(): ReactNode {
       icon="person-add-outline"
       label={t("Find a forager")}
       color="surface"
-      onPress={() => router.push("/foragers")}
+      onPress={() => navigation.navigate("FindForager")}
     />
   );
   return (

@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { formatNumber, t } from "@/core/i18n";
@@ -23,10 +23,11 @@ export function ProfileFigures({
   followerCount,
   followingCount,
 }: ProfileFiguresProps): ReactNode {
+  const navigation = useNavigation();
   const styles = useStyles();
   const lists = [
-    { label: t("Followers"), count: followerCount, href: `/forager/${id}/followers` },
-    { label: t("Following"), count: followingCount, href: `/forager/${id}/following` },
+    { label: t("Followers"), count: followerCount, screen: "Followers" },
+    { label: t("Following"), count: followingCount, screen: "Following" },
   ] as const;
   return (
     <Row gap={0} wraps style={styles.strip}>
@@ -36,8 +37,12 @@ export function ProfileFigures({
           {t("Snackberries")}
         </AppText>
       </View>
-      {lists.map(({ label, count, href }) => (
-        <Touchable key={label} onPress={() => router.push(href)} style={styles.figure}>
+      {lists.map(({ label, count, screen }) => (
+        <Touchable
+          key={label}
+          onPress={() => navigation.navigate(screen, { id })}
+          style={styles.figure}
+        >
           <AppText variant="panelTitle">{count === undefined ? "–" : formatNumber(count)}</AppText>
           <AppText variant="caption" color="softInk">
             {label}

@@ -1,28 +1,37 @@
-import { router, type Href } from "expo-router";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { t } from "@/core/i18n";
 import { useOutboxItems } from "@/hooks/outbox/use-outbox";
 import { useUser } from "@/hooks/use-user";
 import { MenuGroup } from "../ui/MenuGroup";
-import { MenuRow, type MenuRowProps } from "../ui/MenuRow";
+import { MenuRow } from "../ui/MenuRow";
 import { Pill } from "../ui/Pill";
 
-function MenuLink({ href, ...row }: MenuRowProps & { href: Href }): ReactNode {
-  return <MenuRow {...row} onPress={() => router.push(href)} />;
-}
-
 export function ProfileMenu(): ReactNode {
+  const navigation = useNavigation();
   const user = useUser();
   const unsent = useOutboxItems().length;
   return (
     <>
       {user && (
         <MenuGroup>
-          <MenuLink href="/collections" icon="bookmark-outline" title={t("Collections")} />
-          <MenuLink href="/watch-zones" icon="radio-outline" title={t("Watch zones")} />
-          <MenuLink href="/reminders" icon="notifications-outline" title={t("Reminders")} />
-          <MenuLink
-            href="/outbox"
+          <MenuRow
+            onPress={() => navigation.navigate("Collections")}
+            icon="bookmark-outline"
+            title={t("Collections")}
+          />
+          <MenuRow
+            onPress={() => navigation.navigate("WatchZones")}
+            icon="radio-outline"
+            title={t("Watch zones")}
+          />
+          <MenuRow
+            onPress={() => navigation.navigate("Reminders")}
+            icon="notifications-outline"
+            title={t("Reminders")}
+          />
+          <MenuRow
+            onPress={() => navigation.navigate("Outbox")}
             icon="cloud-upload-outline"
             title={t("Outbox")}
             trailing={
@@ -37,18 +46,32 @@ export function ProfileMenu(): ReactNode {
         </MenuGroup>
       )}
       <MenuGroup>
-        {user && <MenuLink href="/shop" icon="storefront-outline" title={t("Shop")} />}
         {user && (
-          <MenuLink
-            href="/upgrade"
+          <MenuRow
+            onPress={() => navigation.navigate("Shop")}
+            icon="storefront-outline"
+            title={t("Shop")}
+          />
+        )}
+        {user && (
+          <MenuRow
+            onPress={() => navigation.navigate("Upgrade")}
             icon="sparkles-outline"
             title={user.isPremium ? t("Your Premium") : t("Upgrade")}
           />
         )}
         {user?.isAdmin && (
-          <MenuLink href="/review" icon="shield-checkmark-outline" title={t("Review reports")} />
+          <MenuRow
+            onPress={() => navigation.navigate("Review")}
+            icon="shield-checkmark-outline"
+            title={t("Review reports")}
+          />
         )}
-        <MenuLink href="/settings" icon="settings-outline" title={t("Settings")} />
+        <MenuRow
+          onPress={() => navigation.navigate("Settings")}
+          icon="settings-outline"
+          title={t("Settings")}
+        />
       </MenuGroup>
     </>
   );

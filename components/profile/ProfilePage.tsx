@@ -1,10 +1,10 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { profilesApi } from "@/core/api/profiles";
 import { t } from "@/core/i18n";
 import { useApiPages } from "@/hooks/use-api-query";
 import { useAccountId } from "@/hooks/use-user";
+import { openMap } from "@/lib/navigation";
 import { space } from "@/lib/theme/tokens";
 import { PublicCollections } from "../collections/PublicCollections";
 import { SpotRowCard } from "../spots/SpotRowCard";
@@ -19,7 +19,7 @@ const noOwnSpots = (): EmptyStateProps => ({
   icon: "location-outline",
   title: t("No spots yet"),
   message: t("Pin a tree or hedge that you know, and it will be listed here."),
-  action: { label: t("Open the map"), onPress: () => router.navigate("/") },
+  action: { label: t("Open the map"), onPress: openMap },
 });
 
 const noPublicSpots = (): EmptyStateProps => ({

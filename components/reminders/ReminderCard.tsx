@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { remindersApi, type Reminder } from "@/core/api/reminders";
@@ -17,6 +17,7 @@ import { Toggle } from "../ui/Toggle";
 import { Touchable } from "../ui/Touchable";
 
 export function ReminderCard({ reminder }: { reminder: Reminder }): ReactNode {
+  const navigation = useNavigation();
   const { spot, snackType, month, enabled } = reminder;
   const isOffline = useIsOffline();
   const update = useApiWrite(remindersApi.updateReminder);
@@ -47,7 +48,10 @@ export function ReminderCard({ reminder }: { reminder: Reminder }): ReactNode {
   return (
     <Card style={styles.card}>
       {spot ? (
-        <Touchable onPress={() => router.push(`/spot/${spot.id}`)} style={styles.summary}>
+        <Touchable
+          onPress={() => navigation.navigate("Spot", { id: spot.id })}
+          style={styles.summary}
+        >
           {summary}
         </Touchable>
       ) : (

@@ -1,8 +1,8 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { remindersApi } from "@/core/api/reminders";
 import { t } from "@/core/i18n";
 import { useApiPages } from "@/hooks/use-api-query";
+import { openMap } from "@/lib/navigation";
 import { notifier } from "@/lib/notifications/notifier";
 import { SilencedBanner } from "../notifications/SilencedBanner";
 import { Notice } from "../ui/Notice";
@@ -34,7 +34,7 @@ export function ReminderList(): ReactNode {
       renderItem={(reminder) => <ReminderCard reminder={reminder} />}
       empty={{
         ...remindersPitch(),
-        action: { label: t("Open the map"), onPress: () => router.dismissTo("/") },
+        action: { label: t("Open the map"), onPress: openMap },
       }}
     />
   );

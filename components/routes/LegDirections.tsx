@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { t } from "@/core/i18n";
@@ -16,6 +16,7 @@ import { TravelText } from "./TravelText";
 
 /** The written directions of one leg, ending in what its author said about finding the spot. */
 export function LegDirections({ visit, leg, stepIndex, previous, next }: LegScene): ReactNode {
+  const navigation = useNavigation();
   const spot = visit.stop?.spot;
   return (
     <>
@@ -70,7 +71,7 @@ export function LegDirections({ visit, leg, stepIndex, previous, next }: LegScen
                 label={t("Open spot")}
                 tone="tinted"
                 isCompact
-                onPress={() => router.push(`/spot/${spot.id}`)}
+                onPress={() => navigation.navigate("Spot", { id: spot.id })}
               />
             </View>
           )

@@ -96,5 +96,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     pointerEvents: "box-none",
   },
-  overMap: { ...StyleSheet.absoluteFillObject, zIndex: 1, pointerEvents: "box-none" },
+  overMap: { ...StyleSheet.absoluteFill, zIndex: 1, pointerEvents: "box-none" },
 });

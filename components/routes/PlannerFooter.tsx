@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { t } from "@/core/i18n";
@@ -14,6 +14,7 @@ import { RouteActions } from "./RouteActions";
 
 /** The planner's main actions, which stay in reach whatever the panel does. */
 export function PlannerFooter({ kind }: Pick<PlannerScene, "kind">): ReactNode {
+  const navigation = useNavigation();
   const styles = useStyles();
   const isOffline = useIsOffline();
   const stopCount = useStopCountText();
@@ -24,7 +25,7 @@ export function PlannerFooter({ kind }: Pick<PlannerScene, "kind">): ReactNode {
         <FooterButton
           label={t("Saved routes")}
           tone="tinted"
-          onPress={() => router.push("/saved-routes")}
+          onPress={() => navigation.navigate("SavedRoutes")}
         />
       )}
       {kind === "empty" && (

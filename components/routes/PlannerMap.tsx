@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, type RefObject } from "react";
 import { availableSpots } from "@/core/api/routes";
 import { useClusterOpening } from "@/hooks/map/use-cluster-opening";
@@ -23,6 +23,7 @@ interface PlannerMapProps extends Pick<MapSurfaceProps, "padding" | "onViewChang
 }
 
 export function PlannerMap({ scene, view, mapRef, ...surface }: PlannerMapProps): ReactNode {
+  const navigation = useNavigation();
   const stops = useDraft((draft) => draft.stops);
   const legs = useDraft((draft) => draft.legs);
   const { fix } = useLocation();
@@ -73,7 +74,7 @@ export function PlannerMap({ scene, view, mapRef, ...surface }: PlannerMapProps)
               spots: stopMarks,
               fit: closeUp ?? extent,
               circles: step && [{ centre: step, radiusM: STEP_RING_RADIUS_M }],
-              onSpotPress: (id: string) => router.push(`/spot/${id}`),
+              onSpotPress: (id: string) => navigation.navigate("Spot", { id }),
             })}
       />
       <ClusterSheet cluster={clusters.listed} onClose={clusters.closeList} />

@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { t } from "@/core/i18n";
 import type { DraftSaving } from "@/hooks/routes/use-draft-saving";
@@ -13,6 +13,7 @@ import { Sheet } from "../ui/Sheet";
 import { RouteNameForm } from "./RouteNameForm";
 
 export function RouteMenu({ saving }: { saving: DraftSaving }): ReactNode {
+  const navigation = useNavigation();
   const draft = useDraft();
   const isOffline = useIsOffline();
   const [isOpen, setIsOpen] = useState(false);
@@ -47,7 +48,7 @@ export function RouteMenu({ saving }: { saving: DraftSaving }): ReactNode {
           {
             icon: "albums-outline",
             title: t("Saved routes"),
-            onPress: () => router.push("/saved-routes"),
+            onPress: () => navigation.navigate("SavedRoutes"),
           },
           isRoute && {
             icon: "share-outline",

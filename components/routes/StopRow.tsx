@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { t } from "@/core/i18n";
 import { spotTitle } from "@/core/snacks";
@@ -35,6 +35,7 @@ export function StopRow({
   isPassed,
   ...row
 }: StopRowProps): ReactNode {
+  const navigation = useNavigation();
   if (!visit?.stop) {
     return (
       <RailRow
@@ -63,7 +64,7 @@ export function StopRow({
       title={spotTitle(spot)}
       aside={showsDescription ? spot.description : undefined}
       hint={leg ? directionsHint() : t("Opens the spot")}
-      onPress={() => (leg ? showLeg(key) : router.push(`/spot/${spot.id}`))}
+      onPress={() => (leg ? showLeg(key) : navigation.navigate("Spot", { id: spot.id }))}
     >
       {leg ? <TravelText {...leg} /> : <RowNote text={isStart ? t("Starting point") : "–"} />}
       {isOutOfSeason && (

@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { t } from "@/core/i18n";
 import { useIsOffline } from "@/hooks/use-is-offline";
@@ -14,13 +14,14 @@ const pages = () =>
   ] as const;
 
 export function AboutRows(): ReactNode {
+  const navigation = useNavigation();
   const isOffline = useIsOffline();
   return (
     <MenuGroup title={t("About")}>
       <MenuRow
         icon="library-outline"
         title={t("Data credits")}
-        onPress={() => router.push("/credits")}
+        onPress={() => navigation.navigate("Credits")}
       />
       {pages().map(({ path, ...row }) => (
         <MenuRow key={path} {...row} disabled={isOffline} onPress={() => openServerPage(path)} />

@@ -1,5 +1,4 @@
 import { openURL } from "expo-linking";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { ownDataApi } from "@/core/api/ownData";
 import { t } from "@/core/i18n";
@@ -8,6 +7,7 @@ import { useApiWrite } from "@/hooks/use-api-write";
 import { SUBSCRIPTION_PAGES } from "@/lib/billing/billing";
 import { askToConfirm } from "@/lib/feedback/confirmation";
 import { showToast } from "@/lib/feedback/toast";
+import { openMap } from "@/lib/navigation";
 import { endSession } from "@/lib/session/sessionStore";
 import { Button } from "../ui/Button";
 import { MenuGroup } from "../ui/MenuGroup";
@@ -26,7 +26,7 @@ export function AccountDeletion(): ReactNode {
     onSuccess: () => {
       endSession("account deleted");
       showToast(t("Your account has been deleted"));
-      router.dismissTo("/");
+      openMap();
     },
   });
   const askToDelete = async (): Promise<void> => {

@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { t } from "@/core/i18n";
 import { useOutboxItems } from "@/hooks/outbox/use-outbox";
@@ -6,6 +6,7 @@ import { useIsOffline } from "@/hooks/use-is-offline";
 import { useUser } from "@/hooks/use-user";
 import { askToConfirm } from "@/lib/feedback/confirmation";
 import { showToast } from "@/lib/feedback/toast";
+import { openMap } from "@/lib/navigation";
 import { signOut } from "@/lib/session/signOut";
 import { MenuGroup } from "../ui/MenuGroup";
 import { MenuRow } from "../ui/MenuRow";
@@ -22,10 +23,11 @@ async function leave(unsentCount: number): Promise<void> {
   if (unsentCount > 0 && !(await askToConfirm(question))) return;
   signOut();
   showToast(t("Signed out"));
-  router.dismissTo("/");
+  openMap();
 }
 
 export function AccountRows(): ReactNode {
+  const navigation = useNavigation();
   const user = useUser();
   const isOffline = useIsOffline();
   const unsentCount = useOutboxItems().length;
@@ -35,7 +37,7 @@ export function AccountRows(): ReactNode {
         <MenuRow
           icon="ban-outline"
           title={t("Blocked foragers")}
-          onPress={() => router.push("/blocked")}
+          onPress={() => navigation.navigate("Blocked")}
         />
       )}
       <MenuRow
@@ -50,7 +52,7 @@ export function AccountRows(): ReactNode {
         title={t("Delete account")}
         isDestructive
         disabled={isOffline}
-        onPress={() => router.push("/account/delete")}
+        onPress={() => navigation.navigate("DeleteAccount")}
       />
     </MenuGroup>
   );

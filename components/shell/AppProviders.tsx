@@ -1,35 +1,53 @@
-import { ThemeProvider } from "@react-navigation/native";
+import { NavigationContainer, type LinkingOptions } from "@react-navigation/native";
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 import { StatusBar } from "expo-status-bar";
 import type { PropsWithChildren, ReactNode } from "react";
+import { ErrorBoundary } from "react-error-boundary";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { PaperProvider } from "react-native-paper";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { queryClient } from "@/lib/api/queryCache";
 import { queryPersistence } from "@/lib/api/queryPersistence";
+import { navigationRef } from "@/lib/navigation";
+import { appLinks } from "@/lib/navigation/appLinks";
 import { navigationTheme, paperTheme } from "@/lib/theme/libraryThemes";
-import { wiring } from "@/lib/wiring";
 import { InAppAlert } from "../notifications/InAppAlert";
 import { BackgroundWork } from "./BackgroundWork";
 import { ConfirmDialog } from "./ConfirmDialog";
+import { CrashScreen } from "./CrashScreen";
 import { ToastHost } from "./ToastHost";
 import { UpgradePrompt } from "./UpgradePrompt";
 
-export function AppProviders({ children }: PropsWithChildren): ReactNode {
+interface AppProvidersProps extends PropsWithChildren {
+  /** The address of each screen. */
+  paths: LinkingOptions<ReactNavigation.RootParamList>["config"];
+}
+
+export function AppProviders({ paths, children }: AppProvidersProps): ReactNode {
   return (
     <GestureHandlerRootView>
-      <PersistQueryClientProvider client={queryClient} persistOptions={queryPersistence}>
-        <ThemeProvider value={navigationTheme}>
-          <PaperProvider theme={paperTheme}>
-            <StatusBar style="dark" />
-            <wiring.Frame>{children}</wiring.Frame>
-            <BackgroundWork />
-            <UpgradePrompt />
-            <ConfirmDialog />
-          </PaperProvider>
-        </ThemeProvider>
-      </PersistQueryClientProvider>
-      <InAppAlert />
-      <ToastHost />
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <PersistQueryClientProvider client={queryClient} persistOptions={queryPersistence}>
+          <ErrorBoundary FallbackComponent={CrashScreen}>
+            <NavigationContainer
+              ref={navigationRef}
+              theme={navigationTheme}
+              linking={{ ...appLinks, config: paths }}
+              documentTitle={{ enabled: false }}
+            >
+              <PaperProvider theme={paperTheme}>
+                <StatusBar style="dark" />
+                {children}
+                <BackgroundWork />
+                <UpgradePrompt />
+                <ConfirmDialog />
+              </PaperProvider>
+            </NavigationContainer>
+          </ErrorBoundary>
+        </PersistQueryClientProvider>
+        <InAppAlert />
+        <ToastHost />
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }

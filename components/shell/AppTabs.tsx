@@ -1,26 +1,34 @@
-import { Tabs } from "expo-router";
-import type { ReactNode } from "react";
+import type { BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
+import type { JSXElementConstructor, ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "@/core/i18n";
+import { tabRouter } from "@/lib/navigation/routers";
 import { useColors } from "@/lib/theme/theme";
 import { fonts } from "@/lib/theme/tokens";
 import { Icon } from "../ui/Icon";
 
-const tabs = () =>
-  [
-    { name: "index", title: t("Map"), icon: "map" },
-    { name: "routes", title: t("Routes"), icon: "trail-sign" },
-    { name: "harvests", title: t("Harvests"), icon: "basket" },
-    { name: "community", title: t("Community"), icon: "people" },
-    { name: "profile", title: t("Profile"), icon: "person" },
-  ] as const;
+const TABS = {
+  Map: { title: () => t("Map"), icon: "map" },
+  Routes: { title: () => t("Routes"), icon: "trail-sign" },
+  Harvests: { title: () => t("Harvests"), icon: "basket" },
+  Community: { title: () => t("Community"), icon: "people" },
+  Profile: { title: () => t("Profile"), icon: "person" },
+} as const;
 
-export function AppTabs(): ReactNode {
+interface AppTabsProps {
+  Navigator: JSXElementConstructor<{
+    screenOptions?: (tab: { route: { name: keyof typeof TABS } }) => BottomTabNavigationOptions;
+    UNSTABLE_router?: typeof tabRouter;
+  }>;
+}
+
+export function AppTabs({ Navigator }: AppTabsProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   return (
-    <Tabs
-      screenOptions={{
+    <Navigator
+      UNSTABLE_router={tabRouter}
+      screenOptions={({ route: { name } }) => ({
         headerShown: false,
         tabBarActiveTintColor: colors.action,
         tabBarInactiveTintColor: colors.softInk,
@@ -36,25 +44,16 @@ export function AppTabs(): ReactNode {
           maxWidth: 80,
         },
         tabBarStyle: { height: 58 + insets.bottom, paddingTop: 2 },
-      }}
-    >
-      {tabs().map(({ name, title, icon }) => (
-        <Tabs.Screen
-          key={name}
-          name={name}
-          options={{
-            title,
-            tabBarAccessibilityLabel: title,
-            tabBarIcon: ({ focused }) => (
-              <Icon
-                name={focused ? icon : `${icon}-outline`}
-                size={24}
-                color={focused ? "action" : "softInk"}
-              />
-            ),
-          }}
-        />
-      ))}
-    </Tabs>
+        title: TABS[name].title(),
+        tabBarAccessibilityLabel: TABS[name].title(),
+        tabBarIcon: ({ focused }) => (
+          <Icon
+            name={focused ? TABS[name].icon : `${TABS[name].icon}-outline`}
+            size={24}
+            color={focused ? "action" : "softInk"}
+          />
+        ),
+      })}
+    />
   );
 }

@@ -47,7 +47,7 @@ export function ToastHost(): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-  host: { ...StyleSheet.absoluteFillObject, pointerEvents: "none" },
+  host: { ...StyleSheet.absoluteFill, pointerEvents: "none" },
   toast: {
     marginHorizontal: space.md,
     padding: 14,

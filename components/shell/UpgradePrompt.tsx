@@ -1,15 +1,15 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { t } from "@/core/i18n";
 import { freeLimitMessage, TIER_LIMITS } from "@/core/tierLimits";
 import { closeUpgradePrompt, useUpgradePrompt } from "@/lib/feedback/upgradePrompt";
+import { navigationRef } from "@/lib/navigation";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
 import { Sheet } from "../ui/Sheet";
 
 function openUpgrade(): void {
   closeUpgradePrompt();
-  router.push("/upgrade");
+  navigationRef.navigate("Upgrade");
 }
 
 /** The one prompt for all five tier limits. It lies over the form, which keeps what was typed. */

@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import type { User } from "@/core/api/account";
 import { shopApi, type ShopItem } from "@/core/api/shop";
@@ -12,6 +12,7 @@ import { Button } from "../ui/Button";
 
 /** The one thing that the user can do with an item now: unlock, buy, equip or take off. */
 export function ShopItemButton({ item, user }: { item: ShopItem; user: User }): ReactNode {
+  const navigation = useNavigation();
   const { id, name, price } = item;
   const input = { params: { id } };
   const isOffline = useIsOffline();
@@ -35,7 +36,7 @@ export function ShopItemButton({ item, user }: { item: ShopItem; user: User }): 
         {...labelled(t("Unlock"))}
         tone="tinted"
         icon="lock-closed"
-        onPress={() => router.push("/upgrade")}
+        onPress={() => navigation.navigate("Upgrade")}
       />
     );
   if (item.isOwned) return <Button {...labelled(t("Equip"))} onPress={() => equip.send(input)} />;

@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { t } from "@/core/i18n";
@@ -16,6 +16,7 @@ function asForager(act: () => void): () => Promise<void> {
 }
 
 export function SpotActions({ spot }: { spot: ShownSpot }): ReactNode {
+  const navigation = useNavigation();
   const [sheet, setSheet] = useState<"collect" | "remind" | null>(null);
   const route = useRouteDraft();
   const isInRoute = route.isInRoute(spot.id);
@@ -31,7 +32,7 @@ export function SpotActions({ spot }: { spot: ShownSpot }): ReactNode {
       <ActionTile
         icon="basket-outline"
         label={t("Harvest")}
-        onPress={asForager(() => router.push(`/harvest/new?spotId=${spot.id}`))}
+        onPress={asForager(() => navigation.navigate("NewHarvest", { spotId: spot.id }))}
       />
       <ActionTile
         icon="bookmark-outline"

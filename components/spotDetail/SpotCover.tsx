@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -6,6 +5,7 @@ import { t } from "@/core/i18n";
 import { useQueuedPhotos } from "@/hooks/spots/use-queued-photos";
 import { ZOOMS } from "@/lib/map/camera";
 import { showSpotOnMap } from "@/lib/map/mapFocus";
+import { openMap } from "@/lib/navigation";
 import type { ShownSpot } from "@/lib/offline/shownSpots";
 import { MapSurface } from "../map/MapSurface";
 import { Touchable } from "../ui/Touchable";
@@ -28,9 +28,9 @@ export function SpotCover({ spot }: { spot: ShownSpot }): ReactNode {
   const photos = [...spot.photoIds.map((id) => ({ id })), ...queued.filter(({ uri }) => uri)];
   const { lat, lng, snackType } = spot;
 
-  const openMap = (): void => {
+  const goToMap = (): void => {
     showSpotOnMap(spot);
-    router.dismissTo("/");
+    openMap();
   };
 
   return (
@@ -60,7 +60,7 @@ export function SpotCover({ spot }: { spot: ShownSpot }): ReactNode {
           />
           <Touchable
             aria-label={t("Show on the map")}
-            onPress={openMap}
+            onPress={goToMap}
             style={StyleSheet.absoluteFill}
           />
         </View>,

@@ -1,9 +1,9 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { idField } from "@/core/api/fields";
 import { t } from "@/core/i18n";
 import { useSpotDetail } from "@/hooks/spotDetail/use-spot-detail";
 import { useIsForager } from "@/hooks/use-user";
+import { openMap } from "@/lib/navigation";
 import { requireForager } from "@/lib/session/signInGate";
 import { EmptyState } from "../ui/EmptyState";
 import { QueryState } from "../ui/QueryState";
@@ -11,15 +11,15 @@ import { Screen } from "../ui/Screen";
 import { SpotDetail } from "./SpotDetail";
 
 function SpotUnavailable(): ReactNode {
-  const openMap = { label: t("Open the map"), onPress: () => router.dismissTo("/") };
+  const toTheMap = { label: t("Open the map"), onPress: openMap };
   const advice = useIsForager()
-    ? { message: t("It has been removed, or is not shared with you."), action: openMap }
+    ? { message: t("It has been removed, or is not shared with you."), action: toTheMap }
     : {
         message: t(
           "It has been removed, or is not public. If it belongs to one of your groups, sign in to see it.",
         ),
         action: { label: t("Sign in"), onPress: requireForager },
-        secondAction: openMap,
+        secondAction: toTheMap,
       };
   return (
     <Screen title={t("Spot")}>

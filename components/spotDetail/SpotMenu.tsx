@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { formatCoordinates } from "@/core/geo";
 import { t } from "@/core/i18n";
@@ -21,6 +21,7 @@ export function SpotMenu({
   spot: ShownSpot;
   look: "bare" | "floating";
 }): ReactNode {
+  const navigation = useNavigation();
   const [sheet, setSheet] = useState<"menu" | "report" | null>(null);
   const user = useUser();
   const block = useBlock();
@@ -46,7 +47,7 @@ export function SpotMenu({
           isAuthor && {
             icon: "create-outline",
             title: t("Edit"),
-            onPress: () => router.push(`/spot/edit/${spot.id}`),
+            onPress: () => navigation.navigate("EditSpot", { id: spot.id }),
           },
           {
             icon: "copy-outline",

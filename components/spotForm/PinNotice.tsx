@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { t } from "@/core/i18n";
-import type { PinSource } from "@/hooks/spotForm/use-pin-origin";
 import { useDistanceFormat } from "@/hooks/use-distance-format";
+import type { PinSource } from "@/lib/spotForm/pinOrigin";
 import { Notice } from "../ui/Notice";
 import { Pill } from "../ui/Pill";
 

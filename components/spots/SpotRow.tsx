@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Spot } from "@/core/api/spots";
@@ -25,11 +25,15 @@ interface SpotRowProps {
 
 /** The row that every list of spots uses. It has no side padding or background. */
 export function SpotRow({ spot, distanceM, onPress, trailing }: SpotRowProps): ReactNode {
+  const navigation = useNavigation();
   const formatDistance = useDistanceFormat();
   const average = formatAverage(spot);
   return (
     <Row gap={0}>
-      <Touchable onPress={onPress ?? (() => router.push(`/spot/${spot.id}`))} style={styles.row}>
+      <Touchable
+        onPress={onPress ?? (() => navigation.navigate("Spot", { id: spot.id }))}
+        style={styles.row}
+      >
         <GlyphTile snackType={spot.snackType} />
         <View style={styles.fill}>
           <Row>

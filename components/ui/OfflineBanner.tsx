@@ -1,22 +1,22 @@
 import { useRoute } from "@react-navigation/native";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 import { t } from "@/core/i18n";
 import { useOutboxItems } from "@/hooks/outbox/use-outbox";
 import { useIsOffline } from "@/hooks/use-is-offline";
+import { navigationRef } from "@/lib/navigation";
 import { refusedMessage } from "@/lib/outbox/outboxMessages";
 import { Notice } from "./Notice";
 
 function openOutbox(): void {
-  router.push("/outbox");
+  navigationRef.navigate("Outbox");
 }
 
 /** Says that the app is offline or, once it is not, that the server has refused something queued. */
 export function OfflineBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
   const isOffline = useIsOffline();
   const items = useOutboxItems();
-  const leadsToOutbox = useRoute().name !== "outbox" && items.length > 0;
+  const leadsToOutbox = useRoute().name !== "Outbox" && items.length > 0;
   const refusedCount = items.filter(({ refusal }) => refusal).length;
 
   if (isOffline) {

@@ -4,10 +4,12 @@ import { useWindowDimensions, View } from "react-native";
 import { Modal, Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "@/core/i18n";
+import { useOverlay } from "@/hooks/shell/use-overlay";
 import { useKeyboardHeight } from "@/hooks/use-is-keyboard-open";
 import { themedStyles } from "@/lib/theme/theme";
 import { radii, space } from "@/lib/theme/tokens";
 import { AppText } from "./AppText";
+import { FocusTrap } from "./FocusTrap";
 import { IconButton } from "./IconButton";
 import { FieldScroll } from "./KeyboardRoom";
 import { Row } from "./Row";
@@ -34,6 +36,7 @@ function OpenSheet({ title, onClose, children, footer }: Omit<SheetProps, "isOpe
   const paddingBottom = Math.max(insets.bottom, useKeyboardHeight());
   // On iOS, Paper's modal gives its content no height to flex within.
   const maxHeight = useWindowDimensions().height - insets.top - space.xl;
+  useOverlay(onClose);
   return (
     <Portal>
       <Modal
@@ -43,7 +46,7 @@ function OpenSheet({ title, onClose, children, footer }: Omit<SheetProps, "isOpe
         style={styles.modal}
         contentContainerStyle={styles.sheet}
       >
-        <View role="dialog" aria-modal aria-label={title} style={{ maxHeight, paddingBottom }}>
+        <FocusTrap role="dialog" aria-modal aria-label={title} style={{ maxHeight, paddingBottom }}>
           <Row style={styles.header}>
             <AppText role="heading" variant="panelTitle" style={styles.title}>
               {title}
@@ -52,7 +55,7 @@ function OpenSheet({ title, onClose, children, footer }: Omit<SheetProps, "isOpe
           </Row>
           <FieldScroll contentContainerStyle={styles.content}>{children}</FieldScroll>
           {footer && <View style={styles.content}>{footer}</View>}
-        </View>
+        </FocusTrap>
       </Modal>
     </Portal>
   );

@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { zonesApi } from "@/core/api/zones";
 import { t } from "@/core/i18n";
@@ -17,6 +17,7 @@ export const zonesPitch = () =>
   }) as const;
 
 export function ZoneList(): ReactNode {
+  const navigation = useNavigation();
   return (
     <PagedList
       query={useApiPages(zonesApi.listZones, {})}
@@ -25,7 +26,7 @@ export function ZoneList(): ReactNode {
       renderItem={(zone) => <ZoneCard zone={zone} />}
       empty={{
         ...zonesPitch(),
-        action: { label: t("Add a zone"), onPress: () => router.push("/zone/new") },
+        action: { label: t("Add a zone"), onPress: () => navigation.navigate("NewZone") },
       }}
     />
   );

@@ -1,4 +1,4 @@
-import { usePathname } from "expo-router";
+import { useNavigationState } from "@react-navigation/native";
 import type { PropsWithChildren, ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/components/ui/AppText";
@@ -10,7 +10,7 @@ import { DEV_TOOLS } from "./devTools";
 
 function DevBar(): ReactNode {
   const styles = useStyles();
-  const tools = DEV_TOOLS[usePathname()];
+  const tools = DEV_TOOLS[useNavigationState(({ routes, index }) => routes[index].name)];
   const insets = useSafeAreaInsets();
   if (!tools) return null;
   return (

@@ -15,10 +15,10 @@ const testLogins = Object.entries(TEST_ACCOUNTS).map(([label, account]) => [
   async () => startSession((await devServer.post<SignedIn>("/logins", account)).data),
 ]);
 
-/** By the path of the screen that offers them. */
+/** By the name of the screen that offers them. */
 export const DEV_TOOLS: Record<string, DevTools | undefined> = {
-  "/watch-zones": { title: "Local push", actions: { "Send a test alert": triggerTestPush } },
-  "/sign-in": {
+  WatchZones: { title: "Local push", actions: { "Send a test alert": triggerTestPush } },
+  SignIn: {
     title: "Test logins",
     actions: {
       ...Object.fromEntries(testLogins),

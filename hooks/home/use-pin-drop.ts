@@ -1,7 +1,7 @@
-import { router } from "expo-router";
 import { useState } from "react";
 import type { LatLng } from "@/core/geo";
 import { tick } from "@/lib/feedback/haptics";
+import { navigationRef } from "@/lib/navigation";
 import { requireForager } from "@/lib/session/signInGate";
 import { freshFix } from "../use-location";
 
@@ -19,7 +19,7 @@ async function openSpotForm(
 ): Promise<void> {
   tick();
   const params = { lat, lng, source, ...(accuracyM !== null && { accuracyM }) };
-  if (await requireForager()) router.navigate({ pathname: "/spot/new", params });
+  if (await requireForager()) navigationRef.navigate("NewSpot", params);
 }
 
 export function usePinDrop(mapCentre: LatLng): PinDrop {

@@ -1,4 +1,4 @@
-import { router, useRootNavigationState, type Href } from "expo-router";
+import { useLinkTo } from "@react-navigation/native";
 import { useEffect } from "react";
 import { accountApi } from "@/core/api/account";
 import { callApi } from "@/lib/api/client";
@@ -25,7 +25,7 @@ export function usePushes(): void {
   const userId = useUser()?.id;
   const isOffline = useIsOffline();
   const { permission } = useNotificationPermission();
-  const canNavigate = Boolean(useRootNavigationState()?.key);
+  const linkTo = useLinkTo();
 
   useEffect(() => {
     void checkNotificationPermission();
@@ -39,9 +39,7 @@ export function usePushes(): void {
     return wiring.pushGateway.onReceive(() => void queryClient.invalidateQueries());
   }, [userId, isOffline, permission]);
 
-  useEffect(() => {
-    if (canNavigate) return wiring.pushGateway.onOpen((path) => router.push(path as Href));
-  }, [canNavigate]);
+  useEffect(() => wiring.pushGateway.onOpen(linkTo), [linkTo]);
 
   useEffect(
     () =>

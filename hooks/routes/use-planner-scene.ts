@@ -1,11 +1,11 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
-import { BackHandler, Platform } from "react-native";
 import type { Leg } from "@/core/api/plans";
 import { useDraft } from "@/lib/routes/draftStore";
 import { showWholeRoute, usePlannerView, type PlannerView } from "@/lib/routes/plannerView";
 import type { RouteDraft } from "@/lib/routes/routeDraft";
 import { visitsOf, type Visit } from "@/lib/routes/visits";
+import { useOverlay } from "../shell/use-overlay";
 import { useIsOffline } from "../use-is-offline";
 
 export interface LegScene {
@@ -30,7 +30,7 @@ function sceneOf(view: PlannerView, draft: RouteDraft, isOffline: boolean): Plan
   return { kind: draft.stops.length > 0 ? "route" : "empty" };
 }
 
-/** The planner's view, as far as it can be shown. Android's back button returns to the whole route. */
+/** The planner's view, as far as it can be shown. Back returns to the whole route. */
 export function usePlannerScene(): PlannerScene {
   const scene = sceneOf(usePlannerView(), useDraft(), useIsOffline());
   const isFocused = useIsFocused();
@@ -38,13 +38,8 @@ export function usePlannerScene(): PlannerScene {
 
   useEffect(() => {
     // A view that lost its leg or its signal must not spring back later.
-    if (!isAside) return showWholeRoute();
-    if (!isFocused || Platform.OS !== "android") return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      showWholeRoute();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isAside, isFocused]);
+    if (!isAside) showWholeRoute();
+  }, [isAside]);
+  useOverlay(showWholeRoute, isAside && isFocused);
   return scene;
 }

@@ -1,5 +1,4 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { router } from "expo-router";
 import { useState } from "react";
 import { useForm, useFormState, type DefaultValues, type UseFormReturn } from "react-hook-form";
 import { Keyboard } from "react-native";
@@ -8,7 +7,7 @@ import { showFormFailure } from "@/lib/feedback/failures";
 import { tick } from "@/lib/feedback/haptics";
 import { showToast } from "@/lib/feedback/toast";
 import { showSpotOnMap } from "@/lib/map/mapFocus";
-import { goBack } from "@/lib/navigation";
+import { goBack, openMap } from "@/lib/navigation";
 import type { ShownSpot } from "@/lib/offline/shownSpots";
 import { savedMessage } from "@/lib/outbox/outboxMessages";
 import { isQueued } from "@/lib/outbox/outboxState";
@@ -60,7 +59,7 @@ export function useSpotForm(
         allowLeaving();
         if (wasQueued) return goBack();
         showSpotOnMap(receipt?.spot ?? draft);
-        router.dismissTo("/");
+        openMap();
       },
       (error) => showFormFailure(form, error),
     );

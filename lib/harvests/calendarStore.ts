@@ -1,5 +1,5 @@
-import { router } from "expo-router";
 import { create } from "zustand";
+import { navigationRef } from "../navigation";
 import { onAccountChange } from "../session/sessionStore";
 
 interface CalendarView {
@@ -22,7 +22,7 @@ export function showDate(date: string | null): void {
 /** Opens the form, on the day that is chosen in the calendar if one is. */
 export function logHarvest(): void {
   const { date } = useCalendarView.getState();
-  router.push({ pathname: "/harvest/new", params: date ? { date } : {} });
+  navigationRef.navigate("NewHarvest", date ? { date } : undefined);
 }
 
 onAccountChange(() => showMonth(null));

@@ -12,7 +12,7 @@ export function photoFilesOf(accountId: string): PhotoFiles {
     async keep(id, sourceUri) {
       folder().create({ intermediates: true, idempotent: true });
       remove(fileOf(id));
-      new File(sourceUri).copy(fileOf(id));
+      await new File(sourceUri).copy(fileOf(id));
     },
     read: async (id) => (fileOf(id).exists ? fileOf(id).bytes() : null),
     uriOf: async (id) => fileOf(id).uri,

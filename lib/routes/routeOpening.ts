@@ -1,7 +1,7 @@
-import { router } from "expo-router";
 import type { SavedRoute, StopSpot } from "@/core/api/routes";
 import { t } from "@/core/i18n";
 import { askToConfirm } from "../feedback/confirmation";
+import { navigationRef } from "../navigation";
 import { requireForager } from "../session/signInGate";
 import { showStopLimit, stopAllowance } from "./draftActions";
 import { loadSavedRoute, restartDraft, useDraft } from "./draftStore";
@@ -27,7 +27,7 @@ async function mayDropDraft(verb: "Replace" | "Clear"): Promise<boolean> {
 
 export function showPlanner(): void {
   showWholeRoute();
-  router.dismissTo("/routes");
+  navigationRef.navigate("Tabs", { screen: "Routes" });
 }
 
 export async function clearDraft(): Promise<void> {

@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { navigationRef } from "../navigation";
 import { useSession } from "./sessionStore";
 
 let pending: { outcome: Promise<boolean>; settle: (isForager: boolean) => void } | null = null;
@@ -17,7 +17,7 @@ export function requireForager(): Promise<boolean> {
     let settle: (isForager: boolean) => void = () => {};
     const outcome = new Promise<boolean>((resolve) => (settle = resolve));
     pending = { outcome, settle };
-    router.push("/sign-in");
+    navigationRef.navigate("SignIn");
   }
   return pending.outcome;
 }

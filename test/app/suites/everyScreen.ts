@@ -1,5 +1,7 @@
+import { createPathConfigForStaticNavigation } from "@react-navigation/native";
 import { screen, waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
+import { RootStack } from "@/app/navigators";
 import { remindersApi } from "@/core/api/reminders";
 import { zonesApi } from "@/core/api/zones";
 import { queryClient } from "@/lib/api/queryCache";
@@ -9,43 +11,43 @@ import { logHarvest } from "@/test/support/harvestActs";
 import { createCollection, dropRow, saveRoute } from "@/test/support/routeActs";
 import { comment, report } from "@/test/support/spotActs";
 import { setPhonePosition } from "../support/mapActions";
-import { renderApp, routeFiles, server } from "../support/renderApp";
+import { renderApp, server } from "../support/renderApp";
 
 const PLACE = { lat: 64.1, lng: Platform.OS === "ios" ? -21.9 : -20.9 };
 
-/** By route file: a text that it shows once loaded, and what its parameter names. */
+/** By address: a text that it shows once loaded, and what its parameter names. */
 const SCREENS = {
-  "(tabs)/index": ["Bramley"],
-  "(tabs)/routes": ["Add two spots to plan a route"],
-  "(tabs)/harvests": [/For jam/],
-  "(tabs)/community": ["Ripe now"],
-  "(tabs)/profile": ["Russet"],
-  "+not-found": ["That link leads nowhere"],
+  "": ["Bramley"],
+  routes: ["Add two spots to plan a route"],
+  harvests: [/For jam/],
+  community: ["Ripe now"],
+  profile: ["Russet"],
+  "*": ["That link leads nowhere"],
   "account/delete": ["Delete account"],
-  "alert/[id]": ["Bramley", "push"],
+  "alert/:id": ["Bramley", "push"],
   blocked: ["Unblock"],
-  "collection/[id]": ["Bramley", "collection"],
+  "collection/:id": ["Bramley", "collection"],
   collections: ["Best apples"],
   credits: ["Data credits"],
-  "forager/[id]/followers": [/^@user_/, "friend"],
-  "forager/[id]/following": [/^@user_/, "friend"],
-  "forager/[id]/index": ["Bramley", "friend"],
+  "forager/:id/followers": [/^@user_/, "friend"],
+  "forager/:id/following": [/^@user_/, "friend"],
+  "forager/:id": ["Bramley", "friend"],
   foragers: ["Find a forager"],
-  "group/[id]": ["No group spots yet", "group"],
-  "harvest/[id]": ["Save harvest", "harvest"],
+  "group/:id": ["No group spots yet", "group"],
+  "harvest/:id": ["Save harvest", "harvest"],
   "harvest/new": ["Save harvest"],
-  "invite/[code]": ["Join group", "invite"],
-  "join/[code]": ["Join group", "invite"],
+  "invite/:code": ["Join group", "invite"],
+  "join/:code": ["Join group", "invite"],
   outbox: ["Everything is synced"],
   reminders: ["Plum"],
   review: [/Not an apple/],
-  "s/[id]": ["Ripe now", "spot"],
+  "s/:id": ["Ripe now", "spot"],
   "saved-routes": ["Apple round"],
   settings: ["Sign out"],
   shop: ["Willow Wreath"],
   "sign-in": ["Email me a code"],
-  "spot/[id]": ["Ripe now", "spot"],
-  "spot/edit/[id]": ["Save spot", "ownSpot"],
+  "spot/:id": ["Ripe now", "spot"],
+  "spot/edit/:id": ["Save spot", "ownSpot"],
   "spot/new": ["Save spot"],
   upgrade: ["Route stops"],
   "watch-zones": ["Harbour"],
@@ -77,20 +79,24 @@ beforeAll(async () => {
   };
 });
 
-test("the list has each route file", () => {
-  const files = routeFiles.keys().filter((file) => !/_layout|\+native-intent/.test(file));
-  expect(
-    Object.keys(SCREENS)
-      .map((route) => `./${route}.tsx`)
-      .sort(),
-  ).toEqual(files.sort());
+const addressesIn = (screens) =>
+  Object.values(screens).flatMap(({ path, alias = [], screens: nested }) =>
+    nested ? addressesIn(nested) : [path, ...alias],
+  );
+
+test("the list has each address", () => {
+  const addresses = addressesIn(createPathConfigForStaticNavigation(RootStack));
+  expect(Object.keys(SCREENS).sort()).toEqual(addresses.sort());
 });
 
-test.each(Object.entries(SCREENS))("%s opens from a cold start", async (route, [text, subject]) => {
-  const path = route.replace(/\(tabs\)\/|\/?index$/g, "").replace(/\[\w+\]/, ids[subject]);
-  const query = route === "spot/new" ? `?lat=${PLACE.lat}&lng=${PLACE.lng}` : "";
-  setPhonePosition(PLACE);
-  await renderApp(`/${path}${query}`, route in visitors ? visitors[route] : forager);
-  await screen.findAllByText(text);
-  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
-});
+test.each(Object.entries(SCREENS))(
+  "/%s opens from a cold start",
+  async (route, [text, subject]) => {
+    const path = route.replace(/:\w+/, ids[subject]);
+    const query = route === "spot/new" ? `?lat=${PLACE.lat}&lng=${PLACE.lng}` : "";
+    setPhonePosition(PLACE);
+    await renderApp(`/${path}${query}`, route in visitors ? visitors[route] : forager);
+    await screen.findAllByText(text);
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  },
+);

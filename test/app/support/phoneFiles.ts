@@ -23,7 +23,8 @@ export class Entry {
   write(content) {
     disk.set(this.uri, Buffer.from(content));
   }
-  copy(to) {
+  async copy(to) {
+    await new Promise((resolve) => setTimeout(resolve, 5));
     if (!this.exists || to.exists || !disk.has(to.uri.replace(/\/[^/]*$/, "")))
       throw new Error("It can't be copied");
     disk.set(to.uri, disk.get(this.uri));

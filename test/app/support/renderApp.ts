@@ -1,9 +1,9 @@
 import NetInfo from "@react-native-community/netinfo";
 import { act, configure, render, screen, waitFor } from "@testing-library/react-native";
 import axios from "axios";
-import { ExpoRoot } from "expo-router";
-import { getMockContext } from "expo-router/testing-library";
 import { createElement } from "react";
+import { Linking } from "react-native";
+import App from "@/app/App";
 import { queryClient } from "@/lib/api/queryCache";
 import { useConfirmation } from "@/lib/feedback/confirmation";
 import { closeUpgradePrompt } from "@/lib/feedback/upgradePrompt";
@@ -20,10 +20,6 @@ configure({ asyncUtilTimeout: 10_000 });
 
 /** Shared by every test and both platforms, so use new foragers and a place of your own. */
 export const server = callersOf(process.env.EXPO_PUBLIC_SERVER_URL);
-
-export const routeFiles = getMockContext("./app");
-// Loaded before any test, while stacks are deep enough for jest-expo to find its mocks by them.
-for (const file of routeFiles.keys()) routeFiles(file);
 
 let isInAirplaneMode = false;
 
@@ -53,7 +49,7 @@ export async function resetPhone() {
   await closeKeyboard();
 }
 
-/** Draws the whole app at a path, as a guest or as a forager from `server.forager()`. */
+/** Starts the whole app by a link or path, as a guest or as a forager from `server.forager()`. */
 export async function renderApp(path: string, forager?: TestForager) {
   // Answers from a real server arrive at any moment, so updates outside act() are expected.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
@@ -63,7 +59,9 @@ export async function renderApp(path: string, forager?: TestForager) {
   queryClient.clear();
   if (forager) startSession(forager);
   else endSession("signed out");
-  // Given the same context again, Android would go back to the screen that it last showed.
-  render(createElement(ExpoRoot, { context: getMockContext("./app"), location: path }));
+  jest
+    .mocked(Linking.getInitialURL)
+    .mockResolvedValue(new URL(path, process.env.EXPO_PUBLIC_SERVER_URL).href);
+  render(createElement(App));
   await waitFor(() => expect(screen.queryAllByText(/./).length).toBeGreaterThan(0));
 }

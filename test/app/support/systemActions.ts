@@ -34,3 +34,5 @@ export async function setAppState(state: "active" | "background") {
 }
 
 export const pressAndroidBack = () => emit("hardwareBackPress");
+
+export const openLink = (url: string) => emit("url", { url });

@@ -3,10 +3,10 @@ jest.mock("@/components/shell/AppTabs", () => {
   const { useIsFocused } = jest.requireActual("@react-navigation/native");
   const { createElement, useState } = jest.requireActual("react");
   const { AppTabs } = jest.requireActual("@/components/shell/AppTabs");
-  function TabsOnceShown() {
+  function TabsOnceShown(props) {
     const [wereShown, setWereShown] = useState(false);
     if (useIsFocused() && !wereShown) setWereShown(true);
-    return wereShown && createElement(AppTabs);
+    return wereShown && createElement(AppTabs, props);
   }
   return { AppTabs: TabsOnceShown };
 });

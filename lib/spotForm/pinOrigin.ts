@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from "expo-router";
 import { z } from "zod";
 import { latField, lngField, urlNumber } from "@/core/api/fields";
 
@@ -14,7 +13,7 @@ export type PinOrigin = z.output<typeof originSchema>;
 /** How the pin came to be where it is. */
 export type PinSource = Pick<PinOrigin, "source" | "accuracyM">;
 
-/** Where the route says that a new pin was dropped. */
-export function usePinOrigin(): PinOrigin | undefined {
-  return originSchema.safeParse(useLocalSearchParams()).data;
+/** Where a new pin was dropped. A link gives these as text, and may give anything. */
+export function pinOriginOf(params: unknown): PinOrigin | undefined {
+  return originSchema.safeParse(params).data;
 }

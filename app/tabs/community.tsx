@@ -1,22 +1,25 @@
-import { router } from "expo-router";
+import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { CommunitySections } from "@/components/community/CommunitySections";
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { t } from "@/core/i18n";
 
-export default function CommunityTab(): ReactNode {
+export default function CommunityTab({
+  route,
+}: StaticScreenProps<{ section?: string } | undefined>): ReactNode {
+  const navigation = useNavigation();
   const search = (
     <IconButton
       icon="person-add-outline"
       label={t("Find a forager")}
       look="tinted"
-      onPress={() => router.push("/foragers")}
+      onPress={() => navigation.navigate("FindForager")}
     />
   );
   return (
     <Screen title={t("Community")} actions={search} scrolls={false}>
-      <CommunitySections />
+      <CommunitySections chosen={route.params?.section} />
     </Screen>
   );
 }

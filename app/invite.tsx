@@ -1,12 +1,12 @@
-import { useLocalSearchParams } from "expo-router";
+import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { InvitePrompt } from "@/components/groups/InvitePrompt";
 import { ForagersOnly } from "@/components/ui/ForagersOnly";
 import { Screen } from "@/components/ui/Screen";
 import { t } from "@/core/i18n";
 
-export default function InviteScreen(): ReactNode {
-  const { code } = useLocalSearchParams<{ code: string }>();
+export default function InviteScreen({ route }: StaticScreenProps<{ code: string }>): ReactNode {
+  const { code } = route.params;
   return (
     <Screen title={t("Group invite")}>
       <ForagersOnly

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
+import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { ForagersOnly } from "@/components/ui/ForagersOnly";
 import { Screen } from "@/components/ui/Screen";
@@ -6,8 +6,8 @@ import { AlertSpotList } from "@/components/zones/AlertSpotList";
 import { zonesPitch } from "@/components/zones/ZoneList";
 import { t } from "@/core/i18n";
 
-export default function AlertScreen(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
+export default function AlertScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
+  const { id } = route.params;
   return (
     <Screen title={t("New spots")} scrolls={false}>
       <ForagersOnly {...zonesPitch()}>

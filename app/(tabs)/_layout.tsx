@@ -1,1 +1,0 @@
-export { AppTabs as default } from "@/components/shell/AppTabs";

@@ -1,0 +1,8 @@
+import type { StaticScreenProps } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { FollowsScreen } from "@/components/foragers/FollowsScreen";
+
+export default function FollowingScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
+  const { id } = route.params;
+  return <FollowsScreen foragerId={id} list="following" />;
+}
