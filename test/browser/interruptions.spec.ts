@@ -9,14 +9,15 @@ import { harvestsOf, logHarvest } from "../support/harvestActs";
 import { createCollection, dropRow, evenly, saveRoute } from "../support/routeActs";
 import { editSpot } from "../support/spotActs";
 import { button, expect, openAs, test, text } from "./fixtures";
+import { openTab } from "./userSteps";
 
 const stops = (page) => page.getByRole("list", { name: "Stops" }).getByRole("listitem");
 
 test("a double click and a lost reply make one group", async ({ page, server }) => {
   const forager = await server.forager();
   await openAs(page, forager, "/community");
-  await page.getByRole("tab", { name: "Groups" }).click();
-  await button(page, /^(Create|New group)/).first().click();
+  await openTab(page, "Groups");
+  await button(page, "Create").first().click();
   await page.getByLabel("Name").fill("Family");
   await page.route(
     `**${groupsApi.createGroup.path}`,
@@ -62,9 +63,9 @@ test("a receipt outlives a reload, and then releases the harvest that the limit 
   const forager = await server.forager();
   for (let made = 0; made < TIER_LIMITS.harvests.free; made++) await logHarvest(forager);
   await openAs(page, forager, `/harvest/new?spotId=${(await forager.dropSpot()).id}`);
-  await page.getByLabel("Quantity").fill("2");
+  await page.getByRole("textbox", { name: "Quantity" }).fill("2");
   server.faults.set({ kind: "fail", only: `POST ${harvestsApi.createHarvest.path}`, times: 1 });
-  await button(page, /^Save/).click();
+  await button(page, "Save harvest").click();
   await expect(text(page, /could not be synced/).first()).toBeVisible();
 
   server.faults.set({ kind: "fail", only: "POST /subscription", times: 1 });
@@ -77,7 +78,7 @@ test("a receipt outlives a reload, and then releases the harvest that the limit 
 
 test("a reload keeps the code step", async ({ page }) => {
   await page.goto("/sign-in");
-  await page.getByLabel("Email").fill("picker@example.org");
+  await page.getByRole("textbox", { name: "Email" }).fill("picker@example.org");
   await page.keyboard.press("Enter");
   await expect.poll(() => storedInBrowser(page, "plumward.")).toContain("picker@example.org");
   await page.reload();
@@ -106,7 +107,7 @@ test("a kept route follows a spot that has moved off the map in view", async ({ 
   await openAs(page, forager, "/profile");
   await expect.poll(kept).toContain("Sunday round");
   const moved = await editSpot(forager, spots[1], offsetBy(LINZ, 9000, 0));
-  await page.getByRole("tab", { name: "Map" }).click();
+  await openTab(page, "Map");
   await expect.poll(kept).toContain(String(moved.lat));
 
   server.faults.set({ kind: "fail", only: "POST /routes" });
