@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { Activity, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { Modal, Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -23,11 +23,10 @@ export interface SheetProps {
   footer?: ReactNode;
 }
 
-/** A bottom sheet over a scrim. It steps aside while another screen covers its own. */
+/** A bottom sheet over a scrim. While another screen covers its own, it hides and keeps its text. */
 export function Sheet({ isOpen, ...sheet }: SheetProps): ReactNode {
-  const isScreenInView = useIsFocused();
   // Portals stack in the order they mount, so the sheet opened last lies on top.
-  return isOpen && isScreenInView ? <OpenSheet {...sheet} /> : null;
+  return isOpen ? <OpenSheet {...sheet} /> : null;
 }
 
 function OpenSheet({ title, onClose, children, footer }: Omit<SheetProps, "isOpen">): ReactNode {
@@ -36,27 +35,35 @@ function OpenSheet({ title, onClose, children, footer }: Omit<SheetProps, "isOpe
   const paddingBottom = Math.max(insets.bottom, useKeyboardHeight());
   // On iOS, Paper's modal gives its content no height to flex within.
   const maxHeight = useWindowDimensions().height - insets.top - space.xl;
-  useOverlay(onClose);
+  const isScreenInView = useIsFocused();
+  useOverlay(onClose, isScreenInView);
   return (
     <Portal>
-      <Modal
-        visible
-        onDismiss={onClose}
-        overlayAccessibilityLabel={t("Dismiss")}
-        style={styles.modal}
-        contentContainerStyle={styles.sheet}
-      >
-        <FocusTrap role="dialog" aria-modal aria-label={title} style={{ maxHeight, paddingBottom }}>
-          <Row style={styles.header}>
-            <AppText role="heading" variant="panelTitle" style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton icon="close" label={t("Close")} color="softInk" onPress={onClose} />
-          </Row>
-          <FieldScroll contentContainerStyle={styles.content}>{children}</FieldScroll>
-          {footer && <View style={styles.content}>{footer}</View>}
-        </FocusTrap>
-      </Modal>
+      <Activity mode={isScreenInView ? "visible" : "hidden"}>
+        <Modal
+          visible
+          onDismiss={onClose}
+          overlayAccessibilityLabel={t("Dismiss")}
+          style={styles.modal}
+          contentContainerStyle={styles.sheet}
+        >
+          <FocusTrap
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            style={{ maxHeight, paddingBottom }}
+          >
+            <Row style={styles.header}>
+              <AppText role="heading" variant="panelTitle" style={styles.title}>
+                {title}
+              </AppText>
+              <IconButton icon="close" label={t("Close")} color="softInk" onPress={onClose} />
+            </Row>
+            <FieldScroll contentContainerStyle={styles.content}>{children}</FieldScroll>
+            {footer && <View style={styles.content}>{footer}</View>}
+          </FocusTrap>
+        </Modal>
+      </Activity>
     </Portal>
   );
 }
