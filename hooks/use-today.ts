@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 import { MINUTE_MS } from "@/core/time";
-import { today } from "@/lib/harvests/calendar";
+import { today } from "@/lib/format/calendar";
 
 /** The device's date, for a screen that can stay open past midnight. */
 export function useToday(): string {

@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/d
 import { useState, type ReactNode } from "react";
 import { Keyboard, Platform, StyleSheet } from "react-native";
 import { t } from "@/core/i18n";
-import { dateOf, formatDay, localNoon } from "@/lib/harvests/calendar";
+import { dateOf, formatDay, localNoon } from "@/lib/format/calendar";
 import { useColors } from "@/lib/theme/theme";
 import { Button } from "../ui/Button";
 import { Sheet } from "../ui/Sheet";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { snackLabel, type SnackType } from "@/core/snacks";
-import { formatDay } from "@/lib/harvests/calendar";
+import { formatDay } from "@/lib/format/calendar";
 import { themedStyles } from "@/lib/theme/theme";
 import { radii } from "@/lib/theme/tokens";
 import { SnackGlyph } from "../spots/SnackGlyph";

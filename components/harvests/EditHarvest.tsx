@@ -1,3 +1,4 @@
+import { useEditHold } from "@/hooks/outbox/use-outbox";
 import type { ReactNode } from "react";
 import { t } from "@/core/i18n";
 import { useHarvest } from "@/hooks/harvests/use-harvests";
@@ -9,6 +10,7 @@ import { HarvestersOnly } from "./HarvestersOnly";
 import { HarvestForm } from "./HarvestForm";
 
 export function EditHarvest({ id }: { id: string }): ReactNode {
+  useEditHold(id);
   const query = useHarvest(id);
   const start = useFirstValue(query.data && draftOfHarvest(query.data));
   if (start) return <HarvestForm start={start} isNew={false} />;

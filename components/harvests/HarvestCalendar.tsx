@@ -4,7 +4,7 @@ import { t } from "@/core/i18n";
 import { useHarvestMonth } from "@/hooks/harvests/use-harvests";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { useToday } from "@/hooks/use-today";
-import { formatDay, monthNameOf, monthOf } from "@/lib/harvests/calendar";
+import { formatDay, monthNameOf, monthOf } from "@/lib/format/calendar";
 import { logHarvest, showDate, useCalendarView } from "@/lib/harvests/calendarStore";
 import { space, TOUCH_SIZE } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";

@@ -4,7 +4,7 @@ import { snackLabel } from "@/core/snacks";
 import { unreachableError } from "@/lib/api/apiError";
 import { showFailure } from "@/lib/feedback/failures";
 import { formatQuantity } from "@/lib/format/quantity";
-import { formatDay } from "@/lib/harvests/calendar";
+import { formatDay } from "@/lib/format/calendar";
 import { harvestPlace, type ShownHarvest } from "@/lib/harvests/shownHarvests";
 import { navigationRef } from "@/lib/navigation";
 import { useConnection } from "@/lib/network/connection";

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { HarvestStats } from "@/core/api/harvests";
 import { t } from "@/core/i18n";
-import { formatDay, formatMonth, monthOf, shiftMonth, weeksOf } from "@/lib/harvests/calendar";
+import { formatDay, formatMonth, monthOf, shiftMonth, weeksOf } from "@/lib/format/calendar";
 import { showDate, showMonth } from "@/lib/harvests/calendarStore";
 import { space } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";

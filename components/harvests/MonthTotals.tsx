@@ -5,7 +5,7 @@ import { t } from "@/core/i18n";
 import type { Amount } from "@/core/quantities";
 import { snackLabel } from "@/core/snacks";
 import { formatTotal } from "@/lib/format/quantity";
-import { monthNameOf } from "@/lib/harvests/calendar";
+import { monthNameOf } from "@/lib/format/calendar";
 import { usePreferences } from "@/lib/preferences/preferencesStore";
 import { themedStyles } from "@/lib/theme/theme";
 import { radii, snackColors, space } from "@/lib/theme/tokens";

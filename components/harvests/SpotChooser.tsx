@@ -3,9 +3,9 @@ import { View } from "react-native";
 import { distanceM } from "@/core/geo";
 import { t } from "@/core/i18n";
 import { snackLabel } from "@/core/snacks";
-import { useOfflineSpots } from "@/hooks/spots/use-offline-spots";
+import { spotsOnDevice, useShownSpots } from "@/lib/spots/shownSpots";
 import { useWhereabouts } from "@/lib/location/locationStore";
-import type { ShownSpot } from "@/lib/offline/shownSpots";
+import type { ShownSpot } from "@/lib/spots/spotShapes";
 import { SpotRow } from "../spots/SpotRow";
 import { EmptyState } from "../ui/EmptyState";
 import { TextBox } from "../ui/TextBox";
@@ -17,7 +17,7 @@ export function SpotChooser({ onChoose }: { onChoose: (spot: ShownSpot) => void 
   const [search, setSearch] = useState("");
   const fix = useWhereabouts((whereabouts) => whereabouts.fix);
   const words = search.toLowerCase().split(/\s+/);
-  const matches = useOfflineSpots()
+  const matches = spotsOnDevice(useShownSpots())
     .filter(({ snackType, plantName, description }) => {
       const text = [snackLabel(snackType), plantName, description].join(" ").toLowerCase();
       return words.every((word) => text.includes(word));

@@ -5,7 +5,7 @@ import { t } from "@/core/i18n";
 import { spotTitle } from "@/core/snacks";
 import type { HarvestFormControls } from "@/hooks/harvests/use-harvest-form";
 import { harvestPlace } from "@/lib/harvests/shownHarvests";
-import type { ShownSpot } from "@/lib/offline/shownSpots";
+import type { ShownSpot } from "@/lib/spots/spotShapes";
 import { Button } from "../ui/Button";
 import { Field } from "../ui/Field";
 import { Sheet } from "../ui/Sheet";

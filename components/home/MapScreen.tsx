@@ -9,7 +9,7 @@ import { useHomeChoice } from "@/hooks/home/use-home-choice";
 import { usePinDrop } from "@/hooks/home/use-pin-drop";
 import { useClusterOpening } from "@/hooks/map/use-cluster-opening";
 import { useMapSpots, useRestingView } from "@/hooks/map/use-map-spots";
-import { useKeepSpotsNear } from "@/hooks/spots/use-offline-spots";
+import { useKeepSpotsNear } from "@/hooks/spots/use-keep-spots-near";
 import { ZOOMS } from "@/lib/map/camera";
 import { ClusterSheet } from "../map/ClusterSheet";
 import { MapSurface, type MapHandle } from "../map/MapSurface";

@@ -2,7 +2,7 @@ import { BottomSheetFlatList } from "@gorhom/bottom-sheet";
 import { useDeferredValue, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { distanceM, type LatLng } from "@/core/geo";
-import type { ShownSpot } from "@/lib/offline/shownSpots";
+import type { ShownSpot } from "@/lib/spots/spotShapes";
 import { themedStyles } from "@/lib/theme/theme";
 import { space } from "@/lib/theme/tokens";
 import { AddToRouteButton } from "../routes/AddToRouteButton";

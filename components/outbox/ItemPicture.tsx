@@ -3,13 +3,13 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { t } from "@/core/i18n";
 import { useQueuedPhotos } from "@/hooks/spots/use-queued-photos";
-import type { ItemOfKind, OutboxItem } from "@/lib/outbox/outboxItem";
+import type { QueuedEdit } from "@/lib/edits/editKinds";
 import { themedStyles } from "@/lib/theme/theme";
 import { radii } from "@/lib/theme/tokens";
 import { GlyphTile } from "../spots/GlyphTile";
 import { Icon } from "../ui/Icon";
 
-function Thumbnail({ photo }: { photo: ItemOfKind<"photo">["body"] }): ReactNode {
+function Thumbnail({ photo }: { photo: QueuedEdit<"photo">["body"] }): ReactNode {
   const styles = useStyles();
   const uri = useQueuedPhotos(photo.spotId).find(({ id }) => id === photo.id)?.uri;
   return (
@@ -22,7 +22,7 @@ function Thumbnail({ photo }: { photo: ItemOfKind<"photo">["body"] }): ReactNode
   );
 }
 
-export function ItemPicture({ item }: { item: OutboxItem }): ReactNode {
+export function ItemPicture({ item }: { item: QueuedEdit }): ReactNode {
   const styles = useStyles();
   if (item.kind === "photo") return <Thumbnail photo={item.body} />;
   if (item.kind !== "rating") return <GlyphTile snackType={item.body.snackType} />;

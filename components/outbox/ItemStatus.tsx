@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { t } from "@/core/i18n";
-import { spotNeededBy, type OutboxItem } from "@/lib/outbox/outboxItem";
-import { useOutboxState } from "@/lib/outbox/outboxState";
+import { EDIT_RULES, type QueuedEdit } from "@/lib/edits/editKinds";
+import { useQueuedEdits } from "@/lib/edits/queuedEdits";
 import { Notice } from "../ui/Notice";
 import { Pill } from "../ui/Pill";
 
@@ -15,10 +15,10 @@ export function ItemStatus({ isRefused }: { isRefused: boolean }): ReactNode {
 }
 
 /** Why an item is still here, when it is more than the lack of a signal. */
-export function ItemReason({ item }: { item: OutboxItem }): ReactNode {
+export function ItemReason({ item }: { item: QueuedEdit }): ReactNode {
   const navigation = useNavigation();
-  const setback = useOutboxState(({ items, setbacks }) =>
-    items.some(({ body, refusal }) => refusal && body.id === spotNeededBy(item))
+  const setback = useQueuedEdits(({ items, setbacks }) =>
+    items.some(({ body, refusal }) => refusal && body.id === EDIT_RULES.needs(item))
       ? t("It waits for its spot, which was refused.")
       : setbacks[item.body.id],
   );
@@ -30,7 +30,7 @@ export function ItemReason({ item }: { item: OutboxItem }): ReactNode {
       tone="error"
       icon="alert-circle-outline"
       text={message}
-      action={limit && { label: t("See Premium"), onPress: () => navigation.navigate("Upgrade") }}
+      action={limit ? { label: t("See Premium"), onPress: () => navigation.navigate("Upgrade") } : undefined}
     />
   );
 }

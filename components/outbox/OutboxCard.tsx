@@ -6,9 +6,10 @@ import { askToConfirm } from "@/lib/feedback/confirmation";
 import { showToast } from "@/lib/feedback/toast";
 import { formatAge } from "@/lib/format/dates";
 import { useConnection } from "@/lib/network/connection";
-import { describeItem } from "@/lib/outbox/itemDescription";
-import type { OutboxItem } from "@/lib/outbox/outboxItem";
-import { discardItem, retryItem } from "@/lib/outbox/outboxStore";
+import { discardEdit } from "@/lib/edits/editDeletion";
+import { showFailure } from "@/lib/feedback/failures";
+import { kindOf, type QueuedEdit } from "@/lib/edits/editKinds";
+import { holdEdit, retryEdit } from "@/lib/edits/editSending";
 import { space } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
@@ -18,30 +19,31 @@ import { Row } from "../ui/Row";
 import { ItemPicture } from "./ItemPicture";
 import { ItemReason, ItemStatus } from "./ItemStatus";
 
-async function confirmDiscard({ kind, body }: OutboxItem): Promise<void> {
+async function confirmDiscard(item: QueuedEdit): Promise<void> {
+  const release = holdEdit(item.body.id);
   const isConfirmed = await askToConfirm({
-    title: t("Discard this {kind}?", { kind }),
-    message:
-      kind === "spot"
+    title: kindOf(item).words.askToDiscard(),
+ message: item.kind === "spot"
         ? t("It has not synced, so it will be gone for good, with its photos.")
         : t("It has not synced, so it will be gone for good."),
     confirmLabel: t("Discard"),
     cancelLabel: t("Keep it"),
     isDestructive: true,
   });
-  if (isConfirmed) await discardItem(body.id);
+  if (isConfirmed) await discardEdit(item).catch(showFailure);
+  release();
 }
 
-export function OutboxCard({ item }: { item: OutboxItem }): ReactNode {
+export function OutboxCard({ item }: { item: QueuedEdit }): ReactNode {
   const navigation = useNavigation();
   const [isRetrying, setIsRetrying] = useState(false);
   const { kind, body } = item;
-  const { title, detail } = describeItem(item);
+  const { title, detail } = kindOf(item).describe(item);
   const edit = (): void =>
     navigation.navigate(kind === "spot" ? "EditSpot" : "EditHarvest", { id: body.id });
   const retry = async (): Promise<void> => {
     setIsRetrying(true);
-    await retryItem(body.id);
+    await retryEdit(body.id);
     setIsRetrying(false);
     if (useConnection.getState().isOffline)
       showToast(t("Still offline. It will sync by itself."), "info");
@@ -88,7 +90,7 @@ export function OutboxCard({ item }: { item: OutboxItem }): ReactNode {
         )}
         <IconButton
           icon="trash-outline"
-          label={t("Discard this {kind}", { kind })}
+          label={kindOf(item).words.discard()}
           color="error"
           onPress={() => confirmDiscard(item)}
         />

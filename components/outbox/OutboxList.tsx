@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { t } from "@/core/i18n";
 import { openMap } from "@/lib/navigation";
-import { useOutboxState } from "@/lib/outbox/outboxState";
+import { useQueuedEdits } from "@/lib/edits/queuedEdits";
 import { space } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import { EmptyState } from "../ui/EmptyState";
@@ -12,7 +12,7 @@ import { OutboxCard } from "./OutboxCard";
 
 /** Refused items come first, since only they need the user. */
 export function OutboxList(): ReactNode {
-  const { isLoaded, items, unreadableCount } = useOutboxState();
+  const { isLoaded, items, unreadableCount } = useQueuedEdits();
   if (!isLoaded) return <LoadingState />;
   if (items.length + unreadableCount === 0) {
     return (

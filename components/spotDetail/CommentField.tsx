@@ -8,7 +8,7 @@ import { useApiWrite } from "@/hooks/use-api-write";
 import { useDiscardGuard } from "@/hooks/use-discard-guard";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { newClientId } from "@/lib/clientId";
-import type { ShownSpot } from "@/lib/offline/shownSpots";
+import type { ShownSpot } from "@/lib/spots/spotShapes";
 import { space } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import { Footer } from "../ui/Footer";

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { t } from "@/core/i18n";
 import { useRouteDraft } from "@/hooks/routes/use-route-draft";
-import type { ShownSpot } from "@/lib/offline/shownSpots";
+import type { ShownSpot } from "@/lib/spots/spotShapes";
 import { requireForager } from "@/lib/session/signInGate";
 import { CollectSheet } from "../collections/CollectSheet";
 import { RemindSheet } from "../reminders/RemindSheet";

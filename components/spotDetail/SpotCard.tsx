@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from "react-native";
 import { t } from "@/core/i18n";
 import { rankLabel } from "@/core/snackberries";
 import { snackLabel, spotTitle, yieldPhrase } from "@/core/snacks";
-import type { ShownSpot } from "@/lib/offline/shownSpots";
+import type { ShownSpot } from "@/lib/spots/spotShapes";
 import { themedStyles } from "@/lib/theme/theme";
 import { radii, shadows, space, TOUCH_SIZE } from "@/lib/theme/tokens";
 import { ForagerName } from "../foragers/ForagerName";

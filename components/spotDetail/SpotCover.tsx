@@ -6,7 +6,7 @@ import { useQueuedPhotos } from "@/hooks/spots/use-queued-photos";
 import { ZOOMS } from "@/lib/map/camera";
 import { showSpotOnMap } from "@/lib/map/mapFocus";
 import { openMap } from "@/lib/navigation";
-import type { ShownSpot } from "@/lib/offline/shownSpots";
+import type { ShownSpot } from "@/lib/spots/spotShapes";
 import { MapSurface } from "../map/MapSurface";
 import { Touchable } from "../ui/Touchable";
 import { CoverPager } from "./CoverPager";

@@ -3,7 +3,7 @@ import { FlatList } from "react-native";
 import type { SpotComment } from "@/core/api/comments";
 import { useComments } from "@/hooks/spotDetail/use-comments";
 import { useIsPastFirstFrame } from "@/hooks/use-first-frame";
-import type { ShownSpot } from "@/lib/offline/shownSpots";
+import type { ShownSpot } from "@/lib/spots/spotShapes";
 import { themedStyles } from "@/lib/theme/theme";
 import { KeyboardRoom } from "../ui/KeyboardRoom";
 import { CommentField } from "./CommentField";

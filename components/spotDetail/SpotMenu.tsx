@@ -7,7 +7,7 @@ import { useBlock } from "@/hooks/foragers/use-block";
 import { useDeleteSpot } from "@/hooks/spotDetail/use-deletion";
 import { useUser } from "@/hooks/use-user";
 import { goBack } from "@/lib/navigation";
-import type { ShownSpot } from "@/lib/offline/shownSpots";
+import type { ShownSpot } from "@/lib/spots/spotShapes";
 import { copyText } from "@/lib/sharing/shareText";
 import { ReportSheet } from "../moderation/ReportSheet";
 import { IconButton } from "../ui/IconButton";

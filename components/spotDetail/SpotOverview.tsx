@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { t } from "@/core/i18n";
 import { safetyAdvice } from "@/core/snacks";
-import type { ShownSpot } from "@/lib/offline/shownSpots";
+import type { ShownSpot } from "@/lib/spots/spotShapes";
 import { space } from "@/lib/theme/tokens";
 import { Notice } from "../ui/Notice";
 import { OfflineBanner } from "../ui/OfflineBanner";

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "@/core/i18n";
 import { spotTitle } from "@/core/snacks";
 import { goBack } from "@/lib/navigation";
-import type { ShownSpot } from "@/lib/offline/shownSpots";
+import type { ShownSpot } from "@/lib/spots/spotShapes";
 import { shareText } from "@/lib/sharing/shareText";
 import { spotMessage } from "@/lib/sharing/spotMessage";
 import { themedStyles } from "@/lib/theme/theme";

@@ -1,3 +1,4 @@
+import { useEditHold } from "@/hooks/outbox/use-outbox";
 import type { ReactNode } from "react";
 import { t } from "@/core/i18n";
 import { useSpot } from "@/hooks/spots/use-spot";
@@ -18,6 +19,7 @@ const authorsOnly = () =>
   }) as const;
 
 export function EditSpot({ id }: { id: string }): ReactNode {
+  useEditHold(id);
   const accountId = useAccountId();
   const query = useSpot(id);
   const { data: spot, isFetching } = query;

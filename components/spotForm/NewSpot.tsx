@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useEffect, useState, type ReactNode } from "react";
-import { useKeepSpotsNear } from "@/hooks/spots/use-offline-spots";
+import { useKeepSpotsNear } from "@/hooks/spots/use-keep-spots-near";
 import { openMap } from "@/lib/navigation";
 import { pinOriginOf, type PinOrigin } from "@/lib/spotForm/pinOrigin";
 import { draftAt } from "@/lib/spotForm/spotDraft";

@@ -5,7 +5,7 @@ import { t } from "@/core/i18n";
 import { useOutboxItems } from "@/hooks/outbox/use-outbox";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { navigationRef } from "@/lib/navigation";
-import { refusedMessage } from "@/lib/outbox/outboxMessages";
+import { refusedMessage } from "@/lib/edits/editMessages";
 import { Notice } from "./Notice";
 
 function openOutbox(): void {

@@ -11,7 +11,7 @@ import {
   removeQuestion,
 } from "@/lib/groups/groupQuestions";
 import { goBack } from "@/lib/navigation";
-import { forgetGroupSpots } from "@/lib/offline/spotForgetting";
+import { forgetGroupSpots } from "@/lib/spots/spotForgetting";
 import { useApiWrite } from "../use-api-write";
 import { useAccountId } from "../use-user";
 

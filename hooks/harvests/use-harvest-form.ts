@@ -8,7 +8,7 @@ import { askToConfirm } from "@/lib/feedback/confirmation";
 import { showFailure, showFormFailure } from "@/lib/feedback/failures";
 import { tick } from "@/lib/feedback/haptics";
 import { showToast } from "@/lib/feedback/toast";
-import { monthOf } from "@/lib/harvests/calendar";
+import { monthOf } from "@/lib/format/calendar";
 import { showMonth } from "@/lib/harvests/calendarStore";
 import {
   harvestDraftSchema,
@@ -16,9 +16,8 @@ import {
   type HarvestDraft,
 } from "@/lib/harvests/harvestDraft";
 import { goBack } from "@/lib/navigation";
-import { savedMessage } from "@/lib/outbox/outboxMessages";
-import { isQueued } from "@/lib/outbox/outboxState";
-import { discardItem, submit } from "@/lib/outbox/outboxStore";
+import { savedMessage } from "@/lib/edits/editMessages";
+import { deleteEverywhere, submit } from "@/lib/edits/editSending";
 import { requireForager } from "@/lib/session/signInGate";
 import { useDiscardGuard } from "../use-discard-guard";
 
@@ -36,20 +35,16 @@ async function saveHarvest(
   { spotTitle, ...body }: CheckedHarvest,
   isNew: boolean,
 ): Promise<string> {
-  if (isNew || isQueued(body.id)) {
-    return savedMessage(
-      "harvest",
-      await submit({ writes: [{ kind: "harvest", body, spotTitle }] }),
-      true,
-    );
-  }
-  await sendWrite(harvestsApi.updateHarvest, { params: { id: body.id }, body });
-  return savedMessage("harvest", { earned: 0 }, false);
+  const edit = {
+    changedFields: Object.keys(body),
+    ifSynced: () => sendWrite(harvestsApi.updateHarvest, { params: { id: body.id }, body }).then(() => ({})),
+  };
+  const receipt = await submit({ writes: [{ kind: "harvest", body, spotTitle }], ...(!isNew && edit) });
+  return savedMessage("harvest", receipt, true);
 }
 
-async function deleteHarvest(id: string): Promise<void> {
-  if (isQueued(id)) return discardItem(id);
-  await sendWrite(harvestsApi.deleteHarvest, { params: { id } });
+function deleteHarvest(id: string): Promise<void> {
+  return deleteEverywhere(id, () => sendWrite(harvestsApi.deleteHarvest, { params: { id } }));
 }
 
 export function useHarvestForm(

@@ -1,7 +1,7 @@
 import { harvestsApi, type HarvestStats } from "@/core/api/harvests";
 import { MAX_PAGE_SIZE } from "@/core/api/paging";
 import { tallyHarvests } from "@/core/harvestStats";
-import { monthOf } from "@/lib/harvests/calendar";
+import { monthOf } from "@/lib/format/calendar";
 import { queuedThenSynced, toShownHarvest, type ShownHarvest } from "@/lib/harvests/shownHarvests";
 import { useIsOutboxLoaded, useQueued } from "../outbox/use-outbox";
 import type { DeviceRead } from "../spots/use-spot";

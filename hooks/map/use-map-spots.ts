@@ -4,7 +4,9 @@ import type { MapView } from "@/lib/map/camera";
 import { marksIn, type MapMarks } from "@/lib/map/localClusters";
 import { areaToLoad, type MapArea } from "@/lib/map/mapArea";
 import { isChosen, type SpotChoice } from "@/lib/map/spotChoice";
-import { useOfflineSpots, useQueuedSpots } from "../spots/use-offline-spots";
+import { askedAtMsOf } from "@/lib/spots/answerWatch";
+import { spotsOnDevice, useShownSpots, withOwnChanges } from "@/lib/spots/shownSpots";
+import type { ShownSpot } from "@/lib/spots/spotShapes";
 import { useApiQuery } from "../use-api-query";
 import { useDebounced } from "../use-debounced";
 import { useIsOffline } from "../use-is-offline";
@@ -42,21 +44,16 @@ export function useMapSpots(view: MapView | null, given: SpotChoice = {}): MapSp
     { query: { ...area, ...filters, lat: origin?.lat, lng: origin?.lng, groupId } },
     { enabled: resting !== null, keepsPrevious: true, isKeptOffline: false },
   );
-  const kept = useOfflineSpots();
-  const queued = useQueuedSpots();
+  const shown = useShownSpots();
 
+  const answer = isOffline ? undefined : data;
+  const belongs = (spot: ShownSpot): boolean => isChosen(spot, choice);
   // A queued spot is never clustered, so that its author can see that it is waiting.
-  const isSettled = ({ id }: { id: string }): boolean => !queued.some((spot) => spot.id === id);
-  const marks =
-    data && !isOffline
-      ? data
-      : marksIn(
-          kept.filter((spot) => isSettled(spot) && isChosen(spot, choice)),
-          area,
-        );
+  const marks = answer ?? marksIn(spotsOnDevice(shown).filter((spot) => !spot.isWaiting && belongs(spot)), area);
+  const askedAtMs = answer ? askedAtMsOf(answer) : Infinity;
 
   return {
-    spots: [...marks.spots.filter(isSettled), ...queued.filter((spot) => isChosen(spot, choice))],
+    spots: withOwnChanges({ spots: marks.spots, askedAtMs }, shown, belongs),
     clusters: marks.clusters,
     isLoading: isFetching,
     error: isOffline || isFetching ? null : error,

@@ -6,7 +6,7 @@ import { Inter_800ExtraBold } from "@expo-google-fonts/inter/800ExtraBold";
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useState } from "react";
-import { storedStateLoaded } from "@/lib/storage/storedState";
+import { knownSpotsLoaded } from "@/lib/spots/knownSpots";
 
 const FONTS = {
   Inter_400Regular,
@@ -25,7 +25,7 @@ export function useAppReady(): boolean {
   const isReady = (areFontsLoaded || fontError !== null) && isStateLoaded;
 
   useEffect(() => {
-    void storedStateLoaded().then(() => setIsStateLoaded(true));
+    void knownSpotsLoaded().then(() => setIsStateLoaded(true));
   }, []);
   useEffect(() => {
     if (isReady) SplashScreen.hide();

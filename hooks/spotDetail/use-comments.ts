@@ -1,7 +1,7 @@
 import type { UseInfiniteQueryResult, UseQueryResult } from "@tanstack/react-query";
 import { useState } from "react";
 import { commentsApi, type CommentPage, type SpotComment } from "@/core/api/comments";
-import type { ShownSpot } from "@/lib/offline/shownSpots";
+import type { ShownSpot } from "@/lib/spots/spotShapes";
 import { useApiPages, useApiQuery } from "../use-api-query";
 
 const SHOWN_AT_FIRST = 3;

@@ -1,18 +1,20 @@
 import { commentsApi } from "@/core/api/comments";
 import { reviewApi } from "@/core/api/review";
-import { PIN_REVERSAL_MS, spotsApi } from "@/core/api/spots";
+import { PIN_REVERSAL_MS } from "@/core/api/spots";
 import { t } from "@/core/i18n";
 import { askToConfirm } from "@/lib/feedback/confirmation";
 import { showToast } from "@/lib/feedback/toast";
-import type { ShownSpot } from "@/lib/offline/shownSpots";
-import { forgetSpot } from "@/lib/offline/spotForgetting";
-import { discardItem } from "@/lib/outbox/outboxStore";
+import type { ShownSpot } from "@/lib/spots/spotShapes";
+import { forgetSpot } from "@/lib/spots/spotForgetting";
+import { holdEdit } from "@/lib/edits/editSending";
+import { deleteOwnSpot } from "@/lib/edits/editDeletion";
+import { showFailure } from "@/lib/feedback/failures";
 import { useApiWrite } from "../use-api-write";
 import { useAccountId } from "../use-user";
 
-function confirmDeletion(thing: string, message: string): Promise<boolean> {
+function confirmDeletion(title: string, message: string): Promise<boolean> {
   return askToConfirm({
-    title: thing === "spot" ? t("Delete this spot?") : t("Delete this comment?"),
+    title,
     message,
     confirmLabel: t("Delete"),
     isDestructive: true,
@@ -22,10 +24,9 @@ function confirmDeletion(thing: string, message: string): Promise<boolean> {
 function whatIsLost(spot: ShownSpot): string {
   if (spot.isWaiting) return t("It has not synced yet, and will be removed from this device.");
   const isRecent = !spot.credit && Date.now() - Date.parse(spot.createdAt) < PIN_REVERSAL_MS;
-  const earnings = isRecent ? t(", as do the Snackberries it earned") : "";
-  return t("Its photos, ratings and comments go with it{earnings}. This can't be undone.", {
-    earnings,
-  });
+  return isRecent
+    ? t("Its photos, ratings and comments go with it, as do the Snackberries it earned. This can't be undone.")
+    : t("Its photos, ratings and comments go with it. This can't be undone.");
 }
 
 /** Asks, then deletes a spot: as its author, or else as an admin. */
@@ -36,13 +37,14 @@ export function useDeleteSpot(spot: ShownSpot, onDeleted?: () => void): () => Pr
     forgetSpot(spot.id);
     showToast(t("Spot deleted."));
   };
-  const write = useApiWrite(isAuthor ? spotsApi.deleteSpot : reviewApi.removeSpot, {
-    onSuccess: finish,
-  });
+  const removal = useApiWrite(reviewApi.removeSpot, { onSuccess: finish });
   return async () => {
-    if (!(await confirmDeletion("spot", whatIsLost(spot)))) return;
-    if (spot.isWaiting) await discardItem(spot.id).then(finish);
-    else write.send({ params: { id: spot.id } });
+    const release = holdEdit(spot.id);
+    if (await confirmDeletion(t("Delete this spot?"), whatIsLost(spot))) {
+      if (isAuthor) await deleteOwnSpot(spot.id).then(finish, showFailure);
+      else removal.send({ params: { id: spot.id } });
+    }
+    release();
   };
 }
 
@@ -55,7 +57,7 @@ export function useDeleteComment(
     onSuccess: () => showToast(t("Comment deleted.")),
   });
   return async () => {
-    if (await confirmDeletion("comment", t("This can't be undone.")))
+    if (await confirmDeletion(t("Delete this comment?"), t("This can't be undone.")))
       write.send({ params: { id } });
   };
 }

@@ -4,8 +4,8 @@ import { newClientId } from "@/lib/clientId";
 import { showFailure } from "@/lib/feedback/failures";
 import { tick } from "@/lib/feedback/haptics";
 import { showToast } from "@/lib/feedback/toast";
-import { savedMessage } from "@/lib/outbox/outboxMessages";
-import { submit } from "@/lib/outbox/outboxStore";
+import { savedMessage } from "@/lib/edits/editMessages";
+import { submit } from "@/lib/edits/editSending";
 import { requireForager } from "@/lib/session/signInGate";
 import { useQueued } from "../outbox/use-outbox";
 
@@ -27,15 +27,6 @@ async function rateSpot(spot: Spot, stars: number): Promise<void> {
 }
 
 export function useRateSpot(spot: Spot): SpotRating {
-  const waiting = useQueued("rating").find(
-    ({ body, refusal }) => body.spotId === spot.id && !refusal,
-  );
-  return {
-    myStars: waiting?.body.stars ?? spot.myStars,
-    isWaiting: waiting !== undefined,
-    rate: (stars) =>
-      void rateSpot({ ...spot, myStars: waiting?.body.stars ?? spot.myStars }, stars).catch(
-        showFailure,
-      ),
-  };
+  const isWaiting = useQueued("rating").some(({ body, refusal }) => body.spotId === spot.id && !refusal);
+  return { myStars: spot.myStars, isWaiting, rate: (stars) => void rateSpot(spot, stars).catch(showFailure) };
 }

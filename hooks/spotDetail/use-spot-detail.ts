@@ -1,5 +1,5 @@
 import { useState } from "react";
-import type { ShownSpot } from "@/lib/offline/shownSpots";
+import type { ShownSpot } from "@/lib/spots/spotShapes";
 import { useSpot, type DeviceRead } from "../spots/use-spot";
 
 function isOpenToAll({ visibility, status, isWaiting }: ShownSpot): boolean {
@@ -18,5 +18,6 @@ export function useSpotDetail(id: string): DeviceRead<ShownSpot> {
     if (keepable !== kept) setKept(keepable);
     return read;
   }
+  if (kept && read.error?.kind === "not_found") setKept(null);
   return kept ? { ...read, data: { ...kept, myStars: null, likedByMe: false } } : read;
 }

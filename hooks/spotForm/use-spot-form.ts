@@ -8,15 +8,14 @@ import { tick } from "@/lib/feedback/haptics";
 import { showToast } from "@/lib/feedback/toast";
 import { showSpotOnMap } from "@/lib/map/mapFocus";
 import { goBack, openMap } from "@/lib/navigation";
-import type { ShownSpot } from "@/lib/offline/shownSpots";
-import { savedMessage } from "@/lib/outbox/outboxMessages";
-import { isQueued } from "@/lib/outbox/outboxState";
-import { SAVE_WAIT_MS } from "@/lib/outbox/outboxStore";
+import type { ShownSpot } from "@/lib/spots/spotShapes";
+import { savedMessage } from "@/lib/edits/editMessages";
+import { isQueued } from "@/lib/edits/queuedEdits";
+import { SAVE_WAIT_MS } from "@/lib/edits/editSending";
 import { requireForager } from "@/lib/session/signInGate";
 import { findDuplicate, needsDuplicateCheck } from "@/lib/spotForm/duplicateCheck";
 import { noteAudience, spotDraftSchema, type SpotDraft } from "@/lib/spotForm/spotDraft";
 import { saveSpot } from "@/lib/spotForm/spotSaving";
-import { useOfflineSpots } from "../spots/use-offline-spots";
 import { useDiscardGuard } from "../use-discard-guard";
 
 export interface Duplicate {
@@ -46,7 +45,6 @@ export function useSpotForm(
   });
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const allowLeaving = useDiscardGuard(isDirty);
-  const onDevice = useOfflineSpots();
   const [duplicate, setDuplicate] = useState<Duplicate | null>(null);
 
   const save = (draft: SpotDraft, waitMs: number): Promise<void> => {
@@ -73,7 +71,7 @@ export function useSpotForm(
       Keyboard.dismiss();
       if (!(await requireForager())) return;
       const deadlineMs = Date.now() + SAVE_WAIT_MS;
-      const spot = needsDuplicateCheck(draft, before) && (await findDuplicate(draft, onDevice));
+      const spot = needsDuplicateCheck(draft, before) && (await findDuplicate(draft));
       if (spot) setDuplicate({ spot, distanceM: distanceM(draft, spot) });
       else await save(draft, deadlineMs - Date.now());
     },

@@ -3,11 +3,12 @@ import { mapApi, type NearbyPage } from "@/core/api/map";
 import { bboxContains, distanceM, type Bbox, type LatLng } from "@/core/geo";
 import type { ApiError } from "@/lib/api/apiError";
 import { isChosen, type SpotChoice } from "@/lib/map/spotChoice";
-import { mergeSpots, type ShownSpot } from "@/lib/offline/shownSpots";
+import { askedAtMsOf } from "@/lib/spots/answerWatch";
+import { spotsOnDevice, useShownSpots, withOwnChanges, type SpotAnswer } from "@/lib/spots/shownSpots";
+import type { ShownSpot } from "@/lib/spots/spotShapes";
 import { useApiPagesAs } from "../use-api-query";
 import { useIsOffline } from "../use-is-offline";
 import { useSteadyValue } from "../use-steady";
-import { useOfflineSpots, useQueuedSpots } from "./use-offline-spots";
 
 export interface NearbySearch extends SpotChoice {
   origin: LatLng;
@@ -27,8 +28,8 @@ export interface NearbySpots extends Listed {
   loadMore?: () => void;
 }
 
-function joinPages({ pages }: InfiniteData<NearbyPage>): Listed {
-  return { spots: pages.flatMap(({ items }) => items), total: pages[0].total };
+function joinPages({ pages }: InfiniteData<NearbyPage>): Listed & SpotAnswer<ShownSpot> {
+  return { spots: pages.flatMap(({ items }) => items), total: pages[0].total, askedAtMs: askedAtMsOf(pages[0]) };
 }
 
 /** Whole spots, nearest first, from the same sources as `useMapSpots`. */
@@ -43,14 +44,14 @@ export function useNearbySpots(given: NearbySearch, enabled = true): NearbySpots
       { query: { lat: origin.lat, lng: origin.lng, ...filters, bbox, groupId } },
       { enabled, keepsPrevious: true, isKeptOffline: false },
     );
-  const kept = useOfflineSpots();
-  const queued = useQueuedSpots();
+  const shown = useShownSpots();
 
   const answer = isOffline ? undefined : data;
-  const local = (answer ? queued : kept).filter(
-    (spot) => isChosen(spot, search) && (!bbox || bboxContains(bbox, spot)),
-  );
-  const spots = mergeSpots(answer?.spots ?? [], local).sort(
+  const belongs = (spot: ShownSpot): boolean => isChosen(spot, search) && (!bbox || bboxContains(bbox, spot));
+  const listed = answer
+    ? withOwnChanges(answer, shown, belongs).map((spot) => shown.byId.get(spot.id) ?? spot)
+    : spotsOnDevice(shown).filter(belongs);
+  const spots = listed.sort(
     (a, b) => distanceM(origin, a) - distanceM(origin, b),
   );
   const hasMore = answer && hasNextPage && !isPlaceholderData;

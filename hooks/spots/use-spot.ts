@@ -1,9 +1,9 @@
 import { spotsApi } from "@/core/api/spots";
 import type { ApiError } from "@/lib/api/apiError";
-import type { ShownSpot } from "@/lib/offline/shownSpots";
+import type { ShownSpot } from "@/lib/spots/spotShapes";
 import { useIsOutboxLoaded } from "../outbox/use-outbox";
 import { useApiQuery } from "../use-api-query";
-import { useOfflineSpots } from "./use-offline-spots";
+import { useShownSpots } from "@/lib/spots/shownSpots";
 
 /** A read that the device may answer before the server does, in the shape that `QueryState` takes. */
 export interface DeviceRead<Data> {
@@ -13,16 +13,15 @@ export interface DeviceRead<Data> {
   refetch: () => unknown;
 }
 
-/** One spot: from the outbox or the cache at once, and then from the server. */
+/** One spot: as the device has it, which a read from the server then puts right. */
 export function useSpot(id: string): DeviceRead<ShownSpot> {
-  const onDevice = useOfflineSpots().find((spot) => spot.id === id);
+  const onDevice = useShownSpots(({ byId }) => byId.get(id));
   const enabled = useIsOutboxLoaded() && !onDevice?.isWaiting;
   const { data, error, isFetching, refetch } = useApiQuery(
     spotsApi.getSpot,
     { params: { id } },
-    { enabled },
+    { enabled, isKeptOffline: false },
   );
   if (onDevice?.isWaiting) return { data: onDevice, error: null, isFetching: false, refetch };
-  const isOutdated = data && onDevice && onDevice.updatedAt > data.updatedAt;
-  return { data: isOutdated ? onDevice : (data ?? onDevice), error, isFetching, refetch };
+  return { data: onDevice ?? data, error, isFetching, refetch };
 }

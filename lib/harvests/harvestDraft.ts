@@ -6,7 +6,7 @@ import type { Spot } from "@/core/api/spots";
 import { readQuantity } from "@/core/quantities";
 import { spotTitle } from "@/core/snacks";
 import { newClientId } from "../clientId";
-import { today } from "./calendar";
+import { today } from "../format/calendar";
 import type { ShownHarvest } from "./shownHarvests";
 
 function deviceDecimalMark(): string {

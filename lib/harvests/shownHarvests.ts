@@ -1,6 +1,6 @@
 import type { Harvest } from "@/core/api/harvests";
 import { t } from "@/core/i18n";
-import type { ItemOfKind } from "../outbox/outboxItem";
+import type { QueuedEdit } from "../edits/editKinds";
 
 /** A harvest from the server, or one that is still in the outbox. */
 export type ShownHarvest = Omit<Harvest, "userId"> & { queueState?: "waiting" | "refused" };
@@ -10,7 +10,7 @@ export function toShownHarvest({
   spotTitle,
   queuedAt,
   refusal,
-}: ItemOfKind<"harvest">): ShownHarvest {
+}: QueuedEdit<"harvest">): ShownHarvest {
   return {
     ...body,
     spotId: body.spotId ?? null,

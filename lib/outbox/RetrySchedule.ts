@@ -1,6 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from "@/core/time";
-import type { ApiError } from "../api/apiError";
-import type { OutboxItem, OutboxKind } from "./outboxItem";
+import type { Write } from "./outboxItem";
+import type { Failure } from "./outboxParts";
 
 const FIRST_PAUSE_MS = 2 * SECOND_MS;
 const LONGEST_PAUSE_MS = 2 * MINUTE_MS;
@@ -11,21 +11,21 @@ export class RetrySchedule {
   private readonly failureCounts = new Map<string, number>();
   private readonly itemDueMs = new Map<string, number>();
   /** The server limits each kind apart, so a day's last photo holds up no spot. */
-  private readonly kindDueMs = new Map<OutboxKind, number>();
+  private readonly kindDueMs = new Map<string, number>();
   private queueDueMs = 0;
 
-  noteFailure({ kind, body: { id } }: OutboxItem, error: ApiError, nowMs: number): void {
+  noteFailure({ kind, body: { id } }: Write, error: Failure | undefined, nowMs: number): void {
     const count = (this.failureCounts.get(id) ?? 0) + 1;
     this.failureCounts.set(id, count);
     const dueMs = nowMs + Math.min(FIRST_PAUSE_MS * 2 ** (count - 1), LONGEST_PAUSE_MS);
-    const { retryAfterS } = error.details;
+    const retryAfterS = error?.details.retryAfterS;
     if (retryAfterS) this.kindDueMs.set(kind, nowMs + retryAfterS * SECOND_MS);
-    else if (error.kind === "unreachable" || count < TRIES_BEFORE_OTHERS_PASS)
+    else if (error?.kind === "unreachable" || count < TRIES_BEFORE_OTHERS_PASS)
       this.queueDueMs = dueMs;
     else this.itemDueMs.set(id, dueMs);
   }
 
-  dueMs({ kind, body: { id } }: OutboxItem): number {
+  dueMs({ kind, body: { id } }: Write): number {
     return Math.max(this.queueDueMs, this.kindDueMs.get(kind) ?? 0, this.itemDueMs.get(id) ?? 0);
   }
 

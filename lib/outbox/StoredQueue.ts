@@ -1,103 +1,104 @@
-import { itemsOfKind, readItem, type OutboxItem } from "./outboxItem";
+import type { z } from "zod";
+import type { Change } from "../storage/deviceStorageTypes";
+import { parseStored } from "../storage/parseStored";
+import { progressSchema, type Queued, type Write } from "./outboxItem";
 import type { Device } from "./outboxParts";
 
-export interface QueueContents {
+export interface QueueContents<W extends Write> {
   /** Oldest first. */
-  items: OutboxItem[];
+  items: Queued<W>[];
   /** Left on the device as they are, for a release that can read them. */
   unreadableIds: string[];
 }
 
-/** One account's queue. Each item has a key of its own, and changes only once the device has it. */
-export class StoredQueue {
-  contents: QueueContents = { items: [], unreadableIds: [] };
-  private isLoaded = false;
-  private lastTurn: Promise<unknown> = Promise.resolve();
+/**
+ * One account's queue, with a key for each item. The device's copy is the truth, since any tab may
+ * change it. An item stays the same object for as long as it is unchanged there.
+ */
+export class StoredQueue<W extends Write> {
+  contents: QueueContents<W> = { items: [], unreadableIds: [] };
+  readonly stopFollowing: () => void;
+  private itemsByText = new Map<string, Queued<W>>();
   private readonly prefix: string;
+  private readonly schema: z.ZodType<Queued<W>>;
 
   constructor(
     private readonly device: Device,
-    private readonly onChange: (contents: QueueContents) => void,
+    writeSchema: z.ZodType<W>,
+    private readonly onChange: (contents: QueueContents<W>) => void,
+    onWriteElsewhere: () => void,
   ) {
     this.prefix = `plumward.outbox.${device.accountId}.`;
+    this.schema = writeSchema.and(progressSchema);
+    this.stopFollowing = device.storage.onWriteElsewhere((keys) => {
+      if (keys.some((key) => key.startsWith(this.prefix))) onWriteElsewhere();
+    });
   }
 
   /** What the device fails to read stays there. The queue shows as empty, and is read again next time. */
   load(): Promise<void> {
-    return this.inTurn(() => this.readOnce().catch(() => this.publish(this.contents)));
+    return this.change((items) => items).catch(() => this.publish({ items: [], unreadableIds: [] }));
   }
 
   /** `edit` returns the same object for each item that it leaves alone. */
-  change(edit: (items: OutboxItem[]) => OutboxItem[]): Promise<void> {
-    return this.inTurn(async () => {
-      await this.readOnce();
-      const items = edit(this.contents.items);
-      await this.write(this.contents.items, items);
-      this.publish({ ...this.contents, items });
+  change(edit: (items: Queued<W>[]) => Queued<W>[]): Promise<void> {
+    return this.device.locks.withLock(this.prefix, async () => {
+      const { items: before, unreadableIds } = await this.read();
+      const items = edit(before);
+      if (items !== before) await this.write(before, items);
+      this.publish({ items, unreadableIds });
     });
   }
 
   erase(): Promise<void> {
-    return this.inTurn(async () => {
-      await this.removeKeys(await this.storedKeys());
-      await this.device.photoFiles.removeAll();
+    const { storage, locks, photoFiles } = this.device;
+    return locks.withLock(this.prefix, async () => {
+      await storage.write([...(await storage.read(this.prefix)).keys()].map((key) => [key, null]));
+      await photoFiles.removeAll();
     });
   }
 
-  private inTurn(work: () => Promise<void>): Promise<void> {
-    const turn = this.lastTurn.then(work, work);
-    this.lastTurn = turn;
-    return turn;
-  }
-
-  private async readOnce(): Promise<void> {
-    if (this.isLoaded) return;
-    const keys = await this.storedKeys();
-    const contents: QueueContents = { items: [], unreadableIds: [] };
-    for (const [key, stored] of keys.length > 0 ? await this.device.storage.multiGet(keys) : []) {
-      const item = readItem(stored);
-      if (item) contents.items.push(item);
-      else contents.unreadableIds.push(key.slice(this.prefix.length));
+  private async read(): Promise<QueueContents<W>> {
+    const itemsByText = new Map<string, Queued<W>>();
+    const unreadableIds: string[] = [];
+    for (const [key, text] of await this.device.storage.read(this.prefix)) {
+      const item = this.itemsByText.get(text) ?? parseStored(this.schema, text);
+      if (item) itemsByText.set(text, item);
+      else unreadableIds.push(key.slice(this.prefix.length));
     }
-    contents.items.sort((a, b) => a.place - b.place);
-    this.isLoaded = true;
-    this.publish(contents);
+    this.itemsByText = itemsByText;
+    return { items: [...itemsByText.values()].sort((a, b) => a.place - b.place), unreadableIds };
   }
 
-  private async write(before: OutboxItem[], after: OutboxItem[]): Promise<void> {
-    const keyOf = (item: OutboxItem): string => this.prefix + item.body.id;
-    const stored = new Map(before.map((item) => [keyOf(item), item]));
-    const changed = after.filter((item) => stored.get(keyOf(item)) !== item);
-    const keptKeys = new Set(after.map(keyOf));
-    const removed = before.filter((item) => !keptKeys.has(keyOf(item)));
+  private async write(before: Queued<W>[], after: Queued<W>[]): Promise<void> {
+    const { storage, photoFiles } = this.device;
+    const removal = (id: string): Change => [this.prefix + id, null];
+    const unchanged = new Set(before);
+    const written = after
+      .filter((item) => !unchanged.has(item))
+      .map((item): Change => {
+        const text = JSON.stringify(item);
+        this.itemsByText.set(text, item);
+        return [this.prefix + item.body.id, text];
+      });
+    const removedIds = idsOnlyIn(before, after);
     try {
-      if (changed.length > 0) {
-        await this.device.storage.multiSet(
-          changed.map((item) => [keyOf(item), JSON.stringify(item)]),
-        );
-      }
-      await this.removeKeys(removed.map(keyOf));
+      await storage.write([...written, ...removedIds.map(removal)]);
     } catch (error) {
       // A save that the user is told has failed must not be sent after a restart.
-      await this.removeKeys(changed.map(keyOf).filter((key) => !stored.has(key)));
+      await storage.write(idsOnlyIn(after, before).map(removal));
       throw error;
     }
-    await Promise.allSettled(
-      itemsOfKind(removed, "photo").map(({ body }) => this.device.photoFiles.remove(body.id)),
-    );
+    await Promise.allSettled(removedIds.map((id) => photoFiles.remove(id)));
   }
 
-  private async storedKeys(): Promise<string[]> {
-    return (await this.device.storage.getAllKeys()).filter((key) => key.startsWith(this.prefix));
-  }
-
-  // AsyncStorage refuses an empty list on Android.
-  private async removeKeys(keys: string[]): Promise<void> {
-    if (keys.length > 0) await this.device.storage.multiRemove(keys);
-  }
-
-  private publish(contents: QueueContents): void {
+  private publish(contents: QueueContents<W>): void {
     this.contents = contents;
     this.onChange(contents);
   }
+}
+
+function idsOnlyIn(writes: Write[], others: Write[]): string[] {
+  const otherIds = new Set(others.map(({ body }) => body.id));
+  return writes.map(({ body }) => body.id).filter((id) => !otherIds.has(id));
 }

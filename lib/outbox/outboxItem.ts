@@ -1,66 +1,35 @@
 import { z } from "zod";
-import { idField, timeField } from "@/core/api/fields";
-import { newHarvestSchema } from "@/core/api/harvests";
-import { newRatingSchema } from "@/core/api/ratings";
-import { newSpotSchema } from "@/core/api/spots";
-import { TIER_LIMIT_NAMES } from "@/core/tierLimits";
 
-// This is what phones have stored. Any change needs a new version, and a reader for this one.
+/** All that the outbox knows of what it carries. */
+export interface Write {
+  kind: string;
+  body: { id: string };
+}
 
-const spotTitle = z.string().nullable();
-
-const writeSchema = z.discriminatedUnion("kind", [
-  z.object({ kind: z.literal("spot"), body: newSpotSchema }),
-  z.object({
-    kind: z.literal("photo"),
-    body: z.object({ id: idField, spotId: idField }),
-    spotTitle,
-  }),
-  z.object({
-    kind: z.literal("rating"),
-    body: newRatingSchema.extend({ spotId: idField }),
-    spotTitle,
-  }),
-  z.object({ kind: z.literal("harvest"), body: newHarvestSchema, spotTitle }),
-]);
-
-const progressSchema = z.object({
+// This is what devices have stored. Anything but an optional field needs a new version.
+export const progressSchema = z.object({
   version: z.literal(1),
   /** Orders the queue, which the device's clock cannot be trusted to do. */
   place: z.int(),
-  queuedAt: timeField,
-  refusal: z.object({ message: z.string(), limit: z.enum(TIER_LIMIT_NAMES).optional() }).nullable(),
+  queuedAt: z.string(),
+  refusal: z.object({ message: z.string(), limit: z.string().optional() }).nullable(),
   /**
    * The server may have accepted the item and its answer been lost. So an edit is also sent as an
    * edit, and a discarded item stays, unseen, until it has been sent as a deletion.
    */
   revision: z.enum(["edited", "discarded"]).nullable(),
+  /** The fields of an edited item's body that were changed. Left out when all were. */
+  changedFields: z.array(z.string()).optional(),
 });
 
-const itemSchema = writeSchema.and(progressSchema);
+export type Queued<W extends Write> = W & z.output<typeof progressSchema>;
 
-export type OutboxWrite = z.output<typeof writeSchema>;
-export type OutboxItem = z.output<typeof itemSchema>;
-export type OutboxKind = OutboxItem["kind"];
-export type ItemOfKind<Kind extends OutboxKind> = Extract<OutboxItem, { kind: Kind }>;
-
-/** Null for what is damaged or was written by a later release. */
-export function readItem(stored: string | null): OutboxItem | null {
-  try {
-    return itemSchema.parse(JSON.parse(stored ?? ""));
-  } catch {
-    return null;
-  }
+export function findItem<W extends Write>(items: W[], id: string): W | undefined {
+  return items.find(({ body }) => body.id === id);
 }
 
-/** The spot that must have reached the server before this can. */
-export function spotNeededBy(write: OutboxWrite): string | null {
-  return write.kind === "spot" ? null : (write.body.spotId ?? null);
-}
-
-export function itemsOfKind<Kind extends OutboxKind>(
-  items: OutboxItem[],
-  kind: Kind,
-): ItemOfKind<Kind>[] {
-  return items.filter((item): item is ItemOfKind<Kind> => item.kind === kind);
+/** With no `fields`, all of the body. */
+export function fieldsOf<Body extends object>(body: Body, fields?: string[]): Partial<Body> {
+  const entries = Object.entries(body).filter(([field]) => fields?.includes(field) ?? true);
+  return Object.fromEntries(entries) as Partial<Body>;
 }

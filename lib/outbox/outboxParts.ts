@@ -1,34 +1,41 @@
-import type { Endpoint, InputOf, ResponseOf } from "@/core/api/endpoint";
-
-/** The part of AsyncStorage that the outbox uses. */
-export interface KeyValueStorage {
-  getAllKeys(): Promise<readonly string[]>;
-  multiGet(keys: string[]): Promise<readonly [string, string | null][]>;
-  multiSet(entries: [string, string][]): Promise<void>;
-  multiRemove(keys: string[]): Promise<void>;
-}
-
-/** One account's queued photos, where the system never clears them. */
-export interface PhotoFiles {
-  keep(id: string, sourceUri: string): Promise<void>;
-  /** Null once the file is gone. */
-  read(id: string): Promise<Uint8Array | null>;
-  uriOf(id: string): Promise<string>;
-  remove(id: string): Promise<void>;
-  removeAll(): Promise<void>;
-}
+import type { z } from "zod";
+import type { ErrorDetails } from "@/core/api/errors";
+import type { DeviceStorage } from "../storage/deviceStorageTypes";
+import type { Locks } from "../storage/localLocks";
+import type { PhotoFiles } from "../storage/photoFilesTypes";
+import type { Write } from "./outboxItem";
 
 export interface Device {
   accountId: string;
-  storage: KeyValueStorage;
+  storage: Pick<DeviceStorage, "read" | "write" | "onWriteElsewhere">;
+  locks: Locks;
+  /** A write's photo has the write's id, and leaves with it. */
   photoFiles: PhotoFiles;
 }
 
-/** Calls the server as whoever is signed in at that moment. */
-export type Transport = <E extends Endpoint>(
-  endpoint: E,
-  input: InputOf<E>,
-) => Promise<ResponseOf<E>>;
+/** How the writes in a queue bear on each other. */
+export interface WriteRules<W extends Write> {
+  schema: z.ZodType<W>;
+  /** The id of what must have reached the server before this can. */
+  needs(write: W): string | null;
+  /** What is left of a write once what it needs is discarded. */
+  orphaned(write: W): W | null;
+  replaces(write: W, earlier: W): boolean;
+  canBeWithdrawn(write: W): boolean;
+  /** Such writes go last: on a weak signal one can take minutes. */
+  isBulky(write: W): boolean;
+}
+
+export interface Failure {
+  kind: string;
+  message: string;
+  details: ErrorDetails;
+}
+
+export type Outcome<Receipt> =
+  | { state: "accepted"; receipt: Receipt }
+  | { state: "refused"; error: Failure }
+  | { state: "waiting"; error?: Failure };
 
 export interface Clock {
   nowMs(): number;

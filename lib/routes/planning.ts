@@ -1,6 +1,6 @@
 import { routesApi, type Itinerary } from "@/core/api/routes";
 import { callApi, callApiUntil } from "../api/client";
-import { forgetSpot } from "../offline/spotForgetting";
+import { forgetSpot } from "../spots/spotForgetting";
 import { editStops, useDraft } from "./draftStore";
 import { itineraryRequestOf, type RouteDraft } from "./routeDraft";
 import { reviseStops } from "./routeUpkeep";

@@ -2,7 +2,7 @@ import { formatCoordinates } from "@/core/geo";
 import { t } from "@/core/i18n";
 import { snackLabel } from "@/core/snacks";
 import { SERVER_URL } from "../api/serverUrl";
-import type { ShownSpot } from "../offline/shownSpots";
+import type { ShownSpot } from "../spots/spotShapes";
 
 /** What sharing a spot sends, or null when nobody else could open it. */
 export function spotMessage(spot: ShownSpot): string | null {

@@ -5,7 +5,8 @@ import { passesFilters } from "@/core/spotFilters";
 import { callApiUntil } from "../api/client";
 import { viewpointFrom } from "../map/viewpoint";
 import { useConnection } from "../network/connection";
-import { mergeSpots, type ShownSpot } from "../offline/shownSpots";
+import { spotsOnDevice, useShownSpots, withOwnChanges } from "../spots/shownSpots";
+import type { ShownSpot } from "../spots/spotShapes";
 
 /** Out of the time that Save may take, leaving some for the save itself. */
 const CHECK_WAIT_MS = 1200;
@@ -16,28 +17,20 @@ export function needsDuplicateCheck(spot: Placed, before: Placed | undefined): b
   return spot.snackType !== before?.snackType || distanceM(spot, before) > 0;
 }
 
-/** The nearest other spot of the same type within reach. With no timely answer, `onDevice` decides. */
-export async function findDuplicate(
-  spot: Placed,
-  onDevice: ShownSpot[],
-): Promise<ShownSpot | undefined> {
+/** The nearest other spot of the same type within reach. With no timely answer, the device's spots decide. */
+export async function findDuplicate(spot: Placed): Promise<ShownSpot | undefined> {
   const filters = { types: [spot.snackType], radiusM: DUPLICATE_RADIUS_M };
-  let known = onDevice;
+  const isTwin = (other: ShownSpot): boolean =>
+    other.id !== spot.id && passesFilters(other, filters, viewpointFrom(spot));
+  let twins = spotsOnDevice().filter(isTwin);
   if (!useConnection.getState().isOffline) {
     const canceller = new AbortController();
     const timer = setTimeout(() => canceller.abort(), CHECK_WAIT_MS);
     const query = { lat: spot.lat, lng: spot.lng, ...filters, limit: 2 };
-    known = await callApiUntil(canceller.signal, mapApi.listNearby, { query }).then(
-      ({ items }) =>
-        mergeSpots<ShownSpot>(
-          items,
-          onDevice.filter(({ isWaiting }) => isWaiting),
-        ),
-      () => onDevice,
-    );
+    const askedAtMs = Date.now();
+    const answer = await callApiUntil(canceller.signal, mapApi.listNearby, { query }).catch(() => null);
     clearTimeout(timer);
+    if (answer) twins = withOwnChanges({ spots: answer.items.filter(isTwin), askedAtMs }, useShownSpots.getState(), isTwin);
   }
-  return known
-    .filter((other) => other.id !== spot.id && passesFilters(other, filters, viewpointFrom(spot)))
-    .sort((a, b) => distanceM(spot, a) - distanceM(spot, b))[0];
+  return twins.sort((a, b) => distanceM(spot, a) - distanceM(spot, b))[0];
 }

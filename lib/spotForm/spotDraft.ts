@@ -3,7 +3,7 @@ import { z } from "zod";
 import { newSpotSchema, type NewSpot, type Spot } from "@/core/api/spots";
 import type { LatLng } from "@/core/geo";
 import { newClientId } from "../clientId";
-import { queuedPhotoIds } from "../outbox/outboxState";
+import { queuedPhotoIds } from "../edits/queuedEdits";
 import { createStoredState } from "../storage/storedState";
 
 /** Only a photo picked in this form has a `uri`. */

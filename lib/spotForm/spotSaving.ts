@@ -1,60 +1,75 @@
 import { photosApi } from "@/core/api/photos";
 import { spotsApi, type NewSpot } from "@/core/api/spots";
 import { spotTitle } from "@/core/snacks";
-import { callApi } from "../api/client";
-import { refreshAfterWrite } from "../api/queryCache";
-import { addToCache, showWrittenSpot } from "../offline/spotCache";
-import type { Receipt } from "../outbox/delivery";
-import type { Submission } from "../outbox/Outbox";
-import { isQueued, queuedPhotoIds } from "../outbox/outboxState";
-import { discardItem, submit } from "../outbox/outboxStore";
-import type { DraftPhoto, SpotDraft } from "./spotDraft";
+import { sendWrite } from "../api/writes";
+import type { Receipt } from "../edits/editKind";
+import { deleteEverywhere, submit, type EditSubmission } from "../edits/editSending";
+import { fieldsOf } from "../outbox/outboxItem";
+import { noteWrittenSpot } from "../spots/knownSpots";
+import type { SpotDraft } from "./spotDraft";
 
-function photoSubmission(spot: NewSpot, photos: DraftPhoto[]): Submission {
-  const picked = photos.flatMap(({ id, uri }) => (uri ? [[id, uri]] : []));
+/** Fields that mean something only together. */
+const FIELD_SETS: (keyof NewSpot)[][] = [
+  ["lat", "lng"],
+  ["visibility", "groupId"],
+  ["snackType", "plantId", "plantName"],
+];
+
+function bodyOf({ photos, ...fields }: SpotDraft): NewSpot {
+  return { ...fields, groupId: fields.visibility === "group" ? fields.groupId : null };
+}
+
+function changedFieldsOf(body: NewSpot, before: NewSpot): string[] {
+  const asText = (value: unknown): string => JSON.stringify(value === "" ? null : (value ?? null));
+  return (Object.keys(body) as (keyof NewSpot)[])
+    .filter((field) => asText(body[field]) !== asText(before[field]))
+    .flatMap((field) => FIELD_SETS.find((fields) => fields.includes(field)) ?? field);
+}
+
+function newPhotosOf(draft: SpotDraft): EditSubmission {
+  const picked = draft.photos.flatMap(({ id, uri }) => (uri ? [[id, uri]] : []));
   return {
     writes: picked.map(([id]) => ({
       kind: "photo",
-      body: { id, spotId: spot.id },
-      spotTitle: spotTitle(spot),
+      body: { id, spotId: draft.id },
+      spotTitle: spotTitle(draft),
     })),
     photoUris: Object.fromEntries(picked),
   };
 }
 
-async function removeDroppedPhotos(
-  { id, photos }: SpotDraft,
-  before: SpotDraft | undefined,
-): Promise<void> {
-  const earlierIds = new Set([
-    ...(before?.photos ?? []).map((photo) => photo.id),
-    ...queuedPhotoIds(id),
-  ]);
-  for (const photoId of earlierIds) {
-    if (photos.some((photo) => photo.id === photoId)) continue;
-    if (isQueued(photoId)) await discardItem(photoId);
-    else await callApi(photosApi.deletePhoto, { params: { id, photoId } });
+/** Sends only what the form changed, since the spot may have been changed elsewhere meanwhile. */
+function editOf(draft: SpotDraft, before: SpotDraft): Partial<EditSubmission> {
+  const { id } = draft;
+  const body = bodyOf(draft);
+  const changedFields = changedFieldsOf(body, bodyOf(before));
+  const keptIds = draft.photos.map((photo) => photo.id);
+  const discardedIds = before.photos.map((photo) => photo.id).filter((photoId) => !keptIds.includes(photoId));
+
+  async function ifSynced(): Promise<Receipt> {
+    const spot = await sendWrite(spotsApi.updateSpot, { params: { id }, body: fieldsOf(body, changedFields) });
+    noteWrittenSpot(spot);
+    // Only now, so that a failed edit erases no photo.
+    for (const photoId of discardedIds) {
+      await deleteEverywhere(photoId, () =>
+        sendWrite(photosApi.deletePhoto, { params: { id, photoId } }).then(
+          // A deletion that took two tries has no answer.
+          (left) => left && noteWrittenSpot(left),
+        ),
+      );
+    }
+    const newPhotos = newPhotosOf(draft);
+    if (newPhotos.writes.length > 0) await submit(newPhotos, 0);
+    return { spot };
   }
+  return { changedFields, discardedIds, ifSynced };
 }
 
 /** A new or queued spot goes through the outbox, as do all photos. A synced one needs a connection. */
-export async function saveSpot(
-  draft: SpotDraft,
-  before: SpotDraft | undefined,
-  waitMs: number,
-): Promise<Receipt | null> {
-  const { photos, ...fields } = draft;
-  const body = { ...fields, groupId: fields.visibility === "group" ? fields.groupId : null };
-  const newPhotos = photoSubmission(body, photos);
-  await removeDroppedPhotos(draft, before);
-  if (!before || isQueued(body.id)) {
-    return submit({ ...newPhotos, writes: [{ kind: "spot", body }, ...newPhotos.writes] }, waitMs);
-  }
-
-  const spot = await callApi(spotsApi.updateSpot, { params: { id: body.id }, body });
-  showWrittenSpot(spot);
-  addToCache([spot]);
-  void refreshAfterWrite();
-  if (newPhotos.writes.length > 0) await submit(newPhotos, 0);
-  return { earned: 0, spot };
+export function saveSpot(draft: SpotDraft, before: SpotDraft | undefined, waitMs: number): Promise<Receipt | null> {
+  const { writes, photoUris } = newPhotosOf(draft);
+  return submit(
+    { writes: [{ kind: "spot", body: bodyOf(draft) }, ...writes], photoUris, ...(before && editOf(draft, before)) },
+    waitMs,
+  );
 }

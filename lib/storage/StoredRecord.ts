@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { deviceStorage } from "./deviceStorage";
-import { withLocalLock } from "./localLock";
+import { localLocks } from "./localLocks";
 import { parseStored } from "./parseStored";
 
 export interface RecordFormat<State> {
@@ -35,7 +35,7 @@ export class StoredRecord<State extends object> {
     this.unsaved.push(update);
     this.onChange();
     // What a full device refuses stays in memory, and goes with the next change.
-    withLocalLock("records", () => this.save()).catch(() => {});
+    localLocks.withLock("records", () => this.save()).catch(() => {});
   }
 
   /** Takes in what another tab has stored. */

@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { DeviceStorage } from "./deviceStorageTypes";
-import { withLocalLock } from "./localLock";
+import { localLocks } from "./localLocks";
 
 function withText(entries: readonly (readonly [string, string | null])[]): [string, string][] {
   return entries.flatMap(([key, text]) => (text === null ? [] : [[key, text]]));
@@ -14,17 +14,16 @@ export const deviceStorage: DeviceStorage = {
     return new Map(keys.length > 0 ? withText(await AsyncStorage.multiGet(keys)) : []);
   },
   write: (changes) =>
-    withLocalLock("writing", async () => {
+    localLocks.withLock("writing", async () => {
       const written = withText(changes);
       const removed = changes.filter(([, text]) => text === null).map(([key]) => key);
       if (written.length > 0) await AsyncStorage.multiSet(written);
       if (removed.length > 0) await AsyncStorage.multiRemove(removed);
     }),
   update: (key, change) =>
-    withLocalLock("writing", async () =>
+    localLocks.withLock("writing", async () =>
       AsyncStorage.setItem(key, change(await AsyncStorage.getItem(key))),
     ),
-  withLock: withLocalLock,
   // A phone runs the app once, and never clears its data.
   onWriteElsewhere: () => () => {},
   protect() {},

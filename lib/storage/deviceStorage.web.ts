@@ -1,6 +1,6 @@
 import { createStore, get, promisifyRequest, setMany, update, type UseStore } from "idb-keyval";
 import type { DeviceStorage } from "./deviceStorageTypes";
-import { withLocalLock } from "./localLock";
+import { deviceLocks } from "./deviceLocks";
 
 const database = createStore("plumward", "entries");
 const otherTabs = new BroadcastChannel("plumward.storage");
@@ -15,7 +15,7 @@ async function moveFromLocalStorage(): Promise<void> {
 let moving: Promise<void> | undefined;
 
 const store: UseStore = async (mode, work) => {
-  await (moving ??= deviceStorage.withLock("moving", moveFromLocalStorage));
+  await (moving ??= deviceLocks.withLock("moving", moveFromLocalStorage));
   return database(mode, work);
 };
 
@@ -45,8 +45,6 @@ export const deviceStorage: DeviceStorage = {
     await update<string>(key, (text) => change(text ?? null), store);
     otherTabs.postMessage([key]);
   },
-  withLock: async (name, work) =>
-    isSecureContext ? navigator.locks.request(`plumward.${name}`, work) : withLocalLock(name, work),
   onWriteElsewhere(listener) {
     const onMessage = ({ data }: MessageEvent<string[]>): void => listener(data);
     otherTabs.addEventListener("message", onMessage);

@@ -9,8 +9,6 @@ export interface DeviceStorage {
   write(changes: Change[]): Promise<void>;
   /** No other update, of any tab, comes between the reading and the writing. */
   update(key: string, change: (text: string | null) => string): Promise<void>;
-  /** Runs `work` once nothing else, in any tab, is running under this name. */
-  withLock<Result>(name: string, work: () => Promise<Result>): Promise<Result>;
   /** Tells which keys another tab has written. Returns a stop. */
   onWriteElsewhere(listener: (keys: string[]) => void): () => void;
   /** Asks that nothing be cleared when space runs low. */

@@ -1,7 +1,8 @@
+import { deviceLocks } from "./deviceLocks";
 import { create, type StoreApi, type UseBoundStore } from "zustand";
 import { deviceStorage } from "./deviceStorage";
 import { adoptFirstReleaseRecords } from "./firstReleaseRecords";
-import { withLocalLock } from "./localLock";
+import { localLocks } from "./localLocks";
 import { RECORD_PREFIX, recordKey, type Scope } from "./recordKeys";
 import { StoredRecord, type RecordFormat } from "./StoredRecord";
 
@@ -69,7 +70,7 @@ function eraseRecords(shouldGo: (key: string) => boolean): void {
     opened.get(key)?.noteErased();
   }
   // Whatever stays behind is still shown to no other account.
-  withLocalLock("records", () => deviceStorage.write(keys.map((key) => [key, null]))).catch(
+  localLocks.withLock("records", () => deviceStorage.write(keys.map((key) => [key, null]))).catch(
     () => {},
   );
 }
@@ -87,9 +88,9 @@ export function handRecordsTo(accountId: string | null, isPreviousDeleted: boole
 async function load(): Promise<void> {
   deviceStorage.onWriteElsewhere((keys) => {
     for (const key of keys.filter((written) => written.startsWith(RECORD_PREFIX)))
-      void withLocalLock("records", async () => noteStored(key, await deviceStorage.get(key)));
+      void localLocks.withLock("records", async () => noteStored(key, await deviceStorage.get(key)));
   });
-  await deviceStorage.withLock("upgrade", adoptFirstReleaseRecords);
+  await deviceLocks.withLock("upgrade", adoptFirstReleaseRecords);
   for (const [key, text] of await deviceStorage.read(RECORD_PREFIX)) noteStored(key, text);
   // The app may have been closed in the middle of a sign-out.
   const own = recordKey("signIn", ownerId);
@@ -98,7 +99,7 @@ async function load(): Promise<void> {
 
 /** Resolves once every store shows what the device holds. If that cannot be read, they start empty. */
 export function storedStateLoaded(): Promise<void> {
-  return (loading ??= withLocalLock("records", load)
+  return (loading ??= localLocks.withLock("records", load)
     .catch(() => {})
     .then(() => void (isLoaded = true)));
 }
@@ -109,5 +110,5 @@ export function isStoredStateLoaded(): boolean {
 
 /** Resolves once the device has taken, or refused, every change made so far. */
 export function storedStateSaved(): Promise<void> {
-  return withLocalLock("records", async () => {});
+  return localLocks.withLock("records", async () => {});
 }

@@ -78,7 +78,7 @@ test("a failed load offers Retry, and a restart shows the cached map before any 
   server.faults.set({ kind: "fail", only: "GET /map" });
   await page.goto("/");
   await expect(button(page, "Retry")).toBeVisible();
-  await expect.poll(() => storedInBrowser(page, "plumward.records.signIn")).toContain("cherry");
+  await expect.poll(() => storedInBrowser(page, "plumward.spots.")).toContain("cherry");
   server.faults.set(null);
   await button(page, "Retry").click();
   await expect(button(page, "Retry")).toHaveCount(0);

@@ -73,7 +73,7 @@ test("a spot never opened can be read and rated after an offline restart", async
   ).dropSpot({ description: "Russets along the towpath" });
   const rater = await server.forager();
   await openAs(page, rater);
-  await expect.poll(() => storedInBrowser(page, "plumward.records.signIn")).toContain(spot.id);
+  await expect.poll(() => storedInBrowser(page, "plumward.spots.")).toContain(spot.id);
   server.faults.set({ kind: "unreachable" });
   await page.reload();
   await expect(text(page, /^Offline$/)).toBeVisible();

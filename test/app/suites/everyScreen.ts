@@ -5,7 +5,7 @@ import { RootStack } from "@/app/navigators";
 import { remindersApi } from "@/core/api/reminders";
 import { zonesApi } from "@/core/api/zones";
 import { queryClient } from "@/lib/api/queryCache";
-import { dateOf } from "@/lib/harvests/calendar";
+import { dateOf } from "@/lib/format/calendar";
 import { block, createGroup, follow, foragers } from "@/test/support/communityActs";
 import { logHarvest } from "@/test/support/harvestActs";
 import { createCollection, dropRow, saveRoute } from "@/test/support/routeActs";

@@ -5,7 +5,7 @@ import dayjs from "dayjs";
 import { getCurrentPositionAsync } from "expo-location";
 import { Platform } from "react-native";
 import { offsetBy } from "@/core/geo";
-import { keepSpots } from "@/lib/offline/spotCache";
+import { noteSpots } from "@/lib/spots/knownSpots";
 import { endSession, startSession } from "@/lib/session/sessionStore";
 import { harvestsOf } from "@/test/support/harvestActs";
 import { spotsSeenBy } from "@/test/support/nearbySpots";
@@ -122,7 +122,7 @@ test("a harvest takes the day picked on the device, and its type from the chosen
   const forager = await server.forager();
   const spot = await forager.dropSpot({ ...offsetBy(HOBART, 15_000, 0), snackType: "nut" });
   await renderApp("/harvests", forager);
-  act(() => keepSpots([spot]));
+  act(() => noteSpots([spot]));
   await press("Log a harvest");
   await press("Spot: No spot");
   await pressText(spot.description);

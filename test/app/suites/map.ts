@@ -6,7 +6,7 @@ import { distanceM, offsetBy } from "@/core/geo";
 import { MONTHS } from "@/core/seasons";
 import { showSpotOnMap } from "@/lib/map/mapFocus";
 import { fromCoordinate, fromRegion } from "@/lib/map/mapRegion";
-import { cachedSpots } from "@/lib/offline/spotCache";
+import { spotsOnDevice } from "@/lib/spots/shownSpots";
 import { usePreferences } from "@/lib/preferences/preferencesStore";
 import {
   longPressMap,
@@ -157,7 +157,7 @@ test("with location denied, the map opens on the world, then where it was left",
 
 test("offline, the cached spots can still be filtered but search is off", async () => {
   const { dropped } = await openMapAmong(PLUM_AND_FIG);
-  await waitFor(() => expect(cachedSpots()[0]?.id).toBe(dropped[1].id));
+  await waitFor(() => expect(spotsOnDevice()[0]?.id).toBe(dropped[1].id));
   await setAirplaneMode(true);
   expect(await screen.findByText("Offline")).toBeOnTheScreen();
   expect(screen.getByLabelText("Search a place")).toBeDisabled();

@@ -7,7 +7,7 @@ import { offsetBy } from "@/core/geo";
 import { HOUR_MS } from "@/core/time";
 import { queryClient } from "@/lib/api/queryCache";
 import { useWhereabouts } from "@/lib/location/locationStore";
-import { forgetGroupSpots } from "@/lib/offline/spotForgetting";
+import { forgetGroupSpots } from "@/lib/spots/spotForgetting";
 import { addToRoute } from "@/lib/routes/draftActions";
 import { loadSavedRoute, removeStop, useDraft } from "@/lib/routes/draftStore";
 import { keptRoutes } from "@/lib/routes/keptRoutes";

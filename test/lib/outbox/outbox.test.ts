@@ -47,7 +47,7 @@ describe("saving", () => {
     expect(phone.calls).toHaveLength(1);
 
     server.faults.set(null);
-    await phone.outbox.retry(phone.items[0].body.id);
+    await phone.outbox.retry([phone.items[0].body.id]);
     expect([phone.items, (await me(forager)).balance]).toEqual([[], 10]);
   });
 
@@ -63,7 +63,7 @@ describe("saving", () => {
   test("on a full device fails as a whole and sends nothing", async () => {
     phone.capacity = 1;
     const spot = spotWrite();
-    await expect(phone.save([spot, photoWrite(spot.body.id)])).rejects.toThrow("could not store");
+    await expect(phone.save([spot, photoWrite(spot.body.id)])).rejects.toThrow("disk is full");
     await phone.open();
     expect([phone.entries.size, phone.files.size, phone.calls]).toEqual([0, 0, []]);
   });

@@ -1,3 +1,6 @@
+import { editDelivery } from "@/lib/edits/editDelivery";
+import { EDIT_RULES } from "@/lib/edits/editKinds";
+import { localLocks } from "@/lib/storage/localLocks";
 import { randomUUID } from "node:crypto";
 import { setImmediate } from "node:timers/promises";
 import { sendCall } from "@/lib/api/transport";
@@ -53,13 +56,15 @@ export class TestPhone {
       accountId: forager.id,
       storage: this.storage,
       photoFiles: this.photoFilesOf(forager.id),
-      transport: (endpoint, input) => {
+      locks: localLocks,
+      rules: EDIT_RULES,
+      deliver: editDelivery((endpoint, input) => {
         this.calls.push(`${endpoint.method.toUpperCase()} ${endpoint.path}`);
         const caller = { serverUrl: this.serverUrl, token: this.forager.token };
         const call = sendCall(caller, endpoint, input);
         this.unanswered.add(call);
         return call.finally(() => this.unanswered.delete(call) && this.onAnswer());
-      },
+      }, this.photoFilesOf(forager.id)),
       clock: {
         nowMs: () => this.nowMs,
         after: (delayMs, run) => {
@@ -78,12 +83,14 @@ export class TestPhone {
   }
 
   /** A photo's source is its bytes in base64. */
-  save(writes, picture = PICTURE) {
+  async save(writes, picture = PICTURE) {
     const photos = writes.filter(({ kind }) => kind === "photo");
     const photoUris = Object.fromEntries(
       photos.map(({ body }) => [body.id, picture.toString("base64")]),
     );
-    return this.outbox.submit({ writes, photoUris }, 2000);
+    const outcome = await this.outbox.submit({ writes, photoUris }, 2000);
+    if (outcome.state === "refused") throw outcome.error;
+    return outcome.receipt ?? null;
   }
 
   async callsAnswered() {
@@ -100,15 +107,15 @@ export class TestPhone {
   }
 
   private storage = {
-    getAllKeys: async () => [...this.entries.keys()].sort(),
-    multiGet: async (keys) => keys.map((key) => [key, this.entries.get(key)]),
-    multiSet: async (entries) => {
-      for (const [key, value] of entries) {
-        if (this.entries.size >= this.capacity) throw new Error("The disk is full");
-        this.entries.set(key, value);
+    read: async (prefix) => new Map([...this.entries].filter(([key]) => key.startsWith(prefix)).sort()),
+    write: async (changes) => {
+      for (const [key, text] of changes) {
+        if (text === null) this.entries.delete(key);
+        else if (this.entries.size >= this.capacity) throw new Error("The disk is full");
+        else this.entries.set(key, text);
       }
     },
-    multiRemove: async (keys) => keys.forEach((key) => this.entries.delete(key)),
+    onWriteElsewhere: () => () => {},
   };
 
   private photoFilesOf(accountId) {

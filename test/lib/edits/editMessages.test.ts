@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { savedMessage, syncedMessage } from "@/lib/outbox/outboxMessages";
+import { savedMessage, syncedMessage } from "@/lib/edits/editMessages";
 
 const CAPPED = "You've reached today's limit of 100 Snackberries.";
 

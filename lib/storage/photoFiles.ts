@@ -1,9 +1,10 @@
 import { Directory, File, Paths } from "expo-file-system";
-import type { PhotoFiles } from "./outboxParts";
+import type { PhotoFiles, PhotoFolder } from "./photoFilesTypes";
+import { ownerName } from "./recordKeys";
 
 /** Paths are worked out each time, since an update moves the app's folder on iOS. */
-export function photoFilesOf(accountId: string): PhotoFiles {
-  const folder = (): Directory => new Directory(Paths.document, "outbox", accountId);
+export function photoFilesOf(name: PhotoFolder, accountId: string | null): PhotoFiles {
+  const folder = (): Directory => new Directory(Paths.document, name, ownerName(accountId));
   const fileOf = (id: string): File => new File(folder(), `${id}.jpg`);
   const remove = (entry: File | Directory): void => {
     if (entry.exists) entry.delete();

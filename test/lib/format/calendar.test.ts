@@ -1,5 +1,5 @@
 import { afterEach, expect, test, vi } from "vitest";
-import { dateOf, formatDay, localNoon, shiftMonth, weeksOf } from "@/lib/harvests/calendar";
+import { dateOf, formatDay, localNoon, shiftMonth, weeksOf } from "@/lib/format/calendar";
 
 afterEach(() => vi.unstubAllEnvs());
 

@@ -1,10 +1,4 @@
-import type { LatLng } from "@/core/geo";
-
-/** A spot in any of the shapes that answers carry it in. */
-export interface SpotTrace extends LatLng {
-  id: string;
-  groupId?: string | null;
-}
+import type { SpotTrace } from "./spotShapes";
 
 function isObject(value: unknown): value is object {
   return typeof value === "object" && value !== null;
@@ -29,14 +23,24 @@ export function spotsIn(answer: unknown): SpotTrace[] {
   return spots;
 }
 
-/** Takes the entries that hold any of these spots out of a list's pages. Other answers stay whole. */
+function isEntryFor(item: unknown, ids: Set<string>): boolean {
+  const spot = isObject(item) && "spot" in item ? item.spot : item;
+  return isSpot(spot) && ids.has(spot.id);
+}
+
+/** Takes the entries for these spots out of a map or a list's pages. Other answers stay whole. */
 export function withoutListed(answer: unknown, ids: Set<string>): unknown {
   if (!isObject(answer)) return answer;
   if ("pages" in answer && Array.isArray(answer.pages)) {
     return { ...answer, pages: answer.pages.map((page) => withoutListed(page, ids)) };
   }
+  if ("spots" in answer && Array.isArray(answer.spots)) {
+    return { ...answer, spots: answer.spots.filter((spot) => !isEntryFor(spot, ids)) };
+  }
   if ("items" in answer && Array.isArray(answer.items)) {
-    return { ...answer, items: answer.items.filter((item) => !holdsAny(item, ids)) };
+    const items = answer.items.filter((item) => !isEntryFor(item, ids));
+    const lostCount = answer.items.length - items.length;
+    return { ...answer, items, ...("total" in answer && { total: Number(answer.total) - lostCount }) };
   }
   return answer;
 }

@@ -1,9 +1,10 @@
 import { clear, createStore, del, get, set } from "idb-keyval";
-import type { PhotoFiles } from "./outboxParts";
+import type { PhotoFiles, PhotoFolder } from "./photoFilesTypes";
+import { ownerName } from "./recordKeys";
 
 /** Keeps bytes and not blobs, which Safari cannot store in a private window. */
-export function photoFilesOf(accountId: string): PhotoFiles {
-  const store = createStore(`plumward.outbox.${accountId}`, "photos");
+export function photoFilesOf(name: PhotoFolder, accountId: string | null): PhotoFiles {
+  const store = createStore(`plumward.${name}.${ownerName(accountId)}`, "photos");
   const uris = new Map<string, string>();
   const read = async (id: string): Promise<Uint8Array<ArrayBuffer> | null> =>
     (await get(id, store)) ?? null;
