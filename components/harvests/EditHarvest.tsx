@@ -1,7 +1,7 @@
-import { useEditHold } from "@/hooks/outbox/use-outbox";
 import type { ReactNode } from "react";
 import { t } from "@/core/i18n";
 import { useHarvest } from "@/hooks/harvests/use-harvests";
+import { useEditHold } from "@/hooks/outbox/use-outbox";
 import { useFirstValue } from "@/hooks/use-first-value";
 import { draftOfHarvest } from "@/lib/harvests/harvestDraft";
 import { QueryState } from "../ui/QueryState";

@@ -2,14 +2,14 @@ import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { t } from "@/core/i18n";
+import { discardEdit } from "@/lib/edits/editDeletion";
+import { kindOf, type QueuedEdit } from "@/lib/edits/editKinds";
+import { holdEdit, retryEdit } from "@/lib/edits/editSending";
 import { askToConfirm } from "@/lib/feedback/confirmation";
+import { showFailure } from "@/lib/feedback/failures";
 import { showToast } from "@/lib/feedback/toast";
 import { formatAge } from "@/lib/format/dates";
 import { useConnection } from "@/lib/network/connection";
-import { discardEdit } from "@/lib/edits/editDeletion";
-import { showFailure } from "@/lib/feedback/failures";
-import { kindOf, type QueuedEdit } from "@/lib/edits/editKinds";
-import { holdEdit, retryEdit } from "@/lib/edits/editSending";
 import { space } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
@@ -23,7 +23,8 @@ async function confirmDiscard(item: QueuedEdit): Promise<void> {
   const release = holdEdit(item.body.id);
   const isConfirmed = await askToConfirm({
     title: kindOf(item).words.askToDiscard(),
- message: item.kind === "spot"
+    message:
+      item.kind === "spot"
         ? t("It has not synced, so it will be gone for good, with its photos.")
         : t("It has not synced, so it will be gone for good."),
     confirmLabel: t("Discard"),

@@ -1,6 +1,6 @@
-import { useEditHold } from "@/hooks/outbox/use-outbox";
 import type { ReactNode } from "react";
 import { t } from "@/core/i18n";
+import { useEditHold } from "@/hooks/outbox/use-outbox";
 import { useSpot } from "@/hooks/spots/use-spot";
 import { useFirstValue } from "@/hooks/use-first-value";
 import { useAccountId } from "@/hooks/use-user";

@@ -4,6 +4,8 @@ import { Keyboard } from "react-native";
 import { harvestsApi } from "@/core/api/harvests";
 import { t } from "@/core/i18n";
 import { sendWrite } from "@/lib/api/writes";
+import { savedMessage } from "@/lib/edits/editMessages";
+import { deleteEverywhere, submit } from "@/lib/edits/editSending";
 import { askToConfirm } from "@/lib/feedback/confirmation";
 import { showFailure, showFormFailure } from "@/lib/feedback/failures";
 import { tick } from "@/lib/feedback/haptics";
@@ -16,8 +18,6 @@ import {
   type HarvestDraft,
 } from "@/lib/harvests/harvestDraft";
 import { goBack } from "@/lib/navigation";
-import { savedMessage } from "@/lib/edits/editMessages";
-import { deleteEverywhere, submit } from "@/lib/edits/editSending";
 import { requireForager } from "@/lib/session/signInGate";
 import { useDiscardGuard } from "../use-discard-guard";
 
@@ -37,9 +37,13 @@ async function saveHarvest(
 ): Promise<string> {
   const edit = {
     changedFields: Object.keys(body),
-    ifSynced: () => sendWrite(harvestsApi.updateHarvest, { params: { id: body.id }, body }).then(() => ({})),
+    ifSynced: () =>
+      sendWrite(harvestsApi.updateHarvest, { params: { id: body.id }, body }).then(() => ({})),
   };
-  const receipt = await submit({ writes: [{ kind: "harvest", body, spotTitle }], ...(!isNew && edit) });
+  const receipt = await submit({
+    writes: [{ kind: "harvest", body, spotTitle }],
+    ...(!isNew && edit),
+  });
   return savedMessage("harvest", receipt, true);
 }
 

@@ -49,7 +49,12 @@ export function useMapSpots(view: MapView | null, given: SpotChoice = {}): MapSp
   const answer = isOffline ? undefined : data;
   const belongs = (spot: ShownSpot): boolean => isChosen(spot, choice);
   // A queued spot is never clustered, so that its author can see that it is waiting.
-  const marks = answer ?? marksIn(spotsOnDevice(shown).filter((spot) => !spot.isWaiting && belongs(spot)), area);
+  const marks =
+    answer ??
+    marksIn(
+      spotsOnDevice(shown).filter((spot) => !spot.isWaiting && belongs(spot)),
+      area,
+    );
   const askedAtMs = answer ? askedAtMsOf(answer) : Infinity;
 
   return {

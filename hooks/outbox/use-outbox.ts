@@ -1,9 +1,9 @@
 import { useEffect, useLayoutEffect } from "react";
 import { useShallow } from "zustand/react/shallow";
-import { watchAnswers } from "@/lib/spots/answerWatch";
 import { editsOfKind, type EditKindName, type QueuedEdit } from "@/lib/edits/editKinds";
-import { useQueuedEdits } from "@/lib/edits/queuedEdits";
 import { holdEdit, runOutbox } from "@/lib/edits/editSending";
+import { useQueuedEdits } from "@/lib/edits/queuedEdits";
+import { watchAnswers } from "@/lib/spots/answerWatch";
 import { useIsOffline } from "../use-is-offline";
 
 /** Sends the outbox and keeps the offline cache true, for as long as the app is open. */

@@ -3,9 +3,10 @@ import { routesApi } from "@/core/api/routes";
 import { HOUR_MS, MINUTE_MS } from "@/core/time";
 import { useDraft } from "@/lib/routes/draftStore";
 import { keepListedRoutes, useKeptRoutes } from "@/lib/routes/keptRoutes";
-import { reviseStops } from "@/lib/routes/routeUpkeep";
+import { followSpotNews, reviseStops } from "@/lib/routes/routeUpkeep";
 import { newsOfStops } from "@/lib/routes/stopNews";
 import { awaitsPlan } from "@/lib/routes/visits";
+import { onSpotNews } from "@/lib/spots/spotNews";
 import { useApiPages } from "../use-api-query";
 import { useDraftPlanning } from "./use-draft-planning";
 
@@ -14,6 +15,7 @@ const PRELOADED_ROUTES = 50;
 
 /** Keeps the draft and the saved routes on the device planned, whichever screen shows. */
 export function useRouteUpkeep(): void {
+  useEffect(() => onSpotNews(followSpotNews), []);
   useDraftPlanning(useDraft(awaitsPlan));
   // Whole routes are a large download, and a trip returns to the app at every stop.
   const { data, hasNextPage, isFetching, isStale, error, fetchNextPage, refetch } = useApiPages(

@@ -2,13 +2,13 @@ import { commentsApi } from "@/core/api/comments";
 import { reviewApi } from "@/core/api/review";
 import { PIN_REVERSAL_MS } from "@/core/api/spots";
 import { t } from "@/core/i18n";
-import { askToConfirm } from "@/lib/feedback/confirmation";
-import { showToast } from "@/lib/feedback/toast";
-import type { ShownSpot } from "@/lib/spots/spotShapes";
-import { forgetSpot } from "@/lib/spots/spotForgetting";
-import { holdEdit } from "@/lib/edits/editSending";
 import { deleteOwnSpot } from "@/lib/edits/editDeletion";
+import { holdEdit } from "@/lib/edits/editSending";
+import { askToConfirm } from "@/lib/feedback/confirmation";
 import { showFailure } from "@/lib/feedback/failures";
+import { showToast } from "@/lib/feedback/toast";
+import { forgetSpot } from "@/lib/spots/spotForgetting";
+import type { ShownSpot } from "@/lib/spots/spotShapes";
 import { useApiWrite } from "../use-api-write";
 import { useAccountId } from "../use-user";
 
@@ -25,7 +25,9 @@ function whatIsLost(spot: ShownSpot): string {
   if (spot.isWaiting) return t("It has not synced yet, and will be removed from this device.");
   const isRecent = !spot.credit && Date.now() - Date.parse(spot.createdAt) < PIN_REVERSAL_MS;
   return isRecent
-    ? t("Its photos, ratings and comments go with it, as do the Snackberries it earned. This can't be undone.")
+    ? t(
+        "Its photos, ratings and comments go with it, as do the Snackberries it earned. This can't be undone.",
+      )
     : t("Its photos, ratings and comments go with it. This can't be undone.");
 }
 

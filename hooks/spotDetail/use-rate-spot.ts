@@ -1,11 +1,11 @@
 import type { Spot } from "@/core/api/spots";
 import { spotTitle } from "@/core/snacks";
 import { newClientId } from "@/lib/clientId";
+import { savedMessage } from "@/lib/edits/editMessages";
+import { submit } from "@/lib/edits/editSending";
 import { showFailure } from "@/lib/feedback/failures";
 import { tick } from "@/lib/feedback/haptics";
 import { showToast } from "@/lib/feedback/toast";
-import { savedMessage } from "@/lib/edits/editMessages";
-import { submit } from "@/lib/edits/editSending";
 import { requireForager } from "@/lib/session/signInGate";
 import { useQueued } from "../outbox/use-outbox";
 
@@ -27,6 +27,12 @@ async function rateSpot(spot: Spot, stars: number): Promise<void> {
 }
 
 export function useRateSpot(spot: Spot): SpotRating {
-  const isWaiting = useQueued("rating").some(({ body, refusal }) => body.spotId === spot.id && !refusal);
-  return { myStars: spot.myStars, isWaiting, rate: (stars) => void rateSpot(spot, stars).catch(showFailure) };
+  const isWaiting = useQueued("rating").some(
+    ({ body, refusal }) => body.spotId === spot.id && !refusal,
+  );
+  return {
+    myStars: spot.myStars,
+    isWaiting,
+    rate: (stars) => void rateSpot(spot, stars).catch(showFailure),
+  };
 }

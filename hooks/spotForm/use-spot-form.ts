@@ -3,19 +3,19 @@ import { useState } from "react";
 import { useForm, useFormState, type DefaultValues, type UseFormReturn } from "react-hook-form";
 import { Keyboard } from "react-native";
 import { distanceM } from "@/core/geo";
+import { savedMessage } from "@/lib/edits/editMessages";
+import { SAVE_WAIT_MS } from "@/lib/edits/editSending";
+import { isQueued } from "@/lib/edits/queuedEdits";
 import { showFormFailure } from "@/lib/feedback/failures";
 import { tick } from "@/lib/feedback/haptics";
 import { showToast } from "@/lib/feedback/toast";
 import { showSpotOnMap } from "@/lib/map/mapFocus";
 import { goBack, openMap } from "@/lib/navigation";
-import type { ShownSpot } from "@/lib/spots/spotShapes";
-import { savedMessage } from "@/lib/edits/editMessages";
-import { isQueued } from "@/lib/edits/queuedEdits";
-import { SAVE_WAIT_MS } from "@/lib/edits/editSending";
 import { requireForager } from "@/lib/session/signInGate";
 import { findDuplicate, needsDuplicateCheck } from "@/lib/spotForm/duplicateCheck";
 import { noteAudience, spotDraftSchema, type SpotDraft } from "@/lib/spotForm/spotDraft";
 import { saveSpot } from "@/lib/spotForm/spotSaving";
+import type { ShownSpot } from "@/lib/spots/spotShapes";
 import { useDiscardGuard } from "../use-discard-guard";
 
 export interface Duplicate {

@@ -4,7 +4,12 @@ import { bboxContains, distanceM, type Bbox, type LatLng } from "@/core/geo";
 import type { ApiError } from "@/lib/api/apiError";
 import { isChosen, type SpotChoice } from "@/lib/map/spotChoice";
 import { askedAtMsOf } from "@/lib/spots/answerWatch";
-import { spotsOnDevice, useShownSpots, withOwnChanges, type SpotAnswer } from "@/lib/spots/shownSpots";
+import {
+  spotsOnDevice,
+  useShownSpots,
+  withOwnChanges,
+  type SpotAnswer,
+} from "@/lib/spots/shownSpots";
 import type { ShownSpot } from "@/lib/spots/spotShapes";
 import { useApiPagesAs } from "../use-api-query";
 import { useIsOffline } from "../use-is-offline";
@@ -29,7 +34,11 @@ export interface NearbySpots extends Listed {
 }
 
 function joinPages({ pages }: InfiniteData<NearbyPage>): Listed & SpotAnswer<ShownSpot> {
-  return { spots: pages.flatMap(({ items }) => items), total: pages[0].total, askedAtMs: askedAtMsOf(pages[0]) };
+  return {
+    spots: pages.flatMap(({ items }) => items),
+    total: pages[0].total,
+    askedAtMs: askedAtMsOf(pages[0]),
+  };
 }
 
 /** Whole spots, nearest first, from the same sources as `useMapSpots`. */
@@ -47,13 +56,12 @@ export function useNearbySpots(given: NearbySearch, enabled = true): NearbySpots
   const shown = useShownSpots();
 
   const answer = isOffline ? undefined : data;
-  const belongs = (spot: ShownSpot): boolean => isChosen(spot, search) && (!bbox || bboxContains(bbox, spot));
+  const belongs = (spot: ShownSpot): boolean =>
+    isChosen(spot, search) && (!bbox || bboxContains(bbox, spot));
   const listed = answer
     ? withOwnChanges(answer, shown, belongs).map((spot) => shown.byId.get(spot.id) ?? spot)
     : spotsOnDevice(shown).filter(belongs);
-  const spots = listed.sort(
-    (a, b) => distanceM(origin, a) - distanceM(origin, b),
-  );
+  const spots = listed.sort((a, b) => distanceM(origin, a) - distanceM(origin, b));
   const hasMore = answer && hasNextPage && !isPlaceholderData;
 
   return {

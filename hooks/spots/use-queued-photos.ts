@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
-import { showFailure } from "@/lib/feedback/failures";
 import { queuedPhotoUri } from "@/lib/edits/editSending";
+import { showFailure } from "@/lib/feedback/failures";
 import { useQueued } from "../outbox/use-outbox";
 
 export interface QueuedPhoto {

@@ -1,9 +1,9 @@
 import { spotsApi } from "@/core/api/spots";
 import type { ApiError } from "@/lib/api/apiError";
+import { useShownSpots } from "@/lib/spots/shownSpots";
 import type { ShownSpot } from "@/lib/spots/spotShapes";
 import { useIsOutboxLoaded } from "../outbox/use-outbox";
 import { useApiQuery } from "../use-api-query";
-import { useShownSpots } from "@/lib/spots/shownSpots";
 
 /** A read that the device may answer before the server does, in the shape that `QueryState` takes. */
 export interface DeviceRead<Data> {

@@ -13,7 +13,8 @@ export function editDelivery(transport: Transport, photoFiles: PhotoFiles): Deli
       isClosed() ? Promise.reject(unreachableError()) : transport(endpoint, input);
     const isDiscarded = item.revision === "discarded";
     try {
-      if (!isDiscarded) return { state: "accepted", receipt: await kindOf(item).send(item, call, photoFiles) };
+      if (!isDiscarded)
+        return { state: "accepted", receipt: await kindOf(item).send(item, call, photoFiles) };
       await kindOf(item).withdraw?.(item, call);
     } catch (thrown) {
       const error = toApiError(thrown);

@@ -11,14 +11,20 @@ const EDIT_KINDS = { spot: spotEdit, photo: photoEdit, rating: ratingEdit, harve
 
 export type EditKindName = keyof typeof EDIT_KINDS;
 export type Edit = z.output<(typeof EDIT_KINDS)[EditKindName]["schema"]>;
-export type QueuedEdit<Name extends EditKindName = EditKindName> = Extract<Queued<Edit>, { kind: Name }>;
+export type QueuedEdit<Name extends EditKindName = EditKindName> = Extract<
+  Queued<Edit>,
+  { kind: Name }
+>;
 
 /** Give its methods only edits of that kind. */
 export function kindOf({ kind }: { kind: EditKindName }): EditKind<Edit> {
   return EDIT_KINDS[kind];
 }
 
-export function editsOfKind<Name extends EditKindName>(items: QueuedEdit[], kind: Name): QueuedEdit<Name>[] {
+export function editsOfKind<Name extends EditKindName>(
+  items: QueuedEdit[],
+  kind: Name,
+): QueuedEdit<Name>[] {
   return items.filter((item): item is QueuedEdit<Name> => item.kind === kind);
 }
 
@@ -26,7 +32,8 @@ export const EDIT_RULES: WriteRules<Edit> = {
   schema: z.union(Object.values(EDIT_KINDS).map(({ schema }) => schema)),
   needs: (edit) => kindOf(edit).needs?.(edit) ?? null,
   orphaned: (edit) => kindOf(edit).orphaned?.(edit) ?? null,
-  replaces: (edit, earlier) => edit.kind === earlier.kind && Boolean(kindOf(edit).replaces?.(edit, earlier)),
+  replaces: (edit, earlier) =>
+    edit.kind === earlier.kind && Boolean(kindOf(edit).replaces?.(edit, earlier)),
   canBeWithdrawn: (edit) => kindOf(edit).withdraw !== undefined,
   isBulky: (edit) => Boolean(kindOf(edit).isPhoto),
 };

@@ -65,7 +65,9 @@ export function createEditListener(): OutboxListener<Edit, Receipt> {
       const { kind, body, revision } = item;
       const error = outcome.state === "waiting" ? outcome.error : undefined;
       const setback = error?.kind === "unreachable" ? undefined : error?.message;
-      useQueuedEdits.setState(({ setbacks }) => ({ setbacks: { ...setbacks, [body.id]: setback } }));
+      useQueuedEdits.setState(({ setbacks }) => ({
+        setbacks: { ...setbacks, [body.id]: setback },
+      }));
       if (outcome.state === "waiting") return;
       // A refusal too shows that the screens are behind: a group was left, or a spot has gone.
       burst.endpoints.add(kindOf(item).endpoint);
@@ -86,7 +88,9 @@ export function createEditListener(): OutboxListener<Edit, Receipt> {
       burst = newBurst();
       if (count > 0) {
         showToast(
-          t("{count, plural, one {# item} other {# items}} could not be synced. See the Outbox.", { count }),
+          t("{count, plural, one {# item} other {# items}} could not be synced. See the Outbox.", {
+            count,
+          }),
           "danger",
         );
       } else if (untold.length > 0) showToast(syncedMessage(untold));

@@ -10,14 +10,20 @@ export interface Accepted extends Receipt {
 function withPay(news: string, { earned = 0, repaid = 0 }: Receipt, isCapped: boolean): string {
   const paid = [
     news,
-    earned > repaid && t("{count, plural, one {+# Snackberry} other {+# Snackberries}}", { count: earned - repaid }),
+    earned > repaid &&
+      t("{count, plural, one {+# Snackberry} other {+# Snackberries}}", { count: earned - repaid }),
     repaid > 0 &&
-      t("{count, plural, one {# Snackberry} other {# Snackberries}} repaid what was taken back", { count: repaid }),
+      t("{count, plural, one {# Snackberry} other {# Snackberries}} repaid what was taken back", {
+        count: repaid,
+      }),
   ]
     .filter(Boolean)
     .join(" · ");
   return isCapped
-    ? t("{paid}. You've reached today's limit of {count} Snackberries.", { paid, count: DAILY_GRANT_CAP })
+    ? t("{paid}. You've reached today's limit of {count} Snackberries.", {
+        paid,
+        count: DAILY_GRANT_CAP,
+      })
     : paid;
 }
 

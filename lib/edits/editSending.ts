@@ -41,7 +41,10 @@ function switchTo(accountId: string | null): void {
     locks: deviceLocks,
     photoFiles,
     rules: EDIT_RULES,
-    deliver: editDelivery((endpoint, input) => callApiUntil(undefined, endpoint, input), photoFiles),
+    deliver: editDelivery(
+      (endpoint, input) => callApiUntil(undefined, endpoint, input),
+      photoFiles,
+    ),
     clock: systemClock,
     listener: createEditListener(),
   });
@@ -74,14 +77,20 @@ function opened(): NonNullable<typeof current> {
 }
 
 function deviceFailure(): never {
-  throw new ApiError("internal", t("This device could not store that. Free some space and try again."));
+  throw new ApiError(
+    "internal",
+    t("This device could not store that. Free some space and try again."),
+  );
 }
 
 /**
  * The one way in for an edit of any kind, online or not. Resolves to the server's receipt, or to
  * null with the edit still waiting. Rejects, with the queue as it was, on a refusal in that time.
  */
-export async function submit(submission: EditSubmission, waitMs: number = SAVE_WAIT_MS): Promise<Receipt | null> {
+export async function submit(
+  submission: EditSubmission,
+  waitMs: number = SAVE_WAIT_MS,
+): Promise<Receipt | null> {
   const outcome = await opened()
     .outbox.submit(submission, useConnection.getState().isOffline ? 0 : waitMs)
     .catch(deviceFailure);
@@ -108,11 +117,15 @@ export function retryEdit(id: string): Promise<void> {
 /** For when the user's limits have been raised. */
 export async function retryLimitRefusals(): Promise<void> {
   const refused = useQueuedEdits.getState().items.filter(({ refusal }) => refusal?.limit);
-  if (refused.length > 0) await current?.outbox.retry(refused.map(({ body }) => body.id)).catch(showFailure);
+  if (refused.length > 0)
+    await current?.outbox.retry(refused.map(({ body }) => body.id)).catch(showFailure);
 }
 
 /** Deletes what an edit made, wherever that is by now: in the queue, or else on the server. */
-export async function deleteEverywhere(id: string, ifSynced: () => Promise<unknown>): Promise<void> {
+export async function deleteEverywhere(
+  id: string,
+  ifSynced: () => Promise<unknown>,
+): Promise<void> {
   const { outbox } = opened();
   if (await outbox.discard(id).catch(deviceFailure)) return;
   await ifSynced().catch((error: unknown) => {

@@ -40,12 +40,16 @@ export const harvestEdit: EditKind<z.output<typeof schema>> = {
 
   describe: ({ body }) => ({
     title: t("{snack} harvest", { snack: snackLabel(body.snackType) }),
-    detail: t("{quantity} on {date}", { quantity: formatQuantity(body), date: formatDay(body.date) }),
+    detail: t("{quantity} on {date}", {
+      quantity: formatQuantity(body),
+      date: formatDay(body.date),
+    }),
   }),
   words: {
     saved: () => t("Harvest saved"),
     waiting: () => t("Harvest saved on this device, waiting to sync"),
-    synced: (count) => t("{count, plural, =1 {Harvest synced} other {# harvests synced}}", { count }),
+    synced: (count) =>
+      t("{count, plural, =1 {Harvest synced} other {# harvests synced}}", { count }),
     discard: () => t("Discard this harvest"),
     askToDiscard: () => t("Discard this harvest?"),
   },

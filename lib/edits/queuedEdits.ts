@@ -11,7 +11,12 @@ interface QueuedEdits {
   setbacks: Record<string, string | undefined>;
 }
 
-export const NO_QUEUED_EDITS: QueuedEdits = { isLoaded: false, items: [], unreadableCount: 0, setbacks: {} };
+export const NO_QUEUED_EDITS: QueuedEdits = {
+  isLoaded: false,
+  items: [],
+  unreadableCount: 0,
+  setbacks: {},
+};
 
 /** The signed-in account's outbox, as the screens see it. */
 export const useQueuedEdits = create(() => NO_QUEUED_EDITS);

@@ -18,11 +18,15 @@ export const ratingEdit: EditKind<z.output<typeof schema>> = {
   replaces: ({ body }, earlier) => body.spotId === earlier.body.spotId,
 
   async send({ body: { spotId, ...body } }, call) {
-    const { earned, repaid, ...spot } = await call(ratingsApi.rateSpot, { params: { id: spotId }, body });
+    const { earned, repaid, ...spot } = await call(ratingsApi.rateSpot, {
+      params: { id: spotId },
+      body,
+    });
     return { earned, repaid, spot };
   },
 
-  overlay: ({ body, refusal }, spot) => (spot && !refusal ? { ...spot, myStars: body.stars } : spot),
+  overlay: ({ body, refusal }, spot) =>
+    spot && !refusal ? { ...spot, myStars: body.stars } : spot,
   describe: ({ body, spotTitle }) => ({
     title: t("Rating of {count, plural, one {# star} other {# stars}}", { count: body.stars }),
     detail: t("For the {spotTitle} spot", { spotTitle }),

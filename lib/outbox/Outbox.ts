@@ -91,8 +91,13 @@ export class Outbox<W extends Write, Receipt> {
           this.waiters.delete(item);
           resolve(outcome);
         };
-        const cancelTimer = clock.after(Math.max(0, deadlineMs - clock.nowMs()), () => settle(WAITING));
-        this.waiters.set(item, { undo: (items) => this.rules.withUndo(items, before, after), settle });
+        const cancelTimer = clock.after(Math.max(0, deadlineMs - clock.nowMs()), () =>
+          settle(WAITING),
+        );
+        this.waiters.set(item, {
+          undo: (items) => this.rules.withUndo(items, before, after),
+          settle,
+        });
         void this.sendNow();
       });
     } finally {
@@ -158,7 +163,9 @@ export class Outbox<W extends Write, Receipt> {
       });
       return versions;
     } finally {
-      const strays = Object.keys(photoUris).filter((id) => !findItem(this.queue.contents.items, id));
+      const strays = Object.keys(photoUris).filter(
+        (id) => !findItem(this.queue.contents.items, id),
+      );
       await Promise.allSettled(strays.map((id) => photoFiles.remove(id)));
     }
   }
@@ -210,7 +217,8 @@ export class Outbox<W extends Write, Receipt> {
     // The item stays, and its account's next sign-in learns the answer by sending it again.
     if (this.isClosed) return;
     const waiter = this.waiters.get(item);
-    if (this.queue.contents.items.includes(item)) listener.onAttempt(item, answered, waiter !== undefined);
+    if (this.queue.contents.items.includes(item))
+      listener.onAttempt(item, answered, waiter !== undefined);
     const recording = this.record(item, answered, waiter).then(
       () => answered,
       (): Outcome<Receipt> => WAITING,

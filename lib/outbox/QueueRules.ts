@@ -60,7 +60,9 @@ export class QueueRules<W extends Write> {
     if (!findItem(items, id)) return items;
     return this.withoutNeedOf(items, id).flatMap((item): Queued<W>[] => {
       if (item.body.id !== id) return [item];
-      return this.writes.canBeWithdrawn(item) ? [{ ...item, refusal: null, revision: "discarded" }] : [];
+      return this.writes.canBeWithdrawn(item)
+        ? [{ ...item, refusal: null, revision: "discarded" }]
+        : [];
     });
   }
 
@@ -78,7 +80,10 @@ export class QueueRules<W extends Write> {
   /** What may be sent: oldest first, and bulky writes last. */
   inSendingOrder({ items, unreadableIds }: QueueContents<W>): Queued<W>[] {
     const { needs, isBulky } = this.writes;
-    const unsentIds = new Set<string | null>([...unreadableIds, ...items.map(({ body }) => body.id)]);
+    const unsentIds = new Set<string | null>([
+      ...unreadableIds,
+      ...items.map(({ body }) => body.id),
+    ]);
     const free = items.filter((item) => !item.refusal && !unsentIds.has(needs(item)));
     return [...free.filter((item) => !isBulky(item)), ...free.filter(isBulky)];
   }

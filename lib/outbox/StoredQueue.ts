@@ -37,7 +37,9 @@ export class StoredQueue<W extends Write> {
 
   /** What the device fails to read stays there. The queue shows as empty, and is read again next time. */
   load(): Promise<void> {
-    return this.change((items) => items).catch(() => this.publish({ items: [], unreadableIds: [] }));
+    return this.change((items) => items).catch(() =>
+      this.publish({ items: [], unreadableIds: [] }),
+    );
   }
 
   /** `edit` returns the same object for each item that it leaves alone. */

@@ -1,7 +1,7 @@
-import type { StopSpot } from "@/core/api/routes";
+import type { SpotNews } from "../spots/spotNews";
 import { reviseDraft, useDraft } from "./draftStore";
 import { changeKeptRoutes, keptRoutes } from "./keptRoutes";
-import { changesFrom, type StopNews } from "./stopNews";
+import { changesFrom, newsOfSpots, type StopNews } from "./stopNews";
 
 /** The one way in which news of a spot reaches the planner and every kept route. */
 export function reviseStops(news: StopNews): void {
@@ -14,6 +14,7 @@ export function reviseStops(news: StopNews): void {
     );
 }
 
-export function forgetStopsThat(areGone: (spot: StopSpot) => boolean): void {
-  reviseStops(({ spot }) => (spot && areGone(spot) ? null : spot));
+export function followSpotNews(news: SpotNews): void {
+  if (news.kind === "heard") reviseStops(newsOfSpots(news.spots));
+  if (news.kind === "gone") reviseStops(({ spot }) => (spot && news.isAbout(spot) ? null : spot));
 }

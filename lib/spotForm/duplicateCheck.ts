@@ -28,9 +28,16 @@ export async function findDuplicate(spot: Placed): Promise<ShownSpot | undefined
     const timer = setTimeout(() => canceller.abort(), CHECK_WAIT_MS);
     const query = { lat: spot.lat, lng: spot.lng, ...filters, limit: 2 };
     const askedAtMs = Date.now();
-    const answer = await callApiUntil(canceller.signal, mapApi.listNearby, { query }).catch(() => null);
+    const answer = await callApiUntil(canceller.signal, mapApi.listNearby, { query }).catch(
+      () => null,
+    );
     clearTimeout(timer);
-    if (answer) twins = withOwnChanges({ spots: answer.items.filter(isTwin), askedAtMs }, useShownSpots.getState(), isTwin);
+    if (answer)
+      twins = withOwnChanges(
+        { spots: answer.items.filter(isTwin), askedAtMs },
+        useShownSpots.getState(),
+        isTwin,
+      );
   }
   return twins.sort((a, b) => distanceM(spot, a) - distanceM(spot, b))[0];
 }

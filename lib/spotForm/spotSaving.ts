@@ -44,10 +44,15 @@ function editOf(draft: SpotDraft, before: SpotDraft): Partial<EditSubmission> {
   const body = bodyOf(draft);
   const changedFields = changedFieldsOf(body, bodyOf(before));
   const keptIds = draft.photos.map((photo) => photo.id);
-  const discardedIds = before.photos.map((photo) => photo.id).filter((photoId) => !keptIds.includes(photoId));
+  const discardedIds = before.photos
+    .map((photo) => photo.id)
+    .filter((photoId) => !keptIds.includes(photoId));
 
   async function ifSynced(): Promise<Receipt> {
-    const spot = await sendWrite(spotsApi.updateSpot, { params: { id }, body: fieldsOf(body, changedFields) });
+    const spot = await sendWrite(spotsApi.updateSpot, {
+      params: { id },
+      body: fieldsOf(body, changedFields),
+    });
     noteWrittenSpot(spot);
     // Only now, so that a failed edit erases no photo.
     for (const photoId of discardedIds) {
@@ -66,10 +71,18 @@ function editOf(draft: SpotDraft, before: SpotDraft): Partial<EditSubmission> {
 }
 
 /** A new or queued spot goes through the outbox, as do all photos. A synced one needs a connection. */
-export function saveSpot(draft: SpotDraft, before: SpotDraft | undefined, waitMs: number): Promise<Receipt | null> {
+export function saveSpot(
+  draft: SpotDraft,
+  before: SpotDraft | undefined,
+  waitMs: number,
+): Promise<Receipt | null> {
   const { writes, photoUris } = newPhotosOf(draft);
   return submit(
-    { writes: [{ kind: "spot", body: bodyOf(draft) }, ...writes], photoUris, ...(before && editOf(draft, before)) },
+    {
+      writes: [{ kind: "spot", body: bodyOf(draft) }, ...writes],
+      photoUris,
+      ...(before && editOf(draft, before)),
+    },
     waitMs,
   );
 }

@@ -70,7 +70,10 @@ export class SpotStore {
     const name = squareNameOf(spot);
     const changed = spot === known ? [] : [...this.remove(spot.id), name];
     this.spots.set(spot.id, spot);
-    this.squares.set(name, { usedAtMs, spots: (this.squares.get(name)?.spots ?? new Set<Spot>()).add(spot) });
+    this.squares.set(name, {
+      usedAtMs,
+      spots: (this.squares.get(name)?.spots ?? new Set<Spot>()).add(spot),
+    });
     this.isChanged ||= spot !== known;
     return changed;
   }
@@ -100,7 +103,8 @@ export class SpotStore {
   /** Takes squares as the device has them, but for what this tab has heard and has yet to save. */
   private adopt(squares: Map<string, Square>): void {
     for (const [name, { usedAtMs, spots }] of squares) {
-      const isOwn = (id: string): boolean => this.unsavedSquares.has(name) && this.heardAtMs.has(id);
+      const isOwn = (id: string): boolean =>
+        this.unsavedSquares.has(name) && this.heardAtMs.has(id);
       const storedIds = new Set(spots.map(({ id }) => id));
       for (const { id } of this.squares.get(name)?.spots ?? [])
         if (!storedIds.has(id) && !isOwn(id)) this.remove(id);
@@ -124,11 +128,15 @@ export class SpotStore {
     }
     this.unsavedSquares.clear();
     if (squares.size === 0) return;
-    await this.stored.write(squares).catch(() => squares.forEach((_, name) => this.unsavedSquares.add(name)));
+    await this.stored
+      .write(squares)
+      .catch(() => squares.forEach((_, name) => this.unsavedSquares.add(name)));
   }
 
   /** In order, also with the store before. With a device that fails, spots last until the app is closed. */
   private onDevice(work: () => Promise<void>): Promise<void> {
-    return localLocks.withLock("spots", async () => (this.isClosed ? undefined : work())).catch(() => {});
+    return localLocks
+      .withLock("spots", async () => (this.isClosed ? undefined : work()))
+      .catch(() => {});
   }
 }

@@ -19,7 +19,11 @@ const storedSpot = z
   .looseObject({})
   .transform((spot): unknown => ({ ...SPOT_DEFAULTS, yieldIsKnown: !spot.credit, ...spot }))
   .pipe(spotSchema);
-const partSchema = z.object({ version: z.literal(1), usedAtMs: z.number(), spots: z.array(storedSpot) });
+const partSchema = z.object({
+  version: z.literal(1),
+  usedAtMs: z.number(),
+  spots: z.array(storedSpot),
+});
 const firstReleaseSchema = z.object({
   state: z.object({ accountId: z.string().nullable(), spots: z.array(storedSpot) }),
 });
@@ -55,7 +59,9 @@ export class StoredSquares {
   async readSquaresOf(keys: string[]): Promise<Map<string, Square>> {
     const own = keys.filter((key) => key.startsWith(this.prefix));
     const names = [...new Set(own.map((key) => this.nameIn(key)))];
-    const found = await Promise.all(names.map((name) => deviceStorage.read(`${this.prefix}${name}.`)));
+    const found = await Promise.all(
+      names.map((name) => deviceStorage.read(`${this.prefix}${name}.`)),
+    );
     const squares = this.parse(found.flatMap((entries) => [...entries]));
     return new Map(names.map((name) => [name, squares.get(name) ?? { usedAtMs: 0, spots: [] }]));
   }

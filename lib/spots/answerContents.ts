@@ -40,7 +40,11 @@ export function withoutListed(answer: unknown, ids: Set<string>): unknown {
   if ("items" in answer && Array.isArray(answer.items)) {
     const items = answer.items.filter((item) => !isEntryFor(item, ids));
     const lostCount = answer.items.length - items.length;
-    return { ...answer, items, ...("total" in answer && { total: Number(answer.total) - lostCount }) };
+    return {
+      ...answer,
+      items,
+      ...("total" in answer && { total: Number(answer.total) - lostCount }),
+    };
   }
   return answer;
 }

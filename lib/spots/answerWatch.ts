@@ -30,10 +30,18 @@ function pagesOf(answer: object): object[] {
   return "pages" in answer ? (answer.pages as object[]) : [answer];
 }
 
-function forgetOmitted(listed: SpotTrace[], isCovered: (spot: SpotTrace) => boolean, asOfMs: number): void {
+function forgetOmitted(
+  listed: SpotTrace[],
+  isCovered: (spot: SpotTrace) => boolean,
+  asOfMs: number,
+): void {
   const ids = new Set(listed.map(({ id }) => id));
   const { byId } = useShownSpots.getState();
-  forgetSpotsThat("missing", (spot) => !ids.has(spot.id) && isCovered(spot) && !byId.get(spot.id)?.isWaiting, asOfMs);
+  forgetSpotsThat(
+    "missing",
+    (spot) => !ids.has(spot.id) && isCovered(spot) && !byId.get(spot.id)?.isWaiting,
+    asOfMs,
+  );
 }
 
 function noteMap(input: AnyInput, [{ clusters, spots }]: MapAnswer[], asOfMs: number): void {
@@ -72,20 +80,21 @@ function noteAnswer(query: Query, path: string, input: AnyInput): void {
 
 /** Keeps the known spots true to each new answer, whichever screen asked for it. Returns a stop. */
 export function watchAnswers(): () => void {
-return queryClient.getQueryCache().subscribe((event) => {
-  if (event.type !== "updated") return;
-  const { action, query } = event;
-  const [accountId, path, input] = query.queryKey as [string | null, string, AnyInput];
-  if (accountId !== currentAccountId()) return;
+  return queryClient.getQueryCache().subscribe((event) => {
+    if (event.type !== "updated") return;
+    const { action, query } = event;
+    const [accountId, path, input] = query.queryKey as [string | null, string, AnyInput];
+    if (accountId !== currentAccountId()) return;
 
-  if (action.type === "fetch") lastAsked.set(query, { atMs: Date.now(), isForMore: Boolean(action.meta?.fetchMore) });
-  if (action.type === "success" && !action.manual) noteAnswer(query, path, input);
-  if (action.type === "error" && toApiError(action.error).kind === "not_found") {
-    // A read of a spot's comments or a group's members tells as much as one of the thing itself.
-    const isUnder = (thing: { path: string }): boolean =>
-      path.startsWith(thing.path) && !path.includes(":", thing.path.length);
-    if (isUnder(spotsApi.getSpot)) forgetSpot(String(input.params?.id));
-    if (isUnder(groupsApi.getGroup)) forgetGroupSpots(String(input.params?.id));
-  }
-});
+    if (action.type === "fetch")
+      lastAsked.set(query, { atMs: Date.now(), isForMore: Boolean(action.meta?.fetchMore) });
+    if (action.type === "success" && !action.manual) noteAnswer(query, path, input);
+    if (action.type === "error" && toApiError(action.error).kind === "not_found") {
+      // A read of a spot's comments or a group's members tells as much as one of the thing itself.
+      const isUnder = (thing: { path: string }): boolean =>
+        path.startsWith(thing.path) && !path.includes(":", thing.path.length);
+      if (isUnder(spotsApi.getSpot)) forgetSpot(String(input.params?.id));
+      if (isUnder(groupsApi.getGroup)) forgetGroupSpots(String(input.params?.id));
+    }
+  });
 }

@@ -33,7 +33,10 @@ function isWhole(spot: SpotTrace): spot is Spot & { distanceM?: number } {
 export function noteSpots(heard: SpotTrace[], asOfMs: number = Date.now()): void {
   const spots = heard.filter(({ id }) => !spotStore().hasNewerWord(id, asOfMs));
   if (spots.length === 0) return;
-  spotStore().note(spots.filter(isWhole).map(({ distanceM, ...spot }) => spot), asOfMs);
+  spotStore().note(
+    spots.filter(isWhole).map(({ distanceM, ...spot }) => spot),
+    asOfMs,
+  );
   tellSpotNews({ kind: "heard", spots });
 }
 

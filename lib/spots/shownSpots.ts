@@ -20,7 +20,12 @@ export interface ShownSpots extends Sources {
   byId: ReadonlyMap<string, ShownSpot>;
 }
 
-const NO_SPOTS: ShownSpots = { known: new Map(), overlays: [], placedAtMs: new Map(), byId: new Map() };
+const NO_SPOTS: ShownSpots = {
+  known: new Map(),
+  overlays: [],
+  placedAtMs: new Map(),
+  byId: new Map(),
+};
 
 /** Every spot on the device. This is the one place where unsent edits are laid over the server's. */
 export const useShownSpots = create(() => NO_SPOTS);
@@ -45,7 +50,9 @@ export function setOverlays(overlays: SpotOverlay[]): void {
 }
 
 export function notePlaced(id: string): void {
-  useShownSpots.setState(({ placedAtMs }) => ({ placedAtMs: new Map(placedAtMs).set(id, Date.now()) }));
+  useShownSpots.setState(({ placedAtMs }) => ({
+    placedAtMs: new Map(placedAtMs).set(id, Date.now()),
+  }));
 }
 
 export function clearShownSpots(): void {

@@ -29,12 +29,15 @@ export function forgetSpotsThat(
   matches: (spot: SpotTrace) => boolean,
   asOfMs: number = Date.now(),
 ): void {
-  const isAbout = (spot: SpotTrace): boolean => matches(spot) && !spotStore().hasNewerWord(spot.id, asOfMs);
+  const isAbout = (spot: SpotTrace): boolean =>
+    matches(spot) && !spotStore().hasNewerWord(spot.id, asOfMs);
   tellSpotNews({ kind, isAbout });
   const { known } = useShownSpots.getState();
   const queries = queryClient.getQueryCache().getAll();
   // An old answer may still have a known spot where it was before it moved.
-  const unknown = queries.flatMap(({ state }) => spotsIn(state.data)).filter(({ id }) => !known.has(id));
+  const unknown = queries
+    .flatMap(({ state }) => spotsIn(state.data))
+    .filter(({ id }) => !known.has(id));
   const ids = new Set([...known.values(), ...unknown].filter(isAbout).map(({ id }) => id));
   if (ids.size === 0) return;
   spotStore().drop(ids, asOfMs);

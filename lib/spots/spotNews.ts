@@ -7,8 +7,7 @@ import type { SpotTrace } from "./spotShapes";
 export type Loss = "gone" | "missing";
 
 export type SpotNews =
-  | { kind: "heard"; spots: SpotTrace[] }
-  | { kind: Loss; isAbout: (spot: SpotTrace) => boolean };
+  { kind: "heard"; spots: SpotTrace[] } | { kind: Loss; isAbout: (spot: SpotTrace) => boolean };
 
 const listeners = new Set<(news: SpotNews) => void>();
 

@@ -1,6 +1,6 @@
 import { createStore, get, promisifyRequest, setMany, update, type UseStore } from "idb-keyval";
-import type { DeviceStorage } from "./deviceStorageTypes";
 import { deviceLocks } from "./deviceLocks";
+import type { DeviceStorage } from "./deviceStorageTypes";
 
 const database = createStore("plumward", "entries");
 const otherTabs = new BroadcastChannel("plumward.storage");

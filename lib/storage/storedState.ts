@@ -1,5 +1,5 @@
-import { deviceLocks } from "./deviceLocks";
 import { create, type StoreApi, type UseBoundStore } from "zustand";
+import { deviceLocks } from "./deviceLocks";
 import { deviceStorage } from "./deviceStorage";
 import { adoptFirstReleaseRecords } from "./firstReleaseRecords";
 import { localLocks } from "./localLocks";
@@ -70,9 +70,9 @@ function eraseRecords(shouldGo: (key: string) => boolean): void {
     opened.get(key)?.noteErased();
   }
   // Whatever stays behind is still shown to no other account.
-  localLocks.withLock("records", () => deviceStorage.write(keys.map((key) => [key, null]))).catch(
-    () => {},
-  );
+  localLocks
+    .withLock("records", () => deviceStorage.write(keys.map((key) => [key, null])))
+    .catch(() => {});
 }
 
 /** Has every store show this account's records, and erases what has ended for the one before. */
@@ -88,7 +88,9 @@ export function handRecordsTo(accountId: string | null, isPreviousDeleted: boole
 async function load(): Promise<void> {
   deviceStorage.onWriteElsewhere((keys) => {
     for (const key of keys.filter((written) => written.startsWith(RECORD_PREFIX)))
-      void localLocks.withLock("records", async () => noteStored(key, await deviceStorage.get(key)));
+      void localLocks.withLock("records", async () =>
+        noteStored(key, await deviceStorage.get(key)),
+      );
   });
   await deviceLocks.withLock("upgrade", adoptFirstReleaseRecords);
   for (const [key, text] of await deviceStorage.read(RECORD_PREFIX)) noteStored(key, text);
@@ -99,16 +101,12 @@ async function load(): Promise<void> {
 
 /** Resolves once every store shows what the device holds. If that cannot be read, they start empty. */
 export function storedStateLoaded(): Promise<void> {
-  return (loading ??= localLocks.withLock("records", load)
+  return (loading ??= localLocks
+    .withLock("records", load)
     .catch(() => {})
     .then(() => void (isLoaded = true)));
 }
 
 export function isStoredStateLoaded(): boolean {
   return isLoaded;
-}
-
-/** Resolves once the device has taken, or refused, every change made so far. */
-export function storedStateSaved(): Promise<void> {
-  return localLocks.withLock("records", async () => {});
 }

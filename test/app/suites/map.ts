@@ -6,8 +6,8 @@ import { distanceM, offsetBy } from "@/core/geo";
 import { MONTHS } from "@/core/seasons";
 import { showSpotOnMap } from "@/lib/map/mapFocus";
 import { fromCoordinate, fromRegion } from "@/lib/map/mapRegion";
-import { spotsOnDevice } from "@/lib/spots/shownSpots";
 import { usePreferences } from "@/lib/preferences/preferencesStore";
+import { spotsOnDevice } from "@/lib/spots/shownSpots";
 import {
   longPressMap,
   mapCentre,

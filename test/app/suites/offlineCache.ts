@@ -7,12 +7,12 @@ import { bboxAround, offsetBy } from "@/core/geo";
 import { callApi } from "@/lib/api/client";
 import { queryClient, queryKeyOf } from "@/lib/api/queryCache";
 import { noteReachability } from "@/lib/network/connection";
+import { endSession, startSession } from "@/lib/session/sessionStore";
+import { findDuplicate } from "@/lib/spotForm/duplicateCheck";
 import { watchAnswers } from "@/lib/spots/answerWatch";
 import { knownSpotsLoaded, noteSpots } from "@/lib/spots/knownSpots";
 import { spotsOnDevice } from "@/lib/spots/shownSpots";
 import { deviceStorage } from "@/lib/storage/deviceStorage";
-import { endSession, startSession } from "@/lib/session/sessionStore";
-import { findDuplicate } from "@/lib/spotForm/duplicateCheck";
 import { at, deleteSpot, editSpot, shareAmong } from "@/test/support/spotActs";
 import { storedOnPhone } from "../support/phoneStorage";
 import { server } from "../support/renderApp";
@@ -97,9 +97,12 @@ test("500 spots with the longest texts fit in values that Android can read back"
     plantName: "🍐".repeat(60),
     description: "🍐".repeat(500),
   });
-  noteSpots(Array.from({ length: 500 }, () => ({ ...spot, credit: "©".repeat(2000), id: randomUUID() })));
+  noteSpots(
+    Array.from({ length: 500 }, () => ({ ...spot, credit: "©".repeat(2000), id: randomUUID() })),
+  );
   expect((await storedOnPhone(/\.spots/)).split(spot.description)).toHaveLength(501);
-  for (const text of (await deviceStorage.read("")).values()) expect(Buffer.byteLength(text)).toBeLessThan(2_000_000);
+  for (const text of (await deviceStorage.read("")).values())
+    expect(Buffer.byteLength(text)).toBeLessThan(2_000_000);
   expect(spotsOnDevice()).toHaveLength(500);
 });
 
@@ -114,11 +117,7 @@ test.each([
   noteReachability(isOnline);
   if (!isOnline) noteSpots([far, near, pear]);
   const duplicateAt = async (northM, id = randomUUID()) =>
-    (
-      await findDuplicate(
-        { ...offsetBy(here, northM, 0), id, snackType: "apple" },
-      )
-    )?.id;
+    (await findDuplicate({ ...offsetBy(here, northM, 0), id, snackType: "apple" }))?.id;
 
   expect(await duplicateAt(0)).toBe(near.id);
   expect(await duplicateAt(0, near.id)).toBe(far.id);

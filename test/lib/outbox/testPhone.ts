@@ -1,10 +1,10 @@
-import { editDelivery } from "@/lib/edits/editDelivery";
-import { EDIT_RULES } from "@/lib/edits/editKinds";
-import { localLocks } from "@/lib/storage/localLocks";
 import { randomUUID } from "node:crypto";
 import { setImmediate } from "node:timers/promises";
 import { sendCall } from "@/lib/api/transport";
+import { editDelivery } from "@/lib/edits/editDelivery";
+import { EDIT_RULES } from "@/lib/edits/editKinds";
 import { Outbox } from "@/lib/outbox/Outbox";
+import { localLocks } from "@/lib/storage/localLocks";
 import { newSpot } from "@/test/support/factories";
 import { newHarvest } from "@/test/support/harvestActs";
 import { plainPicture } from "@/test/support/pictures";
@@ -107,7 +107,8 @@ export class TestPhone {
   }
 
   private storage = {
-    read: async (prefix) => new Map([...this.entries].filter(([key]) => key.startsWith(prefix)).sort()),
+    read: async (prefix) =>
+      new Map([...this.entries].filter(([key]) => key.startsWith(prefix)).sort()),
     write: async (changes) => {
       for (const [key, text] of changes) {
         if (text === null) this.entries.delete(key);
