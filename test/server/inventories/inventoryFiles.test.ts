@@ -168,6 +168,18 @@ describe("ripening dates", () => {
   });
 });
 
+test("the private and group spots of Plumward's own export are not published", async () => {
+  const { trees, report } = await read(
+    geoJson(
+      ["private", "Group", "public"].map((visibility, place) =>
+        feature({ plantName: "Juglans regia", visibility }, [14 + place, 48]),
+      ),
+    ),
+  );
+  expect(trees).toMatchObject([{ lng: 16 }]);
+  expect(String(report)).toContain("2  marked as private or for a group");
+});
+
 test("every skipped row is accounted for by its reason", async () => {
   const { report } = await read(`species,lat,lng,condition,removed,owner
 Malus,48.3,14.29,"Some dead

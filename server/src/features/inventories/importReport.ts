@@ -8,6 +8,7 @@ const SKIP_REASONS = {
   unnamed: "no botanical name",
   gone: "dead, felled or a stump",
   private: "privately owned",
+  unshared: "marked as private or for a group",
   position: "no usable position",
   misaligned: "more cells than the header has columns",
 };

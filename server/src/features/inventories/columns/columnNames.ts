@@ -29,6 +29,8 @@ const USUAL_NAMES = {
   removal:
     /^(is|date)?(removed|felled|dead|stump|gefae?llt|abattu|gekapt)(am|on|at|date)?$|^(removal|fell(ing)?)date$|^fae?ll(datum|jahr)$|^dated?abattage$/,
   owner: /owner|eigentue?m|eigenaar|propriet|legalstatus|^access$/,
+  /** Who may see the row, as in Plumward's own export. */
+  audience: /^(visibility|privacy|audience|sichtbarkeit|visibilite|visibilidade?)$/,
 };
 
 export type ColumnKind = keyof typeof USUAL_NAMES;
