@@ -14,8 +14,6 @@ const TRANSFORMED_PACKAGES = [
   "uuid",
   "intl-messageformat",
   "@formatjs",
-  "supercluster",
-  "kdbush",
 ];
 
 /** These have Flow types, which only Babel reads. */

@@ -19,3 +19,19 @@ export function fromWorld({ x, y }: WorldPoint): LatLng {
     lng: x * 360 - 180,
   };
 }
+
+/** Bits in each axis of the grid that spots are counted on. A key of twice as many is exact in a number. */
+export const GRID_BITS = 26;
+export const GRID_SIZE = 2 ** GRID_BITS;
+
+/** In whole steps of the grid. */
+export function toGrid(position: LatLng): { x: number; y: number } {
+  const { x, y } = toWorld(position);
+  const stepOf = (share: number): number => Math.min(GRID_SIZE - 1, Math.floor(share * GRID_SIZE));
+  return { x: stepOf(x), y: stepOf(y) };
+}
+
+/** The side of a square, in steps of the grid, when the world is 2^level of them wide. */
+export function sideAt(level: number): number {
+  return 1 << (GRID_BITS - level);
+}

@@ -1,9 +1,5 @@
 import type { LatLng } from "@/core/geo";
-import { toWorld } from "@/core/mercator";
-
-/** Bits in each axis of the Web Mercator grid. A key of twice as many is exact in a number. */
-export const GRID_BITS = 26;
-export const GRID_SIZE = 2 ** GRID_BITS;
+import { toGrid } from "@/core/mercator";
 
 /** Puts a zero bit above each of 13 bits. */
 function spread(bits: number): number {
@@ -25,8 +21,6 @@ export function positionColumns({
   lat,
   lng,
 }: LatLng): LatLng & { x: number; y: number; cell: number } {
-  const world = toWorld({ lat, lng });
-  const x = Math.min(GRID_SIZE - 1, Math.floor(world.x * GRID_SIZE));
-  const y = Math.min(GRID_SIZE - 1, Math.floor(world.y * GRID_SIZE));
+  const { x, y } = toGrid({ lat, lng });
   return { lat, lng, x, y, cell: mortonKey(x, y) };
 }

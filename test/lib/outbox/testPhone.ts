@@ -101,6 +101,8 @@ export class TestPhone {
   }
 
   async pass(ms: number) {
+    // First the outbox sets the timers that it is about to.
+    await setImmediate();
     this.nowMs += ms;
     const due = [...this.timers].filter(({ atMs }) => atMs <= this.nowMs);
     await Promise.all(due.map((timer) => this.timers.delete(timer) && timer.run()));

@@ -1,5 +1,5 @@
+import { greatestDistanceM, leastDistanceM } from "@/core/boxes";
 import type { LatLng } from "@/core/geo";
-import { greatestDistanceM, leastDistanceM } from "./boxes";
 import type { MapIndex } from "./mapIndex";
 import { areaHolds, areaTouches, type SpotSearch } from "./spotSearch";
 import type { SquareCount } from "./squareCounts";

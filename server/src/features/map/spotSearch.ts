@@ -1,6 +1,6 @@
+import { boxHolds, boxTouches, greatestDistanceM, leastDistanceM } from "@/core/boxes";
 import type { Bbox } from "@/core/geo";
 import type { SpotFilters, Viewpoint } from "@/core/spotFilters";
-import { boxHolds, boxTouches, greatestDistanceM, leastDistanceM } from "./boxes";
 
 /** Which spots a read is about. `radiusM` and `bbox` together make its area. */
 export interface SpotSearch extends SpotFilters, Viewpoint {

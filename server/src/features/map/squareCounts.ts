@@ -1,5 +1,5 @@
+import type { SpotSum } from "@/core/clustering/spotSums";
 import type { Db } from "../../db/database";
-import type { Bunch } from "./bunches";
 import type { CrowdChart } from "./crowdChart";
 import { hasTallies } from "./filterSql";
 import { PLANT_BOTTOM_LEVEL } from "./plantTallies";
@@ -9,7 +9,7 @@ import { boundsOf, halfRangeAt, keyRange, type KeyRange, type Square } from "./s
 import { READINGS, selectSquareSums, type SquareSums } from "./squareSumsSql";
 import { arrayText } from "./statementValues";
 
-export interface SquareCount<Asked> extends Bunch {
+export interface SquareCount<Asked> extends SpotSum {
   square: Asked;
 }
 

@@ -1,7 +1,7 @@
+import { worldSpan } from "@/core/boxes";
 import type { Bbox } from "@/core/geo";
-import { fromWorld } from "@/core/mercator";
-import { GRID_BITS, mortonKey, positionColumns } from "../../db/spotGrid";
-import { worldSpan } from "./boxes";
+import { fromWorld, sideAt } from "@/core/mercator";
+import { mortonKey, positionColumns } from "../../db/spotGrid";
 
 /** A square of the Web Mercator grid. The world is 2^level of them wide, counted from the north-west. */
 export interface Square {
@@ -18,11 +18,6 @@ export type KeyRange = [first: number, end: number];
 /** Only squares of these levels are ever tallied. */
 export const TOP_LEVEL = 2;
 export const BOTTOM_LEVEL = 22;
-
-/** A square's side, in steps of a spot's `x` and `y`. */
-export function sideAt(level: number): number {
-  return 1 << (GRID_BITS - level);
-}
 
 /** Half the number of keys in a square. */
 export function halfRangeAt(level: number): number {

@@ -1,13 +1,12 @@
 import { expect } from "vitest";
+import { gather, type SpotSum } from "@/core/clustering/spotSums";
 import { bboxContains, distanceM, type Bbox } from "@/core/geo";
-import { fromWorld } from "@/core/mercator";
+import { fromWorld, GRID_SIZE } from "@/core/mercator";
 import { fromSeasonMask } from "@/core/seasons";
 import { passesFilters } from "@/core/spotFilters";
 import type { Db } from "@/server/src/db/database";
-import { GRID_SIZE } from "@/server/src/db/spotGrid";
 import { memberships } from "@/server/src/db/tables/groups";
 import { spots, type SpotRow } from "@/server/src/db/tables/spots";
-import { gather, type Bunch } from "@/server/src/features/map/bunches";
 import { openMapIndex } from "@/server/src/features/map/mapIndex";
 import { getMap } from "@/server/src/features/map/mapView";
 import { listNearby } from "@/server/src/features/map/nearbyList";
@@ -40,7 +39,7 @@ export async function referenceFor(db: Db) {
 
   async function checkMap(search: NearbySearch, view: Bbox, zoom: number) {
     const matches = matchesOf(search);
-    const parts = matches.map(({ x, y, lat, lng }): Bunch => ({
+    const parts = matches.map(({ x, y, lat, lng }): SpotSum => ({
       count: 1,
       sumX: x,
       sumY: y,

@@ -1,9 +1,11 @@
-import { MAX_ZOOM, type Cluster } from "@/core/api/map";
-import type { Bbox } from "@/core/geo";
-import { fromWorld } from "@/core/mercator";
-import { GRID_SIZE } from "../../db/spotGrid";
-import { worldSpan } from "./boxes";
-import { OVERLAP_POINTS, WORLD_POINTS, type Bunch } from "./bunches";
+import { MAX_MAP_SPOTS, MAX_ZOOM, type Cluster } from "../api/map";
+import { worldSpan } from "../boxes";
+import type { Bbox } from "../geo";
+import { fromWorld, GRID_SIZE } from "../mercator";
+import { gather, OVERLAP_POINTS, SQUARE_POINTS, WORLD_POINTS, type SpotSum } from "./spotSums";
+
+/** A screen of 2560 by 1440 points. A larger box is read by larger squares. */
+export const MAX_SQUARES = 1000;
 
 /** An opened cluster is at most this wide, which fits the smallest phone. */
 const OPENED_POINTS = 280;
@@ -24,7 +26,7 @@ function expansionZoom(bounds: Bbox, zoom: number): number | null {
   return Math.min(MAX_ZOOM, Math.max(zoom + 1, fittingZoom));
 }
 
-export function toCluster({ count, sumX, sumY, bounds }: Bunch, zoom: number): Cluster {
+function toCluster({ count, sumX, sumY, bounds }: SpotSum, zoom: number): Cluster {
   const [west, south, east, north] = bounds;
   const centre = fromWorld({ x: sumX / count / GRID_SIZE, y: sumY / count / GRID_SIZE });
   return {
@@ -34,5 +36,30 @@ export function toCluster({ count, sumX, sumY, bounds }: Bunch, zoom: number): C
     count,
     bounds: [roundedDown(west), roundedDown(south), -roundedDown(-east), -roundedDown(-north)],
     expansionZoom: expansionZoom(bounds, zoom),
+  };
+}
+
+/** The level of the squares that a zoom gathers spots by. */
+export function levelAt(zoom: number): number {
+  return zoom + Math.log2(WORLD_POINTS / SQUARE_POINTS);
+}
+
+/**
+ * A view's markers, as those of `parts` that stand alone, and its clusters. It gathers by ever
+ * larger squares until they are within an answer's limits.
+ */
+export function clusterSums(
+  parts: SpotSum[],
+  level: number,
+  view: Bbox,
+  zoom: number,
+): { lone: SpotSum[]; clusters: Cluster[] } {
+  const sums = gather(parts, level, view);
+  const lone = sums.filter(({ count }) => count === 1);
+  if (lone.length > MAX_MAP_SPOTS || sums.length > MAX_SQUARES)
+    return clusterSums(parts, level - 1, view, zoom);
+  return {
+    lone,
+    clusters: sums.filter(({ count }) => count > 1).map((sum) => toCluster(sum, zoom)),
   };
 }

@@ -1,9 +1,9 @@
-import type { Bbox } from "@/core/geo";
-import { boxTouches, joinBounds } from "./boxes";
-import { sideAt } from "./squares";
+import { boxTouches, joinBounds } from "../boxes";
+import type { Bbox, LatLng } from "../geo";
+import { sideAt, toGrid } from "../mercator";
 
 /** Some spots, added up. One of a single spot becomes a marker, and any other a cluster. */
-export interface Bunch {
+export interface SpotSum {
   count: number;
   sumX: number;
   sumY: number;
@@ -19,10 +19,15 @@ export const SQUARE_POINTS = 64;
 /** Markers whose centres are nearer than this would overlap. */
 export const OVERLAP_POINTS = 42;
 
-/** A bunch's fate depends on nothing beyond three overlaps, so with this margin panning never changes it. */
+/** A sum's fate depends on nothing beyond three overlaps, so with this margin panning never changes it. */
 export const MARGIN_SQUARES = Math.ceil((3 * OVERLAP_POINTS) / SQUARE_POINTS);
 
-function joinBunches(a: Bunch, b: Bunch): Bunch {
+export function sumOfOne({ lat, lng }: LatLng): SpotSum {
+  const { x, y } = toGrid({ lat, lng });
+  return { count: 1, sumX: x, sumY: y, bounds: [lng, lat, lng, lat] };
+}
+
+function joinSums(a: SpotSum, b: SpotSum): SpotSum {
   return {
     count: a.count + b.count,
     sumX: a.sumX + b.sumX,
@@ -31,30 +36,30 @@ function joinBunches(a: Bunch, b: Bunch): Bunch {
   };
 }
 
-export function totalCount(bunches: Bunch[]): number {
-  return bunches.reduce((total, { count }) => total + count, 0);
+export function totalCount(sums: SpotSum[]): number {
+  return sums.reduce((total, { count }) => total + count, 0);
 }
 
-function addTo(bunches: Map<number, Bunch>, place: number, bunch: Bunch): void {
-  const known = bunches.get(place);
-  bunches.set(place, known ? joinBunches(known, bunch) : bunch);
+function addTo(sums: Map<number, SpotSum>, place: number, sum: SpotSum): void {
+  const known = sums.get(place);
+  sums.set(place, known ? joinSums(known, sum) : sum);
 }
 
-function gapSquared(a: Bunch, b: Bunch): number {
+function gapSquared(a: SpotSum, b: SpotSum): number {
   return (a.sumX / a.count - b.sumX / b.count) ** 2 + (a.sumY / a.count - b.sumY / b.count) ** 2;
 }
 
 /**
- * What a view shows: one bunch for each square of the level, with each joined to the largest
+ * What a view shows: one sum for each square of the level, with each joined to the largest
  * neighbour that it would overlap, unless that one has itself joined another.
  */
-export function gather(parts: Bunch[], level: number, view: Bbox): Bunch[] {
+export function gather(parts: SpotSum[], level: number, view: Bbox): SpotSum[] {
   const side = sideAt(level);
   const across = 1 << level;
   const overlap = (side * OVERLAP_POINTS) / SQUARE_POINTS;
   const neighbourSteps = [-across - 1, -across, -across + 1, -1, 1, across - 1, across, across + 1];
 
-  const bySquare = new Map<number, Bunch>();
+  const bySquare = new Map<number, SpotSum>();
   for (const part of parts) {
     const column = Math.floor(part.sumX / part.count / side);
     const row = Math.floor(part.sumY / part.count / side);
@@ -62,12 +67,12 @@ export function gather(parts: Bunch[], level: number, view: Bbox): Bunch[] {
   }
 
   const leaders = new Map<number, number>();
-  for (const [place, bunch] of bySquare) {
+  for (const [place, sum] of bySquare) {
     let leader = place;
-    let leaderCount = bunch.count;
+    let leaderCount = sum.count;
     for (const step of neighbourSteps) {
       const other = bySquare.get(place + step);
-      if (!other || gapSquared(bunch, other) >= overlap ** 2) continue;
+      if (!other || gapSquared(sum, other) >= overlap ** 2) continue;
       if (other.count > leaderCount || (other.count === leaderCount && place + step < leader)) {
         leader = place + step;
         leaderCount = other.count;
@@ -76,13 +81,13 @@ export function gather(parts: Bunch[], level: number, view: Bbox): Bunch[] {
     leaders.set(place, leader);
   }
 
-  const joined = new Map<number, Bunch>();
+  const joined = new Map<number, SpotSum>();
   const inView = new Set<number>();
-  for (const [place, bunch] of bySquare) {
+  for (const [place, sum] of bySquare) {
     const leader = leaders.get(place) ?? place;
     const home = leaders.get(leader) === leader ? leader : place;
-    addTo(joined, home, bunch);
-    if (boxTouches(view, bunch.bounds)) inView.add(home);
+    addTo(joined, home, sum);
+    if (boxTouches(view, sum.bounds)) inView.add(home);
   }
-  return [...joined].filter(([place]) => inView.has(place)).map(([, bunch]) => bunch);
+  return [...joined].filter(([place]) => inView.has(place)).map(([, sum]) => sum);
 }

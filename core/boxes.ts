@@ -5,8 +5,8 @@ import {
   wrapLng,
   type Bbox,
   type LatLng,
-} from "@/core/geo";
-import { toWorld } from "@/core/mercator";
+} from "./geo";
+import { toWorld } from "./mercator";
 
 // A `box` may cross the antimeridian. `bounds` never do.
 
