@@ -1,0 +1,47 @@
+// What the screens ask of lib/, without the screens.
+import { AppState } from "react-native";
+import { mapApi } from "@/core/api/map";
+import { callApi } from "@/lib/api/client";
+import { queryClient, queryKeyOf } from "@/lib/api/queryCache";
+import { deleteOwnSpot } from "@/lib/edits/editDeletion";
+import { holdEdit, retryEdit, runOutbox } from "@/lib/edits/editSending";
+import { useQueuedEdits } from "@/lib/edits/queuedEdits";
+import { noteReachability } from "@/lib/network/connection";
+import { currentAccountId } from "@/lib/session/sessionStore";
+import { draftOf } from "@/lib/spotForm/spotDraft";
+import { watchAnswers } from "@/lib/spots/answerWatch";
+import { knownSpotsLoaded } from "@/lib/spots/knownSpots";
+
+export { lastCamera } from "@/lib/map/lastCamera";
+export { usePreferences } from "@/lib/preferences/preferencesStore";
+export { useDraft } from "@/lib/routes/draftStore";
+export { currentAccountId, endSession, startSession, useSession } from "@/lib/session/sessionStore";
+export { draftAt, noteAudience } from "@/lib/spotForm/spotDraft";
+export { saveSpot } from "@/lib/spotForm/spotSaving";
+export { spotsOnDevice } from "@/lib/spots/shownSpots";
+
+export async function launch() {
+  await knownSpotsLoaded();
+  watchAnswers();
+  runOutbox();
+}
+
+export function comeToForeground() {
+  noteReachability(true);
+  AppState.comeToForeground();
+}
+
+export function lookAround(place) {
+  const input = { query: { ...place, limit: 100 } };
+  void queryClient.prefetchQuery({
+    queryKey: queryKeyOf(currentAccountId(), mapApi.listNearby, input),
+    queryFn: () => callApi(mapApi.listNearby, input),
+    staleTime: 0,
+    networkMode: "always",
+  });
+}
+
+export const queuedEdits = () => useQueuedEdits.getState().items;
+export const retryAll = () => Promise.all(queuedEdits().map(({ body }) => retryEdit(body.id)));
+export const openEditForm = (spot) => ({ before: draftOf(spot), close: holdEdit(spot.id) });
+export const askToDelete = ({ id }) => ({ confirm: () => deleteOwnSpot(id), close: holdEdit(id) });
