@@ -30,7 +30,11 @@ export function ItemReason({ item }: { item: QueuedEdit }): ReactNode {
       tone="error"
       icon="alert-circle-outline"
       text={message}
-      action={limit ? { label: t("See Premium"), onPress: () => navigation.navigate("Upgrade") } : undefined}
+      action={
+        limit
+          ? { label: t("See Premium"), onPress: () => navigation.navigate("Upgrade") }
+          : undefined
+      }
     />
   );
 }

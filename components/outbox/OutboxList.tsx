@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { t } from "@/core/i18n";
-import { openMap } from "@/lib/navigation";
 import { useQueuedEdits } from "@/lib/edits/queuedEdits";
+import { openMap } from "@/lib/navigation";
 import { space } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import { EmptyState } from "../ui/EmptyState";

@@ -5,13 +5,14 @@ import type { Spot } from "@/core/api/spots";
 import { t } from "@/core/i18n";
 import { useApiWrite } from "@/hooks/use-api-write";
 import { tick } from "@/lib/feedback/haptics";
+import { noteWrittenSpot } from "@/lib/spots/knownSpots";
 import { AppText } from "../ui/AppText";
 import { Icon } from "../ui/Icon";
 import { Touchable } from "../ui/Touchable";
 
 export function LikeButton({ spot }: { spot: Spot }): ReactNode {
-  const like = useApiWrite(likesApi.likeSpot);
-  const unlike = useApiWrite(likesApi.unlikeSpot);
+  const like = useApiWrite(likesApi.likeSpot, { onSuccess: noteWrittenSpot });
+  const unlike = useApiWrite(likesApi.unlikeSpot, { onSuccess: noteWrittenSpot });
   const isSending = like.isPending || unlike.isPending;
   const isLiked = isSending ? like.isPending : spot.likedByMe;
   const count = spot.likeCount + Number(isLiked) - Number(spot.likedByMe);

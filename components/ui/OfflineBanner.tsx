@@ -4,8 +4,8 @@ import type { StyleProp, ViewStyle } from "react-native";
 import { t } from "@/core/i18n";
 import { useOutboxItems } from "@/hooks/outbox/use-outbox";
 import { useIsOffline } from "@/hooks/use-is-offline";
-import { navigationRef } from "@/lib/navigation";
 import { refusedMessage } from "@/lib/edits/editMessages";
+import { navigationRef } from "@/lib/navigation";
 import { Notice } from "./Notice";
 
 function openOutbox(): void {

@@ -57,10 +57,7 @@ function editOf(draft: SpotDraft, before: SpotDraft): Partial<EditSubmission> {
     // Only now, so that a failed edit erases no photo.
     for (const photoId of discardedIds) {
       await deleteEverywhere(photoId, () =>
-        sendWrite(photosApi.deletePhoto, { params: { id, photoId } }).then(
-          // A deletion that took two tries has no answer.
-          (left) => left && noteWrittenSpot(left),
-        ),
+        sendWrite(photosApi.deletePhoto, { params: { id, photoId } }).then(noteWrittenSpot),
       );
     }
     const newPhotos = newPhotosOf(draft);

@@ -40,8 +40,9 @@ export function noteSpots(heard: SpotTrace[], asOfMs: number = Date.now()): void
   tellSpotNews({ kind: "heard", spots });
 }
 
-/** Takes in a spot as the user's own write has just left it. */
-export function noteWrittenSpot(spot: Spot): void {
+/** Takes in a spot as the user's own write has just left it. A deletion sent twice has no answer. */
+export function noteWrittenSpot(spot: Spot | undefined): void {
+  if (!spot) return;
   noteSpots([spot]);
   if (spot.authorId === currentAccountId()) notePlaced(spot.id);
 }
