@@ -24,6 +24,19 @@ export function isSeenRipe(lastVisit: Sighting | null | undefined, now: Date): b
   return lastVisit?.state === "ripe" && lastVisit.seenOn >= firstRipeDay(now);
 }
 
+/** The visits that set a spot apart at a glance. */
+export const MARKED_STATES = ["ripe", "gone"] as const;
+export type MarkedState = (typeof MARKED_STATES)[number];
+
+/** A poisonous plant is never marked as ripe, which would invite picking. */
+export function markedStateOf(
+  { lastVisit, isPoisonous }: { lastVisit?: Sighting | null; isPoisonous?: boolean },
+  now: Date,
+): MarkedState | undefined {
+  if (lastVisit?.state === "gone") return "gone";
+  return !isPoisonous && isSeenRipe(lastVisit, now) ? "ripe" : undefined;
+}
+
 const STATE_LABELS: Record<VisitState, Words> = {
   unripe: () => t("Unripe"),
   ripe: () => t("Ripe"),

@@ -238,6 +238,20 @@ footer a {
   color: var(--soft-ink);
   font-size: 0.8125rem;
 }
+.seen {
+  color: var(--soft-ink);
+  font-weight: 700;
+}
+.seen.ripe {
+  color: var(--action);
+}
+.seen.gone {
+  color: var(--error);
+}
+
+.facts dd p {
+  font-weight: 400;
+}
 .facts dd {
   font-weight: 700;
 }

@@ -12,12 +12,17 @@ import { makeOnce } from "../../policy/clientWrites";
 import { drawOnQuota } from "../../policy/quotas";
 import { withUserLock } from "../../policy/userLock";
 import { tell } from "../inbox/inboxWrites";
-import { requireListedPlant } from "../spots/spotPlantRules";
+import { plantConsequences } from "../spots/spotPlantRules";
 import { lockSpot } from "../spots/spotReads";
 import { getCorrection } from "./correctionReads";
 
+/** With what follows from them, so that whoever decides sees all that would change. */
 export function changesTo(spot: SpotRow, proposed: FactChanges): FactChanges {
-  return differingFacts({ ...spot, seasonMonths: fromSeasonMask(spot.seasonMask) }, proposed);
+  const facts = { ...spot, seasonMonths: fromSeasonMask(spot.seasonMask) };
+  return differingFacts(facts, {
+    ...proposed,
+    ...plantConsequences({ ...spot, ...proposed }, spot),
+  });
 }
 
 export async function createCorrection(
@@ -31,7 +36,6 @@ export async function createCorrection(
     return makeOnce(lock, callerId, async (id) => {
       const changes = changesTo(spot, proposed);
       if (partsOf(changes).length === 0) throw new Refusal("invalid", nothingChangedMessage());
-      if (changes.plantId) requireListedPlant(changes.plantId);
       await drawOnQuota(lock, "corrections", context.settings);
       const inserted = await lock.tx
         .insert(corrections)

@@ -13,14 +13,14 @@ export async function countInArea(
   squares: Square[],
 ): Promise<SquareCount<Square>[]> {
   if (!hasArea(search)) return index.countSquares(search, squares, []);
-  const crowds = await index.crowdChart.read();
+  const spotCounts = await index.talliedSquares.read();
   const inside: Square[] = [];
   const onRim: Square[] = [];
   const place = (square: Square): void => {
     const bounds = boundsOf(square);
     if (!areaTouches(search, bounds)) return;
     if (areaHolds(search, bounds)) inside.push(square);
-    else if (crowds.has(square.id)) quartersOf(square).forEach(place);
+    else if (spotCounts.has(square.id)) quartersOf(square).forEach(place);
     else onRim.push(square);
   };
   squares.forEach(place);

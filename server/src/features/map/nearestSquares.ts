@@ -17,7 +17,7 @@ interface Candidate extends Square {
 type CountedCandidate = SquareCount<Candidate>;
 
 /** Scanning a square of this many spots costs about as much as counting its quarters. */
-const SCANNED_CROWD = 500;
+const MOST_SPOTS_SCANNED = 500;
 
 /** A square is near when the gap to it is under this share of its own depth. */
 const NEAR_SHARE = 0.1;
@@ -45,7 +45,7 @@ export async function findNearestSquares(
   afterM: number,
   wanted: number,
 ): Promise<{ squares: Square[]; reachM: number }> {
-  const crowds = await index.crowdChart.read();
+  const spotCounts = await index.talliedSquares.read();
   let reachM = Infinity;
 
   const toCandidates = (square: Square): Candidate[] => {
@@ -63,7 +63,7 @@ export async function findNearestSquares(
     !search.groupId &&
     !search.mine &&
     level < BOTTOM_LEVEL &&
-    (crowds.get(id) ?? 0) > SCANNED_CROWD;
+    (spotCounts.get(id) ?? 0) > MOST_SPOTS_SCANNED;
 
   const split = (square: Square): Candidate[] => quartersOf(square).flatMap(toCandidates);
 

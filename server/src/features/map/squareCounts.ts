@@ -1,13 +1,13 @@
 import type { SpotSum } from "@/core/clustering/spotSums";
 import type { Db } from "../../db/database";
-import type { CrowdChart } from "./crowdChart";
 import { hasTallies } from "./filterSql";
 import { PLANT_BOTTOM_LEVEL } from "./plantTallies";
 import { searchStatement } from "./searchStatement";
 import type { SpotSearch } from "./spotSearch";
 import { boundsOf, halfRangeAt, keyRange, type KeyRange, type Square } from "./squares";
-import { READINGS, selectSquareSums, type SquareSums } from "./squareSumsSql";
+import { COUNTING_METHODS, selectSquareSums, type SquareSums } from "./squareSumsSql";
 import { arrayText } from "./statementValues";
+import type { TalliedSquaresCache } from "./talliedSquaresCache";
 
 export interface SquareCount<Asked> extends SpotSum {
   square: Asked;
@@ -27,37 +27,39 @@ export type CountSquares = <Asked extends Square>(
 interface Run {
   range: KeyRange;
   level: number;
-  reading: number;
+  method: number;
 }
 
-function toRuns(inOrder: { square: Square; reading: number }[]): Run[] {
+function toRuns(inOrder: { square: Square; method: number }[]): Run[] {
   const runs: Run[] = [];
-  for (const { square, reading } of inOrder) {
+  for (const { square, method } of inOrder) {
     const range = keyRange(square);
     const last = runs.at(-1);
-    if (last?.range[1] === range[0] && last.level === square.level && last.reading === reading) {
+    if (last?.range[1] === range[0] && last.level === square.level && last.method === method) {
       last.range[1] = range[1];
     } else {
-      runs.push({ range, level: square.level, reading });
+      runs.push({ range, level: square.level, method });
     }
   }
   return runs;
 }
 
-export function squareCounter(db: Db, crowdChart: CrowdChart): CountSquares {
+export function squareCounter(db: Db, talliedSquares: TalliedSquaresCache): CountSquares {
   const readSums = searchStatement<SquareSums>(db, "sum_squares", selectSquareSums);
 
   const countSquares: CountSquares = async (search, whole, onRim) => {
-    const crowds = await crowdChart.read();
+    const spotCounts = await talliedSquares.read();
     const isTallied = hasTallies(search);
     const bottomLevel = search.plant ? PLANT_BOTTOM_LEVEL : Infinity;
-    const readingOf = ({ id, level }: Square): number =>
-      isTallied && level <= bottomLevel && crowds.has(id) ? READINGS.tally : READINGS.scan;
+    const methodFor = ({ id, level }: Square): number =>
+      isTallied && level <= bottomLevel && spotCounts.has(id)
+        ? COUNTING_METHODS.tally
+        : COUNTING_METHODS.scan;
     const asked = [
-      ...whole.map((square) => ({ square, reading: readingOf(square) })),
-      ...onRim.map((square) => ({ square, reading: READINGS.rim })),
+      ...whole.map((square) => ({ square, method: methodFor(square) })),
+      ...onRim.map((square) => ({ square, method: COUNTING_METHODS.rim })),
     ].sort((a, b) => a.square.id - b.square.id);
-    const tallied = asked.filter(({ reading }) => reading === READINGS.tally);
+    const tallied = asked.filter(({ method }) => method === COUNTING_METHODS.tally);
     const runs = toRuns(asked);
 
     const rows = await readSums(
@@ -65,13 +67,13 @@ export function squareCounter(db: Db, crowdChart: CrowdChart): CountSquares {
       runs.map(({ range }) => range),
       {
         halfRanges: arrayText(runs.map(({ level }) => halfRangeAt(level))),
-        readings: arrayText(runs.map(({ reading }) => reading)),
+        methods: arrayText(runs.map(({ method }) => method)),
         talliedIds: arrayText(tallied.map(({ square }) => square.id)),
       },
     );
     if (rows.filter(([, talliesFound]) => talliesFound).length < tallied.length) {
-      // A square has thinned out and lost its tally since the chart was read.
-      crowdChart.forget();
+      // A square has thinned out and lost its tally since the cache was filled.
+      talliedSquares.forget();
       return countSquares(search, whole, onRim);
     }
 

@@ -16,7 +16,7 @@ import { squareAround } from "./squareSql";
 import { given } from "./statementValues";
 
 /** How the public spots of a range are counted. On the area's rim, each is also tested against it. */
-export const READINGS = { tally: 0, scan: 1, rim: 2 } as const;
+export const COUNTING_METHODS = { tally: 0, scan: 1, rim: 2 } as const;
 
 /** The bounds leave out what a tally counted. */
 export type SquareSums = [
@@ -35,16 +35,16 @@ const halfRanges = given("halfRanges", "int8[]");
 const squareOfCell = squareAround(sql`cell`, sql`${halfRanges}[${rangeOfCell}]`);
 const noBounds = sql`null::float8, null::float8, null::float8, null::float8`;
 
-function isReadBy(reading: keyof typeof READINGS, place: SQL): SQL {
-  return sql`(${given("readings", "int[]")}[${place}] = ${sql.raw(String(READINGS[reading]))})`;
+function isCountedBy(method: keyof typeof COUNTING_METHODS, place: SQL): SQL {
+  return sql`(${given("methods", "int[]")}[${place}] = ${sql.raw(String(COUNTING_METHODS[method]))})`;
 }
 
 function scannedSums(shape: SearchShape): SQL {
   // Each `offset 0` keeps its subquery apart, so that a range is one scan and its values are read once.
   const listed = sql`select listed.* from (
       select *, -2 * ${halfRanges}[place] as key_mask, ${halfRanges}[place] as half_range,
-        ${isReadBy("scan", sql`place`)} as is_inside
-      from ${askedRanges} where not ${isReadBy("tally", sql`place`)} offset 0
+        ${isCountedBy("scan", sql`place`)} as is_inside
+      from ${askedRanges} where not ${isCountedBy("tally", sql`place`)} offset 0
     ) asked, lateral (
       select cell & key_mask | half_range as id, x, y, lat, lng
       ${fromListedSpots(shape)} and (is_inside or ${isInArea(shape)}) offset 0
@@ -79,7 +79,7 @@ function talliedSums({ source }: SearchShape): SQL {
 
 function unfoldedSums(shape: SearchShape): SQL {
   return sql`select ${squareOfCell}, 0, sign, sign * x, sign * y, ${noBounds} from ${mapChanges}
-    where ${isInAnyRange} and ${isReadBy("tally", rangeOfCell)} and ${passesFilters(shape.source)}`;
+    where ${isInAnyRange} and ${isCountedBy("tally", rangeOfCell)} and ${passesFilters(shape.source)}`;
 }
 
 /** One statement reads spots, tallies and unfolded changes, so no write or fold falls between them. */

@@ -3,12 +3,15 @@ import { photosApi } from "@/core/api/photos";
 import type { Spot } from "@/core/api/spots";
 import { formatCoordinates } from "@/core/geo";
 import { t } from "@/core/i18n";
+import { accessAdvice, accessLabel } from "@/core/pickingAccess";
 import { glyphOf } from "@/core/plants/glyphs";
 import { adviceOrigin, plantAdvice, poisonWarning } from "@/core/plants/plantAdvice";
 import { plantOfSpot } from "@/core/plants/spotPlant";
 import { formatAverage } from "@/core/ratings";
 import { formatSeason, monthName, MONTHS } from "@/core/seasons";
 import { markedIfPoisonous, safetyAdvice, snackLabel, spotTitle, yieldLabels } from "@/core/snacks";
+import { DAY_MS, shiftedBy, utcDayOf } from "@/core/time";
+import { markedStateOf, sightingPhrase } from "@/core/visits";
 import type { Context } from "../../context";
 import type { PageHead } from "../../pages/renderPage";
 import { namePlace } from "../places/placeNames";
@@ -23,7 +26,7 @@ function mapLinks(spot: Spot): Record<string, string> {
 
 /** What the "spot" template shows. */
 export function spotPage(
-  { settings, regionStore }: Context,
+  { settings, regionStore, now }: Context,
   spot: Spot,
 ): PageHead & Record<string, unknown> {
   const { id, snackType, description, seasonMonths } = spot;
@@ -34,6 +37,8 @@ export function spotPage(
   const photos = spot.photoIds.map((photoId) =>
     endpointUrl(photosApi.getPhoto, { params: { id, photoId } }),
   );
+  // The reader's time zone is unknown, so days are counted by the sun at the spot.
+  const today = utcDayOf(shiftedBy(now(), (spot.lng / 360) * DAY_MS));
   return {
     title: markedIfPoisonous(place ? `${name} · ${place}` : name, spot),
     preview: {
@@ -52,6 +57,11 @@ export function spotPage(
     plant: plant && { ...plantAdvice(plant), origin: adviceOrigin() },
     description,
     photos,
+    lastVisit: spot.lastVisit && {
+      phrase: sightingPhrase(spot.lastVisit, today),
+      look: markedStateOf(spot, now()) ?? "",
+    },
+    access: { label: accessLabel(spot.access), advice: accessAdvice(spot.access) },
     seasonLabel: spot.seasonIsUsual ? t("Usual season") : t("Season"),
     season: formatSeason(seasonMonths),
     months: MONTHS.map((month) => ({

@@ -263,3 +263,11 @@ test("a suspension withdraws all of an account's visits and proposals", async ()
   expect((await admin.call(reviewApi.countWaiting)).total).toBe(0);
   expect((await lastVisitOf(spot)).state).toBe("ripe");
 });
+
+test("the share page says how the spot was last seen and whether one may pick", async () => {
+  const { visitor, spot } = await scene({ access: "ask" });
+  await visit(visitor, spot, "ripe", "2027-09-08T10:00:00Z");
+  expect(await (await fetch(`${server.url}/s/${spot.id}`)).text()).toMatch(
+    /Ripe, seen 2 days ago.*Ask first/s,
+  );
+});
