@@ -1,17 +1,26 @@
 import { z } from "zod";
 import { t } from "../i18n";
-import { userText } from "../text";
+import { textLength, userText } from "../text";
 import type { Endpoints } from "./endpoint";
 import { latField, lngField, urlNumber } from "./fields";
 
-export const MAX_PLACE_QUERY_LENGTH = 200;
+export const MAX_PLACE_NAME_LENGTH = 200;
+/** Google's links run to many hundreds of characters. */
+export const MAX_PLACE_QUERY_LENGTH = 2000;
+
+/** The link in pasted text, which may have lost its "https://". */
+export function linkIn(text: string): string | undefined {
+  return text
+    .split(/\s+/)
+    .find((word) => /^(https?:\/\/|geo:\S|[a-z][a-z.]*\.[a-z]+\/)/i.test(word));
+}
 
 export const placeSchema = z
   .object({
     name: z.string(),
-    kind: z.enum(["town", "street", "park", "coordinates"]),
+    kind: z.enum(["country", "town", "street", "park", "coordinates"]),
     area: z.string().nullable().describe("A town's state or province, or anything else's town"),
-    country: z.string().describe("In English. Empty far out at sea"),
+    country: z.string().describe("In the language of Accept-Language. Empty far out at sea"),
     lat: latField,
     lng: lngField,
     zoom: z.int().describe("A map zoom that shows the place"),
@@ -21,21 +30,31 @@ export const placeSchema = z
 export type Place = z.output<typeof placeSchema>;
 
 /** The line under a place's name: "Upper Austria, Austria". */
-export function placeWhereabouts({ name, area, country }: Place): string {
-  return [area !== name && area, country].filter(Boolean).join(", ");
+export function placeWhereabouts({ name, kind, area, country }: Place): string {
+  return [area !== name && area, kind === "country" ? t("Country") : country]
+    .filter(Boolean)
+    .join(", ");
 }
 
 const positionQuery = z.object({ lat: urlNumber(latField), lng: urlNumber(lngField) });
+
+const searchField = userText(() => t("The search"), 1, MAX_PLACE_QUERY_LENGTH).refine(
+  (text) => textLength(text) <= MAX_PLACE_NAME_LENGTH || linkIn(text),
+  {
+    error: () =>
+      t("The search can be at most {max} characters, unless it is a link.", {
+        max: MAX_PLACE_NAME_LENGTH,
+      }),
+  },
+);
 
 export const placesApi = {
   searchPlaces: {
     method: "get",
     path: "/places",
-    summary: "Towns, streets and parks by name, or typed coordinates. Favours those near lat, lng",
+    summary: "Places by name, coordinates, plus code or map link. Favours those near lat, lng",
     access: "guest",
-    query: positionQuery
-      .partial()
-      .extend({ q: userText(() => t("The search"), 1, MAX_PLACE_QUERY_LENGTH) }),
+    query: positionQuery.partial().extend({ q: searchField }),
     response: z.object({ items: z.array(placeSchema), nextCursor: z.null() }),
   },
   namePlace: {

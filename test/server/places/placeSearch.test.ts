@@ -32,10 +32,30 @@ describe("the world's towns", () => {
     ["London, Ontario", "London", "Canada"],
     ["perth uk", "Perth", "United Kingdom"],
     ["4020 Linz", "Linz", "Austria"],
+    ["Linz Österreich", "Linz", "Austria"],
+    ["Linz, Oesterreich", "Linz", "Austria"],
+    ["Roma, Italia", "Rome", "Italy"],
+    ["Par", "Paris", "France"],
     ["Amsterdm", "Amsterdam", "Netherlands"],
     ["Tornoto", "Toronto", "Canada"],
   ])("%s finds %s first", (query, name, country) => {
     expect(searchPlaces([], query)[0]).toMatchObject({ name, country, kind: "town" });
+  });
+
+  test.each([
+    ["Austria", "Austria", 47.6, 13.3, 6],
+    ["Österreich", "Austria", 47.6, 13.3, 6],
+    ["liechtenstein", "Liechtenstein", 47.15, 9.53, 10],
+    ["USA", "United States", 37, -97, 3],
+    ["Fiji", "Fiji", -15.5, 179, 6],
+  ])("%s finds the whole of %s", (query, name, lat, lng, zoom) => {
+    expect(searchPlaces([], query, TOWN_CENTRE)[0]).toMatchObject({
+      name,
+      kind: "country",
+      lat: expect.closeTo(lat, 0),
+      lng: expect.closeTo(lng, 0),
+      zoom,
+    });
   });
 
   test("nonsense finds nothing", () => {
@@ -48,7 +68,12 @@ describe("the world's towns", () => {
         .array()
         .max(8)
         .safeParse(searchPlaces([], query, TOWN_CENTRE)).success;
-    const texts = fc.oneof(fc.string(), fc.string({ unit: "grapheme" }));
+    const texts = fc.oneof(
+      fc.string(),
+      fc.string({ unit: "grapheme" }),
+      fc.string().map((rest) => `geo:${rest}`),
+      fc.stringMatching(/^[2CFVWX]{4,8}\+[2X]{2,3}$/),
+    );
     fc.assert(fc.property(texts, isAnswered), { seed: 1, numRuns: 200 });
   });
 
@@ -116,6 +141,9 @@ describe("a prepared region", () => {
       name: "Rheinstrasse",
       country: "Liechtenstein",
     });
+    expect(searchPlaces(store.regions(), "Fuerst Franz Josef Strasse")[0].name).toBe(
+      "Fürst-Franz-Josef-Strasse",
+    );
     expect(namePlace(store.regions(), { lat: 47.14, lng: 9.52 })).toBe("Badwegli, Vaduz");
   });
 

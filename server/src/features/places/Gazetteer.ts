@@ -1,4 +1,4 @@
-import { foldText } from "@/core/foldText";
+import { foldedSpellings } from "@/core/foldText";
 import { bboxAround, RADIANS_PER_DEGREE, wrapLng, type LatLng } from "@/core/geo";
 import { BoxIndex } from "../../routing/packed/BoxIndex";
 import { pointAt, UNITS_PER_DEGREE } from "../../routing/packed/points";
@@ -28,7 +28,8 @@ export class Gazetteer {
     // The copy is aligned as the index needs, which a view into a file's bytes may not be.
     this.boxIndex = new BoxIndex(data.boxIndex.slice());
     this.surroundingWords = data.surroundings.map(
-      ({ area, country, codes }) => ` ${foldText(`${area ?? ""} ${country} ${codes}`)}`,
+      ({ area, country, codes }) =>
+        ` ${foldedSpellings(`${area ?? ""} ${country} ${codes}`).join(" ")}`,
     );
   }
 

@@ -1,10 +1,10 @@
-import { foldText } from "@/core/foldText";
+import { foldedSpellings, foldText } from "@/core/foldText";
 import type { LatLng } from "@/core/geo";
 import { buildBoxIndex } from "../../routing/packed/BoxIndex";
 import { toUnits, type Points } from "../../routing/packed/points";
 import { packTexts, type PackedTexts } from "./packedTexts";
 
-export const ENTRY_KINDS = ["town", "district", "street", "park"] as const;
+export const ENTRY_KINDS = ["town", "district", "street", "park", "country"] as const;
 export type EntryKind = (typeof ENTRY_KINDS)[number];
 
 /** What a search key is to its place. */
@@ -43,16 +43,21 @@ export interface GazetteerData {
   keyRoles: Uint8Array;
 }
 
-function keyRolesOf({ name, otherNames = [] }: GazetteerEntry): Map<string, number> {
-  const words = foldText(name).split(" ");
+function keyRolesOf({ name, kind, otherNames = [] }: GazetteerEntry): Map<string, number> {
+  const spellings = foldedSpellings(name);
   const roles = new Map<string, number>();
   // A stronger role replaces a weaker one.
-  words.forEach((word, index) => {
-    if (word.length < MIN_KEY_WORD_LENGTH) return;
-    roles.set(words.slice(index).join(" "), KEY_ROLE.laterWords);
-  });
-  for (const other of otherNames) roles.set(foldText(other), KEY_ROLE.otherName);
-  return roles.set(words.join(" "), KEY_ROLE.name);
+  for (const words of spellings.map((spelling) => spelling.split(" "))) {
+    words.forEach((word, index) => {
+      if (word.length < MIN_KEY_WORD_LENGTH) return;
+      roles.set(words.slice(index).join(" "), KEY_ROLE.laterWords);
+    });
+  }
+  // A country has a few names, all in use. A town's run to hundreds.
+  const otherRole = kind === "country" ? KEY_ROLE.name : KEY_ROLE.otherName;
+  for (const other of otherNames) roles.set(foldText(other), otherRole);
+  for (const spelling of spellings) roles.set(spelling, KEY_ROLE.name);
+  return roles;
 }
 
 /** There must be at least one entry. */

@@ -1,40 +1,55 @@
-import type { Place } from "@/core/api/places";
+import { MAX_ZOOM } from "@/core/api/map";
+import { linkIn, MAX_PLACE_NAME_LENGTH, type Place } from "@/core/api/places";
 import { distanceM, formatCoordinates, type LatLng } from "@/core/geo";
 import type { Region } from "../../routing/Region";
+import { countryName } from "./countries";
 import type { GazetteerEntry } from "./gazetteerData";
+import { positionInLink, type LinkedPosition } from "./mapLinks";
 import { namePlace } from "./placeNames";
+import { parsePlusCode } from "./plusCodes";
 import { readingsOf } from "./queryReadings";
 import { regionPlaces } from "./regionPlaces";
-import { parseCoordinates } from "./typedCoordinates";
-import { nearestTown, worldTowns } from "./worldTowns";
+import { coordinatesWithin, parseCoordinates } from "./typedCoordinates";
+import { countryNamed, nearestTown, worldCountries, worldTowns } from "./worldTowns";
 
 const MAX_RESULTS = 8;
 const STREET_ZOOM = 16;
 /** Regions that overlap each hold the streets that they share. */
 const SAME_PLACE_M = 500;
 
-function zoomFor({ kind, population }: GazetteerEntry): number {
+function zoomFor({ name, kind, population }: GazetteerEntry): number {
+  const country = kind === "country" && countryNamed(name);
+  if (country) return country.zoom;
   if (kind === "street" || kind === "park") return STREET_ZOOM;
   if (population >= 1_000_000) return 11;
   if (population >= 100_000) return 12;
   return population >= 10_000 ? 13 : 14;
 }
 
-function toPlace(entry: GazetteerEntry): Place {
-  const { name, lat, lng, surroundings } = entry;
-  const kind = entry.kind === "district" ? "town" : entry.kind;
-  const { area, country } = surroundings;
-  return { name, kind, area, country, lat, lng, zoom: zoomFor(entry) };
+function shownCountry(englishName = ""): string {
+  const country = countryNamed(englishName);
+  return country ? countryName(country.code) : englishName;
 }
 
-function coordinatesPlace(regions: readonly Region[], position: LatLng): Place {
+function toPlace(entry: GazetteerEntry): Place {
+  const { lat, lng, surroundings } = entry;
+  const kind = entry.kind === "district" ? "town" : entry.kind;
+  const country = shownCountry(surroundings.country);
+  const name = kind === "country" ? country : entry.name;
+  return { name, kind, area: surroundings.area, country, lat, lng, zoom: zoomFor(entry) };
+}
+
+function coordinatesPlace(
+  regions: readonly Region[],
+  { zoom = STREET_ZOOM, ...position }: LinkedPosition,
+): Place {
   return {
     name: formatCoordinates(position),
     kind: "coordinates",
     area: namePlace(regions, position),
-    country: nearestTown(position)?.surroundings.country ?? "",
+    country: shownCountry(nearestTown(position)?.surroundings.country),
     ...position,
-    zoom: STREET_ZOOM,
+    zoom: Math.min(MAX_ZOOM, Math.round(zoom)),
   };
 }
 
@@ -43,11 +58,8 @@ function isSamePlace(a: Place, b: Place): boolean {
 }
 
 /** Best first: by how well the name fits, how large the place is and how close to `near`. */
-export function searchPlaces(regions: readonly Region[], query: string, near?: LatLng): Place[] {
-  const position = parseCoordinates(query);
-  if (position) return [coordinatesPlace(regions, position)];
-
-  const gazetteers = [worldTowns(), ...regionPlaces(regions)];
+function placesNamed(regions: readonly Region[], query: string, near?: LatLng): Place[] {
+  const gazetteers = [worldTowns(), worldCountries(), ...regionPlaces(regions)];
   for (const readings of readingsOf(query)) {
     const places = gazetteers
       .flatMap((gazetteer) => gazetteer.search(readings, near, MAX_RESULTS))
@@ -57,4 +69,18 @@ export function searchPlaces(regions: readonly Region[], query: string, near?: L
     if (places.length > 0) return places.slice(0, MAX_RESULTS);
   }
   return [];
+}
+
+/** Takes a name, coordinates, a plus code or a map's link, also amid the words shared with it. */
+export function searchPlaces(regions: readonly Region[], query: string, near?: LatLng): Place[] {
+  const link = linkIn(query) ?? "";
+  const words = query.replace(link, "").trim().slice(0, MAX_PLACE_NAME_LENGTH);
+  const position =
+    positionInLink(link) ??
+    parseCoordinates(words) ??
+    parsePlusCode(words || link, (town) =>
+      town ? placesNamed(regions, town, near).at(0) : near,
+    ) ??
+    coordinatesWithin(words);
+  return position ? [coordinatesPlace(regions, position)] : placesNamed(regions, words, near);
 }

@@ -25,8 +25,12 @@ function worldTownNamed(name: string, near: LatLng, withinM: number): GazetteerE
 /** An extract names no countries. A place's own town is a better guide by a border than the nearest. */
 function surroundingsOf(place: NamedPlace): Surroundings {
   const ownTown = place.locality && worldTownNamed(place.locality, place, OWN_TOWN_M);
-  const country = (ownTown || nearestTown(place))?.surroundings.country ?? "";
-  return { area: place.locality ?? null, country, codes: ownTown ? ownTown.name : "" };
+  const { country = "", codes = "" } = (ownTown || nearestTown(place))?.surroundings ?? {};
+  return {
+    area: place.locality ?? null,
+    country,
+    codes: ownTown ? `${ownTown.name} ${codes}` : codes,
+  };
 }
 
 /** Looks up a town once for its whole neighbourhood, since a region may have 100,000 streets. */

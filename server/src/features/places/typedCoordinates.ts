@@ -39,3 +39,8 @@ export function parseCoordinates(typed: string): LatLng | undefined {
   if (/[EW]/.test(lat) || /[NS]/.test(lng)) return undefined;
   return positionSchema.safeParse({ lat: toDegrees(lat), lng: toDegrees(lng) }).data;
 }
+
+/** As in the message that shares a spot: "Walnut at 47.14100, 9.52100". */
+export function coordinatesWithin(text: string): LatLng | undefined {
+  return parseCoordinates(/(?<!\S)-?\d+\.\d{4,}, ?-?\d+\.\d{4,}$/.exec(text)?.[0] ?? "");
+}

@@ -2,18 +2,48 @@ import { readFileSync } from "node:fs";
 import { deserialize } from "node:v8";
 import { distanceM, type LatLng } from "@/core/geo";
 import { packageFile } from "../../packageFiles";
+import type { Country } from "./countries";
 import { Gazetteer } from "./Gazetteer";
-import type { GazetteerData, GazetteerEntry } from "./gazetteerData";
+import { packGazetteer, type GazetteerData, type GazetteerEntry } from "./gazetteerData";
 
 /** Written by scripts/buildPlaces.ts. */
 export const WORLD_TOWNS_FILE = packageFile("dist/places/towns.bin");
 
 const WIDENING_RADII_M = [5_000, 50_000, 300_000];
 
-let loaded: Gazetteer | undefined;
+export interface WorldData {
+  towns: GazetteerData;
+  countries: Country[];
+}
+
+interface World {
+  towns: Gazetteer;
+  countries: Gazetteer;
+  countriesByName: Map<string, Country>;
+}
+
+let loaded: World | undefined;
+
+function world(): World {
+  if (loaded) return loaded;
+  const { towns, countries } = deserialize(readFileSync(WORLD_TOWNS_FILE)) as WorldData;
+  return (loaded = {
+    towns: new Gazetteer(towns),
+    countries: new Gazetteer(packGazetteer(countries)),
+    countriesByName: new Map(countries.map((country) => [country.name, country])),
+  });
+}
 
 export function worldTowns(): Gazetteer {
-  return (loaded ??= new Gazetteer(deserialize(readFileSync(WORLD_TOWNS_FILE)) as GazetteerData));
+  return world().towns;
+}
+
+export function worldCountries(): Gazetteer {
+  return world().countries;
+}
+
+export function countryNamed(englishName: string): Country | undefined {
+  return world().countriesByName.get(englishName);
 }
 
 export function leastBy<Item>(items: Item[], measure: (item: Item) => number): Item | undefined {
