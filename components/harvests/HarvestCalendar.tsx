@@ -63,7 +63,7 @@ export function HarvestCalendar(): ReactNode {
         </Row>
       )}
       <QueryState query={stats} skeletons={2} empty={listed.length === 0 && empty}>
-        {(data) => !date && <MonthTotals month={month} stats={data} />}
+        {(data) => !date && <MonthTotals month={month} stats={data} entries={entries} />}
       </QueryState>
     </View>
   );

@@ -10,10 +10,12 @@ import { SegmentedControl } from "../ui/SegmentedControl";
 import { HarvestCalendar } from "./HarvestCalendar";
 import { HarvestersOnly } from "./HarvestersOnly";
 import { HarvestHistory } from "./HarvestHistory";
+import { HarvestYears } from "./HarvestYears";
 
 const views = () =>
   [
     { value: "calendar", label: t("Calendar"), icon: "calendar-outline" },
+    { value: "year", label: t("Year"), icon: "stats-chart-outline" },
     { value: "history", label: t("History"), icon: "list-outline" },
   ] as const;
 
@@ -41,7 +43,9 @@ export function HarvestLog(): ReactNode {
             onChange={changeView}
           />
         </View>
-        {view === "calendar" ? <HarvestCalendar /> : <HarvestHistory />}
+        {view === "calendar" && <HarvestCalendar />}
+        {view === "year" && <HarvestYears />}
+        {view === "history" && <HarvestHistory />}
       </HarvestersOnly>
     </Screen>
   );

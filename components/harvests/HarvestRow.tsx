@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { snackLabel } from "@/core/snacks";
+import { spotTitle } from "@/core/snacks";
 import { unreachableError } from "@/lib/api/apiError";
 import { showFailure } from "@/lib/feedback/failures";
 import { formatDay } from "@/lib/format/calendar";
@@ -23,15 +23,15 @@ function edit({ id, queueState }: ShownHarvest): void {
 }
 
 export function HarvestRow({ harvest }: { harvest: ShownHarvest }): ReactNode {
-  const { snackType, date, note, queueState } = harvest;
+  const { date, note, queueState } = harvest;
   return (
     <Touchable onPress={() => edit(harvest)}>
       <Card style={styles.card}>
-        <GlyphTile snackType={snackType} />
+        <GlyphTile {...harvest} />
         <View style={styles.text}>
           <Row wraps>
             <AppText variant="label">
-              {snackLabel(snackType)} · {formatQuantity(harvest)}
+              {spotTitle(harvest)} · {formatQuantity(harvest)}
             </AppText>
             {queueState && <ItemStatus isRefused={queueState === "refused"} />}
           </Row>

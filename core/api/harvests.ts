@@ -3,7 +3,14 @@ import { t } from "../i18n";
 import { HARVEST_UNITS, MAX_QUANTITY, roundQuantity } from "../quantities";
 import { optionalUserText } from "../text";
 import type { Endpoints } from "./endpoint";
-import { idField, idParams, snackTypeField, timeField } from "./fields";
+import {
+  idField,
+  idParams,
+  snackTypeField,
+  timeField,
+  urlNumber,
+  wholeNumberWithin,
+} from "./fields";
 import { pageOf, pageQuery } from "./paging";
 import { paySchema } from "./spots";
 
@@ -42,6 +49,10 @@ export const harvestSchema = amountSchema
     userId: idField,
     spotId: idField.nullable(),
     spotTitle: z.string().nullable().describe("Null with no spot, or once it is unavailable"),
+    plantId: z
+      .string()
+      .nullable()
+      .describe("Its spot's, while that is available and of the same type"),
     date: dateField,
     note: z.string().nullable(),
     createdAt: timeField,
@@ -79,6 +90,19 @@ const harvestStatsSchema = z
 
 export type HarvestStats = z.output<typeof harvestStatsSchema>;
 
+const harvestYearSchema = z
+  .object({
+    year: z.int(),
+    entryCount: z.int(),
+    entryCountYearBefore: z.int(),
+    totals: z
+      .array(amountSchema.extend({ plantId: z.string().nullable(), yearBefore: z.number() }))
+      .describe("By plant where it is known, and otherwise by snack type. Weights are in g"),
+  })
+  .meta({ id: "HarvestYear" });
+
+export type HarvestYear = z.output<typeof harvestYearSchema>;
+
 export const harvestsApi = {
   createHarvest: {
     method: "post",
@@ -103,6 +127,16 @@ export const harvestsApi = {
     access: "forager",
     query: z.object({ month: yearMonthField }),
     response: harvestStatsSchema,
+  },
+  getHarvestYear: {
+    method: "get",
+    path: "/harvests/year",
+    summary: "A year's totals by plant, beside the year before's",
+    access: "forager",
+    query: z.object({
+      year: urlNumber(wholeNumberWithin(2, 9999, () => t("Give a year, such as 2027."))),
+    }),
+    response: harvestYearSchema,
   },
   getHarvest: {
     method: "get",

@@ -15,6 +15,7 @@ export function toShownHarvest({
     ...body,
     spotId: body.spotId ?? null,
     spotTitle,
+    plantId: null,
     note: body.note ?? null,
     createdAt: queuedAt,
     queueState: refusal ? "refused" : "waiting",

@@ -2,7 +2,7 @@ import { harvestsApi } from "@/core/api/harvests";
 import type { Context } from "../../context";
 import type { Feature } from "../../http/feature";
 import { route } from "../../http/route";
-import { getHarvest, getHarvestStats, listHarvests } from "./harvestReads";
+import { getHarvest, getHarvestStats, getHarvestYear, listHarvests } from "./harvestReads";
 import { createHarvest, deleteHarvest, updateHarvest } from "./harvestWrites";
 
 export function harvestsFeature(context: Context): Feature {
@@ -15,6 +15,9 @@ export function harvestsFeature(context: Context): Feature {
       route(harvestsApi.listHarvests, ({ viewerId, query }) => listHarvests(db, viewerId, query)),
       route(harvestsApi.getHarvestStats, ({ viewerId, query }) =>
         getHarvestStats(db, viewerId, query.month),
+      ),
+      route(harvestsApi.getHarvestYear, ({ viewerId, query }) =>
+        getHarvestYear(db, viewerId, query.year),
       ),
       route(harvestsApi.getHarvest, ({ viewerId, params }) => getHarvest(db, viewerId, params.id)),
       route(harvestsApi.updateHarvest, ({ viewerId, params, body }) =>
