@@ -3,7 +3,7 @@
 import { mkdir, readFile, rm, writeFile } from "node:fs/promises";
 import { createRequire } from "node:module";
 import sharp, { type OverlayOptions } from "sharp";
-import { SNACK_TYPES, type SnackType } from "@/core/snacks";
+import { GLYPHS, type Glyph } from "@/core/plants/glyphs";
 import { TIER_LIMITS } from "@/core/tierLimits";
 import {
   badges,
@@ -14,7 +14,8 @@ import {
   MARKER_SIZES,
   PIN_SHAPE,
 } from "@/lib/map/markers";
-import { lightColors as colors, snackColors, tintOf } from "@/lib/theme/colors";
+import { lightColors as colors, tintOf } from "@/lib/theme/colors";
+import { glyphColors } from "@/lib/theme/glyphColors";
 import { VISIT_LOOKS } from "@/lib/visits/visitLooks";
 
 interface Lettering {
@@ -45,7 +46,7 @@ const NUMBER_FONT = {
   family: "Inter Ultra-Bold",
   file: require.resolve("@expo-google-fonts/inter/800ExtraBold/Inter_800ExtraBold.ttf"),
 };
-const { disc, ring, glyph, badge, stopBadge, badgeOffset, halo } = MARKER_SIZES;
+const { disc, ring, badge, stopBadge, badgeOffset, halo } = MARKER_SIZES;
 
 const upTo = (last: number): number[] => Array.from({ length: last }, (_, index) => index + 1);
 
@@ -53,8 +54,8 @@ function circle(size: number, fill: string, stroke = "none", more = ""): string 
   return `<circle r="${(size - ring) / 2}" fill="${fill}" stroke="${stroke}" stroke-width="${ring}" ${more}/>`;
 }
 
-async function glyphOf(snackType: SnackType, size: number): Promise<string> {
-  const drawing = await readFile(`assets/glyphs/${snackType}.svg`, "utf8");
+async function drawingOf(glyph: Glyph, size: number): Promise<string> {
+  const drawing = await readFile(`assets/glyphs/${glyph}.svg`, "utf8");
   const frame = `x="${-size / 2}" y="${-size / 2}" width="${size}" height="${size}"`;
   return drawing.replace("<svg ", `<svg ${frame} `);
 }
@@ -64,25 +65,25 @@ function square(name: string, side: number, shapes: string, lettering?: Letterin
   return { name, shapes, lettering, width: side, height: side };
 }
 
-async function discOf(snackType: SnackType, isWaiting: boolean): Promise<Picture> {
+async function discOf(glyph: Glyph, isWaiting: boolean): Promise<Picture> {
   const shapes = [
     circle(disc, colors.surface, colors.surface, 'filter="url(#shadow)"'),
-    circle(disc, "none", snackColors[snackType], isWaiting ? 'stroke-dasharray="4.2 2.08"' : ""),
-    await glyphOf(snackType, glyph),
+    circle(disc, "none", glyphColors[glyph], isWaiting ? 'stroke-dasharray="4.2 2.08"' : ""),
+    await drawingOf(glyph, MARKER_SIZES.glyph),
   ];
-  return square(`${isWaiting ? "waiting" : "spot"}_${snackType}`, 44, shapes.join(""));
+  return square(`${isWaiting ? "waiting" : "spot"}_${glyph}`, 44, shapes.join(""));
 }
 
-async function pinOf(snackType: SnackType | null): Promise<Picture> {
+async function pinOf(glyph: Glyph | null): Promise<Picture> {
   const { width, height, face, outline } = PIN_SHAPE;
-  const fill = snackType ? snackColors[snackType] : colors.action;
+  const fill = glyph ? glyphColors[glyph] : colors.action;
   const shapes = `<g transform="translate(${-width / 2} ${-height / 2})">
     <path d="${outline}" fill="${fill}" stroke="${colors.surface}" stroke-width="${ring}" stroke-linejoin="round"/>
     <g transform="translate(${face.x} ${face.y})">
-      <circle r="${snackType ? face.radius : face.radius / 2}" fill="${colors.surface}"/>
-      ${snackType ? await glyphOf(snackType, PIN_SHAPE.glyph) : ""}
+      <circle r="${glyph ? face.radius : face.radius / 2}" fill="${colors.surface}"/>
+      ${glyph ? await drawingOf(glyph, PIN_SHAPE.glyph) : ""}
     </g></g>`;
-  return { name: `pin_${snackType ?? "plain"}`, shapes, width, height };
+  return { name: `pin_${glyph ?? "plain"}`, shapes, width, height };
 }
 
 function badgePicture(name: string, size: number, fill: string, lettering: Lettering): Picture {
@@ -94,8 +95,8 @@ function badgePicture(name: string, size: number, fill: string, lettering: Lette
 const onBadge = { color: colors.surface, size: 11, x: badgeOffset };
 
 const pictures: Picture[] = await Promise.all([
-  ...SNACK_TYPES.flatMap((snackType) => [discOf(snackType, false), discOf(snackType, true)]),
-  ...[...SNACK_TYPES, null].map(pinOf),
+  ...GLYPHS.flatMap((glyph) => [discOf(glyph, false), discOf(glyph, true)]),
+  ...[...GLYPHS, null].map(pinOf),
   ...Object.entries(badges()).map(([name, { icon }]) =>
     badgePicture(`badge_${name}`, badge, colors.night, {
       ...onBadge,

@@ -8,6 +8,7 @@ import { useUser } from "@/hooks/use-user";
 import { setInSeason, toggleFlag, toggleType, useMapFilters } from "@/lib/map/mapFilters";
 import { space } from "@/lib/theme/tokens";
 import { VISIT_LOOKS } from "@/lib/visits/visitLooks";
+import { PlantChip } from "../plants/PlantChip";
 import { SnackGlyph } from "../spots/SnackGlyph";
 import { Chip } from "../ui/Chip";
 import { Icon } from "../ui/Icon";
@@ -71,14 +72,18 @@ export function MineChip(): ReactNode {
 }
 
 export function FilterChips(): ReactNode {
+  const plant = useMapFilters((filters) => filters.plant);
   return (
     <ScrollView
+      // A new plant brings the strip back to its start, where its chip is.
+      key={plant}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.strip}
       contentContainerStyle={styles.chips}
     >
+      <PlantChip />
       <SeasonChip />
       <RipeChip />
       <MineChip />

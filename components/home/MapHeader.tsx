@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Place } from "@/core/api/places";
 import type { LatLng } from "@/core/geo";
 import { t } from "@/core/i18n";
+import { filterToPlant } from "@/lib/map/mapFilters";
 import { shadows, space } from "@/lib/theme/tokens";
 import { PlaceSearch } from "../map/PlaceSearch";
 import { StatusBarFade } from "../map/StatusBarFade";
@@ -38,6 +39,7 @@ export function MapHeader({
         near={near}
         isReady={isSearchReady && isInView && near === null}
         onChoose={onChoosePlace}
+        onChoosePlant={filterToPlant}
         trailing={<FilterButton />}
         beside={
           <IconButton

@@ -1,67 +1,90 @@
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
-import { placeWhereabouts, type Place } from "@/core/api/places";
+import { linkIn, placeWhereabouts, type Place } from "@/core/api/places";
 import { t } from "@/core/i18n";
 import type { PlaceSearchState } from "@/hooks/map/use-place-search";
+import type { SearchResult } from "@/lib/map/searchResults";
 import { themedStyles } from "@/lib/theme/theme";
 import { radii, shadows, space } from "@/lib/theme/tokens";
+import { PlantRow } from "../plants/PlantRow";
 import { AppText } from "../ui/AppText";
 import { Icon, type IconName } from "../ui/Icon";
 import { RetryNotice } from "../ui/RetryNotice";
 import { Touchable } from "../ui/Touchable";
 
 const ICONS: Record<Place["kind"], IconName> = {
+  country: "flag-outline",
   town: "business-outline",
   street: "trail-sign-outline",
   park: "leaf-outline",
   coordinates: "location-outline",
 };
 
+function PlaceRow({ place, onPress }: { place: Place; onPress: () => void }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={[place.name, placeWhereabouts(place)].filter(Boolean).join(", ")}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      <View style={styles.tile}>
+        <Icon name={ICONS[place.kind]} size={17} color="action" />
+      </View>
+      <View style={styles.names}>
+        <AppText variant="label" numberOfLines={2}>
+          {place.name}
+        </AppText>
+        <AppText variant="caption" color="softInk">
+          {placeWhereabouts(place) || t("At sea")}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+function nothingFound(text: string): string {
+  return linkIn(text)
+    ? t("That link holds no coordinates. Open it, and copy the full address or the coordinates.")
+    : t("No place by that name. Try a town, or coordinates such as 48.3001, 14.2940.");
+}
+
 interface PlaceResultsProps {
+  text: string;
   search: PlaceSearchState;
-  onChoose: (place: Place) => void;
+  onChoose: (result: SearchResult) => void;
 }
 
 export function PlaceResults({
-  search: { places, error, retry },
+  text,
+  search: { results, error, retry },
   onChoose,
 }: PlaceResultsProps): ReactNode {
   const styles = useStyles();
-  if (error && !places) {
+  if (error && !results) {
     return <RetryNotice error={error} onRetry={retry} style={styles.drop} />;
   }
   return (
     <View style={[styles.drop, styles.card]}>
       <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
-        {places?.map((place) => (
-          <Touchable
-            key={`${place.name} ${place.lat} ${place.lng}`}
-            aria-label={[place.name, placeWhereabouts(place)].filter(Boolean).join(", ")}
-            onPress={() => onChoose(place)}
-            style={styles.row}
-          >
-            <View style={styles.tile}>
-              <Icon name={ICONS[place.kind]} size={17} color="action" />
-            </View>
-            <View style={styles.names}>
-              <AppText variant="label" numberOfLines={2}>
-                {place.name}
-              </AppText>
-              <AppText variant="caption" color="softInk">
-                {placeWhereabouts(place) || t("At sea")}
-              </AppText>
-            </View>
-          </Touchable>
-        ))}
+        {results?.map((result) =>
+          "kind" in result ? (
+            <PlaceRow
+              key={`${result.name} ${result.lat} ${result.lng}`}
+              place={result}
+              onPress={() => onChoose(result)}
+            />
+          ) : (
+            <PlantRow key={result.id} plant={result} onPress={() => onChoose(result)} />
+          ),
+        )}
         <AppText
           aria-live="polite"
-          variant={places?.length ? "caption" : "secondary"}
+          variant={results?.length ? "caption" : "secondary"}
           color="softInk"
           style={styles.note}
         >
-          {places?.length
-            ? t("Places: GeoNames (CC BY 4.0), OpenStreetMap")
-            : t("No place by that name. Try a town, or coordinates such as 48.3001, 14.2940.")}
+          {results?.length ? t("Places: GeoNames (CC BY 4.0), OpenStreetMap") : nothingFound(text)}
         </AppText>
       </ScrollView>
     </View>

@@ -5,6 +5,8 @@ import type { LatLng } from "@/core/geo";
 import { t } from "@/core/i18n";
 import { usePlaceSearch } from "@/hooks/map/use-place-search";
 import { useIsOffline } from "@/hooks/use-is-offline";
+import { useSteadyHandler } from "@/hooks/use-steady";
+import type { SearchResult } from "@/lib/map/searchResults";
 import { themedStyles, useColors } from "@/lib/theme/theme";
 import { radii, shadows, space, textStyles, TOUCH_SIZE } from "@/lib/theme/tokens";
 import { Icon } from "../ui/Icon";
@@ -15,6 +17,8 @@ import { PlaceResults } from "./PlaceResults";
 
 interface PlaceSearchProps {
   onChoose: (place: Place) => void;
+  /** With this, it finds plants too. */
+  onChoosePlant?: (plantId: string) => void;
   /** Places near here come first. */
   near?: LatLng | null;
   /** Takes the keyboard the first time this is true. */
@@ -29,6 +33,7 @@ interface PlaceSearchProps {
 
 export function PlaceSearch({
   onChoose,
+  onChoosePlant,
   near,
   isReady,
   trailing,
@@ -42,7 +47,10 @@ export function PlaceSearch({
   const [typed, setTyped] = useState("");
   const [isFocused, setIsFocused] = useState(false);
   const text = isOffline ? "" : typed;
-  const search = usePlaceSearch(text, near);
+  const search = usePlaceSearch(text, near, onChoosePlant !== undefined);
+  // Short enough to fit beside the filter button on a narrow phone.
+  const hint = onChoosePlant ? t("Place or plant") : t("Search a place");
+  const label = onChoosePlant ? t("Search a place or plant") : t("Search a place");
 
   const wasReady = useRef(false);
   useEffect(() => {
@@ -51,14 +59,25 @@ export function PlaceSearch({
     field.current?.focus();
   }, [isReady]);
 
-  const choose = (place: Place): void => {
+  const choose = (result: SearchResult): void => {
     setTyped("");
     field.current?.blur();
-    onChoose(place);
+    if ("kind" in result) onChoose(result);
+    else onChoosePlant?.(result.id);
   };
-  const chooseFirst = (): void => {
-    const first = search.places?.[0];
-    if (first && !search.isSearching) choose(first);
+
+  // Enter may come before the results do. It then waits for them, unless the text changes.
+  const enteredText = useRef<string>(undefined);
+  const takeFirst = useSteadyHandler(() => {
+    const isEntered = enteredText.current === text;
+    if (isEntered && search.isSearching) return;
+    enteredText.current = undefined;
+    if (isEntered && search.results?.[0]) choose(search.results[0]);
+  });
+  useEffect(() => takeFirst(), [text, search.isSearching, takeFirst]);
+  const enter = (): void => {
+    enteredText.current = text;
+    takeFirst();
   };
 
   return (
@@ -73,14 +92,14 @@ export function PlaceSearch({
           <TextInput
             ref={field}
             role="searchbox"
-            aria-label={t("Search a place")}
+            aria-label={label}
             aria-disabled={isOffline}
-            placeholder={isOffline ? t("Search needs a signal") : t("Search a place")}
+            placeholder={isOffline ? t("Search needs a signal") : hint}
             placeholderTextColor={colors.softInk}
             cursorColor={colors.action}
             value={text}
             onChangeText={setTyped}
-            onSubmitEditing={chooseFirst}
+            onSubmitEditing={enter}
             onKeyPress={({ nativeEvent }) => nativeEvent.key === "Escape" && setTyped("")}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
@@ -104,8 +123,8 @@ export function PlaceSearch({
         </Row>
         {beside}
       </Row>
-      {search.places || search.error ? (
-        <PlaceResults search={search} onChoose={choose} />
+      {search.results || search.error ? (
+        <PlaceResults text={text} search={search} onChoose={choose} />
       ) : (
         children
       )}

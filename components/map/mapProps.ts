@@ -1,12 +1,12 @@
 import type { Cluster } from "@/core/api/map";
 import type { LatLng } from "@/core/geo";
-import type { SnackType } from "@/core/snacks";
+import type { Glyph } from "@/core/plants/glyphs";
 import type { Camera, Padding, Size } from "@/lib/map/camera";
 import type { MarkedSpot } from "@/lib/map/markers";
 
 export interface MapPin extends LatLng {
   /** A plain pin without one. */
-  snackType?: SnackType | null;
+  glyph?: Glyph;
 }
 
 export interface MapCircle {

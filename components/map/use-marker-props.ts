@@ -32,11 +32,24 @@ export function useMarkerProps(content: MapContent): {
   });
   return {
     spots: spots.map(
-      ({ id, lat, lng, snackType, visibility, lastVisit, isWaiting, stopNumber }) => ({
+      ({
         id,
         lat,
         lng,
         snackType,
+        plantId,
+        isPoisonous,
+        visibility,
+        lastVisit,
+        isWaiting,
+        stopNumber,
+      }) => ({
+        id,
+        lat,
+        lng,
+        snackType,
+        plantId,
+        isPoisonous,
         visibility,
         markedState: markedStateOf(lastVisit),
         isWaiting: Boolean(isWaiting),

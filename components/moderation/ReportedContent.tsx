@@ -32,7 +32,7 @@ export function ReportedSpot({ spot }: { spot: Spot }): ReactNode {
   return (
     <>
       <Row gap={12}>
-        <GlyphTile snackType={spot.snackType} size={44} />
+        <GlyphTile {...spot} size={44} />
         <View style={styles.fill}>
           <AppText variant="label">{spotTitle(spot)}</AppText>
           <AppText variant="secondary" color="softInk" selectable>

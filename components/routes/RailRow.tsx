@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import type { SnackType } from "@/core/snacks";
+import type { GlyphSubject } from "@/core/plants/glyphs";
 import { themedStyles, useColors } from "@/lib/theme/theme";
 import { radii, space, type ColorName } from "@/lib/theme/tokens";
 import { GlyphTile } from "../spots/GlyphTile";
@@ -17,7 +17,7 @@ export interface RailEnds {
 interface RailRowProps extends RailEnds {
   mark: number | IconName;
   markColor: ColorName;
-  picture: { snackType: SnackType } | { icon: IconName };
+  picture: GlyphSubject | { icon: IconName };
   title: string;
   /** Follows the title on its line. */
   aside?: string;
@@ -42,7 +42,7 @@ export function RailRow(props: RailRowProps): ReactNode {
           <Icon name={picture.icon} color="softInk" />
         </View>
       ) : (
-        <GlyphTile snackType={picture.snackType} size={TILE_SIZE} />
+        <GlyphTile {...picture} size={TILE_SIZE} />
       )}
       <View style={styles.fill}>
         <AppText variant="label" numberOfLines={1}>

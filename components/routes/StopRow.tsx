@@ -5,6 +5,7 @@ import { spotTitle } from "@/core/snacks";
 import { currentMonth } from "@/lib/format/dates";
 import { showLeg } from "@/lib/routes/plannerView";
 import type { Visit } from "@/lib/routes/visits";
+import { PoisonousPill } from "../plants/PoisonousPill";
 import { AppText } from "../ui/AppText";
 import { RailRow, type RailEnds } from "./RailRow";
 import { TravelText } from "./TravelText";
@@ -60,13 +61,14 @@ export function StopRow({
       {...row}
       mark={isPassed ? "checkmark" : number}
       markColor={number === 1 ? "night" : "action"}
-      picture={{ snackType: spot.snackType }}
+      picture={spot}
       title={spotTitle(spot)}
       aside={showsDescription ? spot.description : undefined}
       hint={leg ? directionsHint() : t("Opens the spot")}
       onPress={() => (leg ? showLeg(key) : navigation.navigate("Spot", { id: spot.id }))}
     >
       {leg ? <TravelText {...leg} /> : <RowNote text={isStart ? t("Starting point") : "–"} />}
+      {spot.isPoisonous && <PoisonousPill />}
       {isOutOfSeason && (
         <AppText variant="pill" color="caution">
           {t("Out of season")}

@@ -30,7 +30,7 @@ export function SpotCard({ spot }: { spot: ShownSpot }): ReactNode {
     <Card style={styles.card}>
       <Row gap={12} style={styles.heading}>
         <View style={styles.tile}>
-          <GlyphTile snackType={spot.snackType} size={isNarrow ? 54 : 76} />
+          <GlyphTile {...spot} size={isNarrow ? 54 : 76} />
         </View>
         <View style={styles.titles}>
           <Row wraps gap={8}>
@@ -42,7 +42,7 @@ export function SpotCard({ spot }: { spot: ShownSpot }): ReactNode {
             >
               {title}
             </AppText>
-            {title !== type && <Pill label={type} tone="quiet" />}
+            {title !== type && spot.snackType !== "other" && <Pill label={type} tone="quiet" />}
             <SpotPills spot={spot} />
           </Row>
           <SpotFigures spot={spot} />
@@ -64,10 +64,12 @@ export function SpotCard({ spot }: { spot: ShownSpot }): ReactNode {
             style={styles.source}
           />
         )}
-        <Row>
-          <YieldBars size={spot.yield} />
-          <AppText variant="strong">{yieldPhrase(spot.yield)}</AppText>
-        </Row>
+        {spot.yieldIsKnown && (
+          <Row>
+            <YieldBars size={spot.yield} />
+            <AppText variant="strong">{yieldPhrase(spot.yield)}</AppText>
+          </Row>
+        )}
       </Row>
     </Card>
   );

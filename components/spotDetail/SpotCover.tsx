@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "@/core/i18n";
+import { glyphOf } from "@/core/plants/glyphs";
 import { useQueuedPhotos } from "@/hooks/spots/use-queued-photos";
 import { ZOOMS } from "@/lib/map/camera";
 import { showSpotOnMap } from "@/lib/map/mapFocus";
@@ -26,7 +27,7 @@ export function SpotCover({ spot }: { spot: ShownSpot }): ReactNode {
   const insets = useSafeAreaInsets();
   const queued = useQueuedPhotos(spot.id).filter(({ id }) => !spot.photoIds.includes(id));
   const photos = [...spot.photoIds.map((id) => ({ id })), ...queued.filter(({ uri }) => uri)];
-  const { lat, lng, snackType } = spot;
+  const { lat, lng } = spot;
 
   const goToMap = (): void => {
     showSpotOnMap(spot);
@@ -50,7 +51,7 @@ export function SpotCover({ spot }: { spot: ShownSpot }): ReactNode {
           <MapSurface
             isStill
             camera={{ centre: { lat, lng }, zoom: ZOOMS.street }}
-            pin={{ lat, lng, snackType }}
+            pin={{ lat, lng, glyph: glyphOf(spot) }}
             padding={{
               top: insets.top + PIN_ROOM,
               bottom: COVER_OVERLAP,

@@ -1,9 +1,12 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { t } from "@/core/i18n";
+import { poisonWarning } from "@/core/plants/plantAdvice";
+import { plantOfSpot } from "@/core/plants/spotPlant";
 import { safetyAdvice } from "@/core/snacks";
 import type { ShownSpot } from "@/lib/spots/spotShapes";
 import { space } from "@/lib/theme/tokens";
+import { PlantCard } from "../plants/PlantCard";
 import { Notice } from "../ui/Notice";
 import { OfflineBanner } from "../ui/OfflineBanner";
 import { SeasonCard } from "./SeasonCard";
@@ -26,8 +29,11 @@ export function SpotOverview({ spot, isWhole }: { spot: ShownSpot; isWhole: bool
 
 function BelowCard({ spot }: { spot: ShownSpot }): ReactNode {
   const isMushroom = spot.snackType === "mushroom";
+  const plant = plantOfSpot(spot);
+  const warning = poisonWarning(spot);
   return (
     <>
+      {warning && <Notice tone="error" icon="skull" isBold text={warning} />}
       <OfflineBanner />
       {spot.status === "hidden" && (
         <Notice
@@ -44,6 +50,7 @@ function BelowCard({ spot }: { spot: ShownSpot }): ReactNode {
         text={safetyAdvice(spot.snackType)}
         isBold={isMushroom}
       />
+      {plant && <PlantCard plant={plant} />}
       <SeasonCard spot={spot} />
     </>
   );

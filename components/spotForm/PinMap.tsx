@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { DUPLICATE_RADIUS_M } from "@/core/api/spots";
 import { offsetBy, type LatLng } from "@/core/geo";
 import { t } from "@/core/i18n";
+import { glyphOf } from "@/core/plants/glyphs";
+import { namesPoisonousPlant } from "@/core/plants/spotPlant";
 import { useIsKeyboardOpen } from "@/hooks/use-is-keyboard-open";
 import { freshFix } from "@/hooks/use-location";
 import { tick } from "@/lib/feedback/haptics";
@@ -12,7 +14,8 @@ import { showToast } from "@/lib/feedback/toast";
 import { ZOOMS } from "@/lib/map/camera";
 import type { PinSource } from "@/lib/spotForm/pinOrigin";
 import type { SpotDraft } from "@/lib/spotForm/spotDraft";
-import { radii, snackColors, space } from "@/lib/theme/tokens";
+import { glyphColors } from "@/lib/theme/glyphColors";
+import { radii, space } from "@/lib/theme/tokens";
 import { MapSurface, type MapHandle } from "../map/MapSurface";
 import { PinControls } from "./PinControls";
 
@@ -31,10 +34,12 @@ interface PinMapProps {
 export function PinMap({ title, form, accuracyM, onPlaced }: PinMapProps): ReactNode {
   const { top } = useSafeAreaInsets();
   const isFolded = useIsKeyboardOpen();
-  const [lat, lng, snackType] = useWatch({
+  const [lat, lng, snackType, plantId, plantName] = useWatch({
     control: form.control,
-    name: ["lat", "lng", "snackType"],
+    name: ["lat", "lng", "snackType", "plantId", "plantName"],
   });
+  const isPoisonous = namesPoisonousPlant({ plantId, plantName });
+  const glyph = glyphOf({ snackType, plantId, isPoisonous });
   const [camera] = useState({ centre: { lat, lng }, zoom: ZOOMS.tree });
   const map = useRef<MapHandle>(null);
   const moveCount = useRef(0);
@@ -62,12 +67,12 @@ export function PinMap({ title, form, accuracyM, onPlaced }: PinMapProps): React
         ref={map}
         camera={camera}
         padding={{ top: top + HEADER_HEIGHT, bottom: radii.panel }}
-        pin={{ lat, lng, snackType }}
+        pin={{ lat, lng, glyph }}
         circles={[
           {
             centre: { lat, lng },
             radiusM: DUPLICATE_RADIUS_M,
-            color: snackColors[snackType],
+            color: glyphColors[glyph],
             isDashed: true,
           },
         ]}

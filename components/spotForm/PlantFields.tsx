@@ -1,12 +1,14 @@
 import { useState, type ReactNode } from "react";
-import { useController, type UseFormReturn } from "react-hook-form";
+import { useController, useWatch, type UseFormReturn } from "react-hook-form";
 import { View } from "react-native";
 import { DESCRIPTION_LENGTH } from "@/core/api/spots";
 import { t } from "@/core/i18n";
-import { formatSeason, MONTHS, usualSeason } from "@/core/seasons";
-import { yieldLabels, YIELDS, type SnackType, type Yield } from "@/core/snacks";
+import { formatSeason } from "@/core/seasons";
+import { yieldLabels, YIELDS, type Yield } from "@/core/snacks";
+import { usePlantChoice } from "@/hooks/spotForm/use-plant-choice";
 import type { ErrorScroll } from "@/hooks/use-error-scroll";
 import type { SpotDraft } from "@/lib/spotForm/spotDraft";
+import { PlantNameField } from "../plants/PlantNameField";
 import { YieldBars } from "../spots/YieldBars";
 import { Field } from "../ui/Field";
 import { MonthPicker } from "../ui/MonthPicker";
@@ -14,11 +16,12 @@ import { SegmentedControl, type Segment } from "../ui/SegmentedControl";
 import { TextField } from "../ui/TextField";
 import { SnackTypePicker } from "./SnackTypePicker";
 
-const YIELD_SEGMENTS: Segment<Yield>[] = YIELDS.map((size) => ({
-  value: size,
-  label: yieldLabels()[size],
-  icon: (color) => <YieldBars size={size} color={color} />,
-}));
+const yieldSegments = (): Segment<Yield>[] =>
+  YIELDS.map((size) => ({
+    value: size,
+    label: yieldLabels()[size],
+    icon: (color) => <YieldBars size={size} color={color} />,
+  }));
 
 const TWO_LINES_HEIGHT = 70;
 
@@ -28,35 +31,26 @@ interface PlantFieldsProps {
   place: ErrorScroll["place"];
 }
 
-/** What grows there: type, description, yield and season. */
+/** What grows there: type, plant, description, yield and season. */
 export function PlantFields({ form, isNew, place }: PlantFieldsProps): ReactNode {
   const { control } = form;
   const snackType = useController({ control, name: "snackType" });
   const { value: size, onChange: setSize } = useController({ control, name: "yield" }).field;
-  const { value: months, onChange: setMonths } = useController({
-    control,
-    name: "seasonMonths",
-  }).field;
-  const [proposesMonths, setProposesMonths] = useState(isNew);
+  const months = useWatch({ control, name: "seasonMonths" });
+  const choice = usePlantChoice(form, isNew);
   const [textHeight, setTextHeight] = useState(0);
-
-  const chooseType = (chosen: SnackType): void => {
-    snackType.field.onChange(chosen);
-    if (proposesMonths) setMonths(usualSeason(chosen, form.getValues("lat")));
-  };
-  const toggleMonth = (toggled: number): void => {
-    setProposesMonths(false);
-    setMonths(MONTHS.filter((month) => months.includes(month) !== (month === toggled)));
-  };
 
   return (
     <>
       <View onLayout={place("snackType")}>
         <SnackTypePicker
           value={snackType.field.value}
-          onChange={chooseType}
+          onChange={choice.chooseType}
           error={snackType.fieldState.error?.message}
         />
+      </View>
+      <View onLayout={place("plantName")}>
+        <PlantNameField control={control} choice={choice} />
       </View>
       <View onLayout={place("description")}>
         <TextField
@@ -74,13 +68,13 @@ export function PlantFields({ form, isNew, place }: PlantFieldsProps): ReactNode
       <Field label={t("Yield")}>
         <SegmentedControl
           label={t("Yield")}
-          segments={YIELD_SEGMENTS}
+          segments={yieldSegments()}
           value={size}
           onChange={setSize}
         />
       </Field>
       <Field label={t("Season")} summary={formatSeason(months)}>
-        <MonthPicker role="checkbox" chosen={months} onPress={toggleMonth} />
+        <MonthPicker role="checkbox" chosen={months} onPress={choice.toggleMonth} />
       </Field>
     </>
   );

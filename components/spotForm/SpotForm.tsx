@@ -16,7 +16,6 @@ import { Button } from "../ui/Button";
 import { Footer } from "../ui/Footer";
 import { FieldScroll, KeyboardRoom } from "../ui/KeyboardRoom";
 import { OfflineBanner } from "../ui/OfflineBanner";
-import { TextField } from "../ui/TextField";
 import { AudiencePicker } from "./AudiencePicker";
 import { DuplicateSheet } from "./DuplicateSheet";
 import { PhotoPicker } from "./PhotoPicker";
@@ -62,15 +61,6 @@ export function SpotForm({
           <PlantFields form={form} isNew={!before} place={place} />
           <View onLayout={place("groupId")}>
             <AudiencePicker control={form.control} />
-          </View>
-          <View onLayout={place("plantName")}>
-            <TextField
-              control={form.control}
-              name="plantName"
-              label={t("Plant name")}
-              summary={t("Optional")}
-              placeholder={t("Such as Walnut or Wild garlic")}
-            />
           </View>
           <PhotoPicker form={form} picking={picking} />
         </FieldScroll>

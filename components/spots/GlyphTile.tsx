@@ -1,22 +1,18 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import type { SnackType } from "@/core/snacks";
-import { snackColors, tintOf } from "@/lib/theme/tokens";
-import { SnackGlyph } from "./SnackGlyph";
+import { glyphOf, type GlyphSubject } from "@/core/plants/glyphs";
+import { glyphColors } from "@/lib/theme/glyphColors";
+import { tintOf } from "@/lib/theme/tokens";
+import { GlyphDrawing } from "./SnackGlyph";
 
-export function GlyphTile({
-  snackType,
-  size = 56,
-}: {
-  snackType: SnackType;
-  size?: number;
-}): ReactNode {
-  const backgroundColor = tintOf(snackColors[snackType]);
+export function GlyphTile({ size = 56, ...subject }: GlyphSubject & { size?: number }): ReactNode {
+  const glyph = glyphOf(subject);
+  const backgroundColor = tintOf(glyphColors[glyph]);
   return (
     <View
       style={[styles.tile, { width: size, height: size, borderRadius: size / 4, backgroundColor }]}
     >
-      <SnackGlyph snackType={snackType} size={Math.round((size * 2) / 3)} />
+      <GlyphDrawing glyph={glyph} size={Math.round((size * 2) / 3)} />
     </View>
   );
 }

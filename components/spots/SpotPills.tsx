@@ -2,13 +2,17 @@ import type { ReactNode } from "react";
 import type { Spot } from "@/core/api/spots";
 import { t } from "@/core/i18n";
 import { currentMonth } from "@/lib/format/dates";
+import { PoisonousPill } from "../plants/PoisonousPill";
 import { Pill } from "../ui/Pill";
 
 /** What sets a spot apart right now, for a wrapping row beside its title. */
 export function SpotPills({ spot }: { spot: Spot & { isWaiting?: boolean } }): ReactNode {
   return (
     <>
-      {spot.seasonMonths.includes(currentMonth()) && <Pill label={t("In season")} tone="ripe" />}
+      {spot.isPoisonous && <PoisonousPill />}
+      {!spot.isPoisonous && spot.seasonMonths.includes(currentMonth()) && (
+        <Pill label={t("In season")} tone="ripe" />
+      )}
       {spot.visibility === "private" && (
         <Pill label={t("Private")} tone="night" icon="lock-closed" />
       )}

@@ -34,7 +34,7 @@ export function SpotRow({ spot, distanceM, onPress, trailing }: SpotRowProps): R
         onPress={onPress ?? (() => navigation.navigate("Spot", { id: spot.id }))}
         style={styles.row}
       >
-        <GlyphTile snackType={spot.snackType} />
+        <GlyphTile {...spot} />
         <View style={styles.fill}>
           <Row>
             <Row wraps style={styles.fill}>
@@ -58,12 +58,14 @@ export function SpotRow({ spot, distanceM, onPress, trailing }: SpotRowProps): R
                 {average === null ? t("No ratings") : `(${spot.ratingCount})`}
               </AppText>
             </Row>
-            <Row gap={4}>
-              <YieldBars size={spot.yield} />
-              <AppText variant="caption" color="softInk">
-                {yieldPhrase(spot.yield)}
-              </AppText>
-            </Row>
+            {spot.yieldIsKnown && (
+              <Row gap={4}>
+                <YieldBars size={spot.yield} />
+                <AppText variant="caption" color="softInk">
+                  {yieldPhrase(spot.yield)}
+                </AppText>
+              </Row>
+            )}
           </Row>
         </View>
       </Touchable>

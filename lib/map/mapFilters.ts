@@ -61,7 +61,15 @@ export function toggleFlag(name: "ripe" | "mine"): void {
 
 export function toggleType(toggled: SnackType): void {
   const { types } = useMapFilters.getState();
-  setFilters({ types: SNACK_TYPES.filter((type) => types.includes(type) !== (type === toggled)) });
+  setFilters({
+    types: SNACK_TYPES.filter((type) => types.includes(type) !== (type === toggled)),
+    plant: undefined,
+  });
+}
+
+/** A plant has one type, so the two filters replace each other: together they would hide everything. */
+export function filterToPlant(plant: string): void {
+  setFilters({ plant, types: [] });
 }
 
 export function toSpotFilters(

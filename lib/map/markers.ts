@@ -1,12 +1,12 @@
 import type { Visibility } from "@/core/api/spots";
 import type { LatLng } from "@/core/geo";
 import { t } from "@/core/i18n";
-import { snackLabel, type SnackType } from "@/core/snacks";
+import type { GlyphSubject } from "@/core/plants/glyphs";
+import { spotTitle } from "@/core/snacks";
 import { isSeenRipe, type Sighting } from "@/core/visits";
 
-export interface MarkedSpot extends LatLng {
+export interface MarkedSpot extends LatLng, GlyphSubject {
   id: string;
-  snackType: SnackType;
   visibility?: Visibility;
   lastVisit?: Sighting | null;
   isWaiting?: boolean;
@@ -71,7 +71,8 @@ export function spotMarkerName(spot: SpotLook): string {
   const badge = badgeOf(spot);
   const stop = spot.stopNumber && t("stop {stopNumber}", { stopNumber: spot.stopNumber });
   return [
-    t("{snack} spot", { snack: snackLabel(spot.snackType) }),
+    t("{snack} spot", { snack: spotTitle(spot) }),
+    spot.isPoisonous && t("poisonous"),
     spot.markedState && markedStateName(spot.markedState),
     badge && badges()[badge].label,
     stop,

@@ -58,7 +58,15 @@ export async function addToRoute(given: AddableSpot): Promise<boolean> {
     showStopLimit();
     return false;
   }
-  const spot = { plantName: null, description: "", seasonMonths: [], groupId: null, ...given };
+  const spot = {
+    plantId: null,
+    plantName: null,
+    isPoisonous: false,
+    description: "",
+    seasonMonths: [],
+    groupId: null,
+    ...given,
+  };
   editStops((present) => withStop(present, spot));
   tick();
   return true;

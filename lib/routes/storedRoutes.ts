@@ -1,6 +1,7 @@
 import { z } from "zod";
 import type { SavedRoute, StopSpot } from "@/core/api/routes";
 import { VISIBILITIES } from "@/core/api/spots";
+import { namesPoisonousPlant } from "@/core/plants/spotPlant";
 import { SNACK_TYPES } from "@/core/snacks";
 import { TRAVEL_MODES } from "@/core/travelModes";
 import type { RouteDraft } from "./routeDraft";
@@ -10,15 +11,19 @@ import { storedLegSchema } from "./storedLegs";
 
 const position = z.object({ lat: z.number(), lng: z.number() });
 
-const stopSpot: z.ZodType<StopSpot> = position.extend({
-  id: z.string(),
-  snackType: z.enum(SNACK_TYPES),
-  plantName: z.string().nullable(),
-  description: z.string(),
-  seasonMonths: z.array(z.int()),
-  visibility: z.enum(VISIBILITIES),
-  groupId: z.string().nullable(),
-});
+const stopSpot: z.ZodType<StopSpot> = position
+  .extend({
+    id: z.string(),
+    snackType: z.enum(SNACK_TYPES),
+    plantId: z.string().nullable().default(null),
+    plantName: z.string().nullable(),
+    isPoisonous: z.boolean().default(false),
+    description: z.string(),
+    seasonMonths: z.array(z.int()),
+    visibility: z.enum(VISIBILITIES),
+    groupId: z.string().nullable(),
+  })
+  .overwrite((spot) => ({ ...spot, isPoisonous: spot.isPoisonous || namesPoisonousPlant(spot) }));
 
 const plan = z.object({
   stops: z.array(z.object({ spotId: z.string(), spot: stopSpot.nullable() })),

@@ -1,6 +1,6 @@
 import { formatCoordinates } from "@/core/geo";
 import { t } from "@/core/i18n";
-import { snackLabel } from "@/core/snacks";
+import { markedIfPoisonous, snackLabel, spotTitle } from "@/core/snacks";
 import { SERVER_URL } from "../api/serverUrl";
 import type { ShownSpot } from "../spots/spotShapes";
 
@@ -11,6 +11,7 @@ export function spotMessage(spot: ShownSpot): string | null {
   // A message can be forwarded beyond the group.
   if (spot.visibility === "group") return link;
   const type = snackLabel(spot.snackType);
-  const name = spot.plantName ? `${spot.plantName} (${type})` : type;
+  const title = spotTitle(spot);
+  const name = markedIfPoisonous(title === type ? type : `${title} (${type})`, spot);
   return t("{name} at {coordinates}\n{link}", { name, coordinates: formatCoordinates(spot), link });
 }

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from "react";
 import type { LatLng } from "@/core/geo";
 import { t } from "@/core/i18n";
+import { glyphOf } from "@/core/plants/glyphs";
 import { fromCoordinate } from "@/lib/map/mapRegion";
 import {
   badgeOf,
@@ -24,7 +25,7 @@ export const SpotMarker = memo(function SpotMarker({
   onPress,
   ...spot
 }: SpotMarkerProps): ReactNode {
-  const { id, lat, lng, snackType, markedState, isWaiting, stopNumber } = spot;
+  const { id, lat, lng, markedState, isWaiting, stopNumber } = spot;
   const badge = badgeOf(spot);
   const level = stopNumber ? MARKER_LEVELS.stop : MARKER_LEVELS.spot;
   const shared = { lat, lng, onPress: () => onPress?.(id) };
@@ -32,7 +33,7 @@ export const SpotMarker = memo(function SpotMarker({
     <>
       <PictureMarker
         {...shared}
-        picture={`${isWaiting ? "waiting" : "spot"}_${snackType}`}
+        picture={`${isWaiting ? "waiting" : "spot"}_${glyphOf(spot)}`}
         name={spotMarkerName(spot)}
         opacity={markedState === "gone" ? GONE_OPACITY : 1}
         zIndex={level}
@@ -104,7 +105,7 @@ export function PinMarker({
       {...ON_ITS_TIP}
       lat={pin.lat}
       lng={pin.lng}
-      picture={`pin_${pin.snackType ?? "plain"}`}
+      picture={`pin_${pin.glyph ?? "plain"}`}
       name={t("Pin")}
       zIndex={MARKER_LEVELS.pin}
       draggable={Boolean(onMove)}

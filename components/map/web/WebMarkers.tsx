@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from "react";
 import { t } from "@/core/i18n";
-import { SNACK_TYPES } from "@/core/snacks";
+import { glyphOf, GLYPHS } from "@/core/plants/glyphs";
 import {
   badgeOf,
   badges,
@@ -12,10 +12,10 @@ import {
   MARKER_SIZES,
   spotMarkerName,
 } from "@/lib/map/markers";
+import { glyphColors } from "@/lib/theme/glyphColors";
 import { useColors } from "@/lib/theme/theme";
-import { snackColors } from "@/lib/theme/tokens";
 import { VISIT_LOOKS } from "@/lib/visits/visitLooks";
-import { SnackGlyph } from "../../spots/SnackGlyph";
+import { GlyphDrawing } from "../../spots/SnackGlyph";
 import { Icon } from "../../ui/Icon";
 import type { MapContent } from "../mapProps";
 import { MARKER_LEVELS } from "../mapShapes";
@@ -43,18 +43,19 @@ function Target({ name, onPress, children }: TargetProps): ReactNode {
 
 const SpotMarker = memo(function SpotMarker({ onPress, ...spot }: SpotMarkerProps): ReactNode {
   const colors = useColors();
-  const { id, lat, lng, snackType, markedState, isWaiting, stopNumber } = spot;
+  const { id, lat, lng, markedState, isWaiting, stopNumber } = spot;
+  const glyph = glyphOf(spot);
   const badge = badgeOf(spot);
   return (
     <WebMarker lat={lat} lng={lng} level={stopNumber ? MARKER_LEVELS.stop : MARKER_LEVELS.spot}>
       <Target name={spotMarkerName(spot)} onPress={onPress && (() => onPress(id))}>
         <svg
           className="marker-disc"
-          style={{ color: snackColors[snackType], borderStyle: isWaiting ? "dashed" : "solid" }}
+          style={{ color: glyphColors[glyph], borderStyle: isWaiting ? "dashed" : "solid" }}
           opacity={markedState === "gone" ? GONE_OPACITY : 1}
           aria-hidden
         >
-          <use href={`#glyph-${snackType}`} />
+          <use href={`#glyph-${glyph}`} />
         </svg>
         {markedState && (
           <span
@@ -102,12 +103,12 @@ const ClusterMarker = memo(function ClusterMarker({
   );
 });
 
-/** Each glyph is built once, and every marker of its type refers to it. */
-const GLYPHS = (
+/** Each glyph is built once, and every marker that wears it refers to it. */
+const SYMBOLS = (
   <svg display="none">
-    {SNACK_TYPES.map((snackType) => (
-      <symbol key={snackType} id={`glyph-${snackType}`}>
-        <SnackGlyph snackType={snackType} size={MARKER_SIZES.glyph} />
+    {GLYPHS.map((glyph) => (
+      <symbol key={glyph} id={`glyph-${glyph}`}>
+        <GlyphDrawing glyph={glyph} size={MARKER_SIZES.glyph} />
       </symbol>
     ))}
   </svg>
@@ -117,7 +118,7 @@ export function WebMarkers({ pin, onPinMove, userPosition, ...content }: MapCont
   const { spots, clusters } = useMarkerProps(content);
   return (
     <>
-      {GLYPHS}
+      {SYMBOLS}
       {userPosition && (
         <WebMarker lat={userPosition.lat} lng={userPosition.lng} level={MARKER_LEVELS.user}>
           <div className="marker-user" role="img" aria-label={t("Your position")} />

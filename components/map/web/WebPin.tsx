@@ -1,9 +1,9 @@
 import { use, type KeyboardEvent, type ReactNode } from "react";
 import { t } from "@/core/i18n";
 import { MARKER_SIZES, PIN_SHAPE } from "@/lib/map/markers";
+import { glyphColors } from "@/lib/theme/glyphColors";
 import { useColors } from "@/lib/theme/theme";
-import { snackColors } from "@/lib/theme/tokens";
-import { SnackGlyph } from "../../spots/SnackGlyph";
+import { GlyphDrawing } from "../../spots/SnackGlyph";
 import type { MapContent, MapPin } from "../mapProps";
 import { MARKER_LEVELS } from "../mapShapes";
 import { fromLngLat } from "./lngLat";
@@ -22,10 +22,10 @@ interface WebPinProps {
   onMove: MapContent["onPinMove"];
 }
 
-export function WebPin({ pin: { lat, lng, snackType }, onMove }: WebPinProps): ReactNode {
+export function WebPin({ pin: { lat, lng, glyph }, onMove }: WebPinProps): ReactNode {
   const colors = useColors();
   const map = use(HostMap);
-  const { width, height, face, glyph, outline } = PIN_SHAPE;
+  const { width, height, face, glyph: glyphSize, outline } = PIN_SHAPE;
 
   const nudge = (event: KeyboardEvent): void => {
     const step = ARROW_STEPS[event.key];
@@ -41,7 +41,7 @@ export function WebPin({ pin: { lat, lng, snackType }, onMove }: WebPinProps): R
     <svg width={width} height={height} aria-hidden>
       <path
         d={outline}
-        fill={snackType ? snackColors[snackType] : colors.action}
+        fill={glyph ? glyphColors[glyph] : colors.action}
         stroke={colors.surface}
         strokeWidth={MARKER_SIZES.ring}
         strokeLinejoin="round"
@@ -49,11 +49,11 @@ export function WebPin({ pin: { lat, lng, snackType }, onMove }: WebPinProps): R
       <circle
         cx={face.x}
         cy={face.y}
-        r={snackType ? face.radius : face.radius / 2}
+        r={glyph ? face.radius : face.radius / 2}
         fill={colors.surface}
       />
-      <g transform={`translate(${face.x - glyph / 2} ${face.y - glyph / 2})`}>
-        {snackType && <SnackGlyph snackType={snackType} size={glyph} />}
+      <g transform={`translate(${face.x - glyphSize / 2} ${face.y - glyphSize / 2})`}>
+        {glyph && <GlyphDrawing glyph={glyph} size={glyphSize} />}
       </g>
     </svg>
   );

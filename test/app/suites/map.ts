@@ -140,7 +140,10 @@ test("a late answer for an earlier filter does not replace the later one", async
 test("with location denied, the map opens on the world, then where it was left", async () => {
   const { here, forager } = await openMapAmong(PLUM_AND_FIG.slice(1), null);
   expect(fromRegion(nativeMap().props.region, Dimensions.get("window")).zoom).toBeLessThan(3);
-  fireEvent.changeText(screen.getByLabelText("Search a place"), `${here.lat}.0, ${here.lng}.0`);
+  fireEvent.changeText(
+    screen.getByLabelText("Search a place or plant"),
+    `${here.lat}.0, ${here.lng}.0`,
+  );
   await press(new RegExp(`^${here.lat}`));
   await expectCentre(here);
   expect(await screen.findByText("1 spot, distances from the map centre")).toBeOnTheScreen();
@@ -160,7 +163,7 @@ test("offline, the cached spots can still be filtered but search is off", async 
   await waitFor(() => expect(spotsOnDevice()[0]?.id).toBe(dropped[1].id));
   await setAirplaneMode(true);
   expect(await screen.findByText("Offline")).toBeOnTheScreen();
-  expect(screen.getByLabelText("Search a place")).toBeDisabled();
+  expect(screen.getByLabelText("Search a place or plant")).toBeDisabled();
   await press("Fig", "checkbox");
   await expectMarkers("Fig spot, private");
   expect(screen.getByText("1 spot, nearest first")).toBeOnTheScreen();

@@ -4,7 +4,7 @@ import { Refusal } from "@/core/api/errors";
 import { LINE_PRECISION, PROFILE_PRECISION, type Leg } from "@/core/api/plans";
 import { availableSpots, tooFewStops, type Itinerary } from "@/core/api/routes";
 import { distanceM } from "@/core/geo";
-import { spotTitle } from "@/core/snacks";
+import { markedIfPoisonous, spotTitle } from "@/core/snacks";
 
 /** XML 1.0 has no way to write these, not even as a character reference. */
 const NOT_IN_XML = /[^\t\n\r\x20-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
@@ -43,7 +43,7 @@ export function toGpx({ name, stops, legs }: Itinerary & { name: string }): stri
   if (legs.length === 0) throw new Refusal("conflict", tooFewStops());
   const stopPoints = availableSpots(stops).map((spot, index) => ({
     ...point(spot.lat, spot.lng),
-    name: `${index + 1}. ${spotTitle(spot)}`,
+    name: `${index + 1}. ${markedIfPoisonous(spotTitle(spot), spot)}`,
     desc: spot.description,
     type: spot.snackType,
   }));
