@@ -1,4 +1,4 @@
-import { decode, expand } from "pluscodes";
+import plusCodes from "pluscodes";
 import { positionSchema } from "@/core/api/fields";
 import type { LatLng } from "@/core/geo";
 
@@ -20,8 +20,11 @@ export function parsePlusCode(
   const [, code, finerDigits, locality] = PLUS_CODE.exec(text.toUpperCase()) ?? [];
   if (!code) return undefined;
   const near = code.indexOf("+") < FULL_CODE_DIGITS && locate(locality);
-  const fullCode = near ? expand(code, { latitude: near.lat, longitude: near.lng }) : code;
-  const centre = fullCode?.indexOf("+") === FULL_CODE_DIGITS && decode(fullCode + finerDigits);
+  const fullCode = near
+    ? plusCodes.expand(code, { latitude: near.lat, longitude: near.lng })
+    : code;
+  const centre =
+    fullCode?.indexOf("+") === FULL_CODE_DIGITS && plusCodes.decode(fullCode + finerDigits);
   return centre
     ? positionSchema.safeParse({ lat: centre.latitude, lng: centre.longitude }).data
     : undefined;
