@@ -39,6 +39,7 @@ export function draftAt({ lat, lng }: LatLng): DefaultValues<SpotDraft> {
     yield: "medium",
     seasonMonths: [],
     ...useLastAudience.getState(),
+    plantId: null,
     plantName: "",
     photos: [],
   };
