@@ -11,6 +11,7 @@ const TRANSFORMED_PACKAGES = [
   "@react-navigation",
   "@gorhom",
   "standard-navigation",
+  "@iconify-icons",
   "uuid",
   "intl-messageformat",
   "@formatjs",

@@ -36,6 +36,8 @@ export interface FakeStores {
   settings: Environment;
   sales: Sale[];
   isDown: boolean;
+  /** Until then, Apple's production API answers 401. */
+  isAppReleased: boolean;
   sell(sale: Sale): Receipt;
   /** Undefined for a request that is not to a store. */
   answer(request: Request): Promise<Response> | undefined;
@@ -91,10 +93,11 @@ export async function createFakeStores(): Promise<FakeStores> {
       audience: "appstoreconnect-v1",
       requiredClaims: ["bid", "iss", "exp"],
     });
+    const isSandbox = request.url.includes("sandbox");
+    if (!isSandbox && !stores.isAppReleased) return new Response(null, { status: 401 });
     const [, id] = request.url.split("/inApps/v1/subscriptions/");
     const sale = sales[Number(id)];
-    const isHere =
-      sale?.store === "apple" && Boolean(sale.isSandbox) === request.url.includes("sandbox");
+    const isHere = sale?.store === "apple" && Boolean(sale.isSandbox) === isSandbox;
     return isHere
       ? Response.json(appleStatus(id, sale))
       : Response.json({ errorCode: 4040010 }, { status: 404 });
@@ -141,6 +144,7 @@ export async function createFakeStores(): Promise<FakeStores> {
     },
     sales,
     isDown: false,
+    isAppReleased: true,
     sell(sale) {
       const id = String(sales.push(sale) - 1);
       return {

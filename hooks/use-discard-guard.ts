@@ -1,14 +1,16 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { StackActions, useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
 import { t } from "@/core/i18n";
 import { askToConfirm } from "@/lib/feedback/confirmation";
+import { browserBackUndone } from "@/lib/navigation/overlays";
 
 /** Asks before a changed form is left by any route. Call what it returns before leaving after a save. */
 export function useDiscardGuard(isChanged: boolean): () => void {
   const navigation = useNavigation();
   const isSaved = useRef(false);
 
-  usePreventRemove(isChanged, async ({ data }) => {
+  usePreventRemove(isChanged, async ({ data: { action } }) => {
+    await browserBackUndone(action);
     const mayLeave =
       isSaved.current ||
       (await askToConfirm({
@@ -18,7 +20,9 @@ export function useDiscardGuard(isChanged: boolean): () => void {
         cancelLabel: t("Keep editing"),
         isDestructive: true,
       }));
-    if (mayLeave) navigation.dispatch(data.action);
+    // Another Back might close only the question.
+    const leaving = action.type === "GO_BACK" ? { ...action, ...StackActions.pop() } : action;
+    if (mayLeave) navigation.dispatch(leaving);
   });
 
   return () => {

@@ -1,10 +1,7 @@
 import type { ReactNode } from "react";
-import { t } from "@/core/i18n";
 import { useSocialSignIn, type AwaitedCode } from "@/hooks/auth/use-social-sign-in";
 import { useIsOffline } from "@/hooks/use-is-offline";
-import { Button } from "../ui/Button";
-
-const labels = () => ({ apple: t("Continue with Apple"), google: t("Continue with Google") });
+import { ProviderButton } from "./ProviderButton";
 
 export function SocialButtons({
   onCodeSent,
@@ -14,11 +11,9 @@ export function SocialButtons({
   const isOffline = useIsOffline();
   const { providers, start, pendingProvider } = useSocialSignIn(onCodeSent);
   return providers.map((provider) => (
-    <Button
+    <ProviderButton
       key={provider}
-      label={labels()[provider]}
-      icon={`logo-${provider}`}
-      tone="tinted"
+      provider={provider}
       disabled={isOffline}
       isBusy={provider === pendingProvider}
       onPress={() => start(provider)}

@@ -8,8 +8,8 @@ import { wiring } from "@/lib/wiring";
 import { AppText } from "../ui/AppText";
 import { Band } from "../ui/Band";
 import { BandPage, BandTitle } from "../ui/BandPage";
-import { Notice } from "../ui/Notice";
 import { OfflineBanner } from "../ui/OfflineBanner";
+import { AskForPremium } from "./AskForPremium";
 import { LimitsTable } from "./LimitsTable";
 import { PremiumStatus } from "./PremiumStatus";
 import { PurchaseActions } from "./PurchaseActions";
@@ -28,11 +28,7 @@ export function UpgradeScreen(): ReactNode {
   const purchase = wiring.billing ? (
     <PurchaseActions billing={wiring.billing} />
   ) : (
-    <Notice
-      tone="action"
-      icon="information-circle-outline"
-      text={t("Subscriptions are unavailable in this version of the app.")}
-    />
+    <AskForPremium />
   );
   return (
     <BandPage>

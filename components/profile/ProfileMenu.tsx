@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { t } from "@/core/i18n";
 import { useOutboxItems } from "@/hooks/outbox/use-outbox";
 import { useUser } from "@/hooks/use-user";
+import { upgradeLabel } from "../premium/upgradeLabel";
 import { MenuGroup } from "../ui/MenuGroup";
 import { MenuRow } from "../ui/MenuRow";
 import { Pill } from "../ui/Pill";
@@ -57,7 +58,7 @@ export function ProfileMenu(): ReactNode {
           <MenuRow
             onPress={() => navigation.navigate("Upgrade")}
             icon="sparkles-outline"
-            title={user.isPremium ? t("Your Premium") : t("Upgrade")}
+            title={user.isPremium ? t("Your Premium") : upgradeLabel()}
           />
         )}
         {user?.isAdmin && (

@@ -10,6 +10,7 @@ import { useDraft } from "@/lib/routes/draftStore";
 import { undoOptimise } from "@/lib/routes/planning";
 import { canBeTravelled, leavesOutStart } from "@/lib/routes/visits";
 import { fonts, space, TOUCH_SIZE } from "@/lib/theme/tokens";
+import { upgradeLabel } from "../premium/upgradeLabel";
 import { AppText } from "../ui/AppText";
 import { Notice } from "../ui/Notice";
 import { Pill } from "../ui/Pill";
@@ -68,7 +69,7 @@ function WhyNoTotals({ error, retry }: DraftPlanning): ReactNode {
         text={error.message}
         action={
           limit
-            ? { label: t("Upgrade"), onPress: () => showUpgradePrompt(limit) }
+            ? { label: upgradeLabel(), onPress: () => showUpgradePrompt(limit) }
             : { label: t("Retry"), onPress: retry }
         }
         style={styles.notice}

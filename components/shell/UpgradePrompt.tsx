@@ -3,6 +3,8 @@ import { t } from "@/core/i18n";
 import { freeLimitMessage, TIER_LIMITS } from "@/core/tierLimits";
 import { closeUpgradePrompt, useUpgradePrompt } from "@/lib/feedback/upgradePrompt";
 import { navigationRef } from "@/lib/navigation";
+import { wiring } from "@/lib/wiring";
+import { AskForPremium } from "../premium/AskForPremium";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
 import { Sheet } from "../ui/Sheet";
@@ -25,7 +27,11 @@ export function UpgradePrompt(): ReactNode {
           ? t("Premium has no limit.")
           : t("Premium allows {premium}.", { premium })}
       </AppText>
-      <Button label={t("See Premium")} icon="sparkles" onPress={openUpgrade} />
+      {wiring.billing ? (
+        <Button label={t("See Premium")} icon="sparkles" onPress={openUpgrade} />
+      ) : (
+        <AskForPremium />
+      )}
       <Button label={t("Not now")} tone="tinted" onPress={closeUpgradePrompt} />
     </Sheet>
   );

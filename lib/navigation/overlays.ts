@@ -1,4 +1,5 @@
-import type { NavigationState } from "@react-navigation/native";
+import type { NavigationAction, NavigationState } from "@react-navigation/native";
+import { Platform } from "react-native";
 import { navigationRef } from ".";
 
 /**
@@ -45,4 +46,19 @@ export function addOverlay(key: string, onBack: () => void): () => void {
     const keys = openOverlays();
     if (keys.includes(key)) setOverlays(keys.filter((other) => other !== key));
   };
+}
+
+const UNDO_WAIT_MS = 500;
+
+/**
+ * When a screen refuses the browser's Back, React Navigation steps forward again. An overlay added
+ * before that step lands would take the screen's place in the browser's history.
+ */
+export async function browserBackUndone({ type }: NavigationAction): Promise<void> {
+  if (Platform.OS !== "web" || (type !== "GO_BACK" && type !== "RESET")) return;
+  await new Promise((resolve) => {
+    addEventListener("popstate", resolve, { once: true });
+    // There is no step after a reload, which empties the library's copy of the history.
+    setTimeout(resolve, UNDO_WAIT_MS);
+  });
 }

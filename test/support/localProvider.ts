@@ -2,7 +2,7 @@ import { generateKeyPairSync } from "node:crypto";
 import { once } from "node:events";
 import express from "express";
 import { decodeJwt } from "jose";
-import Provider from "oidc-provider";
+import Provider, { interactionPolicy } from "oidc-provider";
 import { appleKeyFile } from "@/dev/testKeys";
 
 const signingKey = generateKeyPairSync("rsa", { modulusLength: 2048 }).privateKey;
@@ -30,7 +30,10 @@ export async function startLocalProvider() {
     close: () => listener.close().closeAllConnections(),
   };
 
+  const accountChoice = new interactionPolicy.Prompt({ name: "select_account", requestable: true });
+  accountChoice.checks.clear();
   const provider = new Provider(issuer, {
+    interactions: { policy: [accountChoice, ...interactionPolicy.base()] },
     clients: ["google", "apple"].map((name) => ({
       client_id: `${name}-client`,
       client_secret: `${name}-secret`,

@@ -24,7 +24,9 @@ afterAll(() => fs.rmSync(bundles, { recursive: true, force: true }));
 async function prebuild(settings) {
   const project = copyOfProject(newFolder());
   fs.symlinkSync(packageFile("node_modules"), path.join(project, "node_modules"));
-  const expo = spawnExpo(["prebuild", project, "--no-install"], { ...settings, CI: "1" }, "pipe");
+  const lines = Object.entries(settings).map(([name, value]) => `${name}=${value}\n`);
+  fs.writeFileSync(path.join(project, ".env"), lines.join(""));
+  const expo = spawnExpo(["prebuild", project, "--no-install"], { CI: "1" }, "pipe");
   const [, complaint] = await Promise.all([
     text(expo.stdout),
     text(expo.stderr),
@@ -54,7 +56,7 @@ test.each(Object.keys(RELEASE_SETTINGS))("native projects are refused without %s
   expect(exitCode).toBe(1);
 });
 
-test("native projects ask only for the permissions that the app uses, each with its reason", async () => {
+test("native projects use scenes, and ask only for the permissions that the app uses, each with its reason", async () => {
   const { exitCode, complaint, read } = await prebuild(RELEASE_SETTINGS);
   expect(exitCode, complaint).toBe(0);
 
@@ -90,6 +92,10 @@ test("native projects ask only for the permissions that the app uses, each with 
     "LocationWhenInUse: Plumward",
     "PhotoLibrary: Plumward",
   ]);
+  // Without it, an app built with Xcode 27 does not launch.
+  expect(read("ios/Plumward/Info.plist")).toMatch(
+    /<key>UIApplicationSceneManifest<\/key>[^]*<key>UISceneDelegateClassName<\/key>/,
+  );
   const entitlements = read("ios/Plumward/Plumward.entitlements");
   expect(entitlements).toContain("applinks:plumward.example");
   expect(entitlements).not.toContain("aps-environment");

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Linking, Platform } from "react-native";
 import { subscriptionApi } from "@/core/api/subscription";
 import { localBilling } from "@/dev/app/localBilling";
+import { showUpgradePrompt } from "@/lib/feedback/upgradePrompt";
 import { usePreferences } from "@/lib/preferences/preferencesStore";
 import { useSession } from "@/lib/session/sessionStore";
 import { renderApp, server, setAirplaneMode } from "../support/renderApp";
@@ -17,7 +18,15 @@ async function subscriber() {
 test("without billing, Upgrade shows the limits and says that nothing can be bought", async () => {
   await renderApp("/upgrade");
   expect(screen.getByText("Route stops")).toBeOnTheScreen();
-  expect(screen.getByText(/Subscriptions are unavailable/)).toBeOnTheScreen();
+  expect(screen.getByText(/Premium is not sold here/)).toBeOnTheScreen();
+});
+
+test("without billing, the prompt names the limit and whom to ask, and offers nothing to buy", async () => {
+  await renderApp("/credits");
+  await act(async () => showUpgradePrompt("collections"));
+  expect(await screen.findByText(/The free plan allows 3 collections/)).toBeOnTheScreen();
+  expect(screen.getByLabelText("Contact them")).toBeOnTheScreen();
+  expect(screen.queryAllByText(/See Premium|Subscribe/)).toEqual([]);
 });
 
 test("Manage opens the page of the store that sold the subscription", async () => {

@@ -47,7 +47,7 @@ test("photos are shrunk and kept as files that outlast the system's cache, until
   await queueSpotWithPhotos(HOBART, forager);
   expect(resize.mock.calls).toEqual([["tall.heic", { height: 1600 }]]);
   expect(picker.launchImageLibraryAsync).toHaveBeenCalledWith(
-    expect.objectContaining({ selectionLimit: 2 }),
+    expect.objectContaining({ preferredAssetRepresentationMode: "compatible", selectionLimit: 2 }),
   );
 
   await pressText("3 in Outbox");

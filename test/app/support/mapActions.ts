@@ -57,7 +57,9 @@ export function panMapTo(centre: LatLng, deltas = {}) {
 
 /** By its name: "Plum spot", "Fig spot, private", "Cluster of 3 spots". */
 export async function pressMarker(name: string | RegExp) {
-  fireEvent.press(await screen.findByLabelText(name), { stopPropagation() {} });
+  await screen.findByLabelText(name);
+  // Looked up again, since a new answer may have replaced the marker meanwhile.
+  fireEvent.press(screen.getByLabelText(name), { stopPropagation() {} });
 }
 
 export function dragPinTo(position: LatLng) {

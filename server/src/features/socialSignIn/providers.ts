@@ -60,7 +60,8 @@ function google(context: Context): Provider | null {
           settings.GOOGLE_CLIENT_ID,
           settings.GOOGLE_CLIENT_SECRET,
         ),
-      extraParameters: {},
+      // Otherwise Google signs in with the account that the browser last used, without asking.
+      extraParameters: { prompt: "select_account" },
       // Any other address may have changed hands since Google verified it.
       vouchesFor: ({ email, hd }) => /@gmail\.com$/i.test(String(email)) || Boolean(hd),
     }

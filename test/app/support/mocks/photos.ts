@@ -8,6 +8,7 @@ jest.mock("expo-file-system", () => {
 });
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock("expo-image-picker", () => ({
+  ...jest.requireActual("expo-image-picker"),
   requestCameraPermissionsAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),

@@ -163,6 +163,14 @@ describe("with sandbox purchases accepted", () => {
     const { forager, receipt } = await buy(server, store, { isSandbox: true });
     expect((await submit(forager, receipt)).isPremium).toBe(true);
   });
+
+  test("before the app's first release a reviewer's counts, and a real one is put off, not refused", async () => {
+    server.stores.isAppReleased = false;
+    const reviewer = await buy(server, "apple", { isSandbox: true });
+    expect((await submit(reviewer.forager, reviewer.receipt)).isPremium).toBe(true);
+    const { forager, receipt } = await buy(server, "apple");
+    await expect(submit(forager, receipt)).rejects.toMatchObject({ status: 503 });
+  });
 });
 
 describe("with no store set up", () => {

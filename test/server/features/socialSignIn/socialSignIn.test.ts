@@ -101,6 +101,16 @@ describe("with Google and Apple set up", () => {
     },
   );
 
+  test("Google is told to offer a choice of account", async () => {
+    const prompts = [];
+    await visit(
+      "google",
+      VOUCHED,
+      (url) => url.pathname === "/auth" && prompts.push(url.searchParams.get("prompt")),
+    );
+    expect(prompts).toEqual(["select_account"]);
+  });
+
   test("an ID token for another audience, from another issuer, expired or wrongly signed gets no ticket", async () => {
     forgery = {};
     expect((await visit("google", VOUCHED)).ticket).not.toBeNull();

@@ -75,6 +75,10 @@ export function connectAppStore({ environment, fetch }: Context): Store | null {
       },
     );
     if (response.status === 400 || response.status === 404) return null;
+    // Until an app's first release, production refuses even a good key.
+    const maySandboxKnow = storeEnvironment === "Production" && settings.ACCEPT_SANDBOX_PURCHASES;
+    const tested = response.status === 401 && maySandboxKnow && (await ask("Sandbox", providerRef));
+    if (tested) return tested;
     if (!response.ok) throw new Error(`The App Store answered ${response.status}.`);
 
     const { data } = (await response.json()) as { data: { lastTransactions: LastTransaction[] }[] };
