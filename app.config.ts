@@ -1,6 +1,7 @@
 import type { ExpoConfig } from "expo/config";
 
 const PAGE_COLOR = "#F7F5F0";
+const DARK_PAGE_COLOR = "#101615";
 const LINK_PATHS = ["/s/", "/join/"];
 
 /** With no id at all, Expo would stop before the release plugin can name the missing setting. */
@@ -25,14 +26,14 @@ const config: ExpoConfig = {
   slug: "plumward",
   description: "A community map of free fruit, berries and wild edibles.",
   scheme: "plumward",
-  orientation: "portrait",
-  userInterfaceStyle: "light",
+  userInterfaceStyle: "automatic",
   backgroundColor: PAGE_COLOR,
   icon: "./assets/brand/icon.png",
   ios: {
     bundleIdentifier: IOS_BUNDLE_ID || UNSET_APP_ID,
     appleTeamId: IOS_TEAM_ID,
     buildNumber: BUILD_NUMBER,
+    supportsTablet: true,
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
     config: { usesNonExemptEncryption: false },
   },
@@ -69,7 +70,12 @@ const config: ExpoConfig = {
     ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     [
       "expo-splash-screen",
-      { image: "./assets/brand/splash.png", imageWidth: 160, backgroundColor: PAGE_COLOR },
+      {
+        image: "./assets/brand/splash.png",
+        imageWidth: 160,
+        backgroundColor: PAGE_COLOR,
+        dark: { image: "./assets/brand/splash.png", backgroundColor: DARK_PAGE_COLOR },
+      },
     ],
     ["react-native-maps", { androidGoogleMapsApiKey: ANDROID_MAPS_KEY }],
     [

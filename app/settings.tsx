@@ -3,6 +3,7 @@ import { AboutRows } from "@/components/settings/AboutRows";
 import { AccountRows } from "@/components/settings/AccountRows";
 import { ExportRows } from "@/components/settings/ExportRows";
 import { NotificationSwitches } from "@/components/settings/NotificationSwitches";
+import { ThemeChoice } from "@/components/settings/ThemeChoice";
 import { UnitsChoice } from "@/components/settings/UnitsChoice";
 import { Screen } from "@/components/ui/Screen";
 import { t } from "@/core/i18n";
@@ -15,6 +16,7 @@ export default function SettingsScreen(): ReactNode {
     <Screen title={t("Settings")}>
       {isForager && <NotificationSwitches />}
       <UnitsChoice />
+      <ThemeChoice />
       {isForager && <ExportRows title={t("Your data")} />}
       <AboutRows />
       {hasAccount && <AccountRows />}

@@ -4,7 +4,19 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, shrink-to-fit=no" />
     <title>%WEB_TITLE%</title>
+    <script>
+      document.documentElement.dataset.theme = localStorage.getItem("theme");
+    </script>
     <style>
+      :root {
+        color-scheme: light dark;
+      }
+      [data-theme="light"] {
+        color-scheme: only light;
+      }
+      [data-theme="dark"] {
+        color-scheme: dark;
+      }
       html,
       body,
       #root {
@@ -13,7 +25,7 @@
       body {
         margin: 0;
         overflow: hidden;
-        background: #f7f5f0;
+        background: light-dark(#f7f5f0, #101615);
       }
       #root {
         display: flex;
@@ -23,7 +35,7 @@
         content: "Plumward";
         margin: auto;
         font: 800 28px system-ui;
-        color: #0f766e;
+        color: light-dark(#0f766e, #5ccfbf);
       }
     </style>
   </head>

@@ -2,9 +2,10 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
 import { t } from "@/core/i18n";
 import { goBack } from "@/lib/navigation";
+import { columns } from "@/lib/theme/layout";
 import { themedStyles } from "@/lib/theme/theme";
 import { radii, space } from "@/lib/theme/tokens";
-import { SnackGlyph } from "../spots/SnackGlyph";
+import { GlyphDrawing } from "../spots/SnackGlyph";
 import { AppText } from "../ui/AppText";
 import { Band } from "../ui/Band";
 import { IconButton } from "../ui/IconButton";
@@ -18,24 +19,24 @@ export function SignInFrame({ children }: PropsWithChildren): ReactNode {
       <IconButton
         icon="close"
         label={t("Close")}
-        color="surface"
+        color="onBand"
         onPress={goBack}
         style={styles.close}
       />
       <View style={styles.logo}>
-        <SnackGlyph snackType="plum" size={44} />
+        <GlyphDrawing glyph="plum" size={44} />
       </View>
-      <AppText role="heading" variant="screenTitle" color="surface">
+      <AppText role="heading" variant="screenTitle" color="onBand">
         {t("Sign in to Plumward")}
       </AppText>
-      <AppText color="surface">
+      <AppText color="onBand">
         {t("Share what you find, plan routes and keep your harvests.")}
       </AppText>
     </>
   );
   return (
     <KeyboardRoom>
-      <FieldScroll contentContainerStyle={styles.content}>
+      <FieldScroll contentContainerStyle={[columns.page, styles.content]}>
         <Band heading={heading}>
           <OfflineBanner />
           {children}
@@ -53,6 +54,6 @@ const useStyles = themedStyles((colors) => ({
     marginBottom: space.xs,
     padding: space.sm,
     borderRadius: radii.card,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.plate,
   },
 }));

@@ -8,6 +8,7 @@ import { useAccountId } from "@/hooks/use-user";
 import { openMap } from "@/lib/navigation";
 import { planRouteThrough } from "@/lib/routes/routeOpening";
 import { ForagerName } from "../foragers/ForagerName";
+import { ListedSpotsMap } from "../map/ListedSpotsMap";
 import { AddToRouteButton } from "../routes/AddToRouteButton";
 import { Button } from "../ui/Button";
 import type { EmptyStateProps } from "../ui/EmptyState";
@@ -59,6 +60,7 @@ export function CollectionDetail({ id }: { id: string }): ReactNode {
     <Screen
       title={collection?.name ?? t("Collection")}
       scrolls={false}
+      map={<ListedSpotsMap spots={spots} />}
       actions={isOwn && <CollectionMenu collection={collection} />}
       footer={
         collection &&

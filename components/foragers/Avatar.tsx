@@ -2,12 +2,11 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Forager } from "@/core/api/foragers";
 import { lightColors } from "@/lib/theme/colors";
-import { useColors } from "@/lib/theme/theme";
 import { fonts, radii, snackColors } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import { CosmeticArt } from "./CosmeticArt";
 
-// Each carries white text at a contrast of 4.5 or more.
+// Each carries pale text at a contrast of 4.5 or more.
 const FILLS = [
   lightColors.berry,
   lightColors.action,
@@ -27,14 +26,13 @@ export function Avatar({
   forager: Forager | null;
   size?: number;
 }): ReactNode {
-  const colors = useColors();
   const backgroundColor = forager
     ? FILLS[parseInt(forager.id.slice(0, 4), 16) % FILLS.length]
-    : colors.softInk;
+    : lightColors.softInk;
   return (
     <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor }]}>
       <AppText
-        color="surface"
+        color="onBand"
         allowFontScaling={false}
         style={{ fontFamily: fonts.heavy, fontSize: size * 0.42, lineHeight: size * 0.6 }}
       >

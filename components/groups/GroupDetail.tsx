@@ -13,6 +13,7 @@ import { OfflineBanner } from "../ui/OfflineBanner";
 import { PagedList } from "../ui/PagedList";
 import { SegmentedControl } from "../ui/SegmentedControl";
 import { GroupCover } from "./GroupCover";
+import { GroupMap } from "./GroupMap";
 import { GroupMenu } from "./GroupMenu";
 import { InviteCard } from "./InviteCard";
 import { MemberCard } from "./MemberCard";
@@ -45,7 +46,7 @@ export function GroupDetail({ group }: { group: Group }): ReactNode {
     </View>
   );
   return (
-    <BandPage statusBarColor="page">
+    <BandPage statusBarColor="page" map={<GroupMap group={group} />}>
       <PagedList<Spot | Member>
         query={shown === "spots" ? spots : members}
         header={header}

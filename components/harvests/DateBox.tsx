@@ -3,7 +3,7 @@ import { useState, type ReactNode } from "react";
 import { Keyboard, Platform, StyleSheet } from "react-native";
 import { t } from "@/core/i18n";
 import { dateOf, formatDay, localNoon } from "@/lib/format/calendar";
-import { useColors } from "@/lib/theme/theme";
+import { useColors, useScheme } from "@/lib/theme/theme";
 import { Button } from "../ui/Button";
 import { Sheet } from "../ui/Sheet";
 import { PickerBox } from "./PickerBox";
@@ -16,6 +16,7 @@ export interface DateBoxProps {
 
 export function DateBox({ label, date, onChange }: DateBoxProps): ReactNode {
   const colors = useColors();
+  const scheme = useScheme();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const picker = {
     mode: "date" as const,
@@ -45,7 +46,7 @@ export function DateBox({ label, date, onChange }: DateBoxProps): ReactNode {
         <DateTimePicker
           {...picker}
           display="inline"
-          themeVariant="light"
+          themeVariant={scheme}
           accentColor={colors.action}
           style={styles.picker}
         />

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { Platform } from "react-native";
 import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated";
 import { t } from "@/core/i18n";
+import { useSidePanelWidth } from "@/lib/theme/layout";
 import { themedStyles } from "@/lib/theme/theme";
 import { radii, shadows, space } from "@/lib/theme/tokens";
 import { Button } from "../ui/Button";
@@ -26,10 +27,11 @@ export function MapButtons({
   onZoom,
   onPin,
 }: MapButtonsProps): ReactNode {
+  const sideWidth = useSidePanelWidth();
   const styles = useStyles();
   const onPanel = useAnimatedStyle(() => ({ transform: [{ translateY: panelTop.get() }] }));
   return (
-    <Animated.View style={[styles.bar, onPanel]}>
+    <Animated.View style={[styles.bar, { left: sideWidth }, onPanel]}>
       <Row spreads style={styles.buttons}>
         <Row gap={0} style={styles.tools}>
           <IconButton icon="remove" label={t("Zoom out")} onPress={() => onZoom(-1)} />
@@ -58,7 +60,7 @@ export function MapButtons({
 }
 
 const useStyles = themedStyles((colors) => ({
-  bar: { position: "absolute", bottom: "100%", left: 0, right: 0, pointerEvents: "box-none" },
+  bar: { position: "absolute", bottom: "100%", right: 0, pointerEvents: "box-none" },
   buttons: {
     alignItems: "flex-end",
     paddingHorizontal: space.md,

@@ -6,6 +6,7 @@ import type { Place } from "@/core/api/places";
 import type { LatLng } from "@/core/geo";
 import { t } from "@/core/i18n";
 import { filterToPlant } from "@/lib/map/mapFilters";
+import { useSidePanelWidth } from "@/lib/theme/layout";
 import { shadows, space } from "@/lib/theme/tokens";
 import { PlaceSearch } from "../map/PlaceSearch";
 import { StatusBarFade } from "../map/StatusBarFade";
@@ -30,10 +31,11 @@ export function MapHeader({
   onChoosePlace,
   onLocate,
 }: MapHeaderProps): ReactNode {
+  const sideWidth = useSidePanelWidth();
   const insets = useSafeAreaInsets();
   const isInView = useIsFocused();
   return (
-    <View style={[styles.header, { paddingTop: insets.top + space.sm }]}>
+    <View style={[styles.header, { left: sideWidth, paddingTop: insets.top + space.sm }]}>
       <StatusBarFade />
       <PlaceSearch
         near={near}

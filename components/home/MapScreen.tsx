@@ -11,6 +11,7 @@ import { useClusterOpening } from "@/hooks/map/use-cluster-opening";
 import { useMapSpots, useRestingView } from "@/hooks/map/use-map-spots";
 import { useKeepSpotsNear } from "@/hooks/spots/use-keep-spots-near";
 import { ZOOMS } from "@/lib/map/camera";
+import { useSidePanelWidth } from "@/lib/theme/layout";
 import { ClusterSheet } from "../map/ClusterSheet";
 import { MapSurface, type MapHandle } from "../map/MapSurface";
 import { MapButtons } from "./MapButtons";
@@ -18,6 +19,7 @@ import { MAP_HEADER_HEIGHT, MapHeader } from "./MapHeader";
 import { NearbyPanel, nearbyPanelHeights } from "./NearbyPanel";
 
 export function MapScreen(): ReactNode {
+  const sideWidth = useSidePanelWidth();
   const navigation = useNavigation();
   const map = useRef<MapHandle>(null);
   const moveTo = (centre: LatLng, zoom: number): void => map.current?.moveTo(centre, zoom);
@@ -71,7 +73,11 @@ export function MapScreen(): ReactNode {
       <MapSurface
         ref={map}
         camera={opening}
-        padding={{ top: insets.top + MAP_HEADER_HEIGHT, bottom: panelHeights[panelStep] }}
+        padding={{
+          top: insets.top + MAP_HEADER_HEIGHT,
+          bottom: sideWidth > 0 ? 0 : panelHeights[panelStep],
+        }}
+        style={[StyleSheet.absoluteFill, { left: sideWidth }]}
         spots={marks.spots}
         clusters={marks.clusters}
         userPosition={fix}

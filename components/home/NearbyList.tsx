@@ -1,4 +1,3 @@
-import { BottomSheetFlatList } from "@gorhom/bottom-sheet";
 import { useDeferredValue, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { distanceM, type LatLng } from "@/core/geo";
@@ -7,6 +6,7 @@ import { themedStyles } from "@/lib/theme/theme";
 import { space } from "@/lib/theme/tokens";
 import { AddToRouteButton } from "../routes/AddToRouteButton";
 import { SpotRow } from "../spots/SpotRow";
+import { PanelList } from "../ui/BottomPanel";
 
 interface NearbyListProps {
   spots: ShownSpot[];
@@ -20,7 +20,7 @@ export function NearbyList({ spots, origin, empty, onEndReached }: NearbyListPro
   // New rows arrive after every pan, and must not hold up the next one.
   const rows = useDeferredValue(spots);
   return (
-    <BottomSheetFlatList
+    <PanelList
       data={rows}
       keyExtractor={({ id }: ShownSpot) => id}
       renderItem={({ item }: { item: ShownSpot }) => <NearbyRow spot={item} origin={origin} />}

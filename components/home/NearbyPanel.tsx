@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { LatLng } from "@/core/geo";
 import { t } from "@/core/i18n";
 import type { MapSpots } from "@/hooks/map/use-map-spots";
 import { useNearbySpots, type NearbySearch } from "@/hooks/spots/use-nearby-spots";
 import type { MapView } from "@/lib/map/camera";
 import { areaToList } from "@/lib/map/mapArea";
+import { useIsWide } from "@/lib/theme/layout";
 import { space, TOUCH_SIZE } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import { BottomPanel, PANEL_HANDLE_HEIGHT, type BottomPanelProps } from "../ui/BottomPanel";
@@ -51,6 +52,7 @@ export function NearbyPanel({
   onShow,
   ...panel
 }: NearbyPanelProps): ReactNode {
+  const isWide = useIsWide();
   const bbox = view && !choice.filters?.radiusM ? areaToList(view) : undefined;
   const nearby = useNearbySpots({ ...choice, bbox }, view !== null);
   const error = nearby.error ?? marks.error;
@@ -60,25 +62,35 @@ export function NearbyPanel({
     nearby.retry();
   };
 
+  const heading = (
+    <>
+      <Row wraps gap={8} style={styles.titles}>
+        <AppText variant="panelTitle">{t("Nearby")}</AppText>
+        <AppText variant="secondary" color="softInk" style={styles.summary}>
+          {summaryOf(nearby.total, fix !== null)}
+        </AppText>
+      </Row>
+      {nearby.isLoading || marks.isLoading ? (
+        <Spinner size={20} />
+      ) : (
+        !isWide && <Icon name={nextStep > 0 ? "chevron-up" : "chevron-down"} color="action" />
+      )}
+    </>
+  );
+
   return (
     <BottomPanel {...panel}>
-      <Touchable
-        aria-expanded={panel.step > 0}
-        onPress={() => panel.onStepChange(nextStep)}
-        style={styles.header}
-      >
-        <Row wraps gap={8} style={styles.titles}>
-          <AppText variant="panelTitle">{t("Nearby")}</AppText>
-          <AppText variant="secondary" color="softInk" style={styles.summary}>
-            {summaryOf(nearby.total, fix !== null)}
-          </AppText>
-        </Row>
-        {nearby.isLoading || marks.isLoading ? (
-          <Spinner size={20} />
-        ) : (
-          <Icon name={nextStep > 0 ? "chevron-up" : "chevron-down"} color="action" />
-        )}
-      </Touchable>
+      {isWide ? (
+        <View style={styles.header}>{heading}</View>
+      ) : (
+        <Touchable
+          aria-expanded={panel.step > 0}
+          onPress={() => panel.onStepChange(nextStep)}
+          style={styles.header}
+        >
+          {heading}
+        </Touchable>
+      )}
       {error && <RetryNotice error={error} onRetry={retry} style={styles.failure} />}
       <NearbyList
         spots={nearby.spots}
@@ -99,7 +111,13 @@ export function NearbyPanel({
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: "row", alignItems: "center", gap: 4, paddingHorizontal: space.md },
+  header: {
+    minHeight: TOUCH_SIZE,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 4,
+    paddingHorizontal: space.md,
+  },
   titles: { flex: 1, alignItems: "baseline", rowGap: 0 },
   summary: { flexShrink: 1 },
   failure: { marginHorizontal: space.md },

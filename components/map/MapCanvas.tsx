@@ -1,20 +1,17 @@
 import { useRef, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import MapView from "react-native-maps";
 import { fromCoordinate } from "@/lib/map/mapRegion";
+import { useScheme } from "@/lib/theme/theme";
 import type { MapCanvasProps } from "./mapProps";
+import { GOOGLE_STYLES } from "./native/googleStyles";
 import { NativeFeatures } from "./native/NativeFeatures";
 import { useNativeCamera } from "./native/use-native-camera";
-
-/** Google's own markers for shops and sights would be taken for ours. */
-const GOOGLE_STYLE = [
-  { featureType: "poi", elementType: "labels.icon", stylers: [{ visibility: "off" }] },
-  { featureType: "poi.business", stylers: [{ visibility: "off" }] },
-];
 
 /** The phones' map: Apple's on iOS and Google's on Android. */
 export function MapCanvas(props: MapCanvasProps): ReactNode {
   const { isStill = false, onPress, onLongPress } = props;
+  const scheme = useScheme();
   const map = useRef<MapView>(null);
   const { key, cameraProps } = useNativeCamera(map, props);
 
@@ -26,8 +23,8 @@ export function MapCanvas(props: MapCanvasProps): ReactNode {
       testID="map"
       style={StyleSheet.absoluteFill}
       mapType={props.isSatellite ? "hybrid" : "standard"}
-      customMapStyle={GOOGLE_STYLE}
-      userInterfaceStyle="light"
+      customMapStyle={GOOGLE_STYLES[scheme]}
+      userInterfaceStyle={Platform.OS === "ios" ? scheme : "light"}
       scrollEnabled={!isStill}
       zoomEnabled={!isStill}
       rotateEnabled={false}

@@ -3,7 +3,8 @@ import "./web/map.css";
 import type { CSSProperties, ReactNode } from "react";
 import { t } from "@/core/i18n";
 import { MARKER_SIZES } from "@/lib/map/markers";
-import { useColors } from "@/lib/theme/theme";
+import { lightColors } from "@/lib/theme/colors";
+import { SchemeContext, useColors } from "@/lib/theme/theme";
 import { fonts, tintOf, type Colors } from "@/lib/theme/tokens";
 import type { MapCanvasProps } from "./mapProps";
 import { useMapLibre } from "./web/use-map-libre";
@@ -34,10 +35,13 @@ export function MapCanvas(props: MapCanvasProps): ReactNode {
 
   return (
     <div className="map" style={cssTokens(colors)}>
-      <div ref={attach} data-testid="map" />
+      {/* Markers are the same in both themes, as their pale discs stand out on either map. */}
+      <div ref={attach} data-testid="map" style={cssTokens(lightColors)} />
       {map && (
         <HostMap value={map}>
-          <WebMarkers {...props} />
+          <SchemeContext value="light">
+            <WebMarkers {...props} />
+          </SchemeContext>
         </HostMap>
       )}
       {isUnsupported ? (

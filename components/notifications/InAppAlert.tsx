@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "@/core/i18n";
 import { dismissInAppAlert, useInAppAlerts } from "@/lib/notifications/inAppAlerts";
+import { useSidePanelWidth } from "@/lib/theme/layout";
 import { shadows, space } from "@/lib/theme/tokens";
 import { Card } from "../ui/Card";
 import { IconButton } from "../ui/IconButton";
@@ -10,6 +11,7 @@ import { MenuRow } from "../ui/MenuRow";
 
 /** The browser's notification: one alert at a time, until it is opened or dismissed. */
 export function InAppAlert(): ReactNode {
+  const sideWidth = useSidePanelWidth();
   const insets = useSafeAreaInsets();
   const {
     alerts: [alert],
@@ -22,7 +24,14 @@ export function InAppAlert(): ReactNode {
     onTap?.(alert.path);
   };
   return (
-    <Card role="alert" style={[styles.card, { top: insets.top + space.sm }]}>
+    <Card
+      role="alert"
+      style={[
+        styles.card,
+        sideWidth > 0 ? { width: sideWidth } : { left: space.sm },
+        { top: insets.top + space.sm },
+      ]}
+    >
       <View style={styles.content}>
         <MenuRow
           icon="notifications"
@@ -45,7 +54,6 @@ export function InAppAlert(): ReactNode {
 const styles = StyleSheet.create({
   card: {
     position: "absolute",
-    left: space.sm,
     right: space.sm,
     flexDirection: "row",
     padding: space.sm,

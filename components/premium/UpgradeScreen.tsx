@@ -20,7 +20,7 @@ export function UpgradeScreen(): ReactNode {
   const heading = (
     <>
       <BandTitle title={t("Premium")} />
-      <AppText color="surface">
+      <AppText color="onBand">
         {t("The map is free for everyone. Premium lifts the limits.")}
       </AppText>
     </>

@@ -17,7 +17,7 @@ export function ForagerMenu({ profile }: { profile: Profile }): ReactNode {
       <IconButton
         icon="ellipsis-horizontal"
         label={t("More")}
-        color="surface"
+        color="onBand"
         onPress={() => setOpenSheet("menu")}
       />
       <MenuSheet

@@ -49,7 +49,7 @@ export function OwnProfile(): ReactNode {
     <IconButton
       icon="person-add-outline"
       label={t("Find a forager")}
-      color="surface"
+      color="onBand"
       onPress={() => navigation.navigate("FindForager")}
     />
   );

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useDraftSaving } from "@/hooks/routes/use-draft-saving";
 import { usePlannerScene, type PlannerScene } from "@/hooks/routes/use-planner-scene";
 import type { MapView } from "@/lib/map/camera";
+import { useSidePanelWidth } from "@/lib/theme/layout";
 import { space } from "@/lib/theme/tokens";
 import type { MapHandle } from "../map/MapSurface";
 import { PlaceSearch } from "../map/PlaceSearch";
@@ -31,6 +32,7 @@ function usePanelStep(kind: PlannerScene["kind"]): [number, (step: number) => vo
 }
 
 export function Planner(): ReactNode {
+  const sideWidth = useSidePanelWidth();
   const scene = usePlannerScene();
   const saving = useDraftSaving();
   const mapRef = useRef<MapHandle>(null);
@@ -48,7 +50,7 @@ export function Planner(): ReactNode {
     <>
       <View style={styles.room} onLayout={measureRoom}>
         <View
-          style={[styles.header, { paddingTop: insets.top + space.sm }]}
+          style={[styles.header, { marginLeft: sideWidth, paddingTop: insets.top + space.sm }]}
           // Search results lie over the map, and take no room from it.
           onLayout={(event) => scene.kind !== "picker" && measureHeader(event)}
         >
@@ -78,11 +80,15 @@ export function Planner(): ReactNode {
           scene={scene}
           view={view}
           mapRef={mapRef}
-          padding={{ top: headerHeight, bottom: heights[Math.min(step, RESTING_STEP)] }}
+          padding={{
+            top: headerHeight,
+            bottom: sideWidth > 0 ? 0 : heights[Math.min(step, RESTING_STEP)],
+          }}
+          style={[StyleSheet.absoluteFill, { left: sideWidth }]}
           onViewChange={setView}
         />
       </View>
-      <PlannerFooter kind={scene.kind} />
+      {sideWidth === 0 && <PlannerFooter kind={scene.kind} />}
     </>
   );
 }

@@ -16,7 +16,7 @@ import { MapSurface, type MapHandle, type MapSurfaceProps } from "../map/MapSurf
 
 const STEP_RING_RADIUS_M = 9;
 
-interface PlannerMapProps extends Pick<MapSurfaceProps, "padding" | "onViewChange"> {
+interface PlannerMapProps extends Pick<MapSurfaceProps, "padding" | "style" | "onViewChange"> {
   scene: PlannerScene;
   view: MapView | null;
   mapRef: RefObject<MapHandle | null>;

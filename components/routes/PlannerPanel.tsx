@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { ScrollView } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { t } from "@/core/i18n";
 import { useRestingView } from "@/hooks/map/use-map-spots";
@@ -8,10 +8,12 @@ import { useDraftPlanning } from "@/hooks/routes/use-draft-planning";
 import type { DraftSaving } from "@/hooks/routes/use-draft-saving";
 import type { PlannerScene } from "@/hooks/routes/use-planner-scene";
 import type { MapView } from "@/lib/map/camera";
+import { useIsWide } from "@/lib/theme/layout";
 import { BottomPanel, PANEL_HANDLE_HEIGHT, type BottomPanelProps } from "../ui/BottomPanel";
 import { EmptyState } from "../ui/EmptyState";
 import { IconButton } from "../ui/IconButton";
 import { LegDirections } from "./LegDirections";
+import { PlannerFooter } from "./PlannerFooter";
 import { RouteOverview } from "./RouteOverview";
 import { StopPicker } from "./StopPicker";
 
@@ -30,6 +32,7 @@ export function PlannerPanel({
   room,
   ...panel
 }: PlannerPanelProps): ReactNode {
+  const isWide = useIsWide();
   const planning = useDraftPlanning(useIsFocused());
   const centre = useRestingView(view)?.centre;
   const top = useSharedValue(room - panel.heights[panel.step]);
@@ -39,7 +42,7 @@ export function PlannerPanel({
   }));
 
   const nextStep = (panel.step + 1) % panel.heights.length;
-  const resizeButton = (
+  const resizeButton = !isWide && (
     <IconButton
       icon={nextStep > 0 ? "chevron-up" : "chevron-down"}
       label={nextStep > 0 ? t("Raise the panel") : t("Lower the panel")}
@@ -48,26 +51,39 @@ export function PlannerPanel({
     />
   );
 
+  const content = (
+    <>
+      {scene.kind === "route" && (
+        <RouteOverview planning={planning} saving={saving} resizeButton={resizeButton} />
+      )}
+      {scene.kind === "leg" && <LegDirections {...scene} />}
+      {scene.kind === "picker" && centre && (
+        <StopPicker centre={centre} resizeButton={resizeButton} />
+      )}
+      {scene.kind === "empty" && (
+        <ScrollView>
+          <EmptyState
+            icon="trail-sign-outline"
+            title={t("Add two spots to plan a route")}
+            message={t("Tap markers on this map, or use Add to route on any spot.")}
+          />
+        </ScrollView>
+      )}
+    </>
+  );
+
   return (
     <BottomPanel {...panel} top={top} dragsByContent={false}>
-      <Animated.View style={shownPart}>
-        {scene.kind === "route" && (
-          <RouteOverview planning={planning} saving={saving} resizeButton={resizeButton} />
-        )}
-        {scene.kind === "leg" && <LegDirections {...scene} />}
-        {scene.kind === "picker" && centre && (
-          <StopPicker centre={centre} resizeButton={resizeButton} />
-        )}
-        {scene.kind === "empty" && (
-          <ScrollView>
-            <EmptyState
-              icon="trail-sign-outline"
-              title={t("Add two spots to plan a route")}
-              message={t("Tap markers on this map, or use Add to route on any spot.")}
-            />
-          </ScrollView>
-        )}
-      </Animated.View>
+      {isWide ? (
+        <>
+          <View style={styles.content}>{content}</View>
+          <PlannerFooter kind={scene.kind} />
+        </>
+      ) : (
+        <Animated.View style={shownPart}>{content}</Animated.View>
+      )}
     </BottomPanel>
   );
 }
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

@@ -6,11 +6,13 @@ import { ErrorBoundary } from "react-error-boundary";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { PaperProvider } from "react-native-paper";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { useChosenScheme } from "@/hooks/shell/use-chosen-scheme";
 import { queryClient } from "@/lib/api/queryCache";
 import { queryPersistence } from "@/lib/api/queryPersistence";
 import { navigationRef } from "@/lib/navigation";
 import { appLinks } from "@/lib/navigation/appLinks";
 import { navigationTheme, paperTheme } from "@/lib/theme/libraryThemes";
+import { SchemeContext } from "@/lib/theme/theme";
 import { InAppAlert } from "../notifications/InAppAlert";
 import { BackgroundWork } from "./BackgroundWork";
 import { ConfirmDialog } from "./ConfirmDialog";
@@ -24,30 +26,33 @@ interface AppProvidersProps extends PropsWithChildren {
 }
 
 export function AppProviders({ paths, children }: AppProvidersProps): ReactNode {
+  const scheme = useChosenScheme();
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <PersistQueryClientProvider client={queryClient} persistOptions={queryPersistence}>
-          <ErrorBoundary FallbackComponent={CrashScreen}>
-            <NavigationContainer
-              ref={navigationRef}
-              theme={navigationTheme}
-              linking={{ ...appLinks, config: paths }}
-              documentTitle={{ enabled: false }}
-            >
-              <PaperProvider theme={paperTheme}>
-                <StatusBar style="dark" />
-                {children}
-                <BackgroundWork />
-                <UpgradePrompt />
-                <ConfirmDialog />
-              </PaperProvider>
-            </NavigationContainer>
-          </ErrorBoundary>
-        </PersistQueryClientProvider>
-        <InAppAlert />
-        <ToastHost />
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SchemeContext value={scheme}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <PersistQueryClientProvider client={queryClient} persistOptions={queryPersistence}>
+            <ErrorBoundary FallbackComponent={CrashScreen}>
+              <NavigationContainer
+                ref={navigationRef}
+                theme={navigationTheme(scheme)}
+                linking={{ ...appLinks, config: paths }}
+                documentTitle={{ enabled: false }}
+              >
+                <PaperProvider theme={paperTheme(scheme)}>
+                  <StatusBar style={scheme === "dark" ? "light" : "dark"} />
+                  {children}
+                  <BackgroundWork />
+                  <UpgradePrompt />
+                  <ConfirmDialog />
+                </PaperProvider>
+              </NavigationContainer>
+            </ErrorBoundary>
+          </PersistQueryClientProvider>
+          <InAppAlert />
+          <ToastHost />
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </SchemeContext>
   );
 }

@@ -1,25 +1,28 @@
+import type { NativeStackNavigationOptions } from "@react-navigation/native-stack";
 import type { JSXElementConstructor, ReactElement, ReactNode } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { stackRouter } from "@/lib/navigation/routers";
 import { wiring } from "@/lib/wiring";
 
-const SCREEN_OPTIONS = {
-  headerShown: false,
-  // From iOS 26 a swipe anywhere would go back, taking the drag from a map or slider.
-  fullScreenGestureEnabled: false,
-};
-
 interface AppStackProps {
   Navigator: JSXElementConstructor<{
-    screenOptions?: typeof SCREEN_OPTIONS;
+    screenOptions?: NativeStackNavigationOptions;
     layout?: (props: { children: ReactNode }) => ReactElement;
     UNSTABLE_router?: typeof stackRouter;
   }>;
 }
 
 export function AppStack({ Navigator }: AppStackProps): ReactNode {
+  const { left, right } = useSafeAreaInsets();
   return (
     <Navigator
-      screenOptions={SCREEN_OPTIONS}
+      screenOptions={{
+        headerShown: false,
+        // From iOS 26 a swipe anywhere would go back, taking the drag from a map or slider.
+        fullScreenGestureEnabled: false,
+        // A phone on its side has its notch at the left or right.
+        contentStyle: { paddingLeft: left, paddingRight: right },
+      }}
       layout={({ children }) => <wiring.Frame>{children}</wiring.Frame>}
       UNSTABLE_router={stackRouter}
     />

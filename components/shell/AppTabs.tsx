@@ -3,8 +3,9 @@ import type { JSXElementConstructor, ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "@/core/i18n";
 import { tabRouter } from "@/lib/navigation/routers";
+import { useIsWide } from "@/lib/theme/layout";
 import { useColors } from "@/lib/theme/theme";
-import { fonts } from "@/lib/theme/tokens";
+import { fonts, space } from "@/lib/theme/tokens";
 import { Icon } from "../ui/Icon";
 
 const TABS = {
@@ -23,8 +24,25 @@ interface AppTabsProps {
 }
 
 export function AppTabs({ Navigator }: AppTabsProps): ReactNode {
+  const isWide = useIsWide();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const bar = { tabBarStyle: { height: 58 + insets.bottom, paddingTop: 2 } };
+  const rail: BottomTabNavigationOptions = {
+    tabBarPosition: "left",
+    tabBarVariant: "material",
+    tabBarActiveBackgroundColor: colors.actionTint,
+    tabBarStyle: {
+      width: 84,
+      minWidth: 0,
+      paddingTop: insets.top + space.xs,
+      paddingStart: space.xs,
+      paddingEnd: space.xs,
+      borderRightWidth: 1,
+    },
+    tabBarItemStyle: { flex: 1, maxHeight: 66, marginVertical: 2 },
+    sceneStyle: { paddingBottom: insets.bottom },
+  };
   return (
     <Navigator
       UNSTABLE_router={tabRouter}
@@ -43,7 +61,7 @@ export function AppTabs({ Navigator }: AppTabsProps): ReactNode {
           marginHorizontal: -5,
           maxWidth: 80,
         },
-        tabBarStyle: { height: 58 + insets.bottom, paddingTop: 2 },
+        ...(isWide ? rail : bar),
         title: TABS[name].title(),
         tabBarAccessibilityLabel: TABS[name].title(),
         tabBarIcon: ({ focused }) => (

@@ -4,6 +4,7 @@ import { Dialog, Portal } from "react-native-paper";
 import { t } from "@/core/i18n";
 import { useOverlay } from "@/hooks/shell/use-overlay";
 import { useConfirmation } from "@/lib/feedback/confirmation";
+import { columns, useIsWide } from "@/lib/theme/layout";
 import { radii, space } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
@@ -11,6 +12,7 @@ import { FocusTrap } from "../ui/FocusTrap";
 
 /** Shows the question put by `askToConfirm`. */
 export function ConfirmDialog(): ReactNode {
+  const isWide = useIsWide();
   const { question, answer } = useConfirmation();
   // The dialog is centred in the whole window, where a keyboard would cover its buttons.
   useEffect(() => {
@@ -20,7 +22,11 @@ export function ConfirmDialog(): ReactNode {
   if (!question || !answer) return null;
   return (
     <Portal>
-      <Dialog visible onDismiss={() => answer(false)} style={styles.dialog}>
+      <Dialog
+        visible
+        onDismiss={() => answer(false)}
+        style={[styles.dialog, isWide && columns.dialog]}
+      >
         <FocusTrap role="alertdialog" aria-modal aria-label={question.title} style={styles.frame}>
           <ScrollView contentContainerStyle={styles.content}>
             <AppText role="heading" variant="panelTitle">

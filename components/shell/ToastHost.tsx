@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import FlashMessage, { type MessageComponentProps } from "react-native-flash-message";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { columns, useIsWide } from "@/lib/theme/layout";
 import { themedStyles } from "@/lib/theme/theme";
 import { radii, shadows, space } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
@@ -15,6 +16,7 @@ const ICONS: Record<string, IconName> = {
 };
 
 function Toast({ message: { message, type = "info" } }: MessageComponentProps): ReactNode {
+  const isWide = useIsWide();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -23,6 +25,7 @@ function Toast({ message: { message, type = "info" } }: MessageComponentProps): 
       gap={space.sm}
       style={[
         styles.toast,
+        isWide && columns.dialog,
         type === "danger" && styles.danger,
         { marginTop: insets.top + space.sm },
       ]}

@@ -53,5 +53,5 @@ export function CoverPhoto({
 
 const useStyles = themedStyles((colors) => ({
   frame: { flex: 1, alignItems: "center", justifyContent: "center" },
-  whole: { aspectRatio: 3 / 4, borderRadius: radii.card, backgroundColor: colors.night },
+  whole: { aspectRatio: 3 / 4, borderRadius: radii.card, backgroundColor: colors.letterbox },
 }));

@@ -8,6 +8,8 @@ import { ZOOMS } from "@/lib/map/camera";
 import { showSpotOnMap } from "@/lib/map/mapFocus";
 import { openMap } from "@/lib/navigation";
 import type { ShownSpot } from "@/lib/spots/spotShapes";
+import { useIsWide } from "@/lib/theme/layout";
+import { useColors } from "@/lib/theme/theme";
 import { MapSurface } from "../map/MapSurface";
 import { Touchable } from "../ui/Touchable";
 import { CoverPager } from "./CoverPager";
@@ -16,14 +18,16 @@ import { CoverPhoto } from "./CoverPhoto";
 /** How much of the cover lies under the card. */
 export const COVER_OVERLAP = 48;
 
-const HEIGHTS = { map: 184, photos: 280 };
+const HEIGHTS = { bare: 150, map: 184, photos: 280 };
 /** The pin stands on the map's centre, so it needs this much more room above than below. */
 const PIN_ROOM = 52;
 /** Keeps the map's credit clear of the card's raised tile. */
 const TILE_ROOM = 114;
 
-/** The spot's photos, and after them its place on the map. */
+/** The spot's photos, and after them its place on the map, unless the map is beside the page. */
 export function SpotCover({ spot }: { spot: ShownSpot }): ReactNode {
+  const colors = useColors();
+  const isWide = useIsWide();
   const insets = useSafeAreaInsets();
   const queued = useQueuedPhotos(spot.id).filter(({ id }) => !spot.photoIds.includes(id));
   const photos = [...spot.photoIds.map((id) => ({ id })), ...queued.filter(({ uri }) => uri)];
@@ -34,6 +38,31 @@ export function SpotCover({ spot }: { spot: ShownSpot }): ReactNode {
     openMap();
   };
 
+  const place = (
+    <View key="map" style={StyleSheet.absoluteFill}>
+      <MapSurface
+        isStill
+        camera={{ centre: { lat, lng }, zoom: ZOOMS.street }}
+        pin={{ lat, lng, glyph: glyphOf(spot) }}
+        padding={{
+          top: insets.top + PIN_ROOM,
+          bottom: COVER_OVERLAP,
+          left: TILE_ROOM,
+          right: TILE_ROOM,
+        }}
+      />
+      <Touchable
+        aria-label={t("Show on the map")}
+        onPress={goToMap}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  );
+
+  if (isWide && photos.length === 0)
+    return (
+      <View style={{ height: insets.top + HEIGHTS.bare, backgroundColor: colors.actionTint }} />
+    );
   return (
     <CoverPager
       height={insets.top + (photos.length > 0 ? HEIGHTS.photos : HEIGHTS.map)}
@@ -47,24 +76,7 @@ export function SpotCover({ spot }: { spot: ShownSpot }): ReactNode {
             label={t("Photo {number}", { number: index + 1 })}
           />
         )),
-        <View key="map" style={StyleSheet.absoluteFill}>
-          <MapSurface
-            isStill
-            camera={{ centre: { lat, lng }, zoom: ZOOMS.street }}
-            pin={{ lat, lng, glyph: glyphOf(spot) }}
-            padding={{
-              top: insets.top + PIN_ROOM,
-              bottom: COVER_OVERLAP,
-              left: TILE_ROOM,
-              right: TILE_ROOM,
-            }}
-          />
-          <Touchable
-            aria-label={t("Show on the map")}
-            onPress={goToMap}
-            style={StyleSheet.absoluteFill}
-          />
-        </View>,
+        ...(isWide ? [] : [place]),
       ]}
     />
   );

@@ -33,7 +33,7 @@ function SpotLoader({ id }: { id: string }): ReactNode {
   if (read.error?.kind === "not_found") return <SpotUnavailable />;
   if (read.data) return <SpotDetail spot={read.data} />;
   return (
-    <Screen title={t("Spot")}>
+    <Screen title={t("Spot")} map={null}>
       <QueryState query={read} skeletons={3}>
         {() => null}
       </QueryState>

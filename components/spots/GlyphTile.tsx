@@ -2,12 +2,14 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { glyphOf, type GlyphSubject } from "@/core/plants/glyphs";
 import { glyphColors } from "@/lib/theme/glyphColors";
+import { useColors, useScheme } from "@/lib/theme/theme";
 import { tintOf } from "@/lib/theme/tokens";
 import { GlyphDrawing } from "./SnackGlyph";
 
 export function GlyphTile({ size = 56, ...subject }: GlyphSubject & { size?: number }): ReactNode {
   const glyph = glyphOf(subject);
-  const backgroundColor = tintOf(glyphColors[glyph]);
+  const { plate } = useColors();
+  const backgroundColor = useScheme() === "dark" ? plate : tintOf(glyphColors[glyph]);
   return (
     <View
       style={[styles.tile, { width: size, height: size, borderRadius: size / 4, backgroundColor }]}

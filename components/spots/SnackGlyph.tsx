@@ -39,6 +39,7 @@ import serviceberry from "@/assets/glyphs/serviceberry.svg";
 import strawberry from "@/assets/glyphs/strawberry.svg";
 import walnut from "@/assets/glyphs/walnut.svg";
 import { glyphOf, type Glyph, type GlyphSubject } from "@/core/plants/glyphs";
+import { Plate } from "../ui/Plate";
 
 const DRAWINGS = {
   almond,
@@ -88,5 +89,7 @@ export function GlyphDrawing({ glyph, size }: { glyph: Glyph; size: number }): R
 }
 
 export function SnackGlyph({ size, ...subject }: GlyphSubject & { size: number }): ReactNode {
-  return <GlyphDrawing glyph={glyphOf(subject)} size={size} />;
+  return (
+    <Plate size={size}>{(room) => <GlyphDrawing glyph={glyphOf(subject)} size={room} />}</Plate>
+  );
 }

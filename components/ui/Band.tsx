@@ -10,7 +10,7 @@ import { Card } from "./Card";
 const OVERLAP = 48;
 
 interface BandProps {
-  /** Drawn on the teal band, in `surface` colour. */
+  /** Drawn on the teal band, in `onBand` colour. */
   heading: ReactNode;
   /** The card that overlaps the band. */
   children: ReactNode;
@@ -36,7 +36,7 @@ const useStyles = themedStyles((colors) => ({
     paddingBottom: OVERLAP + space.lg,
     borderBottomLeftRadius: radii.band,
     borderBottomRightRadius: radii.band,
-    backgroundColor: colors.action,
+    backgroundColor: colors.band,
   },
   card: {
     gap: space.md,

@@ -1,12 +1,14 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { use, type PropsWithChildren, type ReactNode } from "react";
+import { use, type ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "@/core/i18n";
 import { goBack } from "@/lib/navigation";
+import { columns } from "@/lib/theme/layout";
 import { themedStyles, useColors } from "@/lib/theme/theme";
 import { space, TOUCH_SIZE, type ColorName } from "@/lib/theme/tokens";
 import { AppText } from "./AppText";
+import { BesideMap, type BesideMapProps } from "./BesideMap";
 import { IconButton } from "./IconButton";
 import { Row } from "./Row";
 
@@ -16,19 +18,25 @@ function useIsTab(): boolean {
 
 /** Holds a scrolling page that starts with a band or cover, and keeps the status bar legible over it. */
 export function BandPage({
-  statusBarColor = "action",
+  statusBarColor = "band",
+  map,
   children,
-}: PropsWithChildren<{ statusBarColor?: ColorName }>): ReactNode {
+}: BesideMapProps & { statusBarColor?: ColorName }): ReactNode {
   const colors = useColors();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.page, { paddingBottom: useIsTab() ? 0 : insets.bottom }]}>
-      {children}
-      <View
-        style={[styles.statusBar, { height: insets.top, backgroundColor: colors[statusBarColor] }]}
-      />
-    </View>
+    <BesideMap map={map}>
+      <View style={[styles.page, columns.page, { paddingBottom: useIsTab() ? 0 : insets.bottom }]}>
+        {children}
+        <View
+          style={[
+            styles.statusBar,
+            { height: insets.top, backgroundColor: colors[statusBarColor] },
+          ]}
+        />
+      </View>
+    </BesideMap>
   );
 }
 
@@ -41,7 +49,7 @@ export function BandTitle({ title, action }: { title: string; action?: ReactNode
         <IconButton
           icon="arrow-back"
           label={t("Back")}
-          color="surface"
+          color="onBand"
           onPress={goBack}
           style={styles.back}
         />
@@ -49,7 +57,7 @@ export function BandTitle({ title, action }: { title: string; action?: ReactNode
       <AppText
         role="heading"
         variant="screenTitle"
-        color="surface"
+        color="onBand"
         maxFontSizeMultiplier={1.4}
         style={styles.title}
       >

@@ -1,10 +1,12 @@
-import BottomSheet from "@gorhom/bottom-sheet";
+import BottomSheet, { BottomSheetFlatList } from "@gorhom/bottom-sheet";
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useRef, useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View, type FlatListProps } from "react-native";
 import { Easing, type SharedValue } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useIsWide, useSidePanelWidth } from "@/lib/theme/layout";
 import { themedStyles } from "@/lib/theme/theme";
-import { MOTION_MS, radii, shadows } from "@/lib/theme/tokens";
+import { MOTION_MS, radii, shadows, space } from "@/lib/theme/tokens";
 
 export const PANEL_HANDLE_HEIGHT = 14;
 
@@ -16,21 +18,44 @@ export interface BottomPanelProps {
   /** Which of them it rests at. Give the user a button that changes it, too. */
   step: number;
   onStepChange: (step: number) => void;
-  /** Follows the panel's top edge, measured from its parent's. */
+  /** Follows the lower edge of what shows of the map, measured from the parent's top. */
   top?: SharedValue<number>;
   /** False leaves dragging to the handle, for content with drags of its own. */
   dragsByContent?: boolean;
-  /** What scrolls in it is a `BottomSheetFlatList` or `BottomSheetScrollView`. */
+  /** What scrolls in it is a `PanelList`. */
   children: ReactNode;
 }
 
-/** A panel that is dragged up over a map. It takes its room from its parent. */
+/** A panel that is dragged up over a map, or on a wide screen stands at its left. It takes its room from its parent. */
 export function BottomPanel(props: BottomPanelProps): ReactNode {
+  const isWide = useIsWide();
   const isInView = useIsFocused();
   const [wasInView, setWasInView] = useState(isInView);
   if (isInView && !wasInView) setWasInView(true);
+  if (isWide) return <SidePanel {...props} />;
   // In a browser, the screen under a linked one has no height, so its panel would open collapsed.
   return wasInView && <PlacedPanel {...props} />;
+}
+
+/** A list that drags the panel along, where the panel can be dragged. */
+export function PanelList<Item>(
+  props: Omit<FlatListProps<Item>, "decelerationRate" | "onScroll" | "scrollEventThrottle">,
+): ReactNode {
+  return useIsWide() ? <FlatList {...props} /> : <BottomSheetFlatList {...props} />;
+}
+
+function SidePanel({ top, children }: BottomPanelProps): ReactNode {
+  const styles = useStyles();
+  const width = useSidePanelWidth();
+  const paddingTop = useSafeAreaInsets().top + space.sm;
+  return (
+    <View
+      style={[styles.side, { width, paddingTop }]}
+      onLayout={({ nativeEvent }) => top?.set(nativeEvent.layout.height)}
+    >
+      {children}
+    </View>
+  );
 }
 
 function PlacedPanel({
@@ -87,6 +112,12 @@ function Background(): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
+  side: {
+    flex: 1,
+    borderRightWidth: 1,
+    borderRightColor: colors.hairline,
+    backgroundColor: colors.surface,
+  },
   handle: { height: PANEL_HANDLE_HEIGHT, alignItems: "center", justifyContent: "flex-end" },
   grip: { width: 40, height: 4, borderRadius: radii.pill, backgroundColor: colors.muted },
   background: {

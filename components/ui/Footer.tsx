@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useIsKeyboardOpen } from "@/hooks/use-is-keyboard-open";
+import { columns } from "@/lib/theme/layout";
 import { themedStyles } from "@/lib/theme/theme";
 import { space } from "@/lib/theme/tokens";
 
@@ -14,13 +15,16 @@ interface FooterProps {
 export function Footer({ bottomInset, children }: FooterProps): ReactNode {
   const styles = useStyles();
   const paddingBottom = space.sm + (useIsKeyboardOpen() ? 0 : bottomInset);
-  return <View style={[styles.footer, { paddingBottom }]}>{children}</View>;
+  return (
+    <View style={[styles.footer, { paddingBottom }]}>
+      <View style={[columns.page, styles.actions]}>{children}</View>
+    </View>
+  );
 }
 
 const useStyles = themedStyles((colors) => ({
+  actions: { gap: space.sm, paddingHorizontal: space.md },
   footer: {
-    gap: space.sm,
-    paddingHorizontal: space.md,
     paddingTop: space.sm,
     borderTopWidth: 1,
     borderTopColor: colors.hairline,

@@ -4,16 +4,18 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "@/core/i18n";
 import { goBack } from "@/lib/navigation";
+import { columns } from "@/lib/theme/layout";
 import { themedStyles } from "@/lib/theme/theme";
 import { space } from "@/lib/theme/tokens";
 import { AppText } from "./AppText";
+import { BesideMap, type BesideMapProps } from "./BesideMap";
 import { Footer } from "./Footer";
 import { IconButton } from "./IconButton";
 import { FieldScroll, KeyboardRoom } from "./KeyboardRoom";
 import { OfflineBanner } from "./OfflineBanner";
 import { Row } from "./Row";
 
-interface ScreenProps {
+interface ScreenProps extends BesideMapProps {
   title: string;
   /** Buttons at the header's right. */
   actions?: ReactNode;
@@ -21,7 +23,6 @@ interface ScreenProps {
   scrolls?: boolean;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
-  children: ReactNode;
 }
 
 /** A page with its title, a way back, the offline banner and room for the system's bars. */
@@ -30,6 +31,7 @@ export function Screen({
   actions,
   scrolls = true,
   footer,
+  map,
   children,
 }: ScreenProps): ReactNode {
   const styles = useStyles();
@@ -37,32 +39,45 @@ export function Screen({
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isTab ? 0 : insets.bottom;
   return (
-    <KeyboardRoom style={[styles.screen, { paddingTop: insets.top }]}>
-      <Row style={styles.header}>
-        {!isTab && (
-          <IconButton icon="arrow-back" label={t("Back")} onPress={goBack} style={styles.back} />
-        )}
-        <AppText
-          role="heading"
-          variant={isTab ? "screenTitle" : "cardTitle"}
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
-          style={styles.title}
+    <BesideMap map={map}>
+      <KeyboardRoom style={[styles.screen, { paddingTop: insets.top }]}>
+        <View style={columns.page}>
+          <Row style={styles.header}>
+            {!isTab && (
+              <IconButton
+                icon="arrow-back"
+                label={t("Back")}
+                onPress={goBack}
+                style={styles.back}
+              />
+            )}
+            <AppText
+              role="heading"
+              variant={isTab ? "screenTitle" : "cardTitle"}
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.4}
+              style={styles.title}
+            >
+              {title}
+            </AppText>
+            {actions}
+          </Row>
+          <OfflineBanner style={styles.banner} />
+        </View>
+        <View
+          style={[styles.body, !scrolls && columns.page, !footer && { paddingBottom: bottomInset }]}
         >
-          {title}
-        </AppText>
-        {actions}
-      </Row>
-      <OfflineBanner style={styles.banner} />
-      <View style={[styles.body, !footer && { paddingBottom: bottomInset }]}>
-        {scrolls ? (
-          <FieldScroll contentContainerStyle={styles.content}>{children}</FieldScroll>
-        ) : (
-          children
-        )}
-      </View>
-      {footer && <Footer bottomInset={bottomInset}>{footer}</Footer>}
-    </KeyboardRoom>
+          {scrolls ? (
+            <FieldScroll contentContainerStyle={[columns.page, styles.content]}>
+              {children}
+            </FieldScroll>
+          ) : (
+            children
+          )}
+        </View>
+        {footer && <Footer bottomInset={bottomInset}>{footer}</Footer>}
+      </KeyboardRoom>
+    </BesideMap>
   );
 }
 

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "@/core/i18n";
 import { useOverlay } from "@/hooks/shell/use-overlay";
 import { useKeyboardHeight } from "@/hooks/use-is-keyboard-open";
+import { columns, useIsWide } from "@/lib/theme/layout";
 import { themedStyles } from "@/lib/theme/theme";
 import { radii, space } from "@/lib/theme/tokens";
 import { AppText } from "./AppText";
@@ -23,18 +24,20 @@ export interface SheetProps {
   footer?: ReactNode;
 }
 
-/** A bottom sheet over a scrim. While another screen covers its own, it hides and keeps its text. */
+/** A bottom sheet over a scrim, or a dialog on a wide screen. While another screen covers its own, it hides and keeps its text. */
 export function Sheet({ isOpen, ...sheet }: SheetProps): ReactNode {
   // Portals stack in the order they mount, so the sheet opened last lies on top.
   return isOpen ? <OpenSheet {...sheet} /> : null;
 }
 
 function OpenSheet({ title, onClose, children, footer }: Omit<SheetProps, "isOpen">): ReactNode {
+  const isWide = useIsWide();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const paddingBottom = Math.max(insets.bottom, useKeyboardHeight());
+  const covered = Math.max(insets.bottom, useKeyboardHeight());
+  const [marginBottom, paddingBottom] = isWide ? [covered, 0] : [0, covered];
   // On iOS, Paper's modal gives its content no height to flex within.
-  const maxHeight = useWindowDimensions().height - insets.top - space.xl;
+  const maxHeight = useWindowDimensions().height - insets.top - space.xl - marginBottom;
   const isScreenInView = useIsFocused();
   useOverlay(onClose, isScreenInView);
   return (
@@ -44,8 +47,8 @@ function OpenSheet({ title, onClose, children, footer }: Omit<SheetProps, "isOpe
           visible
           onDismiss={onClose}
           overlayAccessibilityLabel={t("Dismiss")}
-          style={styles.modal}
-          contentContainerStyle={styles.sheet}
+          style={[styles.modal, !isWide && styles.atBottom, { marginBottom }]}
+          contentContainerStyle={[styles.sheet, isWide && [columns.dialog, styles.dialog]]}
         >
           <FocusTrap
             role="dialog"
@@ -69,7 +72,9 @@ function OpenSheet({ title, onClose, children, footer }: Omit<SheetProps, "isOpe
 }
 
 const useStyles = themedStyles((colors) => ({
-  modal: { marginTop: 0, marginBottom: 0, justifyContent: "flex-end" },
+  modal: { marginTop: 0 },
+  atBottom: { justifyContent: "flex-end" },
+  dialog: { borderRadius: radii.panel },
   sheet: {
     borderTopLeftRadius: radii.panel,
     borderTopRightRadius: radii.panel,

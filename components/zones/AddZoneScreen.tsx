@@ -4,6 +4,7 @@ import { MAX_ZONE_NAME_LENGTH, unnamedZone } from "@/core/api/zones";
 import { offsetBy } from "@/core/geo";
 import { t } from "@/core/i18n";
 import { useZoneForm } from "@/hooks/zones/use-zone-form";
+import { useIsWide } from "@/lib/theme/layout";
 import { radii } from "@/lib/theme/tokens";
 import { MapSurface } from "../map/MapSurface";
 import { PlaceSearch } from "../map/PlaceSearch";
@@ -16,10 +17,22 @@ import { TextField } from "../ui/TextField";
 import { RadiusSlider } from "./RadiusSlider";
 
 export function AddZoneScreen(): ReactNode {
+  const isWide = useIsWide();
   const { control, centre, setCentre, centreOnUser, radiusM, setRadiusM, save, isSaving } =
     useZoneForm();
+  const map = (
+    <MapSurface
+      fit={centre ? [offsetBy(centre, radiusM, radiusM), offsetBy(centre, -radiusM, -radiusM)] : []}
+      pin={centre}
+      circles={centre ? [{ centre, radiusM }] : []}
+      onPinMove={setCentre}
+      onPress={setCentre}
+      style={isWide ? undefined : styles.map}
+    />
+  );
   return (
     <Screen
+      map={map}
       title={t("Add a watch zone")}
       footer={<Button label={t("Save zone")} onPress={save} isBusy={isSaving} disabled={!centre} />}
     >
@@ -36,16 +49,7 @@ export function AddZoneScreen(): ReactNode {
           />
         }
       />
-      <MapSurface
-        fit={
-          centre ? [offsetBy(centre, radiusM, radiusM), offsetBy(centre, -radiusM, -radiusM)] : []
-        }
-        pin={centre}
-        circles={centre ? [{ centre, radiusM }] : []}
-        onPinMove={setCentre}
-        onPress={setCentre}
-        style={styles.map}
-      />
+      {!isWide && map}
       {!centre && (
         <AppText color="softInk">
           {t("Search for a place, or tap the map, to set the centre.")}

@@ -1,11 +1,20 @@
 import { createContext, use } from "react";
 import { StyleSheet } from "react-native";
-import { lightColors, type Colors } from "./colors";
+import { palerOf, PALETTES, type Colors, type Scheme } from "./colors";
 
-export const ColorsContext = createContext<Colors>(lightColors);
+export const SchemeContext = createContext<Scheme>("light");
+
+export function useScheme(): Scheme {
+  return use(SchemeContext);
+}
 
 export function useColors(): Colors {
-  return use(ColorsContext);
+  return PALETTES[useScheme()];
+}
+
+/** A glyph's colour, for a line or bar that has no plate under it. */
+export function useLineColor(color?: string): string | undefined {
+  return useScheme() === "dark" && color ? palerOf(color) : color;
 }
 
 /** A hook for styles that depend on the theme. Each theme's are made once. */

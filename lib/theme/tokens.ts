@@ -13,9 +13,12 @@ export const radii = {
 
 export const space = { xs: 6, sm: 10, md: 16, lg: 22, xl: 30 } as const;
 
+/** A shadow is lost on a dark ground, and this rim on a pale one. */
+const RIM = "0 0 0 1px rgba(255, 255, 255, 0.12)";
+
 export const shadows = {
-  soft: "0 8px 14px rgba(0, 0, 0, 0.08)",
-  raised: "0 12px 20px rgba(0, 0, 0, 0.12)",
+  soft: `${RIM}, 0 8px 14px rgba(0, 0, 0, 0.08)`,
+  raised: `${RIM}, 0 12px 20px rgba(0, 0, 0, 0.12)`,
 } as const;
 
 /** The least height and width of anything that can be tapped. */

@@ -1,4 +1,5 @@
 :root {
+  color-scheme: light dark;
   --page: #f7f5f0;
   --surface: #ffffff;
   --hairline: #e8e2d8;
@@ -12,6 +13,31 @@
   --caution-tint: #fef3c7;
   --error: #b91c1c;
   --error-tint: #fdecec;
+  --plate: var(--page);
+}
+
+@media (prefers-color-scheme: dark) {
+  :root {
+    --page: #101615;
+    --surface: #1c2423;
+    --hairline: #2f3a38;
+    --ink: #f1efe9;
+    --soft-ink: #a8b3b1;
+    --action: #5ccfbf;
+    --action-tint: #173b37;
+    --night: #d3e3e5;
+    --star: #e9b452;
+    --caution: #f5c871;
+    --caution-tint: #3d2f10;
+    --error: #ff9f97;
+    --error-tint: #46201e;
+    --plate: #ddd9cf;
+  }
+  .brand img {
+    padding: 3px;
+    border-radius: 10px;
+    background: var(--plate);
+  }
 }
 
 * {
@@ -114,7 +140,7 @@ footer a {
   height: 82px;
   padding: 12px;
   border-radius: 22px;
-  background: var(--page);
+  background: var(--plate);
 }
 
 .code {

@@ -12,6 +12,10 @@
   -webkit-touch-callout: none;
 }
 
+.map {
+  --focusRing: var(--night);
+}
+
 .map > div {
   height: 100%;
   isolation: isolate;
@@ -64,7 +68,7 @@ button.marker:active {
 }
 
 .marker:focus-visible {
-  outline: 3px solid var(--night);
+  outline: 3px solid var(--focusRing);
 }
 
 .marker-disc,

@@ -3,28 +3,7 @@ import { MAX_TILE_ZOOM, TILES_PATH } from "@/core/tiles";
 import { SERVER_URL } from "@/lib/api/serverUrl";
 import { fonts } from "@/lib/theme/tokens";
 import { SHAPE_LAYERS, SHAPE_SOURCE } from "./shapeLayers";
-import { area, byClass, byZoom, label, line, TILE_SOURCE } from "./styleParts";
-
-const PAINTS = {
-  land: "#F1EDE4",
-  water: "#B9D9E8",
-  park: "#D2E7C4",
-  grass: "#DFEBD0",
-  orchard: "#DBE8C0",
-  wood: "#C6DFB7",
-  building: "#E6E0D3",
-  border: "#C9BFAC",
-  rail: "#CFC8BA",
-  street: "#FFFFFF",
-  streetEdge: "#E2DBCC",
-  mainRoad: "#FEF4D6",
-  mainRoadEdge: "#EBDBAB",
-  motorway: "#FBE5B0",
-  streetName: "#75694F",
-  parkName: "#47703D",
-  waterName: "#3F6F8A",
-  placeName: "#4A4538",
-};
+import { area, byClass, byZoom, label, line, PAINTS, TILE_SOURCE } from "./styleParts";
 
 /** In points at MapLibre's zooms 7, 12, 15 and 19. */
 const ROAD_WIDTHS = {

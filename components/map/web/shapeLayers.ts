@@ -1,6 +1,6 @@
 import type { ExpressionSpecification, LayerSpecification } from "maplibre-gl";
-import { lightColors } from "@/lib/theme/colors";
 import { DASHES, LINE_WIDTHS } from "../mapShapes";
+import { PAINTS } from "./styleParts";
 
 export const SHAPE_SOURCE = "shapes";
 
@@ -37,7 +37,7 @@ export const SHAPE_LAYERS: LayerSpecification[] = [
   },
   stroke("circle", OWN_COLOR, LINE_WIDTHS.circle),
   stroke("dashed circle", OWN_COLOR, LINE_WIDTHS.circle, DASHES.circle),
-  stroke("line", lightColors.surface, LINE_WIDTHS.casing),
-  stroke("line", lightColors.action, LINE_WIDTHS.solid),
-  stroke("dashed line", lightColors.action, LINE_WIDTHS.dashed, DASHES.line),
+  stroke("line", PAINTS.routeCasing, LINE_WIDTHS.casing),
+  stroke("line", PAINTS.route, LINE_WIDTHS.solid),
+  stroke("dashed line", PAINTS.route, LINE_WIDTHS.dashed, DASHES.line),
 ];

@@ -4,14 +4,19 @@ import type {
   LineLayerSpecification,
   SymbolLayerSpecification,
 } from "maplibre-gl";
-import { lightColors } from "@/lib/theme/colors";
+import { MAP_COLORS, type MapColors } from "@/lib/theme/mapColors";
 import { fonts } from "@/lib/theme/tokens";
 
 export const TILE_SOURCE = "tiles";
 
+/** Each colour is read from the map's state, so a change of theme repaints it in place. */
+export const PAINTS = Object.fromEntries(
+  Object.keys(MAP_COLORS.light).map((name) => [name, ["global-state", name]]),
+) as Record<keyof MapColors, ExpressionSpecification>;
+
 type Color = string | ExpressionSpecification;
 
-export function byClass<Value extends string | number>(
+export function byClass<Value extends number | Color>(
   values: Record<string, Value>,
   otherwise: Value,
 ): ExpressionSpecification {
@@ -76,7 +81,7 @@ export function label(
     },
     paint: {
       "text-color": color,
-      "text-halo-color": `${lightColors.surface}B3`,
+      "text-halo-color": PAINTS.nameHalo,
       "text-halo-width": 1,
     },
   };

@@ -4,6 +4,8 @@ import { MAX_ZOOM } from "@/core/api/map";
 import { t } from "@/core/i18n";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { useSteadyHandler } from "@/hooks/use-steady";
+import { MAP_COLORS, type MapColors } from "@/lib/theme/mapColors";
+import { useScheme } from "@/lib/theme/theme";
 import { MOTION_MS } from "@/lib/theme/tokens";
 import type { MapCanvasProps } from "../mapProps";
 import { fromLngLat } from "./lngLat";
@@ -20,11 +22,16 @@ interface HostedMap {
   isUnsupported: boolean;
 }
 
-function createMap(container: HTMLElement, props: MapCanvasProps): MapLibre | null {
+function createMap(
+  container: HTMLElement,
+  props: MapCanvasProps,
+  colors: MapColors,
+): MapLibre | null {
+  const state = Object.entries(colors).map(([name, color]) => [name, { default: color }]);
   try {
     const map = new MapLibre({
       container,
-      style: MAP_STYLE,
+      style: { ...MAP_STYLE, state: Object.fromEntries(state) },
       validateStyle: false,
       center: props.destination.centre,
       zoom: props.destination.zoom - ZOOM_OFFSET,
@@ -54,15 +61,25 @@ export function useMapLibre(props: MapCanvasProps): HostedMap {
   const [container, attach] = useState<HTMLDivElement | null>(null);
   const [map, setMap] = useState<MapLibre | null>();
   const reached = useRef(destination);
+  const colors = MAP_COLORS[useScheme()];
 
   const open = useSteadyHandler((element: HTMLElement) => {
-    const opened = createMap(element, props);
+    const opened = createMap(element, props, colors);
     reached.current = destination;
     setMap(opened);
     // Freeing WebGL is slow, so it waits until the next screen shows.
     return () => void setTimeout(() => opened?.remove(), MOTION_MS);
   });
   useEffect(() => (container ? open(container) : undefined), [container, open]);
+
+  useEffect(() => {
+    if (!map) return;
+    const paint = (): void => {
+      for (const [name, color] of Object.entries(colors)) map.setGlobalStateProperty(name, color);
+    };
+    if (map.getSource(TILE_SOURCE)) paint();
+    return map.on("style.load", paint).unsubscribe;
+  }, [map, colors]);
 
   useEffect(() => void map?.resize(), [map, size]);
 
