@@ -4,6 +4,7 @@ import { t } from "@/core/i18n";
 import { rankLabel } from "@/core/snackberries";
 import { snackLabel, spotTitle, yieldPhrase } from "@/core/snacks";
 import type { ShownSpot } from "@/lib/spots/spotShapes";
+import { useSidePanelWidth } from "@/lib/theme/layout";
 import { themedStyles } from "@/lib/theme/theme";
 import { radii, shadows, space, TOUCH_SIZE } from "@/lib/theme/tokens";
 import { ForagerName } from "../foragers/ForagerName";
@@ -25,7 +26,8 @@ export function SpotCard({ spot }: { spot: ShownSpot }): ReactNode {
   const styles = useStyles();
   const title = spotTitle(spot);
   const type = snackLabel(spot.snackType);
-  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const { width } = useWindowDimensions();
+  const isNarrow = (useSidePanelWidth() || width) < NARROW_WIDTH;
   return (
     <Card style={styles.card}>
       <Row gap={12} style={styles.heading}>

@@ -4,6 +4,11 @@ import { readdirSync } from "node:fs";
 // Most files there stand in for the native side of one library, or a few.
 for (const file of readdirSync(`${__dirname}/mocks`)) jest.requireActual(`./mocks/${file}`);
 
+// Jest's own window is wide enough for a tablet's layout.
+const { Dimensions } = jest.requireActual("react-native");
+const narrow = { ...Dimensions.get("window"), width: 600 };
+Dimensions.set({ window: narrow, screen: narrow });
+
 // Otherwise every test would race a screen's second frame. The browser tests draw both.
 jest.mock("@/hooks/use-first-frame", () => ({ useIsPastFirstFrame: () => true }));
 

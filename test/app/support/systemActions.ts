@@ -36,3 +36,8 @@ export async function setAppState(state: "active" | "background") {
 export const pressAndroidBack = () => emit("hardwareBackPress");
 
 export const openLink = (url: string) => emit("url", { url });
+
+export function resizeWindow(size: { width: number; height: number }) {
+  const window = { ...Dimensions.get("window"), width: size.width, height: size.height };
+  return act(async () => Dimensions.set({ window, screen: window }));
+}
