@@ -89,7 +89,10 @@ export const RootStack = createNativeStackNavigator({
     Settings: { screen: SettingsScreen, linking: "settings" },
     Credits: { screen: CreditsScreen, linking: "credits" },
     DeleteAccount: { screen: DeleteAccountScreen, linking: "account/delete" },
-    SignIn: { screen: SignInScreen, linking: "sign-in" },
+    SignIn: createNativeStackScreen({
+      screen: SignInScreen,
+      linking: { path: "sign-in", alias: ["sign-in/link"] },
+    }),
     NotFound: { screen: NotFoundScreen, linking: "*" },
   },
 }).with(AppStack);

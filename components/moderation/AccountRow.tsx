@@ -36,6 +36,7 @@ export function AccountRow({ forager, isSuspended, detail }: AccountRowProps): R
       forager={forager}
       detail={detail}
       label={isSuspended ? t("Lift suspension") : t("Suspend")}
+      aria-label={isSuspended ? undefined : t("Suspend @{handle}", { handle: forager.handle })}
       isBusy={write.isPending}
       onPress={change}
     />

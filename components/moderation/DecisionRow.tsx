@@ -9,6 +9,7 @@ interface DecisionRowProps {
   forager: Forager | null;
   detail?: string;
   label: string;
+  "aria-label"?: string;
   isBusy: boolean;
   onPress: () => void;
 }

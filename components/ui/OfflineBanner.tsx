@@ -5,16 +5,18 @@ import { t } from "@/core/i18n";
 import { useOutboxItems } from "@/hooks/outbox/use-outbox";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { refusedMessage } from "@/lib/edits/editMessages";
-import { navigationRef } from "@/lib/navigation";
+import { navigationRef, openServerPage } from "@/lib/navigation";
+import { useSession } from "@/lib/session/sessionStore";
 import { Notice } from "./Notice";
 
 function openOutbox(): void {
   navigationRef.navigate("Outbox");
 }
 
-/** Says that the app is offline or, once it is not, that the server has refused something queued. */
+/** Says that the app is offline or, once it is not, what the server refuses: the account, or something queued. */
 export function OfflineBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
   const isOffline = useIsOffline();
+  const isSuspended = useSession(({ user }) => user?.isSuspended);
   const items = useOutboxItems();
   const leadsToOutbox = useRoute().name !== "Outbox" && items.length > 0;
   const refusedCount = items.filter(({ refusal }) => refusal).length;
@@ -29,6 +31,17 @@ export function OfflineBanner({ style }: { style?: StyleProp<ViewStyle> }): Reac
         icon="cloud-offline-outline"
         isBold
         action={action}
+        style={style}
+      />
+    );
+  }
+  if (isSuspended) {
+    return (
+      <Notice
+        text={t("Your account is suspended. You can only browse public spots.")}
+        icon="ban-outline"
+        tone="error"
+        action={{ label: t("Contact"), onPress: () => openServerPage("/contact") }}
         style={style}
       />
     );

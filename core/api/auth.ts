@@ -23,8 +23,6 @@ export const codeField = z
   .overwrite((code) => code.replace(/[\s-]/g, ""))
   .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), { error: codeMessage });
 
-export const SIGN_IN_LINK_PATH = "/sign-in/link";
-
 export const brokenLinkMessage = (): string =>
   t("This link is incomplete. Open it straight from the email.");
 
@@ -37,16 +35,13 @@ const signInLinkSchema = z.object({
 
 export type SignInLink = z.output<typeof signInLinkSchema>;
 
-/** The secret is in the fragment, which a browser sends to no server, proxy or log. */
 export function signInLinkPath({ email, secret }: SignInLink): string {
-  return `${SIGN_IN_LINK_PATH}#email=${encodeURIComponent(email)}&secret=${secret}`;
+  return `/sign-in/link?email=${encodeURIComponent(email)}&secret=${secret}`;
 }
 
-export function readSignInLink(url: string): SignInLink | undefined {
-  // Some mail programs decode the link, and a "+" in an address is never a space.
-  const fields = new URLSearchParams(url.slice(url.indexOf("#") + 1).replaceAll("+", "%2B"));
-  return signInLinkSchema.safeParse({ email: fields.get("email"), secret: fields.get("secret") })
-    .data;
+export function readSignInLink({ email, secret }: Partial<SignInLink>): SignInLink | undefined {
+  // Some mail programs decode the link, and a "+" in the address then arrives as a space.
+  return signInLinkSchema.safeParse({ email: String(email).replaceAll(" ", "+"), secret }).data;
 }
 
 export const signedInSchema = z.object({ token: z.string(), user: userSchema });
@@ -71,8 +66,7 @@ export const authApi = {
   verifyLink: {
     method: "post",
     path: "/auth/link",
-    summary:
-      "Trade what follows the # of a mailed link for a bearer token, unless already signed in",
+    summary: "Trade the query of a mailed link for a bearer token, unless already signed in",
     access: "guest",
     body: signInLinkSchema,
     response: signedInSchema,

@@ -7,7 +7,7 @@ import { SUBSCRIPTION_PAGES, type Billing, type Offer } from "@/lib/billing/bill
 import { submitReceipt, useUncheckedReceipt } from "@/lib/billing/receipts";
 import { forgetLastTap, isSecondTap } from "@/lib/feedback/doubleTap";
 import { showFailure } from "@/lib/feedback/failures";
-import { currentAccountId } from "@/lib/session/sessionStore";
+import { currentAccountId, useSession } from "@/lib/session/sessionStore";
 import { requireForager } from "@/lib/session/signInGate";
 import { wiring } from "@/lib/wiring";
 import { useApiQuery } from "../use-api-query";
@@ -29,7 +29,8 @@ function storeFailure(): never {
 
 async function receiptFrom(billing: Billing, action: StoreAction): Promise<Receipt | null> {
   const accountId = (await requireForager()) && currentAccountId();
-  if (!accountId) return null;
+  // A guest who signs in here may turn out to have Premium already.
+  if (!accountId || (action === "purchase" && useSession.getState().user?.isPremium)) return null;
   // What has been paid for is never sold again.
   const paid = action === "purchase" ? useUncheckedReceipt.getState().receipt : null;
   const receipt = paid ?? (await billing[action](accountId).catch(storeFailure));

@@ -1,4 +1,5 @@
-import { button, expect, test, text } from "./fixtures";
+import { authApi } from "@/core/api/auth";
+import { button, expect, openAs, test, text } from "./fixtures";
 
 test("a wrong code and a taken handle each get a message under the field", async ({
   page,
@@ -22,6 +23,32 @@ test("a wrong code and a taken handle each get a message under the field", async
   await button(page, "Start foraging").click();
   await expect(text(page, "That handle is taken.")).toBeVisible();
   await page.getByLabel("Handle").fill("sloe_walker");
+  await button(page, "Start foraging").click();
+  await expect(page.getByRole("tab", { name: "Map" })).toBeVisible();
+});
+
+test("locked out by a stranger, one signs in by the mailed link, which asks first and replaces no sign-in", async ({
+  page,
+  server,
+}) => {
+  const email = "new+plums@plumward.test";
+  for (let count = 0; count < 5; count++)
+    await server.guest.call(authApi.requestCode, { body: { email } });
+  await page.goto("/sign-in");
+  await page.getByLabel("Email", { exact: true }).fill(email);
+  await button(page, "Email me a code").click();
+  await expect(text(page, "Sign in with the link")).toBeVisible();
+
+  const link = server.mailbox.latestLink(email);
+  await openAs(page, await server.forager("bramble"), link);
+  await expect(text(page, `The link is for ${email}.`)).toBeVisible();
+  await button(page, "Sign out").click();
+  await button(page, "Yes, sign me in").waitFor();
+  await page.reload();
+  await expect(text(page, email)).toBeVisible();
+  await button(page, "Yes, sign me in").dblclick();
+  await page.getByLabel("Handle").fill("sloe_walker");
+  expect(page.url()).not.toContain("secret");
   await button(page, "Start foraging").click();
   await expect(page.getByRole("tab", { name: "Map" })).toBeVisible();
 });

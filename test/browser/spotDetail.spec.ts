@@ -99,7 +99,7 @@ test("an admin restores a hidden spot, deletes a reported comment and suspends i
   await button(page, "Restore").click();
   await expect(text(page, "Hidden spot")).toBeHidden();
   expect(await readSpot(server.guest, spot)).toMatchObject({ status: "active" });
-  await button(page, "Suspend").click();
+  await button(page, "Suspend @spammer").click();
   await confirm(page, "Suspend account");
   await button(page, "Delete comment").click();
   await confirm(page, "Delete");
@@ -108,4 +108,34 @@ test("an admin restores a hidden spot, deletes a reported comment and suspends i
   await expect(text(page, "@spammer")).toBeVisible();
   await button(page, "Lift suspension").click();
   await expect(text(page, "Nobody is suspended")).toBeVisible();
+});
+
+test("a group's owner reads a report, and an admin's suspension undoes one and is told to its user", async ({
+  page,
+  server,
+}) => {
+  const [owner, member] = [await server.forager(), await server.forager()];
+  const inGroup = await shareAmong(owner, member);
+  await openAs(page, member, `/spot/${(await owner.dropSpot(inGroup)).id}`);
+  await button(page, "More").click();
+  await button(page, "Report").click();
+  await expect(text(page, "The group's owner reads your reason")).toBeVisible();
+  await page.getByRole("radio", { name: "Private property" }).click();
+  await button(page, "Send report").click();
+  await expect(page.getByRole("dialog")).toBeHidden();
+
+  await openAs(page, owner, `/group/${inGroup.groupId}`);
+  await expect(text(page, "“Private property”")).toBeVisible();
+  await button(page, "Mark as dealt with").click();
+  await expect(text(page, "Reported by members")).toBeHidden();
+
+  const spot = await owner.dropSpot();
+  const [vandal] = await hideByReports(server, spot);
+  await openAs(page, await server.admin(), "/review");
+  await button(page, `Suspend @${vandal.handle}`).click();
+  await confirm(page, "Suspend account");
+  await expect(text(page, "Hidden spot")).toBeHidden();
+  expect(await readSpot(server.guest, spot)).toMatchObject({ status: "active" });
+  await openAs(page, vandal, "/profile");
+  await expect(text(page, "Your account is suspended.")).toBeVisible();
 });

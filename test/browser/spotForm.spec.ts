@@ -1,3 +1,5 @@
+import sharp from "sharp";
+import { photosApi } from "@/core/api/photos";
 import { LINZ } from "../support/factories";
 import { spotsSeenBy } from "../support/nearbySpots";
 import { plainPicture } from "../support/pictures";
@@ -103,7 +105,8 @@ test("an edit needs a connection, keeps the ratings and can swap a photo", async
   await choose(page, "Group");
   await choose(page, "Family");
   await button(page, "Remove photo 1").click();
-  await pickFromLibrary(page, Buffer.from("No picture"), picture);
+  const transparent = await plainPicture().ensureAlpha(0).png().toBuffer();
+  await pickFromLibrary(page, "Shopping list", Buffer.from("No picture"), transparent);
   await expect(text(page, "That file could not be opened as a picture.")).toBeVisible();
   await button(page, "Remove photo 1").waitFor();
 
@@ -112,13 +115,17 @@ test("an edit needs a connection, keeps the ratings and can swap a photo", async
   await context.setOffline(false);
   await button(page, "Save spot").click();
   await expect(marker(page, /^Pear spot/)).toBeVisible();
-  await expect
-    .poll(() => readSpot(author, spot))
-    .toMatchObject({
-      ...inGroup,
-      snackType: "pear",
-      seasonMonths: [11],
-      ratingSum: 4,
-      photoIds: [expect.not.stringContaining(spot.photoIds[0])],
-    });
+  const newPhotoIds = async () =>
+    (await readSpot(author, spot)).photoIds.filter((id) => id !== spot.photoIds[0]);
+  await expect.poll(newPhotoIds).toHaveLength(1);
+  expect(await readSpot(author, spot)).toMatchObject({
+    ...inGroup,
+    snackType: "pear",
+    seasonMonths: [11],
+    ratingSum: 4,
+    photoIds: await newPhotoIds(),
+  });
+  const params = { id: spot.id, photoId: (await newPhotoIds())[0] };
+  const { channels } = await sharp(await author.call(photosApi.getPhoto, { params })).stats();
+  expect(channels.map(({ min }) => min)).toEqual([255, 255, 255]);
 });

@@ -14,13 +14,22 @@ export async function startSpot(page: Page, snack: string, description = "Old tr
   await descriptionField(page).fill(description);
 }
 
-export async function pickFromLibrary(page: Page, ...pictures: Buffer[]) {
+/** A string is picked as a text file. */
+export async function pickFromLibrary(page: Page, ...pictures: (Buffer | string)[]) {
   await button(page, "Add a photo").click();
   const chooser = page.waitForEvent("filechooser");
   await button(page, "Choose from library").click();
   await (
     await chooser
   ).setFiles(
-    pictures.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: "image/jpeg", buffer })),
+    pictures.map((buffer, index) =>
+      typeof buffer === "string"
+        ? { name: `${index}.txt`, mimeType: "text/plain", buffer: Buffer.from(buffer) }
+        : {
+            name: `picture ${index}`,
+            mimeType: buffer.includes("PNG") ? "image/png" : "image/jpeg",
+            buffer,
+          },
+    ),
   );
 }

@@ -1,5 +1,5 @@
 import { eq, sql, type SQL } from "drizzle-orm";
-import { Refusal } from "@/core/api/errors";
+import { fieldRefusal, Refusal } from "@/core/api/errors";
 import { HOUR_MS, shiftedBy } from "@/core/time";
 import type { Db } from "../db/database";
 import { attempts } from "../db/tables/limits";
@@ -10,6 +10,8 @@ export interface HourlyLimit {
   key: string;
   tries: number;
   message: string;
+  /** The form field that the message belongs under, if any. */
+  field?: string;
 }
 
 function recentTimes(now: Date): SQL {
@@ -28,7 +30,10 @@ export async function countAttempt(db: Db, limit: HourlyLimit, now: Date): Promi
       setWhere: sql`cardinality(${recentTimes(now)}) < ${limit.tries}::float8`,
     })
     .returning({ keyHash: attempts.keyHash });
-  if (counted.length === 0) throw new Refusal("too_fast", limit.message);
+  if (counted.length > 0) return;
+  throw limit.field
+    ? fieldRefusal(limit.field, limit.message, "too_fast")
+    : new Refusal("too_fast", limit.message);
 }
 
 /** Gives back the latest try, for one that turned out not to count. */

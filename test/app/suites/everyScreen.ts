@@ -46,6 +46,7 @@ const SCREENS = {
   settings: ["Sign out"],
   shop: ["Willow Wreath"],
   "sign-in": ["Email me a code"],
+  "sign-in/link": ["Email me a code"],
   "spot/:id": ["Ripe now", "spot"],
   "spot/edit/:id": ["Save spot", "ownSpot"],
   "spot/new": ["Save spot"],
@@ -59,7 +60,7 @@ let forager, visitors, ids;
 beforeAll(async () => {
   const [friend, pest] = await foragers(server, 2);
   forager = await server.forager();
-  visitors = { review: await server.admin(), "sign-in": undefined };
+  visitors = { review: await server.admin(), "sign-in": undefined, "sign-in/link": undefined };
   await forager.call(zonesApi.createZone, { body: { name: "Harbour", ...PLACE, radiusM: 1000 } });
   await forager.call(remindersApi.createReminder, { body: { snackType: "plum", month: 8 } });
   await Promise.all([follow(forager, friend), follow(friend, forager), block(forager, pest)]);

@@ -46,6 +46,7 @@ export async function sendCode(context: Context, email: string, callerIp: string
   const emailLimit: HourlyLimit = {
     key: `code for:${email}`,
     tries: CODES_PER_HOUR.email,
+    field: "email",
     message: t(
       "Too many codes were requested for this address. Sign in with the link in the newest email from Plumward, or try again in an hour.",
     ),

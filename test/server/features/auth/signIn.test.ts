@@ -67,7 +67,8 @@ describe("signing in by email", () => {
     await expect(mailedCode()).resolves.toMatch(/^\d{6}$/);
   });
 
-  const mailedLink = (email = EMAIL) => readSignInLink(server.mailbox.latestLink(email));
+  const linkIn = (url) => readSignInLink(Object.fromEntries(new URL(url).searchParams));
+  const mailedLink = (email = EMAIL) => linkIn(server.mailbox.latestLink(email));
   const follow = (body, caller = server.guest) => caller.call(authApi.verifyLink, { body });
 
   test("a link signs in once, whatever a stranger has requested and guessed since", async () => {
@@ -101,7 +102,7 @@ describe("signing in by email", () => {
   test("a link works only for the address that it names, and replaces no sign-in", async () => {
     const email = "stranger+tag@plumward.test";
     await mailedCode(email);
-    const link = readSignInLink(decodeURIComponent(server.mailbox.latestLink(email)));
+    const link = linkIn(decodeURIComponent(server.mailbox.latestLink(email)));
     await expect(follow({ ...link, email: EMAIL })).rejects.toMatchObject({ status: 400 });
     await expect(follow(link, await server.forager())).rejects.toMatchObject({ status: 409 });
     expect((await follow(link)).user.email).toBe(email);

@@ -20,7 +20,10 @@ describe("the files that let links open the app", () => {
     expect(await read("apple-app-site-association")).toEqual({
       applinks: {
         details: [
-          { appIDs: [`ABCDE12345.${APP_ID}`], components: [{ "/": "/s/*" }, { "/": "/join/*" }] },
+          {
+            appIDs: [`ABCDE12345.${APP_ID}`],
+            components: [{ "/": "/s/*" }, { "/": "/join/*" }, { "/": "/sign-in/link" }],
+          },
         ],
       },
     });
