@@ -23,7 +23,10 @@ export async function buildCommand(): Promise<void> {
   rmSync(packageFile("dist/server"), { recursive: true, force: true });
   await build({
     ...FOR_NODE,
-    entryPoints: { plumward: packageFile("server/src/cli.ts") },
+    entryPoints: {
+      plumward: packageFile("server/src/cli.ts"),
+      shrinkProgram: packageFile("server/src/features/photos/shrinkProgram.ts"),
+    },
     outdir: packageFile("dist"),
     splitting: true,
     chunkNames: "server/[name]-[hash]",

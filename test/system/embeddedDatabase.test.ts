@@ -7,7 +7,7 @@ import { healthApi } from "@/core/api/health";
 import { databaseOn } from "@/dev/memoryDatabase";
 import { runPlumward, spawnPlumward } from "@/dev/serverProcess";
 import { queryRows } from "@/server/src/db/database";
-import { openDurably } from "@/server/src/db/engine/durablePglite";
+import { createDirectory, openDurably } from "@/server/src/db/engine/durablePglite";
 import { maintainEmbedded } from "@/server/src/db/engine/upkeep";
 import { apiClient } from "../support/apiClient";
 import { realServers } from "../support/realServer";
@@ -38,6 +38,7 @@ test("a kill while the first start writes its files leaves a folder that starts"
 
 test("every commit is synced to the disk, and upkeep stops updates from growing the files", async () => {
   const directory = path.join((await rig.installation("embedded")).DATA_DIR, "database");
+  await createDirectory(directory);
   // On this thread, where its calls can be counted.
   const { db, close } = databaseOn(await openDurably(directory, expect.unreachable));
   await db.execute(sql`create table counters as select 0 as count from generate_series(1, 2000)`);

@@ -45,6 +45,12 @@ describe("any request", () => {
     });
   });
 
+  test("a proxy that TRUST_PROXY does not name is reported in the log, once", async () => {
+    const headers = { "X-Forwarded-For": "192.0.2.1" };
+    for (let count = 0; count < 2; count++) await fetch(`${server.url}/api/v1/health`, { headers });
+    expect(logLines.filter((line) => line.includes("TRUST_PROXY"))).toHaveLength(1);
+  });
+
   test("the log holds no token, code, email address or position, even of a failed query", async () => {
     const email = "secretive@plumward.test";
     await server.guest.call(authApi.requestCode, { body: { email } });

@@ -1,19 +1,23 @@
+import { execFile } from "node:child_process";
+import { promisify } from "node:util";
 import { fileTypeFromBuffer } from "file-type";
 import sharp, { type Metadata } from "sharp";
 import { Refusal } from "@/core/api/errors";
 import { MAX_PHOTO_MEGAPIXELS, PHOTO_SIDE_PX, SMALL_PHOTO_SIDE_PX } from "@/core/api/photos";
 import { t } from "@/core/i18n";
+import { MINUTE_MS } from "@/core/time";
+import { packageFile } from "../../packageFiles";
+import { shrunkTo } from "./shrinking";
 
 // sharp would also draw an SVG, whose cost no limit on bytes or pixels bounds.
 const RASTER_TYPES = ["jpg", "png", "apng", "webp", "avif", "gif"];
 /** Even a picture that is read a few rows at a time holds those rows whole. */
 const MAX_SIDE_PX = 20_000;
+/** Up to this share of its limit, as with any JPEG that the app sends, a picture is light. */
+const LIGHT_SHARE = 1 / 16;
+const SHRINK_PROGRAM = packageFile("dist/shrinkProgram.js");
 
-// No picture is read twice, so the cache would only keep decoded ones in memory.
-sharp.cache(false);
-
-/** Two upright JPEGs with no metadata, which sharp writes only when asked. */
-export interface CleanPhoto {
+interface CleanPhoto {
   image: Buffer;
   small: Buffer;
 }
@@ -24,14 +28,18 @@ function refuseUnreadable(): never {
 
 /** A camera's JPEG is shrunk as it is read. What must be decoded whole may take about 250 MB. */
 function maxMegapixels({ format, isProgressive, depth }: Metadata): number {
-  if (format === "heif") return depth === "uchar" ? 13 : 6;
-  const isReadInRows = (format === "jpeg" || format === "png") && !isProgressive;
-  return isReadInRows ? MAX_PHOTO_MEGAPIXELS : 25;
+  if ((format === "jpeg" || format === "png") && !isProgressive) return MAX_PHOTO_MEGAPIXELS;
+  if (format === "jpeg") return 25;
+  return depth === "uchar" ? 13 : 6;
+}
+
+function shareOfLimit(header: Metadata): number {
+  return (header.width * header.height) / (maxMegapixels(header) * 1_000_000);
 }
 
 function refuseOversized(header: Metadata): void {
   const megapixels = maxMegapixels(header);
-  if (header.width * header.height > megapixels * 1_000_000) {
+  if (shareOfLimit(header) > 1) {
     throw new Refusal(
       "too_large",
       megapixels === MAX_PHOTO_MEGAPIXELS
@@ -50,13 +58,17 @@ function refuseOversized(header: Metadata): void {
   }
 }
 
-function shrunkTo(sidePx: number, picture: Uint8Array): Promise<Buffer> {
-  // Some phones write JPEGs that draw a harmless warning from the decoder.
-  return sharp(picture, { autoOrient: true, failOn: "error" })
-    .resize(sidePx, sidePx, { fit: "inside", withoutEnlargement: true })
-    .flatten({ background: "white" })
-    .jpeg()
-    .toBuffer();
+/** The C allocator would keep much of what a large picture takes, once for each of Node's threads. */
+async function shrunkInOwnProcess(sidePx: number, picture: Buffer): Promise<Buffer> {
+  const shrinking = promisify(execFile)(process.execPath, [SHRINK_PROGRAM, String(sidePx)], {
+    encoding: "buffer",
+    maxBuffer: Infinity,
+    timeout: MINUTE_MS,
+  });
+  // Its exit reports a process that died before it had read everything.
+  shrinking.child.stdin?.on("error", () => {}).end(picture);
+  const { stdout } = await shrinking;
+  return stdout.length > 0 ? stdout : refuseUnreadable();
 }
 
 export function smallCopyOf(image: Uint8Array): Promise<Buffer> {
@@ -66,8 +78,13 @@ export function smallCopyOf(image: Uint8Array): Promise<Buffer> {
 export async function cleanPhoto(upload: Buffer): Promise<CleanPhoto> {
   const type = await fileTypeFromBuffer(upload).catch(refuseUnreadable);
   if (!type || !RASTER_TYPES.includes(type.ext)) refuseUnreadable();
-  const header = sharp(upload, { limitInputPixels: false }).metadata();
-  refuseOversized(await header.catch(refuseUnreadable));
-  const image = await shrunkTo(PHOTO_SIDE_PX, upload).catch(refuseUnreadable);
+  const header = await sharp(upload, { limitInputPixels: false })
+    .metadata()
+    .catch(refuseUnreadable);
+  refuseOversized(header);
+  const image =
+    shareOfLimit(header) > LIGHT_SHARE
+      ? await shrunkInOwnProcess(PHOTO_SIDE_PX, upload)
+      : await shrunkTo(PHOTO_SIDE_PX, upload).catch(refuseUnreadable);
   return { image, small: await smallCopyOf(image) };
 }
