@@ -1,9 +1,12 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { collectionsApi } from "@/core/api/collections";
 import { commentsApi } from "@/core/api/comments";
+import { DEFAULT_PAGE_SIZE } from "@/core/api/paging";
 import { remindersApi } from "@/core/api/reminders";
+import { TIER_LIMITS } from "@/core/tierLimits";
 import { queryClient } from "@/lib/api/queryCache";
 import { earn } from "@/test/support/communityActs";
+import { logHarvest } from "@/test/support/harvestActs";
 import { createCollection } from "@/test/support/routeActs";
 import { at, me } from "@/test/support/spotActs";
 import { answeredCalls, failReplies, loseReplies, mendSignal } from "../support/badSignal";
@@ -99,4 +102,28 @@ test("with a stale balance, Buy still asks first", async () => {
   loseReplies(/buy$/);
   await press("Buy for 50");
   await see("Willow Wreath is yours.");
+});
+
+test("a sheet steps aside for Premium, and comes back with its text", async () => {
+  const forager = await server.forager();
+  for (let made = 0; made < TIER_LIMITS.collections.free; made++) await createCollection(forager);
+  await renderApp("/collections", forager);
+  await press("Add");
+  await screen.findByLabelText("Name");
+  type("Name", "Hedgerow");
+  await press("Create collection");
+  await press("See Premium");
+  await see("Route stops");
+  await press("Back");
+  expect(await screen.findByLabelText("Name")).toHaveDisplayValue("Hedgerow");
+});
+
+test("offline, a history that is only partly loaded says so", async () => {
+  const forager = await server.forager(undefined, { isPremium: true });
+  for (let made = 0; made <= DEFAULT_PAGE_SIZE; made++) await logHarvest(forager);
+  await renderApp("/harvests", forager);
+  await pressText("History");
+  await waitFor(() => expect(answeredCalls).toContain("GET /harvests"));
+  await setAirplaneMode(true);
+  await see(/only what is saved on this device/);
 });
