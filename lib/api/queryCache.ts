@@ -67,8 +67,13 @@ function isOn(paths: Set<string>): (query: Query) => boolean {
 /** Reads again what these writes can change: now on the screen in view, elsewhere when next shown. */
 export async function refreshAfter(...writes: WriteEndpoint[]): Promise<void> {
   const paths = pathsStaleAfter(writes);
+  const isStale = isOn(paths);
+  // Invalidating lets a first read run on, though its answer may be from before the write.
+  await queryClient.cancelQueries({
+    predicate: (query) => isStale(query) && query.state.dataUpdatedAt === 0,
+  });
   await Promise.all([
-    queryClient.invalidateQueries({ predicate: isOn(paths) }),
+    queryClient.invalidateQueries({ predicate: isStale }),
     paths.has(accountApi.getMe.path) && refreshUser(),
   ]);
 }
@@ -79,11 +84,6 @@ export function forgetDeleted(id: string, deletion: WriteEndpoint): void {
     if (subjectOf(query) === id) query.setState({ data: undefined });
     else unlist(query, id);
   }
-}
-
-/** Reloads the screen in view and the user, and has every other screen reload when next shown. */
-export async function refreshAfterWrite(): Promise<void> {
-  await Promise.all([queryClient.invalidateQueries(), refreshUser()]);
 }
 
 onAccountChange((accountId) => {

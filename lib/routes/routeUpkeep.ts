@@ -1,3 +1,5 @@
+import { availableSpots } from "@/core/api/routes";
+import { recheckSpot } from "../spots/spotForgetting";
 import type { SpotNews } from "../spots/spotNews";
 import { reviseDraft, useDraft } from "./draftStore";
 import { changeKeptRoutes, keptRoutes } from "./keptRoutes";
@@ -17,4 +19,11 @@ export function reviseStops(news: StopNews): void {
 export function followSpotNews(news: SpotNews): void {
   if (news.kind === "heard") reviseStops(newsOfSpots(news.spots));
   if (news.kind === "gone") reviseStops(({ spot }) => (spot && news.isAbout(spot) ? null : spot));
+  if (news.kind === "missing") {
+    const spots = [useDraft.getState(), ...keptRoutes()].flatMap(({ stops }) =>
+      availableSpots(stops),
+    );
+    for (const id of new Set(spots.filter(news.isAbout).map((spot) => spot.id)))
+      void recheckSpot(id);
+  }
 }

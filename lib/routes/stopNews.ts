@@ -5,9 +5,9 @@ import { UNPLANNED } from "./routeDraft";
 export type StopNews = (stop: Stop) => StopSpot | null;
 
 /** A whole spot, or as much of one as a marker knows. */
-export type SpotNews = Partial<StopSpot> & Pick<StopSpot, "id">;
+type HeardSpot = Partial<StopSpot> & Pick<StopSpot, "id">;
 
-export function newsOfSpots(spots: readonly SpotNews[]): StopNews {
+export function newsOfSpots(spots: readonly HeardSpot[]): StopNews {
   const byId = new Map(spots.map((spot) => [spot.id, spot]));
   return ({ spotId, spot }) => {
     const told = Object.entries(byId.get(spotId) ?? {});

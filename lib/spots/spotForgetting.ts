@@ -6,7 +6,7 @@ import { toApiError } from "../api/apiError";
 import { callApi } from "../api/client";
 import { queryClient } from "../api/queryCache";
 import { holdsAny, spotsIn, withoutListed } from "./answerContents";
-import { spotStore } from "./knownSpots";
+import { noteSpots, spotStore } from "./knownSpots";
 import { useShownSpots } from "./shownSpots";
 import { tellSpotNews, type Loss } from "./spotNews";
 import type { SpotTrace } from "./spotShapes";
@@ -60,7 +60,11 @@ function isNotFound(read: Promise<unknown>): Promise<boolean> {
 }
 
 export async function recheckSpot(id: string): Promise<void> {
-  if (await isNotFound(callApi(spotsApi.getSpot, { params: { id } }))) forgetSpot(id);
+  const [store, askedAtMs] = [spotStore(), Date.now()];
+  const reading = callApi(spotsApi.getSpot, { params: { id } }).then(
+    (spot) => store === spotStore() && noteSpots([spot], askedAtMs),
+  );
+  if (await isNotFound(reading)) forgetSpot(id);
 }
 
 export async function recheckGroup(id: string): Promise<void> {

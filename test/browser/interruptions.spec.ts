@@ -45,13 +45,11 @@ test("a sheet keeps its text through Premium, whose receipt is sent until it is 
   server.faults.set({ kind: "fail", only: "POST /subscription", times: 1 });
   await button(page, "Subscribe").dblclick();
   await expect(text(page, "The server was told to fail.")).toBeVisible();
-  //SHOT receipt
   await button(page, "Check again").click();
   await expect(text(page, "You have Premium.")).toBeVisible();
   expect(sales).toBe(1);
   await button(page, "Back").click();
   await expect(page.getByLabel("Name")).toHaveValue("Hedgerow");
-  //SHOT sheet
   await button(page, "Create collection").click();
   await expect(button(page, /^Hedgerow/)).toBeVisible();
 });
@@ -115,7 +113,6 @@ test("a kept route follows a spot that has moved off the map in view", async ({ 
   await button(page, /^Sunday round/).click();
   await expect(stops(page)).toContainText(["Your position", "Apple", "Pear", "Back to the start"]);
   await expect(text(page, "may be out of date")).toBeVisible();
-  //SHOT route
 });
 
 test("a trip that 1.0.0 stored goes on offline", async ({ page, server }) => {
@@ -128,7 +125,6 @@ test("a trip that 1.0.0 stored goes on offline", async ({ page, server }) => {
   await expect(text(page, "Heading to stop 1, Apple")).toBeVisible();
   await button(page, "Next stop").dblclick();
   await expect(text(page, "Heading to stop 2, Plum")).toBeVisible();
-  //SHOT trip
   await page.goto("/saved-routes");
   await expect(button(page, /^Sunday round/)).toBeVisible();
 });
