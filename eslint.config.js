@@ -91,4 +91,21 @@ export default defineConfig([
       "no-restricted-imports": ["error", { name: "axios", message: "Go through lib/api." }],
     },
   },
+  {
+    files: [...APP, "core", "server"].map((folder) => `${folder}/**`),
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "CallExpression[callee.name='t']:not(:function *)",
+          message: "This would keep the language that the module loaded in. Use a function.",
+        },
+        {
+          selector:
+            "JSXText[value=/[A-Za-z]{2}/], JSXAttribute[name.name=/(label|title|message|text|placeholder|hint|summary)$/i] > Literal[value=/[A-Za-z]{2}/][value!='Plumward']",
+          message: "Put words through t().",
+        },
+      ],
+    },
+  },
 ]);

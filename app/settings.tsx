@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { AboutRows } from "@/components/settings/AboutRows";
 import { AccountRows } from "@/components/settings/AccountRows";
 import { ExportRows } from "@/components/settings/ExportRows";
+import { LanguageChoice } from "@/components/settings/LanguageChoice";
 import { NotificationSwitches } from "@/components/settings/NotificationSwitches";
 import { ThemeChoice } from "@/components/settings/ThemeChoice";
 import { UnitsChoice } from "@/components/settings/UnitsChoice";
@@ -17,6 +18,7 @@ export default function SettingsScreen(): ReactNode {
       {isForager && <NotificationSwitches />}
       <UnitsChoice />
       <ThemeChoice />
+      <LanguageChoice />
       {isForager && <ExportRows title={t("Your data")} />}
       <AboutRows />
       {hasAccount && <AccountRows />}

@@ -3,11 +3,13 @@ import type { JSXElementConstructor, ReactElement, ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { stackRouter } from "@/lib/navigation/routers";
 import { wiring } from "@/lib/wiring";
+import { InCurrentLanguage } from "./InCurrentLanguage";
 
 interface AppStackProps {
   Navigator: JSXElementConstructor<{
     screenOptions?: NativeStackNavigationOptions;
     layout?: (props: { children: ReactNode }) => ReactElement;
+    screenLayout?: (props: { route: { name: string }; children: ReactElement }) => ReactElement;
     UNSTABLE_router?: typeof stackRouter;
   }>;
 }
@@ -24,6 +26,10 @@ export function AppStack({ Navigator }: AppStackProps): ReactNode {
         contentStyle: { paddingLeft: left, paddingRight: right },
       }}
       layout={({ children }) => <wiring.Frame>{children}</wiring.Frame>}
+      // The tabs would forget which is open, so each does this for itself.
+      screenLayout={({ route, children }) =>
+        route.name === "Tabs" ? children : <InCurrentLanguage>{children}</InCurrentLanguage>
+      }
       UNSTABLE_router={stackRouter}
     />
   );

@@ -1,12 +1,14 @@
 import type { BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
-import type { JSXElementConstructor, ReactNode } from "react";
+import type { JSXElementConstructor, ReactElement, ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "@/core/i18n";
+import { useLanguage } from "@/hooks/shell/use-language";
 import { tabRouter } from "@/lib/navigation/routers";
 import { useIsWide } from "@/lib/theme/layout";
 import { useColors } from "@/lib/theme/theme";
 import { fonts, space } from "@/lib/theme/tokens";
 import { Icon } from "../ui/Icon";
+import { InCurrentLanguage } from "./InCurrentLanguage";
 
 const TABS = {
   Map: { title: () => t("Map"), icon: "map" },
@@ -19,12 +21,14 @@ const TABS = {
 interface AppTabsProps {
   Navigator: JSXElementConstructor<{
     screenOptions?: (tab: { route: { name: keyof typeof TABS } }) => BottomTabNavigationOptions;
+    screenLayout?: (props: { children: ReactElement }) => ReactElement;
     UNSTABLE_router?: typeof tabRouter;
   }>;
 }
 
 export function AppTabs({ Navigator }: AppTabsProps): ReactNode {
   const isWide = useIsWide();
+  useLanguage();
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const bar = { tabBarStyle: { height: 58 + insets.bottom, paddingTop: 2 } };
@@ -45,6 +49,7 @@ export function AppTabs({ Navigator }: AppTabsProps): ReactNode {
   };
   return (
     <Navigator
+      screenLayout={({ children }) => <InCurrentLanguage>{children}</InCurrentLanguage>}
       UNSTABLE_router={tabRouter}
       screenOptions={({ route: { name } }) => ({
         headerShown: false,

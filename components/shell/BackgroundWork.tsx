@@ -4,6 +4,7 @@ import { useOfflineUpkeep } from "@/hooks/outbox/use-outbox";
 import { usePremiumUpkeep } from "@/hooks/premium/use-premium-upkeep";
 import { useReminderSchedule } from "@/hooks/reminders/use-reminder-schedule";
 import { useRouteUpkeep } from "@/hooks/routes/use-route-upkeep";
+import { useLanguageUpkeep } from "@/hooks/shell/use-language";
 import { useSessionUpkeep } from "@/hooks/shell/use-session-upkeep";
 import { watchConnection } from "@/lib/network/connection";
 
@@ -11,6 +12,7 @@ import { watchConnection } from "@/lib/network/connection";
 export function BackgroundWork(): null {
   useEffect(() => watchConnection(), []);
   useSessionUpkeep();
+  useLanguageUpkeep();
   useOfflineUpkeep();
   useRouteUpkeep();
   usePremiumUpkeep();

@@ -4,6 +4,7 @@ import { onForeground } from "@/lib/appForeground";
 import { notifier } from "@/lib/notifications/notifier";
 import { useNotificationPermission } from "@/lib/notifications/permissionStore";
 import { scheduleReminders } from "@/lib/reminders/reminderSchedule";
+import { useLanguage } from "../shell/use-language";
 import { useApiQuery } from "../use-api-query";
 import { useUser } from "../use-user";
 
@@ -12,6 +13,7 @@ const NO_MONTHS: ReminderMonth[] = [];
 /** Keeps the device's yearly notifications in step with the signed-in user's reminders. */
 export function useReminderSchedule(): void {
   const areWanted = useUser()?.wantsSeasonReminders ?? false;
+  const language = useLanguage();
   const { permission } = useNotificationPermission();
   const canRing = permission === "granted" && notifier.scheduleYearly !== undefined;
   const { data } = useApiQuery(
@@ -27,5 +29,5 @@ export function useReminderSchedule(): void {
     scheduleReminders(months);
     // Android fixes each time in the zone where it was set, and the user may have travelled since.
     return onForeground(() => scheduleReminders(months));
-  }, [months, canRing]);
+  }, [months, canRing, language]);
 }

@@ -7,7 +7,7 @@ import {
   type InputOf,
   type ResponseOf,
 } from "@/core/api/endpoint";
-import { t } from "@/core/i18n";
+import { currentLanguage, t } from "@/core/i18n";
 import { ApiError, errorFromBody, unreachableError } from "./apiError";
 
 const SLOW_CALL_MS = 15_000;
@@ -42,6 +42,7 @@ export async function sendCall<E extends Endpoint>(
       url: serverUrl + endpointUrl(endpoint, given),
       data: given.body,
       headers: {
+        "Accept-Language": currentLanguage(),
         ...(token && { Authorization: `Bearer ${token}` }),
         ...(endpoint.upload && { "Content-Type": "application/octet-stream" }),
       },

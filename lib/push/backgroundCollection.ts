@@ -1,6 +1,7 @@
 import { BackgroundTaskResult, registerTaskAsync } from "expo-background-task";
 import { defineTask } from "expo-task-manager";
 import { Platform } from "react-native";
+import { speakWantedLanguage } from "../language/appLanguage";
 import { collectPushes } from "./pushCollection";
 
 const TASK_NAME = "collect-pushes";
@@ -8,10 +9,12 @@ const TASK_NAME = "collect-pushes";
 const EVERY_MINUTES = 15;
 
 defineTask(TASK_NAME, () =>
-  collectPushes().then(
-    () => BackgroundTaskResult.Success,
-    () => BackgroundTaskResult.Failed,
-  ),
+  speakWantedLanguage()
+    .then(collectPushes)
+    .then(
+      () => BackgroundTaskResult.Success,
+      () => BackgroundTaskResult.Failed,
+    ),
 );
 
 export async function collectPushesInBackground(): Promise<void> {
