@@ -1,4 +1,8 @@
 import type { ExpoConfig } from "expo/config";
+import de from "./core/messages/de.json";
+import es from "./core/messages/es.json";
+import fr from "./core/messages/fr.json";
+import pt from "./core/messages/pt.json";
 
 const PAGE_COLOR = "#F7F5F0";
 const DARK_PAGE_COLOR = "#101615";
@@ -21,6 +25,21 @@ const linkHost = EXPO_PUBLIC_SERVER_URL?.startsWith("https://")
   ? new URL(EXPO_PUBLIC_SERVER_URL).hostname
   : undefined;
 
+const CATALOGUES = { en: {}, de, es, fr, pt };
+
+/** iOS shows these itself, so they are translated as the app is built. */
+function permissionReasons(catalogue: Record<string, string>): Record<string, string> {
+  const t = (english: string): string => catalogue[english] || english;
+  return {
+    NSLocationWhenInUseUsageDescription: t(
+      "Plumward uses your location to show fruit near you and to pin a spot where you stand.",
+    ),
+    NSPhotoLibraryUsageDescription: t("Plumward adds the photos that you choose to your spot."),
+    NSCameraUsageDescription: t("Plumward uses the camera to add a photo to your spot."),
+  };
+}
+const inEnglish = permissionReasons(CATALOGUES.en);
+
 const config: ExpoConfig = {
   name: "Plumward",
   slug: "plumward",
@@ -29,6 +48,12 @@ const config: ExpoConfig = {
   userInterfaceStyle: "automatic",
   backgroundColor: PAGE_COLOR,
   icon: "./assets/brand/icon.png",
+  locales: Object.fromEntries(
+    Object.entries(CATALOGUES).map(([language, catalogue]) => [
+      language,
+      { ios: permissionReasons(catalogue) },
+    ]),
+  ),
   ios: {
     bundleIdentifier: IOS_BUNDLE_ID || UNSET_APP_ID,
     appleTeamId: IOS_TEAM_ID,
@@ -81,8 +106,7 @@ const config: ExpoConfig = {
     [
       "expo-location",
       {
-        locationWhenInUsePermission:
-          "Plumward uses your location to show fruit near you and to pin a spot where you stand.",
+        locationWhenInUsePermission: inEnglish.NSLocationWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         motionUsagePermission: false,
@@ -91,12 +115,13 @@ const config: ExpoConfig = {
     [
       "expo-image-picker",
       {
-        photosPermission: "Plumward adds the photos that you choose to your spot.",
-        cameraPermission: "Plumward uses the camera to add a photo to your spot.",
+        photosPermission: inEnglish.NSPhotoLibraryUsageDescription,
+        cameraPermission: inEnglish.NSCameraUsageDescription,
         microphonePermission: false,
       },
     ],
     ["expo-notifications", { icon: "./assets/brand/notification-icon.png", color: "#0F766E" }],
+    ["expo-localization", { supportedLocales: Object.keys(CATALOGUES) }],
     "expo-background-task",
   ],
   experiments: { reactCompiler: true },

@@ -17,6 +17,7 @@ import { InAppAlert } from "../notifications/InAppAlert";
 import { BackgroundWork } from "./BackgroundWork";
 import { ConfirmDialog } from "./ConfirmDialog";
 import { CrashScreen } from "./CrashScreen";
+import { InCurrentLanguage } from "./InCurrentLanguage";
 import { ToastHost } from "./ToastHost";
 import { UpgradePrompt } from "./UpgradePrompt";
 
@@ -43,13 +44,17 @@ export function AppProviders({ paths, children }: AppProvidersProps): ReactNode 
                   <StatusBar style={scheme === "dark" ? "light" : "dark"} />
                   {children}
                   <BackgroundWork />
-                  <UpgradePrompt />
-                  <ConfirmDialog />
+                  <InCurrentLanguage>
+                    <UpgradePrompt />
+                    <ConfirmDialog />
+                  </InCurrentLanguage>
                 </PaperProvider>
               </NavigationContainer>
             </ErrorBoundary>
           </PersistQueryClientProvider>
-          <InAppAlert />
+          <InCurrentLanguage>
+            <InAppAlert />
+          </InCurrentLanguage>
           <ToastHost />
         </SafeAreaProvider>
       </GestureHandlerRootView>

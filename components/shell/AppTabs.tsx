@@ -27,8 +27,10 @@ interface AppTabsProps {
 }
 
 export function AppTabs({ Navigator }: AppTabsProps): ReactNode {
-  const isWide = useIsWide();
+  // The compiler cannot see that the titles depend on the language.
+  "use no memo";
   useLanguage();
+  const isWide = useIsWide();
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const bar = { tabBarStyle: { height: 58 + insets.bottom, paddingTop: 2 } };

@@ -6,6 +6,7 @@ import { Inter_800ExtraBold } from "@expo-google-fonts/inter/800ExtraBold";
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useState } from "react";
+import { speakWantedLanguage } from "@/lib/language/appLanguage";
 import { knownSpotsLoaded } from "@/lib/spots/knownSpots";
 
 const FONTS = {
@@ -25,7 +26,9 @@ export function useAppReady(): boolean {
   const isReady = (areFontsLoaded || fontError !== null) && isStateLoaded;
 
   useEffect(() => {
-    void knownSpotsLoaded().then(() => setIsStateLoaded(true));
+    void Promise.all([knownSpotsLoaded(), speakWantedLanguage()]).then(() =>
+      setIsStateLoaded(true),
+    );
   }, []);
   useEffect(() => {
     if (isReady) SplashScreen.hide();

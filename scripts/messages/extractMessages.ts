@@ -40,7 +40,7 @@ export function extractMessages(): Map<string, string[]> {
       .map((name) => path.join(folder, name)),
   );
   const uses = new Map<string, string[]>();
-  for (const file of files)
+  for (const file of [...files, "app.config.ts"])
     for (const key of new Set(keysIn(file))) uses.set(key, [...(uses.get(key) ?? []), file]);
   return uses;
 }
