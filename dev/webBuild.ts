@@ -27,3 +27,8 @@ export function standInWebBuild(): Promise<string> {
     exportApp(["web"], directory, STAND_INS),
   );
 }
+
+/** Like `standInWebBuild`, for the build that a release ships. */
+export function releaseWebBuild(): Promise<string> {
+  return cached(`web/release-${fingerprintOf(...APP_SOURCES)}`, (directory) => exportApp(["web"], directory));
+}

@@ -5,7 +5,7 @@ import { askToConfirm } from "@/lib/feedback/confirmation";
 import { browserBackUndone } from "@/lib/navigation/overlays";
 
 /** Asks before a changed form is left by any route. Call what it returns before leaving after a save. */
-export function useDiscardGuard(isChanged: boolean): () => void {
+export function useDiscardGuard(isChanged: boolean, onLeave?: () => void): () => void {
   const navigation = useNavigation();
   const isSaved = useRef(false);
 
@@ -22,7 +22,9 @@ export function useDiscardGuard(isChanged: boolean): () => void {
       }));
     // Another Back might close only the question.
     const leaving = action.type === "GO_BACK" ? { ...action, ...StackActions.pop() } : action;
-    if (mayLeave) navigation.dispatch(leaving);
+    if (!mayLeave) return;
+    onLeave?.();
+    navigation.dispatch(leaving);
   });
 
   return () => {

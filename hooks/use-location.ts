@@ -10,9 +10,9 @@ import {
 export { freshFix } from "@/lib/location/locationStore";
 
 /** Follows the device while this screen is in view, asking for permission the first time. */
-export function useLocation(): Whereabouts {
-  const whereabouts = useWhereabouts();
-  const { status } = whereabouts;
+export function useLocation(): Pick<Whereabouts, "status" | "fix"> {
+  const status = useWhereabouts((whereabouts) => whereabouts.status);
+  const fix = useWhereabouts((whereabouts) => whereabouts.fix);
   const isFocused = useIsFocused();
 
   useEffect(() => {
@@ -20,5 +20,5 @@ export function useLocation(): Whereabouts {
     if (status === "unknown") void askForLocation();
     if (status === "granted") return followLocation();
   }, [isFocused, status]);
-  return whereabouts;
+  return { status, fix };
 }

@@ -1,3 +1,4 @@
+import { OwnersOnly } from "../ui/OwnersOnly";
 import { useState, type ReactNode } from "react";
 import type { Spot } from "@/core/api/spots";
 import { t } from "@/core/i18n";
@@ -10,7 +11,7 @@ import { HarvestForm } from "./HarvestForm";
 
 export function NewHarvest({ spot, date }: { spot?: Spot; date?: string }): ReactNode {
   const [start] = useState(() => newHarvestDraft(spot, date));
-  return <HarvestForm start={start} isNew />;
+  return <OwnersOnly><HarvestForm start={start} isNew /></OwnersOnly>;
 }
 
 export function NewHarvestAtSpot({ spotId }: { spotId: string }): ReactNode {

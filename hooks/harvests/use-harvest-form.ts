@@ -18,7 +18,7 @@ import {
   type HarvestDraft,
 } from "@/lib/harvests/harvestDraft";
 import { goBack } from "@/lib/navigation";
-import { requireForager } from "@/lib/session/signInGate";
+import { useScreenOwner } from "../use-screen-owner";
 import { useDiscardGuard } from "../use-discard-guard";
 
 export type HarvestFormControls = UseFormReturn<HarvestDraft, unknown, CheckedHarvest>;
@@ -60,6 +60,7 @@ export function useHarvestForm(
     defaultValues,
   });
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const owner = useScreenOwner();
   const allowLeaving = useDiscardGuard(isDirty);
 
   const leave = (message: string): void => {
@@ -73,9 +74,10 @@ export function useHarvestForm(
     isSaving: isSubmitting,
     save: form.handleSubmit(async (harvest) => {
       Keyboard.dismiss();
-      if (!(await requireForager())) return;
+      if (!(await owner.require())) return;
       await saveHarvest(harvest, isNew).then(
         (message) => {
+ if (owner.isReplaced()) return;
           showMonth(monthOf(harvest.date));
           leave(message);
         },

@@ -1,3 +1,4 @@
+import { useInterruptedForm } from "../spotForm/use-unfinished-spot";
 import { useState } from "react";
 import type { LatLng } from "@/core/geo";
 import { tick } from "@/lib/feedback/haptics";
@@ -24,6 +25,7 @@ async function openSpotForm(
 
 export function usePinDrop(mapCentre: LatLng): PinDrop {
   const [isWaitingForFix, setIsWaitingForFix] = useState(false);
+  useInterruptedForm();
   return {
     pinAt: (position) => void openSpotForm(position, "press"),
     async pinHere() {

@@ -1,31 +1,32 @@
-import { useState } from "react";
+import type { ImagePickerAsset } from "expo-image-picker";
+import { useSteadyHandler } from "../use-steady";
+import { useEffect, useState } from "react";
 import type { UseFormReturn } from "react-hook-form";
 import { MAX_PHOTOS } from "@/core/api/photos";
 import { t } from "@/core/i18n";
 import { newClientId } from "@/lib/clientId";
 import { showToast } from "@/lib/feedback/toast";
-import { pickPhotos, shrinkPhoto, type PhotoSource } from "@/lib/spotForm/photoPicking";
+import { photosPickedMeanwhile, pickPhotos, shrinkPhoto, type PhotoSource } from "@/lib/spotForm/photoPicking";
 import type { DraftPhoto, SpotDraft } from "@/lib/spotForm/spotDraft";
 
 const unreadable = (): string => t("That file could not be opened as a picture.");
 
 export interface PhotoPicking {
+  /** The camera or the library is open. */
+  isPicking: boolean;
   isShrinking: boolean;
   add: (source: PhotoSource) => void;
   remove: (id: string) => void;
 }
 
-export function usePhotoPicking(form: UseFormReturn<SpotDraft>): PhotoPicking {
+export function usePhotoPicking(form: UseFormReturn<SpotDraft>, isRestored: boolean): PhotoPicking {
+  const [isPicking, setIsPicking] = useState(false);
   const [isShrinking, setIsShrinking] = useState(false);
   const photos = (): DraftPhoto[] => form.getValues("photos");
   const setPhotos = (next: DraftPhoto[]): void =>
     form.setValue("photos", next, { shouldDirty: true });
 
-  const add = async (source: PhotoSource): Promise<void> => {
-    const room = MAX_PHOTOS - photos().length;
-    const picked = await pickPhotos(source, room);
-    if (!picked)
-      return showToast(t("Allow the camera in the phone's settings to take a photo."), "info");
+  const takeIn = useSteadyHandler(async (picked: ImagePickerAsset[]): Promise<void> => {
     setIsShrinking(true);
     // One at a time: a full-size picture takes tens of megabytes once decoded.
     for (const asset of picked) {
@@ -39,9 +40,20 @@ export function usePhotoPicking(form: UseFormReturn<SpotDraft>): PhotoPicking {
       );
     }
     setIsShrinking(false);
+  });
+  useEffect(() => {
+    if (isRestored) photosPickedMeanwhile().then(takeIn, () => showToast(unreadable(), "danger"));
+  }, [isRestored, takeIn]);
+
+  const add = async (source: PhotoSource): Promise<void> => {
+    setIsPicking(true);
+    const picked = await pickPhotos(source, MAX_PHOTOS - photos().length).finally(() => setIsPicking(false));
+    if (picked) takeIn(picked);
+    else showToast(t("Allow the camera in the phone's settings to take a photo."), "info");
   };
 
   return {
+    isPicking,
     isShrinking,
     add: (source) =>
       void add(source).catch(() =>

@@ -11,7 +11,10 @@ import { tick } from "@/lib/feedback/haptics";
 import { showToast } from "@/lib/feedback/toast";
 import { showSpotOnMap } from "@/lib/map/mapFocus";
 import { goBack, openMap } from "@/lib/navigation";
-import { requireForager } from "@/lib/session/signInGate";
+import type { PinOrigin } from "@/lib/spotForm/pinOrigin";
+import { useScreenOwner } from "../use-screen-owner";
+import { usePhotoPicking, type PhotoPicking } from "./use-photo-picking";
+import { useKeptForm } from "./use-unfinished-spot";
 import { findDuplicate, needsDuplicateCheck } from "@/lib/spotForm/duplicateCheck";
 import { noteAudience, spotDraftSchema, type SpotDraft } from "@/lib/spotForm/spotDraft";
 import { saveSpot } from "@/lib/spotForm/spotSaving";
@@ -25,6 +28,7 @@ export interface Duplicate {
 
 export interface SpotFormState {
   form: UseFormReturn<SpotDraft>;
+  picking: PhotoPicking;
   isSaving: boolean;
   duplicate: Duplicate | null;
   /** For `form.handleSubmit`. */
@@ -33,10 +37,11 @@ export interface SpotFormState {
   dismissDuplicate: () => void;
 }
 
-/** `before` is the spot as it was, when one is being edited. */
+/** `before` is the spot as it was, when one is being edited. A new one has an `origin`. */
 export function useSpotForm(
   defaultValues: DefaultValues<SpotDraft>,
   before?: SpotDraft,
+  origin?: PinOrigin,
 ): SpotFormState {
   const form = useForm<SpotDraft>({
     resolver: zodResolver(spotDraftSchema),
@@ -44,13 +49,20 @@ export function useSpotForm(
     shouldFocusError: false,
   });
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
-  const allowLeaving = useDiscardGuard(isDirty);
+  const owner = useScreenOwner();
+  const isRestored = origin?.source === "restored";
+  const isChanged = isDirty || isRestored;
+  const picking = usePhotoPicking(form, isRestored);
+  const finish = useKeptForm(form, origin, isChanged || picking.isPicking);
+  const allowLeaving = useDiscardGuard(isChanged, finish);
   const [duplicate, setDuplicate] = useState<Duplicate | null>(null);
 
   const save = (draft: SpotDraft, waitMs: number): Promise<void> => {
     const wasQueued = isQueued(draft.id);
     return saveSpot(draft, before, waitMs).then(
       (receipt) => {
+        if (owner.isReplaced()) return;
+        finish();
         tick();
         showToast(savedMessage("spot", receipt, !before || wasQueued));
         if (!before) noteAudience(draft);
@@ -65,11 +77,12 @@ export function useSpotForm(
 
   return {
     form,
+    picking,
     isSaving: isSubmitting,
     duplicate,
     async checkAndSave(draft) {
       Keyboard.dismiss();
-      if (!(await requireForager())) return;
+      if (!(await owner.require())) return;
       const deadlineMs = Date.now() + SAVE_WAIT_MS;
       const spot = needsDuplicateCheck(draft, before) && (await findDuplicate(draft));
       if (spot) setDuplicate({ spot, distanceM: distanceM(draft, spot) });

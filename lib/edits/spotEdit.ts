@@ -9,9 +9,7 @@ import { fieldsOf } from "../outbox/outboxItem";
 import { SPOT_DEFAULTS } from "../spots/spotShapes";
 import type { EditKind } from "./editKind";
 
-const schema = z.object({
-  kind: z.literal("spot"),
-  body: z.object({
+export const storedSpotSchema = z.object({
     id: z.string(),
     lat: z.number(),
     lng: z.number(),
@@ -25,8 +23,9 @@ const schema = z.object({
     plantId: z.string().nullish(),
     access: z.enum(PICKING_ACCESSES).optional(),
     yieldIsKnown: z.boolean().optional(),
-  } satisfies Record<keyof NewSpot, z.ZodType>),
-});
+  } satisfies Record<keyof NewSpot, z.ZodType>);
+
+const schema = z.object({ kind: z.literal("spot"), body: storedSpotSchema });
 
 export const spotEdit: EditKind<z.output<typeof schema>> = {
   schema,

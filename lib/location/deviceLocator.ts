@@ -15,7 +15,8 @@ export const deviceLocator: Locator = {
     ),
   async watch(onFix) {
     const subscription = await Location.watchPositionAsync(
-      { accuracy: Location.Accuracy.High, distanceInterval: 5, mayShowUserSettingsDialog: false },
+      // With any distance, someone who stands still gets no new fix.
+      { accuracy: Location.Accuracy.High, distanceInterval: 0, mayShowUserSettingsDialog: false },
       (location) => onFix(toFix(location)),
     );
     return () => subscription.remove();

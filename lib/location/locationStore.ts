@@ -1,3 +1,4 @@
+import { distanceM } from "@/core/geo";
 import { create } from "zustand";
 import { SECOND_MS } from "@/core/time";
 import { onForeground } from "../appForeground";
@@ -6,14 +7,16 @@ import type { Fix } from "./locator";
 
 export interface Whereabouts {
   status: "unknown" | "granted" | "denied";
-  /** The latest one, of any age. */
+  /** Of any age. It stays put for a fix a step away, so that screens are not redrawn every second. */
   fix: Fix | null;
+  latestFix: Fix | null;
 }
 
 const MAX_FIX_AGE_MS = 30 * SECOND_MS;
+const SHOWN_STEP_M = 5;
 const FIX_WAIT_MS = 4 * SECOND_MS;
 
-export const useWhereabouts = create<Whereabouts>(() => ({ status: "unknown", fix: null }));
+export const useWhereabouts = create<Whereabouts>(() => ({ status: "unknown", fix: null, latestFix: null }));
 
 let asking: Promise<boolean> | null = null;
 
@@ -23,7 +26,7 @@ export function askForLocation(): Promise<boolean> {
     .catch(() => false)
     .then((isGranted) => {
       asking = null;
-      useWhereabouts.setState(isGranted ? { status: "granted" } : { status: "denied", fix: null });
+      useWhereabouts.setState(isGranted ? { status: "granted" } : { status: "denied", fix: null, latestFix: null });
       return isGranted;
     });
   return asking;
@@ -35,12 +38,15 @@ async function checkPermission(): Promise<void> {
   const { status } = useWhereabouts.getState();
   if (isGranted && status === "denied") useWhereabouts.setState({ status: "granted" });
   if (isGranted === false && status === "granted")
-    useWhereabouts.setState({ status: "unknown", fix: null });
+    useWhereabouts.setState({ status: "unknown", fix: null, latestFix: null });
 }
 onForeground(checkPermission);
 
-function noteFix(fix: Fix): void {
-  useWhereabouts.setState({ fix });
+function noteFix(latestFix: Fix): void {
+  useWhereabouts.setState(({ fix }) => ({
+    latestFix,
+    fix: fix && distanceM(fix, latestFix) < SHOWN_STEP_M ? fix : latestFix,
+  }));
 }
 
 /** Returns a stop. With the phone's location switched off, no fix ever comes. */
@@ -50,7 +56,7 @@ export function followLocation(): () => void {
 }
 
 function recentFix(): Fix | null {
-  const { fix } = useWhereabouts.getState();
+  const fix = useWhereabouts.getState().latestFix;
   return fix && Date.now() - fix.takenAtMs <= MAX_FIX_AGE_MS ? fix : null;
 }
 
@@ -69,4 +75,17 @@ export async function freshFix(): Promise<Fix | null> {
       });
   });
   return recentFix();
+}
+
+/** Tells of each fresh fix, however long the first takes. Returns a stop. */
+export function followFreshFixes(onFix: (fix: Fix) => void): () => void {
+  const tell = (): void => {
+    const fix = recentFix();
+    if (fix) onFix(fix);
+  };
+  const stops = [useWhereabouts.subscribe(tell), followLocation()];
+  tell();
+  // A browser's watch stays silent for as long as the device stays still.
+  void freshFix();
+  return () => stops.forEach((stop) => stop());
 }

@@ -1,5 +1,6 @@
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   requestCameraPermissionsAsync,
   type ImagePickerAsset,
@@ -20,6 +21,12 @@ export async function pickPhotos(
   if (source === "library") return pickFromLibrary(room);
   if (!(await requestCameraPermissionsAsync()).granted) return null;
   return (await launchCameraAsync()).assets ?? [];
+}
+
+/** What was picked while Android had ended the app, to make room for its camera or library. */
+export async function photosPickedMeanwhile(): Promise<ImagePickerAsset[]> {
+  const result = await getPendingResultAsync();
+  return (result && "assets" in result && result.assets) || [];
 }
 
 /** Makes a picture small enough for a weak signal, whatever format the phone keeps, and returns its uri. */

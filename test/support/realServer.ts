@@ -1,6 +1,4 @@
 import { afterAll, afterEach, beforeAll } from "vitest";
-import { accountApi } from "@/core/api/account";
-import { authApi } from "@/core/api/auth";
 import { startMailbox, type Mailbox } from "@/dev/mailbox";
 import {
   createScratchDatabase,
@@ -8,8 +6,7 @@ import {
   type ScratchPostgres,
 } from "@/dev/scratchPostgres";
 import { startServerProcess, type ServerProcess } from "@/dev/serverProcess";
-import { testEmail } from "@/dev/testLogins";
-import { apiClient } from "./apiClient";
+import { signInByMail } from "./mailSignIn";
 import { scratchFolders } from "./scratch";
 
 /** What a file needs to test real `plumward serve` processes: mail, PostgreSQL and clean-up. */
@@ -36,14 +33,7 @@ export function realServers() {
       return server;
     },
 
-    async signIn(url: string, handle: string) {
-      const email = testEmail(handle);
-      await apiClient(url).call(authApi.requestCode, { body: { email } });
-      const code = rig.mailbox.latestCode(email);
-      const { token } = await apiClient(url).call(authApi.verifyCode, { body: { email, code } });
-      await apiClient(url, token).call(accountApi.updateMe, { body: { handle } });
-      return { ...apiClient(url, token), token };
-    },
+    signIn: (url: string, handle: string) => signInByMail(url, rig.mailbox, handle),
   };
 
   beforeAll(async () => {

@@ -1,0 +1,46 @@
+import fs from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { startMailbox, type Mailbox } from "@/dev/mailbox";
+import { startServerProcess } from "@/dev/serverProcess";
+import { releaseWebBuild } from "@/dev/webBuild";
+import { packageFile } from "@/server/src/packageFiles";
+import { signInByMail } from "../support/mailSignIn";
+import { apiClient, type ApiClient } from "../support/apiClient";
+import { test as base } from "./fixtures";
+
+interface Release {
+  url: string;
+  mailbox: Mailbox;
+  guest: ApiClient;
+  forager(handle: string): ReturnType<typeof signInByMail>;
+}
+
+/** Lays out the package as npm installs it. The command comes from `npm run build`. */
+async function install(folder: string, webBuild: string) {
+  const { files } = JSON.parse(fs.readFileSync(packageFile("package.json"), "utf8"));
+  const filter = (source) => source !== packageFile("dist/web");
+  for (const file of ["package.json", ...files].filter((name) => !name.includes("*")))
+    fs.cpSync(packageFile(file), path.join(folder, file), { recursive: true, filter });
+  fs.cpSync(webBuild, path.join(folder, "dist/web"), { recursive: true });
+  fs.symlinkSync(packageFile("node_modules"), path.join(folder, "node_modules"));
+  return path.join(folder, "dist/plumward.js");
+}
+
+/** The release's own web build, served by a real `plumward serve`. No stand-in is in either. */
+export const test = base.extend<{ release: Release }, { webBuild: string }>({
+  // Exported only for the tests that need it, and outside their time.
+  webBuild: [async ({}, provide) => provide(await releaseWebBuild()), { scope: "worker", timeout: 0 }],
+  release: async ({ webBuild }, provide) => {
+    const folder = fs.mkdtempSync(path.join(tmpdir(), "plumward-release-"));
+    const mailbox = await startMailbox();
+    const { url, stop } = await startServerProcess(
+      { DATA_DIR: path.join(folder, "data"), SMTP_URL: mailbox.smtpUrl, MAIL_FROM: "hello@plumward.test" },
+      await install(folder, webBuild),
+    );
+    await provide({ url, mailbox, guest: apiClient(url), forager: (handle) => signInByMail(url, mailbox, handle) });
+    await Promise.all([stop(), mailbox.close()]);
+    fs.rmSync(folder, { recursive: true });
+  },
+  baseURL: ({ release }, provide) => provide(release.url),
+});
