@@ -30,5 +30,7 @@ export function standInWebBuild(): Promise<string> {
 
 /** Like `standInWebBuild`, for the build that a release ships. */
 export function releaseWebBuild(): Promise<string> {
-  return cached(`web/release-${fingerprintOf(...APP_SOURCES)}`, (directory) => exportApp(["web"], directory));
+  return cached(`web/release-${fingerprintOf(...APP_SOURCES)}`, (directory) =>
+    exportApp(["web"], directory),
+  );
 }

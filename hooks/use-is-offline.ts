@@ -1,4 +1,4 @@
-import { useConnection } from "@/lib/network/connection";
+import { useConnection } from "@/lib/api/connection";
 
 export function useIsOffline(): boolean {
   return useConnection(({ isOffline }) => isOffline);

@@ -1,7 +1,7 @@
 import { Fragment, type ComponentType, type PropsWithChildren } from "react";
 import type { Billing } from "./billing/billing";
-import { deviceLocator } from "./location/deviceLocator";
-import type { Locator } from "./location/locator";
+import { deviceLocator } from "./locator/deviceLocator";
+import type { Locator } from "./locator/locator";
 import { devicePushGateway } from "./push/devicePushGateway";
 import type { PushGateway } from "./push/pushGateway";
 

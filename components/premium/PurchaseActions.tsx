@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { t } from "@/core/i18n";
 import { useUpgrade } from "@/hooks/premium/use-upgrade";
 import type { Billing } from "@/lib/billing/billing";
-import { openServerPage } from "@/lib/navigation";
+import { openServerPage } from "@/lib/serverPages";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
 import { Notice } from "../ui/Notice";

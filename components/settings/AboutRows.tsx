@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { t } from "@/core/i18n";
 import { useIsOffline } from "@/hooks/use-is-offline";
-import { openServerPage } from "@/lib/navigation";
+import { openServerPage } from "@/lib/serverPages";
 import { MenuGroup } from "../ui/MenuGroup";
 import { MenuRow } from "../ui/MenuRow";
 

@@ -4,10 +4,10 @@ import { t } from "@/core/i18n";
 import { useOutboxItems } from "@/hooks/outbox/use-outbox";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { useUser } from "@/hooks/use-user";
+import { signOut } from "@/lib/auth/signOut";
 import { askToConfirm } from "@/lib/feedback/confirmation";
 import { showToast } from "@/lib/feedback/toast";
 import { openMap } from "@/lib/navigation";
-import { signOut } from "@/lib/session/signOut";
 import { MenuGroup } from "../ui/MenuGroup";
 import { MenuRow } from "../ui/MenuRow";
 

@@ -6,7 +6,7 @@ import { useReminderSchedule } from "@/hooks/reminders/use-reminder-schedule";
 import { useRouteUpkeep } from "@/hooks/routes/use-route-upkeep";
 import { useLanguageUpkeep } from "@/hooks/shell/use-language";
 import { useSessionUpkeep } from "@/hooks/shell/use-session-upkeep";
-import { watchConnection } from "@/lib/network/connection";
+import { watchConnection } from "@/lib/api/connection";
 
 /** What goes on while the app is open, whichever screen shows. */
 export function BackgroundWork(): null {

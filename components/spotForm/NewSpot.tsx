@@ -10,7 +10,9 @@ import { SpotForm } from "./SpotForm";
 
 function NewSpotAt({ origin: given }: { origin: PinOrigin }): ReactNode {
   const [unfinished] = useState(() => unfinishedAt(given));
-  const [origin] = useState<PinOrigin>(unfinished ? { ...unfinished.origin, source: "restored" } : given);
+  const [origin] = useState<PinOrigin>(
+    unfinished ? { ...unfinished.origin, source: "restored" } : given,
+  );
   const [start, setStart] = useState(() => (unfinished ? null : draftAt(origin)));
   // So that the duplicate check still works if the signal goes while the form is being filled.
   useKeepSpotsNear(origin);

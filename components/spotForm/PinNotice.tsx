@@ -19,9 +19,22 @@ export function AccuracyPill({ accuracyM }: { accuracyM: number }): ReactNode {
 export function PinNotice({ source, accuracyM = 0 }: PinSource): ReactNode {
   const isDenied = useWhereabouts(({ status }) => status === "denied");
   if (source === "restored")
-    return <Notice tone="quiet" icon="time-outline" text={t("Here is the spot that you had not finished.")} />;
+    return (
+      <Notice
+        tone="quiet"
+        icon="time-outline"
+        text={t("Here is the spot that you had not finished.")}
+      />
+    );
   if (source === "centre" && !isDenied) {
-    return <Notice icon="locate-outline" text={t("Still looking for you, so the pin is at the map's centre. Wait a moment, or move it to the plant.")} />;
+    return (
+      <Notice
+        icon="locate-outline"
+        text={t(
+          "Still looking for you, so the pin is at the map's centre. Wait a moment, or move it to the plant.",
+        )}
+      />
+    );
   }
   if (source === "centre") {
     return (

@@ -1,6 +1,6 @@
 import type { LatLng } from "@/core/geo";
-import { deviceLocator } from "@/lib/location/deviceLocator";
-import type { Fix, Locator } from "@/lib/location/locator";
+import { deviceLocator } from "@/lib/locator/deviceLocator";
+import type { Fix, Locator } from "@/lib/locator/locator";
 import { devServer } from "./devServer";
 
 const standInPosition = devServer.get<LatLng | null>("/position").then(

@@ -2,8 +2,8 @@ import { useMutation } from "@tanstack/react-query";
 import { authApi } from "@/core/api/auth";
 import { socialSignInApi, type ProviderName, type TicketClaim } from "@/core/api/socialSignIn";
 import { callApi } from "@/lib/api/client";
+import { visitProvider } from "@/lib/auth/providerSignIn";
 import { showFailure } from "@/lib/feedback/failures";
-import { visitProvider } from "@/lib/session/providerSignIn";
 import { startSession } from "@/lib/session/sessionStore";
 import { useApiQuery } from "../use-api-query";
 

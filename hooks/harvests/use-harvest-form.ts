@@ -18,8 +18,8 @@ import {
   type HarvestDraft,
 } from "@/lib/harvests/harvestDraft";
 import { goBack } from "@/lib/navigation";
-import { useScreenOwner } from "../use-screen-owner";
 import { useDiscardGuard } from "../use-discard-guard";
+import { useScreenOwner } from "../use-screen-owner";
 
 export type HarvestFormControls = UseFormReturn<HarvestDraft, unknown, CheckedHarvest>;
 
@@ -77,7 +77,7 @@ export function useHarvestForm(
       if (!(await owner.require())) return;
       await saveHarvest(harvest, isNew).then(
         (message) => {
- if (owner.isReplaced()) return;
+          if (owner.isReplaced()) return;
           showMonth(monthOf(harvest.date));
           leave(message);
         },

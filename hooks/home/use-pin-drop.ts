@@ -1,9 +1,9 @@
-import { useInterruptedForm } from "../spotForm/use-unfinished-spot";
 import { useState } from "react";
 import type { LatLng } from "@/core/geo";
 import { tick } from "@/lib/feedback/haptics";
 import { navigationRef } from "@/lib/navigation";
 import { requireForager } from "@/lib/session/signInGate";
+import { useInterruptedForm } from "../spotForm/use-unfinished-spot";
 import { freshFix } from "../use-location";
 
 export interface PinDrop {

@@ -2,10 +2,10 @@ import { useEffect } from "react";
 import { t } from "@/core/i18n";
 import { refreshUser } from "@/lib/api/queryCache";
 import { onForeground } from "@/lib/appForeground";
+import { revokeOldTokens } from "@/lib/auth/signOut";
 import { showToast } from "@/lib/feedback/toast";
 import { onAccountChange } from "@/lib/session/sessionStore";
 import { requireForager } from "@/lib/session/signInGate";
-import { revokeOldTokens } from "@/lib/session/signOut";
 import { useIsOffline } from "../use-is-offline";
 
 /** Keeps the signed-in user current, and opens sign-in when the server ends the session. */

@@ -1,13 +1,18 @@
 import type { ImagePickerAsset } from "expo-image-picker";
-import { useSteadyHandler } from "../use-steady";
 import { useEffect, useState } from "react";
 import type { UseFormReturn } from "react-hook-form";
 import { MAX_PHOTOS } from "@/core/api/photos";
 import { t } from "@/core/i18n";
 import { newClientId } from "@/lib/clientId";
 import { showToast } from "@/lib/feedback/toast";
-import { photosPickedMeanwhile, pickPhotos, shrinkPhoto, type PhotoSource } from "@/lib/spotForm/photoPicking";
+import {
+  photosPickedMeanwhile,
+  pickPhotos,
+  shrinkPhoto,
+  type PhotoSource,
+} from "@/lib/spotForm/photoPicking";
 import type { DraftPhoto, SpotDraft } from "@/lib/spotForm/spotDraft";
+import { useSteadyHandler } from "../use-steady";
 
 const unreadable = (): string => t("That file could not be opened as a picture.");
 
@@ -47,7 +52,9 @@ export function usePhotoPicking(form: UseFormReturn<SpotDraft>, isRestored: bool
 
   const add = async (source: PhotoSource): Promise<void> => {
     setIsPicking(true);
-    const picked = await pickPhotos(source, MAX_PHOTOS - photos().length).finally(() => setIsPicking(false));
+    const picked = await pickPhotos(source, MAX_PHOTOS - photos().length).finally(() =>
+      setIsPicking(false),
+    );
     if (picked) takeIn(picked);
     else showToast(t("Allow the camera in the phone's settings to take a photo."), "info");
   };

@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
 import { followFreshFixes, useWhereabouts } from "@/lib/location/locationStore";
-import type { Fix } from "@/lib/location/locator";
+import type { Fix } from "@/lib/locator/locator";
 import { awaitsBetterFix, type PinSource } from "@/lib/spotForm/pinOrigin";
 import { useSteadyHandler } from "../use-steady";
 
@@ -10,7 +10,8 @@ export function usePinFollowing(pin: PinSource, onBetterFix: (fix: Fix) => void)
   const isAllowed = useWhereabouts(({ status }) => status !== "denied");
   const isFollowing = useIsFocused() && isAllowed && awaitsBetterFix(pin);
   const onFix = useSteadyHandler((fix: Fix) => {
-    if (awaitsBetterFix(pin) && (fix.accuracyM ?? 0) <= (pin.accuracyM ?? Infinity)) onBetterFix(fix);
+    if (awaitsBetterFix(pin) && (fix.accuracyM ?? 0) <= (pin.accuracyM ?? Infinity))
+      onBetterFix(fix);
   });
   useEffect(() => (isFollowing ? followFreshFixes(onFix) : undefined), [isFollowing, onFix]);
 }

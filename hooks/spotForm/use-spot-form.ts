@@ -11,15 +11,15 @@ import { tick } from "@/lib/feedback/haptics";
 import { showToast } from "@/lib/feedback/toast";
 import { showSpotOnMap } from "@/lib/map/mapFocus";
 import { goBack, openMap } from "@/lib/navigation";
-import type { PinOrigin } from "@/lib/spotForm/pinOrigin";
-import { useScreenOwner } from "../use-screen-owner";
-import { usePhotoPicking, type PhotoPicking } from "./use-photo-picking";
-import { useKeptForm } from "./use-unfinished-spot";
 import { findDuplicate, needsDuplicateCheck } from "@/lib/spotForm/duplicateCheck";
+import type { PinOrigin } from "@/lib/spotForm/pinOrigin";
 import { noteAudience, spotDraftSchema, type SpotDraft } from "@/lib/spotForm/spotDraft";
 import { saveSpot } from "@/lib/spotForm/spotSaving";
 import type { ShownSpot } from "@/lib/spots/spotShapes";
 import { useDiscardGuard } from "../use-discard-guard";
+import { useScreenOwner } from "../use-screen-owner";
+import { usePhotoPicking, type PhotoPicking } from "./use-photo-picking";
+import { useKeptForm } from "./use-unfinished-spot";
 
 export interface Duplicate {
   spot: ShownSpot;

@@ -1,7 +1,7 @@
 import type { Endpoint, InputArgument, InputOf, ResponseOf } from "@/core/api/endpoint";
-import { noteReachability } from "../network/connection";
 import { endSession, useSession, type SessionEnd } from "../session/sessionStore";
 import { ApiError } from "./apiError";
+import { noteReachability } from "./connection";
 import { SERVER_URL } from "./serverUrl";
 import { sendCall } from "./transport";
 

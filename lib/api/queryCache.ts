@@ -9,10 +9,10 @@ import { AppState } from "react-native";
 import { accountApi } from "@/core/api/account";
 import type { Endpoint, InputOf } from "@/core/api/endpoint";
 import { DAY_MS, SECOND_MS } from "@/core/time";
-import { useConnection } from "../network/connection";
 import { currentAccountId, onAccountChange, updateSessionUser } from "../session/sessionStore";
 import type { ApiError } from "./apiError";
 import { callApi } from "./client";
+import { useConnection } from "./connection";
 import { spreadNotFound, subjectOf, unlist } from "./goneThings";
 import { pathsStaleAfter, type WriteEndpoint } from "./staleReads";
 

@@ -10,10 +10,10 @@ import { callerIdField } from "@/core/api/fields";
 import { ownDataApi } from "@/core/api/ownData";
 import { t } from "@/core/i18n";
 import { newClientId } from "../clientId";
-import { useConnection } from "../network/connection";
 import { currentAccountId } from "../session/sessionStore";
 import { ApiError, toApiError, unreachableError } from "./apiError";
 import { callApiUntil } from "./client";
+import { useConnection } from "./connection";
 import { forgetDeleted, refreshAfter } from "./queryCache";
 import type { WriteEndpoint } from "./staleReads";
 

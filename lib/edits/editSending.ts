@@ -1,9 +1,9 @@
 import { t } from "@/core/i18n";
 import { ApiError } from "../api/apiError";
 import { callApiUntil } from "../api/client";
+import { useConnection } from "../api/connection";
 import { onForeground } from "../appForeground";
 import { showFailure } from "../feedback/failures";
-import { useConnection } from "../network/connection";
 import { holdItem, Outbox } from "../outbox/Outbox";
 import { systemClock } from "../outbox/outboxParts";
 import type { Submission } from "../outbox/QueueRules";

@@ -10,20 +10,20 @@ import { SPOT_DEFAULTS } from "../spots/spotShapes";
 import type { EditKind } from "./editKind";
 
 export const storedSpotSchema = z.object({
-    id: z.string(),
-    lat: z.number(),
-    lng: z.number(),
-    snackType: z.enum(SNACK_TYPES),
-    description: z.string(),
-    yield: z.enum(YIELDS),
-    seasonMonths: z.array(z.int()),
-    visibility: z.enum(VISIBILITIES),
-    groupId: z.string().nullish(),
-    plantName: z.string().nullish(),
-    plantId: z.string().nullish(),
-    access: z.enum(PICKING_ACCESSES).optional(),
-    yieldIsKnown: z.boolean().optional(),
-  } satisfies Record<keyof NewSpot, z.ZodType>);
+  id: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  snackType: z.enum(SNACK_TYPES),
+  description: z.string(),
+  yield: z.enum(YIELDS),
+  seasonMonths: z.array(z.int()),
+  visibility: z.enum(VISIBILITIES),
+  groupId: z.string().nullish(),
+  plantName: z.string().nullish(),
+  plantId: z.string().nullish(),
+  access: z.enum(PICKING_ACCESSES).optional(),
+  yieldIsKnown: z.boolean().optional(),
+} satisfies Record<keyof NewSpot, z.ZodType>);
 
 const schema = z.object({ kind: z.literal("spot"), body: storedSpotSchema });
 

@@ -1,9 +1,9 @@
-import { distanceM } from "@/core/geo";
 import { create } from "zustand";
+import { distanceM } from "@/core/geo";
 import { SECOND_MS } from "@/core/time";
 import { onForeground } from "../appForeground";
+import type { Fix } from "../locator/locator";
 import { wiring } from "../wiring";
-import type { Fix } from "./locator";
 
 export interface Whereabouts {
   status: "unknown" | "granted" | "denied";
@@ -16,7 +16,11 @@ const MAX_FIX_AGE_MS = 30 * SECOND_MS;
 const SHOWN_STEP_M = 5;
 const FIX_WAIT_MS = 4 * SECOND_MS;
 
-export const useWhereabouts = create<Whereabouts>(() => ({ status: "unknown", fix: null, latestFix: null }));
+export const useWhereabouts = create<Whereabouts>(() => ({
+  status: "unknown",
+  fix: null,
+  latestFix: null,
+}));
 
 let asking: Promise<boolean> | null = null;
 
@@ -26,7 +30,9 @@ export function askForLocation(): Promise<boolean> {
     .catch(() => false)
     .then((isGranted) => {
       asking = null;
-      useWhereabouts.setState(isGranted ? { status: "granted" } : { status: "denied", fix: null, latestFix: null });
+      useWhereabouts.setState(
+        isGranted ? { status: "granted" } : { status: "denied", fix: null, latestFix: null },
+      );
       return isGranted;
     });
   return asking;

@@ -1,6 +1,4 @@
 import { createNavigationContainerRef, StackActions } from "@react-navigation/native";
-import { openBrowserAsync } from "expo-web-browser";
-import { SERVER_URL } from "../api/serverUrl";
 
 /** For code outside components. A component or hook has `useNavigation`. */
 export const navigationRef = createNavigationContainerRef();
@@ -12,9 +10,4 @@ export function goBack(): void {
 
 export function openMap(): void {
   navigationRef.navigate("Tabs", { screen: "Map" });
-}
-
-/** Shows one of the server's own pages, such as "/terms". */
-export function openServerPage(path: string): void {
-  void openBrowserAsync(SERVER_URL + path);
 }

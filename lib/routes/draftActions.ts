@@ -7,10 +7,10 @@ import {
 } from "@/core/api/routes";
 import { t } from "@/core/i18n";
 import { tierAllowance } from "@/core/tierLimits";
+import { useConnection } from "../api/connection";
 import { tick } from "../feedback/haptics";
 import { showToast } from "../feedback/toast";
 import { showUpgradePrompt } from "../feedback/upgradePrompt";
-import { useConnection } from "../network/connection";
 import { useSession } from "../session/sessionStore";
 import { requireForager } from "../session/signInGate";
 import { editStops, removeStop, useDraft } from "./draftStore";

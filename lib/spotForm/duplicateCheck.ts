@@ -3,8 +3,8 @@ import { DUPLICATE_RADIUS_M, type NewSpot } from "@/core/api/spots";
 import { distanceM } from "@/core/geo";
 import { passesFilters } from "@/core/spotFilters";
 import { callApiUntil } from "../api/client";
+import { useConnection } from "../api/connection";
 import { viewpointFrom } from "../map/viewpoint";
-import { useConnection } from "../network/connection";
 import { spotsOnDevice, useShownSpots, withOwnChanges } from "../spots/shownSpots";
 import type { ShownSpot } from "../spots/spotShapes";
 

@@ -43,7 +43,9 @@ function removePhotos(ids: string[]): void {
 }
 
 function replaceAt(origin: LatLng, replacement: UnfinishedSpot[]): void {
-  removePhotos(unfinishedAt(origin)?.photoIds.filter((id) => !replacement[0]?.photoIds.includes(id)) ?? []);
+  removePhotos(
+    unfinishedAt(origin)?.photoIds.filter((id) => !replacement[0]?.photoIds.includes(id)) ?? [],
+  );
   useUnfinishedSpots.setState(({ spots }) => ({
     spots: [...spots.filter((spot) => nameOf(spot.origin) !== nameOf(origin)), ...replacement],
   }));
@@ -65,9 +67,16 @@ export function forgetUnfinished(origin: LatLng): void {
 }
 
 /** It gets a new id, since the server would take no notice of one that another tab has saved. */
-export async function restoredDraft({ fields, photoIds }: UnfinishedSpot): Promise<DefaultValues<SpotDraft>> {
+export async function restoredDraft({
+  fields,
+  photoIds,
+}: UnfinishedSpot): Promise<DefaultValues<SpotDraft>> {
   const photos = await Promise.all(
-    photoIds.map(async (id) => ((await photoFiles.read(id).catch(() => null)) ? [{ id, uri: await photoFiles.uriOf(id) }] : [])),
+    photoIds.map(async (id) =>
+      (await photoFiles.read(id).catch(() => null))
+        ? [{ id, uri: await photoFiles.uriOf(id) }]
+        : [],
+    ),
   );
   return { ...fields, id: newClientId(), photos: photos.flat() };
 }

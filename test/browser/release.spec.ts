@@ -12,8 +12,13 @@ import { choose, openTab, signUp } from "./userSteps";
 
 const chosen = (page, name) => page.getByRole("radio", { name, checked: true });
 
-test("the release follows a real position, and keeps a secret spot through reloads and a sign-out", async ({ page, context, release }) => {
-  const moveTo = ({ lat, lng }, accuracy) => context.setGeolocation({ latitude: lat, longitude: lng, accuracy });
+test("the release follows a real position, and keeps a secret spot through reloads and a sign-out", async ({
+  page,
+  context,
+  release,
+}) => {
+  const moveTo = ({ lat, lng }, accuracy) =>
+    context.setGeolocation({ latitude: lat, longitude: lng, accuracy });
   const tree = offsetBy(LINZ, 60, 0);
   await moveTo(LINZ, 80);
   await page.goto("/sign-in");
@@ -27,7 +32,9 @@ test("the release follows a real position, and keeps a secret spot through reloa
   await moveTo(offsetBy(tree, 200, 0), 3);
   await choose(page, "Private");
   await pickFromLibrary(page, await plainPicture().jpeg().toBuffer());
-  await expect.poll(() => storedInBrowser(page, "plumward.records.account")).toContain('"photoIds":["');
+  await expect
+    .poll(() => storedInBrowser(page, "plumward.records.account"))
+    .toContain('"photoIds":["');
 
   await page.reload();
   await expect(descriptionField(page)).toHaveValue("Behind the old wall");
@@ -56,7 +63,8 @@ test("the release follows a real position, and keeps a secret spot through reloa
     await button(page, /^Sign out/).click();
     await button(page, "Back").click();
     await openTab(page, "Map");
-    await page.waitForTimeout(1500); await page.screenshot({ path: "/tmp/device-2.png" }); //SHOT
+    await page.waitForTimeout(1500);
+    await page.screenshot({ path: "/tmp/device-2.png" }); //SHOT
     await button(page, "Pin here").click();
     await signUp(page, release.mailbox, "next_person");
     await expect(chosen(page, "Public")).toBeVisible();
@@ -64,7 +72,11 @@ test("the release follows a real position, and keeps a secret spot through reloa
   });
 });
 
-test("a browser left by release 1.0.0 opens whole, and syncs its queue", async ({ page, context, release }) => {
+test("a browser left by release 1.0.0 opens whole, and syncs its queue", async ({
+  page,
+  context,
+  release,
+}) => {
   const forager = await release.forager("fig_keeper");
   const { browser, stops } = firstReleaseDevice(forager);
   for (const stop of stops) await forager.dropSpot(stop);

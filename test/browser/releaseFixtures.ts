@@ -5,8 +5,8 @@ import { startMailbox, type Mailbox } from "@/dev/mailbox";
 import { startServerProcess } from "@/dev/serverProcess";
 import { releaseWebBuild } from "@/dev/webBuild";
 import { packageFile } from "@/server/src/packageFiles";
-import { signInByMail } from "../support/mailSignIn";
 import { apiClient, type ApiClient } from "../support/apiClient";
+import { signInByMail } from "../support/mailSignIn";
 import { test as base } from "./fixtures";
 
 interface Release {
@@ -30,15 +30,27 @@ async function install(folder: string, webBuild: string) {
 /** The release's own web build, served by a real `plumward serve`. No stand-in is in either. */
 export const test = base.extend<{ release: Release }, { webBuild: string }>({
   // Exported only for the tests that need it, and outside their time.
-  webBuild: [async ({}, provide) => provide(await releaseWebBuild()), { scope: "worker", timeout: 0 }],
+  webBuild: [
+    async ({}, provide) => provide(await releaseWebBuild()),
+    { scope: "worker", timeout: 0 },
+  ],
   release: async ({ webBuild }, provide) => {
     const folder = fs.mkdtempSync(path.join(tmpdir(), "plumward-release-"));
     const mailbox = await startMailbox();
     const { url, stop } = await startServerProcess(
-      { DATA_DIR: path.join(folder, "data"), SMTP_URL: mailbox.smtpUrl, MAIL_FROM: "hello@plumward.test" },
+      {
+        DATA_DIR: path.join(folder, "data"),
+        SMTP_URL: mailbox.smtpUrl,
+        MAIL_FROM: "hello@plumward.test",
+      },
       await install(folder, webBuild),
     );
-    await provide({ url, mailbox, guest: apiClient(url), forager: (handle) => signInByMail(url, mailbox, handle) });
+    await provide({
+      url,
+      mailbox,
+      guest: apiClient(url),
+      forager: (handle) => signInByMail(url, mailbox, handle),
+    });
     await Promise.all([stop(), mailbox.close()]);
     fs.rmSync(folder, { recursive: true });
   },

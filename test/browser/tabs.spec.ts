@@ -6,7 +6,11 @@ import { marker } from "./mapActions";
 import { startSpot } from "./spotFormSteps";
 import { choose } from "./userSteps";
 
-test("a waiting spot stays unsent while another tab edits it, and both tabs show what became of it", async ({ page, context, server }) => {
+test("a waiting spot stays unsent while another tab edits it, and both tabs show what became of it", async ({
+  page,
+  context,
+  server,
+}) => {
   const [forager, neighbour] = [await server.forager(), await server.forager()];
   for (const eastM of [0, 1]) await neighbour.dropSpot(offsetBy(LINZ, 0, eastM));
   await openAs(page, forager);
@@ -34,7 +38,8 @@ test("a waiting spot stays unsent while another tab edits it, and both tabs show
   await button(second, "Retry").click();
   await expect(marker(page, "Fig spot, refused")).toBeVisible();
   await expect(text(page, "Waiting to sync")).toHaveCount(0);
-  await page.screenshot({ path: "/tmp/device-3.png" }); await second.screenshot({ path: "/tmp/device-4.png" }); //SHOT
+  await page.screenshot({ path: "/tmp/device-3.png" });
+  await second.screenshot({ path: "/tmp/device-4.png" }); //SHOT
 
   server.faults.set(null);
   await button(second, "Retry").click();

@@ -20,5 +20,8 @@ export const ITS_QUEUE_SYNCED = {
 
 export async function syncedBy(forager) {
   const [spot] = await spotsSeenBy(forager);
-  return { spot: { ...spot, photoCount: spot?.photoIds.length }, harvests: await harvestsOf(forager) };
+  return {
+    spot: { ...spot, photoCount: spot?.photoIds.length },
+    harvests: await harvestsOf(forager),
+  };
 }

@@ -2,9 +2,10 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import androidDialog from "@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import dayjs from "dayjs";
-import { getCurrentPositionAsync } from "expo-location";
+import { getCurrentPositionAsync, watchPositionAsync } from "expo-location";
 import { Platform } from "react-native";
 import { offsetBy } from "@/core/geo";
+import { fromCoordinate } from "@/lib/map/mapRegion";
 import { endSession, startSession } from "@/lib/session/sessionStore";
 import { noteSpots } from "@/lib/spots/knownSpots";
 import { harvestsOf } from "@/test/support/harvestActs";
@@ -116,6 +117,61 @@ test("a rough fix is flagged, no later fix moves a dragged pin, and touched mont
   await press("Save spot");
   await screen.findByLabelText("Cherry spot");
   expect(await spotsSeenBy(forager, fix)).toMatchObject([{ ...dragged, seasonMonths: [5] }]);
+});
+
+test("a pin at the map's centre follows each better fix, until one is within 25 m", async () => {
+  const centre = offsetBy(HOBART, 20_000, 0);
+  const [rough, good, later] = [300, 340, 500].map((northM) => offsetBy(centre, northM, 0));
+  const pin = () => fromCoordinate(screen.getByLabelText("Pin").props.coordinate);
+  setPhonePosition(later, { ageMs: 60_000 });
+  await openForm(centre, await server.forager(), "&source=centre");
+  await screen.findByText(/Still looking for you/);
+  expect(jest.mocked(watchPositionAsync).mock.lastCall[0].distanceInterval).toBe(0);
+
+  setPhonePosition(rough, { accuracyM: 60 });
+  await waitFor(() => expect(pin()).toEqual(rough));
+  setPhonePosition(later, { accuracyM: 900 });
+  expect(pin()).toEqual(rough);
+  setPhonePosition(good, { accuracyM: 25 });
+  setPhonePosition(later, { accuracyM: 3 });
+  expect(pin()).toEqual(good);
+});
+
+test("a form comes back with its photo after the app was ended behind the camera, for its own account only", async () => {
+  const [forager, next] = [await server.forager(), await server.forager()];
+  const place = offsetBy(HOBART, 25_000, 0);
+  await openForm(place, forager);
+  await press("Fig");
+  type("Description", "Behind the old wall");
+  picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  picker.launchCameraAsync.mockReturnValue(new Promise(() => {}));
+  await press("Add a photo");
+  await pressText("Take a photo");
+  screen.unmount();
+
+  picker.getPendingResultAsync.mockResolvedValueOnce({
+    assets: [{ uri: "late.jpg", width: 800, height: 600 }],
+  });
+  setPhonePosition(offsetBy(place, 300, 0));
+  await renderApp("/", forager);
+  await screen.findByLabelText("Remove photo 1");
+
+  await act(async () => endSession("expired"));
+  await act(async () => startSession(next));
+  await screen.findByLabelText("Pin here");
+  expect(
+    screen.queryByDisplayValue("Behind the old wall", { includeHiddenElements: true }),
+  ).toBeNull();
+
+  clearFolder("file:///cache");
+  await act(async () => startSession(forager));
+  await press("Save spot");
+  await waitFor(async () =>
+    expect(await spotsSeenBy(forager, place)).toMatchObject([
+      { ...place, description: "Behind the old wall", photoIds: [expect.any(String)] },
+    ]),
+  );
+  expect(filesIn("file:///documents/drafts")).toEqual([]);
 });
 
 test("a harvest takes the day picked on the device, and its type from the chosen spot", async () => {

@@ -5,7 +5,7 @@ import { Linking } from "react-native";
 import { accountApi } from "@/core/api/account";
 import { remindersApi } from "@/core/api/reminders";
 import { zonesApi } from "@/core/api/zones";
-import { signOut } from "@/lib/session/signOut";
+import { signOut } from "@/lib/auth/signOut";
 import { renderApp, server } from "../support/renderApp";
 
 const system = jest.mocked(Notifications);

@@ -5,13 +5,13 @@ import { mapApi } from "@/core/api/map";
 import { spotsApi } from "@/core/api/spots";
 import { bboxAround, offsetBy } from "@/core/geo";
 import { callApi } from "@/lib/api/client";
+import { noteReachability } from "@/lib/api/connection";
 import { queryClient, queryKeyOf } from "@/lib/api/queryCache";
-import { noteReachability } from "@/lib/network/connection";
 import { endSession, startSession } from "@/lib/session/sessionStore";
 import { findDuplicate } from "@/lib/spotForm/duplicateCheck";
 import { watchAnswers } from "@/lib/spots/answerWatch";
-import { knownSpotsLoaded, noteSpots } from "@/lib/spots/knownSpots";
-import { spotsOnDevice } from "@/lib/spots/shownSpots";
+import { knownSpotsLoaded, noteSpots, noteWrittenSpot } from "@/lib/spots/knownSpots";
+import { spotsOnDevice, useShownSpots, withOwnChanges } from "@/lib/spots/shownSpots";
 import { deviceStorage } from "@/lib/storage/deviceStorage";
 import { at, deleteSpot, editSpot, shareAmong } from "@/test/support/spotActs";
 import { storedOnPhone } from "../support/phoneStorage";
@@ -82,6 +82,27 @@ test("a group's spots go once the list of groups no longer has it", async () => 
   await author.call(groupsApi.removeMember, { params: { id: inGroup.groupId, userId: reader.id } });
   await read(groupsApi.listGroups, {});
   expectForgotten();
+});
+
+test("a nearest-first answer drops from every other list a nearer spot that it omits", async () => {
+  await cacheSpots();
+  await author.dropSpot(offsetBy(here, 1000, 0));
+  await editSpot(author, gone, { visibility: "private" });
+  await read(mapApi.listNearby, { query: { ...offsetBy(here, 200, 0), limit: 1 } });
+  expect(spotsOnDevice()).toHaveLength(2);
+  await read(mapApi.listNearby, { query: { ...here, limit: 1 } });
+  expect(everythingKept()).not.toContain(gone.description);
+});
+
+test("an answer that was on its way neither undoes the user's write nor hides their new marker", async () => {
+  const before = await reader.dropSpot(here);
+  const askedAtMs = Date.now() - 1;
+  noteWrittenSpot(await editSpot(reader, before, { visibility: "private" }));
+  noteSpots([before], askedAtMs);
+  const marked = (atMs) =>
+    withOwnChanges({ spots: [], askedAtMs: atMs }, useShownSpots.getState(), () => true);
+  expect(marked(askedAtMs)).toMatchObject([{ id: before.id, visibility: "private" }]);
+  expect(marked(Date.now())).toEqual([]);
 });
 
 test("an ended sign-in takes the cache off the device", async () => {

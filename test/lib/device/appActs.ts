@@ -2,11 +2,11 @@
 import { AppState } from "react-native";
 import { mapApi } from "@/core/api/map";
 import { callApi } from "@/lib/api/client";
+import { noteReachability } from "@/lib/api/connection";
 import { queryClient, queryKeyOf } from "@/lib/api/queryCache";
 import { deleteOwnSpot } from "@/lib/edits/editDeletion";
 import { holdEdit, retryEdit, runOutbox } from "@/lib/edits/editSending";
 import { useQueuedEdits } from "@/lib/edits/queuedEdits";
-import { noteReachability } from "@/lib/network/connection";
 import { currentAccountId } from "@/lib/session/sessionStore";
 import { draftOf } from "@/lib/spotForm/spotDraft";
 import { watchAnswers } from "@/lib/spots/answerWatch";

@@ -12,7 +12,8 @@ test("a phone left by release 1.0.0 opens whole with no signal, and then syncs",
   const { phone, stops } = firstReleaseDevice(forager);
   const device = new TestDevice(await appCode("phone"), server.url);
   device.entries = new Map(Object.entries(phone.entries));
-  for (const [uri, bytes] of Object.entries(phone.files)) device.files.set(uri, new Uint8Array(Buffer.from(bytes, "base64")));
+  for (const [uri, bytes] of Object.entries(phone.files))
+    device.files.set(uri, new Uint8Array(Buffer.from(bytes, "base64")));
   device.link = "down";
   const upgrading = await device.openTab();
   await device.settle();
@@ -20,12 +21,23 @@ test("a phone left by release 1.0.0 opens whole with no signal, and then syncs",
 
   const app = await device.openTab();
   await device.settle();
-  expect(app.useSession.getState()).toMatchObject({ token: forager.token, user: { handle: "fig_keeper" } });
+  expect(app.useSession.getState()).toMatchObject({
+    token: forager.token,
+    user: { handle: "fig_keeper" },
+  });
   expect(app.usePreferences.getState().units).toBe("imperial");
-  expect(app.useDraft.getState()).toMatchObject({ mode: "cycle", stops: stops.map((spot) => ({ spot })) });
+  expect(app.useDraft.getState()).toMatchObject({
+    mode: "cycle",
+    stops: stops.map((spot) => ({ spot })),
+  });
   expect(app.lastCamera()).toEqual({ centre: LINZ, zoom: 16 });
   expect(app.draftAt(LINZ).visibility).toBe("private");
-  expect(app.spotsOnDevice().map(({ snackType }) => snackType).sort()).toEqual(["fig", "pear", "plum"]);
+  expect(
+    app
+      .spotsOnDevice()
+      .map(({ snackType }) => snackType)
+      .sort(),
+  ).toEqual(["fig", "pear", "plum"]);
 
   device.link = "up";
   app.comeToForeground();
@@ -43,7 +55,9 @@ test("two tabs that change one record at once keep both changes, and share a sig
   await device.settle();
   const { stops } = firstReleaseDevice(forager);
   for (const [index, spot] of stops.entries())
-    tabs[index].useDraft.setState((draft) => ({ stops: [...draft.stops, { spotId: spot.id, spot }] }));
+    tabs[index].useDraft.setState((draft) => ({
+      stops: [...draft.stops, { spotId: spot.id, spot }],
+    }));
   await device.settle();
   for (const app of tabs) {
     expect(app.useDraft.getState().stops).toMatchObject(stops.map(({ id }) => ({ spotId: id })));

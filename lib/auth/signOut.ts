@@ -3,8 +3,8 @@ import { authApi } from "@/core/api/auth";
 import { toApiError } from "../api/apiError";
 import { SERVER_URL } from "../api/serverUrl";
 import { sendCall } from "../api/transport";
+import { endSession, useSession } from "../session/sessionStore";
 import { createStoredState } from "../storage/storedState";
-import { endSession, useSession } from "./sessionStore";
 
 const useUnrevoked = createStoredState({
   name: "unrevokedTokens",

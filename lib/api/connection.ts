@@ -2,8 +2,8 @@ import NetInfo from "@react-native-community/netinfo";
 import { create } from "zustand";
 import { endpointUrl } from "@/core/api/endpoint";
 import { healthApi } from "@/core/api/health";
-import { SERVER_URL } from "../api/serverUrl";
-import { sendCall } from "../api/transport";
+import { SERVER_URL } from "./serverUrl";
+import { sendCall } from "./transport";
 
 const PROBE_EVERY_MS = 4000;
 
