@@ -31,6 +31,7 @@ async function install(folder: string, webBuild: string) {
 export const test = base.extend<{ release: Release }, { webBuild: string }>({
   // Exported only for the tests that need it, and outside their time.
   webBuild: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from this pattern.
     async ({}, provide) => provide(await releaseWebBuild()),
     { scope: "worker", timeout: 0 },
   ],
