@@ -121,6 +121,7 @@ export const MARKER_PICTURES: Record<string, number> = {
   badge_private: require("./badge_private.png"),
   badge_group: require("./badge_group.png"),
   badge_waiting: require("./badge_waiting.png"),
+  badge_refused: require("./badge_refused.png"),
   seen_ripe: require("./seen_ripe.png"),
   seen_gone: require("./seen_gone.png"),
   stop_1: require("./stop_1.png"),

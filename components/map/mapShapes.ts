@@ -1,4 +1,5 @@
 import { offsetBy, type LatLng } from "@/core/geo";
+import type { MarkedSpot } from "@/lib/map/markers";
 import type { MapCircle } from "./mapProps";
 
 export const LINE_WIDTHS = { casing: 10, solid: 6, dashed: 4, circle: 1.5 };
@@ -6,7 +7,15 @@ export const LINE_WIDTHS = { casing: 10, solid: 6, dashed: 4, circle: 1.5 };
 export const DASHES = { line: [7, 6], circle: [4, 3] };
 
 /** Which lies on which. A badge takes the level above its marker's. */
-export const MARKER_LEVELS = { user: 1, spot: 2, cluster: 4, stop: 5, pin: 7 };
+export const MARKER_LEVELS = { user: 1, spot: 2, cluster: 4, raisedSpot: 5, pin: 7 };
+
+/** A stop or an unsent spot is in no cluster, and must not hide under one. */
+export function levelOf({
+  stopNumber,
+  isWaiting,
+}: Pick<MarkedSpot, "stopNumber" | "isWaiting">): number {
+  return stopNumber || isWaiting ? MARKER_LEVELS.raisedSpot : MARKER_LEVELS.spot;
+}
 
 const CIRCLE_SIDES = 72;
 

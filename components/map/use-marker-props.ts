@@ -42,6 +42,7 @@ export function useMarkerProps(content: MapContent): {
         visibility,
         lastVisit,
         isWaiting,
+        isRefused,
         stopNumber,
       }) => ({
         id,
@@ -53,6 +54,7 @@ export function useMarkerProps(content: MapContent): {
         visibility,
         markedState: markedStateOf(lastVisit),
         isWaiting: Boolean(isWaiting),
+        isRefused: Boolean(isRefused),
         stopNumber,
         onPress: onSpotPress && pressSpot,
       }),

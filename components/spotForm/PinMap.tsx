@@ -7,10 +7,12 @@ import { offsetBy, type LatLng } from "@/core/geo";
 import { t } from "@/core/i18n";
 import { glyphOf } from "@/core/plants/glyphs";
 import { namesPoisonousPlant } from "@/core/plants/spotPlant";
+import { usePinFollowing } from "@/hooks/spotForm/use-pin-following";
 import { useIsKeyboardOpen } from "@/hooks/use-is-keyboard-open";
 import { freshFix } from "@/hooks/use-location";
 import { tick } from "@/lib/feedback/haptics";
 import { showToast } from "@/lib/feedback/toast";
+import type { Fix } from "@/lib/locator/locator";
 import { ZOOMS } from "@/lib/map/camera";
 import type { PinSource } from "@/lib/spotForm/pinOrigin";
 import type { SpotDraft } from "@/lib/spotForm/spotDraft";
@@ -26,12 +28,16 @@ const HEADER_HEIGHT = 66;
 interface PinMapProps {
   title: string;
   form: UseFormReturn<SpotDraft>;
-  accuracyM: number | undefined;
+  source: PinSource;
   onPlaced: (source: PinSource) => void;
 }
 
+function sourceOf({ accuracyM }: Fix): PinSource {
+  return { source: "fix", accuracyM: accuracyM ?? undefined };
+}
+
 /** The form's live map, whose lower edge runs under the panel. It folds to its header while typing. */
-export function PinMap({ title, form, accuracyM, onPlaced }: PinMapProps): ReactNode {
+export function PinMap({ title, form, source, onPlaced }: PinMapProps): ReactNode {
   const { top } = useSafeAreaInsets();
   const isFolded = useIsKeyboardOpen();
   const [lat, lng, snackType, plantId, plantName] = useWatch({
@@ -44,19 +50,24 @@ export function PinMap({ title, form, accuracyM, onPlaced }: PinMapProps): React
   const map = useRef<MapHandle>(null);
   const moveCount = useRef(0);
 
-  const move = (to: LatLng, source: PinSource = { source: "press" }): void => {
-    moveCount.current += 1;
-    form.setValue("lat", to.lat, { shouldDirty: true });
-    form.setValue("lng", to.lng, { shouldDirty: true });
+  const place = (to: LatLng, placedBy: PinSource, shouldDirty: boolean): void => {
+    form.setValue("lat", to.lat, { shouldDirty });
+    form.setValue("lng", to.lng, { shouldDirty });
     map.current?.moveTo(to);
-    onPlaced(source);
+    onPlaced(placedBy);
+  };
+  usePinFollowing(source, (fix) => place(fix, sourceOf(fix), false));
+
+  const move = (to: LatLng, placedBy: PinSource = { source: "press" }): void => {
+    moveCount.current += 1;
+    place(to, placedBy, true);
     tick();
   };
   const moveToUser = async (): Promise<void> => {
     const askedAtMove = moveCount.current;
     const fix = await freshFix();
     if (moveCount.current !== askedAtMove) return;
-    if (fix) move(fix, { source: "fix", accuracyM: fix.accuracyM ?? undefined });
+    if (fix) move(fix, sourceOf(fix));
     else showToast(t("Your location isn't available. Move the pin by hand."), "info");
   };
 
@@ -84,7 +95,7 @@ export function PinMap({ title, form, accuracyM, onPlaced }: PinMapProps): React
       <View style={[styles.controls, { top: top + space.sm }]}>
         <PinControls
           title={title}
-          accuracyM={accuracyM}
+          accuracyM={source.accuracyM}
           isFolded={isFolded}
           onLocate={moveToUser}
           onStep={(northM, eastM) => move(offsetBy({ lat, lng }, northM, eastM))}

@@ -4,10 +4,9 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "@/core/i18n";
 import { useNeedsConnection } from "@/hooks/outbox/use-outbox";
-import { usePhotoPicking } from "@/hooks/spotForm/use-photo-picking";
 import { useSpotForm } from "@/hooks/spotForm/use-spot-form";
 import { useErrorScroll } from "@/hooks/use-error-scroll";
-import type { PinSource } from "@/lib/spotForm/pinOrigin";
+import type { PinOrigin, PinSource } from "@/lib/spotForm/pinOrigin";
 import type { SpotDraft } from "@/lib/spotForm/spotDraft";
 import { themedStyles } from "@/lib/theme/theme";
 import { radii, space } from "@/lib/theme/tokens";
@@ -27,23 +26,16 @@ interface SpotFormProps {
   start: DefaultValues<SpotDraft>;
   /** The spot as it was, when one is being edited. */
   before?: SpotDraft;
-  origin?: PinSource;
+  origin?: PinOrigin;
 }
 
-export function SpotForm({
-  start,
-  before,
-  origin = { source: "press" },
-}: SpotFormProps): ReactNode {
+export function SpotForm({ start, before, origin }: SpotFormProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { form, isSaving, duplicate, checkAndSave, saveAnyway, dismissDuplicate } = useSpotForm(
-    start,
-    before,
-  );
-  const picking = usePhotoPicking(form);
+  const { form, picking, isSaving, duplicate, checkAndSave, saveAnyway, dismissDuplicate } =
+    useSpotForm(start, before, origin);
   const { attach, place, showFirst } = useErrorScroll();
-  const [pinSource, setPinSource] = useState(origin);
+  const [pinSource, setPinSource] = useState<PinSource>(origin ?? { source: "press" });
   const needsConnection = useNeedsConnection(before?.id);
 
   return (
@@ -51,14 +43,14 @@ export function SpotForm({
       <PinMap
         title={before ? t("Edit spot") : t("Add spot")}
         form={form}
-        accuracyM={pinSource.accuracyM}
+        source={pinSource}
         onPlaced={setPinSource}
       />
       <View style={styles.panel}>
         <FieldScroll ref={attach} contentContainerStyle={styles.fields}>
           <OfflineBanner />
           <PinNotice {...pinSource} />
-          <PlantFields form={form} isNew={!before} place={place} />
+          <PlantFields form={form} isNew={!before && !start.seasonMonths?.length} place={place} />
           <View onLayout={place("groupId")}>
             <AudiencePicker control={form.control} />
           </View>

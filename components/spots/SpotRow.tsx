@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import type { Spot } from "@/core/api/spots";
 import { t } from "@/core/i18n";
 import { formatAverage } from "@/core/ratings";
 import { spotTitle, yieldPhrase } from "@/core/snacks";
 import { useDistanceFormat } from "@/hooks/use-distance-format";
+import type { ShownSpot } from "@/lib/spots/spotShapes";
 import { AppText } from "../ui/AppText";
 import { Icon } from "../ui/Icon";
 import { Row } from "../ui/Row";
@@ -15,7 +15,7 @@ import { SpotPills } from "./SpotPills";
 import { YieldBars } from "./YieldBars";
 
 interface SpotRowProps {
-  spot: Spot & { isWaiting?: boolean };
+  spot: ShownSpot;
   distanceM?: number;
   /** In place of opening the spot. */
   onPress?: () => void;

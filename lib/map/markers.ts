@@ -10,6 +10,7 @@ export interface MarkedSpot extends LatLng, GlyphSubject {
   visibility?: Visibility;
   lastVisit?: Sighting | null;
   isWaiting?: boolean;
+  isRefused?: boolean;
   /** Its place in a route, from 1. */
   stopNumber?: number;
 }
@@ -40,6 +41,7 @@ export const badges = () =>
     private: { icon: "lock-closed", label: t("private") },
     group: { icon: "people", label: t("group") },
     waiting: { icon: "time", label: t("waiting to sync") },
+    refused: { icon: "alert", label: t("refused") },
   }) as const;
 
 export type Badge = keyof ReturnType<typeof badges>;
@@ -61,7 +63,8 @@ export function markedStateName(state: MarkedState): string {
 
 type SpotLook = Omit<MarkedSpot, "id" | "lat" | "lng"> & { markedState?: MarkedState };
 
-export function badgeOf({ visibility, isWaiting }: SpotLook): Badge | undefined {
+export function badgeOf({ visibility, isWaiting, isRefused }: SpotLook): Badge | undefined {
+  if (isRefused) return "refused";
   if (isWaiting) return "waiting";
   return visibility === "public" ? undefined : visibility;
 }

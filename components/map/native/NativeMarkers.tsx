@@ -14,7 +14,7 @@ import {
   spotMarkerName,
 } from "@/lib/map/markers";
 import type { MapContent, MapPin } from "../mapProps";
-import { MARKER_LEVELS } from "../mapShapes";
+import { levelOf, MARKER_LEVELS } from "../mapShapes";
 import type { ClusterMarkerProps, SpotMarkerProps } from "../use-marker-props";
 import { PictureMarker } from "./PictureMarker";
 
@@ -27,7 +27,7 @@ export const SpotMarker = memo(function SpotMarker({
 }: SpotMarkerProps): ReactNode {
   const { id, lat, lng, markedState, isWaiting, stopNumber } = spot;
   const badge = badgeOf(spot);
-  const level = stopNumber ? MARKER_LEVELS.stop : MARKER_LEVELS.spot;
+  const level = levelOf(spot);
   const shared = { lat, lng, onPress: () => onPress?.(id) };
   return (
     <>

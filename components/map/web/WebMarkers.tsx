@@ -18,7 +18,7 @@ import { VISIT_LOOKS } from "@/lib/visits/visitLooks";
 import { GlyphDrawing } from "../../spots/SnackGlyph";
 import { Icon } from "../../ui/Icon";
 import type { MapContent } from "../mapProps";
-import { MARKER_LEVELS } from "../mapShapes";
+import { levelOf, MARKER_LEVELS } from "../mapShapes";
 import { useMarkerProps, type ClusterMarkerProps, type SpotMarkerProps } from "../use-marker-props";
 import { WebMarker } from "./WebMarker";
 import { WebPin } from "./WebPin";
@@ -47,7 +47,7 @@ const SpotMarker = memo(function SpotMarker({ onPress, ...spot }: SpotMarkerProp
   const glyph = glyphOf(spot);
   const badge = badgeOf(spot);
   return (
-    <WebMarker lat={lat} lng={lng} level={stopNumber ? MARKER_LEVELS.stop : MARKER_LEVELS.spot}>
+    <WebMarker lat={lat} lng={lng} level={levelOf(spot)}>
       <Target name={spotMarkerName(spot)} onPress={onPress && (() => onPress(id))}>
         <svg
           className="marker-disc"
