@@ -12,9 +12,9 @@ import {
 import { t } from "@/core/i18n";
 import { useApiWrite } from "@/hooks/use-api-write";
 import { useIsOffline } from "@/hooks/use-is-offline";
+import { signOut } from "@/lib/auth/signOut";
 import { showFailure } from "@/lib/feedback/failures";
 import { startSession, useSession } from "@/lib/session/sessionStore";
-import { signOut } from "@/lib/session/signOut";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
 import { Notice } from "../ui/Notice";

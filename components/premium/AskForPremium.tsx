@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { t } from "@/core/i18n";
 import { useIsOffline } from "@/hooks/use-is-offline";
-import { openServerPage } from "@/lib/navigation";
+import { openServerPage } from "@/lib/serverPages";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
 

@@ -5,7 +5,8 @@ import { t } from "@/core/i18n";
 import { useOutboxItems } from "@/hooks/outbox/use-outbox";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { refusedMessage } from "@/lib/edits/editMessages";
-import { navigationRef, openServerPage } from "@/lib/navigation";
+import { navigationRef } from "@/lib/navigation";
+import { openServerPage } from "@/lib/serverPages";
 import { useSession } from "@/lib/session/sessionStore";
 import { Notice } from "./Notice";
 

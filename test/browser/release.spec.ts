@@ -40,7 +40,6 @@ test("the release follows a real position, and keeps a secret spot through reloa
   await expect(descriptionField(page)).toHaveValue("Behind the old wall");
   await expect(button(page, "Remove photo 1")).toBeVisible();
   expect(distanceM((await drawnOnMap(page)).pin, tree)).toBeLessThan(0.5);
-  await page.screenshot({ path: "/tmp/device-1.png" }); //SHOT
   await button(page, "Save spot").click();
   await expect(marker(page, "Fig spot, private")).toBeVisible();
   expect(await spotsSeenBy(release.guest)).toEqual([]);
@@ -63,8 +62,6 @@ test("the release follows a real position, and keeps a secret spot through reloa
     await button(page, /^Sign out/).click();
     await button(page, "Back").click();
     await openTab(page, "Map");
-    await page.waitForTimeout(1500);
-    await page.screenshot({ path: "/tmp/device-2.png" }); //SHOT
     await button(page, "Pin here").click();
     await signUp(page, release.mailbox, "next_person");
     await expect(chosen(page, "Public")).toBeVisible();

@@ -38,8 +38,6 @@ test("a waiting spot stays unsent while another tab edits it, and both tabs show
   await button(second, "Retry").click();
   await expect(marker(page, "Fig spot, refused")).toBeVisible();
   await expect(text(page, "Waiting to sync")).toHaveCount(0);
-  await page.screenshot({ path: "/tmp/device-3.png" });
-  await second.screenshot({ path: "/tmp/device-4.png" }); //SHOT
 
   server.faults.set(null);
   await button(second, "Retry").click();
