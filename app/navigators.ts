@@ -18,6 +18,7 @@ import FindForagerScreen from "./foragers";
 import GroupScreen from "./group";
 import EditHarvestScreen from "./harvest/edit";
 import NewHarvestScreen from "./harvest/new";
+import InboxScreen from "./inbox";
 import InviteScreen from "./invite";
 import NotFoundScreen from "./not-found";
 import OutboxScreen from "./outbox";
@@ -27,6 +28,7 @@ import SavedRoutesScreen from "./saved-routes";
 import SettingsScreen from "./settings";
 import ShopScreen from "./shop";
 import SignInScreen from "./sign-in";
+import CorrectSpotScreen from "./spot/correct";
 import SpotScreen from "./spot/detail";
 import EditSpotScreen from "./spot/edit";
 import NewSpotScreen from "./spot/new";
@@ -63,6 +65,7 @@ export const RootStack = createNativeStackNavigator({
     }),
     NewSpot: { screen: NewSpotScreen, linking: "spot/new" },
     EditSpot: { screen: EditSpotScreen, linking: "spot/edit/:id" },
+    CorrectSpot: { screen: CorrectSpotScreen, linking: "spot/correct/:id" },
     SavedRoutes: { screen: SavedRoutesScreen, linking: "saved-routes" },
     Collections: { screen: CollectionsScreen, linking: "collections" },
     Collection: { screen: CollectionScreen, linking: "collection/:id" },
@@ -82,6 +85,7 @@ export const RootStack = createNativeStackNavigator({
     NewZone: { screen: NewZoneScreen, linking: "zone/new" },
     Alert: { screen: AlertScreen, linking: "alert/:id" },
     Reminders: { screen: RemindersScreen, linking: "reminders" },
+    Inbox: { screen: InboxScreen, linking: "inbox" },
     Outbox: { screen: OutboxScreen, linking: "outbox" },
     Shop: { screen: ShopScreen, linking: "shop" },
     Upgrade: { screen: UpgradeScreen, linking: "upgrade" },

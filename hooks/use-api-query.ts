@@ -23,6 +23,8 @@ export interface ReadOptions {
   isKeptOffline?: boolean;
   /** How long an answer is used without asking again, unless a write makes it stale. */
   freshForMs?: number;
+  /** For as long as the screen is in view. */
+  refetchEveryMs?: number;
 }
 
 interface SharedOptions {
@@ -30,6 +32,7 @@ interface SharedOptions {
   enabled: boolean;
   subscribed: boolean;
   staleTime: number;
+  refetchInterval: number | undefined;
   gcTime: number;
   meta: { isKeptOffline: boolean };
   placeholderData: <Data>(
@@ -46,6 +49,7 @@ function useSharedOptions<E extends Endpoint>(
     keepsPrevious = false,
     isKeptOffline = true,
     freshForMs = FRESH_FOR_MS,
+    refetchEveryMs,
   }: ReadOptions,
 ): SharedOptions {
   const accountId = useAccountId();
@@ -56,6 +60,7 @@ function useSharedOptions<E extends Endpoint>(
     // A screen that is out of view loads nothing, and catches up once it has been drawn again.
     subscribed: useDeferredValue(useIsFocused()),
     staleTime: freshForMs,
+    refetchInterval: refetchEveryMs,
     gcTime: isKeptOffline ? CACHE_LIFE_MS : MINUTE_MS,
     meta: { isKeptOffline },
     placeholderData: (previous, query) =>

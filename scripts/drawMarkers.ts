@@ -5,12 +5,12 @@ import { createRequire } from "node:module";
 import sharp, { type OverlayOptions } from "sharp";
 import { GLYPHS, type Glyph } from "@/core/plants/glyphs";
 import { TIER_LIMITS } from "@/core/tierLimits";
+import { MARKED_STATES } from "@/core/visits";
 import {
   badges,
   clusterSize,
   clusterText,
   clusterTextSize,
-  MARKED_STATES,
   MARKER_SIZES,
   PIN_SHAPE,
 } from "@/lib/map/markers";

@@ -19,6 +19,7 @@ import { Screen } from "../ui/Screen";
 import { SegmentedControl } from "../ui/SegmentedControl";
 import { TextField } from "../ui/TextField";
 import { DateBox } from "./DateBox";
+import { RipeOffer } from "./RipeOffer";
 import { SpotField } from "./SpotField";
 
 const unitSegments = () => HARVEST_UNITS.map((unit) => ({ value: unit, label: unitLabel(unit) }));
@@ -87,6 +88,7 @@ export function HarvestForm({ start, isNew }: HarvestFormProps): ReactNode {
           <DateBox label={t("Date")} date={date.field.value} onChange={date.field.onChange} />
         </Field>
         <SpotField form={form} />
+        {isNew && <RipeOffer form={form} />}
         <TextField
           control={control}
           name="note"

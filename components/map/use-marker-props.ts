@@ -1,7 +1,8 @@
 import { useDeferredValue } from "react";
 import type { LatLng } from "@/core/geo";
+import { markedStateOf, type MarkedState } from "@/core/visits";
 import { useSteadyHandler } from "@/hooks/use-steady";
-import { markedStateOf, type MarkedSpot, type MarkedState } from "@/lib/map/markers";
+import type { MarkedSpot } from "@/lib/map/markers";
 import type { MapContent } from "./mapProps";
 
 export interface SpotMarkerProps extends Omit<MarkedSpot, "lastVisit"> {
@@ -52,7 +53,7 @@ export function useMarkerProps(content: MapContent): {
         plantId,
         isPoisonous,
         visibility,
-        markedState: markedStateOf(lastVisit),
+        markedState: markedStateOf({ lastVisit, isPoisonous }, new Date()),
         isWaiting: Boolean(isWaiting),
         isRefused: Boolean(isRefused),
         stopNumber,

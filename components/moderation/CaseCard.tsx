@@ -8,7 +8,7 @@ import { Pill } from "../ui/Pill";
 import { Row } from "../ui/Row";
 import { AccountRow } from "./AccountRow";
 import { CaseDecisions } from "./CaseDecisions";
-import { ReportedComment, ReportedSpot } from "./ReportedContent";
+import { ReportedComment, ReportedSpot, ReportedVisit } from "./ReportedContent";
 import { ReporterRow } from "./ReporterRow";
 
 const kindLabels = () => ({
@@ -19,7 +19,7 @@ const kindLabels = () => ({
 });
 
 export function CaseCard({ reported }: { reported: ReviewCase }): ReactNode {
-  const { kind, spot, comment, forager } = reported;
+  const { kind, spot, comment, visit, forager } = reported;
   return (
     <Card>
       <Row spreads wraps>
@@ -35,6 +35,7 @@ export function CaseCard({ reported }: { reported: ReviewCase }): ReactNode {
       </Row>
       {spot && <ReportedSpot spot={spot} />}
       {comment && <ReportedComment {...comment} />}
+      {visit && <ReportedVisit {...visit} />}
       {forager && <AccountRow forager={forager} isSuspended={reported.isSuspended} />}
       <AppText variant="pill" color="softInk">
         {t("Reported by")}

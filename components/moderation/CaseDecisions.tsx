@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { reviewApi, type ReviewCase } from "@/core/api/review";
 import type { Spot } from "@/core/api/spots";
 import { t } from "@/core/i18n";
-import { useDeleteComment, useDeleteSpot } from "@/hooks/spotDetail/use-deletion";
+import { useDeleteComment, useDeleteSpot, useDeleteVisit } from "@/hooks/spotDetail/use-deletion";
 import { useApiWrite } from "@/hooks/use-api-write";
 import { showToast } from "@/lib/feedback/toast";
 import { Button } from "../ui/Button";
@@ -35,6 +35,18 @@ function DeleteComment({ id }: { id: string }): ReactNode {
   );
 }
 
+function DeleteVisit({ id }: { id: string }): ReactNode {
+  return (
+    <Button
+      label={t("Delete visit")}
+      tone="danger"
+      isCompact
+      onPress={useDeleteVisit(id)}
+      style={styles.button}
+    />
+  );
+}
+
 export function CaseDecisions({
   reported: { kind, id, spot },
 }: {
@@ -56,6 +68,7 @@ export function CaseDecisions({
       />
       {spot && <DeleteSpot spot={spot} />}
       {kind === "comment" && <DeleteComment id={id} />}
+      {kind === "visit" && <DeleteVisit id={id} />}
     </Row>
   );
 }

@@ -1,18 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { ReviewCase } from "@/core/api/review";
 import type { Spot } from "@/core/api/spots";
 import { formatCoordinates } from "@/core/geo";
 import { t } from "@/core/i18n";
 import { spotTitle } from "@/core/snacks";
-import { themedStyles } from "@/lib/theme/theme";
-import { radii, space } from "@/lib/theme/tokens";
-import { CoverPhoto } from "../spotDetail/CoverPhoto";
+import { space } from "@/lib/theme/tokens";
+import { PhotoThumb } from "../spotDetail/PhotoThumb";
 import { GlyphTile } from "../spots/GlyphTile";
 import { AppText } from "../ui/AppText";
 import { IconButton } from "../ui/IconButton";
 import { Row } from "../ui/Row";
+import { VisitSummary } from "../visits/VisitSummary";
 
 function OpenSpotButton({ id }: { id: string }): ReactNode {
   const navigation = useNavigation();
@@ -28,7 +28,6 @@ function OpenSpotButton({ id }: { id: string }): ReactNode {
 
 /** Shown whole, since an admin cannot open a hidden spot anywhere else. */
 export function ReportedSpot({ spot }: { spot: Spot }): ReactNode {
-  const styles = useStyles();
   return (
     <>
       <Row gap={12}>
@@ -45,14 +44,12 @@ export function ReportedSpot({ spot }: { spot: Spot }): ReactNode {
       {spot.photoIds.length > 0 && (
         <Row>
           {spot.photoIds.map((id, index) => (
-            <View key={id} style={styles.photo}>
-              <CoverPhoto
-                spot={spot}
-                photo={{ id }}
-                size="small"
-                label={t("Photo {number}", { number: index + 1 })}
-              />
-            </View>
+            <PhotoThumb
+              key={id}
+              spot={spot}
+              photo={{ id }}
+              label={t("Photo {number}", { number: index + 1 })}
+            />
           ))}
         </Row>
       )}
@@ -61,7 +58,6 @@ export function ReportedSpot({ spot }: { spot: Spot }): ReactNode {
 }
 
 export function ReportedComment({ text, spotId }: NonNullable<ReviewCase["comment"]>): ReactNode {
-  const styles = useStyles();
   return (
     <Row gap={space.sm}>
       <AppText style={styles.fill}>{text}</AppText>
@@ -70,13 +66,12 @@ export function ReportedComment({ text, spotId }: NonNullable<ReviewCase["commen
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  fill: { flex: 1 },
-  photo: {
-    width: 72,
-    height: 72,
-    overflow: "hidden",
-    borderRadius: radii.control,
-    backgroundColor: colors.page,
-  },
-}));
+export function ReportedVisit(visit: NonNullable<ReviewCase["visit"]>): ReactNode {
+  return (
+    <VisitSummary visit={visit}>
+      {visit.isSpotInSight && <OpenSpotButton id={visit.spotId} />}
+    </VisitSummary>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,19 +1,15 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { reviewApi } from "@/core/api/review";
 import { t } from "@/core/i18n";
-import { useApiPages } from "@/hooks/use-api-query";
+import { useWaitingCounts } from "@/hooks/inbox/use-badge-counts";
+import { useFirstValue } from "@/hooks/use-first-value";
 import { useUser } from "@/hooks/use-user";
-import { formatAge } from "@/lib/format/dates";
 import { space } from "@/lib/theme/tokens";
-import { Card } from "../ui/Card";
 import { EmptyState } from "../ui/EmptyState";
 import { ForagersOnly } from "../ui/ForagersOnly";
-import { PagedList } from "../ui/PagedList";
 import { Screen } from "../ui/Screen";
 import { SegmentedControl } from "../ui/SegmentedControl";
-import { AccountRow } from "./AccountRow";
-import { CaseCard } from "./CaseCard";
+import { CorrectionCases, GoneCases, ReportCases, Suspensions } from "./ReviewLists";
 
 const adminsOnly = () =>
   ({
@@ -22,63 +18,47 @@ const adminsOnly = () =>
     message: t("This is where admins look at what foragers have reported."),
   }) as const;
 
-const lists = () =>
-  [
-    { value: "cases", label: t("Reports"), icon: "flag-outline" },
-    { value: "suspensions", label: t("Suspended"), icon: "ban-outline" },
-  ] as const;
+const LISTS = {
+  reports: { label: () => t("Reports"), List: ReportCases },
+  corrections: { label: () => t("Corrections"), List: CorrectionCases },
+  gone: { label: () => t("Gone"), List: GoneCases },
+  suspensions: { label: () => t("Suspended"), List: Suspensions },
+};
 
-function Cases(): ReactNode {
-  return (
-    <PagedList
-      query={useApiPages(reviewApi.listCases, {}, { isKeptOffline: false })}
-      keyOf={({ kind, id }) => kind + id}
-      renderItem={(reported) => <CaseCard reported={reported} />}
-      empty={{
-        icon: "shield-checkmark-outline",
-        title: t("Nothing to review"),
-        message: t("Reported spots, comments and foragers will wait for you here."),
-      }}
-    />
-  );
-}
+type ListName = keyof typeof LISTS;
 
-function Suspensions(): ReactNode {
+function Lists(): ReactNode {
+  const counts: Partial<Record<ListName, number>> | undefined = useWaitingCounts();
+  const names = Object.keys(LISTS) as ListName[];
+  const onOpening = useFirstValue(counts);
+  const firstWaiting = names.find((name) => onOpening?.[name]);
+  const [chosen = firstWaiting ?? "reports", setChosen] = useState<ListName>();
+  const segments = names.map((value) => {
+    const [list, count] = [LISTS[value].label(), counts?.[value]];
+    return { value, label: count ? t("{list} ({count, number})", { list, count }) : list };
+  });
+  const { List } = LISTS[chosen];
   return (
-    <PagedList
-      query={useApiPages(reviewApi.listSuspensions, {}, { isKeptOffline: false })}
-      keyOf={({ forager }) => forager.id}
-      renderItem={({ forager, suspendedAt }) => (
-        <Card style={styles.suspension}>
-          <AccountRow forager={forager} detail={formatAge(suspendedAt)} isSuspended />
-        </Card>
-      )}
-      empty={{
-        icon: "people-outline",
-        title: t("Nobody is suspended"),
-        message: t("Suspend an account from a report of it, and lift the suspension here."),
-      }}
-    />
+    <>
+      <View style={styles.switch}>
+        <SegmentedControl
+          label={t("List")}
+          segments={segments}
+          value={chosen}
+          onChange={setChosen}
+        />
+      </View>
+      <List />
+    </>
   );
 }
 
 export function ReviewScreen(): ReactNode {
-  const [list, setList] = useState<ReturnType<typeof lists>[number]["value"]>("cases");
   const isAdmin = useUser()?.isAdmin;
   return (
     <Screen title={t("Review")} scrolls={!isAdmin}>
       {isAdmin ? (
-        <>
-          <View style={styles.switch}>
-            <SegmentedControl
-              label={t("List")}
-              segments={lists()}
-              value={list}
-              onChange={setList}
-            />
-          </View>
-          {list === "cases" ? <Cases /> : <Suspensions />}
-        </>
+        <Lists />
       ) : (
         <ForagersOnly {...adminsOnly()}>
           <EmptyState {...adminsOnly()} />
@@ -90,5 +70,4 @@ export function ReviewScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   switch: { paddingHorizontal: space.md, paddingBottom: space.xs },
-  suspension: { paddingVertical: space.xs },
 });

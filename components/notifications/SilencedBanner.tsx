@@ -1,25 +1,15 @@
 import type { ReactNode } from "react";
-import { accountApi } from "@/core/api/account";
 import { t } from "@/core/i18n";
-import { useApiWrite } from "@/hooks/use-api-write";
-import { useUser } from "@/hooks/use-user";
+import { useUserSwitch } from "@/hooks/settings/use-user-switch";
+import { notifier } from "@/lib/notifications/notifier";
 import { Notice } from "../ui/Notice";
+import { MailOffer, type NotificationKind } from "./MailOffer";
 import { PermissionBanner } from "./PermissionBanner";
 
-export const notificationNames = (): Record<
-  "wantsZoneAlerts" | "wantsSeasonReminders",
-  string
-> => ({
-  wantsZoneAlerts: t("Zone alerts"),
-  wantsSeasonReminders: t("Season reminders"),
-});
-export type NotificationKind = keyof ReturnType<typeof notificationNames>;
-
-/** Says why one kind of notification would not arrive: its switch in Settings, or the system. */
+/** Says why one kind of notification would not arrive: its switch in Settings, the system, or a closed browser. */
 export function SilencedBanner({ kind }: { kind: NotificationKind }): ReactNode {
-  const user = useUser();
-  const update = useApiWrite(accountApi.updateMe);
-  if (user?.[kind] !== false) return <PermissionBanner />;
+  const { isOn, turn } = useUserSwitch(kind);
+  if (isOn) return notifier.scheduleYearly ? <PermissionBanner /> : <MailOffer kind={kind} />;
   return (
     <Notice
       icon="notifications-off-outline"
@@ -28,7 +18,7 @@ export function SilencedBanner({ kind }: { kind: NotificationKind }): ReactNode 
           ? t("Zone alerts are switched off in Settings.")
           : t("Season reminders are switched off in Settings.")
       }
-      action={{ label: t("Switch on"), onPress: () => update.send({ body: { [kind]: true } }) }}
+      action={{ label: t("Switch on"), onPress: () => turn(true) }}
     />
   );
 }

@@ -6,12 +6,15 @@ import { useQueuedPhotos } from "@/hooks/spots/use-queued-photos";
 import type { QueuedEdit } from "@/lib/edits/editKinds";
 import { themedStyles } from "@/lib/theme/theme";
 import { radii } from "@/lib/theme/tokens";
+import { VISIT_LOOKS } from "@/lib/visits/visitLooks";
 import { GlyphTile } from "../spots/GlyphTile";
 import { Icon } from "../ui/Icon";
 
-function Thumbnail({ photo }: { photo: QueuedEdit<"photo">["body"] }): ReactNode {
+const RATING_LOOK = { icon: "star", color: "star" } as const;
+
+function Thumbnail({ kind, body: photo }: QueuedEdit<"photo" | "visitPhoto">): ReactNode {
   const styles = useStyles();
-  const uri = useQueuedPhotos(photo.spotId).find(({ id }) => id === photo.id)?.uri;
+  const uri = useQueuedPhotos(photo.spotId, kind).find(({ id }) => id === photo.id)?.uri;
   return (
     <Image
       source={uri}
@@ -24,16 +27,18 @@ function Thumbnail({ photo }: { photo: QueuedEdit<"photo">["body"] }): ReactNode
 
 export function ItemPicture({ item }: { item: QueuedEdit }): ReactNode {
   const styles = useStyles();
-  if (item.kind === "photo") return <Thumbnail photo={item.body} />;
-  if (item.kind !== "rating") return <GlyphTile snackType={item.body.snackType} />;
+  if (item.kind === "photo" || item.kind === "visitPhoto") return <Thumbnail {...item} />;
+  if (item.kind !== "rating" && item.kind !== "visit")
+    return <GlyphTile snackType={item.body.snackType} />;
+  const { icon, color } = item.kind === "visit" ? VISIT_LOOKS[item.body.state] : RATING_LOOK;
   return (
-    <View style={[styles.tile, styles.rating]}>
-      <Icon name="star" size={28} color="star" />
+    <View style={[styles.tile, styles.icon]}>
+      <Icon name={icon} size={28} color={color} />
     </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   tile: { width: 56, height: 56, borderRadius: radii.floating, backgroundColor: colors.page },
-  rating: { alignItems: "center", justifyContent: "center", backgroundColor: colors.cautionTint },
+  icon: { alignItems: "center", justifyContent: "center" },
 }));

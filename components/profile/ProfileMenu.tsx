@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { t } from "@/core/i18n";
+import { useUnreadCount, useWaitingCounts } from "@/hooks/inbox/use-badge-counts";
 import { useOutboxItems } from "@/hooks/outbox/use-outbox";
 import { useUser } from "@/hooks/use-user";
 import { upgradeLabel } from "../premium/upgradeLabel";
@@ -12,10 +13,22 @@ export function ProfileMenu(): ReactNode {
   const navigation = useNavigation();
   const user = useUser();
   const unsent = useOutboxItems().length;
+  const unread = useUnreadCount();
+  const waiting = useWaitingCounts()?.total;
   return (
     <>
       {user && (
         <MenuGroup>
+          <MenuRow
+            onPress={() => navigation.navigate("Inbox")}
+            icon="file-tray-outline"
+            title={t("Inbox")}
+            trailing={
+              unread ? (
+                <Pill label={t("{count, number} new", { count: unread })} tone="berry" />
+              ) : undefined
+            }
+          />
           <MenuRow
             onPress={() => navigation.navigate("Collections")}
             icon="bookmark-outline"
@@ -65,7 +78,12 @@ export function ProfileMenu(): ReactNode {
           <MenuRow
             onPress={() => navigation.navigate("Review")}
             icon="shield-checkmark-outline"
-            title={t("Review reports")}
+            title={t("Review")}
+            trailing={
+              waiting ? (
+                <Pill label={t("{count, number} waiting", { count: waiting })} tone="berry" />
+              ) : undefined
+            }
           />
         )}
         <MenuRow

@@ -3,9 +3,7 @@ import { remindersApi } from "@/core/api/reminders";
 import { t } from "@/core/i18n";
 import { useApiPages } from "@/hooks/use-api-query";
 import { openMap } from "@/lib/navigation";
-import { notifier } from "@/lib/notifications/notifier";
 import { SilencedBanner } from "../notifications/SilencedBanner";
-import { Notice } from "../ui/Notice";
 import { PagedList } from "../ui/PagedList";
 import { ReminderCard } from "./ReminderCard";
 
@@ -17,19 +15,10 @@ export const remindersPitch = () =>
   }) as const;
 
 export function ReminderList(): ReactNode {
-  const banner = notifier.scheduleYearly ? (
-    <SilencedBanner kind="wantsSeasonReminders" />
-  ) : (
-    <Notice
-      tone="action"
-      icon="phone-portrait-outline"
-      text={t("Reminders ring in the phone app, not in a browser.")}
-    />
-  );
   return (
     <PagedList
       query={useApiPages(remindersApi.listReminders, {})}
-      header={banner}
+      header={<SilencedBanner kind="wantsSeasonReminders" />}
       keyOf={(reminder) => reminder.id}
       renderItem={(reminder) => <ReminderCard reminder={reminder} />}
       empty={{

@@ -1,36 +1,57 @@
 import type { ReactNode } from "react";
-import { accountApi } from "@/core/api/account";
 import { t } from "@/core/i18n";
-import { useApiWrite } from "@/hooks/use-api-write";
+import { useUserSwitch, type UserSwitchName } from "@/hooks/settings/use-user-switch";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { useUser } from "@/hooks/use-user";
-import { notificationNames, type NotificationKind } from "../notifications/SilencedBanner";
 import type { IconName } from "../ui/Icon";
 import { MenuGroup } from "../ui/MenuGroup";
 import { MenuRow } from "../ui/MenuRow";
 import { Toggle } from "../ui/Toggle";
 
-function NotificationSwitch({ kind, icon }: { kind: NotificationKind; icon: IconName }): ReactNode {
-  const user = useUser();
-  const isOffline = useIsOffline();
-  const update = useApiWrite(accountApi.updateMe);
-  const title = notificationNames()[kind];
-  const toggle = (
-    <Toggle
-      label={title}
-      isOn={update.pendingInput?.body?.[kind] ?? user?.[kind] ?? false}
-      disabled={isOffline}
-      onChange={(isOn) => update.send({ body: { [kind]: isOn } })}
-    />
-  );
+interface UserSwitchProps {
+  name: UserSwitchName;
+  icon: IconName;
+  title: string;
+}
+
+function UserSwitch({ name, icon, title }: UserSwitchProps): ReactNode {
+  const { isOn, turn } = useUserSwitch(name);
+  const toggle = <Toggle label={title} isOn={isOn} disabled={useIsOffline()} onChange={turn} />;
   return <MenuRow icon={icon} title={title} trailing={toggle} />;
 }
 
 export function NotificationSwitches(): ReactNode {
+  const user = useUser();
+  const mailed = user?.canGetMail ? user : undefined;
   return (
     <MenuGroup title={t("Notifications")}>
-      <NotificationSwitch kind="wantsZoneAlerts" icon="radio-outline" />
-      <NotificationSwitch kind="wantsSeasonReminders" icon="notifications-outline" />
+      <UserSwitch name="wantsZoneAlerts" icon="radio-outline" title={t("Zone alerts")} />
+      {mailed?.wantsZoneAlerts && (
+        <UserSwitch
+          name="wantsAlertMail"
+          icon="mail-outline"
+          title={t("Mail me new spots in my zones")}
+        />
+      )}
+      <UserSwitch
+        name="wantsSeasonReminders"
+        icon="notifications-outline"
+        title={t("Season reminders")}
+      />
+      {mailed?.wantsSeasonReminders && (
+        <UserSwitch
+          name="wantsReminderMail"
+          icon="mail-outline"
+          title={t("Mail me when a season starts")}
+        />
+      )}
+      {mailed?.isAdmin && (
+        <UserSwitch
+          name="wantsReviewMail"
+          icon="shield-checkmark-outline"
+          title={t("Mail me what waits for review")}
+        />
+      )}
     </MenuGroup>
   );
 }

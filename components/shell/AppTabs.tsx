@@ -2,6 +2,7 @@ import type { BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
 import type { JSXElementConstructor, ReactElement, ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "@/core/i18n";
+import { useUnreadCount, useWaitingCounts } from "@/hooks/inbox/use-badge-counts";
 import { useLanguage } from "@/hooks/shell/use-language";
 import { tabRouter } from "@/lib/navigation/routers";
 import { useIsWide } from "@/lib/theme/layout";
@@ -49,6 +50,7 @@ export function AppTabs({ Navigator }: AppTabsProps): ReactNode {
     tabBarItemStyle: { flex: 1, maxHeight: 66, marginVertical: 2 },
     sceneStyle: { paddingBottom: insets.bottom },
   };
+  const newCount = useUnreadCount() + (useWaitingCounts()?.total ?? 0);
   return (
     <Navigator
       screenLayout={({ children }) => <InCurrentLanguage>{children}</InCurrentLanguage>}
@@ -71,6 +73,17 @@ export function AppTabs({ Navigator }: AppTabsProps): ReactNode {
         ...(isWide ? rail : bar),
         title: TABS[name].title(),
         tabBarAccessibilityLabel: TABS[name].title(),
+        ...(name === "Profile" &&
+          newCount > 0 && {
+            tabBarBadge: newCount > 99 ? "99+" : newCount,
+            tabBarBadgeStyle: {
+              backgroundColor: colors.berry,
+              color: colors.surface,
+              fontFamily: fonts.bold,
+              fontSize: 11,
+            },
+            tabBarAccessibilityLabel: t("Profile, {count, number} new", { count: newCount }),
+          }),
         tabBarIcon: ({ focused }) => (
           <Icon
             name={focused ? TABS[name].icon : `${TABS[name].icon}-outline`}

@@ -2,6 +2,7 @@ import { useEffect } from "react";
 import { usePushes } from "@/hooks/notifications/use-pushes";
 import { useOfflineUpkeep } from "@/hooks/outbox/use-outbox";
 import { usePremiumUpkeep } from "@/hooks/premium/use-premium-upkeep";
+import { useMailTimeZone } from "@/hooks/reminders/use-mail-time-zone";
 import { useReminderSchedule } from "@/hooks/reminders/use-reminder-schedule";
 import { useRouteUpkeep } from "@/hooks/routes/use-route-upkeep";
 import { useLanguageUpkeep } from "@/hooks/shell/use-language";
@@ -18,5 +19,6 @@ export function BackgroundWork(): null {
   usePremiumUpkeep();
   usePushes();
   useReminderSchedule();
+  useMailTimeZone();
   return null;
 }

@@ -12,7 +12,7 @@ import { Sheet } from "../ui/Sheet";
 import { Touchable } from "../ui/Touchable";
 
 interface CoverPhotoProps {
-  spot: Spot;
+  spot: Pick<Spot, "id" | "visibility">;
   /** It has a `uri` while it is still only on this device. */
   photo: { id: string; uri?: string };
   label: string;

@@ -8,6 +8,7 @@ import { useSidePanelWidth } from "@/lib/theme/layout";
 import { themedStyles } from "@/lib/theme/theme";
 import { radii, shadows, space, TOUCH_SIZE } from "@/lib/theme/tokens";
 import { ForagerName } from "../foragers/ForagerName";
+import { AccessLine } from "../spots/AccessLine";
 import { GlyphTile } from "../spots/GlyphTile";
 import { SpotPills } from "../spots/SpotPills";
 import { YieldBars } from "../spots/YieldBars";
@@ -15,6 +16,7 @@ import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
 import { Pill } from "../ui/Pill";
 import { Row } from "../ui/Row";
+import { SightingLine } from "../visits/SightingLine";
 import { LikeButton } from "./LikeButton";
 import { SpotFigures } from "./SpotFigures";
 import { SpotPlace } from "./SpotPlace";
@@ -51,7 +53,11 @@ export function SpotCard({ spot }: { spot: ShownSpot }): ReactNode {
         </View>
         {!spot.isWaiting && <LikeButton spot={spot} />}
       </Row>
+      {spot.lastVisit && (
+        <SightingLine sighting={spot.lastVisit} variant="label" isMuted={spot.isPoisonous} />
+      )}
       <AppText selectable>{spot.description}</AppText>
+      <AccessLine access={spot.access} isSpelledOut />
       <SpotPlace spot={spot} />
       <Row spreads wraps gap={12} style={styles.origin}>
         {spot.credit ? (

@@ -49,6 +49,11 @@ export function SpotMenu({
             title: t("Edit"),
             onPress: () => navigation.navigate("EditSpot", { id: spot.id }),
           },
+          !isAuthor && {
+            icon: "build-outline",
+            title: t("Correct spot"),
+            onPress: () => navigation.navigate("CorrectSpot", { id: spot.id }),
+          },
           {
             icon: "copy-outline",
             title: t("Copy coordinates"),

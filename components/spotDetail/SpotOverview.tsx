@@ -6,9 +6,13 @@ import { plantOfSpot } from "@/core/plants/spotPlant";
 import { safetyAdvice } from "@/core/snacks";
 import type { ShownSpot } from "@/lib/spots/spotShapes";
 import { space } from "@/lib/theme/tokens";
+import { OpenCorrections } from "../corrections/OpenCorrections";
+import { SuggestCorrection } from "../corrections/SuggestCorrection";
 import { PlantCard } from "../plants/PlantCard";
 import { Notice } from "../ui/Notice";
 import { OfflineBanner } from "../ui/OfflineBanner";
+import { GoneQuestion } from "../visits/GoneQuestion";
+import { VisitsCard } from "../visits/VisitsCard";
 import { SeasonCard } from "./SeasonCard";
 import { SpotActions } from "./SpotActions";
 import { SpotCard } from "./SpotCard";
@@ -44,14 +48,18 @@ function BelowCard({ spot }: { spot: ShownSpot }): ReactNode {
           )}
         />
       )}
+      <GoneQuestion spot={spot} />
+      <OpenCorrections spot={spot} />
       <SpotActions spot={spot} />
       <Notice
         icon={isMushroom ? "warning" : "leaf-outline"}
         text={safetyAdvice(spot.snackType)}
         isBold={isMushroom}
       />
+      <VisitsCard spot={spot} />
       {plant && <PlantCard plant={plant} />}
       <SeasonCard spot={spot} />
+      <SuggestCorrection spot={spot} />
     </>
   );
 }

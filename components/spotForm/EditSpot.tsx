@@ -15,7 +15,7 @@ const authorsOnly = () =>
   ({
     icon: "lock-closed-outline",
     title: t("Only its author can edit a spot"),
-    message: t("Anyone signed in can leave a comment with what has changed."),
+    message: t("Anyone signed in can suggest a correction from the spot's page."),
   }) as const;
 
 export function EditSpot({ id }: { id: string }): ReactNode {

@@ -10,10 +10,10 @@ import { radii, space } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import { Field } from "../ui/Field";
 import { Icon } from "../ui/Icon";
-import { MenuSheet } from "../ui/MenuSheet";
 import { Row } from "../ui/Row";
 import { Spinner } from "../ui/Spinner";
 import { Touchable } from "../ui/Touchable";
+import { PhotoSourceSheet } from "./PhotoSourceSheet";
 import { PHOTO_TILE_SIZE, PhotoTile } from "./PhotoTile";
 
 interface PhotoPickerProps {
@@ -54,22 +54,10 @@ export function PhotoPicker({ form, picking }: PhotoPickerProps): ReactNode {
           </Touchable>
         )}
       </Row>
-      <MenuSheet
-        title={t("Add a photo")}
+      <PhotoSourceSheet
         isOpen={isChoosingSource}
         onClose={() => setIsChoosingSource(false)}
-        actions={[
-          {
-            icon: "camera-outline",
-            title: t("Take a photo"),
-            onPress: () => picking.add("camera"),
-          },
-          {
-            icon: "images-outline",
-            title: t("Choose from library"),
-            onPress: () => picking.add("library"),
-          },
-        ]}
+        onChoose={picking.add}
       />
     </Field>
   );

@@ -1,23 +1,19 @@
 import { useState, type ReactNode } from "react";
 import type { DefaultValues } from "react-hook-form";
 import { View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "@/core/i18n";
 import { useNeedsConnection } from "@/hooks/outbox/use-outbox";
 import { useSpotForm } from "@/hooks/spotForm/use-spot-form";
 import { useErrorScroll } from "@/hooks/use-error-scroll";
 import type { PinOrigin, PinSource } from "@/lib/spotForm/pinOrigin";
 import type { SpotDraft } from "@/lib/spotForm/spotDraft";
-import { themedStyles } from "@/lib/theme/theme";
-import { radii, space } from "@/lib/theme/tokens";
 import { SaveNotice } from "../outbox/SaveNotice";
 import { Button } from "../ui/Button";
-import { Footer } from "../ui/Footer";
-import { FieldScroll, KeyboardRoom } from "../ui/KeyboardRoom";
-import { OfflineBanner } from "../ui/OfflineBanner";
+import { AccessPicker } from "./AccessPicker";
 import { AudiencePicker } from "./AudiencePicker";
 import { DuplicateSheet } from "./DuplicateSheet";
 import { PhotoPicker } from "./PhotoPicker";
+import { PinFormPage } from "./PinFormPage";
 import { PinMap } from "./PinMap";
 import { PinNotice } from "./PinNotice";
 import { PlantFields } from "./PlantFields";
@@ -30,42 +26,34 @@ interface SpotFormProps {
 }
 
 export function SpotForm({ start, before, origin }: SpotFormProps): ReactNode {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const { form, picking, isSaving, duplicate, checkAndSave, saveAnyway, dismissDuplicate } =
     useSpotForm(start, before, origin);
   const { attach, place, showFirst } = useErrorScroll();
   const [pinSource, setPinSource] = useState<PinSource>(origin ?? { source: "press" });
   const needsConnection = useNeedsConnection(before?.id);
 
-  return (
-    <KeyboardRoom style={styles.screen}>
-      <PinMap
-        title={before ? t("Edit spot") : t("Add spot")}
-        form={form}
-        source={pinSource}
-        onPlaced={setPinSource}
+  const title = before ? t("Edit spot") : t("Add spot");
+  const map = <PinMap title={title} form={form} source={pinSource} onPlaced={setPinSource} />;
+  const footer = (
+    <>
+      <SaveNotice needsConnection={needsConnection} />
+      <Button
+        label={t("Save spot")}
+        onPress={form.handleSubmit(checkAndSave, showFirst)}
+        isBusy={isSaving || picking.isShrinking}
+        disabled={needsConnection}
       />
-      <View style={styles.panel}>
-        <FieldScroll ref={attach} contentContainerStyle={styles.fields}>
-          <OfflineBanner />
-          <PinNotice {...pinSource} />
-          <PlantFields form={form} isNew={!before && !start.seasonMonths?.length} place={place} />
-          <View onLayout={place("groupId")}>
-            <AudiencePicker control={form.control} />
-          </View>
-          <PhotoPicker form={form} picking={picking} />
-        </FieldScroll>
+    </>
+  );
+  return (
+    <PinFormPage map={map} footer={footer} scrollRef={attach}>
+      <PinNotice {...pinSource} />
+      <PlantFields form={form} isNew={!before && !start.seasonMonths?.length} place={place} />
+      <View onLayout={place("groupId")}>
+        <AudiencePicker control={form.control} />
       </View>
-      <Footer bottomInset={insets.bottom}>
-        <SaveNotice needsConnection={needsConnection} />
-        <Button
-          label={t("Save spot")}
-          onPress={form.handleSubmit(checkAndSave, showFirst)}
-          isBusy={isSaving || picking.isShrinking}
-          disabled={needsConnection}
-        />
-      </Footer>
+      <AccessPicker control={form.control} />
+      <PhotoPicker form={form} picking={picking} />
       {duplicate && (
         <DuplicateSheet
           duplicate={duplicate}
@@ -73,18 +61,6 @@ export function SpotForm({ start, before, origin }: SpotFormProps): ReactNode {
           onClose={dismissDuplicate}
         />
       )}
-    </KeyboardRoom>
+    </PinFormPage>
   );
 }
-
-const useStyles = themedStyles((colors) => ({
-  screen: { backgroundColor: colors.surface },
-  panel: {
-    flex: 1,
-    overflow: "hidden",
-    borderTopLeftRadius: radii.panel,
-    borderTopRightRadius: radii.panel,
-    backgroundColor: colors.surface,
-  },
-  fields: { gap: space.md, padding: space.md, paddingTop: 18 },
-}));

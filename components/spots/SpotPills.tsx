@@ -11,9 +11,9 @@ export function SpotPills({ spot }: { spot: ShownSpot }): ReactNode {
   return (
     <>
       {spot.isPoisonous && <PoisonousPill />}
-      {!spot.isPoisonous && spot.seasonMonths.includes(currentMonth()) && (
-        <Pill label={t("In season")} tone="ripe" />
-      )}
+      {!spot.isPoisonous &&
+        spot.lastVisit?.state !== "gone" &&
+        spot.seasonMonths.includes(currentMonth()) && <Pill label={t("In season")} tone="ripe" />}
       {spot.visibility === "private" && (
         <Pill label={t("Private")} tone="night" icon="lock-closed" />
       )}

@@ -5,11 +5,14 @@ import { t } from "@/core/i18n";
 import { formatAverage } from "@/core/ratings";
 import { spotTitle, yieldPhrase } from "@/core/snacks";
 import { useDistanceFormat } from "@/hooks/use-distance-format";
+import { GONE_OPACITY } from "@/lib/map/markers";
 import type { ShownSpot } from "@/lib/spots/spotShapes";
 import { AppText } from "../ui/AppText";
 import { Icon } from "../ui/Icon";
 import { Row } from "../ui/Row";
 import { Touchable } from "../ui/Touchable";
+import { SightingLine } from "../visits/SightingLine";
+import { AccessLine } from "./AccessLine";
 import { GlyphTile } from "./GlyphTile";
 import { SpotPills } from "./SpotPills";
 import { YieldBars } from "./YieldBars";
@@ -34,7 +37,9 @@ export function SpotRow({ spot, distanceM, onPress, trailing }: SpotRowProps): R
         onPress={onPress ?? (() => navigation.navigate("Spot", { id: spot.id }))}
         style={styles.row}
       >
-        <GlyphTile {...spot} />
+        <View style={spot.lastVisit?.state === "gone" && styles.gone}>
+          <GlyphTile {...spot} />
+        </View>
         <View style={styles.fill}>
           <Row>
             <Row wraps style={styles.fill}>
@@ -47,6 +52,7 @@ export function SpotRow({ spot, distanceM, onPress, trailing }: SpotRowProps): R
               <AppText variant="strong">{formatDistance(distanceM)}</AppText>
             )}
           </Row>
+          {spot.lastVisit && <SightingLine sighting={spot.lastVisit} isMuted={spot.isPoisonous} />}
           <AppText variant="secondary" color="softInk" numberOfLines={1}>
             {spot.description}
           </AppText>
@@ -66,6 +72,7 @@ export function SpotRow({ spot, distanceM, onPress, trailing }: SpotRowProps): R
                 </AppText>
               </Row>
             )}
+            {spot.access !== "unknown" && <AccessLine access={spot.access} />}
           </Row>
         </View>
       </Touchable>
@@ -84,5 +91,6 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
   },
   fill: { flex: 1 },
+  gone: { opacity: GONE_OPACITY },
   title: { maxWidth: "100%" },
 });

@@ -18,6 +18,7 @@ import {
   type HarvestDraft,
 } from "@/lib/harvests/harvestDraft";
 import { goBack } from "@/lib/navigation";
+import { visitsOfHarvest } from "@/lib/visits/harvestVisit";
 import { useDiscardGuard } from "../use-discard-guard";
 import { useScreenOwner } from "../use-screen-owner";
 
@@ -41,7 +42,10 @@ async function saveHarvest(
       sendWrite(harvestsApi.updateHarvest, { params: { id: body.id }, body }).then(() => ({})),
   };
   const receipt = await submit({
-    writes: [{ kind: "harvest", body, spotTitle }],
+    writes: [
+      { kind: "harvest", body, spotTitle },
+      ...(isNew ? visitsOfHarvest(body, spotTitle) : []),
+    ],
     ...(!isNew && edit),
   });
   return savedMessage("harvest", receipt, true);

@@ -12,7 +12,7 @@ import type { ShownSpot } from "@/lib/spots/spotShapes";
 import { useApiWrite } from "../use-api-write";
 import { useAccountId } from "../use-user";
 
-function confirmDeletion(title: string, message: string): Promise<boolean> {
+export function confirmDeletion(title: string, message: string): Promise<boolean> {
   return askToConfirm({
     title,
     message,
@@ -31,6 +31,10 @@ function whatIsLost(spot: ShownSpot): string {
     : t("Its photos, ratings and comments go with it. This can't be undone.");
 }
 
+export function confirmSpotDeletion(spot: ShownSpot): Promise<boolean> {
+  return confirmDeletion(t("Delete this spot?"), whatIsLost(spot));
+}
+
 /** Asks, then deletes a spot: as its author, or else as an admin. */
 export function useDeleteSpot(spot: ShownSpot, onDeleted?: () => void): () => Promise<void> {
   const isAuthor = useAccountId() === spot.authorId;
@@ -42,7 +46,7 @@ export function useDeleteSpot(spot: ShownSpot, onDeleted?: () => void): () => Pr
   const removal = useApiWrite(reviewApi.removeSpot, { onSuccess: finish });
   return async () => {
     const release = holdEdit(spot.id);
-    if (await confirmDeletion(t("Delete this spot?"), whatIsLost(spot))) {
+    if (await confirmSpotDeletion(spot)) {
       if (isAuthor) await deleteOwnSpot(spot.id).then(finish, showFailure);
       else removal.send({ params: { id: spot.id } });
     }
@@ -60,6 +64,17 @@ export function useDeleteComment(
   });
   return async () => {
     if (await confirmDeletion(t("Delete this comment?"), t("This can't be undone.")))
+      write.send({ params: { id } });
+  };
+}
+
+/** Asks, then deletes a visit as an admin. */
+export function useDeleteVisit(id: string): () => Promise<void> {
+  const write = useApiWrite(reviewApi.removeVisit, {
+    onSuccess: () => showToast(t("Visit deleted.")),
+  });
+  return async () => {
+    if (await confirmDeletion(t("Delete this visit?"), t("This can't be undone.")))
       write.send({ params: { id } });
   };
 }

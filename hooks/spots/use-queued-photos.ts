@@ -10,8 +10,11 @@ export interface QueuedPhoto {
 }
 
 /** A spot's photos that are still on this device. */
-export function useQueuedPhotos(spotId: string): QueuedPhoto[] {
-  const queued = useQueued("photo");
+export function useQueuedPhotos(
+  spotId: string,
+  kind: "photo" | "visitPhoto" = "photo",
+): QueuedPhoto[] {
+  const queued = useQueued(kind);
   const [uris, setUris] = useState<Record<string, string>>({});
   const photos = queued
     .filter(({ body }) => body.spotId === spotId)

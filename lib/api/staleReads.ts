@@ -2,11 +2,13 @@ import { accountApi } from "@/core/api/account";
 import { authApi } from "@/core/api/auth";
 import { collectionsApi } from "@/core/api/collections";
 import { commentsApi } from "@/core/api/comments";
+import { correctionsApi } from "@/core/api/corrections";
 import type { Endpoint, Endpoints } from "@/core/api/endpoint";
 import { feedApi } from "@/core/api/feed";
 import { followsApi } from "@/core/api/follows";
 import { groupsApi } from "@/core/api/groups";
 import { harvestsApi } from "@/core/api/harvests";
+import { inboxApi } from "@/core/api/inbox";
 import { leaderboardsApi } from "@/core/api/leaderboards";
 import { likesApi } from "@/core/api/likes";
 import { mapApi } from "@/core/api/map";
@@ -22,6 +24,7 @@ import { shopApi } from "@/core/api/shop";
 import { socialSignInApi } from "@/core/api/socialSignIn";
 import { spotsApi } from "@/core/api/spots";
 import { subscriptionApi } from "@/core/api/subscription";
+import { visitsApi } from "@/core/api/visits";
 import { zonesApi } from "@/core/api/zones";
 
 function all<Api extends Endpoints>(api: Api): Api[keyof Api][] {
@@ -32,6 +35,7 @@ function all<Api extends Endpoints>(api: Api): Api[keyof Api][] {
 const SPOTS: Endpoint[] = [
   ...[spotsApi, mapApi, feedApi, profilesApi, collectionsApi].flatMap<Endpoint>(all),
   ...[groupsApi, harvestsApi, remindersApi, reviewApi].flatMap<Endpoint>(all),
+  ...[visitsApi, correctionsApi, inboxApi].flatMap<Endpoint>(all),
   zonesApi.listPushSpots,
   reportsApi.listGroupReports,
 ];
@@ -53,7 +57,9 @@ const RULES = [
   { after: [...all(authApi), ...all(socialSignInApi), ...all(ownDataApi)], stale: [] },
   { after: all(accountApi), stale: FORAGERS },
   { after: all(spotsApi), stale: [...SPOTS, ...COMMENTS, ...EARNINGS] },
-  { after: all(photosApi), stale: SPOTS },
+  { after: [...all(photosApi), ...all(visitsApi), ...all(correctionsApi)], stale: SPOTS },
+  { after: [visitsApi.answerGone], stale: EARNINGS },
+  { after: all(inboxApi), stale: [inboxApi.countUnread] },
   { after: all(ratingsApi), stale: [...SPOTS, ...EARNINGS] },
   { after: all(likesApi), stale: [spotsApi.getSpot] },
   { after: all(commentsApi), stale: COMMENTS },
@@ -64,7 +70,7 @@ const RULES = [
     after: [groupsApi.joinGroup, groupsApi.removeMember, groupsApi.deleteGroup],
     stale: [...SPOTS, ...COMMENTS, routesApi.listRoutes],
   },
-  { after: all(followsApi), stale: FORAGERS },
+  { after: all(followsApi), stale: [...FORAGERS, ...all(inboxApi)] },
   { after: all(routesApi), stale: [routesApi.listRoutes, routesApi.getRoute] },
   { after: all(zonesApi), stale: all(zonesApi) },
   { after: all(remindersApi), stale: all(remindersApi) },

@@ -6,8 +6,17 @@ import { harvestEdit } from "./harvestEdit";
 import { photoEdit } from "./photoEdit";
 import { ratingEdit } from "./ratingEdit";
 import { spotEdit } from "./spotEdit";
+import { visitEdit } from "./visitEdit";
+import { visitPhotoEdit } from "./visitPhotoEdit";
 
-const EDIT_KINDS = { spot: spotEdit, photo: photoEdit, rating: ratingEdit, harvest: harvestEdit };
+const EDIT_KINDS = {
+  spot: spotEdit,
+  photo: photoEdit,
+  rating: ratingEdit,
+  harvest: harvestEdit,
+  visit: visitEdit,
+  visitPhoto: visitPhotoEdit,
+};
 
 export type EditKindName = keyof typeof EDIT_KINDS;
 export type Edit = z.output<(typeof EDIT_KINDS)[EditKindName]["schema"]>;

@@ -3,7 +3,7 @@ import type { LatLng } from "@/core/geo";
 import { t } from "@/core/i18n";
 import type { GlyphSubject } from "@/core/plants/glyphs";
 import { spotTitle } from "@/core/snacks";
-import { isSeenRipe, type Sighting } from "@/core/visits";
+import type { MarkedState, Sighting } from "@/core/visits";
 
 export interface MarkedSpot extends LatLng, GlyphSubject {
   id: string;
@@ -46,16 +46,7 @@ export const badges = () =>
 
 export type Badge = keyof ReturnType<typeof badges>;
 
-/** The visits that a marker tells of, in a badge of its own. */
-export const MARKED_STATES = ["ripe", "gone"] as const;
-export type MarkedState = (typeof MARKED_STATES)[number];
-
 export const GONE_OPACITY = 0.45;
-
-export function markedStateOf(lastVisit: MarkedSpot["lastVisit"]): MarkedState | undefined {
-  if (lastVisit?.state === "gone") return "gone";
-  return isSeenRipe(lastVisit, new Date()) ? "ripe" : undefined;
-}
 
 export function markedStateName(state: MarkedState): string {
   return state === "ripe" ? t("seen ripe") : t("seen as gone");

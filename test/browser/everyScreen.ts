@@ -12,6 +12,7 @@ import { logHarvest } from "../support/harvestActs";
 import { createCollection, dropRow, saveRoute } from "../support/routeActs";
 import { comment, rate, report } from "../support/spotActs";
 import type { TestServer } from "../support/testServer";
+import { addVisitPhoto, propose, visit } from "../support/visitActs";
 
 const longest = (length: number) =>
   "Wollenweberwiesenwegwanderung mit Wildpflaumen ".repeat(20).slice(0, length - 1) + "W";
@@ -48,6 +49,14 @@ export async function fillEveryScreen(server: TestServer) {
   await rate(forager, spots[0], 4);
   await comment(friend, spots[0], longest(MAX_COMMENT_LENGTH));
   await report(forager, "spot", spots[1], longest(300));
+  await addVisitPhoto(forager, await visit(forager, spots[0], "ripe"));
+  await visit(friend, own, "gone");
+  await propose(friend, own, {
+    ...TOWN_CENTRE,
+    plantId: "juglans-regia",
+    access: "ask",
+    reason: longest(300),
+  });
   await saveRoute(forager, spots, { name });
   await forager.call(remindersApi.createReminder, {
     body: { spotId: spots[0].id, snackType: "apple", month: 9 },
@@ -70,6 +79,7 @@ export async function fillEveryScreen(server: TestServer) {
     "Add Spot": `/spot/new?lat=${TOWN_CENTRE.lat}&lng=${TOWN_CENTRE.lng}`,
     "Edit Spot": `/spot/edit/${own.id}`,
     "Spot Detail": `/spot/${spots[0].id}`,
+    "Correct spot": `/spot/correct/${spots[0].id}`,
     "Own spot": `/spot/${own.id}`,
     "Saved routes": "/saved-routes",
     "Route Planner": "/routes",
@@ -92,6 +102,7 @@ export async function fillEveryScreen(server: TestServer) {
     "Add zone": "/zone/new",
     Alert: `/alert/${push.id}`,
     Reminders: "/reminders",
+    Inbox: "/inbox",
     Outbox: "/outbox",
     Upgrade: "/upgrade",
     Settings: "/settings",

@@ -91,3 +91,25 @@ test("the padding leaves out the status bar that Apple's map adds", async () => 
     left: 0,
   });
 });
+
+test("a ripe or gone spot wears a badge of its own, and a gone one is faded", async () => {
+  const seen = (state) => ({ state, seenOn: new Date().toISOString().slice(0, 10) });
+  await open({
+    spots: [
+      { ...FIG, lastVisit: seen("ripe") },
+      { ...NUT, lastVisit: seen("gone") },
+    ],
+  });
+  expect(
+    features().map(({ props }) => [
+      props.accessibilityLabel,
+      props.opacity ?? 1,
+      Boolean(props.image),
+    ]),
+  ).toEqual([
+    ["Fig spot, seen ripe", 1, true],
+    ["seen ripe", 1, true],
+    ["Nut spot, seen as gone", 0.45, true],
+    ["seen as gone", 1, true],
+  ]);
+});

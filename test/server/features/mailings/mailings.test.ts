@@ -14,20 +14,31 @@ import { propose, spotWithNoAuthor, visit } from "@/test/support/visitActs";
 const server = serverPerTest();
 
 const choose = (forager, body) => forager.call(accountApi.updateMe, { body });
-const watch = (forager) => forager.call(zonesApi.createZone, { body: { name: "Home\nBcc: x", ...LINZ, radiusM: 1000 } });
+const watch = (forager) =>
+  forager.call(zonesApi.createZone, { body: { name: "Home\nBcc: x", ...LINZ, radiusM: 1000 } });
 
 /** The mail that has gone out since the last call. */
 async function newMail() {
+  await sendZoneAlerts(server.context);
   await server.runJobs();
   return server.mailbox.mails.splice(0);
 }
 
 test("a zone alert is mailed to those who chose it, and one click stops it", async () => {
   const [reader, bystander, author] = await foragers(server, 3);
-  await Promise.all([watch(reader), watch(bystander), choose(reader, { wantsAlertMail: true, wantsReminderMail: true })]);
+  await Promise.all([
+    watch(reader),
+    watch(bystander),
+    choose(reader, { wantsAlertMail: true, wantsReminderMail: true }),
+  ]);
   const spot = await author.dropSpot({ ...LINZ, snackType: "fig" });
   const [mail, ...others] = await newMail();
-  expect([mail.to, mail.headers.bcc, others, await newMail()]).toEqual([reader.user.email, undefined, [], []]);
+  expect([mail.to, mail.headers.bcc, others, await newMail()]).toEqual([
+    reader.user.email,
+    undefined,
+    [],
+    [],
+  ]);
   expect(mail.text).toContain(`A new fig spot was added.\n${server.url}/spot/${spot.id}`);
   expect(mail.headers["list-unsubscribe-post"]).toBe("List-Unsubscribe=One-Click");
 
@@ -63,18 +74,29 @@ test("mail that could not be sent goes later and once, unless its spot has left 
 test("season reminders are mailed once, at 09:00 on the 1st where the user lives", async () => {
   server.clock.set("2027-08-20T12:00:00Z");
   const [kiwi, viennese, latecomer] = await foragers(server, 3);
-  const remind = (forager, snackType, month = 9) => forager.call(remindersApi.createReminder, { body: { snackType, month } });
+  const remind = (forager, snackType, month = 9) =>
+    forager.call(remindersApi.createReminder, { body: { snackType, month } });
   await choose(kiwi, { wantsReminderMail: true, timeZone: "Pacific/Auckland" });
-  for (const forager of [viennese, latecomer]) await choose(forager, { wantsReminderMail: true, timeZone: "europe/vienna" });
+  for (const forager of [viennese, latecomer])
+    await choose(forager, { wantsReminderMail: true, timeZone: "europe/vienna" });
   await expect(choose(kiwi, { timeZone: "Middle/Earth" })).rejects.toMatchObject({ status: 400 });
-  await Promise.all([remind(kiwi, "fig"), remind(viennese, "apple"), remind(viennese, "plum"), remind(viennese, "nut", 10)]);
+  await Promise.all([
+    remind(kiwi, "fig"),
+    remind(viennese, "apple"),
+    remind(viennese, "plum"),
+    remind(viennese, "nut", 10),
+  ]);
 
   const mailAt = (time) => (server.clock.set(time), newMail());
   expect(await mailAt("2027-08-31T20:55:00Z")).toEqual([]);
   expect(await mailAt("2027-08-31T21:00:00Z")).toMatchObject([{ to: kiwi.user.email }]);
   expect(await mailAt("2027-09-01T06:55:00Z")).toEqual([]);
   expect(await mailAt("2027-09-01T07:05:00Z")).toMatchObject([
-    { to: viennese.user.email, subject: "Plumward: Ripe in September", text: expect.stringContaining("Apple, Plum.") },
+    {
+      to: viennese.user.email,
+      subject: "Plumward: Ripe in September",
+      text: expect.stringContaining("Apple, Plum."),
+    },
   ]);
   await remind(latecomer, "fig");
   for (const day of [2, 3, 4, 5, 6]) expect(await mailAt(`2027-09-0${day}T06:00:00Z`)).toEqual([]);
@@ -86,10 +108,14 @@ test("admins get at most one mail a day, and only while something waits", async 
   const spot = await spotWithNoAuthor(server);
   expect(await newMail()).toEqual([]);
   await report(forager, "spot", spot);
-  expect(await newMail()).toMatchObject([{ to: admin.user.email, subject: "Plumward: 1 case waits for review" }]);
+  expect(await newMail()).toMatchObject([
+    { to: admin.user.email, subject: "Plumward: 1 case waits for review" },
+  ]);
   await Promise.all([visit(forager, spot, "gone"), propose(forager, spot, { access: "ask" })]);
   server.clock.advance(23 * HOUR_MS);
   expect(await newMail()).toEqual([]);
   server.clock.advance(HOUR_MS);
-  expect(await newMail()).toMatchObject([{ text: expect.stringContaining("Reports: 1. Corrections: 1. Spots seen as gone: 1.") }]);
+  expect(await newMail()).toMatchObject([
+    { text: expect.stringContaining("Reports: 1. Corrections: 1. Spots seen as gone: 1.") },
+  ]);
 });
