@@ -185,7 +185,7 @@ test.each([
   expect(screen.queryByText(message)).toBeNull();
   await act(() => addToRoute(extra));
   expect(await screen.findByText(message)).toBeOnTheScreen();
-  expect(screen.queryAllByText("See Premium")).toHaveLength(count === 5 ? 1 : 0);
+  expect(screen.queryAllByText("Contact them")).toHaveLength(count === 5 ? 1 : 0);
   expect(useDraft.getState().stops).toHaveLength(count);
 });
 
