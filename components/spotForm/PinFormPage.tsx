@@ -1,8 +1,10 @@
 import type { ReactNode, Ref } from "react";
 import { View, type ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useIsWide } from "@/lib/theme/layout";
 import { themedStyles } from "@/lib/theme/theme";
 import { radii, space } from "@/lib/theme/tokens";
+import { BesideMap } from "../ui/BesideMap";
 import { Footer } from "../ui/Footer";
 import { FieldScroll, KeyboardRoom } from "../ui/KeyboardRoom";
 import { OfflineBanner } from "../ui/OfflineBanner";
@@ -15,21 +17,24 @@ interface PinFormPageProps {
   children: ReactNode;
 }
 
-/** A form on a panel under a map, with its button fixed above the keyboard. */
+/** A form on a panel under or beside a map, with its button fixed above the keyboard. */
 export function PinFormPage({ map, footer, scrollRef, children }: PinFormPageProps): ReactNode {
+  const isWide = useIsWide();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardRoom style={styles.screen}>
-      {map}
-      <View style={styles.panel}>
-        <FieldScroll ref={scrollRef} contentContainerStyle={styles.fields}>
-          <OfflineBanner />
-          {children}
-        </FieldScroll>
-      </View>
-      <Footer bottomInset={insets.bottom}>{footer}</Footer>
-    </KeyboardRoom>
+    <BesideMap map={map}>
+      <KeyboardRoom style={[styles.screen, isWide && { paddingTop: insets.top }]}>
+        {!isWide && map}
+        <View style={styles.panel}>
+          <FieldScroll ref={scrollRef} contentContainerStyle={styles.fields}>
+            <OfflineBanner />
+            {children}
+          </FieldScroll>
+        </View>
+        <Footer bottomInset={insets.bottom}>{footer}</Footer>
+      </KeyboardRoom>
+    </BesideMap>
   );
 }
 

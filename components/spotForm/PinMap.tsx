@@ -17,6 +17,8 @@ import { ZOOMS } from "@/lib/map/camera";
 import type { PinSource } from "@/lib/spotForm/pinOrigin";
 import type { SpotDraft } from "@/lib/spotForm/spotDraft";
 import { glyphColors } from "@/lib/theme/glyphColors";
+import { useIsWide } from "@/lib/theme/layout";
+import { useLineColor } from "@/lib/theme/theme";
 import { radii, space } from "@/lib/theme/tokens";
 import { MapSurface, type MapHandle } from "../map/MapSurface";
 import { PinControls } from "./PinControls";
@@ -36,16 +38,18 @@ function sourceOf({ accuracyM }: Fix): PinSource {
   return { source: "fix", accuracyM: accuracyM ?? undefined };
 }
 
-/** The form's live map, whose lower edge runs under the panel. It folds to its header while typing. */
+/** The form's live map. On a narrow screen it runs under the panel, and folds to its header while typing. */
 export function PinMap({ title, form, source, onPlaced }: PinMapProps): ReactNode {
+  const isWide = useIsWide();
   const { top } = useSafeAreaInsets();
-  const isFolded = useIsKeyboardOpen();
+  const isFolded = useIsKeyboardOpen() && !isWide;
   const [lat, lng, snackType, plantId, plantName] = useWatch({
     control: form.control,
     name: ["lat", "lng", "snackType", "plantId", "plantName"],
   });
   const isPoisonous = namesPoisonousPlant({ plantId, plantName });
   const glyph = glyphOf({ snackType, plantId, isPoisonous });
+  const ringColor = useLineColor(glyphColors[glyph]);
   const [camera] = useState({ centre: { lat, lng }, zoom: ZOOMS.tree });
   const map = useRef<MapHandle>(null);
   const moveCount = useRef(0);
@@ -72,25 +76,26 @@ export function PinMap({ title, form, source, onPlaced }: PinMapProps): ReactNod
   };
 
   const height = Math.max(LEAST_HEIGHT, top + HEIGHT_UNDER_STATUS_BAR) + radii.panel;
+  const shownHeight = isFolded ? top + HEADER_HEIGHT + radii.panel : height;
   return (
-    <View style={[styles.frame, { height: isFolded ? top + HEADER_HEIGHT + radii.panel : height }]}>
+    <View style={isWide ? StyleSheet.absoluteFill : [styles.frame, { height: shownHeight }]}>
       <MapSurface
         ref={map}
         camera={camera}
-        padding={{ top: top + HEADER_HEIGHT, bottom: radii.panel }}
+        padding={{ top: top + HEADER_HEIGHT, bottom: isWide ? 0 : radii.panel }}
         pin={{ lat, lng, glyph }}
         circles={[
           {
             centre: { lat, lng },
             radiusM: DUPLICATE_RADIUS_M,
-            color: glyphColors[glyph],
+            color: ringColor,
             isDashed: true,
           },
         ]}
         isStill={isFolded}
         onPinMove={(to) => move(to)}
         onPress={(to) => move(to)}
-        style={{ height }}
+        style={isWide ? undefined : { height }}
       />
       <View style={[styles.controls, { top: top + space.sm }]}>
         <PinControls

@@ -1,4 +1,4 @@
-import type { LinkingOptions } from "@react-navigation/native";
+import { getStateFromPath, type LinkingOptions } from "@react-navigation/native";
 import { Linking } from "react-native";
 import { SERVER_URL } from "../api/serverUrl";
 
@@ -9,4 +9,6 @@ export const appLinks: LinkingOptions<ReactNavigation.RootParamList> = {
   filter: (link) => !link.startsWith("plumward://sign-in?"),
   // By default the link that started the app is dropped if it takes over 150 ms to arrive.
   getInitialURL: () => Linking.getInitialURL().catch(() => null),
+  // A fragment would be read as part of the id.
+  getStateFromPath: (path, config) => getStateFromPath(path.split("#")[0], config),
 };
