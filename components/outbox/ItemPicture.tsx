@@ -2,6 +2,7 @@ import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { t } from "@/core/i18n";
+import { namesPoisonousPlant } from "@/core/plants/spotPlant";
 import { useQueuedPhotos } from "@/hooks/spots/use-queued-photos";
 import type { QueuedEdit } from "@/lib/edits/editKinds";
 import { themedStyles } from "@/lib/theme/theme";
@@ -28,6 +29,8 @@ function Thumbnail({ kind, body: photo }: QueuedEdit<"photo" | "visitPhoto">): R
 export function ItemPicture({ item }: { item: QueuedEdit }): ReactNode {
   const styles = useStyles();
   if (item.kind === "photo" || item.kind === "visitPhoto") return <Thumbnail {...item} />;
+  if (item.kind === "spot")
+    return <GlyphTile {...item.body} isPoisonous={namesPoisonousPlant(item.body)} />;
   if (item.kind !== "rating" && item.kind !== "visit")
     return <GlyphTile snackType={item.body.snackType} />;
   const { icon, color } = item.kind === "visit" ? VISIT_LOOKS[item.body.state] : RATING_LOOK;

@@ -3,17 +3,15 @@ import { useWatch, type Control } from "react-hook-form";
 import { Keyboard, View } from "react-native";
 import { t } from "@/core/i18n";
 import { plantLabel, type Plant } from "@/core/plants/catalogue";
-import { adviceOrigin, poisonWarning } from "@/core/plants/plantAdvice";
 import { searchPlants } from "@/core/plants/plantNames";
 import { plantOfSpot } from "@/core/plants/spotPlant";
 import type { PlantChoice } from "@/hooks/spotForm/use-plant-choice";
 import type { SpotDraft } from "@/lib/spotForm/spotDraft";
 import { themedStyles } from "@/lib/theme/theme";
 import { radii } from "@/lib/theme/tokens";
-import { AppText } from "../ui/AppText";
-import { Notice } from "../ui/Notice";
 import { TextField } from "../ui/TextField";
 import { PlantRow } from "./PlantRow";
+import { PoisonNotice } from "./PoisonNotice";
 
 const MAX_SUGGESTIONS = 4;
 
@@ -29,7 +27,6 @@ export function PlantNameField({ control, choice }: PlantNameFieldProps): ReactN
   // Closing on blur would take a suggestion from under the finger that is tapping it.
   const [isSuggesting, setIsSuggesting] = useState(false);
   const suggestions = isSuggesting ? searchPlants(plantName ?? "").slice(0, MAX_SUGGESTIONS) : [];
-  const warning = poisonWarning({ plantId, plantName });
 
   const choose = (plant: Plant): void => {
     setIsSuggesting(false);
@@ -53,14 +50,7 @@ export function PlantNameField({ control, choice }: PlantNameFieldProps): ReactN
         }}
         onSubmitEditing={() => setIsSuggesting(false)}
       />
-      {warning && (
-        <>
-          <Notice tone="error" icon="skull" isBold text={warning} />
-          <AppText variant="caption" color="softInk">
-            {adviceOrigin()}
-          </AppText>
-        </>
-      )}
+      <PoisonNotice spot={{ plantId, plantName }} />
       {suggestions.length > 0 && (
         <View role="group" aria-label={t("Suggested plants")} style={styles.suggestions}>
           {suggestions.map((plant) => (

@@ -18,7 +18,7 @@ import { Touchable } from "../ui/Touchable";
 
 export function ReminderCard({ reminder }: { reminder: Reminder }): ReactNode {
   const navigation = useNavigation();
-  const { spot, snackType, month, enabled } = reminder;
+  const { spot, month, enabled } = reminder;
   const isOffline = useIsOffline();
   const update = useApiWrite(remindersApi.updateReminder);
   const deletion = useApiWrite(remindersApi.deleteReminder, {
@@ -29,7 +29,7 @@ export function ReminderCard({ reminder }: { reminder: Reminder }): ReactNode {
 
   const summary = (
     <>
-      <GlyphTile snackType={snackType} size={48} />
+      <GlyphTile {...(spot ?? reminder)} size={48} />
       <View style={styles.text}>
         <AppText variant="label" numberOfLines={2}>
           {title}

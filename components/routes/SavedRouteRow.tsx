@@ -44,6 +44,9 @@ export function SavedRouteRow({ route }: { route: SavedRoute }): ReactNode {
                 estimated={legs.some((leg) => leg.estimated)}
               />
             )}
+            {spots.some((spot) => spot.isPoisonous) && (
+              <Pill label={t("Has a poisonous stop")} tone="error" icon="skull" />
+            )}
             {unavailableCount > 0 && (
               <Pill
                 label={t("{unavailableCount} unavailable", { unavailableCount })}

@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { t } from "@/core/i18n";
-import { poisonWarning } from "@/core/plants/plantAdvice";
 import { plantOfSpot } from "@/core/plants/spotPlant";
 import { safetyAdvice } from "@/core/snacks";
 import type { ShownSpot } from "@/lib/spots/spotShapes";
@@ -9,6 +8,7 @@ import { space } from "@/lib/theme/tokens";
 import { OpenCorrections } from "../corrections/OpenCorrections";
 import { SuggestCorrection } from "../corrections/SuggestCorrection";
 import { PlantCard } from "../plants/PlantCard";
+import { PoisonNotice } from "../plants/PoisonNotice";
 import { Notice } from "../ui/Notice";
 import { OfflineBanner } from "../ui/OfflineBanner";
 import { GoneQuestion } from "../visits/GoneQuestion";
@@ -34,10 +34,9 @@ export function SpotOverview({ spot, isWhole }: { spot: ShownSpot; isWhole: bool
 function BelowCard({ spot }: { spot: ShownSpot }): ReactNode {
   const isMushroom = spot.snackType === "mushroom";
   const plant = plantOfSpot(spot);
-  const warning = poisonWarning(spot);
   return (
     <>
-      {warning && <Notice tone="error" icon="skull" isBold text={warning} />}
+      <PoisonNotice spot={spot} tellsOrigin={!plant} />
       <OfflineBanner />
       {spot.status === "hidden" && (
         <Notice

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { spotSchema, type Spot } from "@/core/api/spots";
 import type { LatLng } from "@/core/geo";
 import { toWorld } from "@/core/mercator";
+import { namesPoisonousPlant } from "@/core/plants/spotPlant";
 import { deviceStorage } from "../storage/deviceStorage";
 import { parseStored } from "../storage/parseStored";
 import { ownerName } from "../storage/recordKeys";
@@ -16,8 +17,13 @@ const SQUARES_ACROSS = 2 ** 15;
 const SPOTS_PER_KEY = 200;
 
 const storedSpot = z
-  .looseObject({})
-  .transform((spot): unknown => ({ ...SPOT_DEFAULTS, yieldIsKnown: !spot.credit, ...spot }))
+  .looseObject({ plantName: z.string().nullish() })
+  .transform((spot): unknown => ({
+    ...SPOT_DEFAULTS,
+    yieldIsKnown: !spot.credit,
+    ...spot,
+    isPoisonous: spot.isPoisonous ?? namesPoisonousPlant(spot),
+  }))
   .pipe(spotSchema);
 const partSchema = z.object({
   version: z.literal(1),

@@ -54,7 +54,8 @@ export function spotPage(
     snackType,
     glyph,
     poisonWarning: poisonWarning(spot),
-    plant: plant && { ...plantAdvice(plant), origin: adviceOrigin() },
+    plant: plant && plantAdvice(plant),
+    adviceOrigin: adviceOrigin(),
     description,
     photos,
     lastVisit: spot.lastVisit && {

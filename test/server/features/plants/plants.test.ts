@@ -114,8 +114,8 @@ test("a share page gives the catalogue's advice, and no yield that nobody saw", 
     /Allium ursinum.*Leaves · Flowers.*Check every leaf.*Autumn crocus.*not checked by a botanist/s,
   );
   expect(page).not.toContain("Yield");
-  expect(await pageOf(await author.dropSpot({ plantName: "Kastanie" }))).toContain(
-    "also used for a poisonous plant: Horse chestnut",
+  expect(await pageOf(await author.dropSpot({ plantName: "Kastanie" }))).toMatch(
+    /also used for a poisonous plant: Horse chestnut.*model-labelled/s,
   );
 });
 
