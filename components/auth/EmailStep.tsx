@@ -35,7 +35,7 @@ export function EmailStep({
         name="email"
         label={t("Email")}
         summary={t("No password needed")}
-        placeholder="name@example.com"
+        placeholder={t("name@example.com")}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

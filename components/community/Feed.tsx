@@ -12,7 +12,7 @@ import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
 import { PagedList } from "../ui/PagedList";
 
-const deeds = () => ({ spot: t("pinned a spot"), comment: "commented" });
+const deeds = () => ({ spot: t("pinned a spot"), comment: t("commented") });
 
 function FeedCard({
   item: { kind, author, spot, text, createdAt },

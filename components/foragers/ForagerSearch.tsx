@@ -27,7 +27,7 @@ export function ForagerSearch(): ReactNode {
     <>
       <TextBox
         aria-label={t("Handle")}
-        placeholder="@handle"
+        placeholder={t("@handle")}
         value={text}
         onChangeText={setText}
         autoCapitalize="none"

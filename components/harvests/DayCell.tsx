@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { t } from "@/core/i18n";
 import { snackLabel, type SnackType } from "@/core/snacks";
 import { formatDay } from "@/lib/format/calendar";
 import { themedStyles } from "@/lib/theme/theme";
@@ -32,7 +33,7 @@ export function DayCell({
   const styles = useStyles();
   const label = [
     formatDay(date, "dayAndMonth"),
-    ...(isToday ? ["today"] : []),
+    ...(isToday ? [t("today")] : []),
     ...picked.map(snackLabel),
   ];
   const hasHarvests = picked.length > 0;

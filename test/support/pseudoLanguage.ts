@@ -3,7 +3,8 @@ import { Translator, type MessageValues } from "@/core/i18n";
 /** English with brackets around whatever came from a message or from Intl. */
 export class PseudoTranslator extends Translator {
   constructor() {
-    super("en");
+    // Any language but the one in use has the screens drawn anew.
+    super("de");
     const { dateFormat } = this;
     Object.assign(this, {
       dateFormat: (options) => ({ format: (time) => `⟦${dateFormat(options).format(time)}⟧` }),
@@ -15,7 +16,9 @@ export class PseudoTranslator extends Translator {
   }
 }
 
-const SAME_IN_EVERY_LANGUAGE = /\b(Plumward|km|mi|ft|kg|oz|lb)\b/g;
+/** Names, units and invite codes. */
+const SAME_IN_EVERY_LANGUAGE =
+  /\b(Plumward|GeoNames, CC BY|km|mi|ft|kg|oz|lb|[A-Z\d]{4} [A-Z\d]{4})\b/g;
 
 /** The texts that keep a word once messages and `data`, such as names and comments, are taken out. */
 export function strayWords(texts: string[], data: string[]) {

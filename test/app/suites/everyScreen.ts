@@ -11,6 +11,7 @@ import { logHarvest } from "@/test/support/harvestActs";
 import { createCollection, dropRow, saveRoute } from "@/test/support/routeActs";
 import { comment, report } from "@/test/support/spotActs";
 import { setPhonePosition } from "../support/mapActions";
+import { strayWordsOnScreen } from "../support/pseudoScreens";
 import { renderApp, server } from "../support/renderApp";
 
 const PLACE = { lat: 64.1, lng: Platform.OS === "ios" ? -21.9 : -20.9 };
@@ -93,7 +94,7 @@ test("the list has each address", () => {
 });
 
 test.each(Object.entries(SCREENS))(
-  "/%s opens from a cold start",
+  "/%s opens from a cold start, and has no word that cannot be translated",
   async (route, [text, subject]) => {
     const path = route.replace(/:\w+/, ids[subject]);
     const query = route === "spot/new" ? `?lat=${PLACE.lat}&lng=${PLACE.lng}` : "";
@@ -101,5 +102,6 @@ test.each(Object.entries(SCREENS))(
     await renderApp(`/${path}${query}`, route in visitors ? visitors[route] : forager);
     await screen.findAllByText(text);
     await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    expect(await strayWordsOnScreen()).toEqual([]);
   },
 );
