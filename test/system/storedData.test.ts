@@ -1,9 +1,15 @@
 import { execFileSync } from "node:child_process";
 import fs from "node:fs";
+import { eq, isNull, or } from "drizzle-orm";
 import { describe, expect, onTestFinished, test } from "vitest";
 import { startFakeBackend } from "@/dev/fakeBackend";
 import { restore } from "@/server/src/backup/restore";
 import { openDatabase } from "@/server/src/db/openDatabase";
+import { photos } from "@/server/src/db/tables/photos";
+import { reports } from "@/server/src/db/tables/reports";
+import { users } from "@/server/src/db/tables/users";
+import { mailboxHashOf } from "@/server/src/features/moderation/reporters";
+import { addMissingSmallCopies } from "@/server/src/features/photos/photoStorage";
 import { apiClient } from "../support/apiClient";
 import { realServers } from "../support/realServer";
 import { answersTo, FIXED_ADDRESS, STORED_DATA, storedFilesOf } from "../support/storedData";
@@ -21,6 +27,14 @@ describe.each(fs.readdirSync(STORED_DATA))("what release %s stored", (release) =
     backend.clock.set(at);
     expect(await answersTo(backend, token, Object.keys(answers))).toMatchObject(answers);
     expect(await apiClient(backend.url, token).dropSpot()).toMatchObject({ earned: 10 });
+
+    const { db } = database;
+    const reported = await db.select().from(reports).innerJoin(users, eq(users.id, reports.userId));
+    expect(reported.length).toBeGreaterThan(0);
+    for (const row of reported) expect(row.reports.mailboxHash).toBe(mailboxHashOf(row.users));
+    await addMissingSmallCopies(backend.context);
+    expect(await db.$count(photos)).toBeGreaterThan(0);
+    expect(await db.$count(photos, or(isNull(photos.small), isNull(photos.userId)))).toBe(0);
   }
 
   test("its embedded database opens whole and takes writes", async () => {
