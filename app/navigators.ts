@@ -95,6 +95,8 @@ export const RootStack = createNativeStackNavigator({
     DeleteAccount: { screen: DeleteAccountScreen, linking: "account/delete" },
     SignIn: createNativeStackScreen({
       screen: SignInScreen,
+      // A mailed link joins the sign-in that is already open.
+      getId: () => "only",
       linking: { path: "sign-in", alias: ["sign-in/link"] },
     }),
     NotFound: { screen: NotFoundScreen, linking: "*" },

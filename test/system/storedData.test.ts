@@ -24,9 +24,6 @@ describe.each(fs.readdirSync(STORED_DATA))("what release %s stored", (release) =
     const database = await openDatabase(settings);
     const backend = await startFakeBackend(database, FIXED_ADDRESS);
     onTestFinished(() => backend.close().then(database.close));
-    backend.clock.set(at);
-    expect(await answersTo(backend, token, Object.keys(answers))).toMatchObject(answers);
-    expect(await apiClient(backend.url, token).dropSpot()).toMatchObject({ earned: 10 });
 
     const { db } = database;
     const reported = await db.select().from(reports).innerJoin(users, eq(users.id, reports.userId));
@@ -35,6 +32,10 @@ describe.each(fs.readdirSync(STORED_DATA))("what release %s stored", (release) =
     await addMissingSmallCopies(backend.context);
     expect(await db.$count(photos)).toBeGreaterThan(0);
     expect(await db.$count(photos, or(isNull(photos.small), isNull(photos.userId)))).toBe(0);
+
+    backend.clock.set(at);
+    expect(await answersTo(backend, token, Object.keys(answers))).toMatchObject(answers);
+    expect(await apiClient(backend.url, token).dropSpot()).toMatchObject({ earned: 10 });
   }
 
   test("its embedded database opens whole and takes writes", async () => {
