@@ -102,7 +102,7 @@ export default defineConfig([
         },
         {
           selector:
-            "JSXText[value=/[A-Za-z]{2}/], JSXAttribute[name.name=/(label|title|message|text|placeholder|hint|summary)$/i] > Literal[value=/[A-Za-z]{2}/][value!='Plumward']",
+            "JSXText[value=/[A-Za-z]{2}/], JSXAttribute[name.name=/(label|title|message|text|placeholder|summary|^hint|accessibilityHint)$/i] > Literal[value=/[A-Za-z]{2}/][value!='Plumward']",
           message: "Put words through t().",
         },
       ],
