@@ -1,13 +1,32 @@
+import { readdirSync } from "node:fs";
 import { defineConfig, globalIgnores } from "eslint/config";
 import expo from "eslint-config-expo/flat.js";
 
 const APP = ["app", "components", "hooks", "lib"];
 const TOOLING = ["dev", "test", "bench", "scripts"];
 
+/** Each part of lib/ imports only those before it. A part that is not named here comes last. */
+const LIB_ORDER = [
+  ...["appForeground.ts", "clientId.ts", "files", "locator", "navigation", "notifications"],
+  ...["storage", "outbox", "session", "preferences", "format", "theme", "language"],
+  ...["api", "serverPages.ts", "auth", "spots", "feedback", "edits"],
+  ...["billing", "push", "wiring.ts", "location", "map", "directions", "routes", "spotForm"],
+];
+const LIB_PARTS = [...new Set([...LIB_ORDER, ...readdirSync(`${import.meta.dirname}/lib`)])];
+
+/** These are held to less than their place allows. */
+const LIB_IMPORTS = { storage: [], outbox: ["storage"], spots: ["storage", "session", "api"] };
+
 /** What each folder may not import. docs/architecture.md gives the directions that remain. */
 const FORBIDDEN_IMPORTS = [
   { target: "core", from: [...APP, "server", ...TOOLING] },
   { target: "lib", from: ["app", "components", "hooks", "server", ...TOOLING] },
+  ...LIB_PARTS.map((part, place) => ({
+    target: `lib/${part}`,
+    from: "lib",
+    except: [part, ...(LIB_IMPORTS[part] ?? LIB_PARTS.slice(0, place))],
+    message: "See LIB_ORDER in eslint.config.js.",
+  })),
   { target: "hooks", from: ["app", "components", "server", ...TOOLING] },
   { target: "components", from: ["app", "server", ...TOOLING] },
   { target: "app", from: ["lib", "server", ...TOOLING] },

@@ -9,8 +9,8 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 import { useChosenScheme } from "@/hooks/shell/use-chosen-scheme";
 import { queryClient } from "@/lib/api/queryCache";
 import { queryPersistence } from "@/lib/api/queryPersistence";
+import { appLinks } from "@/lib/appLinks";
 import { navigationRef } from "@/lib/navigation";
-import { appLinks } from "@/lib/navigation/appLinks";
 import { navigationTheme, paperTheme } from "@/lib/theme/libraryThemes";
 import { SchemeContext } from "@/lib/theme/theme";
 import { InAppAlert } from "../notifications/InAppAlert";

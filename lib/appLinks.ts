@@ -1,6 +1,6 @@
 import { getStateFromPath, type LinkingOptions } from "@react-navigation/native";
 import { Linking } from "react-native";
-import { SERVER_URL } from "../api/serverUrl";
+import { SERVER_URL } from "./api/serverUrl";
 
 /** Which of the links that a phone hands over open a screen. */
 export const appLinks: LinkingOptions<ReactNavigation.RootParamList> = {
