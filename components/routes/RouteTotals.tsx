@@ -128,7 +128,7 @@ export function RouteTotals({ planning }: { planning: DraftPlanning }): ReactNod
 
 const styles = StyleSheet.create({
   totals: { minHeight: TOUCH_SIZE, alignContent: "center", marginTop: 4 },
-  outdated: { marginBottom: 4 },
+  outdated: { marginVertical: space.xs },
   notice: { marginTop: 8 },
   figures: { alignItems: "baseline", flexShrink: 1 },
   distance: { fontFamily: fonts.semibold },

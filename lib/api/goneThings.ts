@@ -5,9 +5,10 @@ import type { Page } from "@/core/api/paging";
 type List = Page<{ id?: string }>;
 type Answer = Partial<List & InfiniteData<List>> | null | undefined;
 
-/** The id of the thing that a read is about: the group of `/groups/:id/members`. */
+/** What a read is about: the last id in its path, such as the group of `/groups/:id/members`. */
 export function subjectOf({ queryKey }: Pick<Query, "queryKey">): unknown {
-  return (queryKey[2] as AnyInput | undefined)?.params?.id;
+  const lastParam = /:(\w+)[^:]*$/.exec(String(queryKey[1]))?.[1];
+  return lastParam && (queryKey[2] as AnyInput | undefined)?.params?.[lastParam];
 }
 
 /** Takes a thing out of a read's list, if it has one. */

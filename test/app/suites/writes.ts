@@ -5,6 +5,7 @@ import { DEFAULT_PAGE_SIZE } from "@/core/api/paging";
 import { remindersApi } from "@/core/api/reminders";
 import { TIER_LIMITS } from "@/core/tierLimits";
 import { queryClient } from "@/lib/api/queryCache";
+import { useSession } from "@/lib/session/sessionStore";
 import { earn } from "@/test/support/communityActs";
 import { logHarvest } from "@/test/support/harvestActs";
 import { createCollection } from "@/test/support/routeActs";
@@ -126,4 +127,14 @@ test("offline, a history that is only partly loaded says so", async () => {
   await waitFor(() => expect(answeredCalls).toContain("GET /harvests"));
   await setAirplaneMode(true);
   await see(/only what is saved on this device/);
+});
+
+test("an account whose deletion's reply is lost is known to be deleted", async () => {
+  await renderApp("/account/delete", await server.forager());
+  await waitFor(() => expect(answeredCalls).toContain("GET /me"));
+  loseReplies(/^DELETE/);
+  await press("Delete my account");
+  await press("Delete for good");
+  await see("Your account has been deleted");
+  expect(useSession.getState().lastEnd).toBe("account deleted");
 });
