@@ -1,5 +1,5 @@
-import { useIsFocused } from "@react-navigation/native";
-import { Activity, type ReactNode } from "react";
+import { NavigationRouteContext, useIsFocused } from "@react-navigation/native";
+import { Activity, use, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { Modal, Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -38,35 +38,39 @@ function OpenSheet({ title, onClose, children, footer }: Omit<SheetProps, "isOpe
   const [marginBottom, paddingBottom] = isWide ? [covered, 0] : [0, covered];
   // On iOS, Paper's modal gives its content no height to flex within.
   const maxHeight = useWindowDimensions().height - insets.top - space.xl - marginBottom;
+  // A portal draws its content outside the screen, where `useRoute` would throw.
+  const route = use(NavigationRouteContext);
   const isScreenInView = useIsFocused();
   useOverlay(onClose, isScreenInView);
   return (
     <Portal>
-      <Activity mode={isScreenInView ? "visible" : "hidden"}>
-        <Modal
-          visible
-          onDismiss={onClose}
-          overlayAccessibilityLabel={t("Dismiss")}
-          style={[styles.modal, !isWide && styles.atBottom, { marginBottom }]}
-          contentContainerStyle={[styles.sheet, isWide && [columns.dialog, styles.dialog]]}
-        >
-          <FocusTrap
-            role="dialog"
-            aria-modal
-            aria-label={title}
-            style={{ maxHeight, paddingBottom }}
+      <NavigationRouteContext value={route}>
+        <Activity mode={isScreenInView ? "visible" : "hidden"}>
+          <Modal
+            visible
+            onDismiss={onClose}
+            overlayAccessibilityLabel={t("Dismiss")}
+            style={[styles.modal, !isWide && styles.atBottom, { marginBottom }]}
+            contentContainerStyle={[styles.sheet, isWide && [columns.dialog, styles.dialog]]}
           >
-            <Row style={styles.header}>
-              <AppText role="heading" variant="panelTitle" style={styles.title}>
-                {title}
-              </AppText>
-              <IconButton icon="close" label={t("Close")} color="softInk" onPress={onClose} />
-            </Row>
-            <FieldScroll contentContainerStyle={styles.content}>{children}</FieldScroll>
-            {footer && <View style={styles.content}>{footer}</View>}
-          </FocusTrap>
-        </Modal>
-      </Activity>
+            <FocusTrap
+              role="dialog"
+              aria-modal
+              aria-label={title}
+              style={{ maxHeight, paddingBottom }}
+            >
+              <Row style={styles.header}>
+                <AppText role="heading" variant="panelTitle" style={styles.title}>
+                  {title}
+                </AppText>
+                <IconButton icon="close" label={t("Close")} color="softInk" onPress={onClose} />
+              </Row>
+              <FieldScroll contentContainerStyle={styles.content}>{children}</FieldScroll>
+              {footer && <View style={styles.content}>{footer}</View>}
+            </FocusTrap>
+          </Modal>
+        </Activity>
+      </NavigationRouteContext>
     </Portal>
   );
 }

@@ -4,8 +4,10 @@ import { commentsApi } from "@/core/api/comments";
 import { DEFAULT_PAGE_SIZE } from "@/core/api/paging";
 import { remindersApi } from "@/core/api/reminders";
 import { TIER_LIMITS } from "@/core/tierLimits";
+import { localBilling } from "@/dev/app/localBilling";
 import { queryClient } from "@/lib/api/queryCache";
 import { useSession } from "@/lib/session/sessionStore";
+import { wiring } from "@/lib/wiring";
 import { earn } from "@/test/support/communityActs";
 import { logHarvest } from "@/test/support/harvestActs";
 import { createCollection } from "@/test/support/routeActs";
@@ -108,8 +110,11 @@ test("with a stale balance, Buy still asks first", async () => {
 test("a sheet steps aside for Premium, and comes back with its text", async () => {
   const forager = await server.forager();
   for (let made = 0; made < TIER_LIMITS.collections.free; made++) await createCollection(forager);
-  await renderApp("/collections", forager);
-  await press("Add");
+  const billing = jest.replaceProperty(wiring, "billing", localBilling);
+  await renderApp(`/spot/${(await forager.dropSpot(HEDGE)).id}`, forager);
+  await pressText("Collect");
+  await screen.findAllByLabelText("Jam fruit");
+  await press("New collection");
   await screen.findByLabelText("Name");
   type("Name", "Hedgerow");
   await press("Create collection");
@@ -117,6 +122,7 @@ test("a sheet steps aside for Premium, and comes back with its text", async () =
   await see("Route stops");
   await press("Back");
   expect(await screen.findByLabelText("Name")).toHaveDisplayValue("Hedgerow");
+  billing.restore();
 });
 
 test("offline, a history that is only partly loaded says so", async () => {
