@@ -67,6 +67,8 @@ function noteGroups(pages: Page<Group>[], asOfMs: number): void {
 }
 
 function noteAnswer(query: Query, path: string, input: AnyInput): void {
+  // The planner keeps its answer in the draft, and caches null.
+  if (!query.state.data) return;
   const { atMs, isForMore } = lastAsked.get(query) ?? { atMs: 0, isForMore: false };
   const pages = pagesOf(query.state.data as object);
   const fresh = isForMore ? pages.slice(-1) : pages;
