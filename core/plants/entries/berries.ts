@@ -212,6 +212,7 @@ export const BERRIES: PlantEntries = {
       parts: ["fruit"],
       months: [7, 9],
       inInventories: "crop",
+      lookAlikes: ["actaea"],
     },
     {
       latin: "Vaccinium virgatum, Vaccinium ashei",
@@ -246,6 +247,7 @@ export const BERRIES: PlantEntries = {
       parts: ["fruit"],
       months: [7, 9],
       inInventories: "crop",
+      lookAlikes: ["lonicera"],
     },
     {
       latin: "Gaylussacia baccata",
@@ -588,7 +590,7 @@ export const BERRIES: PlantEntries = {
       pt: "Groselheira-vermelha, Groselha",
       parts: ["fruit"],
       months: [6, 8],
-      lookAlikes: ["lonicera", "daphne"],
+      lookAlikes: ["lonicera", "daphne", "actaea"],
       inInventories: "crop",
     },
     {
@@ -624,7 +626,7 @@ export const BERRIES: PlantEntries = {
       pt: "Groselheira",
       parts: ["fruit"],
       months: [6, 8],
-      lookAlikes: ["lonicera", "daphne", "atropa-belladonna"],
+      lookAlikes: ["lonicera", "daphne", "atropa-belladonna", "actaea"],
     },
     {
       latin: "Vaccinium vitis-idaea",
@@ -692,7 +694,7 @@ export const BERRIES: PlantEntries = {
       pt: "Arónia",
       parts: ["fruit"],
       months: [8, 9],
-      lookAlikes: ["rhamnus", "ligustrum"],
+      lookAlikes: ["rhamnus", "ligustrum", "prunus-laurocerasus"],
       inInventories: "crop",
     },
     {
@@ -936,7 +938,7 @@ export const BERRIES: PlantEntries = {
       parts: ["fruit"],
       months: [8, 10],
       cautions: ["onlyRipe", "restPoisonous"],
-      lookAlikes: ["solanum-nigrum"],
+      lookAlikes: ["solanum-nigrum", "solanum-carolinense", "atropa-belladonna"],
     },
     {
       latin: "Solanum lycopersicum, Lycopersicon esculentum",
@@ -948,7 +950,12 @@ export const BERRIES: PlantEntries = {
       parts: ["fruit"],
       months: [7, 10],
       cautions: ["leavesPoisonous"],
-      lookAlikes: ["solanum-dulcamara", "solanum-nigrum"],
+      lookAlikes: [
+        "solanum-dulcamara",
+        "solanum-nigrum",
+        "solanum-pseudocapsicum",
+        "solanum-carolinense",
+      ],
     },
   ],
 };

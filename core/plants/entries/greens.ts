@@ -24,7 +24,13 @@ export const GREENS: PlantEntries = {
       parts: ["leaves"],
       months: [4, 5],
       cautions: ["garlicSmell", "protected"],
-      lookAlikes: ["veratrum", "convallaria-majalis", "symplocarpus"],
+      lookAlikes: [
+        "veratrum",
+        "convallaria-majalis",
+        "symplocarpus",
+        "colchicum",
+        "toxicoscordion",
+      ],
     },
     {
       latin: "Allium triquetrum",
@@ -36,7 +42,7 @@ export const GREENS: PlantEntries = {
       parts: ["leaves", "flowers"],
       months: [1, 5],
       cautions: ["garlicSmell"],
-      lookAlikes: ["narcissus", "hyacinthoides"],
+      lookAlikes: ["narcissus", "hyacinthoides", "colchicum"],
     },
     {
       latin: "Allium *",
@@ -48,7 +54,7 @@ export const GREENS: PlantEntries = {
       parts: ["leaves", "bulbs"],
       months: [3, 6],
       cautions: ["garlicSmell"],
-      lookAlikes: ["toxicoscordion", "colchicum", "narcissus", "convallaria-majalis"],
+      lookAlikes: ["toxicoscordion", "colchicum", "narcissus", "convallaria-majalis", "veratrum"],
     },
     {
       latin: "Urtica dioica",
@@ -117,7 +123,7 @@ export const GREENS: PlantEntries = {
       parts: ["youngLeaves"],
       months: [3, 6],
       cautions: ["carrotFamily"],
-      lookAlikes: ["conium-maculatum", "aethusa-cynapium", "cicuta"],
+      lookAlikes: ["conium-maculatum", "aethusa-cynapium", "cicuta", "oenanthe"],
     },
     {
       latin: "Daucus carota",
@@ -141,7 +147,7 @@ export const GREENS: PlantEntries = {
       parts: ["shoots"],
       months: [4, 5],
       cautions: ["carrotFamily", "sapBurns", "cookFirst"],
-      lookAlikes: ["heracleum-mantegazzianum", "conium-maculatum", "oenanthe"],
+      lookAlikes: ["heracleum-mantegazzianum", "conium-maculatum", "oenanthe", "cicuta"],
     },
     {
       latin: "Heracleum maximum",
@@ -585,7 +591,7 @@ export const GREENS: PlantEntries = {
       parts: ["youngLeaves", "roots"],
       months: [3, 6],
       cautions: ["daisyAllergy"],
-      lookAlikes: ["jacobaea"],
+      lookAlikes: ["jacobaea", "hyoscyamus"],
     },
     {
       latin: "Sonchus *",
@@ -727,7 +733,7 @@ export const GREENS: PlantEntries = {
       parts: ["buds", "flowers"],
       months: [6, 7],
       cautions: ["cookFirst", "upsetsSome"],
-      lookAlikes: ["iris", "narcissus"],
+      lookAlikes: ["iris", "narcissus", "veratrum"],
     },
     {
       latin: "Cercis canadensis",

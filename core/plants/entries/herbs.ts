@@ -207,7 +207,7 @@ export const HERBS: PlantEntries = {
       parts: ["leaves", "flowers"],
       months: [3, 10],
       cautions: ["garlicSmell"],
-      lookAlikes: ["toxicoscordion", "narcissus"],
+      lookAlikes: ["toxicoscordion", "narcissus", "colchicum"],
     },
     {
       latin: "Achillea millefolium",

@@ -125,7 +125,13 @@ export const MUSHROOMS: PlantEntries = {
       parts: ["mushroom"],
       months: [7, 10],
       cautions: ["cookFirst", "whiteGills"],
-      lookAlikes: ["amanita-phalloides", "amanita-virosa", "agaricus-xanthodermus"],
+      lookAlikes: [
+        "amanita-phalloides",
+        "amanita-virosa",
+        "agaricus-xanthodermus",
+        "entoloma-sinuatum",
+        "clitocybe-rivulosa",
+      ],
     },
     {
       latin: "Lactarius deliciosus",

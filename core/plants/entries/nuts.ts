@@ -109,7 +109,7 @@ export const NUTS: PlantEntries = {
       parts: ["nuts"],
       months: [9, 11],
       cautions: ["chestnut", "nutAllergy"],
-      lookAlikes: ["aesculus-hippocastanum", "aesculus"],
+      lookAlikes: ["aesculus-hippocastanum", "aesculus", "vernicia"],
       inInventories: "crop",
     },
     {
