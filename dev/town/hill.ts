@@ -29,10 +29,12 @@ export function hgtTile(
 }
 
 /** Terrain for the made-up town, which has a hill in its north-east. */
-export async function writeHill(folder: string): Promise<void> {
+export async function writeHill(folder: string): Promise<string> {
   const [name, bytes] = hgtTile(TOWN_CENTRE, (position) => {
     const radii = distanceM(position, HILL.top) / HILL.radiusM;
     return VALLEY_M + HILL.heightM * Math.exp(-(radii ** 2));
   });
-  await writeFile(join(folder, `${name}.gz`), gzipSync(bytes));
+  const file = join(folder, `${name}.gz`);
+  await writeFile(file, gzipSync(bytes));
+  return file;
 }

@@ -6,6 +6,7 @@ import {
   type OsmWay,
   type Tags,
 } from "@/server/src/routing/osm/elements";
+import { UNITS_PER_DEGREE } from "@/server/src/routing/packed/points";
 import type { MapDraft, OsmNode } from "./MapDraft";
 
 // Field numbers are those of the format's fileformat.proto and osmformat.proto.
@@ -86,6 +87,10 @@ function writeWays(pbf: PbfWriter, ways: OsmWay[], stringId: StringId): void {
     nested(pbf, 3, () => {
       writeIdAndTags(pbf, way, stringId);
       pbf.writePackedSVarint(8, deltas(way.nodeIds));
+      if (!way.positions) return;
+      const steps = (units: number): number => units * (STEPS_PER_DEGREE / UNITS_PER_DEGREE);
+      pbf.writePackedSVarint(9, deltas(way.positions.lats.map(steps)));
+      pbf.writePackedSVarint(10, deltas(way.positions.lngs.map(steps)));
     });
   }
 }

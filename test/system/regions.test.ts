@@ -1,6 +1,6 @@
 import { once } from "node:events";
 import { watch } from "node:fs";
-import { readdir, readFile, writeFile } from "node:fs/promises";
+import { readdir, readFile, rm, writeFile } from "node:fs/promises";
 import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
 import { join } from "node:path";
@@ -8,6 +8,8 @@ import { expect, onTestFinished, test } from "vitest";
 import { startRealServer } from "@/bench/routing/planServers";
 import { offsetBy } from "@/core/geo";
 import { runPlumward, spawnPlumward } from "@/dev/serverProcess";
+import { REGION_FORMAT } from "@/server/src/routing/regionData";
+import { writeHill } from "@/dev/town/hill";
 import { encodePbf } from "@/dev/town/pbfWriter";
 import { draftTowns, TOWN_CENTRE, writeTown } from "@/dev/town/town";
 import { scratchFolder } from "../server/routing/tinyMaps";
@@ -38,6 +40,13 @@ async function startMirror() {
   return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
 }
 
+const PATIENCE = { timeout: 30_000, interval: 500 };
+
+async function legInTown({ url, token }) {
+  const body = { mode: "cycle", stops: [TOWN_CENTRE, offsetBy(TOWN_CENTRE, 300, 300)] };
+  return (await apiClient(url, token).request("post", "/routes/plan", body)).body.legs[0];
+}
+
 const oneLineFailure = (reason: string) => ({
   exitCode: 1,
   stderr: expect.stringMatching(new RegExp(`^plumward: .*${reason}.*\n$`)),
@@ -47,12 +56,7 @@ test("a running server routes on a region once it is added, and stops once it is
   const { DATA_DIR, extract, regions } = await operator();
   const server = await startRealServer({ DATA_DIR });
   onTestFinished(async () => void (await server.stop()));
-  async function isEstimated() {
-    const body = { mode: "cycle", stops: [TOWN_CENTRE, offsetBy(TOWN_CENTRE, 300, 300)] };
-    const answer = await apiClient(server.url, server.token).request("post", "/routes/plan", body);
-    return answer.body.legs[0].estimated;
-  }
-  const patience = { timeout: 30_000, interval: 500 };
+  const isEstimated = async () => (await legInTown(server)).estimated;
   expect((await regions("list")).stdout).toContain("There are no regions");
   expect(await isEstimated()).toBe(true);
 
@@ -62,11 +66,25 @@ test("a running server routes on a region once it is added, and stops once it is
   expect((await regions("list")).stdout).toMatch(
     /^town: \d+ km of ways from 52\.\d\d, -3\.\d\d .* MB.*\n$/,
   );
-  await expect.poll(isEstimated, patience).toBe(false);
+  await expect.poll(isEstimated, PATIENCE).toBe(false);
 
   expect((await regions("remove", "town")).stdout).toBe("Removed town.\n");
-  await expect.poll(isEstimated, patience).toBe(true);
+  await expect.poll(isEstimated, PATIENCE).toBe(true);
   expect(await regions("remove", "town")).toMatchObject(oneLineFailure("no region named"));
+});
+
+test("a server prepares an earlier release's region again unaided, with its terrain", async () => {
+  const { DATA_DIR, folder, extract, regions } = await operator();
+  const tile = await writeHill(DATA_DIR);
+  expect((await regions("add", extract, "--terrain", tile)).stdout).toContain("with terrain.");
+  await Promise.all([rm(extract), rm(tile)]);
+  const path = join(folder, "town.region");
+  await writeFile(path, (await readFile(path)).with(12, REGION_FORMAT - 1));
+
+  const server = await startRealServer({ DATA_DIR });
+  onTestFinished(async () => void (await server.stop()));
+  await expect.poll(async () => (await legInTown(server)).ascentM ?? 0, PATIENCE).toBeGreaterThan(30);
+  expect((await regions("renew")).stdout).toBe("No region needs renewing.\n");
 });
 
 test("an extract is added from a URL, and a failed download changes nothing", async () => {

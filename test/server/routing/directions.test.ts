@@ -104,6 +104,11 @@ test("a roundabout is one step that counts only the ways out", async () => {
     "roundabout: At the roundabout, take the 2nd exit onto B 12, 365",
     "arrive: Arrive at the stop, 0",
   ]);
+  expect(leg("drive", "a", "d").steps).toMatchObject([
+    { action: "depart", heading: "n", way: "road", point: 0 },
+    { action: "roundabout", exit: 2, street: "B 12" },
+    { action: "arrive" },
+  ]);
 });
 
 test("steps and ferries are named as such", async () => {
@@ -131,4 +136,16 @@ test("a straight walk between two trees gives its heading, and steps come only w
     "arrive: Arrive at the stop, 0",
   ]);
   expect(plan("walk", ["a", "b"]).legs[0]).not.toHaveProperty("steps");
+});
+
+test("a path that splits gets a step, even for the straighter arm or beside a private one", async () => {
+  const path = { highway: "path" };
+  const { leg } = await tinyMap({
+    nodes: { a: [0, 0], b: [0, 200], c: [30, 400], d: [300, 400], x: [-70, 400], y: [60, 600] },
+    ways: { abcd: path, bx: path, cy: { ...path, access: "private" } },
+  });
+  expect(written(leg("walk", "a", "d")).slice(1, -1)).toEqual([
+    "slight_right: Keep right on the path, 202",
+    "right: Turn right onto the path, 270",
+  ]);
 });

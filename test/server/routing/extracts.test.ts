@@ -1,7 +1,8 @@
 import fc from "fast-check";
 import type { PbfWriter } from "pbf";
 import { describe, expect, test } from "vitest";
-import { frame, message } from "@/dev/town/pbfWriter";
+import { MapDraft } from "@/dev/town/MapDraft";
+import { encodePbf, frame, message } from "@/dev/town/pbfWriter";
 import { ExtractError } from "@/server/src/routing/osm/elements";
 import { extractOf, regionOfBytes, STREET, type Sketch } from "./tinyMaps";
 
@@ -56,6 +57,14 @@ const UNUSUAL = (() => {
 
 test("the format's rarer forms are read too", async () => {
   expect((await regionOfBytes(UNUSUAL)).bbox).toEqual([151, -33, 151.005, -32.997]);
+});
+
+test("positions are read from the ways where a file keeps them there, bar those it did not know", async () => {
+  const draft = new MapDraft();
+  const unknown = 214_748_364;
+  const positions = { lats: [48e6, 48_001_000, unknown], lngs: [-14e6, -13_998_000, unknown] };
+  draft.ways.push({ id: 1, nodeIds: [5, 3, 4], tags: STREET, positions });
+  expect((await regionOfBytes(encodePbf(draft))).bbox).toEqual([-14, 48, -13.998, 48.001]);
 });
 
 describe("an extract is refused", () => {

@@ -1,9 +1,11 @@
-import { readdir, readFile, utimes, writeFile } from "node:fs/promises";
+import { readdir, readFile, rm, utimes, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { expect, test } from "vitest";
-import { addRegion, regionNameFrom, removeRegion } from "@/server/src/routing/regionFolder";
+import { hgtTile } from "@/dev/town/hill";
+import { REGION_FORMAT } from "@/server/src/routing/regionData";
+import { addRegion, outdatedRegions, regionNameFrom, removeRegion, renewRegion } from "@/server/src/routing/regionFolder";
 import { openRegionStore, type RegionStore } from "@/server/src/routing/regionStore";
-import { extractOf, scratchFolder, STREET } from "./tinyMaps";
+import { extractOf, ORIGIN, scratchFolder, STREET } from "./tinyMaps";
 
 const namesIn = (store: RegionStore) => store.regions().map((region) => region.name);
 
@@ -78,6 +80,28 @@ test.each<[string, (file: Buffer) => Uint8Array, string]>([
   await add("bad");
   await store.refresh();
   expect(namesIn(store)).toEqual(["bad", "good"]);
+});
+
+test("an earlier release's region is prepared again from what its own file keeps", async () => {
+  const { directory, file, add } = await setUp();
+  await add("lane");
+  const [name, bytes] = hgtTile(ORIGIN, ({ lng }) => 3000 * (lng - ORIGIN.lng), 61);
+  const tile = join(directory, "..", name);
+  await writeFile(tile, bytes);
+  const { data } = await addRegion(directory, file, { terrain: [tile] });
+  await Promise.all([rm(file), rm(tile)]);
+  const path = join(directory, "lane.region");
+  await writeFile(path, (await readFile(path)).with(12, REGION_FORMAT - 1));
+  // Release 1.0.0 kept nothing: its format is followed by a checksum and the prepared data.
+  await writeFile(join(directory, "first.region"), 'PLUMWARD MAP\x01\0\0\0\x5e\x11\x42\x07\x02\0\0\0{}');
+
+  const store = await openRegionStore(directory);
+  await expect(store.refresh()).rejects.toThrow(/"first".*Add it again.*"lane".*regions renew/);
+  expect(await outdatedRegions(directory)).toEqual(["lane"]);
+  await renewRegion(directory, "lane");
+  await store.refresh();
+  expect(store.regions()[0].data).toEqual(data);
+  expect(await readdir(directory)).toEqual(["first.region", "lane.region"]);
 });
 
 test("a refused extract leaves the region of its name as it was", async () => {

@@ -1,4 +1,5 @@
 import type { Region } from "../../routing/Region";
+import { contoursOf } from "./contours";
 import { groundOf } from "./ground";
 import { areaLabels, MIN_TOWN_ZOOM, townLabels } from "./labels";
 import { bboxOfTile, type TileAddress } from "./tileAddress";
@@ -18,6 +19,7 @@ export function drawTile(regions: readonly Region[], tile: TileAddress): Uint8Ar
     scenery.some(({ properties }) => properties.layer === layer);
   return encodeTile(tile, [
     ...groundOf(regions, tile, has("road")),
+    ...contoursOf(regions, tile),
     ...scenery,
     ...areaLabels(scenery),
     ...townLabels(has("place") ? regions : [], bbox, tile.z),

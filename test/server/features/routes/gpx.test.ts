@@ -36,6 +36,11 @@ test("a route exports as GPX 1.1, with its stops in order and its line as a trac
     ...out,
     ...on.slice(1),
   ]);
+  const heightsM = gpx.trk.trkseg.trkpt.map(({ ele }) => ele);
+  const riseM = route.legs.reduce((sum, leg) => sum + leg.ascentM - leg.descentM, 0);
+  expect(Math.min(...heightsM)).toBeGreaterThan(210);
+  expect(riseM).toBeGreaterThan(3);
+  expect(Math.abs(heightsM.at(-1) - heightsM[0] - riseM)).toBeLessThan(1.1);
   const { name, mode, stopSpotIds } = route;
   expect(
     String(await forager.call(routesApi.exportItinerary, { body: { name, mode, stopSpotIds } })),
