@@ -69,7 +69,7 @@ export function CollectionDetail({ id }: { id: string }): ReactNode {
             label={t("Plan a route")}
             icon="trail-sign-outline"
             disabled={isOffline}
-            onPress={() => planRouteThrough(spots)}
+            onPress={() => planRouteThrough(spots, collection.spotCount)}
           />
         )
       }

@@ -7,6 +7,7 @@ import { lightColors } from "@/lib/theme/colors";
 import { SchemeContext, useColors } from "@/lib/theme/theme";
 import { fonts, tintOf, type Colors } from "@/lib/theme/tokens";
 import type { MapCanvasProps } from "./mapProps";
+import { ScaleBar } from "./web/ScaleBar";
 import { useMapLibre } from "./web/use-map-libre";
 import { useMapPresses } from "./web/use-map-presses";
 import { useMapShapes } from "./web/use-map-shapes";
@@ -44,6 +45,7 @@ export function MapCanvas(props: MapCanvasProps): ReactNode {
           </SchemeContext>
         </HostMap>
       )}
+      {map && !props.isStill && <ScaleBar map={map} style={{ bottom, left }} />}
       {isUnsupported ? (
         <p className="map-apology" style={{ top, bottom }}>
           {t("The map needs WebGL, which this browser has turned off.")}

@@ -1,6 +1,7 @@
 import type { Cluster } from "@/core/api/map";
 import type { LatLng } from "@/core/geo";
 import type { Glyph } from "@/core/plants/glyphs";
+import type { Bead } from "@/lib/map/beads";
 import type { Camera, Padding, Size } from "@/lib/map/camera";
 import type { MarkedSpot } from "@/lib/map/markers";
 
@@ -26,6 +27,7 @@ export interface MapLine {
 export interface MapContent {
   spots?: readonly MarkedSpot[];
   clusters?: readonly Cluster[];
+  beads?: readonly Bead[];
   pin?: MapPin | null;
   circles?: readonly MapCircle[];
   lines?: readonly MapLine[];
@@ -36,6 +38,7 @@ export interface MapContent {
   isSatellite?: boolean;
   onSpotPress?: (spotId: string) => void;
   onClusterPress?: (cluster: Cluster) => void;
+  onBeadPress?: (bead: Bead) => void;
   /** Makes the pin draggable. */
   onPinMove?: (position: LatLng) => void;
   onPress?: (position: LatLng) => void;

@@ -1,5 +1,6 @@
 import { offsetBy, type LatLng } from "@/core/geo";
 import type { MarkedSpot } from "@/lib/map/markers";
+import type { Bead } from "@/lib/map/beads";
 import type { MapCircle } from "./mapProps";
 
 export const LINE_WIDTHS = { casing: 10, solid: 6, dashed: 4, circle: 1.5 };
@@ -15,6 +16,10 @@ export function levelOf({
   isWaiting,
 }: Pick<MarkedSpot, "stopNumber" | "isWaiting">): number {
   return stopNumber || isWaiting ? MARKER_LEVELS.raisedSpot : MARKER_LEVELS.spot;
+}
+
+export function beadLevel({ face }: Bead): number {
+  return typeof face === "number" ? MARKER_LEVELS.raisedSpot : MARKER_LEVELS.spot;
 }
 
 const CIRCLE_SIDES = 72;

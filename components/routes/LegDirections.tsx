@@ -12,7 +12,8 @@ import { IconButton } from "../ui/IconButton";
 import { Notice } from "../ui/Notice";
 import { Row } from "../ui/Row";
 import { StepRow } from "./StepRow";
-import { TravelText } from "./TravelText";
+import { LegFacts } from "./LegFacts";
+import { warningsOf } from "./legWarnings";
 
 /** The written directions of one leg, ending in what its author said about finding the spot. */
 export function LegDirections({ visit, leg, stepIndex, previous, next }: LegScene): ReactNode {
@@ -27,7 +28,7 @@ export function LegDirections({ visit, leg, stepIndex, previous, next }: LegScen
             {t("To {stop}", { stop: visitName(visit) })}
           </AppText>
           <Row wraps>
-            <TravelText {...leg} />
+            <LegFacts leg={leg} isBrief />
           </Row>
         </View>
         <IconButton
@@ -55,6 +56,13 @@ export function LegDirections({ visit, leg, stepIndex, previous, next }: LegScen
             onPress={() => showLeg(visit.key, index === stepIndex ? undefined : index)}
           />
         )}
+        ListHeaderComponent={
+          <>
+            {warningsOf(leg).map(({ icon, tone, advice }) => (
+              <Notice key={advice} icon={icon} tone={tone} text={advice} style={styles.inset} />
+            ))}
+          </>
+        }
         ListEmptyComponent={
           <Notice
             tone="quiet"

@@ -11,6 +11,7 @@ import { addToRoute, removeFromRoute } from "@/lib/routes/draftActions";
 import { useDraft } from "@/lib/routes/draftStore";
 import { linesOf, pointsOf } from "@/lib/routes/legLines";
 import { showPicker } from "@/lib/routes/plannerView";
+import { markStops, parkingBeads } from "@/lib/routes/routeMarks";
 import { ClusterSheet } from "../map/ClusterSheet";
 import { MapSurface, type MapHandle, type MapSurfaceProps } from "../map/MapSurface";
 
@@ -44,7 +45,9 @@ export function PlannerMap({ scene, view, mapRef, ...surface }: PlannerMapProps)
 
   const shownLeg = scene.kind === "leg" ? scene.leg : undefined;
   const step = scene.kind === "leg" ? scene.leg.steps?.[scene.stepIndex ?? -1] : undefined;
-  const lines = (shownLeg ? [shownLeg] : legs).flatMap(linesOf);
+  const shownLegs = shownLeg ? [shownLeg] : legs;
+  const lines = shownLegs.flatMap(linesOf);
+  const marks = markStops(stopMarks, view);
   const extent = useRouteExtent(stopMarks, legs);
   const closeUp = step ? [step] : shownLeg && pointsOf(shownLeg);
 
@@ -71,7 +74,9 @@ export function PlannerMap({ scene, view, mapRef, ...surface }: PlannerMapProps)
               onClusterPress: clusters.open,
             }
           : {
-              spots: stopMarks,
+              spots: marks.spots,
+              beads: [...parkingBeads(shownLegs), ...marks.beads],
+              onBeadPress: (bead) => mapRef.current?.moveTo(bead, (view?.zoom ?? ZOOMS.town) + 2),
               fit: closeUp ?? extent,
               circles: step && [{ centre: step, radiusM: STEP_RING_RADIUS_M }],
               onSpotPress: (id: string) => navigation.navigate("Spot", { id }),

@@ -14,6 +14,7 @@ import { Button } from "../ui/Button";
 import { Row } from "../ui/Row";
 import { SegmentedControl } from "../ui/SegmentedControl";
 import { Touchable } from "../ui/Touchable";
+import { LeftOutNotice } from "./LeftOutNotice";
 import { RouteOptions } from "./RouteOptions";
 import { RouteTotals } from "./RouteTotals";
 import { StopList } from "./StopList";
@@ -35,6 +36,7 @@ export function RouteOverview({ planning, saving, resizeButton }: RouteOverviewP
   return (
     <Animated.ScrollView ref={scrollRef} style={styles.scroll}>
       <View style={styles.controls}>
+        <LeftOutNotice />
         <SegmentedControl
           label={t("Mode")}
           segments={MODE_SEGMENTS}

@@ -17,6 +17,7 @@ import { Pill } from "../ui/Pill";
 import { Row } from "../ui/Row";
 import { Spinner } from "../ui/Spinner";
 import { Touchable } from "../ui/Touchable";
+import { RouteClimb } from "./RouteClimb";
 
 function Saving({ savedS }: { savedS: number }): ReactNode {
   const isOffline = useIsOffline();
@@ -106,6 +107,7 @@ export function RouteTotals({ planning }: { planning: DraftPlanning }): ReactNod
             {formatDistance(distanceM)}
           </AppText>
         </Row>
+        <RouteClimb />
         {optimisation && <Saving savedS={optimisation.savedS} />}
         {legs.some((leg) => leg.estimated) && (
           <Pill label={t("Includes an estimate")} tone="caution" />

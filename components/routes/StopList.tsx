@@ -15,7 +15,7 @@ import { RailRow } from "./RailRow";
 import { StartRow } from "./StartRow";
 import { StopControls } from "./StopControls";
 import { directionsHint, RowNote, StopRow } from "./StopRow";
-import { TravelText } from "./TravelText";
+import { LegFacts } from "./LegFacts";
 
 interface StopListProps {
   /** What scrolls when a stop is dragged to an edge. */
@@ -94,7 +94,7 @@ export function StopList({ scrollRef }: StopListProps): ReactNode {
           hint={directionsHint()}
           onPress={wayBack.leg && (() => showLeg(RETURN_KEY))}
         >
-          {wayBack.leg ? <TravelText {...wayBack.leg} /> : <RowNote text="–" />}
+          {wayBack.leg ? <LegFacts leg={wayBack.leg} /> : <RowNote text="–" />}
         </RailRow>
       )}
     </View>

@@ -8,7 +8,7 @@ import type { Visit } from "@/lib/routes/visits";
 import { PoisonousPill } from "../plants/PoisonousPill";
 import { AppText } from "../ui/AppText";
 import { RailRow, type RailEnds } from "./RailRow";
-import { TravelText } from "./TravelText";
+import { LegFacts } from "./LegFacts";
 
 export const directionsHint = (): string => t("Shows the directions that lead here");
 
@@ -67,7 +67,7 @@ export function StopRow({
       hint={leg ? directionsHint() : t("Opens the spot")}
       onPress={() => (leg ? showLeg(key) : navigation.navigate("Spot", { id: spot.id }))}
     >
-      {leg ? <TravelText {...leg} /> : <RowNote text={isStart ? t("Starting point") : "–"} />}
+      {leg ? <LegFacts leg={leg} /> : <RowNote text={isStart ? t("Starting point") : "–"} />}
       {spot.isPoisonous && <PoisonousPill />}
       {isOutOfSeason && (
         <AppText variant="pill" color="caution">

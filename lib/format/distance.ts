@@ -6,13 +6,27 @@ const SCALES = {
   imperial: { short: "ft", shortM: 0.3048, long: "mi", longM: 1609.344 },
 };
 
+function precisionOf(distanceM: number, units: Units): { unit: string; unitM: number; step: number } {
+  const { short, shortM, long, longM } = SCALES[units];
+  if (distanceM / shortM < 995) return { unit: short, unitM: shortM, step: distanceM / shortM < 100 ? 1 : 10 };
+  return { unit: long, unitM: longM, step: distanceM / longM < 100 ? 0.1 : 1 };
+}
+
+/** How coarsely a distance is shown. */
+export function distanceStepM(distanceM: number, units: Units): number {
+  const { unitM, step } = precisionOf(distanceM, units);
+  return unitM * step;
+}
+
 /** "8 m", "180 m", "2.2 km", "135 km"; or feet and miles. */
 export function formatDistance(distanceM: number, units: Units): string {
-  const scale = SCALES[units];
-  const short = distanceM / scale.shortM;
-  const roundedShort = short < 100 ? Math.round(short) : Math.round(short / 10) * 10;
-  if (roundedShort < 1000) return `${roundedShort} ${scale.short}`;
-  const long = distanceM / scale.longM;
-  const rounded = long < 100 ? Math.round(long * 10) / 10 : Math.round(long);
-  return `${formatNumber(rounded, { useGrouping: false })} ${scale.long}`;
+  const { unit, unitM, step } = precisionOf(distanceM, units);
+  const rounded = Math.round(distanceM / (unitM * step)) * step;
+  return `${formatNumber(rounded, { useGrouping: false })} ${unit}`;
+}
+
+/** "1247 m" or "4091 ft". */
+export function formatHeight(heightM: number, units: Units): string {
+  const { short, shortM } = SCALES[units];
+  return `${Math.round(heightM / shortM)} ${short}`;
 }

@@ -28,14 +28,14 @@ export function editDraft(
 export function editStops(change: (stops: Stop[]) => Stop[]): void {
   reviseDraft((draft) => {
     const stops = change(draft.stops);
-    return stops.length > 0 ? { stops, ...CLEARED } : { ...EMPTY_DRAFT, mode: draft.mode };
+    return stops.length > 0 ? { stops, ...CLEARED, leftOut: null } : { ...EMPTY_DRAFT, mode: draft.mode };
   });
 }
 
 /** Begins a new route, in the mode last used. */
-export function restartDraft(spots: StopSpot[] = []): void {
+export function restartDraft(spots: StopSpot[] = [], leftOut: RouteDraft["leftOut"] = null): void {
   const stops = spots.map((spot) => ({ spotId: spot.id, spot }));
-  reviseDraft(({ mode }) => ({ ...EMPTY_DRAFT, stops, mode }));
+  reviseDraft(({ mode }) => ({ ...EMPTY_DRAFT, stops, mode, leftOut }));
 }
 
 export function removeStop(spotId: string): void {

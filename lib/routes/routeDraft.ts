@@ -13,6 +13,8 @@ export interface RouteDraft extends Itinerary {
   saved: Omit<SavedRoute, keyof Itinerary | "createdAt"> | null;
   /** What the last Optimise gained, until the next edit. */
   optimisation: { savedS: number; previousSpotIds: string[] } | null;
+  /** The spots of a collection that had no room, with the first few by name, until the stops change. */
+  leftOut: { count: number; titles: string[] } | null;
   /** On a trip that goes stop by stop: the keys of the visits handed to navigation so far. */
   handedOver: string[];
   /** Goes up with every change, so that an answer for an earlier route is known and dropped. */
@@ -30,6 +32,7 @@ export const EMPTY_DRAFT: RouteDraft = {
   start: null,
   saved: null,
   optimisation: null,
+  leftOut: null,
   handedOver: [],
   edition: 0,
 };

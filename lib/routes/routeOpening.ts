@@ -1,5 +1,6 @@
 import type { SavedRoute, StopSpot } from "@/core/api/routes";
 import { t } from "@/core/i18n";
+import { spotTitle } from "@/core/snacks";
 import { askToConfirm } from "../feedback/confirmation";
 import { navigationRef } from "../navigation";
 import { requireForager } from "../session/signInGate";
@@ -8,6 +9,8 @@ import { loadSavedRoute, restartDraft, useDraft } from "./draftStore";
 import { showWholeRoute } from "./plannerView";
 import { hasUnsavedChanges } from "./routeDraft";
 import { startHere } from "./startFromHere";
+
+const MOST_NAMED_LEFT_OUT = 4;
 
 async function mayDropDraft(verb: "Replace" | "Clear"): Promise<boolean> {
   const draft = useDraft.getState();
@@ -45,10 +48,14 @@ export async function openSavedRoute(route: SavedRoute): Promise<void> {
   showPlanner();
 }
 
-/** Begins a route through as many of the spots as the user's tier allows, and says if that is not all. */
-export async function planRouteThrough(spots: StopSpot[]): Promise<void> {
+/** Begins a route through as many spots of a list as the tier allows. More than are given may follow. */
+export async function planRouteThrough(spots: StopSpot[], listed: number): Promise<void> {
   if (!(await requireForager()) || !(await mayDropDraft("Replace"))) return;
-  restartDraft(spots.slice(0, stopAllowance()));
+  const limit = stopAllowance();
+  const titles = spots.slice(limit, limit + MOST_NAMED_LEFT_OUT).map((spot) => spotTitle(spot));
+  const count = Math.max(listed, spots.length) - Math.min(limit, spots.length);
+  const leftOut = count > 0 ? { titles, count } : null;
+  restartDraft(spots.slice(0, limit), leftOut);
   showPlanner();
-  if (spots.length > stopAllowance()) showStopLimit();
+  if (spots.length > limit) showStopLimit();
 }

@@ -1,8 +1,9 @@
 import { readFile } from "node:fs/promises";
 import { routesApi } from "@/core/api/routes";
 import { townExtract } from "@/dev/sampleStreets";
+import { pointsAlongStreets } from "@/dev/town/streetPoints";
 import { TOWN_CENTRE } from "@/dev/town/town";
-import { dropRow, saveRoute } from "../support/routeActs";
+import { createCollection, dropRow, saveRoute } from "../support/routeActs";
 import { button, expect, openAs, test, text } from "./fixtures";
 import { drawnLines, marker } from "./mapActions";
 
@@ -151,4 +152,32 @@ test("a change clears the line and totals, and a failure offers Retry in their p
   await button(page, "Save changes").click();
   await expect(text(page, "Route saved")).toBeVisible();
   expect((await forager.call(routesApi.getRoute, { params: route })).mode).toBe("drive");
+});
+
+test("a collection over the limit is planned uphill, with its climb, cautions and what was left out", async ({
+  page,
+  server,
+}) => {
+  const forager = await server.forager(undefined, { isPremium: true });
+  const [town] = server.context.regionStore.regions();
+  const spots = [];
+  for (const position of pointsAlongStreets(town, { count: 27, seed: 3, centre: TOWN_CENTRE, radiusM: 700 }))
+    spots.push(await forager.dropSpot({ ...position, snackType: "fig" }));
+  const { id } = await createCollection(forager, {}, spots);
+  await openAs(page, forager, `/collection/${id}`);
+  await button(page, "Plan a route").click();
+  await expect(text(page, "Only the first 25 spots fit. Left out: Fig, Fig.")).toBeVisible();
+  await expect(totals(page).getByRole("img", { name: /^\d{3} m uphill$/ })).toBeVisible();
+  await expect(page.getByRole("img", { name: /^Height profile, between 2\d\d m/ })).toBeVisible();
+  await expect(page.locator(".marker-bead")).toHaveCount(25);
+
+  const minutesIn = (shown) => {
+    const [, hours = 0, rest = 0] = /(?:(\d+) h ?|(?<![<\d])(?=\d+ min))(?:(\d+) min)?/.exec(shown) ?? [];
+    return 60 * hours + Number(rest);
+  };
+  const legMinutes = (await stops(page).allInnerTexts()).map(minutesIn);
+  expect(legMinutes.reduce((sum, each) => sum + each)).toBe(minutesIn(await totals(page).innerText()));
+
+  await stops(page).filter({ hasText: "Steps" }).first().getByRole("button").first().click();
+  await expect(text(page, /^There are steps/)).toBeVisible();
 });

@@ -2,15 +2,17 @@ import type { ReactNode } from "react";
 import { useAccessibility } from "@/hooks/use-accessibility";
 import { badgeOf } from "@/lib/map/markers";
 import type { MapContent } from "../mapProps";
+import { beadKey } from "@/lib/map/beads";
+import { beadLevel } from "../mapShapes";
 import { useMarkerProps } from "../use-marker-props";
 import { InArrivalOrder } from "./InArrivalOrder";
 import { ClusterMarker, PinMarker, SpotMarker, UserMarker } from "./NativeMarkers";
 import { NativeShapes, shapeKindsOf } from "./NativeShapes";
-import { TitlesMarkers } from "./PictureMarker";
+import { PictureMarker, TitlesMarkers } from "./PictureMarker";
 
 /** Everything drawn on the map. A feature's key changes whenever it gains or loses a part. */
 export function NativeFeatures(content: MapContent): ReactNode {
-  const { circles, lines, userPosition, pin, onPinMove } = content;
+  const { circles, lines, userPosition, beads = [], onBeadPress, pin, onPinMove } = content;
   const { spots, clusters } = useMarkerProps(content);
 
   const features = [
@@ -18,6 +20,17 @@ export function NativeFeatures(content: MapContent): ReactNode {
     userPosition && <UserMarker key="user" lat={userPosition.lat} lng={userPosition.lng} />,
     ...spots.map((spot) => (
       <SpotMarker key={`${spot.id} ${badgeOf(spot)} ${spot.stopNumber !== undefined}`} {...spot} />
+    )),
+    ...beads.map((bead) => (
+      <PictureMarker
+        key={beadKey(bead)}
+        lat={bead.lat}
+        lng={bead.lng}
+        picture={`bead_${bead.face}`}
+        name={bead.name}
+        zIndex={beadLevel(bead)}
+        onPress={() => onBeadPress?.(bead)}
+      />
     )),
     ...clusters.map((cluster) => (
       <ClusterMarker key={`${cluster.lat} ${cluster.lng}`} {...cluster} />

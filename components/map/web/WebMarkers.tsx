@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from "react";
 import { t } from "@/core/i18n";
 import { glyphOf, GLYPHS } from "@/core/plants/glyphs";
+import { beadKey, beadLook, type Bead } from "@/lib/map/beads";
 import {
   badgeOf,
   badges,
@@ -18,7 +19,7 @@ import { VISIT_LOOKS } from "@/lib/visits/visitLooks";
 import { GlyphDrawing } from "../../spots/SnackGlyph";
 import { Icon } from "../../ui/Icon";
 import type { MapContent } from "../mapProps";
-import { levelOf, MARKER_LEVELS } from "../mapShapes";
+import { beadLevel, levelOf, MARKER_LEVELS } from "../mapShapes";
 import { useMarkerProps, type ClusterMarkerProps, type SpotMarkerProps } from "../use-marker-props";
 import { WebMarker } from "./WebMarker";
 import { WebPin } from "./WebPin";
@@ -103,6 +104,20 @@ const ClusterMarker = memo(function ClusterMarker({
   );
 });
 
+function BeadMarker({ bead, onPress }: { bead: Bead; onPress: MapContent["onBeadPress"] }): ReactNode {
+  const colors = useColors();
+  const { size, color, text } = beadLook(bead.face);
+  return (
+    <WebMarker lat={bead.lat} lng={bead.lng} level={beadLevel(bead)}>
+      <Target name={bead.name} onPress={onPress && (() => onPress(bead))}>
+        <span className="marker-badge marker-bead" style={{ width: size, background: colors[color] }}>
+          {text}
+        </span>
+      </Target>
+    </WebMarker>
+  );
+}
+
 /** Each glyph is built once, and every marker that wears it refers to it. */
 const SYMBOLS = (
   <svg display="none">
@@ -126,6 +141,9 @@ export function WebMarkers({ pin, onPinMove, userPosition, ...content }: MapCont
       )}
       {spots.map((spot) => (
         <SpotMarker key={spot.id} {...spot} />
+      ))}
+      {content.beads?.map((bead) => (
+        <BeadMarker key={beadKey(bead)} bead={bead} onPress={content.onBeadPress} />
       ))}
       {clusters.map((cluster) => (
         <ClusterMarker key={`${cluster.lat} ${cluster.lng}`} {...cluster} />

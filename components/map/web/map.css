@@ -37,6 +37,21 @@
   text-decoration: none;
 }
 
+.map-scale {
+  position: absolute;
+  margin: 0 10px 27px;
+  pointer-events: none;
+}
+
+.map-scale .maplibregl-ctrl-scale {
+  border-width: 0 1.5px 1.5px;
+  border-color: var(--softInk);
+  background: color-mix(in srgb, var(--surface) 85%, transparent);
+  color: var(--softInk);
+  font: 10px / 14px var(--regularFont);
+  pointer-events: none;
+}
+
 .map-apology {
   position: absolute;
   inset-inline: 48px;
@@ -109,6 +124,10 @@ button.marker:active {
 .marker-stop {
   width: calc(var(--stopBadgeSize) + var(--ringSize));
   translate: var(--badgeOffsetSize) calc(-1 * var(--badgeOffsetSize));
+}
+
+.marker-bead {
+  translate: none;
 }
 
 .marker-seen {

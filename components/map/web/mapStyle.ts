@@ -2,6 +2,7 @@ import type { StyleSpecification } from "maplibre-gl";
 import { MAX_TILE_ZOOM, TILES_PATH } from "@/core/tiles";
 import { SERVER_URL } from "@/lib/api/serverUrl";
 import { fonts } from "@/lib/theme/tokens";
+import { PATH_LAYERS } from "./pathLayers";
 import { SHAPE_LAYERS, SHAPE_SOURCE } from "./shapeLayers";
 import { area, byClass, byZoom, label, line, PAINTS, TILE_SOURCE } from "./styleParts";
 
@@ -69,6 +70,11 @@ export const MAP_STYLE: StyleSpecification = {
     area("sea", PAINTS.water),
     area("land", PAINTS.land),
     area("green", byClass({ park, orchard, wood }, PAINTS.grass)),
+    line("contour", "contour", {
+      "line-color": PAINTS.contour,
+      "line-opacity": byClass({ index: 0.55 }, 0.3),
+      "line-width": byClass({ index: 1 }, 0.7),
+    }),
     line("border", "border", { "line-color": PAINTS.border, "line-width": 0.8 }),
     line("waterway", "waterway", {
       "line-color": PAINTS.water,
@@ -85,11 +91,7 @@ export const MAP_STYLE: StyleSpecification = {
       "line-color": PAINTS.rail,
       "line-width": byZoom({ 9: 0.6, 15: 1.4, 19: 4 }),
     }),
-    line("path", "path", {
-      "line-color": PAINTS.street,
-      "line-opacity": 0.8,
-      "line-width": byZoom({ 13: 0.7, 15: 1.8, 19: 10 }),
-    }),
+    ...PATH_LAYERS,
     line("road edge", "road", {
       "line-color": byClass(
         { motorway: mainRoadEdge, primary: mainRoadEdge, secondary: mainRoadEdge },
@@ -106,6 +108,7 @@ export const MAP_STYLE: StyleSpecification = {
       },
       { "line-sort-key": byClass({ motorway: 3, primary: 2, secondary: 1 }, 0) },
     ),
+    label("contour", 12, PAINTS.streetName, { ...ALONG_LINE, "text-font": [fonts.regular], "text-size": 9 }),
     label("waterway", 12, PAINTS.waterName, { ...ALONG_LINE, "text-letter-spacing": 0.08 }),
     label("path", 16, PAINTS.streetName, ALONG_LINE),
     label("road", 13.5, PAINTS.streetName, { ...ALONG_LINE, "text-letter-spacing": 0.03 }),

@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
-import { drawTile } from "@/server/src/features/tiles/drawTile";
+import { contoursOf } from "@/server/src/features/tiles/contours";
+import { encodeTile } from "@/server/src/features/tiles/tileShapes";
 import { heightsAround, terrainOf, type Relief } from "../routing/terrainFiles";
 import { ORIGIN, STREET, tinyMap } from "../routing/tinyMaps";
 import { featuresOf, tileAt } from "./readTile";
@@ -11,7 +12,10 @@ test("a contour keeps to its height, and ends where the terrain does", async () 
     ways: { ab: STREET },
     terrain: terrainOf((east, north) => (Math.abs(north) > 400 ? NaN : slope(east, north))),
   });
-  const contoursAt = (zoom) => featuresOf(drawTile([region], tileAt(ORIGIN, zoom)), "contour");
+  const contoursAt = (zoom) => {
+ const tile = tileAt(ORIGIN, zoom);
+ return featuresOf(encodeTile(tile, contoursOf([region], tile)), "contour");
+};
   const { x, y, z } = tileAt(ORIGIN, 14);
   const named = contoursAt(z).filter(({ properties }) => properties.name);
   expect(named.length).toBeGreaterThan(2);

@@ -2,23 +2,22 @@ import { contours } from "d3-contour";
 import type { Position } from "geojson";
 import type { Bbox } from "@/core/geo";
 import type { Region } from "../../routing/Region";
-import { Terrain } from "../../routing/terrain/Terrain";
+import { heightBetween, Terrain } from "../../routing/terrain/Terrain";
 import { bboxOfTile, type TileAddress } from "./tileAddress";
-import type { Shape } from "./tileShapes";
+import { TILE_MARGIN, type Shape } from "./tileShapes";
 
 /** By zoom, the metres from one line to the next. Wider views have none. */
 const INTERVALS_M: Partial<Record<number, number>> = { 11: 100, 12: 50, 13: 20, 14: 10 };
 /** So many lines apart, one is drawn bolder and says its height. */
 const INDEX_EVERY = 5;
 const STEPS_PER_TILE = 64;
-/** Beyond the tile's own margin, so that the lines which close around the samples are cut off. */
-const STEPS_BEYOND = 3;
+const STEPS_BEYOND = STEPS_PER_TILE * TILE_MARGIN;
 const SIDE = STEPS_PER_TILE + 2 * STEPS_BEYOND + 1;
 
 /** Lines of equal height. They end where the terrain does. */
 export function contoursOf(regions: readonly Region[], tile: TileAddress): Shape[] {
   const intervalM = INTERVALS_M[tile.z];
-  const bbox = bboxOfTile(tile, STEPS_BEYOND / STEPS_PER_TILE);
+  const bbox = bboxOfTile(tile, TILE_MARGIN);
   const terrain = intervalM && terrainUnder(regions, bbox);
   if (!terrain) return [];
 
@@ -40,9 +39,10 @@ export function contoursOf(regions: readonly Region[], tile: TileAddress): Shape
     // The coast is already drawn, and more exactly.
     if (level === 0) continue;
     // Terrain often comes in whole metres, and a line at just a plain's height would wander on it.
-    const rings = tracer.contour(heightsM, level * intervalM + 0.5).coordinates.flat();
+    const levelM = level * intervalM + 0.5;
+    const rings = tracer.contour(heightsM, levelM).coordinates.flat();
     const coordinates = rings
-      .flatMap((ring) => knownParts(ring, heightsM))
+      .flatMap((ring) => levelParts(ring, heightsM, levelM))
       .map((part) => part.map(([column, row]) => positionAt(column, row)));
     const own = level % INDEX_EVERY === 0 && { class: "index", name: `${level * intervalM} m` };
     shapes.push({
@@ -62,15 +62,13 @@ function terrainUnder(regions: readonly Region[], [west, south, east, north]: Bb
   return grids.length > 0 ? new Terrain(grids) : undefined;
 }
 
-/** The library closes each ring along unknown ground, and counts from the first sample's corner. */
-function knownParts(ring: Position[], heightsM: number[]): Position[][] {
+/** The library closes each ring along the edge of what is known, and counts from the first sample's corner. */
+function levelParts(ring: Position[], heightsM: number[], levelM: number): Position[][] {
   const parts: Position[][] = [[]];
   for (const [x, y] of ring) {
     const [column, row] = [x - 0.5, y - 0.5];
-    const isKnown = [Math.floor, Math.ceil].every((whole) =>
-      Number.isFinite(heightsM[whole(row) * SIDE + whole(column)]),
-    );
-    if (isKnown) parts[parts.length - 1].push([column, row]);
+    const offM = Math.abs(heightBetween({ rows: SIDE, columns: SIDE, heightsM }, row, column) - levelM);
+    if (offM < 0.01) parts[parts.length - 1].push([column, row]);
     else parts.push([]);
   }
   return parts.filter((part) => part.length > 1);
