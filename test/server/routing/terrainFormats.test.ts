@@ -2,7 +2,7 @@ import { gzipSync } from "node:zlib";
 import { zipSync } from "fflate";
 import { expect, test } from "vitest";
 import { hgtTile } from "@/dev/town/hill";
-import { coordinateSystem } from "@/server/src/routing/coordinateSystem";
+import { coordinateSystem, type Pair } from "@/server/src/routing/coordinateSystem";
 import { geoTiffOf, heightsAround } from "./terrainFiles";
 import { STREET, tinyMap } from "./tinyMaps";
 
@@ -12,10 +12,11 @@ const heightAt = heightsAround(origin, (east, north) => 1500 + Math.max(-900, Ma
 const tiles = [-70.5, -69.5].map((lng) => hgtTile({ ...origin, lng }, heightAt, 241));
 const [[name, bytes]] = tiles;
 
-function inUtm(code: number) {
+function inUtm(code: number, eastM = 0) {
   const utm = coordinateSystem("32719");
   const keys = { GTModelTypeGeoKey: 1, ProjectedCSTypeGeoKey: code };
-  return geoTiffOf(utm.toPair(origin), 20, 200, (x, y) => heightAt(utm.toPosition([x, y])), keys);
+  const [x, y] = utm.toPair(origin);
+  return geoTiffOf([x + eastM, y], 20, 200, (...pair: Pair) => heightAt(utm.toPosition(pair)), keys);
 }
 
 const mapOver = (terrain) =>
@@ -25,7 +26,7 @@ test.each([
   [".hgt tiles", Object.fromEntries(tiles)],
   [".hgt.gz tiles", Object.fromEntries(tiles.map(([tile, each]) => [`${tile.toLowerCase()}.gz`, gzipSync(each)]))],
   ["a zip of tiles", { "I19.zip": zipSync({ I19: Object.fromEntries(tiles), [`__MACOSX/._${name}`]: new Uint8Array(9) }) }],
-  ["a projected GeoTIFF", { "survey.tif": inUtm(32719) }],
+  ["projected GeoTIFFs", { "west.tif": inUtm(32719, -2000), "east.tif": inUtm(32719, 2000) }],
 ])("heights are read from %s", async (_, terrain) => {
   const { ascentM, descentM } = (await mapOver(terrain)).leg("walk", [-1000, -1000], [1000, 1000]);
   expect(Math.abs(ascentM! - 300)).toBeLessThanOrEqual(1);

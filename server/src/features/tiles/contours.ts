@@ -35,9 +35,8 @@ export function contoursOf(regions: readonly Region[], tile: TileAddress): Shape
 
   const tracer = contours().size([SIDE, SIDE]);
   const shapes: Shape[] = [];
-  for (let level = lowest; level < highest; level++) {
-    // The coast is already drawn, and more exactly.
-    if (level === 0) continue;
+  // The coast is already drawn, and some terrain goes on under the sea.
+  for (let level = Math.max(1, lowest); level < highest; level++) {
     // Terrain often comes in whole metres, and a line at just a plain's height would wander on it.
     const levelM = level * intervalM + 0.5;
     const rings = tracer.contour(heightsM, levelM).coordinates.flat();

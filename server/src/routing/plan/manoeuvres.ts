@@ -96,11 +96,12 @@ export function manoeuvresOf(region: RegionData, track: Track, traced: TracedSta
   ): number | undefined {
     const name = network.name[edgeOf(link)];
     const isOnRoad = isRoad(kindOf(network, link));
+    let backBearing: number | undefined;
     for (const other of others) {
       if (mode === "drive" && linkCost[other] === CLOSED) continue;
       const isAlike = isRoad(kindOf(network, other)) === isOnRoad;
       if (isOnRoad && !isAlike) continue;
-      const backBearing = bearingAlong(track, point, firstPoint, BEARING_SPAN_M);
+      backBearing ??= bearingAlong(track, point, firstPoint, BEARING_SPAN_M);
       const rival = turnAngle(backBearing, startBearing(network, other));
       // A street's name tells it from a side street, unless that one is what leads straight on.
       const isTwin = isAlike && (name === NO_NAME || name === network.name[edgeOf(other)]);

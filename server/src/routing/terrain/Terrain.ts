@@ -17,6 +17,7 @@ export type Cells = Pick<HeightGrid, "rows" | "columns"> & { heightsM: ArrayLike
 
 /** Heights this far apart average out a tree or a house, and leave a hill. */
 const SMOOTHING_M = 25;
+const SEAM_STEPS = 2;
 
 /** The height between four cells. Beyond the outermost ones, it stays as theirs. */
 export function heightBetween(cells: Cells, exactRow: number, exactColumn: number): number {
@@ -41,6 +42,24 @@ export class Terrain {
     return Number.isNaN(within) ? this.reaching(lat, lng, 1) : within;
   }
 
+  /** Also on the seams between projected tiles, whose slanting edges leave cells empty in both. */
+  heightNear({ lat, lng }: LatLng): number {
+    let heightM = this.heightAt(lat, lng);
+    if (!Number.isNaN(heightM)) return heightM;
+    let leastSteps = SEAM_STEPS;
+    for (const { north, west, latStep, lngStep, rows, columns, heightsM } of this.grids) {
+      const [y, x] = [(north - lat) / latStep, (lng - west) / lngStep];
+      const [bottom, right] = [Math.min(rows, y + SEAM_STEPS), Math.min(columns, x + SEAM_STEPS)];
+      for (let row = Math.max(0, Math.ceil(y - SEAM_STEPS)); row < bottom; row++) {
+        for (let column = Math.max(0, Math.ceil(x - SEAM_STEPS)); column < right; column++) {
+          const [cellM, steps] = [heightsM[row * columns + column], Math.hypot(row - y, column - x)];
+          if (steps < leastSteps && !Number.isNaN(cellM)) [heightM, leastSteps] = [cellM, steps];
+        }
+      }
+    }
+    return heightM;
+  }
+
   smoothHeightAt({ lat, lng }: LatLng): number {
     const { lat: north, lng: east } = offsetBy({ lat, lng }, SMOOTHING_M, SMOOTHING_M);
     const [south, west] = [2 * lat - north, 2 * lng - east];
@@ -51,7 +70,7 @@ export class Terrain {
   riseBetween(from: LatLng, to: LatLng): number {
     const riseM = this.smoothHeightAt(to) - this.smoothHeightAt(from);
     const isAtEdge = Number.isNaN(riseM);
-    return isAtEdge ? this.heightAt(to.lat, to.lng) - this.heightAt(from.lat, from.lng) : riseM;
+    return isAtEdge ? this.heightNear(to) - this.heightNear(from) : riseM;
   }
 
   private reaching(lat: number, lng: number, steps: number): number {

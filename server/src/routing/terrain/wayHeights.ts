@@ -1,5 +1,5 @@
 import type { Network } from "../network/network";
-import { UNITS_PER_DEGREE } from "../packed/points";
+import { pointAt } from "../packed/points";
 import { settle, type Springs } from "./springs";
 import type { Terrain } from "./Terrain";
 
@@ -21,12 +21,7 @@ export function wayHeights(
   terrain: Terrain,
 ): Float32Array {
   const { points, firstPoint, alongM, startJunction, exits } = network;
-  const groundM = alongM.map((_, point) =>
-    terrain.heightAt(
-      points[2 * point] / UNITS_PER_DEGREE,
-      points[2 * point + 1] / UNITS_PER_DEGREE,
-    ),
-  );
+  const groundM = alongM.map((_, point) => terrain.heightNear(pointAt(points, point)));
   const springs: Springs = {
     ends: startJunction,
     stiffness: new Float64Array(isOnGround.length),
