@@ -6,6 +6,7 @@ import sharp, { type OverlayOptions } from "sharp";
 import { GLYPHS, type Glyph } from "@/core/plants/glyphs";
 import { TIER_LIMITS } from "@/core/tierLimits";
 import { MARKED_STATES } from "@/core/visits";
+import { beadLook } from "@/lib/map/beads";
 import {
   badges,
   clusterSize,
@@ -124,6 +125,11 @@ const pictures: Picture[] = await Promise.all([
       y: -badgeOffset,
     }),
   ),
+  ...([...upTo(TIER_LIMITS.routeStops.premium), "dot", "parking"] as const).map((face) => {
+    const { size, color, text } = beadLook(face);
+    const lettering = text ? { ...onBadge, text, font: NUMBER_FONT, x: 0, y: 0 } : undefined;
+    return square(`bead_${face}`, 44, circle(size, colors[color], colors.surface), lettering);
+  }),
   ...[...upTo(100), 1000, 10_000].map((count) => {
     const [size, text] = [clusterSize(count), clusterText(count)];
     const side = size + 2 * halo;

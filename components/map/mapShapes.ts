@@ -1,6 +1,6 @@
 import { offsetBy, type LatLng } from "@/core/geo";
-import type { MarkedSpot } from "@/lib/map/markers";
 import type { Bead } from "@/lib/map/beads";
+import type { MarkedSpot } from "@/lib/map/markers";
 import type { MapCircle } from "./mapProps";
 
 export const LINE_WIDTHS = { casing: 10, solid: 6, dashed: 4, circle: 1.5 };

@@ -13,7 +13,8 @@ interface ClimbTextProps {
 /** An arrow and "240 m". */
 export function ClimbText({ direction, heightM }: ClimbTextProps): ReactNode {
   const height = useHeightFormat()(heightM);
-  const label = direction === "up" ? t("{height} uphill", { height }) : t("{height} downhill", { height });
+  const label =
+    direction === "up" ? t("{height} uphill", { height }) : t("{height} downhill", { height });
   return (
     <Row gap={1} accessible role="img" aria-label={label}>
       <Icon name={`arrow-${direction}`} size={13} color="softInk" />

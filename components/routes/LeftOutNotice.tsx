@@ -14,10 +14,14 @@ export function LeftOutNotice(): ReactNode {
   return (
     <Notice
       icon="information-circle-outline"
-      text={titles.length === 0 ? t("{count, plural, one {# spot was} other {# spots were}} left out.", { count }) : t(
-        "Only the first {limit} spots fit. Left out: {more, plural, =0 {{titles}} other {{titles} and # more}}.",
-        { limit, titles: titles.join(", "), more: count - titles.length },
-      )}
+      text={
+        titles.length === 0
+          ? t("{count, plural, one {# spot was} other {# spots were}} left out.", { count })
+          : t(
+              "Only the first {limit} spots fit. Left out: {more, plural, =0 {{titles}} other {{titles} and # more}}.",
+              { limit, titles: titles.join(", "), more: count - titles.length },
+            )
+      }
       action={{ label: t("OK"), onPress: () => useDraft.setState({ leftOut: null }) }}
       style={styles.notice}
     />

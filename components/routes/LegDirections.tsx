@@ -11,9 +11,9 @@ import { Button } from "../ui/Button";
 import { IconButton } from "../ui/IconButton";
 import { Notice } from "../ui/Notice";
 import { Row } from "../ui/Row";
-import { StepRow } from "./StepRow";
 import { LegFacts } from "./LegFacts";
 import { warningsOf } from "./legWarnings";
+import { StepRow } from "./StepRow";
 
 /** The written directions of one leg, ending in what its author said about finding the spot. */
 export function LegDirections({ visit, leg, stepIndex, previous, next }: LegScene): ReactNode {

@@ -23,7 +23,9 @@ export function LegFacts({ leg, isBrief }: { leg: Leg; isBrief?: boolean }): Rea
       {!isBrief && (leg.onFoot || walkM > 0) && (
         <Pill
           icon="footsteps-outline"
-          label={leg.onFoot ? t("On foot") : t("{distance} on foot", { distance: formatDistance(walkM) })}
+          label={
+            leg.onFoot ? t("On foot") : t("{distance} on foot", { distance: formatDistance(walkM) })
+          }
         />
       )}
       {!isBrief && warningsOf(leg).map((warning) => <Pill key={warning.label} {...warning} />)}

@@ -22,7 +22,9 @@ export function RouteClimb(): ReactNode {
   if (!climb) {
     return (
       <AppText variant="secondary" color="softInk">
-        {legs.some((leg) => leg.profile) ? t("Some hills are not counted") : t("Hills are not counted")}
+        {legs.some((leg) => leg.profile)
+          ? t("Some hills are not counted")
+          : t("Hills are not counted")}
       </AppText>
     );
   }
@@ -44,7 +46,10 @@ export function RouteClimb(): ReactNode {
       </Touchable>
       {isOpen && (
         <View style={styles.wholeRow}>
-          <HeightProfile climb={climb} stopNumbers={visits[0].leg ? [undefined, ...numbers] : numbers} />
+          <HeightProfile
+            climb={climb}
+            stopNumbers={visits[0].leg ? [undefined, ...numbers] : numbers}
+          />
         </View>
       )}
     </>

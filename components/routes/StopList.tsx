@@ -11,11 +11,11 @@ import { removeStop, useDraft } from "@/lib/routes/draftStore";
 import { showLeg } from "@/lib/routes/plannerView";
 import { RETURN_KEY, visitName, visitsOf } from "@/lib/routes/visits";
 import { MOTION_MS } from "@/lib/theme/tokens";
+import { LegFacts } from "./LegFacts";
 import { RailRow } from "./RailRow";
 import { StartRow } from "./StartRow";
 import { StopControls } from "./StopControls";
 import { directionsHint, RowNote, StopRow } from "./StopRow";
-import { LegFacts } from "./LegFacts";
 
 interface StopListProps {
   /** What scrolls when a stop is dragged to an edge. */

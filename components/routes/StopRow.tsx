@@ -7,8 +7,8 @@ import { showLeg } from "@/lib/routes/plannerView";
 import type { Visit } from "@/lib/routes/visits";
 import { PoisonousPill } from "../plants/PoisonousPill";
 import { AppText } from "../ui/AppText";
-import { RailRow, type RailEnds } from "./RailRow";
 import { LegFacts } from "./LegFacts";
+import { RailRow, type RailEnds } from "./RailRow";
 
 export const directionsHint = (): string => t("Shows the directions that lead here");
 

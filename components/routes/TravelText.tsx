@@ -17,7 +17,8 @@ export function TravelText({ durationS, distanceM, estimated }: TravelTextProps)
   return (
     <>
       <AppText variant="secondary" color="softInk">
-        {durationS === 0 && distanceM > 0 ? t("<1 min") : formatDuration(durationS)} · {formatDistance(distanceM)}
+        {durationS === 0 && distanceM > 0 ? t("<1 min") : formatDuration(durationS)} ·{" "}
+        {formatDistance(distanceM)}
       </AppText>
       {estimated && <Pill label={t("Estimate")} tone="caution" />}
     </>

@@ -21,7 +21,9 @@ const cautions = (): Record<Caution, Warning> => ({
     icon: "warning-outline",
     tone: "caution",
     label: t("Mountain path"),
-    advice: t("A mountain path: steep or narrow in places. Wear good shoes and keep children close."),
+    advice: t(
+      "A mountain path: steep or narrow in places. Wear good shoes and keep children close.",
+    ),
   },
   steps: {
     icon: "trending-up-outline",
@@ -46,6 +48,11 @@ const cautions = (): Record<Caution, Warning> => ({
 export function warningsOf(leg: Leg): Warning[] {
   const warnings = leg.cautions.map((caution) => cautions()[caution]);
   if (!leg.crossesObstacle) return warnings;
-  const advice = t("No way is known on this stop's side of the water, railway, motorway or cliff. Do not follow the dashed line across.");
-  return [{ icon: "alert-circle-outline", tone: "error", label: t("No known crossing"), advice }, ...warnings];
+  const advice = t(
+    "No way is known on this stop's side of the water, railway, motorway or cliff. Do not follow the dashed line across.",
+  );
+  return [
+    { icon: "alert-circle-outline", tone: "error", label: t("No known crossing"), advice },
+    ...warnings,
+  ];
 }

@@ -9,7 +9,10 @@ export function useShownLeg(leg: Leg): Leg {
   const legs = useDraft((draft) => draft.legs);
   const units = usePreferences((preferences) => preferences.units);
   const shown = (key: "durationS" | "distanceM", stepAt: (value: number) => number): number =>
-    roundTogether(legs.map((each) => each[key]), stepAt)[legs.indexOf(leg)] ?? leg[key];
+    roundTogether(
+      legs.map((each) => each[key]),
+      stepAt,
+    )[legs.indexOf(leg)] ?? leg[key];
   return {
     ...leg,
     durationS: shown("durationS", () => 60),

@@ -6,9 +6,13 @@ const SCALES = {
   imperial: { short: "ft", shortM: 0.3048, long: "mi", longM: 1609.344 },
 };
 
-function precisionOf(distanceM: number, units: Units): { unit: string; unitM: number; step: number } {
+function precisionOf(
+  distanceM: number,
+  units: Units,
+): { unit: string; unitM: number; step: number } {
   const { short, shortM, long, longM } = SCALES[units];
-  if (distanceM / shortM < 995) return { unit: short, unitM: shortM, step: distanceM / shortM < 100 ? 1 : 10 };
+  if (distanceM / shortM < 995)
+    return { unit: short, unitM: shortM, step: distanceM / shortM < 100 ? 1 : 10 };
   return { unit: long, unitM: longM, step: distanceM / longM < 100 ? 0.1 : 1 };
 }
 

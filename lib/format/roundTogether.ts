@@ -12,7 +12,8 @@ export function roundTogether(parts: number[], stepAt: (value: number) => number
   for (const at of [...parts.keys()].sort((a, b) => leanOf(b) - leanOf(a))) {
     const missing = direction * (total - sum(shown));
     if (round(sum(shown)) === total) break;
-    if (leanOf(at) > 0 && stepAt(parts[at]) <= 2 * missing) shown[at] += direction * stepAt(parts[at]);
+    if (leanOf(at) > 0 && stepAt(parts[at]) <= 2 * missing)
+      shown[at] += direction * stepAt(parts[at]);
   }
   return shown;
 }

@@ -11,7 +11,7 @@ export interface Bead extends LatLng {
 export function beadLook(face: Bead["face"]): { size: number; color: ColorName; text: string } {
   if (face === "dot") return { size: 12, color: "night", text: "" };
   if (face === "parking") return { size: 22, color: "location", text: "P" };
-  return { size: 22, color: face === 1 ? "berry" : "night", text: String(face) };
+  return { size: 22, color: "night", text: String(face) };
 }
 
 export const beadKey = ({ face, name, lat, lng }: Bead): string => [face, name, lat, lng].join();

@@ -33,5 +33,7 @@ export function climbOver(legs: Leg[]): Climb | null {
     ascentM += leg.ascentM;
     descentM += leg.descentM;
   }
-  return legs.length > 0 ? { ascentM, descentM, lowestM, highestM, profile, ends: [profile[0], ...ends] } : null;
+  return legs.length > 0
+    ? { ascentM, descentM, lowestM, highestM, profile, ends: [profile[0], ...ends] }
+    : null;
 }

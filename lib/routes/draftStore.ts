@@ -28,7 +28,9 @@ export function editDraft(
 export function editStops(change: (stops: Stop[]) => Stop[]): void {
   reviseDraft((draft) => {
     const stops = change(draft.stops);
-    return stops.length > 0 ? { stops, ...CLEARED, leftOut: null } : { ...EMPTY_DRAFT, mode: draft.mode };
+    return stops.length > 0
+      ? { stops, ...CLEARED, leftOut: null }
+      : { ...EMPTY_DRAFT, mode: draft.mode };
   });
 }
 

@@ -13,7 +13,10 @@ const MOST_MARKERS = 8;
 const BEADS_APART = 18;
 
 /** Stops get their full markers where there is room, and are beads on the line where there is not. */
-export function markStops(stops: StopMark[], view: MapView | null): { spots: StopMark[]; beads: Bead[] } {
+export function markStops(
+  stops: StopMark[],
+  view: MapView | null,
+): { spots: StopMark[]; beads: Bead[] } {
   if (!view || view.zoom >= ZOOMS.tree) return { spots: stops, beads: [] };
   const isWithin = (points: number, one: LatLng, other: LatLng): boolean => {
     const [a, b] = [toWorld(one), toWorld(other)];
@@ -26,7 +29,9 @@ export function markStops(stops: StopMark[], view: MapView | null): { spots: Sto
 
   const beads: Bead[] = [];
   for (const stop of stops.filter((each) => !spots.includes(each))) {
-    const isCovered = beads.some((bead) => bead.face !== "dot" && isWithin(BEADS_APART, stop, bead));
+    const isCovered = beads.some(
+      (bead) => bead.face !== "dot" && isWithin(BEADS_APART, stop, bead),
+    );
     const { lat, lng, stopNumber } = stop;
     beads.push({ lat, lng, face: isCovered ? "dot" : stopNumber, name: spotMarkerName(stop) });
   }

@@ -55,7 +55,10 @@ export const storedDraftSchema: z.ZodType<RouteDraft> = options
     start: position.nullable(),
     saved: saved.nullable(),
     optimisation: z.object({ savedS: z.number(), previousSpotIds: z.array(z.string()) }).nullable(),
-    leftOut: z.object({ count: z.int(), titles: z.array(z.string()) }).nullable().default(null),
+    leftOut: z
+      .object({ count: z.int(), titles: z.array(z.string()) })
+      .nullable()
+      .default(null),
     handedOver: z.array(z.string()),
     edition: z.int(),
   })

@@ -161,7 +161,12 @@ test("a collection over the limit is planned uphill, with its climb, cautions an
   const forager = await server.forager(undefined, { isPremium: true });
   const [town] = server.context.regionStore.regions();
   const spots = [];
-  for (const position of pointsAlongStreets(town, { count: 27, seed: 3, centre: TOWN_CENTRE, radiusM: 700 }))
+  for (const position of pointsAlongStreets(town, {
+    count: 27,
+    seed: 3,
+    centre: TOWN_CENTRE,
+    radiusM: 700,
+  }))
     spots.push(await forager.dropSpot({ ...position, snackType: "fig" }));
   const { id } = await createCollection(forager, {}, spots);
   await openAs(page, forager, `/collection/${id}`);
@@ -172,11 +177,14 @@ test("a collection over the limit is planned uphill, with its climb, cautions an
   await expect(page.locator(".marker-bead")).toHaveCount(25);
 
   const minutesIn = (shown) => {
-    const [, hours = 0, rest = 0] = /(?:(\d+) h ?|(?<![<\d])(?=\d+ min))(?:(\d+) min)?/.exec(shown) ?? [];
+    const [, hours = 0, rest = 0] =
+      /(?:(\d+) h ?|(?<![<\d])(?=\d+ min))(?:(\d+) min)?/.exec(shown) ?? [];
     return 60 * hours + Number(rest);
   };
   const legMinutes = (await stops(page).allInnerTexts()).map(minutesIn);
-  expect(legMinutes.reduce((sum, each) => sum + each)).toBe(minutesIn(await totals(page).innerText()));
+  expect(legMinutes.reduce((sum, each) => sum + each)).toBe(
+    minutesIn(await totals(page).innerText()),
+  );
 
   await stops(page).filter({ hasText: "Steps" }).first().getByRole("button").first().click();
   await expect(text(page, /^There are steps/)).toBeVisible();

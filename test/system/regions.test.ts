@@ -8,10 +8,10 @@ import { expect, onTestFinished, test } from "vitest";
 import { startRealServer } from "@/bench/routing/planServers";
 import { offsetBy } from "@/core/geo";
 import { runPlumward, spawnPlumward } from "@/dev/serverProcess";
-import { REGION_FORMAT } from "@/server/src/routing/regionData";
 import { writeHill } from "@/dev/town/hill";
 import { encodePbf } from "@/dev/town/pbfWriter";
 import { draftTowns, TOWN_CENTRE, writeTown } from "@/dev/town/town";
+import { REGION_FORMAT } from "@/server/src/routing/regionData";
 import { scratchFolder } from "../server/routing/tinyMaps";
 import { apiClient } from "../support/apiClient";
 
@@ -83,7 +83,9 @@ test("a server prepares an earlier release's region again unaided, with its terr
 
   const server = await startRealServer({ DATA_DIR });
   onTestFinished(async () => void (await server.stop()));
-  await expect.poll(async () => (await legInTown(server)).ascentM ?? 0, PATIENCE).toBeGreaterThan(30);
+  await expect
+    .poll(async () => (await legInTown(server)).ascentM ?? 0, PATIENCE)
+    .toBeGreaterThan(30);
   expect((await regions("renew")).stdout).toBe("No region needs renewing.\n");
 });
 

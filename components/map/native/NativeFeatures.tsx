@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useAccessibility } from "@/hooks/use-accessibility";
+import { beadKey } from "@/lib/map/beads";
 import { badgeOf } from "@/lib/map/markers";
 import type { MapContent } from "../mapProps";
-import { beadKey } from "@/lib/map/beads";
 import { beadLevel } from "../mapShapes";
 import { useMarkerProps } from "../use-marker-props";
 import { InArrivalOrder } from "./InArrivalOrder";

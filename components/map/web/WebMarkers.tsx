@@ -104,13 +104,22 @@ const ClusterMarker = memo(function ClusterMarker({
   );
 });
 
-function BeadMarker({ bead, onPress }: { bead: Bead; onPress: MapContent["onBeadPress"] }): ReactNode {
+function BeadMarker({
+  bead,
+  onPress,
+}: {
+  bead: Bead;
+  onPress: MapContent["onBeadPress"];
+}): ReactNode {
   const colors = useColors();
   const { size, color, text } = beadLook(bead.face);
   return (
     <WebMarker lat={bead.lat} lng={bead.lng} level={beadLevel(bead)}>
       <Target name={bead.name} onPress={onPress && (() => onPress(bead))}>
-        <span className="marker-badge marker-bead" style={{ width: size, background: colors[color] }}>
+        <span
+          className="marker-badge marker-bead"
+          style={{ width: size, background: colors[color] }}
+        >
           {text}
         </span>
       </Target>

@@ -108,7 +108,11 @@ export const MAP_STYLE: StyleSpecification = {
       },
       { "line-sort-key": byClass({ motorway: 3, primary: 2, secondary: 1 }, 0) },
     ),
-    label("contour", 12, PAINTS.streetName, { ...ALONG_LINE, "text-font": [fonts.regular], "text-size": 9 }),
+    label("contour", 12, PAINTS.streetName, {
+      ...ALONG_LINE,
+      "text-font": [fonts.regular],
+      "text-size": 9,
+    }),
     label("waterway", 12, PAINTS.waterName, { ...ALONG_LINE, "text-letter-spacing": 0.08 }),
     label("path", 16, PAINTS.streetName, ALONG_LINE),
     label("road", 13.5, PAINTS.streetName, { ...ALONG_LINE, "text-letter-spacing": 0.03 }),

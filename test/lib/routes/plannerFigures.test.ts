@@ -27,7 +27,18 @@ test("legs as shown add up to the total as shown, and none is a whole step off",
 });
 
 test("a route's climb runs on from leg to leg, and is not given if one leg lacks it", () => {
-  const leg = { distanceM: 500, ascentM: 30, descentM: 0, profile: polyline.encode([[0, 100], [500, 130]], 1) };
+  const leg = {
+    distanceM: 500,
+    ascentM: 30,
+    descentM: 0,
+    profile: polyline.encode(
+      [
+        [0, 100],
+        [500, 130],
+      ],
+      1,
+    ),
+  };
   expect(climbOver([leg, leg])).toMatchObject({
     ascentM: 60,
     highestM: 130,
@@ -39,18 +50,48 @@ test("a route's climb runs on from leg to leg, and is not given if one leg lacks
 test("stops shrink to beads and dots as they crowd, but a poisonous one never does", () => {
   const centre = { lat: 0, lng: 0 };
   const facesOf = (eastsM, zoom) => {
-    const stops = eastsM.map((eastM, at) => ({ ...offsetBy(centre, 0, eastM), snackType: "fig", stopNumber: at + 1, isPoisonous: at === 3 }));
-    return markStops(stops, viewOf({ centre, zoom }, { width: 400, height: 400 })).beads.map(({ face }) => face);
+    const stops = eastsM.map((eastM, at) => ({
+      ...offsetBy(centre, 0, eastM),
+      snackType: "fig",
+      stopNumber: at + 1,
+      isPoisonous: at === 3,
+    }));
+    return markStops(stops, viewOf({ centre, zoom }, { width: 400, height: 400 })).beads.map(
+      ({ face }) => face,
+    );
   };
   expect(facesOf([0, 10, 120, 130, 600], 15)).toEqual([1, "dot", 3]);
   expect(facesOf([0, 10, 120, 130, 600], 18)).toEqual([]);
-  expect(facesOf([-800, -600, -400, -200, 0, 200, 400, 600, 800], 15)).toEqual([1, 2, 3, 5, 6, 7, 8, 9]);
+  expect(facesOf([-800, -600, -400, -200, 0, 200, 400, 600, 800], 15)).toEqual([
+    1, 2, 3, 5, 6, 7, 8, 9,
+  ]);
 });
 
 test("a leg that release 1.0.0 stored has its steps placed on its line", () => {
-  const line = polyline.encode([[0, 0], [0, 0.001], [0, 0.002], [0, 0]], 6);
-  const steps = [["depart", 0], ["u_turn", 0.002], ["arrive", 0]].map(([turn, lng]) => ({ turn, lat: 0, lng, street: null, distanceM: 222, text: "" }));
-  const stored = { distanceM: 444, durationS: 320, offRoadM: 0, estimated: false, startsOffRoad: false, endsOffRoad: false, line, steps };
+  const line = polyline.encode(
+    [
+      [0, 0],
+      [0, 0.001],
+      [0, 0.002],
+      [0, 0],
+    ],
+    6,
+  );
+  const steps = [
+    ["depart", 0],
+    ["u_turn", 0.002],
+    ["arrive", 0],
+  ].map(([turn, lng]) => ({ turn, lat: 0, lng, street: null, distanceM: 222, text: "" }));
+  const stored = {
+    distanceM: 444,
+    durationS: 320,
+    offRoadM: 0,
+    estimated: false,
+    startsOffRoad: false,
+    endsOffRoad: false,
+    line,
+    steps,
+  };
   expect(storedLegSchema.parse(stored)).toMatchObject({
     ascentM: null,
     cautions: [],

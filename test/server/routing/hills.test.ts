@@ -20,7 +20,11 @@ test("walks and rides follow the slope in each direction, and a drive only tells
     [leg(mode, [-1000, 0], [1000, 0]), leg(mode, [1000, 0], [-1000, 0])].map(({ durationS }) =>
       Math.round(durationS / 60),
     );
-  expect(["walk", "cycle", "drive"].map(minutes)).toEqual([[42, 24], [31, 4], [5, 5]]);
+  expect(["walk", "cycle", "drive"].map(minutes)).toEqual([
+    [42, 24],
+    [31, 4],
+    [5, 5],
+  ]);
   const up = leg("drive", [-1000, 0], [1000, 0]);
   expect(up).toMatchObject({ ascentM: 200, descentM: 0 });
   expect(heightsOf(up).map(Math.round)).toEqual([900, 1100]);
@@ -50,9 +54,17 @@ test("the way and the order follow the hills", async () => {
     nodes: { a: [-1000, 0], b: [1000, 0], c: [-700, 800], d: [700, 800] },
     ways: { ab: STREET, acdb: STREET },
   });
-  expect(["walk", "cycle", "drive"].map((mode: "walk") => path(mode, "a", "b"))).toEqual(["acdb", "acdb", "ab"]);
+  expect(["walk", "cycle", "drive"].map((mode: "walk") => path(mode, "a", "b"))).toEqual([
+    "acdb",
+    "acdb",
+    "ab",
+  ]);
 
-  const stops: [number, number][] = [[0, 0], [900, 0], [-1000, 0]];
+  const stops: [number, number][] = [
+    [0, 0],
+    [900, 0],
+    [-1000, 0],
+  ];
   const orderOn = ({ plan }) => plan("cycle", stops, { optimise: true }).order;
   expect(orderOn(await tinyMap(ROAD))).toEqual([0, 1, 2]);
   expect(orderOn(await over((east) => slope(-east, 0)))).toEqual([0, 2, 1]);
@@ -63,10 +75,13 @@ test.each([
   ["bridge", -1],
 ])("a %s of several ways runs evenly between its ends", async (kind, sign) => {
   const span = { ...STREET, [kind]: "yes" };
-  const { leg } = await over((east) => 900 + 0.02 * east + sign * Math.max(0, 400 - Math.abs(east)), {
-    nodes: { a: [-3000, 0], b: [-500, 0], c: [0, 0], d: [4, 0], e: [500, 0], f: [3000, 0] },
-    ways: { ab: STREET, bc: span, cd: span, de: span, ef: STREET },
-  });
+  const { leg } = await over(
+    (east) => 900 + 0.02 * east + sign * Math.max(0, 400 - Math.abs(east)),
+    {
+      nodes: { a: [-3000, 0], b: [-500, 0], c: [0, 0], d: [4, 0], e: [500, 0], f: [3000, 0] },
+      ways: { ab: STREET, bc: span, cd: span, de: span, ef: STREET },
+    },
+  );
   expect(leg("walk", [-1000, 0], [1000, 0])).toMatchObject({ ascentM: 40, descentM: 0 });
 });
 
@@ -80,7 +95,9 @@ test("ten metres of noise on flat land add under 10 m of climb a kilometre, and 
 
 describe("terrain with something missing", () => {
   test("has its voids bridged", async () => {
-    const { leg } = await over((east, north) => (Math.hypot(east, north) < 400 ? NaN : slope(east, 0)));
+    const { leg } = await over((east, north) =>
+      Math.hypot(east, north) < 400 ? NaN : slope(east, 0),
+    );
     expect(leg("walk", [-1000, 0], [1000, 0])).toMatchObject({ ascentM: 200, descentM: 0 });
     expect(leg("walk", [-1000, 0], [0, 50])).toMatchObject({ ascentM: 100, descentM: 0 });
   });
@@ -89,7 +106,11 @@ describe("terrain with something missing", () => {
     const { leg } = await over((east) => (east > 0 ? NaN : 2000));
     expect(leg("walk", "a", [-100, 0])).toMatchObject({ ascentM: 0, descentM: 0 });
     for (const [from, to] of ["ab", "ba"]) {
-      expect(leg("walk", from, to)).toMatchObject({ ascentM: null, profile: null, durationS: 4320 });
+      expect(leg("walk", from, to)).toMatchObject({
+        ascentM: null,
+        profile: null,
+        durationS: 4320,
+      });
     }
   });
 });

@@ -10,7 +10,16 @@ describe("with something between a stop and the nearest way", () => {
   /** Streets along 0 and 300 m north, linked in the west. Between them, a line at 20 m north. */
   const twoSides = (tags: Tags, letters = "xy") =>
     tinyMap({
-      nodes: { a: [0, 0], b: [2000, 0], c: [0, 300], d: [900, 300], x: [100, 20], y: [3000, 20], z: [3000, 30], w: [100, 30] },
+      nodes: {
+        a: [0, 0],
+        b: [2000, 0],
+        c: [0, 300],
+        d: [900, 300],
+        x: [100, 20],
+        y: [3000, 20],
+        z: [3000, 30],
+        w: [100, 30],
+      },
       ways: { bacd: STREET, [letters]: tags },
     });
 
@@ -42,7 +51,11 @@ describe("with something between a stop and the nearest way", () => {
     const places: Place[] = ["a", [1900, 40], [0, 9000]];
     expect(travelTimes([region], "walk", places.map(at))[0]).toEqual([
       { durationS: 0, estimated: false, crossesObstacle: false },
-      { durationS: leg("walk", "a", [1900, 40]).durationS, estimated: false, crossesObstacle: true },
+      {
+        durationS: leg("walk", "a", [1900, 40]).durationS,
+        estimated: false,
+        crossesObstacle: true,
+      },
       { durationS: 7200, estimated: true, crossesObstacle: false },
     ]);
   });
@@ -56,28 +69,44 @@ describe("a stop in a forest", () => {
       ways: { abc: { ...STREET, name: "Mill Lane" }, bpqc: PATH, ...ways },
     });
 
-  test.each(["drive", "cycle"] as const)("is walked to from where a %s must end, and back", async (mode) => {
-    const { plan, leg, at } = await forest();
-    const [out, back] = plan(mode, ["a", [1400, 900]], { roundTrip: true, steps: true }).legs;
-    expect(out).toMatchObject({ distanceM: 2300, offRoadM: 0, startParking: null, endParking: { walkM: 1300 } });
-    expect(out.durationS).toBe(leg(mode, "a", "b").durationS + 936);
-    expect(back).toMatchObject({ durationS: out.durationS, startParking: { walkM: 1300 }, endParking: null });
-    expect(distanceM(lineOf(out)[out.endParking!.point], at("b"))).toBeLessThan(0.2);
-    expect(distanceM(back.startParking!, at("b"))).toBeLessThan(0.2);
-    expect([...out.steps!, ...back.steps!].map(({ text }) => text)).toEqual([
-      "Head east on Mill Lane",
-      "Park and walk north on the path",
-      "Arrive at the stop",
-      "Walk west on the path",
-      `${mode === "drive" ? "Drive" : "Cycle"} west on Mill Lane`,
-      "Arrive at the stop",
-    ]);
-  });
+  test.each(["drive", "cycle"] as const)(
+    "is walked to from where a %s must end, and back",
+    async (mode) => {
+      const { plan, leg, at } = await forest();
+      const [out, back] = plan(mode, ["a", [1400, 900]], { roundTrip: true, steps: true }).legs;
+      expect(out).toMatchObject({
+        distanceM: 2300,
+        offRoadM: 0,
+        startParking: null,
+        endParking: { walkM: 1300 },
+      });
+      expect(out.durationS).toBe(leg(mode, "a", "b").durationS + 936);
+      expect(back).toMatchObject({
+        durationS: out.durationS,
+        startParking: { walkM: 1300 },
+        endParking: null,
+      });
+      expect(distanceM(lineOf(out)[out.endParking!.point], at("b"))).toBeLessThan(0.2);
+      expect(distanceM(back.startParking!, at("b"))).toBeLessThan(0.2);
+      expect([...out.steps!, ...back.steps!].map(({ text }) => text)).toEqual([
+        "Head east on Mill Lane",
+        "Park and walk north on the path",
+        "Arrive at the stop",
+        "Walk west on the path",
+        `${mode === "drive" ? "Drive" : "Cycle"} west on Mill Lane`,
+        "Arrive at the stop",
+      ]);
+    },
+  );
 
   test.each<[string, Sketch["nodes"], Sketch["ways"]]>([
     ["there is a car park", { k: [2020, 10, { amenity: "parking" }] }, {}],
     ["the nearer path is fenced off", { p: [1000, 900, { barrier: "fence" }] }, {}],
-    ["the nearer road is a trunk road", { d: [3000, 0] }, { abc: { highway: "trunk" }, cd: STREET }],
+    [
+      "the nearer road is a trunk road",
+      { d: [3000, 0] },
+      { abc: { highway: "trunk" }, cd: STREET },
+    ],
   ])("is reached from a little farther off if %s", async (_, nodes, ways) => {
     const { leg } = await forest(nodes, ways);
     expect(leg("drive", "a", [1450, 900]).endParking?.walkM).toBe(1450);
@@ -85,7 +114,10 @@ describe("a stop in a forest", () => {
 
   test("shares the car's place with another there, in whichever order", async () => {
     const { plan } = await forest();
-    const stops: Place[] = [[1300, 900], [1600, 900]];
+    const stops: Place[] = [
+      [1300, 900],
+      [1600, 900],
+    ];
     for (const inOrder of [stops, stops.toReversed()]) {
       const { legs, distanceM: totalM } = plan("drive", ["a", ...inOrder], { roundTrip: true });
       expect(legs[1]).toMatchObject({ onFoot: true, distanceM: 300, durationS: 216 });

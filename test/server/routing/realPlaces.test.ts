@@ -29,38 +29,67 @@ test.runIf(shortCuts)("each tagged short cut is taken or left as it should be", 
   expect(cases).toHaveLength(21);
   for (const { from, to, right, caution, ...tags } of cases) {
     const leg = (mode) => legOn(region, mode, toLatLng(from), toLatLng(to));
-    const taken = Object.keys(right).map((mode) => [mode, leg(mode).distanceM < 1000 ? "through" : "round"]);
-    expect([tags, Object.fromEntries(taken), leg("walk").cautions]).toEqual([tags, right, caution ? [caution] : []]);
+    const taken = Object.keys(right).map((mode) => [
+      mode,
+      leg(mode).distanceM < 1000 ? "through" : "round",
+    ]);
+    expect([tags, Object.fromEntries(taken), leg("walk").cautions]).toEqual([
+      tags,
+      right,
+      caution ? [caution] : [],
+    ]);
   }
 });
 
-test.runIf(andorra && terrain)("five climbs in Andorra have their true rise and a human pace", async () => {
-  const region = new Region("andorra", await prepareRegion({ extract: andorra!, terrain: [terrain!] }));
-  for (const climb of CLIMBS) {
-    const { riseErrorM, shareOfNaismith, riddenMPerHour } = measureClimb(region, climb);
-    expect(Math.abs(riseErrorM)).toBeLessThan(20);
-    expect(shareOfNaismith).toBeGreaterThan(0.85);
-    expect(shareOfNaismith).toBeLessThan(1.4);
-    expect(riddenMPerHour).toBeLessThan(600);
-  }
-});
+test.runIf(andorra && terrain)(
+  "five climbs in Andorra have their true rise and a human pace",
+  async () => {
+    const region = new Region(
+      "andorra",
+      await prepareRegion({ extract: andorra!, terrain: [terrain!] }),
+    );
+    for (const climb of CLIMBS) {
+      const { riseErrorM, shareOfNaismith, riddenMPerHour } = measureClimb(region, climb);
+      expect(Math.abs(riseErrorM)).toBeLessThan(20);
+      expect(shareOfNaismith).toBeGreaterThan(0.85);
+      expect(shareOfNaismith).toBeLessThan(1.4);
+      expect(riddenMPerHour).toBeLessThan(600);
+    }
+  },
+);
 
 const loadLiechtenstein = async () =>
-  loadRegion(regionsDirectory({ DATA_DIR: await dataDirWithRegion(liechtenstein!) }), "liechtenstein");
+  loadRegion(
+    regionsDirectory({ DATA_DIR: await dataDirWithRegion(liechtenstein!) }),
+    "liechtenstein",
+  );
 
 test.runIf(liechtenstein)("stops beside the Binnenkanal set out on their own bank", async () => {
   const region = await loadLiechtenstein();
   const canal = region
     .sceneryIn(region.bbox, 14)
-    .filter(({ properties }) => properties.layer === "waterway" && properties.name === "Binnenkanal")
-    .map(({ geometry }) => (geometry.coordinates as number[][]).map(([lng, lat]) => ({ lat, lng })));
-  const side = (a, b, c) => Math.sign((b.lng - a.lng) * (c.lat - a.lat) - (b.lat - a.lat) * (c.lng - a.lng));
+    .filter(
+      ({ properties }) => properties.layer === "waterway" && properties.name === "Binnenkanal",
+    )
+    .map(({ geometry }) =>
+      (geometry.coordinates as number[][]).map(([lng, lat]) => ({ lat, lng })),
+    );
+  const side = (a, b, c) =>
+    Math.sign((b.lng - a.lng) * (c.lat - a.lat) - (b.lat - a.lat) * (c.lng - a.lng));
   expect(canal).not.toEqual([]);
-  for (const [mode, lat, lng] of [["walk", 47.0991798, 9.5231244], ["drive", 47.1504905, 9.5044674]] as const) {
+  for (const [mode, lat, lng] of [
+    ["walk", 47.0991798, 9.5231244],
+    ["drive", 47.1504905, 9.5044674],
+  ] as const) {
     const leg = legOn(region, mode, { lat, lng }, { lat: 47.14, lng: 9.521 });
     const [a, b] = lineOf(leg);
     const crossings = canal.flatMap((line) =>
-      line.slice(1).filter((d, at) => side(a, b, line[at]) !== side(a, b, d) && side(line[at], d, a) !== side(line[at], d, b)),
+      line
+        .slice(1)
+        .filter(
+          (d, at) =>
+            side(a, b, line[at]) !== side(a, b, d) && side(line[at], d, a) !== side(line[at], d, b),
+        ),
     );
     expect([leg.estimated, crossings]).toEqual([false, []]);
   }
@@ -76,24 +105,38 @@ function turnAt(line: LatLng[], at: number, spanM: number) {
   return 180 - (Math.acos((a * a + b * b - c * c) / (2 * a * b)) * 180) / Math.PI;
 }
 
-test.runIf(liechtenstein)("in 400 walks in Schaan, each turn of 55° at a junction has its step", async () => {
-  const region = await loadLiechtenstein();
-  const { network } = region.data;
-  const keyOf = ({ lat, lng }: LatLng) => `${lat} ${lng}`;
-  const junctions = new Set<string>();
-  network.startJunction.forEach((junction, link) => {
-    const ways = network.exits.first[junction + 1] - network.exits.first[junction];
-    if (ways > 2) junctions.add(keyOf(pointAt(network.points, startPoint(network, link))));
-  });
-  const stops = pointsAlongStreets(region, { count: 800, seed: 7, centre: { lat: 47.166, lng: 9.51 } });
-  const turns = stops.slice(400).flatMap((to, walk) => {
-    const leg = legOn(region, "walk", stops[walk], to);
-    const line = lineOf(leg);
-    expect(leg.steps!.map(({ point }) => keyOf(line[point]))).toEqual(leg.steps!.map(keyOf));
-    return line
-      .filter((point, at) => junctions.has(keyOf(point)) && [1, 10, 20].some((spanM) => turnAt(line, at, spanM) >= 55))
-      .map((point) => ({ ...point, hasStep: leg.steps!.some((step) => distanceM(step, point) < 1) }));
-  });
-  expect(turns.length).toBeGreaterThan(1000);
-  expect(turns.filter(({ hasStep }) => !hasStep)).toEqual([]);
-});
+test.runIf(liechtenstein)(
+  "in 400 walks in Schaan, each turn of 55° at a junction has its step",
+  async () => {
+    const region = await loadLiechtenstein();
+    const { network } = region.data;
+    const keyOf = ({ lat, lng }: LatLng) => `${lat} ${lng}`;
+    const junctions = new Set<string>();
+    network.startJunction.forEach((junction, link) => {
+      const ways = network.exits.first[junction + 1] - network.exits.first[junction];
+      if (ways > 2) junctions.add(keyOf(pointAt(network.points, startPoint(network, link))));
+    });
+    const stops = pointsAlongStreets(region, {
+      count: 800,
+      seed: 7,
+      centre: { lat: 47.166, lng: 9.51 },
+    });
+    const turns = stops.slice(400).flatMap((to, walk) => {
+      const leg = legOn(region, "walk", stops[walk], to);
+      const line = lineOf(leg);
+      expect(leg.steps!.map(({ point }) => keyOf(line[point]))).toEqual(leg.steps!.map(keyOf));
+      return line
+        .filter(
+          (point, at) =>
+            junctions.has(keyOf(point)) &&
+            [1, 10, 20].some((spanM) => turnAt(line, at, spanM) >= 55),
+        )
+        .map((point) => ({
+          ...point,
+          hasStep: leg.steps!.some((step) => distanceM(step, point) < 1),
+        }));
+    });
+    expect(turns.length).toBeGreaterThan(1000);
+    expect(turns.filter(({ hasStep }) => !hasStep)).toEqual([]);
+  },
+);

@@ -3,7 +3,13 @@ import { join } from "node:path";
 import { expect, test } from "vitest";
 import { hgtTile } from "@/dev/town/hill";
 import { REGION_FORMAT } from "@/server/src/routing/regionData";
-import { addRegion, outdatedRegions, regionNameFrom, removeRegion, renewRegion } from "@/server/src/routing/regionFolder";
+import {
+  addRegion,
+  outdatedRegions,
+  regionNameFrom,
+  removeRegion,
+  renewRegion,
+} from "@/server/src/routing/regionFolder";
 import { openRegionStore, type RegionStore } from "@/server/src/routing/regionStore";
 import { extractOf, ORIGIN, scratchFolder, STREET } from "./tinyMaps";
 
@@ -93,7 +99,10 @@ test("an earlier release's region is prepared again from what its own file keeps
   const path = join(directory, "lane.region");
   await writeFile(path, (await readFile(path)).with(12, REGION_FORMAT - 1));
   // Release 1.0.0 kept nothing: its format is followed by a checksum and the prepared data.
-  await writeFile(join(directory, "first.region"), 'PLUMWARD MAP\x01\0\0\0\x5e\x11\x42\x07\x02\0\0\0{}');
+  await writeFile(
+    join(directory, "first.region"),
+    "PLUMWARD MAP\x01\0\0\0\x5e\x11\x42\x07\x02\0\0\0{}",
+  );
 
   const store = await openRegionStore(directory);
   await expect(store.refresh()).rejects.toThrow(/"first".*Add it again.*"lane".*regions renew/);

@@ -264,7 +264,11 @@ test.each<[string, string | undefined, string[]]>([
   ["motor_vehicle:conditional=no @ (Sa; Su)", undefined, ["", "", "sometimes_closed"]],
   ["access:conditional=no @ snow, foot=yes, bicycle=yes", undefined, ["", "", "sometimes_closed"]],
   ["vehicle:conditional=no @ (weight>7.5)", undefined, ["", "", ""]],
-  ["highway=path", "barrier=gate, opening_hours=08:00-20:00", ["sometimes_closed", "sometimes_closed", ""]],
+  [
+    "highway=path",
+    "barrier=gate, opening_hours=08:00-20:00",
+    ["sometimes_closed", "sometimes_closed", ""],
+  ],
   ["highway=path", "barrier=gate, opening_hours=24/7", ["", "", ""]],
 ])("%s through %s warns of %j, and only those who pass", async (way, node, cautions) => {
   const { leg } = await shortCut(way, node);
@@ -278,14 +282,17 @@ test.each([
   ["maxspeed=50", 200, "aqb"],
   ["maxspeed=50", 400, "ab"],
   ["sidewalk=both", 200, "ab"],
-])("beside a main road with %s, and a lane %d m off, a walk goes by %s", async (way, offM, wanted) => {
-  const { path, leg } = await tinyMap({
-    nodes: { a: [0, 0], b: [1000, 0], q: [500, offM] },
-    ways: { ab: { highway: "primary", ...tagsOf(way) }, aqb: STREET },
-  });
-  expect(path("walk", "a", "b")).toBe(wanted);
-  // The wish for quiet chooses the way, and adds nothing to its time.
-  for (const { distanceM, durationS } of [leg("walk", "a", "b"), leg("walk", [200, 0], "q")]) {
-    expect(Math.abs(durationS - distanceM * 0.72)).toBeLessThan(1.5);
-  }
-});
+])(
+  "beside a main road with %s, and a lane %d m off, a walk goes by %s",
+  async (way, offM, wanted) => {
+    const { path, leg } = await tinyMap({
+      nodes: { a: [0, 0], b: [1000, 0], q: [500, offM] },
+      ways: { ab: { highway: "primary", ...tagsOf(way) }, aqb: STREET },
+    });
+    expect(path("walk", "a", "b")).toBe(wanted);
+    // The wish for quiet chooses the way, and adds nothing to its time.
+    for (const { distanceM, durationS } of [leg("walk", "a", "b"), leg("walk", [200, 0], "q")]) {
+      expect(Math.abs(durationS - distanceM * 0.72)).toBeLessThan(1.5);
+    }
+  },
+);

@@ -8,7 +8,10 @@ import { STREET, tinyMap } from "./tinyMaps";
 
 /** On the line between two tiles, south and west of zero. */
 const origin = { lat: -33.5, lng: -70 };
-const heightAt = heightsAround(origin, (east, north) => 1500 + Math.max(-900, Math.min(900, 0.1 * east + 0.05 * north)));
+const heightAt = heightsAround(
+  origin,
+  (east, north) => 1500 + Math.max(-900, Math.min(900, 0.1 * east + 0.05 * north)),
+);
 const tiles = [-70.5, -69.5].map((lng) => hgtTile({ ...origin, lng }, heightAt, 241));
 const [[name, bytes]] = tiles;
 
@@ -16,7 +19,13 @@ function inUtm(code: number, eastM = 0) {
   const utm = coordinateSystem("32719");
   const keys = { GTModelTypeGeoKey: 1, ProjectedCSTypeGeoKey: code };
   const [x, y] = utm.toPair(origin);
-  return geoTiffOf([x + eastM, y], 20, 200, (...pair: Pair) => heightAt(utm.toPosition(pair)), keys);
+  return geoTiffOf(
+    [x + eastM, y],
+    20,
+    200,
+    (...pair: Pair) => heightAt(utm.toPosition(pair)),
+    keys,
+  );
 }
 
 const mapOver = (terrain) =>
@@ -24,8 +33,19 @@ const mapOver = (terrain) =>
 
 test.each([
   [".hgt tiles", Object.fromEntries(tiles)],
-  [".hgt.gz tiles", Object.fromEntries(tiles.map(([tile, each]) => [`${tile.toLowerCase()}.gz`, gzipSync(each)]))],
-  ["a zip of tiles", { "I19.zip": zipSync({ I19: Object.fromEntries(tiles), [`__MACOSX/._${name}`]: new Uint8Array(9) }) }],
+  [
+    ".hgt.gz tiles",
+    Object.fromEntries(tiles.map(([tile, each]) => [`${tile.toLowerCase()}.gz`, gzipSync(each)])),
+  ],
+  [
+    "a zip of tiles",
+    {
+      "I19.zip": zipSync({
+        I19: Object.fromEntries(tiles),
+        [`__MACOSX/._${name}`]: new Uint8Array(9),
+      }),
+    },
+  ],
   ["projected GeoTIFFs", { "west.tif": inUtm(32719, -2000), "east.tif": inUtm(32719, 2000) }],
 ])("heights are read from %s", async (_, terrain) => {
   const { ascentM, descentM } = (await mapOver(terrain)).leg("walk", [-1000, -1000], [1000, 1000]);

@@ -13,9 +13,9 @@ test("a contour keeps to its height, and ends where the terrain does", async () 
     terrain: terrainOf((east, north) => (Math.abs(north) > 400 ? NaN : slope(east, north))),
   });
   const contoursAt = (zoom) => {
- const tile = tileAt(ORIGIN, zoom);
- return featuresOf(encodeTile(tile, contoursOf([region], tile)), "contour");
-};
+    const tile = tileAt(ORIGIN, zoom);
+    return featuresOf(encodeTile(tile, contoursOf([region], tile)), "contour");
+  };
   const { x, y, z } = tileAt(ORIGIN, 14);
   const named = contoursAt(z).filter(({ properties }) => properties.name);
   expect(named.length).toBeGreaterThan(2);

@@ -53,7 +53,10 @@ export function contoursOf(regions: readonly Region[], tile: TileAddress): Shape
   return shapes;
 }
 
-function terrainUnder(regions: readonly Region[], [west, south, east, north]: Bbox): Terrain | undefined {
+function terrainUnder(
+  regions: readonly Region[],
+  [west, south, east, north]: Bbox,
+): Terrain | undefined {
   const grids = regions
     .flatMap(({ data }) => data.terrain)
     .filter((grid) => grid.west <= east && grid.west + grid.columns * grid.lngStep >= west)
@@ -66,7 +69,9 @@ function levelParts(ring: Position[], heightsM: number[], levelM: number): Posit
   const parts: Position[][] = [[]];
   for (const [x, y] of ring) {
     const [column, row] = [x - 0.5, y - 0.5];
-    const offM = Math.abs(heightBetween({ rows: SIDE, columns: SIDE, heightsM }, row, column) - levelM);
+    const offM = Math.abs(
+      heightBetween({ rows: SIDE, columns: SIDE, heightsM }, row, column) - levelM,
+    );
     if (offM < 0.01) parts[parts.length - 1].push([column, row]);
     else parts.push([]);
   }

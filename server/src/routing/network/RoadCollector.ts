@@ -20,6 +20,7 @@ import {
 } from "../profiles/wayKinds";
 import { passageOf, type Passage } from "../profiles/wayRules";
 
+/** A way or a ferry, with how each mode may use it. */
 export interface Road {
   wayId: number;
   shape: number;

@@ -52,7 +52,10 @@ export class Terrain {
       const [bottom, right] = [Math.min(rows, y + SEAM_STEPS), Math.min(columns, x + SEAM_STEPS)];
       for (let row = Math.max(0, Math.ceil(y - SEAM_STEPS)); row < bottom; row++) {
         for (let column = Math.max(0, Math.ceil(x - SEAM_STEPS)); column < right; column++) {
-          const [cellM, steps] = [heightsM[row * columns + column], Math.hypot(row - y, column - x)];
+          const [cellM, steps] = [
+            heightsM[row * columns + column],
+            Math.hypot(row - y, column - x),
+          ];
           if (steps < leastSteps && !Number.isNaN(cellM)) [heightM, leastSteps] = [cellM, steps];
         }
       }
