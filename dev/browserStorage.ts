@@ -14,7 +14,7 @@ export function storedInBrowser(page: Page, prefix = ""): Promise<string> {
           const entries = opening.result.transaction("entries").objectStore("entries");
           const range = IDBKeyRange.bound(start, `${start}\uffff`);
           const [keys, texts] = [entries.getAllKeys(range), entries.getAll(range)];
-          texts.onsuccess = () => resolve([...keys.result, ...texts.result].join("\n"));
+          texts.onsuccess = () => resolve([...keys.result, ...texts.result].join(" "));
           opening.result.close();
         };
       }),

@@ -141,3 +141,21 @@ for (const screen of ["the map", "the Outbox"])
     expect(await spotsSeenBy(member)).toMatchObject([{ snackType: "plum", visibility: "private" }]);
     expect((await me(member)).balance).toBe(10);
   });
+
+test("a removed member's open map loses the group's spots within a minute", async ({
+  page,
+  server,
+}) => {
+  const [owner, member] = [await server.forager(), await server.forager()];
+  const inGroup = await shareAmong(owner, member);
+  await owner.dropSpot({ ...inGroup, description: "The family's secret morels" });
+  await page.clock.install();
+  await openAs(page, member);
+  await expect(text(page, "secret morels")).toBeVisible();
+  await expect.poll(() => storedInBrowser(page)).toContain("Family");
+
+  await owner.call(groupsApi.removeMember, { params: { id: inGroup.groupId, userId: member.id } });
+  await page.clock.fastForward("01:00");
+  await expect(text(page, "secret morels")).toHaveCount(0);
+  await expect(marker(page, "Apple spot, group")).toHaveCount(0);
+});

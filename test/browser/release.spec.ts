@@ -60,7 +60,6 @@ test("the release follows a real position, and keeps a secret spot through reloa
     await openTab(page, "Profile");
     await button(page, "Settings").click();
     await button(page, /^Sign out/).click();
-    await button(page, "Back").click();
     await openTab(page, "Map");
     await button(page, "Pin here").click();
     await signUp(page, release.mailbox, "next_person");

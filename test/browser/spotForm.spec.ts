@@ -59,6 +59,8 @@ test("what a guest typed outlasts a slip, sign-in, a duplicate, a drag and a ful
   await (
     await server.forager()
   ).dropSpot({ snackType: "plum", description: "The one that was here first" });
+  await page.context().clearPermissions();
+  await page.context().grantPermissions([]);
   await page.goto(`/spot/new?lat=${LINZ.lat}&lng=${LINZ.lng}&source=centre`);
   await expect(text(page, "the pin starts at the map's centre")).toBeVisible();
   await choose(page, "Plum");
@@ -74,11 +76,16 @@ test("what a guest typed outlasts a slip, sign-in, a duplicate, a drag and a ful
   await duplicate.getByRole("button", { name: "Keep editing" }).click();
   await dragPin(page, 70, 20);
 
-  const devtools = await page.context().newCDPSession(page);
-  await devtools.send("Storage.overrideQuotaForOrigin", { origin: server.url, quotaSize: 1 });
+  const freeSpace = await page.evaluateHandle(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException("The disk is full.", "QuotaExceededError");
+    };
+    return () => void (IDBObjectStore.prototype.put = put);
+  });
   await button(page, "Save spot").click();
   await expect(text(page, "This device could not store that.")).toBeVisible();
-  await devtools.send("Storage.overrideQuotaForOrigin", { origin: server.url });
+  await freeSpace.evaluate((free) => free());
   await button(page, "Save spot").click();
 
   await expect(text(page, "+10 Snackberries")).toBeVisible();
