@@ -4,6 +4,7 @@ import sharp from "sharp";
 import { lightColors as colors } from "@/lib/theme/colors";
 import { webApp } from "@/server/src/http/webApp";
 import { packageFile } from "@/server/src/packageFiles";
+import { openMemoryDatabase } from "./memoryDatabase";
 import { CHROMIUM_OPTIONS, PHONE } from "./phoneBrowser";
 import { startSampleBackend } from "./sampleBackend";
 import { townExtract } from "./sampleStreets";
@@ -13,7 +14,7 @@ const PICTURE = "docs/screens.webp";
 const MAP_DRAWING_MS = 3000;
 const GAP_PX = 40;
 
-const { url } = await startSampleBackend(await townExtract(), {
+const { url } = await startSampleBackend(await openMemoryDatabase(), await townExtract(), {
   webApp: webApp(await standInWebBuild()),
 });
 const browser = await chromium.launch(CHROMIUM_OPTIONS);

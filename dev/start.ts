@@ -2,11 +2,16 @@ import { networkInterfaces } from "node:os";
 import { setTimeout as sleep } from "node:timers/promises";
 import { parseArgs } from "node:util";
 import { spawnExpo } from "@/scripts/expoCommand";
+import { packageFile } from "@/server/src/packageFiles";
 import { httpUrl, readSettings } from "@/server/src/settings";
 import { freePort } from "./freePort";
+import { openKeptDatabase } from "./keptDatabase";
 import { metroProxy } from "./metroProxy";
 import { startSampleBackend } from "./sampleBackend";
 import { STAND_INS } from "./webBuild";
+
+/** Apart from what `plumward serve` would keep here, since it holds the test logins. */
+const KEPT_IN = "plumward-data/development";
 
 function lanAddress(): string {
   const found = Object.values(networkInterfaces())
@@ -42,7 +47,11 @@ async function startMetro(port: number, serverUrl: string, isOnLan: boolean): Pr
 
 async function start(): Promise<void> {
   const { values } = parseArgs({
-    options: { region: { type: "string" }, lan: { type: "boolean", default: false } },
+    options: {
+      region: { type: "string" },
+      lan: { type: "boolean", default: false },
+      fresh: { type: "boolean", default: false },
+    },
   });
   const host = values.lan ? lanAddress() : "127.0.0.1";
   const { PORT } = readSettings({ PORT: process.env.PORT });
@@ -51,12 +60,14 @@ async function start(): Promise<void> {
 
   console.log("Starting Plumward. The first start takes a minute or two.");
   const [{ contents }] = await Promise.all([
-    startSampleBackend(values.region, {
-      host: values.lan ? "0.0.0.0" : host,
-      port: PORT,
-      environment: { PUBLIC_URL: url },
-      webApp: metroProxy(httpUrl("127.0.0.1", metroPort)),
-    }),
+    openKeptDatabase(packageFile(KEPT_IN), values.fresh).then((database) =>
+      startSampleBackend(database, values.region, {
+        host: values.lan ? "0.0.0.0" : host,
+        port: PORT,
+        environment: { PUBLIC_URL: url },
+        webApp: metroProxy(httpUrl("127.0.0.1", metroPort)),
+      }),
+    ),
     startMetro(metroPort, url, values.lan),
   ]);
   console.log(`
@@ -65,7 +76,8 @@ Plumward is running, with ${contents}.
   App      ${url}
   Mailbox  ${url}/dev/mailbox
 
-The sign-in screen offers test logins. Nothing is kept after you stop with Ctrl+C.`);
+The sign-in screen offers test logins. Stop with Ctrl+C.
+What you make is kept in ${KEPT_IN}. To start over: npm start -- --fresh`);
 }
 
 for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => process.exit());

@@ -2,6 +2,7 @@ import NetInfo from "@react-native-community/netinfo";
 import { create } from "zustand";
 import { endpointUrl } from "@/core/api/endpoint";
 import { healthApi } from "@/core/api/health";
+import type { ApiError } from "./apiError";
 import { SERVER_URL } from "./serverUrl";
 import { sendCall } from "./transport";
 
@@ -19,7 +20,8 @@ function probeIfOffline(): void {
   if (!useConnection.getState().isOffline) return;
   sendCall({ serverUrl: SERVER_URL, token: null }, healthApi.getHealth, undefined).then(
     () => noteReachability(true),
-    () => {},
+    // A server whose disk is full says that it is unwell, and still answers reads.
+    ({ kind }: ApiError) => kind === "unavailable" && noteReachability(true),
   );
 }
 

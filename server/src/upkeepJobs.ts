@@ -32,7 +32,8 @@ export function bulkChangeJob(database: Database): Job {
 }
 
 /** How a server looks after its database. */
-export function upkeepJobs(database: Database, context: Context): Job[] {
+export function upkeepJobs(served: Database, context: Context): Job[] {
+  const database = { ...served, db: served.backgroundDb ?? served.db };
   const { db, isShortOfRoom } = database;
   const jobs = [diskWatchJob(context), bulkChangeJob(database)];
   if (!isEmbedded(db)) return jobs;

@@ -1,4 +1,4 @@
-import { afterAll, afterEach, beforeAll } from "vitest";
+import { afterAll, afterEach, beforeAll, expect, vi } from "vitest";
 import { startMailbox, type Mailbox } from "@/dev/mailbox";
 import {
   createScratchDatabase,
@@ -8,6 +8,8 @@ import {
 import { startServerProcess, type ServerProcess } from "@/dev/serverProcess";
 import { signInByMail } from "./mailSignIn";
 import { scratchFolders } from "./scratch";
+
+export const PATIENTLY = { timeout: 120_000, interval: 100 };
 
 /** What a file needs to test real `plumward serve` processes: mail, PostgreSQL and clean-up. */
 export function realServers() {
@@ -30,7 +32,10 @@ export function realServers() {
     async serve(settings, command?: string) {
       const server = await startServerProcess(settings, command);
       running.push(server);
-      return server;
+      let log = server.startLog.join("\n");
+      server.child.stdout.on("data", (text) => (log += text));
+      const logs = (text: string) => vi.waitFor(() => expect(log).toContain(text), PATIENTLY);
+      return { ...server, logs };
     },
 
     signIn: (url: string, handle: string) => signInByMail(url, rig.mailbox, handle),

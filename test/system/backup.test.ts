@@ -1,10 +1,11 @@
+import { once } from "node:events";
 import fs from "node:fs";
 import path from "node:path";
 import { gzipSync } from "node:zlib";
 import { sql } from "drizzle-orm";
 import { beforeAll, describe, expect, test, vi } from "vitest";
 import { writeInventory } from "@/dev/madeUpInventory";
-import { runPlumward } from "@/dev/serverProcess";
+import { runPlumward, spawnPlumward } from "@/dev/serverProcess";
 import { listForeignKeys, listTables } from "@/server/src/backup/catalogue";
 import { restore } from "@/server/src/backup/restore";
 import { queryRows } from "@/server/src/db/database";
@@ -12,7 +13,7 @@ import { MIGRATIONS } from "@/server/src/db/migrations";
 import { withDatabaseAt, type DatabaseAddress } from "@/server/src/db/openDatabase";
 import { apiClient } from "../support/apiClient";
 import { plainPicture } from "../support/pictures";
-import { realServers } from "../support/realServer";
+import { PATIENTLY, realServers } from "../support/realServer";
 import { scratchFolders } from "../support/scratch";
 import { addPhoto, comment, me, rate, readSpot, shareAmong } from "../support/spotActs";
 import { countOnWorldMap } from "../support/worldCount";
@@ -55,7 +56,7 @@ async function livedIn(engine: "embedded" | "PostgreSQL") {
   const inventory = newFile();
   await writeInventory(inventory, IMPORTED);
   await succeed(["spots", "import", inventory, "--credit", "Made up"], settings);
-  const server = await rig.serve(settings);
+  const server = await rig.serve({ ...settings, RATE_LIMIT_FACTOR: "1000", BACKUPS_KEPT: "0" });
   const [ada, ben] = [await rig.signIn(server.url, "ada"), await rig.signIn(server.url, "ben")];
   const spot = await ada.dropSpot({ description: AWKWARD_TEXT, lat: 0.1 + 0.2 });
   await ada.dropSpot(await shareAmong(ada, ben));
@@ -102,20 +103,53 @@ test.each([
   expect(await countOnWorldMap(ada)).toBe(IMPORTED + 3);
 });
 
-test("a backup taken during writes holds each spot with its grant", async () => {
-  const source = await livedIn("PostgreSQL");
-  const busy = await rig.serve({ ...source.settings, RATE_LIMIT_FACTOR: "1000" });
-  let isSaved = false;
-  const saving = backupOf(source.settings).finally(() => (isSaved = true));
-  for (let round = 0; !isSaved; round++) {
-    const writer = await rig.signIn(busy.url, `writer_${round}`);
-    for (let count = 0; count < 10; count++) await writer.dropSpot();
-  }
+test.each(["embedded", "PostgreSQL"] as const)(
+  "a backup of %s taken during writes holds each spot with its grant",
+  async (engine) => {
+    const source = await livedIn(engine);
+    let isSaved = false;
+    const saving = backupOf(source.settings).finally(() => (isSaved = true));
+    for (let round = 0; !isSaved; round++) {
+      const writer = await rig.signIn(source.server.url, `writer_${round}`);
+      for (let count = 0; count < 10; count++) await writer.dropSpot();
+    }
 
-  const target = await rig.installation("PostgreSQL");
-  await succeed(["restore", await saving], target);
-  const { spots, currency_events: events } = (await contentsOf(target)).tables;
-  expect(events.filter((row) => row.includes(",pin,"))).toHaveLength(spots.length - IMPORTED);
+    const target = await rig.installation("PostgreSQL");
+    await succeed(["restore", await saving], target);
+    const { spots, currency_events: events } = (await contentsOf(target)).tables;
+    expect(events.filter((row) => row.includes(",pin,"))).toHaveLength(spots.length - IMPORTED);
+    // One spot is a group's.
+    expect(await countOnWorldMap(apiClient((await rig.serve(target)).url))).toBe(spots.length - 1);
+  },
+);
+
+test("the embedded database backs itself up, and an interrupted backup leaves nothing behind", async () => {
+  const { settings, server, ada, spot } = await livedIn("embedded");
+  const folder = newFolder();
+  async function interruptBy(signal) {
+    const child = spawnPlumward(["backup", path.join(folder, signal)], settings);
+    await vi.waitUntil(() => fs.readdirSync(folder).length > 0, { ...PATIENTLY, interval: 2 });
+    child.kill(signal);
+    await once(child, "exit");
+  }
+  await interruptBy("SIGINT");
+  expect(fs.readdirSync(folder)).toEqual([]);
+  await interruptBy("SIGKILL");
+  await succeed(["backup", path.join(folder, "whole")], settings);
+  expect(fs.readdirSync(folder)).toEqual(["whole"]);
+  expect((await runPlumward(["restore", path.join(folder, "whole")], settings)).stderr).toContain(
+    "Stop it first",
+  );
+
+  await server.stop();
+  const byDefault = await rig.serve(settings);
+  await byDefault.logs("The daily backup is made");
+  await byDefault.stop();
+  const inDataDir = (...names) => path.join(settings.DATA_DIR, ...names);
+  const [daily] = fs.readdirSync(inDataDir("backups"));
+  fs.renameSync(inDataDir("database"), inDataDir("database.old"));
+  await succeed(["restore", inDataDir("backups", daily)], settings);
+  expect(await readSpot(apiClient((await rig.serve(settings)).url, ada.token), spot)).toEqual(spot);
 });
 
 describe("given a backup", () => {

@@ -11,16 +11,26 @@ import { createDirectory, openDurably } from "@/server/src/db/engine/durablePgli
 import { maintainEmbedded } from "@/server/src/db/engine/upkeep";
 import { apiClient } from "../support/apiClient";
 import { realServers } from "../support/realServer";
+import { me } from "../support/spotActs";
 
 const rig = realServers();
 
-test("a second server on the same data folder is refused in one line", async () => {
+test("a command joins the server through a private socket, and a second server is refused", async () => {
   const settings = await rig.installation("embedded");
+  // Too long for a socket's address.
+  settings.DATA_DIR = path.join(settings.DATA_DIR, "deep".repeat(30));
   const first = await rig.serve(settings);
   const second = await runPlumward(["serve"], { ...settings, PORT: "0" });
   expect(second.exitCode).toBe(1);
   expect(second.stderr).toMatch(/^plumward: Another Plumward process .* Stop it first\.\n$/);
   await expect(apiClient(first.url).call(healthApi.getHealth)).resolves.toBeUndefined();
+
+  const sloe = await rig.signIn(first.url, "sloe");
+  const grant = ["premium", "grant", "sloe@plumward.test", "--until", "2099-01-01"];
+  expect(await runPlumward(grant, settings)).toMatchObject({ exitCode: 0 });
+  expect(await me(sloe)).toMatchObject({ isPremium: true });
+  expect(fs.statSync(path.join(settings.DATA_DIR, "commands")).mode & 0o777).toBe(0o700);
+  expect(await first.stop()).toBe(0);
 });
 
 test("a kill while the first start writes its files leaves a folder that starts", async () => {

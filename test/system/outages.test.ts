@@ -1,8 +1,13 @@
-import { expect, test } from "vitest";
+import { spawnSync } from "node:child_process";
+import { sql } from "drizzle-orm";
+import { expect, onTestFinished, test } from "vitest";
 import { authApi } from "@/core/api/auth";
 import { healthApi } from "@/core/api/health";
 import { spotsApi } from "@/core/api/spots";
 import { startMailbox } from "@/dev/mailbox";
+import { queryRows } from "@/server/src/db/database";
+import { openDatabase, withDatabaseAt } from "@/server/src/db/openDatabase";
+import { createLog } from "@/server/src/log";
 import { apiClient } from "../support/apiClient";
 import { realServers } from "../support/realServer";
 
@@ -12,6 +17,25 @@ const TRY_AGAIN = {
   code: "unavailable",
   message: expect.stringMatching(/try again/i),
 };
+
+const POOL_SIZE = 10;
+
+/** Pauses the scratch server, and then its connections to this database. Returns what wakes them. */
+function freezePostgres(settings) {
+  const frozen: number[] = [];
+  const send = (signal) => void spawnSync(`kill -${signal} ${frozen.join(" ")}`, { shell: true });
+  onTestFinished(() => send("CONT"));
+  return withDatabaseAt(settings, {}, async ({ db }) => {
+    for (const processes of [
+      sql`select split_part(pg_read_file('postmaster.pid'), chr(10), 1)::int as pid`,
+      sql`select pid from pg_stat_activity where datname = current_database() and pid <> pg_backend_pid()`,
+    ]) {
+      frozen.push(...(await queryRows(db, processes)).map(({ pid }) => pid));
+      send("STOP");
+    }
+    return () => send("CONT");
+  });
+}
 
 test.each(["fast", "immediate"])(
   "across a %s restart of PostgreSQL, callers are told to retry and service resumes",
@@ -47,6 +71,36 @@ test.each(["fast", "immediate"])(
     ).resolves.toHaveLength(20);
   },
 );
+
+test("a frozen PostgreSQL is given up on, and neither uses up the pool nor prevents a stop", async () => {
+  const settings = await rig.installation("PostgreSQL");
+  const server = await rig.serve(settings);
+  const forager = await rig.signIn(server.url, "bramble");
+  const { db, close } = await openDatabase(settings, { serverLog: createLog("silent") });
+  const transactions = () =>
+    Promise.allSettled(
+      Array.from({ length: POOL_SIZE }, () => db.transaction((tx) => tx.execute(sql`select 1`))),
+    );
+  const allAre = (status) => Array(POOL_SIZE).fill({ status });
+  await transactions();
+
+  const thaw = await freezePostgres(settings);
+  const [stalled, ...failures] = await Promise.all([
+    transactions(),
+    forager.dropSpot().catch((error) => error),
+    apiClient(server.url)
+      .call(healthApi.getHealth)
+      .catch((error) => error),
+  ]);
+  thaw();
+  expect(failures).toMatchObject([TRY_AGAIN, TRY_AGAIN]);
+  expect(stalled).toMatchObject(allAre("rejected"));
+  expect(await transactions().finally(close)).toMatchObject(allAre("fulfilled"));
+  await forager.dropSpot();
+
+  await freezePostgres(settings);
+  expect(await server.stop()).toBe(0);
+});
 
 test("while mail is down a code request says to retry, and it works again by itself", async () => {
   const { url } = await rig.serve(await rig.installation("PostgreSQL"));

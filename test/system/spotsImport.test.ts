@@ -1,11 +1,15 @@
 import { once } from "node:events";
 import { readdirSync, writeFileSync } from "node:fs";
 import path from "node:path";
-import { expect, test } from "vitest";
+import { sql } from "drizzle-orm";
+import { expect, test, vi } from "vitest";
 import { writeInventory } from "@/dev/madeUpInventory";
 import { runPlumward, spawnPlumward } from "@/dev/serverProcess";
+import { queryRows } from "@/server/src/db/database";
+import { withDatabaseAt } from "@/server/src/db/openDatabase";
+import { importInventory } from "@/server/src/features/inventories/inventoryImport";
 import { apiClient } from "../support/apiClient";
-import { realServers } from "../support/realServer";
+import { PATIENTLY, realServers } from "../support/realServer";
 import { scratchFolders } from "../support/scratch";
 import { countOnWorldMap } from "../support/worldCount";
 
@@ -34,6 +38,63 @@ test.each(["embedded", "PostgreSQL"] as const)(
 
     expect((await runPlumward(IMPORT, settings)).stdout).toContain("Added 15,900 spots");
     expect(await countServed()).toBe(16_000);
+  },
+);
+
+test("an import into a running embedded server is all or nothing, whichever is killed", async () => {
+  const settings = await rig.installation("embedded");
+  let server = await rig.serve(settings);
+  const onMap = () => countOnWorldMap(apiClient(server.url));
+  async function startImport(treeCount) {
+    await writeInventory(file, treeCount);
+    return spawnPlumward(IMPORT, settings);
+  }
+  const untilMapHasOver = (count) =>
+    vi.waitUntil(async () => (await onMap()) > count, { ...PATIENTLY, interval: 10 });
+
+  const whileReading = await startImport(16_000);
+  await once(whileReading.stdout, "data");
+  whileReading.kill("SIGKILL");
+  await once(whileReading, "exit");
+  expect(await onMap()).toBe(0);
+
+  const whileWriting = await startImport(4000);
+  await untilMapHasOver(0);
+  whileWriting.kill("SIGKILL");
+  expect(await once(whileWriting, "exit")).toEqual([null, "SIGKILL"]);
+  await expect.poll(onMap, PATIENTLY).toBe(4000);
+
+  const orphaned = once(await startImport(8000), "exit");
+  await untilMapHasOver(4000);
+  await server.stop("SIGKILL");
+  expect(await orphaned).toEqual([1, null]);
+  server = await rig.serve(settings);
+  expect(await onMap()).toBe(8000);
+  expect((await runPlumward(IMPORT, settings)).stdout).toContain("Added 0 spots");
+});
+
+test.each(["embedded", "PostgreSQL"] as const)(
+  "the retry of a failed import does not read the table again for each tree: %s",
+  async (engine) => {
+    const TREES = 6000;
+    const settings = await rig.installation(engine);
+    const importInto = (database, onWritten?) =>
+      importInventory(database, file, { credit: "Made up", now: new Date(), onWritten });
+    await writeInventory(file, TREES);
+    const [{ rowsRead }] = await withDatabaseAt(settings, {}, async (database) => {
+      const failAtTheEnd = (share) => expect(share).toBeLessThan(1);
+      await expect(importInto(database, failAtTheEnd)).rejects.toThrow();
+      await database.db.execute(sql`vacuum analyze`);
+      expect((await importInto(database)).added).toBe(TREES);
+      await database.db.execute(sql`select pg_stat_force_next_flush()`);
+      return queryRows(
+        database.db,
+        sql`select sum(pg_stat_get_tuples_returned(oid))::float8 as "rowsRead"
+          from pg_class where relname like 'spots%'`,
+      );
+    });
+    expect(rowsRead).toBeGreaterThan(0);
+    expect(rowsRead).toBeLessThan(30 * TREES);
   },
 );
 

@@ -19,6 +19,8 @@ export type LockName = "backup" | "bulk-change";
 /** An open and migrated database of either kind. */
 export interface Database {
   db: Db;
+  /** For a server's own long work, which gives way to requests and has no time limit. */
+  backgroundDb?: Db;
   /** On a running server's embedded database, members wait while a statement or transaction lasts. */
   takesTurnsWithMembers: boolean;
   isShortOfRoom(): boolean;

@@ -4,17 +4,20 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { drizzle } from "drizzle-orm/node-postgres";
 import pg from "pg";
 import { SECOND_MS } from "@/core/time";
-import { isShortOfRoom } from "./diskRoom";
-import { tryFileLock } from "./fileLock";
 import { DRIZZLE_OPTIONS, type Database, type Db, type OpeningOptions } from "./database";
+import { isShortOfRoom } from "./diskRoom";
 import { findServer, listenForCommands } from "./engine/commandSocket";
 import { LineSocket, type Dial } from "./engine/line";
 import { ThreadKeeper } from "./engine/ThreadKeeper";
+import { tryFileLock } from "./fileLock";
+import { BACKGROUND_NAME } from "./engine/TurnOrder";
 import { isAtLevelOf, migrateDatabase, MIGRATIONS } from "./migrations";
 import { SERVING_LIMITS, survivingLosses } from "./pool";
 
 /** How long a command waits for a server that is starting or stopping, or for another command. */
 const PATIENCE_MS = 20 * SECOND_MS;
+
+const IN_BACKGROUND = { application_name: BACKGROUND_NAME };
 
 class EmbeddedPool extends pg.Pool {}
 
@@ -29,7 +32,7 @@ export function embeddedDirectory(dataDir: string): string {
 /** The embedded engine speaks PostgreSQL's protocol, so both engines have the same driver. */
 export function connectEmbedded(
   dial: Dial,
-  limits?: pg.PoolConfig,
+  config?: pg.PoolConfig,
 ): Pick<Database, "db" | "close"> {
   const pool = survivingLosses(
     new EmbeddedPool({
@@ -37,10 +40,20 @@ export function connectEmbedded(
       user: "postgres",
       ssl: false,
       idleTimeoutMillis: 0,
-      ...limits,
+      ...config,
     }),
   );
   return { db: drizzle(pool, DRIZZLE_OPTIONS), close: () => pool.end() };
+}
+
+/** Two processes on one directory corrupt it. */
+export function tryLockDatabase(dataDir: string): (() => void) | null {
+  fs.mkdirSync(dataDir, { recursive: true });
+  return tryFileLock(path.join(dataDir, "database.lock"));
+}
+
+export function inUseError(dataDir: string): Error {
+  return new Error(`Another Plumward process is using the database in ${dataDir}. Stop it first.`);
 }
 
 function inFolder(dataDir: string): Pick<Database, "isShortOfRoom" | "tryLock"> {
@@ -56,11 +69,15 @@ async function openOwn(
   { migrations = MIGRATIONS, serverLog }: OpeningOptions,
 ): Promise<Database> {
   const keeper = new ThreadKeeper(embeddedDirectory(dataDir));
-  const stop = (): Promise<void> => keeper.stop().finally(unlock);
+  const background = connectEmbedded(keeper.dial, IN_BACKGROUND);
+  const stop = (): Promise<void> =>
+    background
+      .close()
+      .then(() => keeper.stop())
+      .finally(unlock);
   try {
     await keeper.start();
-    const unhurried = connectEmbedded(keeper.dial);
-    if (migrations) await migrateDatabase(unhurried.db, migrations).finally(unhurried.close);
+    if (migrations) await migrateDatabase(background.db, migrations);
   } catch (error) {
     await stop();
     throw error;
@@ -79,6 +96,7 @@ async function openOwn(
   const { db, close } = connectEmbedded(keeper.dial, serverLog && SERVING_LIMITS);
   return {
     db,
+    backgroundDb: background.db,
     ...inFolder(dataDir),
     takesTurnsWithMembers: serverLog !== undefined,
     close() {
@@ -93,7 +111,7 @@ async function joinServer(
   dial: Dial,
   { migrations = MIGRATIONS }: OpeningOptions,
 ): Promise<Database> {
-  const { db, close } = connectEmbedded(dial);
+  const { db, close } = connectEmbedded(dial, IN_BACKGROUND);
   if (migrations && !(await isAtLevelOf(db, migrations))) {
     await close();
     throw new Error("The running server is another release of Plumward. Restart it first.");
@@ -101,20 +119,19 @@ async function joinServer(
   return { db, ...inFolder(dataDir), takesTurnsWithMembers: true, close };
 }
 
-/** Two processes on one directory corrupt it, so a command goes through the server if one runs. */
+/** A command goes through the server if one runs, and otherwise runs the database itself. */
 export async function openEmbedded(
   dataDir: string,
   options: OpeningOptions = {},
 ): Promise<Database> {
-  fs.mkdirSync(dataDir, { recursive: true });
   const deadline = performance.now() + PATIENCE_MS;
   while (performance.now() < deadline) {
-    const unlock = tryFileLock(path.join(dataDir, "database.lock"));
+    const unlock = tryLockDatabase(dataDir);
     if (unlock) return openOwn(dataDir, unlock, options);
     if (options.serverLog) break;
     const dial = await findServer(dataDir);
     if (dial) return joinServer(dataDir, dial, options);
     await sleep(SECOND_MS / 2);
   }
-  throw new Error(`Another Plumward process is using the database in ${dataDir}. Stop it first.`);
+  throw inUseError(dataDir);
 }

@@ -2,7 +2,7 @@ import type { ErrorRequestHandler } from "express";
 import type { Logger } from "pino";
 import { ERROR_STATUS, Refusal, type ErrorBody } from "@/core/api/errors";
 import { t } from "@/core/i18n";
-import { isDiskFull, isRetryableFailure } from "../db/sqlErrors";
+import { errorCode, isDiskFull, isRetryableFailure } from "../db/sqlErrors";
 
 export function diskFullRefusal(): Refusal {
   return new Refusal(
@@ -24,6 +24,7 @@ function toRefusal(err: unknown, log: Logger): Refusal {
   // The job that watches the disk logs this once.
   if (isDiskFull(err)) return diskFullRefusal();
   log.error({ err }, "A request failed");
+  if (errorCode(err) === "ENOSPC") return diskFullRefusal();
   return isRetryableFailure(err)
     ? new Refusal("unavailable", t("Plumward is briefly unavailable. Try again in a moment."), {
         retryAfterS: 5,

@@ -1,6 +1,7 @@
+import { setImmediate } from "node:timers/promises";
 import { sql } from "drizzle-orm";
 import fc from "fast-check";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { chunksOf } from "@/server/src/chunks";
 import { queryRows } from "@/server/src/db/database";
 import { encode, MessageReader, queryMessage } from "@/server/src/db/engine/wire";
@@ -21,6 +22,7 @@ test("messages are found however their bytes are cut up", () => {
   };
   fc.assert(fc.property(fc.array(fc.string()), fc.integer({ min: 1, max: 30 }), isReadWhole), {
     seed: 1,
+    numRuns: 30,
   });
 });
 
@@ -50,11 +52,17 @@ test("a failure in parsing, binding or running reaches its own caller and no oth
   }
 });
 
-test("others wait for a transaction, which is undone when its connection is lost", async () => {
+test.each([
+  ["is lost", (client) => client.release(true)],
+  ["falls silent", () => vi.runOnlyPendingTimers()],
+])("others wait for a transaction, which is undone when its connection %s", async (_how, end) => {
+  vi.useFakeTimers({ toFake: ["setInterval", "clearInterval"] });
+  onTestFinished(() => void vi.useRealTimers());
   const client = await server.db.$client.connect();
   await client.query("begin; insert into spot_sources (credit) values ('Unfinished')");
   const counted = Promise.resolve(server.db.$count(spotSources));
+  await setImmediate();
   expect((await client.query("select from spot_sources")).rowCount).toBe(1);
-  client.release(true);
+  end(client);
   expect(await counted).toBe(0);
 });

@@ -35,6 +35,7 @@ export function legalFeature({ environment, settings }: Context): Feature {
         ownText: existsSync(ownFile) ? await readFile(ownFile, "utf8") : null,
         operator: OPERATOR_NAME,
         email: CONTACT_EMAIL,
+        backupDays: settings.DATABASE_URL ? 0 : settings.BACKUPS_KEPT,
         webLink: "/account/delete",
         appLink: appLink("/account/delete"),
       });

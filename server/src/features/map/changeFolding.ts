@@ -9,7 +9,7 @@ import {
 } from "./crowdedSquares";
 import { foldIntoPlantTallies } from "./plantTallies";
 import { BOTTOM_LEVEL, halfRangeAt, TOP_LEVEL } from "./squares";
-import { isTallied, keyArray, squareAround } from "./squareSql";
+import { halfRangeOf, isTallied, keyArray, squareAround } from "./squareSql";
 
 const HALF_RANGES = Array.from({ length: BOTTOM_LEVEL - TOP_LEVEL + 1 }, (_, depth) =>
   halfRangeAt(TOP_LEVEL + depth),
@@ -17,6 +17,8 @@ const HALF_RANGES = Array.from({ length: BOTTOM_LEVEL - TOP_LEVEL + 1 }, (_, dep
 
 const addToKept = sql`set count = kept.count + excluded.count,
   sum_x = kept.sum_x + excluded.sum_x, sum_y = kept.sum_y + excluded.sum_y`;
+
+const ownHalfRange = halfRangeOf(sql`square_id`);
 
 interface Folded {
   count: number;
@@ -36,26 +38,30 @@ export async function foldChanges(tx: Tx, limit: number): Promise<number> {
     ), plants as (
       ${foldIntoPlantTallies(sql`taken`)}
     ), placed as (
-      select taken.*, half_range, square_id, ${isTallied(sql`square_id`)} as is_tallied
-      from taken, unnest(${keyArray(HALF_RANGES)}) half_range,
-        lateral (select ${squareAround(sql`cell`, sql`half_range`)} as square_id) square
+      -- Neighbours share most of their squares, so adding them up first spares most of the work.
+      select sums.*, ${isTallied(sql`square_id`)} as is_tallied from (
+        select ${squareAround(sql`cell`, sql`half_range`)} as square_id, snack_type, season_mask, rating_band,
+          sum(sign)::int as count, sum(sign * x)::float8 as sum_x, sum(sign * y)::float8 as sum_y,
+          max(sign) > 0 as has_grown
+        from taken, unnest(${keyArray(HALF_RANGES)}) half_range group by 1, 2, 3, 4
+      ) sums
     ), tallies as (
       insert into ${mapTallies} as kept (square_id, month, snack_type, rating_band, count, sum_x, sum_y)
-      select square_id, month, snack_type, rating_band, sum(sign), sum(sign * x), sum(sign * y)
+      select square_id, month, snack_type, rating_band, sum(count), sum(sum_x), sum(sum_y)
       from placed ${underEachMonth} where is_tallied
       group by 1, 2, 3, 4 order by 1, 2, 3, 4
       on conflict (square_id, month, snack_type, rating_band) do update ${addToKept}
     ), squares as (
       insert into ${mapSquares} as kept (id, count, sum_x, sum_y)
-      select square_id, sum(sign), sum(sign * x), sum(sign * y) from placed where is_tallied group by 1
+      select square_id, sum(count), sum(sum_x), sum(sum_y) from placed where is_tallied group by 1
       on conflict (id) do update ${addToKept}
       returning id, count
     )
     select (select count(*)::int from taken) as count,
-      (select json_agg(distinct square_id) from (
-        select distinct on (cell) square_id from placed
-        where sign > 0 and not is_tallied order by cell, half_range desc
-      ) largest) as grown,
+      (select json_agg(distinct square_id) from placed
+        where has_grown and not is_tallied and (${ownHalfRange} = ${HALF_RANGES[0]}
+          or ${squareAround(sql`square_id`, sql`(4 * ${ownHalfRange})`)}
+            in (select square_id from placed where is_tallied))) as grown,
       (select json_agg(id) from squares where count < ${THINNED_SPOTS}) as thinned`,
   );
   await dropThinnedSquares(tx, thinned ?? []);

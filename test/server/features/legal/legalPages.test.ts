@@ -22,6 +22,10 @@ describe("the operator's pages", () => {
     }
   });
 
+  test("the privacy page says how long backups last", async () => {
+    expect(await read("privacy")).toContain("gone from them after 3 days");
+  });
+
   test("the operator's own file replaces the text of one, with no restart", async () => {
     const folder = `${server.context.settings.DATA_DIR}/pages`;
     expect(await read("terms")).toContain("Forage with care");
