@@ -2,7 +2,9 @@ import { fireEventAsync, renderAsync, screen } from "@testing-library/react-nati
 import { createElement } from "react";
 import { Platform, StyleSheet } from "react-native";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
+import { MARKER_PICTURES } from "@/assets/markers";
 import { MapSurface, type MapSurfaceProps } from "@/components/map/MapSurface";
+import { GLYPHS } from "@/core/plants/glyphs";
 import { mapCentre, nativeMap, panMapTo } from "../support/mapActions";
 import { BARS, setAppState } from "../support/systemActions";
 
@@ -27,6 +29,22 @@ const features = () =>
     ({ type, props }) => typeof type === "string" && (props.coordinate || props.coordinates),
   );
 const featureNames = () => features().map(({ props }) => props.accessibilityLabel ?? props.testID);
+
+test("a marker wears its plant's picture, or a skull if that is poisonous", async () => {
+  await open({
+    spots: [
+      { ...NUT, plantId: "juglans-regia" },
+      { ...PLUM, isPoisonous: true },
+    ],
+  });
+  expect(featureNames()).toEqual(["Walnut spot", "Plum spot, poisonous"]);
+  for (const picture of ["spot_walnut", "spot_poisonous"])
+    expect(nativeMap().findAllByProps({ picture })).not.toEqual([]);
+  const pictures = GLYPHS.flatMap((glyph) =>
+    ["spot", "waiting", "pin"].map((kind) => `${kind}_${glyph}`),
+  );
+  expect(pictures.filter((picture) => !MARKER_PICTURES[picture])).toEqual([]);
+});
 
 test("whatever is new is added at the end, where Android keeps track of it", async () => {
   await open({ spots: [FIG, NUT], lines: [{ points: [HERE, THERE], isDashed: true }] });

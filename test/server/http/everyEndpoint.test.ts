@@ -106,7 +106,7 @@ async function send(caller, { method, path, fields, isUpload }, values) {
   const valuesIn = (place) =>
     fields
       .filter((field) => field.in === place)
-      .map(({ name }) => [name, { month, ...values }[name]])
+      .map(({ name }) => [name, { month, year: 2027, ...values }[name]])
       .filter(([, value]) => value !== undefined);
   const inUrl = (value) =>
     encodeURIComponent((typeof value === "string" ? value : JSON.stringify(value)).toWellFormed());
