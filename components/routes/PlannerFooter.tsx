@@ -32,6 +32,7 @@ export function PlannerFooter({ kind }: Pick<PlannerScene, "kind">): ReactNode {
         <FooterButton
           label={t("Pick spots")}
           icon="add"
+          tone="tinted"
           disabled={isOffline}
           onPress={showPicker}
         />

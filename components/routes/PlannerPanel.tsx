@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { t } from "@/core/i18n";
 import { useRestingView } from "@/hooks/map/use-map-spots";
@@ -9,8 +9,8 @@ import type { DraftSaving } from "@/hooks/routes/use-draft-saving";
 import type { PlannerScene } from "@/hooks/routes/use-planner-scene";
 import type { MapView } from "@/lib/map/camera";
 import { useIsWide } from "@/lib/theme/layout";
+import { LoopChooser } from "../suggestions/LoopChooser";
 import { BottomPanel, PANEL_HANDLE_HEIGHT, type BottomPanelProps } from "../ui/BottomPanel";
-import { EmptyState } from "../ui/EmptyState";
 import { IconButton } from "../ui/IconButton";
 import { LegDirections } from "./LegDirections";
 import { PlannerFooter } from "./PlannerFooter";
@@ -60,15 +60,7 @@ export function PlannerPanel({
       {scene.kind === "picker" && centre && (
         <StopPicker centre={centre} resizeButton={resizeButton} />
       )}
-      {scene.kind === "empty" && (
-        <ScrollView>
-          <EmptyState
-            icon="trail-sign-outline"
-            title={t("Add two spots to plan a route")}
-            message={t("Tap markers on this map, or use Add to route on any spot.")}
-          />
-        </ScrollView>
-      )}
+      {scene.kind === "empty" && <LoopChooser mapCentre={view?.centre} />}
     </>
   );
 

@@ -3,24 +3,19 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
 import { t } from "@/core/i18n";
-import { TRAVEL_MODES } from "@/core/travelModes";
 import type { DraftPlanning } from "@/hooks/routes/use-draft-planning";
 import type { DraftSaving } from "@/hooks/routes/use-draft-saving";
-import { useIsOffline } from "@/hooks/use-is-offline";
-import { editDraft, useDraft } from "@/lib/routes/draftStore";
 import { space } from "@/lib/theme/tokens";
+import { SuggestionCard } from "../suggestions/SuggestionCard";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
 import { Row } from "../ui/Row";
-import { SegmentedControl } from "../ui/SegmentedControl";
 import { Touchable } from "../ui/Touchable";
 import { LeftOutNotice } from "./LeftOutNotice";
+import { ModeControl } from "./ModeControl";
 import { RouteOptions } from "./RouteOptions";
 import { RouteTotals } from "./RouteTotals";
 import { StopList } from "./StopList";
-import { travelModeLooks } from "./travelModeLooks";
-
-const MODE_SEGMENTS = TRAVEL_MODES.map((value) => ({ value, ...travelModeLooks()[value] }));
 
 interface RouteOverviewProps {
   planning: DraftPlanning;
@@ -30,20 +25,13 @@ interface RouteOverviewProps {
 
 /** The planner's panel: mode, totals, options and stops. */
 export function RouteOverview({ planning, saving, resizeButton }: RouteOverviewProps): ReactNode {
-  const isOffline = useIsOffline();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const mode = useDraft((draft) => draft.mode);
   return (
     <Animated.ScrollView ref={scrollRef} style={styles.scroll}>
       <View style={styles.controls}>
         <LeftOutNotice />
-        <SegmentedControl
-          label={t("Mode")}
-          segments={MODE_SEGMENTS}
-          value={mode}
-          disabled={isOffline}
-          onChange={(chosen) => chosen === mode || editDraft({ mode: chosen })}
-        />
+        <SuggestionCard />
+        <ModeControl />
         <RouteTotals planning={planning} />
         <Row gap={0} style={styles.options}>
           <RouteOptions />

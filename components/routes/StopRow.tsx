@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { t } from "@/core/i18n";
 import { spotTitle } from "@/core/snacks";
 import { currentMonth } from "@/lib/format/dates";
+import { useDraft } from "@/lib/routes/draftStore";
 import { showLeg } from "@/lib/routes/plannerView";
 import type { Visit } from "@/lib/routes/visits";
 import { PoisonousPill } from "../plants/PoisonousPill";
@@ -37,6 +38,9 @@ export function StopRow({
   ...row
 }: StopRowProps): ReactNode {
   const navigation = useNavigation();
+  const isSeenRipe = useDraft(({ suggestion }) =>
+    Boolean(visit && suggestion?.seenRipeOn[visit.key]),
+  );
   if (!visit?.stop) {
     return (
       <RailRow
@@ -69,7 +73,7 @@ export function StopRow({
     >
       {leg ? <LegFacts leg={leg} /> : <RowNote text={isStart ? t("Starting point") : "–"} />}
       {spot.isPoisonous && <PoisonousPill />}
-      {isOutOfSeason && (
+      {isOutOfSeason && !isSeenRipe && (
         <AppText variant="pill" color="caution">
           {t("Out of season")}
         </AppText>

@@ -5,7 +5,7 @@ export const RESTING_STEP = 1;
 
 /** Lowered and at rest. A route at rest shows its controls and four stops, and the picker three spots. */
 const WANTED_HEIGHTS: Record<PlannerScene["kind"], [number, number]> = {
-  empty: [60, 230],
+  empty: [60, 256],
   picker: [70, 300],
   route: [164, 384],
   leg: [70, 320],

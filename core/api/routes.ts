@@ -25,12 +25,12 @@ function areDistinct(ids: string[]): boolean {
   return new Set(ids).size === ids.length;
 }
 
-const modeField = z.enum(TRAVEL_MODES, {
+export const modeField = z.enum(TRAVEL_MODES, {
   error: () => t("The mode must be walk, cycle or drive."),
 });
 
 /** Clients in many languages write a missing option as null. */
-function option<Value>(
+export function option<Value>(
   schema: z.ZodType<Value, Value>,
 ): z.ZodOptional<z.ZodType<Value | undefined, Value | null>> {
   return schema
@@ -51,6 +51,10 @@ export function spotIdsAmong(stops: z.output<typeof planStopSchema>[]): string[]
   return stops.filter((stop) => "spotId" in stop).map((stop) => stop.spotId);
 }
 
+export const startField = z.object(positionSchema.shape, {
+  error: () => t("The start needs a lat and a lng."),
+});
+
 const planRequestSchema = z.object({
   mode: modeField,
   stops: z
@@ -59,9 +63,7 @@ const planRequestSchema = z.object({
     .max(MAX_STOPS, { error: tooManyStops })
     .refine((stops) => areDistinct(spotIdsAmong(stops)), { error: repeatedStop }),
   optimise: switchField("optimise"),
-  start: option(
-    z.object(positionSchema.shape, { error: () => t("The start needs a lat and a lng.") }),
-  ).describe("A fixed place before the first stop. Never stored"),
+  start: option(startField).describe("A fixed place before the first stop. Never stored"),
   roundTrip: switchField("roundTrip"),
   steps: switchField("steps"),
 });
@@ -106,7 +108,7 @@ export function availableSpots(stops: Stop[]): StopSpot[] {
   return stops.flatMap(({ spot }) => spot ?? []);
 }
 
-const itinerarySchema = z.object({
+export const itinerarySchema = z.object({
   stops: z.array(stopSchema),
   legs: z.array(legSchema).describe("Between the available stops. Empty with fewer than 2 of them"),
   distanceM: z.number().nullable(),

@@ -1,6 +1,9 @@
 import type { Itinerary, ItineraryRequest, NewRoute, SavedRoute } from "@/core/api/routes";
+import type { Suggestion, SuggestionRequest } from "@/core/api/suggestions";
 import type { LatLng } from "@/core/geo";
 import type { TravelMode } from "@/core/travelModes";
+
+export type LoopWish = Omit<SuggestionRequest, "start" | "month">;
 
 /** The route in the planner. Its legs and totals are always those of its present stops, or absent. */
 export interface RouteDraft extends Itinerary {
@@ -13,6 +16,8 @@ export interface RouteDraft extends Itinerary {
   saved: Omit<SavedRoute, keyof Itinerary | "createdAt"> | null;
   /** What the last Optimise gained, until the next edit. */
   optimisation: { savedS: number; previousSpotIds: string[] } | null;
+  /** What was asked for, and why these stops were chosen, until the next edit. */
+  suggestion: { wish: LoopWish; seenRipeOn: Suggestion["seenRipeOn"] } | null;
   /** The spots of a collection that had no room, with the first few by name, until the stops change. */
   leftOut: { count: number; titles: string[] } | null;
   /** On a trip that goes stop by stop: the keys of the visits handed to navigation so far. */
@@ -32,6 +37,7 @@ export const EMPTY_DRAFT: RouteDraft = {
   start: null,
   saved: null,
   optimisation: null,
+  suggestion: null,
   leftOut: null,
   handedOver: [],
   edition: 0,

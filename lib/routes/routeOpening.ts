@@ -14,7 +14,8 @@ const MOST_NAMED_LEFT_OUT = 4;
 
 async function mayDropDraft(verb: "Replace" | "Clear"): Promise<boolean> {
   const draft = useDraft.getState();
-  const isUnsaved = hasUnsavedChanges(draft);
+  // A suggestion that was never edited is two taps away.
+  const isUnsaved = hasUnsavedChanges(draft) && !draft.suggestion;
   if (!isUnsaved && draft.handedOver.length === 0) return true;
   return askToConfirm({
     title:

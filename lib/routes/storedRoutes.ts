@@ -49,12 +49,24 @@ export const storedRouteSchema: z.ZodType<SavedRoute> = saved.extend({
   createdAt: z.string(),
 });
 
+const suggestion = z.object({
+  wish: z.object({
+    mode: z.enum(TRAVEL_MODES),
+    minutes: z.number(),
+    types: z.array(z.enum(SNACK_TYPES)).optional(),
+    plant: z.string().optional(),
+    variant: z.int().optional(),
+  }),
+  seenRipeOn: z.record(z.string(), z.string()),
+});
+
 export const storedDraftSchema: z.ZodType<RouteDraft> = options
   .extend({
     ...plan.shape,
     start: position.nullable(),
     saved: saved.nullable(),
     optimisation: z.object({ savedS: z.number(), previousSpotIds: z.array(z.string()) }).nullable(),
+    suggestion: suggestion.nullable().default(null),
     leftOut: z
       .object({ count: z.int(), titles: z.array(z.string()) })
       .nullable()

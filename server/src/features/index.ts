@@ -28,6 +28,7 @@ import { shareFeature } from "./share/shareFeature";
 import { shopFeature } from "./shop/shopFeature";
 import { socialSignInFeature } from "./socialSignIn/socialSignInFeature";
 import { spotsFeature } from "./spots/spotsFeature";
+import { suggestionsFeature } from "./suggestions/suggestionsFeature";
 import { tilesFeature } from "./tiles/tilesFeature";
 import { visitsFeature } from "./visits/visitsFeature";
 import { zonesFeature } from "./zones/zonesFeature";
@@ -63,6 +64,7 @@ export const FEATURES = [
   shopFeature,
   socialSignInFeature,
   spotsFeature,
+  suggestionsFeature,
   tilesFeature,
   visitsFeature,
   zonesFeature,

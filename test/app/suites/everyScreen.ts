@@ -19,7 +19,7 @@ const PLACE = { lat: 64.1, lng: Platform.OS === "ios" ? -21.9 : -20.9 };
 /** By address: a text that it shows once loaded, and what its parameter names. */
 const SCREENS = {
   "": ["Bramley"],
-  routes: ["Add two spots to plan a route"],
+  routes: ["Suggest a loop"],
   harvests: [/For jam/],
   community: ["Ripe now"],
   profile: ["Russet"],

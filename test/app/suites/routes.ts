@@ -172,7 +172,7 @@ test("a group's stops leave the device with the membership, and all routes with 
   act(() => endSession("signed out"));
   expect(await storedRoutes()).not.toContain(own[0].id);
   act(() => startSession(friend));
-  expect(screen.getByText("Add two spots to plan a route")).toBeOnTheScreen();
+  expect(screen.getByText("Suggest a loop")).toBeOnTheScreen();
 });
 
 test.each([

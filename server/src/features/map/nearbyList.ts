@@ -13,13 +13,13 @@ import { findNearestSquares, type NearbySearch } from "./nearestSquares";
 import type { Rank } from "./rangeScans";
 import { finestLevelFor, keyRange, squaresOver, TOP_SQUARES } from "./squares";
 
-const BEFORE_ALL: Rank = { distanceM: -1, id: "00000000-0000-0000-0000-000000000000" };
+export const BEFORE_ALL: Rank = { distanceM: -1, id: "00000000-0000-0000-0000-000000000000" };
 
 const cursorSchema = z
   .tuple([z.coerce.number().min(0), idField])
   .transform(([distanceM, id]) => ({ distanceM, id }));
 
-async function rankNearest(
+export async function rankNearest(
   index: MapIndex,
   search: NearbySearch,
   after: Rank,
