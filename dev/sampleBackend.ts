@@ -12,6 +12,7 @@ import { dataDirWithRegion } from "./preparedRegions";
 import { addSampleCommunity } from "./sampleCommunity";
 import { sampleFile } from "./sampleData";
 import { chooseExtract } from "./sampleStreets";
+import { visitSampleSpots } from "./sampleVisits";
 import { busiestPlace } from "./town/streetPoints";
 
 const LINZ_CREDIT = "Stadt Linz (data.linz.gv.at), CC BY 3.0 AT";
@@ -46,6 +47,7 @@ export async function startSampleBackend(
   const { db, now, log } = backend.context;
   if ((await countDroppedNear(db, standInPosition)) === 0)
     await addSampleCommunity(backend, streets, standInPosition);
+  await visitSampleSpots(backend, standInPosition);
   const trees = sampleFile("trees/linz-obst-degrees.csv");
   if (trees) await importInventory(database, trees, { credit: LINZ_CREDIT, now: now() });
   const stopJobs = startJobs([...backend.jobs, ...upkeepJobs(database, backend.context)], log);

@@ -41,11 +41,13 @@ export async function addSampleCommunity(
 
   clock.advance(-SPOT_COUNT * HOURS_BETWEEN_SPOTS * HOUR_MS);
   for (const [index, position] of farthestFirst.entries()) {
+    const isRated = index >= SPOT_COUNT - RATED_SPOT_COUNT;
+    // Even in winter, the first view has something ripe.
+    const month = isRated && index % 2 === 1 ? new Date().getMonth() + 1 : undefined;
     const author = dice.pick(foragers);
     const params = await sendCall(author, spotsApi.createSpot, {
-      body: sampleSpot(position, dice),
+      body: sampleSpot(position, dice, month),
     });
-    const isRated = index >= SPOT_COUNT - RATED_SPOT_COUNT;
     for (const visitor of foragers.filter(
       (other) => isRated && other !== author && dice.chance(0.8),
     )) {

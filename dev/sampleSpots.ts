@@ -1,7 +1,7 @@
-import { PICKING_ACCESSES } from "@/core/pickingAccess";
 import { randomUUID } from "node:crypto";
 import type { NewSpot } from "@/core/api/spots";
 import type { LatLng } from "@/core/geo";
+import { PICKING_ACCESSES } from "@/core/pickingAccess";
 import { plantById } from "@/core/plants/catalogue";
 import { seasonAtLatitude } from "@/core/seasons";
 import { YIELDS } from "@/core/snacks";
@@ -33,9 +33,16 @@ const DESCRIPTIONS = {
   "aesculus-hippocastanum": "Pinned as a warning: people take these for sweet chestnuts.",
 };
 
-export function sampleSpot(position: LatLng, dice: Dice): NewSpot {
-  const [plantId, description] = dice.pick(Object.entries(DESCRIPTIONS));
-  const { snackType, northernMonths } = plantById(plantId)!;
+function seasonOf(plantId: string, { lat }: LatLng): number[] {
+  return seasonAtLatitude(plantById(plantId)!.northernMonths, lat);
+}
+
+/** Given a `month`, its plant is one that is then in season. */
+export function sampleSpot(position: LatLng, dice: Dice, month?: number): NewSpot {
+  const [plantId, description] = dice.pick(
+    Object.entries(DESCRIPTIONS).filter(([id]) => !month || seasonOf(id, position).includes(month)),
+  );
+  const { snackType } = plantById(plantId)!;
   return {
     id: randomUUID(),
     ...position,
@@ -44,7 +51,7 @@ export function sampleSpot(position: LatLng, dice: Dice): NewSpot {
     description: `${description} (Sample spot)`,
     yield: dice.pick([...YIELDS]),
     access: dice.pick(["public", "public", ...PICKING_ACCESSES]),
-    seasonMonths: seasonAtLatitude(northernMonths, position.lat),
+    seasonMonths: seasonOf(plantId, position),
     visibility: "public",
   };
 }

@@ -46,7 +46,7 @@ function SeasonChip(): ReactNode {
   );
 }
 
-export function RipeChip(): ReactNode {
+function RipeChip(): ReactNode {
   return (
     <Chip
       label={t("Seen ripe")}
@@ -58,7 +58,7 @@ export function RipeChip(): ReactNode {
 }
 
 /** A guest has no spots, and so no chip. */
-export function MineChip(): ReactNode {
+function MineChip(): ReactNode {
   const isChosen = useMapFilters(({ mine }) => mine === true);
   if (!useUser()) return null;
   return (

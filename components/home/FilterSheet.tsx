@@ -24,7 +24,7 @@ import { Row } from "../ui/Row";
 import { SegmentedControl } from "../ui/SegmentedControl";
 import { Sheet, type SheetProps } from "../ui/Sheet";
 import { Toggle } from "../ui/Toggle";
-import { MineChip, RipeChip, SnackChip } from "./FilterChips";
+import { SnackChip } from "./FilterChips";
 
 const anyChoice = () => ({ value: undefined, label: t("Any") });
 const RATINGS = [1, 2, 3, 4, 5].map((stars) => ({
@@ -72,16 +72,12 @@ function FilterFields(): ReactNode {
         </AppText>
         <Toggle label={t("In season now")} isOn={isInSeason} onChange={setInSeason} />
       </Row>
-      <MonthPicker
-        role="checkbox"
-        chosen={chosenMonth ? [chosenMonth] : []}
-        onPress={toggleMonth}
-      />
-      <Field label={t("Show only")}>
-        <Row wraps style={styles.chips}>
-          <RipeChip />
-          <MineChip />
-        </Row>
+      <Field label={t("Or in any month")}>
+        <MonthPicker
+          role="checkbox"
+          chosen={chosenMonth ? [chosenMonth] : []}
+          onPress={toggleMonth}
+        />
       </Field>
       <Field
         label={t("Snack type")}

@@ -57,7 +57,7 @@ export function AccountDeletion(): ReactNode {
           icon="earth-outline"
           title={t("Kept without your name")}
           subtitle={t(
-            "Your public spots and comments, as “former forager”, and your ratings. Delete any spot or comment that should go first.",
+            "Your public spots and comments, as “former forager”, and your ratings and visits. Delete any spot or comment that should go first.",
           )}
         />
         <MenuRow

@@ -6,6 +6,7 @@ import { correctionsApi, newCorrectionSchema } from "@/core/api/corrections";
 import type { Spot } from "@/core/api/spots";
 import { differingFacts, nothingChangedMessage, partsOf } from "@/core/corrections";
 import { t } from "@/core/i18n";
+import { shownPlantName } from "@/core/plants/spotPlant";
 import { showFormFailure } from "@/lib/feedback/failures";
 import { showToast } from "@/lib/feedback/toast";
 import { goBack } from "@/lib/navigation";
@@ -27,8 +28,9 @@ export interface CorrectionFormState {
 }
 
 export function useCorrectionForm(spot: Spot): CorrectionFormState {
+  const shownName = shownPlantName(spot) ?? "";
   const form = useForm<SpotDraft>({
-    defaultValues: { ...spot, plantName: spot.plantName ?? "", photos: [] },
+    defaultValues: { ...spot, plantName: shownName, photos: [] },
   });
   const reasonForm = useForm({
     resolver: zodResolver(reasonSchema),
@@ -61,8 +63,10 @@ export function useCorrectionForm(spot: Spot): CorrectionFormState {
     isSending: direct.isPending || proposal.isPending,
     send(onInvalid) {
       Keyboard.dismiss();
-      const { plantName, ...typed } = form.getValues();
-      const changes = differingFacts(spot, { ...typed, plantName: plantName?.trim() || null });
+      const typed = form.getValues();
+      const plantName =
+        typed.plantName === shownName ? spot.plantName : typed.plantName?.trim() || null;
+      const changes = differingFacts(spot, { ...typed, plantName });
       const params = { id: spot.id };
       if (partsOf(changes).length === 0) showToast(nothingChangedMessage(), "info");
       else if (isDirect) direct.send({ params, body: changes });

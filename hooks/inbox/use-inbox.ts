@@ -3,6 +3,7 @@ import { useEffect, useState } from "react";
 import { inboxApi, type InboxItem } from "@/core/api/inbox";
 import { sendWrite } from "@/lib/api/writes";
 import { useApiPages } from "../use-api-query";
+import { useIsOffline } from "../use-is-offline";
 
 export interface Inbox {
   query: UseInfiniteQueryResult<InboxItem[]>;
@@ -12,17 +13,18 @@ export interface Inbox {
 
 export function useInbox(): Inbox {
   const query = useApiPages(inboxApi.listInbox, {}, { freshForMs: 0 });
-  const { data: items = [], dataUpdatedAt } = query;
+  const isOffline = useIsOffline();
   const [newIds, setNewIds] = useState<string[]>([]);
-  const unread = items.filter(({ isRead }) => !isRead);
+  const unread = (query.data ?? []).filter(({ isRead }) => !isRead);
   const unnoted = unread.filter(({ id }) => !newIds.includes(id));
   if (unnoted.length > 0) setNewIds([...newIds, ...unnoted.map(({ id }) => id)]);
 
   const throughId = unread.at(0)?.id;
   useEffect(() => {
-    // Tried again with the next answer.
-    if (throughId) sendWrite(inboxApi.markRead, { body: { throughId } }).catch(() => {});
-  }, [throughId, dataUpdatedAt]);
+    // Tried again on reconnecting, or when the screen next opens.
+    if (throughId && !isOffline)
+      sendWrite(inboxApi.markRead, { body: { throughId } }).catch(() => {});
+  }, [throughId, isOffline]);
 
   return { query, isNew: ({ id }) => newIds.includes(id) };
 }

@@ -59,7 +59,7 @@ const RULES = [
   { after: all(spotsApi), stale: [...SPOTS, ...COMMENTS, ...EARNINGS] },
   { after: [...all(photosApi), ...all(visitsApi), ...all(correctionsApi)], stale: SPOTS },
   { after: [visitsApi.answerGone], stale: EARNINGS },
-  { after: all(inboxApi), stale: [inboxApi.countUnread] },
+  { after: all(inboxApi), stale: all(inboxApi) },
   { after: all(ratingsApi), stale: [...SPOTS, ...EARNINGS] },
   { after: all(likesApi), stale: [spotsApi.getSpot] },
   { after: all(commentsApi), stale: COMMENTS },

@@ -45,6 +45,33 @@ test("the background task shows a zone's push once, on a registered device", asy
   await waitFor(async () => expect((await watcher.call(accountApi.getMe)).pushId).not.toBeNull());
 });
 
+test("a device that signs in later shows only the alerts that no other has shown", async () => {
+  const [watcher, finder] = [
+    await server.forager(undefined, { isPremium: true }),
+    await server.forager(),
+  ];
+  for (const [name, lat] of [
+    ["Shown", 62],
+    ["Missed", 63],
+  ]) {
+    await watcher.call(zonesApi.createZone, { body: { name, ...PLACE, lat, radiusM: 1000 } });
+    await finder.dropSpot({ ...PLACE, lat });
+  }
+  const shownId = await waitFor(async () => {
+    const { items } = await watcher.call(zonesApi.listPushes);
+    expect(items).toHaveLength(2);
+    return items.find(({ zoneName }) => zoneName === "Shown").id;
+  });
+  await watcher.call(zonesApi.markPushesShown, { body: { ids: [shownId] } });
+
+  await renderApp("/watch-zones", watcher);
+  await waitFor(() =>
+    expect(system.scheduleNotificationAsync.mock.calls).toMatchObject([
+      [{ content: { title: "Missed" } }],
+    ]),
+  );
+});
+
 test("a tap that launches the app opens its spot", async () => {
   const spot = await (
     await server.forager()

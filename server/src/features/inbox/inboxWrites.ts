@@ -1,9 +1,11 @@
-import { and, eq, lt, sql } from "drizzle-orm";
+import { and, eq, inArray, lt, sql } from "drizzle-orm";
 import { DAY_MS, shiftedBy } from "@/core/time";
+import { chunksOf } from "../../chunks";
 import type { Context } from "../../context";
 import type { Db } from "../../db/database";
 import { keyOfRow } from "../../db/paging";
 import { inboxItems } from "../../db/tables/inbox";
+import { users } from "../../db/tables/users";
 import type { UserLock } from "../../policy/userLock";
 
 const KEPT_FOR_MS = 90 * DAY_MS;
@@ -20,11 +22,19 @@ export async function tell(
   readerIds: (string | null)[],
   news: News,
 ): Promise<void> {
-  const items = [...new Set(readerIds)].flatMap((userId) =>
-    userId && userId !== user.id ? { ...news, userId, createdAt: now } : [],
-  );
-  while (items.length > 0) {
-    await tx.insert(inboxItems).values(items.splice(0, READERS_PER_INSERT)).onConflictDoNothing();
+  const otherIds = readerIds.filter((id): id is string => id !== null && id !== user.id);
+  for (const ids of chunksOf(otherIds, READERS_PER_INSERT)) {
+    // A reader whose account is being deleted is passed over, where waiting for them could deadlock.
+    const readers = await tx
+      .select({ userId: users.id })
+      .from(users)
+      .where(inArray(users.id, ids))
+      .for("key share", { skipLocked: true });
+    if (readers.length === 0) continue;
+    await tx
+      .insert(inboxItems)
+      .values(readers.map((reader) => ({ ...news, ...reader, createdAt: now })))
+      .onConflictDoNothing();
   }
 }
 

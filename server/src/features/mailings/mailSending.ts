@@ -1,6 +1,6 @@
 import { and, eq, gt, isNull, lt, lte, sql } from "drizzle-orm";
 import { t } from "@/core/i18n";
-import { DAY_MS, MINUTE_MS, shiftedBy } from "@/core/time";
+import { DAY_MS, shiftedBy } from "@/core/time";
 import type { Context } from "../../context";
 import { mailings } from "../../db/tables/mailings";
 import { users, type UserRow } from "../../db/tables/users";
@@ -12,7 +12,6 @@ import { unsubscribePath } from "./unsubscribePage";
 type Mailing = typeof mailings.$inferSelect;
 
 export const TRIED_FOR_MS = 3 * DAY_MS;
-const RETRY_AFTER_MS = 15 * MINUTE_MS;
 
 /** A server that is stopping waits for the run under way. */
 const MAILS_PER_RUN = 20;
@@ -27,9 +26,12 @@ async function claimNext({ db, now }: Context): Promise<Mailing | undefined> {
     .orderBy(dueAt)
     .limit(1)
     .for("update", { skipLocked: true });
+  // Each wait is as long as all before it, so that a dead address is tried about ten times.
+  const time = sql`${now().toISOString()}::timestamptz`;
+  const nextTry = sql`${time} + greatest(${time} - ${createdAt}, interval '10 minutes')`;
   const [claimed] = await db
     .update(mailings)
-    .set({ dueAt: shiftedBy(now(), RETRY_AFTER_MS) })
+    .set({ dueAt: nextTry })
     .where(sql`(${userId}, ${topic}, ${occasion}) = ${next}`)
     .returning();
   return claimed;

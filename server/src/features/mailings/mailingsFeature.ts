@@ -12,13 +12,15 @@ function mailJobs(context: Context, mailer: Mailer): Job[] {
     { name: "queue reminder mail", everyMs: 5 * MINUTE_MS, run: () => queueReminderMail(context) },
     { name: "queue admins' mail", everyMs: 15 * MINUTE_MS, run: () => queueReviewMail(context) },
     { name: "send mail", everyMs: 5 * SECOND_MS, run: () => sendDueMail(context, mailer) },
-    { name: "forget old mail", everyMs: HOUR_MS, run: () => deleteOldMailings(context) },
   ];
 }
 
 export function mailingsFeature(context: Context): Feature {
   return {
     pages: unsubscribePage(context.db),
-    jobs: context.mailer ? mailJobs(context, context.mailer) : [],
+    jobs: [
+      ...(context.mailer ? mailJobs(context, context.mailer) : []),
+      { name: "forget old mail", everyMs: HOUR_MS, run: () => deleteOldMailings(context) },
+    ],
   };
 }

@@ -8,15 +8,10 @@ import {
   underEachMonth,
 } from "./crowdedSquares";
 import { foldIntoPlantTallies } from "./plantTallies";
-import { BOTTOM_LEVEL, halfRangeAt, TOP_LEVEL } from "./squares";
-import { halfRangeOf, isTallied, keyArray, squareAround } from "./squareSql";
+import { BOTTOM_LEVEL, halfRangesDownTo } from "./squares";
+import { addToKept, halfRangeOf, isTallied, keyArray, squareAround } from "./squareSql";
 
-const HALF_RANGES = Array.from({ length: BOTTOM_LEVEL - TOP_LEVEL + 1 }, (_, depth) =>
-  halfRangeAt(TOP_LEVEL + depth),
-);
-
-const addToKept = sql`set count = kept.count + excluded.count,
-  sum_x = kept.sum_x + excluded.sum_x, sum_y = kept.sum_y + excluded.sum_y`;
+const HALF_RANGES = halfRangesDownTo(BOTTOM_LEVEL);
 
 const ownHalfRange = halfRangeOf(sql`square_id`);
 

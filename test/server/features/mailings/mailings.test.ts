@@ -66,6 +66,7 @@ test("mail that could not be sent goes later and once, unless its spot has left 
     await expect(sendDueMail(server.context, deadServer)).rejects.toThrow("No answer");
     server.clock.advance(2 * HOUR_MS);
   }
+  server.clock.advance(HOUR_MS);
   await editSpot(author, dropped[0], { visibility: "private" });
   await Promise.all([1, 2, 3].map(() => sendDueMail(server.context, server.context.mailer)));
   expect(await newMail()).toMatchObject([{ text: expect.stringContaining("plum spot") }]);

@@ -1,0 +1,34 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { Platform } from "react-native";
+import { foragers } from "@/test/support/communityActs";
+import { visitsOf } from "@/test/support/visitActs";
+import { renderApp, server, setAirplaneMode } from "../support/renderApp";
+import { press, pressText, see } from "../support/screenActions";
+
+const picker = jest.requireMock("expo-image-picker");
+const PLACE = { lat: 57.7, lng: Platform.OS === "ios" ? 11.9 : 12.9 };
+
+test("a visit and its camera photo wait out airplane mode, and then reach another's spot", async () => {
+  const [author, visitor] = await foragers(server, 2);
+  const spot = await author.dropSpot(PLACE);
+  await renderApp(`/spot/${spot.id}`, visitor);
+  await see("How is it today?");
+  await setAirplaneMode(true);
+  await press("Ripe");
+  await see("Your visit, waiting to sync");
+  picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  picker.launchCameraAsync.mockResolvedValue({
+    assets: [{ uri: "tree.heic", width: 3024, height: 4032 }],
+  });
+  await press("Add a photo");
+  await pressText("Take a photo");
+  await screen.findByLabelText("Enlarge photo of a visit");
+  expect(await visitsOf(author, spot)).toEqual([]);
+
+  await setAirplaneMode(false);
+  await waitFor(async () =>
+    expect(await visitsOf(author, spot)).toMatchObject([
+      { state: "ripe", photoId: expect.any(String) },
+    ]),
+  );
+});
