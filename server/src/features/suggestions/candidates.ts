@@ -9,12 +9,12 @@ import { firstRipeDay } from "@/core/visits";
 import type { Context } from "../../context";
 import { spots, type SpotRow } from "../../db/tables/spots";
 import { canSeeSpot } from "../../policy/spotSight";
-import type { Prospect } from "../../routing/loops/loopProblem";
 import { openMapIndex } from "../map/mapIndex";
 import { BEFORE_ALL, rankNearest } from "../map/nearbyList";
 import type { Rank } from "../map/rangeScans";
 import { arrayText, given } from "../map/statementValues";
 import { reachOf } from "./reach";
+import type { Prospect } from "./search/loopProblem";
 
 /** A spot that a loop may call at in its season. */
 export interface Candidate extends Prospect, Rank {

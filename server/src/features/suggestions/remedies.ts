@@ -2,10 +2,10 @@ import { MIN_STOPS } from "@/core/api/routes";
 import { MAX_LOOP_MINUTES, type Remedies } from "@/core/api/suggestions";
 import { addMonths, monthsFrom } from "@/core/seasons";
 import { TRAVEL_MODES, type TravelMode } from "@/core/travelModes";
-import { loopProblem, quickestPair } from "../../routing/loops/loopProblem";
 import { MAX_GAP_M } from "../../routing/network/joins";
 import type { Region } from "../../routing/Region";
 import { isInSeason, type Candidate, type CandidateReads, type Wish } from "./candidates";
+import { loopProblem, quickestPair } from "./search/loopProblem";
 import { nearestChoices } from "./shortlist";
 
 /** What would give a loop, for a wish that nothing fits. */

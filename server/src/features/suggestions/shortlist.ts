@@ -1,7 +1,7 @@
 import { distanceM } from "@/core/geo";
-import { ownScoreOf, SAME_PLACE_M } from "../../routing/loops/loopProblem";
 import type { Candidate } from "./candidates";
 import type { Reach } from "./reach";
+import { ownScoreOf, SAME_PLACE_M } from "./search/loopProblem";
 
 const NEAREST_COUNT = 12;
 /** Travel times are needed between all pairs, so the list is kept short. */

@@ -1,11 +1,11 @@
 import { PICKING_S_PER_STOP, type Suggestion } from "@/core/api/suggestions";
 import type { Context } from "../../context";
-import { findLoop } from "../../routing/loops/findLoop";
-import { loopProblem } from "../../routing/loops/loopProblem";
 import { planItinerary } from "../routes/itinerary";
 import type { Candidate, CandidateReads, Wish } from "./candidates";
 import { reachOf } from "./reach";
 import { findRemedies } from "./remedies";
+import { findLoop } from "./search/findLoop";
+import { loopProblem } from "./search/loopProblem";
 import { shortlist } from "./shortlist";
 
 const MOST_TRIES = 4;

@@ -2,8 +2,8 @@ import { MAX_STOPS } from "@/core/api/routes";
 import { PICKING_S_PER_STOP } from "@/core/api/suggestions";
 import { distanceM, type LatLng } from "@/core/geo";
 import type { TravelMode } from "@/core/travelModes";
-import type { Region } from "../Region";
-import { travelTimes } from "../travelTimes";
+import type { Region } from "../../../routing/Region";
+import { travelTimes } from "../../../routing/travelTimes";
 
 export interface Prospect extends LatLng {
   isSeenRipe: boolean;

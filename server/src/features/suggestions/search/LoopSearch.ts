@@ -1,5 +1,5 @@
 import { MIN_STOPS } from "@/core/api/routes";
-import { seededRandom } from "../order/seededRandom";
+import { seededRandom } from "../../../routing/order/seededRandom";
 import { Loop } from "./Loop";
 import { quickestPair, RIPE_SCORE, type LoopProblem } from "./loopProblem";
 
