@@ -7,6 +7,7 @@ import { CHROMIUM_OPTIONS, PHONE } from "@/dev/phoneBrowser";
 import { dataDirWithRegion } from "@/dev/preparedRegions";
 import { townExtract } from "@/dev/sampleStreets";
 import { TOWN_CENTRE } from "@/dev/town/town";
+import { startLocalProvider } from "../support/localProvider";
 import { startTestServer } from "../support/testServer";
 import { fillEveryScreen } from "./everyScreen";
 import { appUnderTest, openAs } from "./fixtures";
@@ -30,13 +31,17 @@ const looks = values.width.split(",").flatMap((width) =>
     viewport: { width: Number(width), height: HEIGHTS[width] ?? 768 },
     colorScheme,
     shots: [],
+    sheetCount: 0,
   })),
 );
 const isWanted = (screen: string) => new RegExp(values.only, "i").test(screen);
 
 const server = await startTestServer({
   webApp: await appUnderTest(),
-  environment: { DATA_DIR: await dataDirWithRegion(await townExtract()) },
+  environment: {
+    ...(await startLocalProvider()).settings,
+    DATA_DIR: await dataDirWithRegion(await townExtract()),
+  },
 });
 const { forager, paths } = await fillEveryScreen(server);
 const browser = await chromium.launch(CHROMIUM_OPTIONS);
@@ -59,22 +64,41 @@ for (const event of ["request", "requestfinished"])
 async function settle() {
   do {
     await page.waitForTimeout(QUIET_MS);
-    for (let frame = 0; frame < 12; frame++)
+    for (let frame = 0; frame < 6; frame++)
       await page.evaluate("new Promise(requestAnimationFrame)");
   } while (Date.now() - lastRequestAt < 2 * QUIET_MS);
+}
+
+const acrossOf = ({ viewport }) => Math.max(1, Math.floor(SHEET.width / viewport.width));
+
+async function writeSheet(look) {
+  const shots = look.shots.splice(0);
+  if (shots.length === 0) return;
+  const join = {
+    across: Math.min(acrossOf(look), shots.length),
+    shim: SHEET.gap,
+    background: "grey",
+  };
+  const file = `${FOLDER}/${look.viewport.width}-${look.colorScheme}-${++look.sheetCount}.jpg`;
+  await (shots.length > 1 ? sharp(shots, { join }) : sharp(shots[0])).toFile(file);
+  console.log(file);
 }
 
 async function shoot() {
   await page.locator("button:visible, a:visible").first().waitFor();
   await settle();
-  for (const { viewport, colorScheme, shots } of looks) {
+  for (const look of looks) {
+    const { viewport, colorScheme, shots } = look;
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
     await settle();
-    shots.push(await page.screenshot());
+    shots.push(await page.screenshot({ type: "jpeg", quality: 90 }));
+    if (shots.length === acrossOf(look) * SHEET.rows) await writeSheet(look);
   }
 }
 
+fs.rmSync(FOLDER, { recursive: true, force: true });
+fs.mkdirSync(FOLDER);
 if (isWanted("Sign-in")) await page.goto("/sign-in").then(shoot);
 // By place and not by name, to suit any language: close the alert, and open the saved route.
 await openAs(page, forager, paths["Saved routes"]);
@@ -87,20 +111,13 @@ await page
 await page.waitForURL(paths["Route Planner"]);
 for (const [screen, path] of Object.entries(paths))
   if (isWanted(screen)) await page.goto(path).then(shoot);
+if (isWanted("Sheet")) {
+  await page.goto(paths.Map);
+  await page.locator("input ~ button, input ~ * button").last().click();
+  await shoot();
+}
 if (isWanted("Review")) await openAs(page, await server.admin(), "/review").then(shoot);
+for (const look of looks) await writeSheet(look);
 await browser.close();
 await server.close();
-
-fs.rmSync(FOLDER, { recursive: true, force: true });
-fs.mkdirSync(FOLDER);
-for (const { viewport, colorScheme, shots } of looks) {
-  const across = Math.max(1, Math.floor(SHEET.width / viewport.width));
-  for (let number = 1; shots.length > 0; number++) {
-    const sheet = shots.splice(0, across * SHEET.rows);
-    const join = { across: Math.min(across, sheet.length), shim: SHEET.gap, background: "grey" };
-    const file = `${FOLDER}/${viewport.width}-${colorScheme}-${number}.png`;
-    await (sheet.length > 1 ? sharp(sheet, { join }) : sharp(sheet[0])).toFile(file);
-    console.log(file);
-  }
-}
 process.exit();
