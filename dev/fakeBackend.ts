@@ -5,6 +5,7 @@ import express, { type RequestHandler } from "express";
 import { API_PREFIX } from "@/core/api/endpoint";
 import type { LatLng } from "@/core/geo";
 import { buildPlaces } from "@/scripts/buildPlaces";
+import { buildListProgram } from "@/scripts/buildServer";
 import type { Context } from "@/server/src/context";
 import type { Database } from "@/server/src/db/database";
 import type { Job } from "@/server/src/jobs";
@@ -45,6 +46,8 @@ export interface FakeBackend {
   close(): Promise<void>;
 }
 
+let listProgramBuilt: Promise<void> | undefined;
+
 /** Keeps development and tests from ever calling a real store or sign-in provider. */
 function localFetch(stores: FakeStores): typeof fetch {
   return async (input, init) => {
@@ -69,6 +72,7 @@ export async function startFakeBackend(
   }: FakeBackendOptions = {},
 ): Promise<FakeBackend> {
   buildPlaces();
+  await (listProgramBuilt ??= buildListProgram());
   const outer = express();
   const server = createServer(outer).listen(port, host);
   // A busy test would otherwise reuse a connection just as it is closed.

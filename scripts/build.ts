@@ -1,11 +1,11 @@
 import path from "node:path";
 import { packageFile } from "@/server/src/packageFiles";
 import { buildPlaces } from "./buildPlaces";
-import { buildCommand, buildDatabaseThread } from "./buildServer";
+import { buildCommand, buildDatabaseThread, buildListProgram } from "./buildServer";
 import { exportApp } from "./expoCommand";
 
 buildPlaces();
-await Promise.all([buildCommand(), buildDatabaseThread()]);
+await Promise.all([buildCommand(), buildDatabaseThread(), buildListProgram()]);
 
 // npm runs this same script after an install in a checkout, where the slow web build is not needed.
 // An install from a git URL differs in that npm was started in another folder.

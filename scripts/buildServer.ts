@@ -1,6 +1,8 @@
-import { rmSync } from "node:fs";
+import { randomUUID } from "node:crypto";
+import { renameSync, rmSync } from "node:fs";
 import { build, type BuildOptions } from "esbuild";
 import { THREAD_PROGRAM } from "@/server/src/db/engine/ThreadKeeper";
+import { LIST_PROGRAM } from "@/server/src/features/imports/listProcess";
 import { packageFile } from "@/server/src/packageFiles";
 
 const FOR_NODE: BuildOptions = {
@@ -17,6 +19,17 @@ export async function buildDatabaseThread(): Promise<void> {
     entryPoints: [packageFile("server/src/db/engine/databaseThread.ts")],
     outfile: THREAD_PROGRAM,
   });
+}
+
+/** Each development server builds it too, perhaps while another runs it. */
+export async function buildListProgram(): Promise<void> {
+  const draft = `${LIST_PROGRAM}.${randomUUID()}`;
+  await build({
+    ...FOR_NODE,
+    entryPoints: [packageFile("server/src/features/imports/listProgram.ts")],
+    outfile: draft,
+  });
+  renameSync(draft, LIST_PROGRAM);
 }
 
 export async function buildCommand(): Promise<void> {

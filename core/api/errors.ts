@@ -55,6 +55,7 @@ const UNAVAILABLE = {
   forager: () => t("That forager is unavailable."),
   group: () => t("That group is unavailable."),
   harvest: () => t("That harvest is unavailable."),
+  import: () => t("That import is unavailable."),
   item: () => t("That item is unavailable."),
   member: () => t("That member is unavailable."),
   page: () => t("That page is unavailable."),

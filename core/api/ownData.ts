@@ -9,6 +9,13 @@ export const ownDataApi = {
     access: "account",
     download: "application/geo+json",
   },
+  exportSpotsAsGpx: {
+    method: "get",
+    path: "/me/spots.gpx",
+    summary: "One's own spots as GPX waypoints, each with its audience as its type",
+    access: "account",
+    download: "application/gpx+xml",
+  },
   exportHarvests: {
     method: "get",
     path: "/me/harvests.csv",

@@ -14,6 +14,7 @@ const PLURALS = [
   [/es$/, ""],
   [/ies$/, "y"],
   [/en$/, "e"],
+  [/nusse$/, "nuss"],
 ] as const;
 
 let namings: Map<string, Naming[]> | undefined;

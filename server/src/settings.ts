@@ -45,6 +45,7 @@ const settingsSchema = z
     PHOTO_MB_PER_ACCOUNT: urlNumber(
       wholeNumberWithin(1, 1_000_000, () => "Use a whole number of megabytes."),
     ).default(250),
+    OPERATOR_NAME: z.string().optional(),
     EVERYONE_PREMIUM: z.stringbool("Use true or false.").default(false),
     LOG_LEVEL: z
       .enum(["info", "warn", "error", "silent"], "Use info, warn, error or silent.")

@@ -1,4 +1,7 @@
 import { Command } from "commander";
+import { countOf } from "@/core/text";
+import { surveyInventory } from "../features/inventories/inventoryTrees";
+import { ListFault } from "../features/lists/ListFault";
 import type { Progress } from "../routing/prepareRegion";
 import type { Region } from "../routing/Region";
 import {
@@ -10,6 +13,7 @@ import {
   removeRegion,
   renewRegion,
   withScratchFile,
+  type AddRegionOptions,
 } from "../routing/regionFolder";
 import { readSettings, regionsDirectory } from "../settings";
 import { withProgressBar } from "./progressBar";
@@ -32,20 +36,31 @@ const STAGE_LABELS: Record<Stage, string> = {
   drive: "Preparing driving routes (4 of 4)",
 };
 
+/** An extract that names no tree is no list at all. */
+function countFruitTrees(extract: string): Promise<number> {
+  return surveyInventory(extract, {}).then(
+    ({ trees }) => trees,
+    (error: unknown) => (error instanceof ListFault ? 0 : Promise.reject(error)),
+  );
+}
+
 function addFrom(
   source: string,
   { name, terrain }: AddOptions,
   onProgress: ShowProgress,
-): Promise<Region> {
+): Promise<{ region: Region; fruitTrees: number }> {
   const directory = regionsDirectory(readSettings());
-  if (!/^https?:\/\//i.test(source))
-    return addRegion(directory, source, { name, terrain, onProgress });
+  const addFile = async (file: string, options: AddRegionOptions): ReturnType<typeof addFrom> => ({
+    region: await addRegion(directory, file, options),
+    fruitTrees: await countFruitTrees(file),
+  });
+  if (!/^https?:\/\//i.test(source)) return addFile(source, { name, terrain, onProgress });
   const url = new URL(source);
   const options = { name: regionNameFrom(name ?? url.pathname), source, terrain, onProgress };
   return withScratchFile(directory, async (file) => {
     onProgress({ stage: "download", share: 0 });
     await download(url, file, (share) => onProgress({ stage: "download", share }));
-    return addRegion(directory, file, options);
+    return addFile(file, options);
   });
 }
 
@@ -65,13 +80,18 @@ function describeTerrain(heightsM: Float32Array | null): string {
 
 async function add(source: string, options: AddOptions): Promise<void> {
   const before = await listRegions(regionsDirectory(readSettings()));
-  const region = await withProgressBar((show) =>
+  const { region, fruitTrees } = await withProgressBar((show) =>
     addFrom(source, options, ({ stage, share }) => show(STAGE_LABELS[stage], share)),
   );
   const verb = before.some((entry) => entry.name === region.name) ? "Replaced" : "Added";
   console.log(
     `${verb} ${region.name}: ${describe(region)}. A running server picks it up by itself.`,
   );
+  if (fruitTrees > 0) {
+    console.log(
+      `The extract also has ${countOf(fruitTrees, "fruit tree")}. To put them on the map, give its file to: plumward spots import`,
+    );
+  }
 }
 
 async function list(): Promise<void> {

@@ -8,6 +8,7 @@ import { followsFeature } from "./follows/followsFeature";
 import { groupsFeature } from "./groups/groupsFeature";
 import { harvestsFeature } from "./harvests/harvestsFeature";
 import { healthFeature } from "./health/healthFeature";
+import { importsFeature } from "./imports/importsFeature";
 import { inboxFeature } from "./inbox/inboxFeature";
 import { leaderboardsFeature } from "./leaderboards/leaderboardsFeature";
 import { legalFeature } from "./legal/legalFeature";
@@ -24,6 +25,7 @@ import { profilesFeature } from "./profiles/profilesFeature";
 import { ratingsFeature } from "./ratings/ratingsFeature";
 import { remindersFeature } from "./reminders/remindersFeature";
 import { routesFeature } from "./routes/routesFeature";
+import { serverInfoFeature } from "./serverInfo/serverInfoFeature";
 import { shareFeature } from "./share/shareFeature";
 import { shopFeature } from "./shop/shopFeature";
 import { socialSignInFeature } from "./socialSignIn/socialSignInFeature";
@@ -44,6 +46,7 @@ export const FEATURES = [
   groupsFeature,
   harvestsFeature,
   healthFeature,
+  importsFeature,
   inboxFeature,
   leaderboardsFeature,
   legalFeature,
@@ -60,6 +63,7 @@ export const FEATURES = [
   ratingsFeature,
   remindersFeature,
   routesFeature,
+  serverInfoFeature,
   shareFeature,
   shopFeature,
   socialSignInFeature,

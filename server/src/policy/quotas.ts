@@ -1,4 +1,4 @@
-import { sql } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import { Refusal } from "@/core/api/errors";
 import { t } from "@/core/i18n";
 import { DAY_MS, SECOND_MS, startOfUtcDay } from "@/core/time";
@@ -22,24 +22,45 @@ export const DAILY_QUOTAS = {
   reminders: 500,
 } as const;
 
+type Quota = keyof typeof DAILY_QUOTAS;
+type QuotaSettings = { RATE_LIMIT_FACTOR: number };
+
+function allowance(quota: Quota, settings: QuotaSettings): number {
+  return Math.ceil(DAILY_QUOTAS[quota] * settings.RATE_LIMIT_FACTOR);
+}
+
+export async function quotaLeft(
+  { tx, user, now }: UserLock,
+  quota: Quota,
+  settings: QuotaSettings,
+): Promise<number> {
+  const { userId, day, used } = dailyUsage;
+  const [today] = await tx
+    .select({ used })
+    .from(dailyUsage)
+    .where(and(eq(userId, user.id), eq(dailyUsage.quota, quota), eq(day, startOfUtcDay(now))));
+  return Math.max(0, allowance(quota, settings) - (today?.used ?? 0));
+}
+
 export async function drawOnQuota(
   { tx, user, now }: UserLock,
-  quota: keyof typeof DAILY_QUOTAS,
-  settings: { RATE_LIMIT_FACTOR: number },
+  quota: Quota,
+  settings: QuotaSettings,
+  count: number = 1,
 ): Promise<void> {
   const day = startOfUtcDay(now);
   const [{ used }] = await tx
     .insert(dailyUsage)
-    .values({ userId: user.id, quota, day, used: 1 })
+    .values({ userId: user.id, quota, day, used: count })
     .onConflictDoUpdate({
       target: [dailyUsage.userId, dailyUsage.quota],
       set: {
         day,
-        used: sql`case when ${dailyUsage.day} = excluded.day then ${dailyUsage.used} + 1 else 1 end`,
+        used: sql`case when ${dailyUsage.day} = excluded.day then ${dailyUsage.used} else 0 end + excluded.used`,
       },
     })
     .returning({ used: dailyUsage.used });
-  if (used > Math.ceil(DAILY_QUOTAS[quota] * settings.RATE_LIMIT_FACTOR)) {
+  if (used > allowance(quota, settings)) {
     throw new Refusal(
       "too_fast",
       t("You have added as many of these as one day allows. Try again tomorrow."),

@@ -5,8 +5,8 @@ import { describe, expect, test } from "vitest";
 import {
   surveyInventory,
   type SurveyOptions,
-} from "@/server/src/features/inventories/inventoryImport";
-import type { Tree } from "@/server/src/features/inventories/inventoryTrees";
+  type Tree,
+} from "@/server/src/features/inventories/inventoryTrees";
 import { scratchFolders } from "@/test/support/scratch";
 
 const file = path.join(scratchFolders()(), "inventory");
@@ -14,7 +14,7 @@ const file = path.join(scratchFolders()(), "inventory");
 async function read(content: string | Buffer, options: SurveyOptions = {}) {
   writeFileSync(file, content);
   const trees: Tree[] = [];
-  const report = await surveyInventory(file, options, (batch) => trees.push(...batch));
+  const report = await surveyInventory(file, options, (batch) => trees.push(...batch.trees));
   return { trees, report };
 }
 
@@ -203,12 +203,12 @@ Tilia cordata,48.3,14.29,,,`);
             2  no usable position (such as line 7, line 8)
             1  privately owned (such as line 6)
             1  more cells than the header has columns (such as line 9)
-            1  no botanical name (such as line 11)
+            1  no name that tells the plant (such as line 11)
             1  poisonous (such as Taxus baccata)
             1  ornamental, bitter or fruitless (such as Prunus serrulata)
             1  named too vaguely to be safe (such as Prunus)
             1  not a listed fruit or nut (such as Tilia cordata)
-    This was a dry run: the database was neither read nor changed."
+    This was a dry run: nothing was changed."
   `);
 });
 
@@ -224,7 +224,7 @@ test.each([
   ["the wrong --crs", "genus,x,y\nMalus,71333,351763", { crs: "25832" }, "outside the area"],
   ["swapped columns", "genus,lat,lng\nMalus,-122.4,37.7", {}, "swapped"],
   ["decimal commas between commas", "genus,lat,lng\nMalus,48,3,14,29", {}, "more cells than"],
-  ["common names alone", "species,lat,lng\nApple,48.3,14.29", {}, "no column of botanical names"],
+  ["no names", "height,lat,lng\n12,48.3,14.29", {}, "no column of plant names"],
   ["no position", "genus,address\nMalus,1 Kiln Lane", {}, "no columns with positions"],
   [
     "a misspelt option",
@@ -240,8 +240,8 @@ test.each([
     "Line 2 opens a quote",
   ],
   ["cut GeoJSON", geoJson([feature({ genus: "Malus" })]).slice(0, -2), {}, "cut short"],
-  ["a header alone", "genus,lat,lng\n", {}, "no lines with trees"],
-  ["an empty file", "", {}, "neither GeoJSON nor CSV"],
+  ["a header alone", "genus,lat,lng\n", {}, "lists no plants"],
+  ["an empty file", "", {}, "not a list that Plumward reads"],
 ])("%s stops the import with its cause", async (_, content, options, cause) => {
   await expect(read(content, options)).rejects.toThrow(cause);
 });

@@ -1,12 +1,13 @@
 import { expect, test } from "vitest";
 import { PLANTS } from "@/core/plants/catalogue";
-import { plantJudge } from "@/server/src/features/inventories/plantJudge";
+import { plantJudge } from "@/server/src/features/lists/plants/plantJudge";
 
 const judge = (botanical: string, common = "") =>
-  plantJudge()({ botanical, cultivar: "", common })!;
+  plantJudge()({ botanical, cultivar: "", common: [common] })!;
 
 function outcome(botanical: string, common?: string) {
-  const { verdict } = judge(botanical, common);
+  const { verdict, isGone } = judge(botanical, common);
+  if (isGone) return "gone";
   return typeof verdict === "string" ? verdict : verdict.snackType;
 }
 

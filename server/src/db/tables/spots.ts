@@ -7,13 +7,14 @@ import {
   doublePrecision,
   index,
   integer,
+  jsonb,
   pgEnum,
   pgTable,
   smallint,
   text,
   uuid,
 } from "drizzle-orm/pg-core";
-import { VISIBILITIES } from "@/core/api/spots";
+import { VISIBILITIES, type Spot } from "@/core/api/spots";
 import type { CorrectedPart } from "@/core/corrections";
 import { PICKING_ACCESSES } from "@/core/pickingAccess";
 import { SNACK_TYPES, YIELDS } from "@/core/snacks";
@@ -21,6 +22,7 @@ import { VISIT_STATES } from "@/core/visits";
 import { instant } from "../columns";
 import { creditedUser } from "../userColumns";
 import { groups } from "./groups";
+import { memberImports } from "./imports";
 
 export const snackType = pgEnum("snack_type", SNACK_TYPES);
 export const spotYield = pgEnum("spot_yield", YIELDS);
@@ -34,6 +36,9 @@ export const spotSources = pgTable("spot_sources", {
   id: integer().primaryKey().generatedByDefaultAsIdentity(),
   credit: text().notNull().unique(),
 });
+
+/** Where and as what an inventory lists a tree. */
+export type Listing = Pick<Spot, "lat" | "lng" | "plantId" | "snackType">;
 
 export const spots = pgTable(
   "spots",
@@ -79,6 +84,15 @@ export const spots = pgTable(
     plantId: text(),
     plantName: text(),
     description: text().notNull(),
+    /** The inventory's own id for the tree. */
+    sourceRef: text(),
+    /** Set once a correction or a deletion has parted the spot from its inventory's row. */
+    listedAs: jsonb().$type<Listing>(),
+    /** The status that it returns to. It counts as deleted while its inventory leaves it out. */
+    withdrawnFrom: spotStatus(),
+    importId: uuid().references(() => memberImports.id, { onDelete: "set null" }),
+    /** Names the row of a member's file that it was made from. */
+    importKey: text(),
   },
   (spot) => [
     index("spots_by_author")
@@ -93,6 +107,15 @@ export const spots = pgTable(
     index("spots_gone_without_author")
       .on(spot.createdAt, spot.id)
       .where(sql`last_state = 'gone' and author_id is null`),
+    index("spots_by_source")
+      .on(spot.sourceId, spot.id)
+      .where(sql`source_id is not null`),
+    index("spots_withdrawn")
+      .on(spot.id)
+      .where(sql`withdrawn_from is not null`),
+    index("spots_by_import")
+      .on(spot.importId)
+      .where(sql`import_id is not null`),
     check("spots_group_matches_visibility", sql`(visibility = 'group') = (group_id is not null)`),
   ],
 );

@@ -32,10 +32,10 @@ export async function dropBatch(db: Db, { id }: StagedBatch): Promise<void> {
   await db.delete(stagedWrites).where(eq(stagedWrites.id, id));
 }
 
-function statementFor(action: StagedAction, batchId: number): SQL {
+export function statementFor(action: StagedAction, json: SQL): SQL {
   const table = sql.identifier(action.table);
   const columns = action.columns.map((name) => sql.identifier(name));
-  const staged = asRowsOf(action, sql`(select rows from ${stagedWrites} where id = ${batchId})`);
+  const staged = asRowsOf(action, json);
   return action.verb === "insert"
     ? sql`insert into ${table} (${commaList(columns)})
         select ${commaList(columns)} from ${staged} on conflict do nothing`
@@ -47,6 +47,7 @@ function statementFor(action: StagedAction, batchId: number): SQL {
 }
 
 export async function writeBatch(tx: Tx, batch: StagedBatch): Promise<void> {
-  if (batch.action) await tx.execute(statementFor(batch.action, batch.id));
+  const json = sql`(select rows from ${stagedWrites} where id = ${batch.id})`;
+  if (batch.action) await tx.execute(statementFor(batch.action, json));
   await dropBatch(tx, batch);
 }

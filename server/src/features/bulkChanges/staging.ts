@@ -1,10 +1,10 @@
-import { getTableColumns, getTableName, type InferInsertModel } from "drizzle-orm";
+import { getTableColumns, getTableName, sql, type InferInsertModel } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
 import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
 import { chunksOf } from "../../chunks";
-import type { Db } from "../../db/database";
+import type { Db, Tx } from "../../db/database";
 import type { StagedAction } from "../../db/tables/stagedWrites";
-import { noteBatch } from "./stagedBatches";
+import { noteBatch, statementFor } from "./stagedBatches";
 
 /** On the embedded database, a member waits for as long as one batch takes to write. */
 const BATCH_ROWS = 200;
@@ -56,7 +56,7 @@ function byGivenKeys(rows: Fields[]): Iterable<Fields[]> {
   return Object.values(groups);
 }
 
-export function stageIn(db: Db): Stage {
+function stageWith(take: (action: StagedAction, json: string) => Promise<unknown>): Stage {
   async function note(
     verb: StagedAction["verb"],
     table: PgTable,
@@ -72,7 +72,7 @@ export function stageIn(db: Db): Stage {
         expected: sqlFieldsMaker(table, givenKeys(expected))(expected),
       };
       for (const batch of chunksOf(alike, BATCH_ROWS)) {
-        await noteBatch(db, action, JSON.stringify(batch.map(toSqlFields)));
+        await take(action, JSON.stringify(batch.map(toSqlFields)));
       }
     }
   }
@@ -80,4 +80,13 @@ export function stageIn(db: Db): Stage {
     insert: (table, rows) => note("insert", table, rows),
     update: (table, rows, expected) => note("update", table, rows, expected),
   };
+}
+
+export function stageIn(db: Db): Stage {
+  return stageWith((action, json) => noteBatch(db, action, json));
+}
+
+/** Writes at once, for a change that is small enough for one transaction. */
+export function writerIn(tx: Tx): Stage {
+  return stageWith((action, json) => tx.execute(statementFor(action, sql`${json}::text`)));
 }

@@ -1,4 +1,4 @@
-import { and, eq, sql, type SQL } from "drizzle-orm";
+import { and, eq, isNull, sql, type SQL } from "drizzle-orm";
 import type { FeedItem } from "@/core/api/feed";
 import type { Page, PageQuery } from "@/core/api/paging";
 import type { Db } from "../../db/database";
@@ -19,7 +19,7 @@ const NEWEST_FIRST = sql`order by created_at desc, id desc`;
 function spotEntries(viewerId: string, cursor: string | undefined): SQL {
   return sql`select 'spot' as kind, ${spots.id}, ${spots.createdAt}, ${spots.id} as spot_id, null as text
     from ${spots}
-    where ${and(eq(spots.authorId, AUTHOR_ID), afterTimeCursor(cursor, spots), canSeeSpot(viewerId))}`;
+    where ${and(eq(spots.authorId, AUTHOR_ID), isNull(spots.importId), afterTimeCursor(cursor, spots), canSeeSpot(viewerId))}`;
 }
 
 function commentEntries(viewerId: string, cursor: string | undefined): SQL {

@@ -1,59 +1,54 @@
 import { countOf } from "@/core/text";
+import type { SpotChanges } from "./SpotChanges";
+import { Tallies } from "./Tallies";
 
 const SKIP_REASONS = {
   unlisted: "not a listed fruit or nut",
   poisonous: "poisonous",
   ornamental: "ornamental, bitter or fruitless",
   vague: "named too vaguely to be safe",
-  unnamed: "no botanical name",
+  unnamed: "no name that tells the plant",
   gone: "dead, felled or a stump",
   private: "privately owned",
+  forbidden: "not for picking",
   unshared: "marked as private or for a group",
   position: "no usable position",
+  no_point: "a line or an area, and no point",
   misaligned: "more cells than the header has columns",
 };
-const MAX_EXAMPLES = 3;
 
 export type SkipReason = keyof typeof SKIP_REASONS;
 
-/** What became of each row of an inventory. */
+/** What became of each row of an inventory. A row with several plants is tallied once for each. */
 export class ImportReport {
+  rows = 0;
   /** Edible trees, whether or not they were on the map before. */
   trees = 0;
-  /** Stays null in a dry run. */
-  added: number | null = null;
   unreadableSeasons = 0;
-  readonly skipped = new Map<SkipReason, { count: number; examples: Set<string> }>();
+  readonly skipped = new Tallies<SkipReason>();
+  /** Null when the file was compared with no database. */
+  changes: SpotChanges | null = null;
 
-  get rows(): number {
-    return [...this.skipped.values()].reduce((sum, { count }) => sum + count, this.trees);
-  }
-
-  noteSkipped(reason: SkipReason, example: string): void {
-    const tally = this.skipped.get(reason) ?? { count: 0, examples: new Set() };
-    this.skipped.set(reason, tally);
-    tally.count++;
-    if (tally.examples.size < MAX_EXAMPLES) tally.examples.add(example);
+  /** The spots that join the map, for the first time or again. */
+  get added(): number {
+    return this.changes
+      ? this.changes.countOf("added") + this.changes.countOf("returned")
+      : this.trees;
   }
 
   toString(): string {
-    const { rows, trees, added, unreadableSeasons } = this;
-    const outcome =
-      added === null ? `Would import ${countOf(trees, "spot")}` : `Added ${countOf(added, "spot")}`;
-    const reasons = [...this.skipped]
-      .sort(([, a], [, b]) => b.count - a.count)
-      .map(
-        ([reason, { count, examples }]) =>
-          `${count.toLocaleString("en").padStart(9)}  ${SKIP_REASONS[reason]} (such as ${[...examples].join(", ")})`,
-      );
+    const { rows, added, skipped, changes, unreadableSeasons } = this;
+    const isDryRun = changes?.isDryRun ?? true;
+    const reasons = [...skipped.keys()].sort((a, b) => skipped.countOf(b) - skipped.countOf(a));
+    const skippedCount = reasons.reduce((sum, reason) => sum + skipped.countOf(reason), 0);
     return [
-      `${outcome} from ${countOf(rows, "row")}.`,
-      added !== null && added < trees && `Imported before: ${countOf(trees - added, "tree")}.`,
-      rows > trees && `Skipped ${countOf(rows - trees, "row")}:`,
-      ...reasons,
+      `${isDryRun ? "Would import" : "Added"} ${countOf(added, "spot")} from ${countOf(rows, "row")}.`,
+      ...(changes?.lines() ?? []),
+      skippedCount > 0 && `Skipped ${countOf(skippedCount, "row")}:`,
+      ...reasons.map((reason) => skipped.describe(reason, SKIP_REASONS[reason])),
       unreadableSeasons > 0 &&
         `The ripening dates of ${countOf(unreadableSeasons, "tree")} could not be read, so the usual months stand in.`,
-      added === null && "This was a dry run: the database was neither read nor changed.",
+      isDryRun && "This was a dry run: nothing was changed.",
     ]
       .filter(Boolean)
       .join("\n");

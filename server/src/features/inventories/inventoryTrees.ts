@@ -1,109 +1,109 @@
-import type { LatLng } from "@/core/geo";
-import { COLUMN_KINDS, Header, type NamedColumns } from "./columns/columnNames";
-import { nameReader } from "./columns/nameReader";
-import { positionReader } from "./columns/positionReader";
-import { ripeMonthsReader, type DateOrder } from "./columns/ripeMonths";
-import { standingReader } from "./columns/standingReader";
-import type { Row, Table } from "./files/table";
-import type { ImportReport, SkipReason } from "./importReport";
-import { plantJudge } from "./plantJudge";
-import type { EdiblePlant } from "./plants/plantVerdict";
+import type { PickingAccess } from "@/core/pickingAccess";
+import { plantsNamed } from "@/core/plants/plantNames";
+import type { Listing } from "../../db/tables/spots";
+import type { PlantNames } from "../lists/columns/nameReader";
+import type { Row, Table } from "../lists/files/table";
+import { readRows, type ReadingOptions, type RowReader } from "../lists/listRows";
+import { plantJudge } from "../lists/plants/plantJudge";
+import type { EdiblePlant, PlantChoice } from "../lists/plants/plantVerdict";
+import { ImportReport, type SkipReason } from "./importReport";
+import { INVENTORY_LIMITS, withTable } from "./inventoryFile";
 import { treeIdMaker, type TreeIdentity } from "./treeIds";
 
-export interface ReadingOptions {
-  crs?: string;
-  columns?: NamedColumns;
-  dateOrder?: DateOrder;
+export interface SurveyOptions extends ReadingOptions {
+  plants?: PlantChoice;
+  onProgress?: (shareRead: number) => void;
 }
 
-export interface Tree extends LatLng, TreeIdentity {
+/** What a tree is known by from one file to the next. */
+export interface TreeMarks extends Listing {
+  ref: string | null;
+}
+
+export interface Tree extends TreeMarks, TreeIdentity {
   plant: EdiblePlant;
   botanicalName: string;
   /** Empty unless the inventory gives them. */
   ripeMonths: number[];
+  access: PickingAccess;
 }
 
-/** The first batch is also the sample by which the columns are chosen. */
-const BATCH_ROWS = 5_000;
-
-async function* inBatches(rows: AsyncIterable<Row>): AsyncGenerator<Row[]> {
-  let batch: Row[] = [];
-  for await (const row of rows) {
-    if (batch.push(row) < BATCH_ROWS) continue;
-    yield batch;
-    batch = [];
-  }
-  if (batch.length > 0) yield batch;
+export interface TreeBatch {
+  trees: Tree[];
+  /** Felled, private or not for picking: any spot that one of these has must go. */
+  struck: TreeMarks[];
 }
 
-function isMisaligned({ cells }: Row, { names }: Header): boolean {
-  return cells.slice(names.length).some((cell) => cell.trim());
-}
-
-function checkedHeader(names: string[], named: NamedColumns, sample: Row[]): Header {
-  const header = new Header([...names], named);
-  const missing = COLUMN_KINDS.find((kind) => named[kind] && header.columnsOf(kind).length === 0);
-  if (missing) throw header.lacks(`column "${named[missing]}"`, "Check its spelling.");
-  const misaligned = sample.filter((row) => isMisaligned(row, header));
-  if (2 * misaligned.length > sample.length) {
-    throw new Error(
-      `Most lines, from line ${misaligned[0].number} on, have more cells than the header has columns. Put quotes around values that hold the separator, such as decimal commas.`,
-    );
-  }
-  return header;
+function whyUnnamed({ label }: PlantNames): SkipReason {
+  return plantsNamed(label).length > 1 ? "vague" : "unnamed";
 }
 
 /** The table's edible trees, in batches. Every other row is noted in the report. */
-export async function* readTrees(
+async function* readTrees(
   table: Table,
-  { crs = table.crs, columns = {}, dateOrder }: ReadingOptions,
+  options: SurveyOptions,
   report: ImportReport,
-): AsyncGenerator<Tree[]> {
-  const judge = plantJudge();
+): AsyncGenerator<TreeBatch> {
+  const judge = plantJudge(options.plants);
   const idOf = treeIdMaker();
 
-  function treeReader(sample: Row[]): (row: Row) => Tree | [] {
-    const header = checkedHeader(table.columns, columns, sample);
-    const namesOf = nameReader(header, sample);
-    const positionOf = positionReader(header, sample, crs);
-    const ripeMonthsOf = ripeMonthsReader(header, sample, dateOrder);
-    const objectionOf = standingReader(header);
+  function take(batch: TreeBatch, row: Row, names: PlantNames, read: RowReader): void {
+    const skip = (reason: SkipReason, example?: string): void =>
+      report.skipped.add(reason, () => example || `${table.rowNoun} ${row.number}`);
+    const flaw = read.flaw(row);
+    if (flaw) return skip(flaw);
+    const judged = judge(names);
+    if (!judged) return skip(whyUnnamed(names), names.label);
+    const { verdict: plant, botanicalName, key, isGone } = judged;
+    if (typeof plant === "string") return skip(isGone ? "gone" : plant, botanicalName);
 
-    return (row) => {
-      function skip(reason: SkipReason, example = `${table.rowNoun} ${row.number}`): [] {
-        report.noteSkipped(reason, example);
-        return [];
-      }
-      if (isMisaligned(row, header)) return skip("misaligned");
-      const judged = judge(namesOf(row));
-      if (!judged) return skip("unnamed");
-      const { verdict: plant, botanicalName, key } = judged;
-      if (typeof plant === "string") return skip(plant, botanicalName);
-      const objection = objectionOf(row);
-      if (objection) return skip(objection);
-      const position = positionOf(row);
-      if (!position) return skip("position");
+    const { objection, widestAudience, access } = read.standing(row);
+    const position = read.position(row);
+    const marks = position && {
+      ...position,
+      plantId: plant.id,
+      snackType: plant.snackType,
+      ref: read.ref(row),
+    };
+    const strike = widestAudience === "public" ? (isGone ? "gone" : objection) : "unshared";
+    if (strike && marks) batch.struck.push(marks);
+    if (strike || !marks) return skip(strike ?? "position");
 
-      const ripeMonths = ripeMonthsOf(row);
-      report.trees++;
-      if (!ripeMonths) report.unreadableSeasons++;
-      return {
+    const ripeMonths = read.ripeMonths(row);
+    report.trees++;
+    if (!ripeMonths) report.unreadableSeasons++;
+    batch.trees.push(
+      Object.assign(marks, idOf(marks, key), {
         plant,
         botanicalName,
+        access,
         ripeMonths: ripeMonths ?? [],
-        ...position,
-        ...idOf(position, key),
-      };
-    };
+      }),
+    );
   }
 
-  let reader: { columnCount: number; sample: Row[]; treeOf: (row: Row) => Tree | [] } | undefined;
-  for await (const rows of inBatches(table.rows)) {
-    if (reader?.columnCount !== table.columns.length) {
-      const sample: Row[] = [...(reader?.sample.slice(0, BATCH_ROWS) ?? []), ...rows];
-      reader = { columnCount: table.columns.length, sample, treeOf: treeReader(sample) };
+  for await (const { rows, read } of readRows(table, INVENTORY_LIMITS.rows, options)) {
+    const batch: TreeBatch = { trees: [], struck: [] };
+    report.rows += rows.length;
+    for (const row of rows) {
+      for (const names of read.names(row).plants) take(batch, row, names, read);
     }
-    yield rows.flatMap(reader.treeOf);
+    yield batch;
   }
-  if (!reader) throw new Error(`The file has no ${table.rowNoun}s with trees.`);
+}
+
+/** Reads a whole inventory and says what it holds, without a database. */
+export function surveyInventory(
+  file: string,
+  options: SurveyOptions,
+  onBatch?: (batch: TreeBatch) => unknown,
+): Promise<ImportReport> {
+  return withTable(file, options.columns ?? {}, async (table, shareRead) => {
+    const report = new ImportReport();
+    for await (const batch of readTrees(table, options, report)) {
+      await onBatch?.(batch);
+      options.onProgress?.(shareRead());
+    }
+    return report;
+  });
 }

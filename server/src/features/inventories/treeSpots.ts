@@ -1,18 +1,19 @@
-import { eq, sql, type SQL } from "drizzle-orm";
+import { randomUUID } from "node:crypto";
+import { sql, type SQL } from "drizzle-orm";
 import { seasonAtLatitude, toSeasonMask } from "@/core/seasons";
 import { chunksOf } from "../../chunks";
 import { queryRows, type Db } from "../../db/database";
 import { positionColumns } from "../../db/spotGrid";
-import { spots, spotSources } from "../../db/tables/spots";
+import { spots } from "../../db/tables/spots";
 import type { Stage } from "../bulkChanges/staging";
 import type { Tree } from "./inventoryTrees";
 
 interface TreeSpot {
   spot: typeof spots.$inferInsert;
-  occurrence: number;
+  tree: Tree;
 }
 
-interface Origin {
+export interface Origin {
   sourceId: number;
   now: Date;
 }
@@ -23,7 +24,7 @@ const TREES_PER_LOOKUP = 500;
 const SAME_POINT = 1e-6;
 
 /** Of the file's own text only the botanical name is kept, so no address can reach a spot. */
-function toSpot(tree: Tree, { sourceId, now }: Origin): TreeSpot["spot"] {
+export function toSpot(tree: Tree, { sourceId, now }: Origin): TreeSpot["spot"] {
   const { id: plantId, name, snackType, northernMonths } = tree.plant;
   const usualMonths = tree.ripeMonths.length > 0 ? [] : seasonAtLatitude(northernMonths, tree.lat);
   return {
@@ -37,30 +38,20 @@ function toSpot(tree: Tree, { sourceId, now }: Origin): TreeSpot["spot"] {
     yield: "medium",
     yieldIsKnown: false,
     visibility: "public",
+    access: tree.access,
     sourceId,
+    sourceRef: tree.ref,
     createdAt: now,
     updatedAt: now,
     ...positionColumns(tree),
   };
 }
 
-/** The id of a credit, which is added with the spots if it is new. */
-export async function stageSource(db: Db, stage: Stage, credit: string): Promise<number> {
-  const [known] = await db.select().from(spotSources).where(eq(spotSources.credit, credit));
-  if (known) return known.id;
-  const [{ id }] = await queryRows<{ id: number }>(
-    db,
-    sql`select nextval(pg_get_serial_sequence('spot_sources', 'id'))::int as id`,
-  );
-  await stage.insert(spotSources, [{ id, credit }]);
-  return id;
-}
-
 /**
- * A deleted spot keeps its id, so its tree does not come back. A tree whose position rounds the
+ * Leaves out the trees that were imported under another credit. One whose position rounds the
  * other way in this file has another id, and is found by where it stands.
  */
-async function withoutKnown(db: Db, trees: TreeSpot[]): Promise<TreeSpot[]> {
+async function withoutKnown(db: Db, trees: TreeSpot[], sourceId: number): Promise<TreeSpot[]> {
   // One array for each column is several times quicker to send than a list of rows.
   const all = (valueOf: (tree: TreeSpot) => unknown, type: string): SQL =>
     sql`${sql.param(trees.map(valueOf))}::${sql.raw(type)}[]`;
@@ -79,13 +70,13 @@ async function withoutKnown(db: Db, trees: TreeSpot[]): Promise<TreeSpot[]> {
       tx,
       sql`select place::int
       from unnest(${field("id", "uuid")}, ${field("lat", "float8")}, ${field("lng", "float8")},
-        ${field("description", "text")}, ${all((tree) => tree.occurrence, "int")},
+        ${field("description", "text")}, ${all(({ tree }) => tree.occurrence, "int")},
         ${cellsAside(-SAME_POINT)}, ${cellsAside(SAME_POINT)})
         with ordinality as tree (id, lat, lng, description, occurrence, first_cell, last_cell, place)
       where not exists (select from ${spots} where id = tree.id offset 0)
         and not exists (select from ${spots} as earlier
           where earlier.is_listed and earlier.cell between first_cell and last_cell
-            and earlier.source_id is not null and starts_with(earlier.description, tree.description)
+            and earlier.source_id <> ${sourceId} and starts_with(earlier.description, tree.description)
             and greatest(abs(earlier.lat - tree.lat), abs(earlier.lng - tree.lng)) < ${SAME_POINT}
           offset occurrence - 1)`,
     );
@@ -93,22 +84,25 @@ async function withoutKnown(db: Db, trees: TreeSpot[]): Promise<TreeSpot[]> {
   return unknown.map(({ place }) => trees[place - 1]);
 }
 
-/** Stages a spot for each tree that has none yet, and says how many. */
-export async function stageTreeSpots(
+/** Stages a spot for each tree that no other credit has, and returns those trees. */
+export async function stageNewSpots(
   db: Db,
   stage: Stage,
   trees: Tree[],
   origin: Origin,
-): Promise<number> {
+  takenIds: Pick<Set<string>, "has">,
+): Promise<Tree[]> {
   const byCell = trees
-    .map((tree) => ({ spot: toSpot(tree, origin), occurrence: tree.occurrence }))
+    .map((tree) => ({ spot: toSpot(tree, origin), tree }))
     .sort((a, b) => a.spot.cell - b.spot.cell);
+  // The tree that first stood here has since been moved or felled.
+  for (const { spot } of byCell) if (takenIds.has(spot.id)) spot.id = randomUUID();
   const unknown: TreeSpot[] = [];
   for (const some of chunksOf(byCell, TREES_PER_LOOKUP))
-    unknown.push(...(await withoutKnown(db, some)));
+    unknown.push(...(await withoutKnown(db, some, origin.sourceId)));
   await stage.insert(
     spots,
     unknown.map(({ spot }) => spot),
   );
-  return unknown.length;
+  return unknown.map(({ tree }) => tree);
 }

@@ -18,13 +18,12 @@ const PAGE_TITLES = {
 };
 
 const operatorSettings = z.object({
-  OPERATOR_NAME: z.string().optional(),
   CONTACT_EMAIL: emailField.optional(),
 });
 
 /** The operator's pages. DATA_DIR/pages/NAME.html replaces the text of one. */
 export function legalFeature({ environment, settings }: Context): Feature {
-  const { OPERATOR_NAME, CONTACT_EMAIL } = parseSettings(operatorSettings, environment);
+  const { CONTACT_EMAIL } = parseSettings(operatorSettings, environment);
   const pages = Router();
   for (const [name, title] of Object.entries(PAGE_TITLES)) {
     const ownFile = path.join(settings.DATA_DIR, "pages", `${name}.html`);
@@ -33,7 +32,7 @@ export function legalFeature({ environment, settings }: Context): Feature {
         name,
         title: title(),
         ownText: existsSync(ownFile) ? await readFile(ownFile, "utf8") : null,
-        operator: OPERATOR_NAME,
+        operator: settings.OPERATOR_NAME,
         email: CONTACT_EMAIL,
         backupDays: settings.DATABASE_URL ? 0 : settings.BACKUPS_KEPT,
         webLink: "/account/delete",

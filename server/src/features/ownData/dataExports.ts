@@ -9,6 +9,7 @@ import { afterTimeCursor, timeKey, toPage } from "../../db/paging";
 import { harvests } from "../../db/tables/harvests";
 import { spots, type SpotRow } from "../../db/tables/spots";
 import { canSeeSpot } from "../../policy/spotSight";
+import type { SpotFormat } from "./spotFormats";
 
 const SPOTS_PER_READ = 500;
 
@@ -24,33 +25,26 @@ const EXPORTED_COLUMNS = {
   yieldIsKnown: spots.yieldIsKnown,
   access: spots.access,
   seasonMask: spots.seasonMask,
+  seasonIsUsual: spots.seasonIsUsual,
   visibility: spots.visibility,
+  groupId: spots.groupId,
   ratingSum: spots.ratingSum,
   ratingCount: spots.ratingCount,
   createdAt: spots.createdAt,
 };
 
-function featureJson({
-  id,
-  lat,
-  lng,
-  seasonMask,
-  ...properties
-}: Pick<SpotRow, keyof typeof EXPORTED_COLUMNS>): string {
-  return JSON.stringify({
-    type: "Feature",
-    id,
-    geometry: { type: "Point", coordinates: [lng, lat] },
-    properties: Object.assign(properties, {
-      botanicalName: plantById(properties.plantId)?.botanicalName ?? null,
-      isPoisonous: namesPoisonousPlant(properties),
-      seasonMonths: fromSeasonMask(seasonMask),
-    }),
-  });
-}
-
-export async function exportSpots(db: Db, userId: string): Promise<string> {
-  const features: string[] = [];
+export async function exportSpots(db: Db, userId: string, format: SpotFormat): Promise<string> {
+  function entryOf({ seasonMask, ...spot }: Pick<SpotRow, keyof typeof EXPORTED_COLUMNS>): string {
+    return format.entry(
+      Object.assign(spot, {
+        createdAt: spot.createdAt.toISOString(),
+        botanicalName: plantById(spot.plantId)?.botanicalName ?? null,
+        isPoisonous: namesPoisonousPlant(spot),
+        seasonMonths: fromSeasonMask(seasonMask),
+      }),
+    );
+  }
+  const entries: string[] = [];
   let cursor: string | undefined;
   do {
     const found = await db
@@ -66,11 +60,11 @@ export async function exportSpots(db: Db, userId: string): Promise<string> {
       .orderBy(spots.createdAt, spots.id)
       .limit(SPOTS_PER_READ + 1);
     const page = toPage(found, SPOTS_PER_READ, timeKey);
-    features.push(...page.items.map(featureJson));
+    entries.push(...page.items.map(entryOf));
     cursor = page.nextCursor ?? undefined;
     await letRequestsIn();
   } while (cursor);
-  return `{"type":"FeatureCollection","features":[${features.join()}]}`;
+  return format.file(entries);
 }
 
 export async function exportHarvests(db: Db, userId: string): Promise<string> {

@@ -1,26 +1,13 @@
 import polyline from "@mapbox/polyline";
-import XMLBuilder from "fast-xml-builder";
 import { Refusal } from "@/core/api/errors";
 import { LINE_PRECISION, PROFILE_PRECISION, type Leg } from "@/core/api/plans";
 import { availableSpots, tooFewStops, type Itinerary } from "@/core/api/routes";
 import { distanceM } from "@/core/geo";
 import { markedIfPoisonous, spotTitle } from "@/core/snacks";
+import { gpxDocument, gpxPoint } from "../../gpx";
 
-/** XML 1.0 has no way to write these, not even as a character reference. */
-const NOT_IN_XML = /[^\t\n\r\x20-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
-
-const builder = new XMLBuilder({
-  format: true,
-  ignoreAttributes: false,
-  attributeNamePrefix: "@",
-  tagValueProcessor: (_tag, value) => String(value).replace(NOT_IN_XML, "\uFFFD"),
-});
-
-/** GPX takes plain decimals, and writes the antimeridian as −180 only. */
-function point(lat: number, lng: number): Record<"@lat" | "@lon", string> {
-  const lon = lng.toFixed(LINE_PRECISION);
-  return { "@lat": lat.toFixed(LINE_PRECISION), "@lon": Number(lon) === 180 ? `-${lon}` : lon };
-}
+const point = (lat: number, lng: number): Record<string, string> =>
+  gpxPoint(lat, lng, LINE_PRECISION);
 
 /** Each point takes its height from where it falls on the leg's profile. */
 function trackPointsOf({ line, profile }: Leg): Record<string, string>[] {
@@ -49,22 +36,16 @@ export function toGpx({ name, stops, legs }: Itinerary & { name: string }): stri
   }));
   const trackPoints = legs.flatMap((leg, index) => trackPointsOf(leg).slice(index === 0 ? 0 : 1));
 
-  return builder.build({
-    "?xml": { "@version": "1.0", "@encoding": "UTF-8" },
-    gpx: {
-      "@xmlns": "http://www.topografix.com/GPX/1/1",
-      "@version": "1.1",
-      "@creator": "Plumward",
-      metadata: {
-        name,
-        copyright: {
-          "@author": "OpenStreetMap contributors",
-          license: "https://www.openstreetmap.org/copyright",
-        },
+  return gpxDocument({
+    metadata: {
+      name,
+      copyright: {
+        "@author": "OpenStreetMap contributors",
+        license: "https://www.openstreetmap.org/copyright",
       },
-      wpt: stopPoints,
-      rte: { name, rtept: stopPoints },
-      trk: { name, trkseg: { trkpt: trackPoints } },
     },
+    wpt: stopPoints,
+    rte: { name, rtept: stopPoints },
+    trk: { name, trkseg: { trkpt: trackPoints } },
   });
 }

@@ -2,6 +2,7 @@ import { sql } from "drizzle-orm";
 import { PIN_REVERSAL_MS, type Spot } from "@/core/api/spots";
 import type { Context } from "../../context";
 import type { Tx } from "../../db/database";
+import { KEEP_LISTING } from "../../db/listings";
 import { positionColumns } from "../../db/spotGrid";
 import { corrections } from "../../db/tables/corrections";
 import { inboxItems } from "../../db/tables/inbox";
@@ -25,6 +26,10 @@ export async function eraseSpots(tx: Tx, ids: string[], now: Date): Promise<void
     plantName: null,
     lastState: null,
     lastSeenOn: null,
+    withdrawnFrom: null,
+    importId: null,
+    importKey: null,
+    ...KEEP_LISTING,
   };
   await tx
     .update(spots)

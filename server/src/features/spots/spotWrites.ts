@@ -11,6 +11,7 @@ import {
 import { t } from "@/core/i18n";
 import { toSeasonMask } from "@/core/seasons";
 import type { Context } from "../../context";
+import { KEEP_LISTING } from "../../db/listings";
 import { positionColumns } from "../../db/spotGrid";
 import { spotAnnouncements, spots, type SpotRow } from "../../db/tables/spots";
 import { idInUse } from "../../policy/clientWrites";
@@ -103,6 +104,7 @@ export async function changeSpot(
       ...changes,
       ...plantConsequences(edited, spot),
       ...positionColumns(edited),
+      ...KEEP_LISTING,
       yieldIsKnown: changes.yieldIsKnown ?? (changes.yield && true),
       seasonMask,
       seasonIsUsual: spot.seasonIsUsual && seasonMask === spot.seasonMask,
