@@ -4,7 +4,7 @@ import { FlatList, StyleSheet, View } from "react-native";
 import { t } from "@/core/i18n";
 import type { LegScene } from "@/hooks/routes/use-planner-scene";
 import { showLeg, showWholeRoute } from "@/lib/routes/plannerView";
-import { visitName } from "@/lib/routes/visits";
+import { waypointName } from "@/lib/routes/waypoints";
 import { space } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
@@ -16,16 +16,16 @@ import { warningsOf } from "./legWarnings";
 import { StepRow } from "./StepRow";
 
 /** The written directions of one leg, ending in what its author said about finding the spot. */
-export function LegDirections({ visit, leg, stepIndex, previous, next }: LegScene): ReactNode {
+export function LegDirections({ waypoint, leg, stepIndex, previous, next }: LegScene): ReactNode {
   const navigation = useNavigation();
-  const spot = visit.stop?.spot;
+  const spot = waypoint.stop?.spot;
   return (
     <>
       <Row gap={0} style={styles.header}>
         <IconButton icon="arrow-back" label={t("Back to the stops")} onPress={showWholeRoute} />
         <View style={styles.title}>
           <AppText role="heading" variant="panelTitle" numberOfLines={1}>
-            {t("To {stop}", { stop: visitName(visit) })}
+            {t("To {stop}", { stop: waypointName(waypoint) })}
           </AppText>
           <Row wraps>
             <LegFacts leg={leg} isBrief />
@@ -47,13 +47,13 @@ export function LegDirections({ visit, leg, stepIndex, previous, next }: LegScen
         />
       </Row>
       <FlatList
-        key={visit.key}
+        key={waypoint.key}
         data={leg.steps}
         renderItem={({ item, index }) => (
           <StepRow
             step={item}
             isShown={index === stepIndex}
-            onPress={() => showLeg(visit.key, index === stepIndex ? undefined : index)}
+            onPress={() => showLeg(waypoint.key, index === stepIndex ? undefined : index)}
           />
         )}
         ListHeaderComponent={

@@ -9,7 +9,7 @@ import { showFailure } from "@/lib/feedback/failures";
 import { useDraft } from "@/lib/routes/draftStore";
 import { optimiseDraft } from "@/lib/routes/planning";
 import { endTrip, goToNextStop, returnToPreviousStop, startTrip } from "@/lib/routes/trip";
-import { canBeTravelled, tripProgress, visitName } from "@/lib/routes/visits";
+import { canBeTravelled, tripProgress, waypointName } from "@/lib/routes/waypoints";
 import { IconButton } from "../ui/IconButton";
 import { Notice } from "../ui/Notice";
 import { Row } from "../ui/Row";
@@ -40,7 +40,7 @@ function TripActions(): ReactNode {
             icon="navigate"
             isBold
             style={styles.heading}
-            text={t("Heading to {stop}", { stop: visitName(current) })}
+            text={t("Heading to {stop}", { stop: waypointName(current) })}
             action={{
               label: t("Reopen"),
               onPress: () => openDirections(current.position, draft.mode),

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { t } from "@/core/i18n";
 import { climbOver } from "@/lib/routes/climb";
 import { useDraft } from "@/lib/routes/draftStore";
-import { visitsOf } from "@/lib/routes/visits";
+import { waypointsOf } from "@/lib/routes/waypoints";
 import { AppText } from "../ui/AppText";
 import { Icon } from "../ui/Icon";
 import { Touchable } from "../ui/Touchable";
@@ -30,8 +30,8 @@ export function RouteClimb(): ReactNode {
   }
 
   const isOpen = choice ?? climb.highestM - climb.lowestM >= HILLY_RANGE_M;
-  const visits = visitsOf(draft);
-  const numbers = visits.map(({ stop }) => stop?.number);
+  const waypoints = waypointsOf(draft);
+  const numbers = waypoints.map(({ stop }) => stop?.number);
   return (
     <>
       <Touchable
@@ -48,7 +48,7 @@ export function RouteClimb(): ReactNode {
         <View style={styles.wholeRow}>
           <HeightProfile
             climb={climb}
-            stopNumbers={visits[0].leg ? [undefined, ...numbers] : numbers}
+            stopNumbers={waypoints[0].leg ? [undefined, ...numbers] : numbers}
           />
         </View>
       )}

@@ -6,7 +6,7 @@ import { useIsOffline } from "@/hooks/use-is-offline";
 import { useDraft } from "@/lib/routes/draftStore";
 import { exportDraft } from "@/lib/routes/gpxExport";
 import { clearDraft } from "@/lib/routes/routeOpening";
-import { canBeTravelled } from "@/lib/routes/visits";
+import { canBeTravelled } from "@/lib/routes/waypoints";
 import { IconButton } from "../ui/IconButton";
 import { MenuSheet } from "../ui/MenuSheet";
 import { Sheet } from "../ui/Sheet";

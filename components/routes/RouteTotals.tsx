@@ -8,7 +8,7 @@ import { showUpgradePrompt } from "@/lib/feedback/upgradePrompt";
 import { formatDuration } from "@/lib/format/duration";
 import { useDraft } from "@/lib/routes/draftStore";
 import { undoOptimise } from "@/lib/routes/planning";
-import { canBeTravelled, leavesOutStart } from "@/lib/routes/visits";
+import { canBeTravelled, leavesOutStart } from "@/lib/routes/waypoints";
 import { fonts, space, TOUCH_SIZE } from "@/lib/theme/tokens";
 import { upgradeLabel } from "../premium/upgradeLabel";
 import { AppText } from "../ui/AppText";

@@ -9,7 +9,7 @@ import { useIsOffline } from "@/hooks/use-is-offline";
 import { oncePerTap } from "@/lib/feedback/doubleTap";
 import { removeStop, useDraft } from "@/lib/routes/draftStore";
 import { showLeg } from "@/lib/routes/plannerView";
-import { RETURN_KEY, visitName, visitsOf } from "@/lib/routes/visits";
+import { RETURN_KEY, waypointName, waypointsOf } from "@/lib/routes/waypoints";
 import { MOTION_MS } from "@/lib/theme/tokens";
 import { LegFacts } from "./LegFacts";
 import { RailRow } from "./RailRow";
@@ -27,8 +27,8 @@ export function StopList({ scrollRef }: StopListProps): ReactNode {
   const isOffline = useIsOffline();
   const { movedSpotId, move, pressHandle, dragHandlers } = useStopMoves();
   const { stops, startFromHere, handedOver } = draft;
-  const visits = visitsOf(draft);
-  const wayBack = visits.find(({ key }) => key === RETURN_KEY);
+  const waypoints = waypointsOf(draft);
+  const wayBack = waypoints.find(({ key }) => key === RETURN_KEY);
 
   const renderStop = ({
     item: { spotId, spot },
@@ -37,14 +37,14 @@ export function StopList({ scrollRef }: StopListProps): ReactNode {
     item: Stop;
     index: number;
   }): ReactNode => {
-    const visit = visits.find(({ key }) => key === spotId);
+    const waypoint = waypoints.find(({ key }) => key === spotId);
     const isLastStop = index === stops.length - 1;
     return (
       <StopRow
-        visit={visit}
+        waypoint={waypoint}
         isFirst={index === 0 && !startFromHere}
         isLast={isLastStop && !wayBack}
-        isStart={visit === visits[0] && !startFromHere}
+        isStart={waypoint === waypoints[0] && !startFromHere}
         isPassed={handedOver.slice(0, -1).includes(spotId)}
         showsDescription={
           stops.filter((stop) => stop.spot?.snackType === spot?.snackType).length > 1
@@ -52,7 +52,7 @@ export function StopList({ scrollRef }: StopListProps): ReactNode {
         trailing={
           !isOffline && (
             <StopControls
-              name={visit ? visitName(visit) : t("the unavailable spot")}
+              name={waypoint ? waypointName(waypoint) : t("the unavailable spot")}
               isBeingMoved={movedSpotId === spotId}
               onMoveUp={index === 0 ? undefined : () => move(index, index - 1)}
               onMoveDown={isLastStop ? undefined : () => move(index, index + 1)}

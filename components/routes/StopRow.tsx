@@ -5,7 +5,7 @@ import { spotTitle } from "@/core/snacks";
 import { currentMonth } from "@/lib/format/dates";
 import { useDraft } from "@/lib/routes/draftStore";
 import { showLeg } from "@/lib/routes/plannerView";
-import type { Visit } from "@/lib/routes/visits";
+import type { Waypoint } from "@/lib/routes/waypoints";
 import { PoisonousPill } from "../plants/PoisonousPill";
 import { AppText } from "../ui/AppText";
 import { LegFacts } from "./LegFacts";
@@ -23,7 +23,7 @@ export function RowNote({ text }: { text: string }): ReactNode {
 
 interface StopRowProps extends RailEnds {
   /** Absent for a stop whose spot is unavailable. */
-  visit: Visit | undefined;
+  waypoint: Waypoint | undefined;
   showsDescription: boolean;
   isStart: boolean;
   isPassed: boolean;
@@ -31,7 +31,7 @@ interface StopRowProps extends RailEnds {
 }
 
 export function StopRow({
-  visit,
+  waypoint,
   showsDescription,
   isStart,
   isPassed,
@@ -39,9 +39,9 @@ export function StopRow({
 }: StopRowProps): ReactNode {
   const navigation = useNavigation();
   const isSeenRipe = useDraft(({ suggestion }) =>
-    Boolean(visit && suggestion?.seenRipeOn[visit.key]),
+    Boolean(waypoint && suggestion?.seenRipeOn[waypoint.key]),
   );
-  if (!visit?.stop) {
+  if (!waypoint?.stop) {
     return (
       <RailRow
         {...row}
@@ -58,7 +58,7 @@ export function StopRow({
     key,
     leg,
     stop: { number, spot },
-  } = visit;
+  } = waypoint;
   const isOutOfSeason = spot.seasonMonths.length > 0 && !spot.seasonMonths.includes(currentMonth());
   return (
     <RailRow

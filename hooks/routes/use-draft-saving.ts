@@ -6,7 +6,7 @@ import { showToast } from "@/lib/feedback/toast";
 import { useDraft } from "@/lib/routes/draftStore";
 import { noteRouteChanged } from "@/lib/routes/keptRoutes";
 import { hasUnsavedChanges, savableFields } from "@/lib/routes/routeDraft";
-import { canBeTravelled } from "@/lib/routes/visits";
+import { canBeTravelled } from "@/lib/routes/waypoints";
 import { useApiWrite } from "../use-api-write";
 import { useIsOffline } from "../use-is-offline";
 

@@ -4,17 +4,17 @@ import type { Leg } from "@/core/api/plans";
 import { useDraft } from "@/lib/routes/draftStore";
 import { showWholeRoute, usePlannerView, type PlannerView } from "@/lib/routes/plannerView";
 import type { RouteDraft } from "@/lib/routes/routeDraft";
-import { visitsOf, type Visit } from "@/lib/routes/visits";
+import { waypointsOf, type Waypoint } from "@/lib/routes/waypoints";
 import { useOverlay } from "../shell/use-overlay";
 import { useIsOffline } from "../use-is-offline";
 
 export interface LegScene {
   kind: "leg";
-  visit: Visit;
+  waypoint: Waypoint;
   leg: Leg;
   stepIndex?: number;
-  previous?: Visit;
-  next?: Visit;
+  previous?: Waypoint;
+  next?: Waypoint;
 }
 
 export type PlannerScene = { kind: "empty" | "route" | "picker" } | LegScene;
@@ -22,10 +22,10 @@ export type PlannerScene = { kind: "empty" | "route" | "picker" } | LegScene;
 function sceneOf(view: PlannerView, draft: RouteDraft, isOffline: boolean): PlannerScene {
   if (view.kind === "picker" && !isOffline) return view;
   if (view.kind === "leg") {
-    const reached = visitsOf(draft).filter(({ leg }) => leg);
-    const at = reached.findIndex(({ key }) => key === view.visitKey);
-    const [previous, visit, next] = [reached[at - 1], reached[at], reached[at + 1]];
-    if (visit?.leg) return { ...view, visit, leg: visit.leg, previous, next };
+    const reached = waypointsOf(draft).filter(({ leg }) => leg);
+    const at = reached.findIndex(({ key }) => key === view.waypointKey);
+    const [previous, waypoint, next] = [reached[at - 1], reached[at], reached[at + 1]];
+    if (waypoint?.leg) return { ...view, waypoint, leg: waypoint.leg, previous, next };
   }
   return { kind: draft.stops.length > 0 ? "route" : "empty" };
 }

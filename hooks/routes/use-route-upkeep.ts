@@ -5,7 +5,7 @@ import { useDraft } from "@/lib/routes/draftStore";
 import { keepListedRoutes, useKeptRoutes } from "@/lib/routes/keptRoutes";
 import { followSpotNews, reviseStops } from "@/lib/routes/routeUpkeep";
 import { newsOfStops } from "@/lib/routes/stopNews";
-import { awaitsPlan } from "@/lib/routes/visits";
+import { awaitsPlan } from "@/lib/routes/waypoints";
 import { onSpotNews } from "@/lib/spots/spotNews";
 import { useApiPages } from "../use-api-query";
 import { useDraftPlanning } from "./use-draft-planning";

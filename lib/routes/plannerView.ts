@@ -3,7 +3,7 @@ import { onAccountChange } from "../session/sessionStore";
 
 /** What the planner's map and panel show. */
 export type PlannerView =
-  { kind: "route" } | { kind: "picker" } | { kind: "leg"; visitKey: string; stepIndex?: number };
+  { kind: "route" } | { kind: "picker" } | { kind: "leg"; waypointKey: string; stepIndex?: number };
 
 export const usePlannerView = create<PlannerView>(() => ({ kind: "route" }));
 
@@ -15,8 +15,8 @@ export function showPicker(): void {
   usePlannerView.setState({ kind: "picker" }, true);
 }
 
-export function showLeg(visitKey: string, stepIndex?: number): void {
-  usePlannerView.setState({ kind: "leg", visitKey, stepIndex }, true);
+export function showLeg(waypointKey: string, stepIndex?: number): void {
+  usePlannerView.setState({ kind: "leg", waypointKey, stepIndex }, true);
 }
 
 onAccountChange(showWholeRoute);

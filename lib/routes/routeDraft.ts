@@ -20,7 +20,7 @@ export interface RouteDraft extends Itinerary {
   suggestion: { wish: LoopWish; seenRipeOn: Suggestion["seenRipeOn"] } | null;
   /** The spots of a collection that had no room, with the first few by name, until the stops change. */
   leftOut: { count: number; titles: string[] } | null;
-  /** On a trip that goes stop by stop: the keys of the visits handed to navigation so far. */
+  /** On a trip that goes stop by stop: the keys of the waypoints handed to navigation so far. */
   handedOver: string[];
   /** Goes up with every change, so that an answer for an earlier route is known and dropped. */
   edition: number;

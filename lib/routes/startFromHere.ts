@@ -4,7 +4,7 @@ import { showToast } from "../feedback/toast";
 import { freshFix, useWhereabouts } from "../location/locationStore";
 import { currentAccountId } from "../session/sessionStore";
 import { editDraft, reviseDraft, useDraft } from "./draftStore";
-import { leavesOutStart } from "./visits";
+import { leavesOutStart } from "./waypoints";
 
 export const useIsLocatingStart = create<boolean>(() => false);
 

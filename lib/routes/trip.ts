@@ -3,7 +3,7 @@ import { placesPerLink } from "../directions/navigationLinks";
 import { openDirections, thisDevice } from "../directions/openDirections";
 import { askToConfirm } from "../feedback/confirmation";
 import { useDraft } from "./draftStore";
-import { tripProgress, visitsOf } from "./visits";
+import { tripProgress, waypointsOf } from "./waypoints";
 
 export async function goToNextStop(): Promise<void> {
   const draft = useDraft.getState();
@@ -24,7 +24,7 @@ export function returnToPreviousStop(): void {
 /** Hands the whole route to navigation if one link can carry it, and otherwise its first stop. */
 export async function startTrip(): Promise<void> {
   const draft = useDraft.getState();
-  const places = visitsOf(draft).map(({ position }) => position);
+  const places = waypointsOf(draft).map(({ position }) => position);
   if (places.length > placesPerLink(thisDevice(), draft.mode)) await goToNextStop();
   else await openDirections(places, draft.mode);
 }

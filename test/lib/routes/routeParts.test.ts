@@ -5,16 +5,16 @@ import { linesOf } from "@/lib/routes/legLines";
 import { copiesWithin } from "@/lib/routes/offlineCopies";
 import { EMPTY_DRAFT, hasUnsavedChanges, savableFields } from "@/lib/routes/routeDraft";
 import { changesFrom, newsOfSpots, newsOfStops } from "@/lib/routes/stopNews";
-import { canBeTravelled, tripProgress, visitsOf } from "@/lib/routes/visits";
+import { canBeTravelled, tripProgress, waypointsOf } from "@/lib/routes/waypoints";
 
 const stop = (id, lng = 0) => ({ spotId: id, spot: { id, lat: 0, lng } });
 const GONE = { spotId: "gone", spot: null };
 const [A, B, C] = ["a", "b", "c"].map(stop);
 const draft = (fields) => ({ ...EMPTY_DRAFT, ...fields });
 
-test("each visit has the leg that leads to it, past an unavailable stop", () => {
+test("each waypoint has the leg that leads to it, past an unavailable stop", () => {
   const outline = (fields) =>
-    visitsOf(draft({ stops: [GONE, A, B], legs: ["one", "two", "three"], ...fields })).map(
+    waypointsOf(draft({ stops: [GONE, A, B], legs: ["one", "two", "three"], ...fields })).map(
       ({ stop, position, leg }) => [stop?.number, position.lng, leg],
     );
   expect(outline({})).toEqual([

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { storedDraftSchema, storedRouteSchema } from "@/lib/routes/storedRoutes";
-import { tripProgress } from "@/lib/routes/visits";
+import { tripProgress } from "@/lib/routes/waypoints";
 import stored from "@/test/fixtures/routes-1.0.0.json";
 
 const stateOf = (name) => JSON.parse(stored[`plumward.${name}`]).state;

@@ -6,7 +6,7 @@ import { spotTitle } from "@/core/snacks";
 import type { RouteDraft } from "./routeDraft";
 
 /** A place that the route calls at: an available stop, or the start again on a round trip. */
-export interface Visit {
+export interface Waypoint {
   /** The spot's id, or `RETURN_KEY`. */
   key: string;
   position: LatLng;
@@ -30,31 +30,32 @@ export function leavesOutStart({ startFromHere, stops, legs }: RouteDraft): bool
   return startFromHere && legs.length === availableSpots(stops).length - 1;
 }
 
-export function visitsOf(draft: RouteDraft): Visit[] {
+export function waypointsOf(draft: RouteDraft): Waypoint[] {
   const { stops, startFromHere, start, roundTrip, legs } = draft;
-  const visits = availableSpots(stops).map((spot, index): Visit => ({
+  const waypoints = availableSpots(stops).map((spot, index): Waypoint => ({
     key: spot.id,
     position: spot,
     stop: { number: index + 1, spot },
   }));
-  const home = startFromHere ? start : visits.at(0)?.position;
-  if (roundTrip && home && canBeTravelled(draft)) visits.push({ key: RETURN_KEY, position: home });
+  const home = startFromHere ? start : waypoints.at(0)?.position;
+  if (roundTrip && home && canBeTravelled(draft))
+    waypoints.push({ key: RETURN_KEY, position: home });
   const firstLeg = start && !leavesOutStart(draft) ? 0 : -1;
-  return visits.map((visit, index) => ({ ...visit, leg: legs[firstLeg + index] }));
+  return waypoints.map((waypoint, index) => ({ ...waypoint, leg: legs[firstLeg + index] }));
 }
 
 /** "stop 2, Plum" or "the start". */
-export function visitName({ stop }: Visit): string {
+export function waypointName({ stop }: Waypoint): string {
   return stop
     ? t("stop {number}, {spot}", { number: stop.number, spot: spotTitle(stop.spot) })
     : t("the start");
 }
 
 /** Progress is kept by key, so that removing or reordering stops on the way skips none. */
-export function tripProgress(draft: RouteDraft): { current?: Visit; next?: Visit } {
-  const visits = visitsOf(draft);
+export function tripProgress(draft: RouteDraft): { current?: Waypoint; next?: Waypoint } {
+  const waypoints = waypointsOf(draft);
   return {
-    current: visits.find(({ key }) => key === draft.handedOver.at(-1)),
-    next: visits.find(({ key }) => !draft.handedOver.includes(key)),
+    current: waypoints.find(({ key }) => key === draft.handedOver.at(-1)),
+    next: waypoints.find(({ key }) => !draft.handedOver.includes(key)),
   };
 }
