@@ -67,9 +67,9 @@ const useStyles = themedStyles((colors) => ({
     paddingBottom: 14,
     pointerEvents: "box-none",
   },
-  // Leaves room under it for the map's logo and credit.
+  // Leaves room under it for the map's logo and credit, and in a browser its scale.
   tools: {
-    marginBottom: space.md,
+    marginBottom: Platform.OS === "web" ? 36 : space.md,
     borderRadius: radii.floating,
     backgroundColor: colors.surface,
     boxShadow: shadows.soft,
