@@ -3,7 +3,7 @@ import { describe, expect, test } from "vitest";
 import { countOf, optionalUserText, textLength, userText } from "@/core/text";
 
 describe("users' text", () => {
-  const note = userText("The note", 2, 5);
+  const note = userText(() => "The note", 2, 5);
   const messageFor = (input) => note.safeParse(input).error?.issues[0].message;
 
   test.each([
@@ -38,7 +38,7 @@ describe("users' text", () => {
   });
 
   test("blank optional text becomes null", () => {
-    expect(optionalUserText("The name", 5).parse("  ")).toBeNull();
+    expect(optionalUserText(() => "The name", 5).parse("  ")).toBeNull();
   });
 
   test("counts read as English", () => {

@@ -14,6 +14,7 @@ import { LINZ } from "./factories";
 import { plainPicture } from "./pictures";
 import { addPhoto, at, comment, rate, report } from "./spotActs";
 import type { TestServer } from "./testServer";
+import { addVisitPhoto, propose, visit } from "./visitActs";
 
 /** Is in every text that only the account, or its group, may read. */
 export const SECRET = "hushhush";
@@ -52,6 +53,9 @@ export async function busyAccount(server: TestServer) {
   const photo = { id: randomUUID() };
   await addPhoto(owner, privateSpot, await plainPicture().jpeg().toBuffer(), photo.id);
 
+  const ownVisit = await visit(owner, privateSpot, "ripe");
+  await addVisitPhoto(owner, ownVisit);
+  await visit(owner, friendSpot, "unripe");
   await rate(owner, friendSpot, 4);
   await owner.call(likesApi.likeSpot, at(friendSpot));
   await report(owner, "spot", friendSpot);
@@ -76,6 +80,8 @@ export async function busyAccount(server: TestServer) {
     privateSpot,
     groupSpot,
     photo,
+    visit: ownVisit,
+    correction: await propose(owner, friendSpot, { access: "ask", reason: SECRET }),
     publicComment: await comment(owner, friendSpot, "Lovely fruit"),
     groupComment: await comment(owner, groupSpot, SECRET),
     harvest: await owner.call(harvestsApi.createHarvest, { body: harvest }),

@@ -75,6 +75,7 @@ function valuesAimedAt({ owner, things }, id) {
       photoId: things.photo.id,
       userId: owner.id,
     },
+    ...{ visitId: things.visit.id, state: "gone", seenAt: "2027-05-02T10:00:00Z" },
     ...{
       stopSpotIds: [privateSpot.id, groupSpot.id],
       stops: [{ spotId: privateSpot.id }, LINZ],
