@@ -13,6 +13,8 @@ export default defineConfig({
   use: {
     ...PHONE,
     launchOptions: CHROMIUM_OPTIONS,
+    // Each test would download the whole app. Those of the release allow it.
+    serviceWorkers: "block",
     actionTimeout: 30_000,
     screenshot: "only-on-failure",
   },

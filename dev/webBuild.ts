@@ -14,6 +14,7 @@ const APP_SOURCES = [
   "hooks",
   "lib",
   "public",
+  "scripts/buildServiceWorker.ts",
   "app.config.ts",
   "babel.config.js",
   "index.ts",

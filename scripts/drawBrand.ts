@@ -5,10 +5,13 @@ const CLEAR = "#00000000";
 
 /** `logoShare` keeps the logo inside the part that each platform's mask leaves. */
 const PICTURES = [
-  { name: "icon", size: 1024, logoShare: 0.78, background: colors.page },
-  { name: "adaptive-icon", size: 1024, logoShare: 0.54, background: CLEAR },
-  { name: "splash", size: 512, logoShare: 0.9, background: CLEAR },
-  { name: "favicon", size: 64, logoShare: 1, background: CLEAR },
+  { name: "assets/brand/icon", size: 1024, logoShare: 0.78, background: colors.page },
+  { name: "assets/brand/adaptive-icon", size: 1024, logoShare: 0.54, background: CLEAR },
+  { name: "assets/brand/splash", size: 512, logoShare: 0.9, background: CLEAR },
+  { name: "assets/brand/favicon", size: 64, logoShare: 1, background: CLEAR },
+  { name: "public/icons/192", size: 192, logoShare: 0.78, background: colors.page },
+  { name: "public/icons/512", size: 512, logoShare: 0.78, background: colors.page },
+  { name: "public/icons/maskable", size: 512, logoShare: 0.62, background: colors.page },
 ];
 
 for (const { name, size, logoShare, background } of PICTURES) {
@@ -18,7 +21,7 @@ for (const { name, size, logoShare, background } of PICTURES) {
   await sharp({ create: { width: size, height: size, channels: 4, background } })
     .composite([{ input: logo }])
     .png()
-    .toFile(`assets/brand/${name}.png`);
+    .toFile(`${name}.png`);
 }
 
 // Android draws only the outline of this one.

@@ -3,6 +3,7 @@ import { once } from "node:events";
 import { createRequire } from "node:module";
 import { packageFile } from "@/server/src/packageFiles";
 import type { Environment } from "@/server/src/settings";
+import { buildServiceWorker } from "./buildServiceWorker";
 
 const EXPO_CLI = createRequire(import.meta.url).resolve("expo/bin/cli");
 
@@ -41,4 +42,5 @@ export async function exportApp(
   const [exitCode] = await once(expo, "exit");
   if (exitCode !== 0)
     throw new Error(`The app could not be exported for ${platforms.join(" and ")}.`);
+  if (platforms.includes("web")) await buildServiceWorker(directory);
 }

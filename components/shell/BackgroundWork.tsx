@@ -8,10 +8,12 @@ import { useRouteUpkeep } from "@/hooks/routes/use-route-upkeep";
 import { useLanguageUpkeep } from "@/hooks/shell/use-language";
 import { useSessionUpkeep } from "@/hooks/shell/use-session-upkeep";
 import { watchConnection } from "@/lib/api/connection";
+import { keepAppInstalled } from "@/lib/installing/appInstall";
 
 /** What goes on while the app is open, whichever screen shows. */
 export function BackgroundWork(): null {
   useEffect(() => watchConnection(), []);
+  useEffect(() => keepAppInstalled(), []);
   useSessionUpkeep();
   useLanguageUpkeep();
   useOfflineUpkeep();

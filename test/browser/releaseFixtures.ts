@@ -11,6 +11,8 @@ import { test as base } from "./fixtures";
 
 interface Release {
   url: string;
+  /** The web build that is being served. */
+  webFolder: string;
   mailbox: Mailbox;
   guest: ApiClient;
   forager(handle: string): ReturnType<typeof signInByMail>;
@@ -48,6 +50,7 @@ export const test = base.extend<{ release: Release }, { webBuild: string }>({
     );
     await provide({
       url,
+      webFolder: path.join(folder, "dist/web"),
       mailbox,
       guest: apiClient(url),
       forager: (handle) => signInByMail(url, mailbox, handle),
@@ -55,5 +58,11 @@ export const test = base.extend<{ release: Release }, { webBuild: string }>({
     await Promise.all([stop(), mailbox.close()]);
     fs.rmSync(folder, { recursive: true });
   },
+  serviceWorkers: "allow",
   baseURL: ({ release }, provide) => provide(release.url),
 });
+
+/** Waits until the browser holds the whole app, and so can start it with no network. */
+export async function appIsInstalled(page) {
+  await page.waitForFunction(() => navigator.serviceWorker.controller?.state === "activated");
+}
