@@ -239,5 +239,7 @@ test("a guest reads a public collection, and is asked to sign in to plan a route
 test("many stops are drawn as beads, and without terrain the planner says that hills are not counted", async () => {
   await planRow(9);
   await screen.findByText("Hills are not counted");
-  await waitFor(() => expect(control(/^Apple spot.*stop 1$/).props.image).toEqual({ uri: "bead_1" }));
+  await waitFor(() =>
+    expect(control(/^Apple spot.*stop 1$/).props.image).toEqual({ uri: "bead_1" }),
+  );
 });

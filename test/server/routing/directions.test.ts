@@ -149,3 +149,15 @@ test("a path that splits gets a step, even for the straighter arm or beside a pr
     "right: Turn right onto the path, 270",
   ]);
 });
+
+test("a turn just after a crossing is told once, at its own junction", async () => {
+  const path = { highway: "path" };
+  const { leg } = await tinyMap({
+    nodes: { a: [0, 0], b: [0, 200], c: [0, 204], d: [300, 204], x: [-99, 200], y: [0, 400] },
+    ways: { abcy: path, bx: path, cd: path },
+  });
+  expect(written(leg("walk", "a", "d")).slice(0, -1)).toEqual([
+    "depart: Head north on the path, 204",
+    "right: Turn right onto the path, 300",
+  ]);
+});

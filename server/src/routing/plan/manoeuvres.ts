@@ -29,13 +29,15 @@ export interface Manoeuvre extends Way {
   point: number;
   /** Whether one could go wrong without being told. */
   isChoice: boolean;
+  /** The degrees turned over the metres around a junction, if that makes a turn of it. Else 0. */
+  curve: number;
 }
 
 /** A change of direction this great is a turn, even where the street keeps its name. */
 export const TURN_DEGREES = 45;
 /** A kink at the kerb or a curve through the junction is a turn too, from this angle on. */
 const PLAIN_TURN_DEGREES = 50;
-const OTHER_SPANS_M = [NO_DISTANCE_M, 22];
+const CURVE_SPANS_M = [BEARING_SPAN_M, 22];
 /** Another way that leads ahead misleads unless it turns off this much more than the right one. */
 const CLEARLY_ASIDE_DEGREES = 25;
 /** A stretch this short is a jog across a junction, and not worth an instruction of its own. */
@@ -63,7 +65,7 @@ export function manoeuvresOf(region: RegionData, track: Track, traced: TracedSta
     const link = course.links[index];
     const name = network.name[edgeOf(link)];
     const kind = kindOf(network, link);
-    return { action, angle, exit: 0, point: starts[index], name, kind, isChoice };
+    return { action, angle, exit: 0, point: starts[index], name, kind, isChoice, curve: 0 };
   }
 
   /** A way that one may not take misleads as much as any. Only a driver overlooks the paths. */
@@ -81,17 +83,15 @@ export function manoeuvresOf(region: RegionData, track: Track, traced: TracedSta
     return others;
   }
 
-  const angleAt = (point: number, spanM: number): number =>
-    turnAngle(
-      bearingAlong(track, point, firstPoint, spanM),
-      bearingAlong(track, point, lastPoint, spanM),
-    );
+  /** Between the places `spanM` before and after a point, looking no farther than two others. */
+  const angleAt = (point: number, spanM: number, from = firstPoint, to = lastPoint): number =>
+    turnAngle(bearingAlong(track, point, from, spanM), bearingAlong(track, point, to, spanM));
 
   /** The angle of a way that could be taken for the right one. */
   function rivalAngle(
     others: number[],
+    before: number,
     link: number,
-    point: number,
     angle: number,
   ): number | undefined {
     const name = network.name[edgeOf(link)];
@@ -101,7 +101,7 @@ export function manoeuvresOf(region: RegionData, track: Track, traced: TracedSta
       if (mode === "drive" && linkCost[other] === CLOSED) continue;
       const isAlike = isRoad(kindOf(network, other)) === isOnRoad;
       if (isOnRoad && !isAlike) continue;
-      backBearing ??= bearingAlong(track, point, firstPoint, BEARING_SPAN_M);
+      backBearing ??= startBearing(network, reverseOf(before));
       const rival = turnAngle(backBearing, startBearing(network, other));
       // A street's name tells it from a side street, unless that one is what leads straight on.
       const isTwin = isAlike && (name === NO_NAME || name === network.name[edgeOf(other)]);
@@ -131,17 +131,25 @@ export function manoeuvresOf(region: RegionData, track: Track, traced: TracedSta
     const hasChoice = others.length > 0 && next.kind !== "ferry";
     if (!isNewWay && !hasChoice) return undefined;
 
-    const angle = angleAt(next.point, BEARING_SPAN_M);
+    const { point } = next;
+    const [from, to] = [starts[index - 1], starts[index + 1]];
+    // A link of no length has no direction.
+    const isMeasurable =
+      Math.min(lengthOn(track, traced, index - 1), lengthOn(track, traced, index)) >= NO_DISTANCE_M;
+    const angle = isMeasurable ? angleAt(point, BEARING_SPAN_M, from, to) : 0;
     if (Math.abs(angle) >= TURN_DEGREES) return onto(index, "turn", angle);
-    if (hasChoice) {
-      const rival = rivalAngle(others, link, next.point, angle);
+    if (hasChoice && isMeasurable) {
+      const rival = rivalAngle(others, before, link, angle);
       if (rival !== undefined) return onto(index, "fork", angle - rival);
-      for (const spanM of OTHER_SPANS_M) {
-        const other = angleAt(next.point, spanM);
-        if (Math.abs(other) >= PLAIN_TURN_DEGREES) return onto(index, "turn", other);
-      }
+      const kink = angleAt(point, NO_DISTANCE_M);
+      if (Math.abs(kink) >= PLAIN_TURN_DEGREES) return onto(index, "turn", kink);
     }
-    return isNewWay ? onto(index, "turn", angle, false) : undefined;
+    const mention = onto(index, "turn", angle, false);
+    for (const spanM of hasChoice ? CURVE_SPANS_M : []) {
+      const curve = angleAt(point, spanM);
+      if (Math.abs(curve) >= PLAIN_TURN_DEGREES) mention.curve = curve;
+    }
+    return isNewWay || mention.curve ? mention : undefined;
   }
 
   const manoeuvres: Manoeuvre[] = [];
@@ -158,7 +166,7 @@ export function manoeuvresOf(region: RegionData, track: Track, traced: TracedSta
     const next = atJunction(manoeuvres[manoeuvres.length - 1], index);
     if (next) manoeuvres.push(next);
   }
-  return withoutJogs(manoeuvres, track, lastPoint);
+  return withoutNeedless(manoeuvres, track, lastPoint);
 }
 
 const standsOut = (kind: WayKind): boolean => kind === "ferry" || kind === "steps";
@@ -168,11 +176,31 @@ export function isSameWay(a: Way, b: Way): boolean {
   return a.kind === b.kind || !(a.name === NO_NAME || standsOut(a.kind) || standsOut(b.kind));
 }
 
-/** Folds a few metres straight ahead, such as a crossing, into the stretch before them. */
-function withoutJogs(manoeuvres: Manoeuvre[], { alongM }: Track, lastPoint: number): Manoeuvre[] {
+/**
+ * Leaves out a few metres straight ahead, such as a crossing, and a curve that is only the turn at
+ * the junction next to it. Told twice, one would turn twice.
+ */
+function withoutNeedless(
+  manoeuvres: Manoeuvre[],
+  { alongM }: Track,
+  lastPoint: number,
+): Manoeuvre[] {
   const kept: Manoeuvre[] = [];
   manoeuvres.forEach((manoeuvre, index) => {
-    const { isChoice, kind, point } = manoeuvre;
+    const { isChoice, curve, kind, point } = manoeuvre;
+    const explainsCurve = (other: Manoeuvre): boolean =>
+      other.isChoice &&
+      other.action !== "depart" &&
+      other.angle * curve > 0 &&
+      Math.abs(alongM[other.point] - alongM[point]) <= Math.max(...CURVE_SPANS_M);
+    const neighbours = (): Manoeuvre[] => [
+      ...kept.slice(-3),
+      ...manoeuvres.slice(index + 1, index + 4),
+    ];
+    if (curve && !neighbours().some(explainsCurve)) {
+      kept.push({ ...manoeuvre, angle: curve, isChoice: true });
+      return;
+    }
     const endPoint = index + 1 < manoeuvres.length ? manoeuvres[index + 1].point : lastPoint;
     const isJog = alongM[endPoint] - alongM[point] < JOG_M && kind !== "steps";
     if (isChoice || !(isJog || isSameWay(kept[kept.length - 1], manoeuvre))) kept.push(manoeuvre);
