@@ -37,7 +37,7 @@ export interface Manoeuvre extends Way {
 export const TURN_DEGREES = 45;
 /** A kink at the kerb or a curve through the junction is a turn too, from this angle on. */
 const PLAIN_TURN_DEGREES = 50;
-const CURVE_SPANS_M = [BEARING_SPAN_M, 22];
+const CURVE_SPANS_M = [4, BEARING_SPAN_M, 22];
 /** Another way that leads ahead misleads unless it turns off this much more than the right one. */
 const CLEARLY_ASIDE_DEGREES = 25;
 /** A stretch this short is a jog across a junction, and not worth an instruction of its own. */
@@ -133,9 +133,9 @@ export function manoeuvresOf(region: RegionData, track: Track, traced: TracedSta
 
     const { point } = next;
     const [from, to] = [starts[index - 1], starts[index + 1]];
+    const shorterM = Math.min(lengthOn(track, traced, index - 1), lengthOn(track, traced, index));
     // A link of no length has no direction.
-    const isMeasurable =
-      Math.min(lengthOn(track, traced, index - 1), lengthOn(track, traced, index)) >= NO_DISTANCE_M;
+    const isMeasurable = shorterM >= NO_DISTANCE_M;
     const angle = isMeasurable ? angleAt(point, BEARING_SPAN_M, from, to) : 0;
     if (Math.abs(angle) >= TURN_DEGREES) return onto(index, "turn", angle);
     if (hasChoice && isMeasurable) {
@@ -146,6 +146,8 @@ export function manoeuvresOf(region: RegionData, track: Track, traced: TracedSta
     }
     const mention = onto(index, "turn", angle, false);
     for (const spanM of hasChoice ? CURVE_SPANS_M : []) {
+      const isMeasuredAlready = spanM <= Math.min(shorterM, BEARING_SPAN_M);
+      if (isMeasuredAlready || mention.curve) continue;
       const curve = angleAt(point, spanM);
       if (Math.abs(curve) >= PLAIN_TURN_DEGREES) mention.curve = curve;
     }
