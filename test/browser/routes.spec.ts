@@ -160,7 +160,9 @@ test("a collection over the limit is planned uphill, with its climb, cautions an
 }) => {
   const forager = await server.forager(undefined, { isPremium: true });
   const [town] = server.context.regionStore.regions();
-  const stairs = town.sceneryIn(town.bbox, 14).find(({ properties }) => properties.class === "steps");
+  const stairs = town
+    .sceneryIn(town.bbox, 14)
+    .find(({ properties }) => properties.class === "steps");
   const [lng, lat] = stairs.geometry.coordinates[1] as number[];
   const spots = [await forager.dropSpot({ lat, lng })];
   for (const position of pointsAlongStreets(town, {

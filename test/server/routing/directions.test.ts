@@ -43,6 +43,7 @@ test("directions give each turn with its street and distance, from the tree to t
     null,
   ]);
   expect(distanceM(route.steps![2], at("c"))).toBeLessThan(0.2);
+  expect([route.steps![0], route.steps![5]]).toMatchObject([at([50, -40]), at([700, 330])]);
 });
 
 test.each<[[number, number], string]>([

@@ -11,7 +11,7 @@ import { positionOn, type Track } from "./track";
 const MIN_WORDED_GAP_M = 10;
 
 /** The steps of a leg. The first is at its start, and their whole metres add up to its own. */
-export function directionsOf({ ways, isEstimate }: Connection, track: Track): Step[] {
+export function directionsOf({ from, to, ways, isEstimate }: Connection, track: Track): Step[] {
   const lastPoint = track.count - 1;
   const atM = ({ point }: Step): number => Math.round(track.alongM[point]);
   const arrival = stepAt(track, lastPoint, "arrive", "arrive");
@@ -21,6 +21,9 @@ export function directionsOf({ ways, isEstimate }: Connection, track: Track): St
     else steps.push(straightStep(track, 0, isEstimate ? "estimate" : "walk"));
   }
   steps.push(arrival);
+  // The line rounds a stop's position, and a step at the stop does not.
+  [steps[0].lat, steps[0].lng] = [from.position.lat, from.position.lng];
+  [arrival.lat, arrival.lng] = [to.position.lat, to.position.lng];
   steps.forEach((step, index) => {
     if (step !== arrival) step.distanceM = atM(steps[index + 1]) - atM(step);
     step.text = stepText(step);
