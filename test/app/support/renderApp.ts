@@ -4,10 +4,12 @@ import axios from "axios";
 import { createElement } from "react";
 import { Linking } from "react-native";
 import App from "@/app/App";
+import { ENGLISH } from "@/core/i18n";
 import { noteReachability } from "@/lib/api/connection";
 import { queryClient } from "@/lib/api/queryCache";
 import { useConfirmation } from "@/lib/feedback/confirmation";
 import { closeUpgradePrompt } from "@/lib/feedback/upgradePrompt";
+import { useTranslator } from "@/lib/language/appLanguage";
 import { clearFilters } from "@/lib/map/mapFilters";
 import { endSession, startSession } from "@/lib/session/sessionStore";
 import { storedStateLoaded } from "@/lib/storage/storedState";
@@ -41,6 +43,7 @@ export async function setAirplaneMode(isOn: boolean) {
 /** Undoes what the test before may have left in the phone and in the app's stores. */
 export async function resetPhone() {
   isInAirplaneMode = false;
+  useTranslator.setState({ translator: ENGLISH });
   mendSignal();
   setPhonePosition(null);
   clearFilters();
