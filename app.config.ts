@@ -6,7 +6,7 @@ import pt from "./core/messages/pt.json";
 
 const PAGE_COLOR = "#F7F5F0";
 const DARK_PAGE_COLOR = "#101615";
-const LINK_PATHS = ["/s/", "/join/", "/sign-in/link"];
+const LINK_PATHS = ["/s/", "/r/", "/join/", "/sign-in/link"];
 
 /** With no id at all, Expo would stop before the release plugin can name the missing setting. */
 const UNSET_APP_ID = "invalid.plumward.app";

@@ -96,8 +96,8 @@ export default defineConfig([
         {
           patterns: [
             {
-              regex: "^(?!zod$|intl-messageformat$|\\.)",
-              message: "core/ imports only zod and the message library.",
+              regex: "^(?!zod$|intl-messageformat$|@mapbox/polyline$|\\.)",
+              message: "core/ imports only zod and the message and polyline libraries.",
             },
           ],
         },

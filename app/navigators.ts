@@ -24,6 +24,7 @@ import NotFoundScreen from "./not-found";
 import OutboxScreen from "./outbox";
 import RemindersScreen from "./reminders";
 import ReviewScreen from "./review";
+import RouteScreen from "./route";
 import SavedRoutesScreen from "./saved-routes";
 import SettingsScreen from "./settings";
 import ShopScreen from "./shop";
@@ -66,6 +67,10 @@ export const RootStack = createNativeStackNavigator({
     NewSpot: { screen: NewSpotScreen, linking: "spot/new" },
     EditSpot: { screen: EditSpotScreen, linking: "spot/edit/:id" },
     CorrectSpot: { screen: CorrectSpotScreen, linking: "spot/correct/:id" },
+    Route: createNativeStackScreen({
+      screen: RouteScreen,
+      linking: { path: "route/:id", alias: ["r/:id"] },
+    }),
     SavedRoutes: { screen: SavedRoutesScreen, linking: "saved-routes" },
     Collections: { screen: CollectionsScreen, linking: "collections" },
     Collection: { screen: CollectionScreen, linking: "collection/:id" },

@@ -30,6 +30,10 @@ export function formatDate(time: Date, style: DateStyle = "short"): string {
   });
 }
 
+export function formatClock(time: Date): string {
+  return formatDateTime(time, { hour: "numeric", minute: "2-digit" });
+}
+
 /** Sunday is 0, as 7 January 2001 was. */
 function weekdayName(weekday: number): string {
   return formatDateTime(new Date(Date.UTC(2001, 0, 7 + weekday)), {

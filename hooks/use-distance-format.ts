@@ -1,4 +1,4 @@
-import { formatDistance, formatHeight } from "@/lib/format/distance";
+import { formatDistance, formatHeight } from "@/core/format/distance";
 import { usePreferences } from "@/lib/preferences/preferencesStore";
 
 /** Formats metres in the user's units. */

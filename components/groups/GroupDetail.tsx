@@ -15,6 +15,7 @@ import { SegmentedControl } from "../ui/SegmentedControl";
 import { GroupCover } from "./GroupCover";
 import { GroupMap } from "./GroupMap";
 import { GroupMenu } from "./GroupMenu";
+import { GroupOutings } from "./GroupOutings";
 import { InviteCard } from "./InviteCard";
 import { MemberCard } from "./MemberCard";
 
@@ -41,6 +42,7 @@ export function GroupDetail({ group }: { group: Group }): ReactNode {
       />
       <OfflineBanner />
       {group.reportedSpotCount > 0 && <GroupReports groupId={group.id} />}
+      <GroupOutings groupId={group.id} />
       <InviteCard group={group} />
       <SegmentedControl label={t("List")} segments={lists()} value={shown} onChange={setShown} />
     </View>

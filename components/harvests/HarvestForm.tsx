@@ -13,12 +13,12 @@ import { SaveNotice } from "../outbox/SaveNotice";
 import { SnackTypePicker } from "../spotForm/SnackTypePicker";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
+import { DateBox } from "../ui/DateBox";
 import { Field } from "../ui/Field";
 import { IconButton } from "../ui/IconButton";
 import { Screen } from "../ui/Screen";
 import { SegmentedControl } from "../ui/SegmentedControl";
 import { TextField } from "../ui/TextField";
-import { DateBox } from "./DateBox";
 import { RipeOffer } from "./RipeOffer";
 import { SpotField } from "./SpotField";
 
@@ -85,7 +85,7 @@ export function HarvestForm({ start, isNew }: HarvestFormProps): ReactNode {
           />
         </Field>
         <Field label={t("Date")} error={date.fieldState.error?.message}>
-          <DateBox label={t("Date")} date={date.field.value} onChange={date.field.onChange} />
+          <DateBox label={t("Date")} value={date.field.value} onChange={date.field.onChange} />
         </Field>
         <SpotField form={form} />
         {isNew && <RipeOffer form={form} />}

@@ -8,8 +8,8 @@ import { harvestPlace } from "@/lib/harvests/shownHarvests";
 import type { ShownSpot } from "@/lib/spots/spotShapes";
 import { Button } from "../ui/Button";
 import { Field } from "../ui/Field";
+import { PickerBox } from "../ui/PickerBox";
 import { Sheet } from "../ui/Sheet";
-import { PickerBox } from "./PickerBox";
 import { SpotChooser } from "./SpotChooser";
 
 export function SpotField({ form }: { form: HarvestFormControls }): ReactNode {

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, type RefObject } from "react";
 import { availableSpots } from "@/core/api/routes";
+import { linesOf, pointsOf } from "@/core/legLines";
 import { useClusterOpening } from "@/hooks/map/use-cluster-opening";
 import { useMapSpots } from "@/hooks/map/use-map-spots";
 import { useBrowsingCamera, useRouteExtent } from "@/hooks/routes/use-planner-camera";
@@ -9,7 +10,6 @@ import { useLocation } from "@/hooks/use-location";
 import { ZOOMS, type MapView } from "@/lib/map/camera";
 import { addToRoute, removeFromRoute } from "@/lib/routes/draftActions";
 import { useDraft } from "@/lib/routes/draftStore";
-import { linesOf, pointsOf } from "@/lib/routes/legLines";
 import { showPicker } from "@/lib/routes/plannerView";
 import { markStops, parkingBeads } from "@/lib/routes/routeMarks";
 import { ClusterSheet } from "../map/ClusterSheet";

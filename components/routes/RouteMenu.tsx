@@ -5,8 +5,10 @@ import type { DraftSaving } from "@/hooks/routes/use-draft-saving";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { useDraft } from "@/lib/routes/draftStore";
 import { exportDraft } from "@/lib/routes/gpxExport";
+import { hasUnsavedChanges } from "@/lib/routes/routeDraft";
 import { clearDraft } from "@/lib/routes/routeOpening";
 import { canBeTravelled } from "@/lib/routes/waypoints";
+import { ShareRouteSheet } from "../sharedRoutes/ShareRouteSheet";
 import { IconButton } from "../ui/IconButton";
 import { MenuSheet } from "../ui/MenuSheet";
 import { Sheet } from "../ui/Sheet";
@@ -18,7 +20,12 @@ export function RouteMenu({ saving }: { saving: DraftSaving }): ReactNode {
   const isOffline = useIsOffline();
   const [isOpen, setIsOpen] = useState(false);
   const isRoute = canBeTravelled(draft);
+  const [isSharing, setIsSharing] = useState(false);
   const stopNaming = (): void => saving.setIsNaming(false);
+  const closeSheets = (): void => {
+    stopNaming();
+    setIsSharing(false);
+  };
   return (
     <>
       <IconButton
@@ -45,6 +52,16 @@ export function RouteMenu({ saving }: { saving: DraftSaving }): ReactNode {
               disabled: isOffline,
               onPress: () => saving.setIsNaming(true),
             },
+          isRoute && {
+            icon: "share-social-outline",
+            title: saving.canSave ? t("Save and share") : t("Share route"),
+            subtitle: t("By link or with a group, with a date"),
+            disabled: isOffline,
+            onPress: () => {
+              if (saving.canSave) saving.save();
+              setIsSharing(true);
+            },
+          },
           {
             icon: "albums-outline",
             title: t("Saved routes"),
@@ -66,9 +83,12 @@ export function RouteMenu({ saving }: { saving: DraftSaving }): ReactNode {
           },
         ]}
       />
-      <Sheet title={t("Save route")} isOpen={saving.isNaming} onClose={stopNaming}>
+      <Sheet title={t("Save route")} isOpen={saving.isNaming} onClose={closeSheets}>
         <RouteNameForm onSaved={stopNaming} />
       </Sheet>
+      {isSharing && draft.saved && !hasUnsavedChanges(draft) && (
+        <ShareRouteSheet route={{ ...draft.saved, stops: draft.stops }} onClose={closeSheets} />
+      )}
     </>
   );
 }

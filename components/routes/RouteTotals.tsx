@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { formatDuration } from "@/core/format/duration";
 import { t } from "@/core/i18n";
 import type { DraftPlanning } from "@/hooks/routes/use-draft-planning";
 import { useDistanceFormat } from "@/hooks/use-distance-format";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { showUpgradePrompt } from "@/lib/feedback/upgradePrompt";
-import { formatDuration } from "@/lib/format/duration";
 import { useDraft } from "@/lib/routes/draftStore";
 import { undoOptimise } from "@/lib/routes/planning";
 import { canBeTravelled, leavesOutStart } from "@/lib/routes/waypoints";

@@ -7,6 +7,7 @@ import { askToConfirm } from "@/lib/feedback/confirmation";
 import { showToast } from "@/lib/feedback/toast";
 import { exportSavedRoute } from "@/lib/routes/gpxExport";
 import { noteRouteDeleted } from "@/lib/routes/keptRoutes";
+import { ShareRouteSheet } from "../sharedRoutes/ShareRouteSheet";
 import { IconButton } from "../ui/IconButton";
 import { MenuSheet } from "../ui/MenuSheet";
 import { Sheet } from "../ui/Sheet";
@@ -14,7 +15,7 @@ import { RouteNameForm } from "./RouteNameForm";
 
 export function SavedRouteMenu({ route }: { route: SavedRoute }): ReactNode {
   const isOffline = useIsOffline();
-  const [shown, setShown] = useState<"menu" | "name" | null>(null);
+  const [shown, setShown] = useState<"menu" | "name" | "share" | null>(null);
   const close = (): void => setShown(null);
   const deletion = useApiWrite(routesApi.deleteRoute, {
     onSuccess: () => {
@@ -48,6 +49,11 @@ export function SavedRouteMenu({ route }: { route: SavedRoute }): ReactNode {
         isOpen={shown === "menu"}
         onClose={close}
         actions={[
+          {
+            icon: "share-social-outline",
+            title: t("Share route"),
+            onPress: () => setShown("share"),
+          },
           { icon: "create-outline", title: t("Rename"), onPress: () => setShown("name") },
           route.legs.length > 0 && {
             icon: "share-outline",
@@ -65,6 +71,7 @@ export function SavedRouteMenu({ route }: { route: SavedRoute }): ReactNode {
       <Sheet title={t("Rename route")} isOpen={shown === "name"} onClose={close}>
         <RouteNameForm route={route} onSaved={close} />
       </Sheet>
+      {shown === "share" && <ShareRouteSheet route={route} onClose={close} />}
     </>
   );
 }

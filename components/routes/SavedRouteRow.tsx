@@ -4,22 +4,22 @@ import { availableSpots, type SavedRoute } from "@/core/api/routes";
 import { t } from "@/core/i18n";
 import { openSavedRoute } from "@/lib/routes/routeOpening";
 import { space } from "@/lib/theme/tokens";
+import { SharingPill } from "../sharedRoutes/SharingPill";
+import { StartLine } from "../sharedRoutes/StartLine";
 import { GlyphMosaic } from "../spots/GlyphMosaic";
 import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
-import { Icon } from "../ui/Icon";
 import { Pill } from "../ui/Pill";
 import { Row } from "../ui/Row";
 import { Touchable } from "../ui/Touchable";
+import { RouteKind } from "./RouteKind";
 import { SavedRouteMenu } from "./SavedRouteMenu";
-import { travelModeLooks } from "./travelModeLooks";
 import { TravelText } from "./TravelText";
 
 export function SavedRouteRow({ route }: { route: SavedRoute }): ReactNode {
   const { name, mode, roundTrip, stops, legs, durationS, distanceM } = route;
   const spots = availableSpots(stops);
   const unavailableCount = stops.length - spots.length;
-  const { icon, label } = travelModeLooks()[mode];
   return (
     <Card style={styles.card}>
       <Touchable onPress={() => openSavedRoute(route)} style={styles.route}>
@@ -28,14 +28,8 @@ export function SavedRouteRow({ route }: { route: SavedRoute }): ReactNode {
           <AppText variant="label" numberOfLines={2}>
             {name}
           </AppText>
-          <Row gap={4}>
-            <Icon name={icon} size={14} color="softInk" />
-            <AppText variant="secondary" color="softInk" style={styles.fill}>
-              {label} ·{" "}
-              {t("{count, plural, one {# stop} other {# stops}}", { count: stops.length })}
-              {roundTrip && t(" · Round trip")}
-            </AppText>
-          </Row>
+          {route.startsAt && <StartLine startsAt={route.startsAt} />}
+          <RouteKind mode={mode} stopCount={stops.length} roundTrip={roundTrip} />
           <Row wraps>
             {durationS !== null && distanceM !== null && (
               <TravelText
@@ -44,6 +38,7 @@ export function SavedRouteRow({ route }: { route: SavedRoute }): ReactNode {
                 estimated={legs.some((leg) => leg.estimated)}
               />
             )}
+            {route.visibility !== "private" && <SharingPill visibility={route.visibility} />}
             {spots.some((spot) => spot.isPoisonous) && (
               <Pill label={t("Has a poisonous stop")} tone="error" icon="skull" />
             )}

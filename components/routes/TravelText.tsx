@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
+import { formatDuration } from "@/core/format/duration";
 import { t } from "@/core/i18n";
 import { useDistanceFormat } from "@/hooks/use-distance-format";
-import { formatDuration } from "@/lib/format/duration";
 import { AppText } from "../ui/AppText";
 import { Pill } from "../ui/Pill";
 

@@ -3,15 +3,10 @@ import { useController, type Control } from "react-hook-form";
 import type { Visibility } from "@/core/api/spots";
 import { t } from "@/core/i18n";
 import { useGroupChoices } from "@/hooks/groups/use-group-choices";
-import { useIsForager } from "@/hooks/use-user";
-import { requireForager } from "@/lib/session/signInGate";
 import type { SpotDraft } from "@/lib/spotForm/spotDraft";
-import { Chip } from "../ui/Chip";
+import { GroupChoice } from "../groups/GroupChoice";
 import { Field } from "../ui/Field";
-import { Notice } from "../ui/Notice";
-import { Row } from "../ui/Row";
 import { SegmentedControl, type Segment } from "../ui/SegmentedControl";
-import { Spinner } from "../ui/Spinner";
 
 const segments = (): Segment<Visibility>[] => [
   { value: "public", label: t("Public"), icon: "globe-outline" },
@@ -24,31 +19,6 @@ const audiences = (): Record<Visibility, string> => ({
   private: t("Only you"),
   group: t("The group's members"),
 });
-
-function NoGroups({ groups }: { groups: ReturnType<typeof useGroupChoices> }): ReactNode {
-  const notice = { tone: "quiet", icon: "people-outline" } as const;
-  if (!useIsForager()) {
-    return (
-      <Notice
-        {...notice}
-        text={t("Your groups show once you sign in.")}
-        action={{ label: t("Sign in"), onPress: requireForager }}
-      />
-    );
-  }
-  if (groups.data)
-    return (
-      <Notice {...notice} text={t("You're in no group yet. Start or join one under Community.")} />
-    );
-  if (groups.isFetching) return <Spinner />;
-  return (
-    <Notice
-      {...notice}
-      text={t("Your groups could not be loaded.")}
-      action={groups.isPaused ? undefined : { label: t("Retry"), onPress: groups.refetch }}
-    />
-  );
-}
 
 export function AudiencePicker({ control }: { control: Control<SpotDraft> }): ReactNode {
   const { value: visibility, onChange: setVisibility } = useController({
@@ -86,20 +56,7 @@ export function AudiencePicker({ control }: { control: Control<SpotDraft> }): Re
         value={visibility}
         onChange={choose}
       />
-      {isForGroup && choices.length === 0 && <NoGroups groups={groups} />}
-      {isForGroup && choices.length > 0 && (
-        <Row role="radiogroup" aria-label={t("Your groups")} wraps>
-          {choices.map(({ id, name }) => (
-            <Chip
-              key={id}
-              role="radio"
-              label={name}
-              isChosen={id === groupId}
-              onPress={() => setGroupId(id)}
-            />
-          ))}
-        </Row>
-      )}
+      {isForGroup && <GroupChoice groups={groups} groupId={groupId} onChange={setGroupId} />}
     </Field>
   );
 }

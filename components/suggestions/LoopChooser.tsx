@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { formatDuration } from "@/core/format/duration";
 import type { LatLng } from "@/core/geo";
 import { t } from "@/core/i18n";
 import { useLoopChoice } from "@/hooks/suggestions/use-loop-choice";
 import { useIsOffline } from "@/hooks/use-is-offline";
-import { formatDuration } from "@/lib/format/duration";
 import { space } from "@/lib/theme/tokens";
 import { ModeControl } from "../routes/ModeControl";
 import { AppText } from "../ui/AppText";

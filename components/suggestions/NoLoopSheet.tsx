@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import type { Remedies } from "@/core/api/suggestions";
+import { formatDuration } from "@/core/format/duration";
 import { t } from "@/core/i18n";
 import { monthName } from "@/core/seasons";
 import type { TravelMode } from "@/core/travelModes";
-import { formatDuration } from "@/lib/format/duration";
 import { travelModeLooks } from "../routes/travelModeLooks";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { LANGUAGES, t } from "../i18n";
 import type { Endpoints } from "./endpoint";
-import { timeField } from "./fields";
+import { timeField, timeZoneField } from "./fields";
 import { foragerSchema } from "./foragers";
 
 export const handleField = z
@@ -12,15 +12,6 @@ export const handleField = z
   .max(20, { error: () => t("A handle can have at most 20 characters.") });
 
 const languageField = z.enum(LANGUAGES).describe("The language of the user's mail");
-
-/** Intl takes any case and old names too, and answers with the proper one. */
-function properTimeZone(timeZone: string): string {
-  try {
-    return new Intl.DateTimeFormat("en", { timeZone }).resolvedOptions().timeZone;
-  } catch {
-    return "";
-  }
-}
 
 const mailFields = {
   wantsAlertMail: z.boolean(),
@@ -65,9 +56,7 @@ const userChangesSchema = z
     wantsZoneAlerts: z.boolean(),
     wantsSeasonReminders: z.boolean(),
     ...mailFields,
-    timeZone: mailFields.timeZone
-      .overwrite(properTimeZone)
-      .min(1, { error: () => t("Name a time zone, such as Europe/Vienna.") }),
+    timeZone: timeZoneField,
   })
   .partial();
 

@@ -12,6 +12,25 @@ export const callerIdField = idField
 
 export const timeField = z.iso.datetime();
 
+/** A time that a caller gives, in UTC or with its offset. */
+export const givenTimeField = z.iso.datetime({
+  offset: true,
+  abort: true,
+  error: () => t("Give the time as in 2027-09-01T14:30:00+02:00."),
+});
+
+/** Intl takes any case and old names too, and answers with the proper one. */
+function properTimeZone(timeZone: string): string {
+  try {
+    return new Intl.DateTimeFormat("en", { timeZone }).resolvedOptions().timeZone;
+  } catch {
+    return "";
+  }
+}
+
+const notATimeZone = { error: () => t("Name a time zone, such as Europe/Vienna.") };
+export const timeZoneField = z.string(notATimeZone).overwrite(properTimeZone).min(1, notATimeZone);
+
 export function numberWithin(min: number, max: number, error: Words): z.ZodNumber {
   return z.number({ error }).min(min, { error }).max(max, { error });
 }

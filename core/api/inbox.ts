@@ -3,6 +3,7 @@ import type { Endpoints } from "./endpoint";
 import { idField, timeField } from "./fields";
 import { foragerSchema } from "./foragers";
 import { pageOf, pageQuery } from "./paging";
+import { outingSchema } from "./routes";
 import { sightingSchema, spotSchema } from "./spots";
 import { pushSchema } from "./zones";
 
@@ -19,6 +20,7 @@ export const INBOX_KINDS = [
   "corrected_by_admin",
   "follow",
   "zone_alert",
+  "outing",
 ] as const;
 
 export type InboxKind = (typeof INBOX_KINDS)[number];
@@ -35,6 +37,7 @@ const inboxItemSchema = z
     text: z.string().nullable().describe("A comment, or a correction's reason"),
     visit: sightingSchema.nullable(),
     alert: pushSchema.nullable(),
+    outing: outingSchema.pick({ id: true, name: true, startsAt: true }).nullable(),
     needsAnswer: z
       .boolean()
       .describe("The reader has yet to decide on this correction or gone visit"),
@@ -49,7 +52,7 @@ export const inboxApi = {
   listInbox: {
     method: "get",
     path: "/inbox",
-    summary: "What has happened to one's spots, comments and zones, newest first",
+    summary: "What has happened to one's spots, comments, groups and zones, newest first",
     access: "forager",
     query: pageQuery,
     response: pageOf(inboxItemSchema).extend(unreadSchema.shape),

@@ -4,7 +4,17 @@ import { userText } from "../text";
 import { TIER_LIMITS } from "../tierLimits";
 import { TRAVEL_MODES } from "../travelModes";
 import type { Endpoints } from "./endpoint";
-import { callerIdField, idField, idParams, positionSchema, timeField } from "./fields";
+import {
+  callerIdField,
+  givenTimeField,
+  idField,
+  idParams,
+  positionSchema,
+  snackTypeField,
+  timeField,
+  timeZoneField,
+} from "./fields";
+import { foragerSchema } from "./foragers";
 import { pageOf, pageQuery } from "./paging";
 import { legSchema, planSchema } from "./plans";
 import { spotSchema } from "./spots";
@@ -13,6 +23,9 @@ export const MIN_STOPS = 2;
 export const MAX_STOPS = TIER_LIMITS.routeStops.premium;
 export const MAX_ROUTE_NAME_LENGTH = 40;
 export const GPX_MEDIA_TYPE = "application/gpx+xml";
+
+export const ROUTE_VISIBILITIES = ["private", "link", "group"] as const;
+export type RouteVisibility = (typeof ROUTE_VISIBILITIES)[number];
 
 export const tooFewStops = (): string =>
   t("A route needs at least {min} stops.", { min: MIN_STOPS });
@@ -132,7 +145,18 @@ const newRouteSchema = routeNameSchema.extend({
 
 export type NewRoute = z.output<typeof newRouteSchema>;
 
-const routeChangesSchema = newRouteSchema.omit({ id: true }).partial();
+const routeChangesSchema = newRouteSchema
+  .omit({ id: true })
+  .extend({
+    visibility: z.enum(ROUTE_VISIBILITIES, { error: () => t("Choose who can see the route.") }),
+    groupId: idField.nullable().describe("One of the owner's groups, for a visibility of `group`"),
+    startsAt: givenTimeField
+      .startsWith("2", { error: () => t("Check the year.") })
+      .nullable()
+      .describe("When the outing begins. Null takes the date away"),
+    timeZone: timeZoneField.describe("The clock by which its page gives `startsAt`. UTC until set"),
+  })
+  .partial();
 export type RouteChanges = z.output<typeof routeChangesSchema>;
 
 const savedRouteSchema = itinerarySchema
@@ -147,11 +171,23 @@ const savedRouteSchema = itinerarySchema
       .describe(
         "It starts wherever its user then is. The way from there and back is not in `legs`",
       ),
+    visibility: z.enum(ROUTE_VISIBILITIES),
+    groupId: idField.nullable(),
+    startsAt: timeField.nullable(),
+    sharedBy: foragerSchema.nullable().describe("Its owner. Null in one's own"),
     createdAt: timeField,
   })
   .meta({ id: "Route" });
 
 export type SavedRoute = z.output<typeof savedRouteSchema>;
+
+export const outingSchema = savedRouteSchema
+  .pick({ id: true, name: true, mode: true, startsAt: true, sharedBy: true })
+  .extend({ snackTypes: z.array(snackTypeField).describe("Of each stop that the caller can see") })
+  .meta({ id: "Outing" });
+
+/** A route that is shared with a group. */
+export type Outing = z.output<typeof outingSchema>;
 
 export const routesApi = {
   planRoute: {
@@ -197,15 +233,15 @@ export const routesApi = {
   getRoute: {
     method: "get",
     path: "/routes/:id",
-    summary: "One's own saved route, worked out afresh",
-    access: "forager",
+    summary: "An own or shared route, worked out afresh from the stops that the caller can see",
+    access: "guest",
     params: idParams,
     response: savedRouteSchema,
   },
   updateRoute: {
     method: "patch",
     path: "/routes/:id",
-    summary: "Rename or change one's own saved route",
+    summary: "Rename, change or share one's own saved route",
     access: "forager",
     params: idParams,
     body: routeChangesSchema,
@@ -221,9 +257,19 @@ export const routesApi = {
   exportRoute: {
     method: "get",
     path: "/routes/:id/gpx",
-    summary: "One's own saved route as GPX 1.1",
-    access: "forager",
+    summary: "An own or shared route as GPX 1.1",
+    access: "guest",
     params: idParams,
     download: GPX_MEDIA_TYPE,
+  },
+  listOutings: {
+    method: "get",
+    path: "/groups/:id/outings",
+    summary:
+      "The routes shared with a group: those to come, soonest first, then those with no date",
+    access: "forager",
+    params: idParams,
+    query: pageQuery,
+    response: pageOf(outingSchema),
   },
 } as const satisfies Endpoints;

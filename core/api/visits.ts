@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { t } from "../i18n";
 import type { Endpoints } from "./endpoint";
-import { idField, idParams } from "./fields";
+import { givenTimeField, idField, idParams } from "./fields";
 import { foragerSchema } from "./foragers";
 import { pageOf, pageQuery } from "./paging";
 import { photoUpload } from "./photos";
@@ -11,12 +11,7 @@ const EARLIEST_VISIT_MS = Date.UTC(1970, 0);
 
 const newVisitSchema = z.object({
   state: sightingSchema.shape.state,
-  seenAt: z.iso
-    .datetime({
-      offset: true,
-      abort: true,
-      error: () => t("Give the time as in 2027-09-01T14:30:00+02:00."),
-    })
+  seenAt: givenTimeField
     .refine((time) => Date.parse(time) >= EARLIEST_VISIT_MS, {
       error: () => t("That time is too long ago."),
     })

@@ -2,9 +2,9 @@ import { useState } from "react";
 import type { Leg } from "@/core/api/plans";
 import type { StopSpot } from "@/core/api/routes";
 import type { LatLng } from "@/core/geo";
+import { pointsOf } from "@/core/legLines";
 import { WORLD_CAMERA, type Camera } from "@/lib/map/camera";
 import { lastCamera } from "@/lib/map/lastCamera";
-import { pointsOf } from "@/lib/routes/legLines";
 
 /** Holds the camera that browsing began with, so that adding a stop or walking does not move the map. */
 export function useBrowsingCamera(isBrowsing: boolean, opening: Camera | null): Camera {

@@ -1,5 +1,5 @@
 import type { Leg } from "@/core/api/plans";
-import { distanceStepM } from "@/lib/format/distance";
+import { distanceStepM } from "@/core/format/distance";
 import { roundTogether } from "@/lib/format/roundTogether";
 import { usePreferences } from "@/lib/preferences/preferencesStore";
 import { useDraft } from "@/lib/routes/draftStore";

@@ -31,15 +31,18 @@ function all<Api extends Endpoints>(api: Api): Api[keyof Api][] {
   return Object.values(api) as Api[keyof Api][];
 }
 
-/** Wherever a spot is shown or counted. Routes follow their own stops. */
+/** Wherever a spot is shown or counted. Kept routes follow their own stops. */
 const SPOTS: Endpoint[] = [
   ...[spotsApi, mapApi, feedApi, profilesApi, collectionsApi].flatMap<Endpoint>(all),
   ...[groupsApi, harvestsApi, remindersApi, reviewApi].flatMap<Endpoint>(all),
   ...[visitsApi, correctionsApi, inboxApi].flatMap<Endpoint>(all),
+  routesApi.listOutings,
+  routesApi.getRoute,
   zonesApi.listPushSpots,
   reportsApi.listGroupReports,
 ];
 const COMMENTS: Endpoint[] = [...all(commentsApi), ...all(feedApi), ...all(reviewApi)];
+const ROUTES: Endpoint[] = [routesApi.listRoutes, routesApi.getRoute, routesApi.listOutings];
 const EARNINGS: Endpoint[] = [accountApi.getMe, profilesApi.getProfile, ...all(leaderboardsApi)];
 /** Wherever a forager's handle and cosmetics are shown. */
 const FORAGERS: Endpoint[] = [
@@ -68,10 +71,10 @@ const RULES = [
   { after: all(groupsApi), stale: all(groupsApi) },
   {
     after: [groupsApi.joinGroup, groupsApi.removeMember, groupsApi.deleteGroup],
-    stale: [...SPOTS, ...COMMENTS, routesApi.listRoutes],
+    stale: [...SPOTS, ...COMMENTS, ...ROUTES],
   },
   { after: all(followsApi), stale: [...FORAGERS, ...all(inboxApi)] },
-  { after: all(routesApi), stale: [routesApi.listRoutes, routesApi.getRoute] },
+  { after: all(routesApi), stale: ROUTES },
   { after: all(zonesApi), stale: all(zonesApi) },
   { after: all(remindersApi), stale: all(remindersApi) },
   { after: all(shopApi), stale: [...all(shopApi), ...FORAGERS] },

@@ -3,9 +3,18 @@ import { formatDate, type DateStyle } from "@/core/dates";
 
 // A date is "2027-05-31" and a month "2027-05". Neither goes through UTC, which would shift them.
 
+/** `clock` is as in "14:30". */
+export function localTime(date: string, clock: string): Date {
+  return new Date(`${date}T${clock}:00`);
+}
+
+export function clockOf(time: Date): string {
+  return dayjs(time).format("HH:mm");
+}
+
 /** Noon, since a change of the clocks can skip a day's midnight. */
 export function localNoon(date: string): Date {
-  return new Date(`${date}T12:00:00`);
+  return localTime(date, "12:00");
 }
 
 export function dateOf(time: Date | Dayjs): string {

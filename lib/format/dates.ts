@@ -1,5 +1,5 @@
 import dayjs from "dayjs";
-import { formatDate } from "@/core/dates";
+import { formatClock, formatDate } from "@/core/dates";
 import { t } from "@/core/i18n";
 import { sightingPhrase, type Sighting } from "@/core/visits";
 
@@ -11,6 +11,13 @@ export function currentMonth(): number {
 /** "Ripe, seen 2 days ago", by the device's calendar. */
 export function formatSighting(sighting: Sighting): string {
   return sightingPhrase(sighting, dayjs().format("YYYY-MM-DD"));
+}
+
+/** "Saturday, 4 September, 10:00", by the device's clock. Another year is named. */
+export function formatStart(startsAt: string): string {
+  const time = new Date(startsAt);
+  const date = formatDate(time, dayjs().isSame(time, "year") ? "weekdayAndDay" : "full");
+  return t("{date}, {clock}", { date, clock: formatClock(time) });
 }
 
 /** "just now", "5 min ago", "2 h ago", "3 d ago", and then the date. */

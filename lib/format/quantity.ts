@@ -1,6 +1,6 @@
+import type { Units } from "@/core/format/distance";
 import { formatNumber, t } from "@/core/i18n";
 import { roundQuantity, type Amount, type HarvestUnit } from "@/core/quantities";
-import type { Units } from "../preferences/preferencesStore";
 
 type Measure = Pick<Amount, "quantity" | "unit">;
 

@@ -2,6 +2,7 @@ import { pushAlert } from "@/core/alerts";
 import type { InboxItem, InboxKind } from "@/core/api/inbox";
 import { t } from "@/core/i18n";
 import { spotTitle } from "@/core/snacks";
+import { formatStart } from "../format/dates";
 
 /** `who` is a handle with its @, and `what` the title of a spot. */
 type Names = Record<"who" | "what", string>;
@@ -50,6 +51,18 @@ const KINDS = {
     icon: "radio",
     headline: (_names, { alert }) => (alert ? t("{title}: {body}", { ...pushAlert(alert) }) : ""),
     path: ({ alert }) => alert && pushAlert(alert).path,
+  },
+  outing: {
+    icon: "trail-sign",
+    headline: ({ who }, { outing }) =>
+      outing?.startsAt
+        ? t("{who} plans the outing “{name}” for {start}", {
+            who,
+            name: outing.name,
+            start: formatStart(outing.startsAt),
+          })
+        : t("{who} shared the route “{name}” with your group", { who, name: outing?.name }),
+    path: ({ outing }) => outing && `/route/${outing.id}`,
   },
 } as const satisfies Record<InboxKind, KindLook>;
 

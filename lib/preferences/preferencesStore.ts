@@ -4,8 +4,6 @@ import { createStoredState } from "../storage/storedState";
 
 const preferencesSchema = z.object({ units: z.enum(["metric", "imperial"]) });
 
-export type Units = z.output<typeof preferencesSchema>["units"];
-
 /** Settings of this device, whoever is signed in. */
 export const usePreferences = createStoredState({
   name: "preferences",

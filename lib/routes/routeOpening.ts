@@ -1,11 +1,15 @@
-import type { SavedRoute, StopSpot } from "@/core/api/routes";
+import { availableSpots, routesApi, type SavedRoute, type StopSpot } from "@/core/api/routes";
 import { t } from "@/core/i18n";
 import { spotTitle } from "@/core/snacks";
+import { callApi } from "../api/client";
+import { sendWrite } from "../api/writes";
 import { askToConfirm } from "../feedback/confirmation";
+import { showToast } from "../feedback/toast";
 import { navigationRef } from "../navigation";
 import { requireForager } from "../session/signInGate";
 import { showStopLimit, stopAllowance } from "./draftActions";
 import { loadSavedRoute, restartDraft, useDraft } from "./draftStore";
+import { keptRoutes, noteRouteCreated } from "./keptRoutes";
 import { showWholeRoute } from "./plannerView";
 import { hasUnsavedChanges } from "./routeDraft";
 import { startHere } from "./startFromHere";
@@ -59,4 +63,28 @@ export async function planRouteThrough(spots: StopSpot[], listed: number): Promi
   restartDraft(spots.slice(0, limit), leftOut);
   showPlanner();
   if (spots.length > limit) showStopLimit();
+}
+
+/** Saves someone's shared route as the user's own and opens it, or opens the copy taken before. */
+export async function copyRoute(id: string): Promise<void> {
+  if (!(await requireForager())) return;
+  // Signing in may have brought more of its stops into sight.
+  const shared = await callApi(routesApi.getRoute, { params: { id } });
+  const { name, mode, stopSpotIds, roundTrip, startFromHere } = shared;
+  const own = [shared, ...keptRoutes()].find(
+    (route) =>
+      !route.sharedBy &&
+      [route.name, route.mode, route.stopSpotIds].join() === [name, mode, stopSpotIds].join(),
+  );
+  if (own) return openSavedRoute(own);
+  if (stopSpotIds.length > stopAllowance()) {
+    return planRouteThrough(availableSpots(shared.stops), stopSpotIds.length);
+  }
+  if (!(await mayDropDraft("Replace"))) return;
+  const body = { name, mode, stopSpotIds, roundTrip, startFromHere };
+  const copy = await sendWrite(routesApi.createRoute, { body });
+  loadSavedRoute(copy);
+  noteRouteCreated(copy);
+  showToast(t("Copied to your saved routes"));
+  await openSavedRoute(copy);
 }

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { legSchema, stepSchema, type Leg, type StepAction, type Turn } from "@/core/api/plans";
 import { distanceM } from "@/core/geo";
-import { pointsOf } from "./legLines";
+import { pointsOf } from "@/core/legLines";
 
 const SAME_POINT_M = 1;
 

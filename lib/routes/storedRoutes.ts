@@ -1,5 +1,5 @@
 import { z } from "zod";
-import type { SavedRoute, StopSpot } from "@/core/api/routes";
+import { ROUTE_VISIBILITIES, type SavedRoute, type StopSpot } from "@/core/api/routes";
 import { VISIBILITIES } from "@/core/api/spots";
 import { namesPoisonousPlant } from "@/core/plants/spotPlant";
 import { SNACK_TYPES } from "@/core/snacks";
@@ -42,6 +42,11 @@ const saved = options.extend({
   id: z.string(),
   name: z.string(),
   stopSpotIds: z.array(z.string()),
+  visibility: z.enum(ROUTE_VISIBILITIES).default("private"),
+  groupId: z.string().nullable().default(null),
+  startsAt: z.string().nullable().default(null),
+  // A device keeps only its user's own routes.
+  sharedBy: z.null().default(null),
 });
 
 export const storedRouteSchema: z.ZodType<SavedRoute> = saved.extend({

@@ -9,7 +9,7 @@ import { utcMonthOf } from "@/core/time";
 import { TOWN_CENTRE } from "@/dev/town/town";
 import { block, createGroup, earn, follow, join, wear } from "../support/communityActs";
 import { logHarvest } from "../support/harvestActs";
-import { createCollection, dropRow, saveRoute } from "../support/routeActs";
+import { createCollection, dropRow, saveRoute, shareRoute } from "../support/routeActs";
 import { comment, rate, report } from "../support/spotActs";
 import type { TestServer } from "../support/testServer";
 import { addVisitPhoto, propose, visit } from "../support/visitActs";
@@ -57,7 +57,13 @@ export async function fillEveryScreen(server: TestServer) {
     access: "ask",
     reason: longest(300),
   });
-  await saveRoute(forager, spots, { name });
+  const startsAt = "2047-09-25T08:30:00Z";
+  const route = await shareRoute(forager, await saveRoute(forager, spots, { name }), { startsAt });
+  const outing = await shareRoute(friend, await saveRoute(friend, spots, { name }), {
+    visibility: "group",
+    groupId: group.id,
+    startsAt,
+  });
   await forager.call(remindersApi.createReminder, {
     body: { spotId: spots[0].id, snackType: "apple", month: 9 },
   });
@@ -83,6 +89,7 @@ export async function fillEveryScreen(server: TestServer) {
     "Own spot": `/spot/${own.id}`,
     "Saved routes": "/saved-routes",
     "Route Planner": "/routes",
+    Outing: `/route/${outing.id}`,
     "Harvest Log": "/harvests",
     "Edit harvest": `/harvest/${harvest.id}`,
     Collections: "/collections",
@@ -109,6 +116,7 @@ export async function fillEveryScreen(server: TestServer) {
     Credits: "/credits",
     "Delete account": "/account/delete",
     "Share page": `/s/${spots[0].id}`,
+    "Route page": `/r/${route.id}`,
     "Invite page": `/join/${inviteCode}`,
   };
   return { forager, paths };

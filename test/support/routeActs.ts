@@ -22,6 +22,9 @@ export const saveRoute = (forager, spots, fields = {}) =>
     body: { name: "Sunday round", mode: "walk", stopSpotIds: idsOf(spots), ...fields },
   });
 
+export const shareRoute = (owner, { id }, fields = {}) =>
+  owner.call(routesApi.updateRoute, { params: { id }, body: { visibility: "link", ...fields } });
+
 export const collect = (owner, { id }, spot) =>
   owner.call(collectionsApi.addCollectionSpot, { params: { id, spotId: spot.id } });
 

@@ -6,7 +6,7 @@ import type { Page } from "@/core/api/paging";
 import { t } from "@/core/i18n";
 
 const SEPARATOR = "~";
-const LAST_EPOCH_MS = Date.UTC(9999, 0);
+export const LAST_EPOCH_MS = Date.UTC(9999, 0);
 
 /** Reads a cursor that `toPage` wrote. Its parts arrive as text. */
 export function readCursor<Key>(cursor: string, key: z.ZodType<Key>): Key {
@@ -37,7 +37,7 @@ const timeKeySchema = z.tuple([z.coerce.number().int().min(0).max(LAST_EPOCH_MS)
 /** The rows after a `timeKey` cursor, in a list ordered by time and then id. */
 export function afterTimeCursor(
   cursor: string | undefined,
-  columns: { createdAt: AnyColumn; id: AnyColumn },
+  columns: { createdAt: AnyColumn | SQL; id: AnyColumn },
   order: "newest first" | "oldest first" = "newest first",
 ): SQL | undefined {
   if (cursor === undefined) return undefined;

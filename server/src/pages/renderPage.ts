@@ -21,6 +21,8 @@ function tHtml(english: string, values: MessageValues = {}): string {
 /** What the layout reads. */
 export interface PageHead {
   title: string;
+  /** A file in server/templates that adds to page.css. */
+  stylesheet?: string;
   /** Shown where the link is pasted. `image` is a whole URL. */
   preview?: { description: string; image: string; url: string };
 }

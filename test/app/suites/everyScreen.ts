@@ -8,7 +8,7 @@ import { queryClient } from "@/lib/api/queryCache";
 import { dateOf } from "@/lib/format/calendar";
 import { block, createGroup, follow, foragers } from "@/test/support/communityActs";
 import { logHarvest } from "@/test/support/harvestActs";
-import { createCollection, dropRow, saveRoute } from "@/test/support/routeActs";
+import { createCollection, dropRow, saveRoute, shareRoute } from "@/test/support/routeActs";
 import { comment, report } from "@/test/support/spotActs";
 import { setPhonePosition } from "../support/mapActions";
 import { strayWordsOnScreen } from "../support/pseudoScreens";
@@ -41,8 +41,10 @@ const SCREENS = {
   "invite/:code": ["Join group", "invite"],
   "join/:code": ["Join group", "invite"],
   outbox: ["Everything is synced"],
+  "r/:id": ["Take a copy", "route"],
   reminders: ["Plum"],
   review: [/Not an apple/],
+  "route/:id": ["Take a copy", "route"],
   "s/:id": ["Ripe now", "spot"],
   "saved-routes": ["Apple round"],
   settings: ["Sign out"],
@@ -73,6 +75,7 @@ beforeAll(async () => {
   await saveRoute(forager, spots, { name: "Apple round" });
   ids = {
     friend: friend.id,
+    route: (await shareRoute(friend, await saveRoute(friend, spots, { name: "Apple round" }))).id,
     spot: spots[0].id,
     ownSpot: (await forager.dropSpot({ ...PLACE, plantName: "Russet" })).id,
     collection: (await createCollection(forager, { name: "Best apples" }, spots)).id,

@@ -1,8 +1,8 @@
 import polyline from "@mapbox/polyline";
 import fc from "fast-check";
 import { expect, test } from "vitest";
+import { distanceStepM, formatDistance } from "@/core/format/distance";
 import { offsetBy } from "@/core/geo";
-import { distanceStepM, formatDistance } from "@/lib/format/distance";
 import { roundTogether } from "@/lib/format/roundTogether";
 import { viewOf } from "@/lib/map/camera";
 import { climbOver } from "@/lib/routes/climb";

@@ -1,7 +1,7 @@
 import polyline from "@mapbox/polyline";
 import { expect, test } from "vitest";
-import { formatDuration } from "@/lib/format/duration";
-import { linesOf } from "@/lib/routes/legLines";
+import { formatDuration } from "@/core/format/duration";
+import { linesOf } from "@/core/legLines";
 import { copiesWithin } from "@/lib/routes/offlineCopies";
 import { EMPTY_DRAFT, hasUnsavedChanges, savableFields } from "@/lib/routes/routeDraft";
 import { changesFrom, newsOfSpots, newsOfStops } from "@/lib/routes/stopNews";

@@ -5,6 +5,7 @@ import { instant } from "../columns";
 import { creditedUser, owningUser } from "../userColumns";
 import { corrections } from "./corrections";
 import { comments } from "./reactions";
+import { routes } from "./routes";
 import { spots } from "./spots";
 import { visits } from "./visits";
 import { pushes } from "./zones";
@@ -24,6 +25,7 @@ export const inboxItems = pgTable(
     visitId: uuid().references(() => visits.id, { onDelete: "cascade" }),
     correctionId: uuid().references(() => corrections.id, { onDelete: "cascade" }),
     pushId: uuid().references(() => pushes.id, { onDelete: "cascade" }),
+    routeId: uuid().references(() => routes.id, { onDelete: "cascade" }),
     isRead: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
@@ -37,10 +39,11 @@ export const inboxItems = pgTable(
     uniqueIndex("inbox_follows_once")
       .on(item.userId, item.foragerId)
       .where(sql`kind = 'follow'`),
-    ...(["forager", "spot", "comment", "visit", "correction", "push"] as const).map((subject) =>
-      index(`inbox_by_${subject}`)
-        .on(item[`${subject}Id`])
-        .where(sql.raw(`${subject}_id is not null`)),
+    ...(["forager", "spot", "comment", "visit", "correction", "push", "route"] as const).map(
+      (subject) =>
+        index(`inbox_by_${subject}`)
+          .on(item[`${subject}Id`])
+          .where(sql.raw(`${subject}_id is not null`)),
     ),
   ],
 );

@@ -4,6 +4,7 @@ import { t } from "@/core/i18n";
 import type { Context } from "../../context";
 import type { Tx } from "../../db/database";
 import { groupRemovals, memberships } from "../../db/tables/groups";
+import { routes } from "../../db/tables/routes";
 import { spots } from "../../db/tables/spots";
 import { users } from "../../db/tables/users";
 import { enforceTierLimit } from "../../policy/tiers";
@@ -29,6 +30,10 @@ export async function makeSpotsPrivate(tx: Tx, where: SQL | undefined, now: Date
   await tx.update(spots).set({ visibility: "private", groupId: null, updatedAt: now }).where(where);
 }
 
+export async function makeRoutesPrivate(tx: Tx, where: SQL | undefined): Promise<void> {
+  await tx.update(routes).set({ visibility: "private", groupId: null }).where(where);
+}
+
 export function removeMember(
   { db, now }: Context,
   viewerId: string,
@@ -46,6 +51,7 @@ export function removeMember(
     const ended = await tx.delete(memberships).where(isMembership(groupId, userId)).returning();
     if (ended.length === 0) throw notFound("member");
     await makeSpotsPrivate(tx, and(eq(spots.groupId, groupId), eq(spots.authorId, userId)), now());
+    await makeRoutesPrivate(tx, and(eq(routes.groupId, groupId), eq(routes.userId, userId)));
     if (!isLeaving) await tx.insert(groupRemovals).values({ groupId, userId });
   });
 }

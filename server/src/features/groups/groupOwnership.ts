@@ -3,13 +3,14 @@ import { notFound } from "@/core/api/errors";
 import type { Group, NewGroup } from "@/core/api/groups";
 import type { Context } from "../../context";
 import { groups, memberships } from "../../db/tables/groups";
+import { routes } from "../../db/tables/routes";
 import { spots } from "../../db/tables/spots";
 import { makeOnce } from "../../policy/clientWrites";
 import { drawOnQuota } from "../../policy/quotas";
 import { withUserLock, type UserLock } from "../../policy/userLock";
 import { newInviteCode } from "./groupInvites";
 import { lockOwnGroup } from "./groupLocks";
-import { addMember, isMembership, makeSpotsPrivate } from "./groupMembers";
+import { addMember, isMembership, makeRoutesPrivate, makeSpotsPrivate } from "./groupMembers";
 import { getGroup, hasMember } from "./groupReads";
 
 export function createGroup(context: Context, ownerId: string, group: NewGroup): Promise<Group> {
@@ -48,6 +49,7 @@ async function dissolveGroup({ tx, now }: UserLock, id: string): Promise<void> {
   await makeSpotsPrivate(tx, eq(spots.groupId, id), now);
   await tx.delete(memberships).where(eq(memberships.groupId, id));
   await makeSpotsPrivate(tx, eq(spots.groupId, id), now);
+  await makeRoutesPrivate(tx, eq(routes.groupId, id));
   await tx.delete(groups).where(eq(groups.id, id));
 }
 

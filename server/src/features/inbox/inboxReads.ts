@@ -8,6 +8,7 @@ import { afterRowCursor, rowKey, toPage } from "../../db/paging";
 import { corrections } from "../../db/tables/corrections";
 import { inboxItems } from "../../db/tables/inbox";
 import { comments } from "../../db/tables/reactions";
+import { routes } from "../../db/tables/routes";
 import { users } from "../../db/tables/users";
 import { visits } from "../../db/tables/visits";
 import { pushes } from "../../db/tables/zones";
@@ -34,12 +35,14 @@ export async function listInbox(
       commentText: comments.text,
       correction: { reason: corrections.reason, status: corrections.status },
       visit: { state: visits.state, seenOn: visits.seenOn, isDenied: visits.isDenied },
+      outing: { id: routes.id, name: routes.name, startsAt: routes.startsAt },
     })
     .from(inboxItems)
     .leftJoin(users, eq(users.id, inboxItems.foragerId))
     .leftJoin(comments, eq(comments.id, inboxItems.commentId))
     .leftJoin(corrections, eq(corrections.id, inboxItems.correctionId))
     .leftJoin(visits, eq(visits.id, inboxItems.visitId))
+    .leftJoin(routes, eq(routes.id, inboxItems.routeId))
     .where(and(canSeeItem(userId), afterRowCursor(cursor, order, eq(inboxItems.userId, userId))))
     .orderBy(...order.map(desc))
     .limit(limit + 1);
@@ -56,6 +59,7 @@ export async function listInbox(
     commentText,
     correction,
     visit,
+    outing,
   }: (typeof rows)[number]): InboxItem => {
     const spot = spotById.get(item.spotId ?? "") ?? null;
     const asksIfGone =
@@ -71,6 +75,7 @@ export async function listInbox(
       text: commentText ?? correction?.reason ?? null,
       visit: visit && { state: visit.state, seenOn: visit.seenOn },
       alert: alerts.find(({ id }) => id === item.pushId) ?? null,
+      outing: outing && { ...outing, startsAt: outing.startsAt?.toISOString() ?? null },
       needsAnswer: asksIfGone || correction?.status === "open",
     };
   };

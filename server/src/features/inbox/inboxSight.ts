@@ -2,11 +2,13 @@ import { sql, type SQL } from "drizzle-orm";
 import { INBOX_KINDS, type InboxKind } from "@/core/api/inbox";
 import { inboxItems as items } from "../../db/tables/inbox";
 import { comments, likes } from "../../db/tables/reactions";
+import { routes } from "../../db/tables/routes";
 import { follows } from "../../db/tables/social";
 import { spots } from "../../db/tables/spots";
 import { pushes } from "../../db/tables/zones";
 import { hasBlocked } from "../../policy/blocking";
 import { canSeeComment } from "../../policy/commentSight";
+import { isOutingOf } from "../../policy/routeSight";
 import { canSeeSpot } from "../../policy/spotSight";
 
 type Sight = (readerId: string) => SQL;
@@ -41,6 +43,8 @@ const SIGHT: Record<InboxKind, Sight> = {
   zone_alert: (readerId) =>
     thereIs(sql`${pushes} join ${spots} on ${spots.id} = any(${pushes.spotIds})
       where ${pushes.id} = ${items.pushId} and ${canSeeSpot(readerId)}`),
+  outing: (readerId) =>
+    thereIs(sql`${routes} where ${routes.id} = ${items.routeId} and ${isOutingOf(readerId)}`),
 };
 
 /** True of the rows of `inboxItems` that are in the reader's inbox now. */

@@ -13,7 +13,7 @@ import { findSpots } from "../spots/spotReads";
 /** An unavailable stop keeps its place in the list, and has no part in anything else. */
 export async function planItinerary(
   { db, regionStore }: Context,
-  viewerId: string,
+  viewerId: string | null,
   { stopSpotIds, ...options }: ItineraryRequest,
 ): Promise<Itinerary & Pick<Plan, "givenOrderDurationS">> {
   const found = await findSpots(db, viewerId, stopSpotIds);

@@ -4,8 +4,10 @@ import type { Feature } from "../../http/feature";
 import { route, type Viewer } from "../../http/route";
 import { toGpx } from "./gpx";
 import { planItinerary } from "./itinerary";
+import { listOutings } from "./outings";
 import { createPlanner } from "./planner";
-import { createRoute, deleteRoute, getRoute, listRoutes, updateRoute } from "./savedRoutes";
+import { getRoute, listRoutes } from "./routeReads";
+import { createRoute, deleteRoute, updateRoute } from "./routeWrites";
 import { enforceStopLimit } from "./stopLimit";
 
 export function routesFeature(context: Context): Feature {
@@ -34,6 +36,9 @@ export function routesFeature(context: Context): Feature {
       ),
       route(routesApi.exportRoute, async ({ viewerId, params }) =>
         toGpx(await getRoute(context, viewerId, params.id)),
+      ),
+      route(routesApi.listOutings, ({ viewerId, params, query }) =>
+        listOutings(context, viewerId, params.id, query),
       ),
     ],
   };

@@ -4,7 +4,7 @@ import { notFound } from "@/core/api/errors";
 import { urlList } from "@/core/api/fields";
 import { parseSettings, type Environment } from "../../settings";
 
-const LINKED_PATHS = ["/s/*", "/join/*", "/sign-in/link"];
+const LINKED_PATHS = ["/s/*", "/r/*", "/join/*", "/sign-in/link"];
 
 const appIdField = z
   .string()

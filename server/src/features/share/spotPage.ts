@@ -15,6 +15,7 @@ import { markedStateOf, sightingPhrase } from "@/core/visits";
 import type { Context } from "../../context";
 import type { PageHead } from "../../pages/renderPage";
 import { namePlace } from "../places/placeNames";
+import { directionsLink } from "./directionsLink";
 
 function mapLinks(spot: Spot): Record<string, string> {
   const [lat, lng] = [spot.lat.toFixed(6), spot.lng.toFixed(6)];
@@ -79,6 +80,7 @@ export function spotPage(
         ? t("Added by @{handle}", { handle: spot.author.handle })
         : t("Added by a former forager"),
     advice: safetyAdvice(snackType),
+    directions: directionsLink(spot),
     mapLinks: mapLinks(spot),
   };
 }

@@ -10,7 +10,7 @@ import type { TileAddress } from "./tileAddress";
 export type Shape = Feature<Geometry, { layer: string; class?: string; name?: string }>;
 
 /** Steps along a tile's side: about 20 cm each in the closest tiles. */
-const TILE_EXTENT = 8192;
+export const TILE_EXTENT = 8192;
 /** The share of its side that a tile draws beyond its edges, so that wide lines join up. */
 export const TILE_MARGIN = 1 / 64;
 
@@ -54,8 +54,8 @@ export function ringAround([west, south, east, north]: Bbox): Position[] {
   ];
 }
 
-/** Clips and simplifies the shapes, and packs them as a Mapbox Vector Tile. */
-export function encodeTile({ z, x, y }: TileAddress, features: Shape[]): Uint8Array {
+/** The shapes clipped and simplified, in steps of the tile. */
+export function clipToTile({ z, x, y }: TileAddress, features: Shape[]): LegacyTile["features"] {
   const index = new GeoJSONVT(
     { type: "FeatureCollection", features },
     {
@@ -65,8 +65,13 @@ export function encodeTile({ z, x, y }: TileAddress, features: Shape[]): Uint8Ar
       buffer: TILE_EXTENT * TILE_MARGIN,
     },
   );
+  return index.getTile(z, x, y)?.features ?? [];
+}
+
+/** Packs the shapes as a Mapbox Vector Tile. */
+export function encodeTile(tile: TileAddress, features: Shape[]): Uint8Array {
   const layers: Record<string, LegacyTile> = {};
-  for (const feature of index.getTile(z, x, y)?.features ?? []) {
+  for (const feature of clipToTile(tile, features)) {
     const { layer, ...tags } = feature.tags as Shape["properties"];
     (layers[layer] ??= { features: [] }).features.push({ ...feature, tags });
   }

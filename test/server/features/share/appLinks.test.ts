@@ -22,7 +22,12 @@ describe("the files that let links open the app", () => {
         details: [
           {
             appIDs: [`ABCDE12345.${APP_ID}`],
-            components: [{ "/": "/s/*" }, { "/": "/join/*" }, { "/": "/sign-in/link" }],
+            components: [
+              { "/": "/s/*" },
+              { "/": "/r/*" },
+              { "/": "/join/*" },
+              { "/": "/sign-in/link" },
+            ],
           },
         ],
       },

@@ -5,6 +5,8 @@ export class World {
   spots = [];
   /** Each has an `id`, an `inviteCode`, an `owner` and a set of `members`. */
   groups = [];
+  /** Each has an `id`, an `owner`, `stops`, a `visibility` and perhaps a `group`. */
+  routes = [];
   foragers;
   admin;
 
@@ -16,7 +18,6 @@ export class World {
       collected: new Set(),
       harvested: [],
       reminded: new Set(),
-      routes: [],
       news: [],
     }));
     [this.admin] = this.foragers;
@@ -27,6 +28,10 @@ export class World {
     if (reader === spot.author) return true;
     if (spot.status === "hidden") return false;
     return spot.visibility === "public" || Boolean(spot.group?.members.has(reader));
+  }
+
+  canRead(reader, { owner, visibility, group }) {
+    return reader === owner || visibility === "link" || Boolean(group?.members.has(reader));
   }
 
   canReview(reader, { status, visibility }) {
@@ -92,9 +97,9 @@ export class World {
 
   endMembership(group, member) {
     group.members.delete(member);
-    for (const spot of this.spots) {
-      if (spot.group === group && spot.author === member)
-        Object.assign(spot, { visibility: "private", group: null });
+    for (const thing of [...this.spots, ...this.routes]) {
+      if (thing.group === group && (thing.author ?? thing.owner) === member)
+        Object.assign(thing, { visibility: "private", group: null });
     }
   }
 }

@@ -293,19 +293,4 @@ export const ACTS = {
       effect: () => turn.actor.reminded.add(turn.spot),
     }),
   },
-  saveRoute: {
-    often: 3,
-    plan({ world, dice, actor, spot }) {
-      const stops = [spot, dice.pick(world.spots.filter((each) => each !== spot))];
-      return {
-        request: [
-          "post",
-          "/routes",
-          { name: "Stroll", mode: "walk", stopSpotIds: stops.map(({ id }) => id) },
-        ],
-        refusal: world.seenBy(actor, stops).length < stops.length && 404,
-        effect: () => actor.routes.push(stops),
-      };
-    },
-  },
 };

@@ -4,8 +4,10 @@ import { formatCoordinates } from "@/core/geo";
 import { SECOND_MS } from "@/core/time";
 import { TEST_ACCOUNTS } from "@/dev/testAccounts";
 import { Dice } from "@/dev/town/Dice";
+import { idsOf } from "@/test/support/communityActs";
 import { serverPerTest } from "@/test/support/serverPerTest";
 import { ACTS } from "./acts";
+import { ROUTE_ACTS } from "./routeActs";
 import { FORAGER_VIEWS, GUEST_VIEWS } from "./views";
 import { VISIT_ACTS } from "./visitActs";
 import { STARTED_AT, World } from "./World";
@@ -14,7 +16,7 @@ import { STARTED_AT, World } from "./World";
 const SEEDS = Array.from({ length: Number(process.env.HISTORIES ?? 2) }, (_, index) => index + 1);
 const ROUNDS = 2;
 const ACTS_PER_ROUND = 115;
-const EVERY_ACT = { ...ACTS, ...VISIT_ACTS };
+const EVERY_ACT = { ...ACTS, ...VISIT_ACTS, ...ROUTE_ACTS };
 
 const times = (count, name) => Array(count).fill(name);
 const OPENING = [...times(8, "join"), ...times(12, "follow")];
@@ -74,6 +76,14 @@ describe("after any history, each reader sees exactly what the rules allow", () 
         world.canSee(server.guest, spot),
       );
     }
+    for (const route of world.routes) {
+      const page = await (await fetch(`${server.url}/r/${route.id}`)).text();
+      const due = world.canRead(server.guest, route) ? world.seenBy(server.guest, route.stops) : [];
+      expect(
+        idsOf(route.stops).filter((id) => page.includes(id)),
+        "route page",
+      ).toEqual(idsOf(due));
+    }
   }
 
   test.each(SEEDS)("history %i", async (seed) => {
@@ -84,6 +94,7 @@ describe("after any history, each reader sees exactly what the rules allow", () 
     };
     for (const name of OPENING) await step(name);
     while (world.spots.length < 6) await step("create");
+    while (world.routes.length < 2) await step("saveRoute");
 
     for (let round = 0; round < ROUNDS; round++) {
       // The map's counts are so partly folded and partly pending when they are read.

@@ -1,3 +1,4 @@
+import { expect } from "vitest";
 import { distanceM } from "@/core/geo";
 import { LINZ } from "@/test/support/factories";
 
@@ -129,6 +130,30 @@ export const GUEST_VIEWS = {
       world.foragers.map((owner) => world.seenBy(reader).filter(isOn(owner)).map(idOf).reverse()),
     ];
   },
+  async "others' routes, and their GPX"(reader, world) {
+    const others = world.routes.filter(({ owner }) => owner !== reader);
+    const shown = async ({ id }) => {
+      const route = await get(reader, `/routes/${id}`);
+      const { status, body } = await reader.request("get", `/routes/${id}/gpx`);
+      const places = [...String(body).matchAll(/lat="(.+?)" lon="(.+?)"/g)];
+      return { route, status, places: [...new Set(places.map(([, lat, lng]) => `${lat} ${lng}`))] };
+    };
+    const due = (route) => {
+      if (!world.canRead(reader, route)) return { route: null, status: 404, places: [] };
+      const seen = world.seenBy(reader, route.stops);
+      // With no streets, each leg is the straight line between its stops.
+      const legs = seen.slice(1).map((spot, index) => ({
+        distanceM: expect.closeTo(distanceM(seen[index], spot), -0.5),
+      }));
+      const stops = seen.map(({ id, lat, lng }) => ({ spot: { id, lat, lng } }));
+      const places = seen.map(({ lat, lng }) => `${lat.toFixed(6)} ${lng.toFixed(6)}`);
+      return {
+        route: { stopSpotIds: seen.map(idOf), stops, legs },
+        ...(legs.length > 0 ? { status: 200, places } : { status: 409, places: [] }),
+      };
+    };
+    return [await forEach(others, shown), others.map(due)];
+  },
   async collections(reader, world) {
     const rows = async ({ collectionId }) =>
       (await list(reader, `/collections/${collectionId}/spots`)).map(
@@ -156,6 +181,21 @@ export const FORAGER_VIEWS = {
         (await list(reader, `/groups/${id}/spots`))?.map(idOf),
       ),
       world.groups.map((group) => (group.members.has(reader) ? due(group) : undefined)),
+    ];
+  },
+  async "groups' outings"(reader, world) {
+    const due = (group) =>
+      world.routes
+        .filter((route) => route.group === group)
+        .map(({ id, stops }) => [id, world.seenBy(reader, stops).length]);
+    return [
+      await forEach(world.groups, async ({ id }) =>
+        (await list(reader, `/groups/${id}/outings`))?.map((each) => [
+          each.id,
+          each.snackTypes.length,
+        ]),
+      ),
+      world.groups.map((group) => (group.members.has(reader) ? due(group).sort() : undefined)),
     ];
   },
   async "review list"(reader, world) {
@@ -198,11 +238,17 @@ export const FORAGER_VIEWS = {
       legs.length,
       ...stops.map(({ spot }) => spot && placeOf(spot)),
     ];
-    const due = (stops) => [
+    const due = ({ stops }) => [
       Math.max(0, world.seenBy(reader, stops).length - 1),
       ...stops.map((spot) => (world.canSee(reader, spot) ? placeOf(spot) : null)),
     ];
-    return [(await list(reader, "/routes")).map(shown).sort(), reader.routes.map(due).sort()];
+    return [
+      (await list(reader, "/routes")).map(shown).sort(),
+      world.routes
+        .filter(({ owner }) => owner === reader)
+        .map(due)
+        .sort(),
+    ];
   },
   async harvests(reader, world) {
     const named = (await list(reader, "/harvests")).filter(({ spotTitle }) => spotTitle !== null);

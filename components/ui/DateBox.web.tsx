@@ -15,15 +15,15 @@ const styleFor = (colors: Colors): CSSProperties => ({
   outlineColor: colors.action,
 });
 
-export function DateBox({ label, date, onChange }: DateBoxProps): ReactNode {
+export function DateBox({ label, mode = "date", value, onChange }: DateBoxProps): ReactNode {
   const colors = useColors();
   return (
     <input
-      type="date"
+      type={mode}
       aria-label={label}
       // Without it, Chromium's year takes six digits.
-      max="9999-12-31"
-      value={date}
+      max={mode === "date" ? "9999-12-31" : undefined}
+      value={value}
       onChange={({ target }) => onChange(target.value)}
       style={styleFor(colors)}
     />

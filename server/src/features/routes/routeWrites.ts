@@ -1,20 +1,18 @@
-import { and, desc, eq, type SQL } from "drizzle-orm";
-import { notFound } from "@/core/api/errors";
-import type { Page, PageQuery } from "@/core/api/paging";
+import { and, eq, type SQL } from "drizzle-orm";
+import { fieldRefusal, notFound } from "@/core/api/errors";
 import type { NewRoute, RouteChanges, SavedRoute } from "@/core/api/routes";
+import { chooseGroupMessage } from "@/core/api/spots";
 import type { Context } from "../../context";
 import type { Db } from "../../db/database";
-import { afterTimeCursor, timeKey, toPage } from "../../db/paging";
 import { routes, type RouteRow } from "../../db/tables/routes";
 import { makeOnce } from "../../policy/clientWrites";
+import { requireMembership } from "../../policy/membership";
 import { drawOnQuota } from "../../policy/quotas";
 import { enforceTierLimit } from "../../policy/tiers";
 import { withUserLock, type UserLock } from "../../policy/userLock";
 import { findSpots } from "../spots/spotReads";
-import { planItinerary } from "./itinerary";
-
-/** Each route of a page is planned and sent whole, for the app to keep. */
-const MAX_ROUTES_PER_PAGE = 10;
+import { announceOuting } from "./outings";
+import { getRoute, toSavedRoute } from "./routeReads";
 
 function isOwnRoute(userId: string, id: string): SQL | undefined {
   return and(eq(routes.id, id), eq(routes.userId, userId));
@@ -26,16 +24,6 @@ async function getRouteRow(db: Db, userId: string, id: string): Promise<RouteRow
   return row;
 }
 
-async function toSavedRoute(
-  context: Context,
-  { id, userId, name, createdAt, ...request }: RouteRow,
-): Promise<SavedRoute> {
-  // A round trip from wherever its user is returns there, and not to the first stop.
-  const roundTrip = request.roundTrip && !request.startFromHere;
-  const itinerary = await planItinerary(context, userId, { ...request, roundTrip });
-  return { id, name, ...request, ...itinerary, createdAt: createdAt.toISOString() };
-}
-
 /** Stops that a route already has may stay, even past the tier's limit or out of sight. */
 async function admitStops(lock: UserLock, spotIds: string[], held: string[] = []): Promise<void> {
   const added = spotIds.filter((spotId) => !held.includes(spotId));
@@ -45,24 +33,18 @@ async function admitStops(lock: UserLock, spotIds: string[], held: string[] = []
   enforceTierLimit(lock, "routeStops", visible.size);
 }
 
-export async function listRoutes(
-  context: Context,
-  userId: string,
-  query: PageQuery,
-): Promise<Page<SavedRoute>> {
-  const limit = Math.min(query.limit, MAX_ROUTES_PER_PAGE);
-  const rows = await context.db
-    .select()
-    .from(routes)
-    .where(and(eq(routes.userId, userId), afterTimeCursor(query.cursor, routes)))
-    .orderBy(desc(routes.createdAt), desc(routes.id))
-    .limit(limit + 1);
-  const { items, nextCursor } = toPage(rows, limit, timeKey);
-  return { items: await Promise.all(items.map((row) => toSavedRoute(context, row))), nextCursor };
-}
-
-export async function getRoute(context: Context, userId: string, id: string): Promise<SavedRoute> {
-  return toSavedRoute(context, await getRouteRow(context.db, userId, id));
+/** Gives nothing for a change that leaves the audience alone, so that it cannot undo a group's end. */
+async function admitAudience(
+  { tx, user }: UserLock,
+  before: RouteRow,
+  changes: RouteChanges,
+): Promise<Pick<RouteChanges, "visibility" | "groupId">> {
+  if (changes.visibility === undefined && changes.groupId === undefined) return {};
+  const { visibility = before.visibility, groupId = before.groupId } = changes;
+  if (visibility !== "group") return { visibility, groupId: null };
+  if (!groupId) throw fieldRefusal("groupId", chooseGroupMessage());
+  await requireMembership(tx, groupId, user.id);
+  return { visibility, groupId };
 }
 
 export async function createRoute(
@@ -90,15 +72,20 @@ export async function updateRoute(
   id: string,
   changes: RouteChanges,
 ): Promise<SavedRoute> {
-  const [row] = await withUserLock(context, userId, async (lock) => {
+  const row = await withUserLock(context, userId, async (lock) => {
     const before = await getRouteRow(lock.tx, userId, id);
     const { stopSpotIds = before.stopSpotIds } = changes;
     await admitStops(lock, stopSpotIds, before.stopSpotIds);
-    return lock.tx
+    const audience = await admitAudience(lock, before, changes);
+    const startsAt =
+      typeof changes.startsAt === "string" ? new Date(changes.startsAt) : changes.startsAt;
+    const [after] = await lock.tx
       .update(routes)
-      .set({ ...changes, stopSpotIds })
+      .set({ ...changes, ...audience, stopSpotIds, startsAt })
       .where(eq(routes.id, id))
       .returning();
+    await announceOuting(context, lock, before, after);
+    return after;
   });
   return toSavedRoute(context, row);
 }

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { themedStyles } from "@/lib/theme/theme";
 import { radii, space, type Colors } from "@/lib/theme/tokens";
-import { AppText } from "../ui/AppText";
-import { Icon, type IconName } from "../ui/Icon";
-import { Touchable } from "../ui/Touchable";
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
+import { Touchable } from "./Touchable";
 
 export const boxFrame = (colors: Colors): Record<string, string | number> => ({
   minHeight: 52,
