@@ -18,6 +18,7 @@ import FindForagerScreen from "./foragers";
 import GroupScreen from "./group";
 import EditHarvestScreen from "./harvest/edit";
 import NewHarvestScreen from "./harvest/new";
+import ImportsScreen from "./imports";
 import InboxScreen from "./inbox";
 import InviteScreen from "./invite";
 import NotFoundScreen from "./not-found";
@@ -96,6 +97,7 @@ export const RootStack = createNativeStackNavigator({
     Upgrade: { screen: UpgradeScreen, linking: "upgrade" },
     Review: { screen: ReviewScreen, linking: "review" },
     Settings: { screen: SettingsScreen, linking: "settings" },
+    Imports: { screen: ImportsScreen, linking: "imports" },
     Credits: { screen: CreditsScreen, linking: "credits" },
     DeleteAccount: { screen: DeleteAccountScreen, linking: "account/delete" },
     SignIn: createNativeStackScreen({

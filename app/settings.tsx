@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { ImportRow } from "@/components/imports/ImportRow";
 import { AboutRows } from "@/components/settings/AboutRows";
 import { AccountRows } from "@/components/settings/AccountRows";
 import { ExportRows } from "@/components/settings/ExportRows";
@@ -19,7 +20,11 @@ export default function SettingsScreen(): ReactNode {
       <UnitsChoice />
       <ThemeChoice />
       <LanguageChoice />
-      {isForager && <ExportRows title={t("Your data")} />}
+      {isForager && (
+        <ExportRows title={t("Your data")}>
+          <ImportRow />
+        </ExportRows>
+      )}
       <AboutRows />
       {hasAccount && <AccountRows />}
     </Screen>

@@ -14,6 +14,7 @@ import { IconButton } from "../ui/IconButton";
 import { OfflineBanner } from "../ui/OfflineBanner";
 import { FilterButton } from "./FilterButton";
 import { FilterChips } from "./FilterChips";
+import { WelcomeNotice } from "./WelcomeNotice";
 
 /** Down to the foot of the chips, below the status bar. */
 export const MAP_HEADER_HEIGHT = 100;
@@ -55,6 +56,7 @@ export function MapHeader({
       >
         <FilterChips />
         <OfflineBanner style={styles.banner} />
+        <WelcomeNotice style={styles.banner} />
       </PlaceSearch>
     </View>
   );

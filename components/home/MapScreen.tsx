@@ -23,7 +23,9 @@ export function MapScreen(): ReactNode {
   const navigation = useNavigation();
   const map = useRef<MapHandle>(null);
   const moveTo = (centre: LatLng, zoom: number): void => map.current?.moveTo(centre, zoom);
-  const { opening, view, noteView, fix, isLost, locate } = useHomeCamera(moveTo);
+  const { opening, view, noteView, fix, isLost, locate } = useHomeCamera(moveTo, (points) =>
+    map.current?.show(points),
+  );
   const resting = useRestingView(view);
   const choice = useHomeChoice(fix, (resting ?? opening).centre);
   const marks = useMapSpots(view, choice);

@@ -10,6 +10,7 @@ import {
   sizeWithin,
   viewOf,
   WORLD_CAMERA,
+  ZOOMS,
   type Camera,
   type MapView,
   type Padding,
@@ -23,6 +24,8 @@ export interface MapHandle {
   /** Keeps the zoom when given none. */
   moveTo(centre: LatLng, zoom?: number): void;
   zoomBy(steps: number): void;
+  /** Fits the points, but comes no closer than a neighbourhood. */
+  show(points: readonly LatLng[]): void;
 }
 
 export interface MapSurfaceProps extends MapContent {
@@ -74,6 +77,10 @@ export function MapSurface({
   useImperativeHandle(ref, () => ({
     moveTo: (centre, zoom) => goTo(cameraAt(centre, zoom ?? current.zoom)),
     zoomBy: (steps) => goTo(cameraAt(current.centre, Math.round(current.zoom) + steps)),
+    show(points) {
+      const { centre, zoom } = cameraFitting(points, sizeWithin(size, padding));
+      goTo(cameraAt(centre, Math.min(zoom, ZOOMS.neighbourhood)));
+    },
   }));
 
   const isPastFirstFrame = useIsPastFirstFrame();

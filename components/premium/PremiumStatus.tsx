@@ -3,6 +3,7 @@ import { formatDate } from "@/core/dates";
 import { t } from "@/core/i18n";
 import { manageSubscription, useSubscription } from "@/hooks/premium/use-upgrade";
 import { useIsOffline } from "@/hooks/use-is-offline";
+import { useServerInfo } from "@/hooks/use-server-info";
 import { useUser } from "@/hooks/use-user";
 import { Button } from "../ui/Button";
 import { Notice } from "../ui/Notice";
@@ -10,6 +11,7 @@ import { Notice } from "../ui/Notice";
 export function PremiumStatus(): ReactNode {
   const user = useUser();
   const subscription = useSubscription();
+  const isForAll = useServerInfo()?.isEveryonePremium ?? user?.isEveryonePremium;
   const isOffline = useIsOffline();
   const lastDay = formatDate(new Date(user?.premiumUntil ?? 0), "long");
   const isOwing = subscription?.status === "past_due";
@@ -17,12 +19,12 @@ export function PremiumStatus(): ReactNode {
     subscription?.status === "active"
       ? t("You have Premium. It renews on {lastDay}.", { lastDay })
       : t("You have Premium. It lasts until {lastDay}.", { lastDay });
-  const term = user?.isEveryonePremium
+  const term = isForAll
     ? t("Everyone on this server has Premium. You need no subscription.")
     : ownTerm;
   return (
     <>
-      {user?.isPremium && <Notice tone="ripe" icon="sparkles" isBold text={term} />}
+      {(isForAll || user?.isPremium) && <Notice tone="ripe" icon="sparkles" isBold text={term} />}
       {isOwing && (
         <Notice icon="card-outline" text={t("The store could not take your last payment.")} />
       )}

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { t } from "@/core/i18n";
 import { useIsOffline } from "@/hooks/use-is-offline";
+import { useServerInfo } from "@/hooks/use-server-info";
 import { useUser } from "@/hooks/use-user";
 import { space } from "@/lib/theme/tokens";
 import { wiring } from "@/lib/wiring";
@@ -16,6 +17,7 @@ import { PurchaseActions } from "./PurchaseActions";
 
 export function UpgradeScreen(): ReactNode {
   const isPremium = useUser()?.isPremium;
+  const isForSale = useServerInfo()?.isEveryonePremium === false;
   const isOffline = useIsOffline();
   const heading = (
     <>
@@ -39,7 +41,7 @@ export function UpgradeScreen(): ReactNode {
         <View style={styles.actions}>
           <OfflineBanner />
           <PremiumStatus />
-          {!isPremium && !isOffline && purchase}
+          {isForSale && !isPremium && !isOffline && purchase}
         </View>
       </ScrollView>
     </BandPage>

@@ -4,6 +4,7 @@ import { t } from "@/core/i18n";
 import { useUnreadCount, useWaitingCounts } from "@/hooks/inbox/use-badge-counts";
 import { useOutboxItems } from "@/hooks/outbox/use-outbox";
 import { useUser } from "@/hooks/use-user";
+import { ImportRow } from "../imports/ImportRow";
 import { upgradeLabel } from "../premium/upgradeLabel";
 import { MenuGroup } from "../ui/MenuGroup";
 import { MenuRow } from "../ui/MenuRow";
@@ -44,6 +45,7 @@ export function ProfileMenu(): ReactNode {
             icon="notifications-outline"
             title={t("Reminders")}
           />
+          <ImportRow />
           <MenuRow
             onPress={() => navigation.navigate("Outbox")}
             icon="cloud-upload-outline"

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { t } from "@/core/i18n";
 import { useDataExport, type ExportKind } from "@/hooks/settings/use-data-export";
 import { useIsOffline } from "@/hooks/use-is-offline";
@@ -6,13 +6,19 @@ import { MenuGroup } from "../ui/MenuGroup";
 import { MenuRow } from "../ui/MenuRow";
 import { Spinner } from "../ui/Spinner";
 
-function ExportRow({ kind, format }: { kind: ExportKind; format: string }): ReactNode {
+function ExportRow({
+  kind,
+  ...words
+}: {
+  kind: ExportKind;
+  title: string;
+  subtitle: string;
+}): ReactNode {
   const { start, isPending } = useDataExport(kind);
   return (
     <MenuRow
       icon="download-outline"
-      title={kind === "spots" ? t("Export my spots") : t("Export my harvests")}
-      subtitle={format}
+      {...words}
       disabled={useIsOffline()}
       trailing={isPending ? <Spinner size={18} /> : undefined}
       onPress={start}
@@ -20,11 +26,25 @@ function ExportRow({ kind, format }: { kind: ExportKind; format: string }): Reac
   );
 }
 
-export function ExportRows({ title }: { title: string }): ReactNode {
+export function ExportRows({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
   return (
     <MenuGroup title={title}>
-      <ExportRow kind="spots" format={t("GeoJSON, for other maps")} />
-      <ExportRow kind="harvests" format={t("CSV, for a spreadsheet")} />
+      {children}
+      <ExportRow
+        kind="spots"
+        title={t("Export my spots")}
+        subtitle={t("GeoJSON, for other maps")}
+      />
+      <ExportRow
+        kind="waypoints"
+        title={t("Export as waypoints")}
+        subtitle={t("GPX, for hiking apps")}
+      />
+      <ExportRow
+        kind="harvests"
+        title={t("Export my harvests")}
+        subtitle={t("CSV, for a spreadsheet")}
+      />
     </MenuGroup>
   );
 }

@@ -103,5 +103,6 @@ export const importsApi = {
     summary: "Delete all the spots that an import made",
     access: "forager",
     params: idParams,
+    response: z.object({ spotIds: z.array(idField) }),
   },
 } as const satisfies Endpoints;

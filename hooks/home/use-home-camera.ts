@@ -1,6 +1,6 @@
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { Linking, Platform } from "react-native";
-import type { LatLng } from "@/core/geo";
+import type { Bbox, LatLng } from "@/core/geo";
 import { t } from "@/core/i18n";
 import { askToConfirm } from "@/lib/feedback/confirmation";
 import { showToast } from "@/lib/feedback/toast";
@@ -9,6 +9,7 @@ import { isAlike, WORLD_CAMERA, ZOOMS, type Camera, type MapView } from "@/lib/m
 import { lastCamera, rememberCamera } from "@/lib/map/lastCamera";
 import { useMapFocus } from "@/lib/map/mapFocus";
 import { freshFix, useLocation } from "../use-location";
+import { useServerInfo } from "../use-server-info";
 import { useSteadyHandler } from "../use-steady";
 
 export interface HomeCamera {
@@ -38,8 +39,11 @@ async function explainMissingFix(): Promise<void> {
   if (wantsSettings) await Linking.openSettings();
 }
 
-/** Where the Map tab looks: where it was left, then at the user, or where another screen asks. */
-export function useHomeCamera(moveTo: (centre: LatLng, zoom: number) => void): HomeCamera {
+/** Where the Map tab looks: where it was left or else the server's area, then at the user, or where another screen asks. */
+export function useHomeCamera(
+  moveTo: (centre: LatLng, zoom: number) => void,
+  showAll: (points: LatLng[]) => void,
+): HomeCamera {
   const { status, fix } = useLocation();
   const focus = useMapFocus((state) => state.focus);
   const [opening] = useState(() => lastCamera() ?? WORLD_CAMERA);
@@ -50,15 +54,31 @@ export function useHomeCamera(moveTo: (centre: LatLng, zoom: number) => void): H
   const showUser = (position: LatLng): void =>
     moveTo(position, camera.zoom > ZOOMS.town ? camera.zoom : ZOOMS.neighbourhood);
 
+  const homeArea = useServerInfo(opening === WORLD_CAMERA)?.homeArea;
+  /** The view that the user has not chosen. Null while the map is on its way there. */
+  const untouched = useRef<Camera | null>(opening);
+  const showHomeArea = useSteadyHandler(([west, south, east, north]: Bbox) => {
+    if (fix || untouched.current !== WORLD_CAMERA || !isOnWorld) return;
+    untouched.current = null;
+    showAll([
+      { lat: south, lng: west },
+      { lat: north, lng: east },
+    ]);
+  });
+  useEffect(() => {
+    if (homeArea) showHomeArea(homeArea);
+  }, [homeArea, showHomeArea]);
+
   // A fix that comes late must not take the map from someone who has started to use it.
   const greetFix = useSteadyHandler(() => {
-    if (fix && (isOnWorld || isAlike(camera, opening))) showUser(fix);
+    if (fix && (isOnWorld || isAlike(camera, untouched.current ?? camera))) showUser(fix);
   });
   const hasFix = fix !== null;
   useEffect(() => greetFix(), [hasFix, greetFix]);
 
-  const showFocus = useSteadyHandler((position: LatLng) => {
-    moveTo(position, Math.max(camera.zoom, ZOOMS.tree));
+  const showFocus = useSteadyHandler((target: LatLng | LatLng[]) => {
+    if (Array.isArray(target)) showAll(target);
+    else moveTo(target, Math.max(camera.zoom, ZOOMS.tree));
     useMapFocus.setState({ focus: null });
   });
   useEffect(() => {
@@ -69,8 +89,9 @@ export function useHomeCamera(moveTo: (centre: LatLng, zoom: number) => void): H
     opening,
     view,
     fix,
-    isLost: status === "denied" && opening === WORLD_CAMERA,
+    isLost: status === "denied" && opening === WORLD_CAMERA && homeArea === null,
     noteView(next) {
+      untouched.current ??= next;
       setView(next);
       rememberCamera(next);
     },

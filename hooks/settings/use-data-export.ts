@@ -5,6 +5,7 @@ import { useApiWrite } from "../use-api-write";
 
 const EXPORTS = {
   spots: { endpoint: ownDataApi.exportSpots, name: "plumward-spots.geojson" },
+  waypoints: { endpoint: ownDataApi.exportSpotsAsGpx, name: "plumward-spots.gpx" },
   harvests: { endpoint: ownDataApi.exportHarvests, name: "plumward-harvests.csv" },
 };
 

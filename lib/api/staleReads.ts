@@ -8,6 +8,7 @@ import { feedApi } from "@/core/api/feed";
 import { followsApi } from "@/core/api/follows";
 import { groupsApi } from "@/core/api/groups";
 import { harvestsApi } from "@/core/api/harvests";
+import { importsApi } from "@/core/api/imports";
 import { inboxApi } from "@/core/api/inbox";
 import { leaderboardsApi } from "@/core/api/leaderboards";
 import { likesApi } from "@/core/api/likes";
@@ -38,6 +39,7 @@ const SPOTS: Endpoint[] = [
   ...[visitsApi, correctionsApi, inboxApi].flatMap<Endpoint>(all),
   routesApi.listOutings,
   routesApi.getRoute,
+  importsApi.listImports,
   zonesApi.listPushSpots,
   reportsApi.listGroupReports,
 ];
@@ -63,6 +65,7 @@ const RULES = [
   { after: [...all(photosApi), ...all(visitsApi), ...all(correctionsApi)], stale: SPOTS },
   { after: [visitsApi.answerGone], stale: EARNINGS },
   { after: all(inboxApi), stale: all(inboxApi) },
+  { after: all(importsApi), stale: [...SPOTS, ...COMMENTS] },
   { after: all(ratingsApi), stale: [...SPOTS, ...EARNINGS] },
   { after: all(likesApi), stale: [spotsApi.getSpot] },
   { after: all(commentsApi), stale: COMMENTS },

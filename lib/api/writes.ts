@@ -26,9 +26,11 @@ export function writeKeyOf(endpoint: Endpoint, input: AnyInput): string {
   return JSON.stringify([currentAccountId(), endpoint.method, endpointUrl(endpoint, input), body]);
 }
 
-function withCallerId({ body }: Endpoint, input: AnyInput, id: string): AnyInput {
-  const takesId = body instanceof ZodObject && body.shape.id === callerIdField;
-  return takesId ? { ...input, body: { id, ...(input.body as object) } } : input;
+function withCallerId(endpoint: Endpoint, input: AnyInput, id: string): AnyInput {
+  const part = endpoint.upload ? "query" : "body";
+  const schema = endpoint[part];
+  const takesId = schema instanceof ZodObject && schema.shape.id === callerIdField;
+  return takesId ? { ...input, [part]: { id, ...(input[part] as object) } } : input;
 }
 
 function showsDeleted(endpoint: Endpoint, { kind }: ApiError): boolean {

@@ -108,6 +108,7 @@ export async function fillEveryScreen(server: TestServer) {
     "Watch Zones": "/watch-zones",
     "Add zone": "/zone/new",
     Alert: `/alert/${push.id}`,
+    Imports: "/imports",
     Reminders: "/reminders",
     Inbox: "/inbox",
     Outbox: "/outbox",

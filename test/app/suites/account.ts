@@ -18,7 +18,7 @@ async function subscriber() {
 test("without billing, Upgrade shows the limits and says that nothing can be bought", async () => {
   await renderApp("/upgrade");
   expect(screen.getByText("Route stops")).toBeOnTheScreen();
-  expect(screen.getByText(/Premium is not sold here/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Premium is not sold here/)).toBeOnTheScreen();
 });
 
 test("without billing, the prompt names the limit and whom to ask, and offers nothing to buy", async () => {

@@ -56,6 +56,7 @@ const SCREENS = {
   "spot/edit/:id": ["Save spot", "ownSpot"],
   "spot/new": ["Save spot"],
   upgrade: ["Route stops"],
+  imports: ["Choose a file"],
   "watch-zones": ["Harbour"],
   "zone/new": ["Save zone"],
 };

@@ -137,9 +137,12 @@ test("a late answer for an earlier filter does not replace the later one", async
   expect(screen.queryByText("300 m")).toBeNull();
 });
 
-test("with location denied, the map opens on the world, then where it was left", async () => {
+test("with location denied, the map opens on the server's spots, then where it was left", async () => {
   const { here, forager } = await openMapAmong(PLUM_AND_FIG.slice(1), null);
-  expect(fromRegion(nativeMap().props.region, Dimensions.get("window")).zoom).toBeLessThan(3);
+  expect(await screen.findByText(/^\d+ spots?, distances from the map centre/)).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(fromRegion(nativeMap().props.region, Dimensions.get("window")).zoom).toBeGreaterThan(6),
+  );
   fireEvent.changeText(
     screen.getByLabelText("Search a place or plant"),
     `${here.lat}.0, ${here.lng}.0`,

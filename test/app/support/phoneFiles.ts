@@ -21,7 +21,7 @@ export class Entry {
     disk.set(this.uri, null);
   }
   write(content) {
-    disk.set(this.uri, Buffer.from(content));
+    disk.set(this.uri, Uint8Array.from(Buffer.from(content)));
   }
   async copy(to) {
     await new Promise((resolve) => setTimeout(resolve, 5));

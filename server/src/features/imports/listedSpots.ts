@@ -59,7 +59,9 @@ function descriptionOf(note: string): string {
 function plantOf(judged: JudgedPlant | undefined): Pick<Spot, "snackType" | "plantId"> {
   const { verdict, listed } = judged ?? {};
   const isInDoubt =
-    verdict === "poisonous" ? !listed?.isPoisonous : verdict === "ornamental" && listed?.isGenus;
+    verdict === "poisonous"
+      ? !listed?.isPoisonous
+      : verdict === "ornamental" && listed?.id === "prunus";
   const plant = typeof verdict === "object" ? verdict : isInDoubt ? undefined : listed;
   return { snackType: plant?.snackType ?? "other", plantId: plant?.id ?? null };
 }
@@ -111,7 +113,7 @@ class ListCollector {
       const plant = plantOf(judged);
       const northern = months?.length ? [] : (plantById(plant.plantId)?.northernMonths ?? []);
       const usual = seasonAtLatitude(northern, position.lat);
-      const { label } = names;
+      const { label, cultivar } = names;
       const fitsAsName = textLength(label) <= MAX_PLANT_NAME_LENGTH;
       add(
         {
@@ -123,7 +125,7 @@ class ListCollector {
           groupId: null,
         },
         [...(months ?? []), ...usual],
-        [label, ...titles].filter((title) => title !== label || !fitsAsName),
+        [label, cultivar, ...titles].filter((title) => title && (title !== label || !fitsAsName)),
       );
     }
   }

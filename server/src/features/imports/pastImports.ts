@@ -26,16 +26,18 @@ export async function listImports(
   return toPage(items, limit, timeKey);
 }
 
-export function undoImport(context: Context, userId: string, id: string): Promise<void> {
+export function undoImport(
+  context: Context,
+  userId: string,
+  id: string,
+): Promise<{ spotIds: string[] }> {
   return withUserLock(context, userId, async ({ tx, now }) => {
     const isOwn = and(eq(memberImports.id, id), eq(memberImports.userId, userId));
     if (!(await tx.$count(memberImports, isOwn))) throw notFound("import");
     const made = await tx.select({ id: spots.id }).from(spots).where(eq(spots.importId, id));
-    await eraseSpots(
-      tx,
-      made.map((spot) => spot.id),
-      now,
-    );
+    const spotIds = made.map((spot) => spot.id);
+    await eraseSpots(tx, spotIds, now);
     await tx.delete(memberImports).where(isOwn);
+    return { spotIds };
   });
 }

@@ -6,6 +6,7 @@ jest.mock("expo-file-system", () => {
     Paths: { document: "file:///documents", cache: "file:///cache" },
   };
 });
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock("expo-image-picker", () => ({
   ...jest.requireActual("expo-image-picker"),

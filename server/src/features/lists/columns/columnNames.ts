@@ -39,13 +39,13 @@ const USUAL_NAMES = {
   access: /^(public)?(acc?ess?o?|zugang|zugae?nglich(keit)?|toegang)(type)?$/,
   /** Holds a no where one may not pick. */
   picking:
-    /^(is)?(pickable|picking|harvestable|edible|essbar|comestible|pflue?cken)(allowed|erlaubt)?$|^ernten?erlaubt$|^(permission|erlaubnis)$/,
+    /pick(able|ing)|(can|may|to)(pick|harvest)|pflue?cken|^(is)?(harvestable|edible|essbar|comestible|permission|erlaubnis|ernten?erlaubt)$/,
   /** Who may see the row, as in Plumward's own export. */
   audience:
-    /^(visibility|audience|sichtbarkeit|visibilite|visibilidade?|(is)?public|oe?ffentlich)$/,
+    /^(visibility|audience|sichtbarkeit|visibilite|visibilidade?|(is|on)?public(land|ground|property)?|oe?ffentlich)$/,
   /** Holds a yes where the row is not for others. */
   secrecy:
-    /^(is)?(privacy|private?|privee?|privad[oa]|secret[oa]?|geheim|confidential|vertraulich)$/,
+    /^(is)?(privacy|private?|privee?|privad[oa]|secret[oa]?|geheim|confidential|vertraulich)(land|ground|property|grund(stue?ck)?|besitz)?$/,
   note: /^(desc|cmt|descri(ption|pcion|cao|zione)|beschreibung|omschrijving|not[ea]|notiz|comment(aire)?|comentario|kommentar|(be|an)merkung|hinweis|remar(k|que)|opmerking|observa(tion|cion|cao|coe)|info|detail)(s|e|es|en)?$/,
   id: /^(tree|baum|boom|arbre|arbol|struct|asset|global|object|inventory|inventar|[fgo]|uu|gu)?(id|nr|no|nummer|number)$|^id(base|arbre|arbol)$|^ref$/,
 };

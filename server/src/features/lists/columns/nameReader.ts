@@ -30,9 +30,9 @@ function namesOf(row: Row, columns: number[]): string[] {
   return cellsOf(row, columns).map((cell) => cell.slice(0, MAX_NAME_LENGTH));
 }
 
-function everydayNames(label: string, others: string[]): PlantNames {
+function everydayNames(label: string, others: string[], cultivar = ""): PlantNames {
   const botanical = plantWrittenAs(label)?.botanicalName ?? "";
-  return { botanical, cultivar: "", common: [label, ...others], label };
+  return { botanical, cultivar, common: [label, ...others], label };
 }
 
 /** For a file without botanical names. Where no heading gives the plants away, the cells do. */
@@ -55,12 +55,14 @@ function everydayReader(
   }
   const shares = new Map(columns.map((column) => [column, shareNamed(column)]));
   const surestFirst = columns.toSorted((a, b) => shares.get(b)! - shares.get(a)!);
-  const read = [...columns, ...header.columnsOf("cultivar")];
+  const cultivars = header.columnsOf("cultivar");
 
-  return rememberedByCells(read, (row) => {
+  return rememberedByCells([...columns, ...cultivars], (row) => {
     const cell = namesOf(row, columns).find(namesPlants) ?? namesOf(row, surestFirst)[0] ?? "";
-    const others = namesOf(row, read).filter((other) => other !== cell);
-    return namesInCell(cell, false).map((label) => everydayNames(label, others));
+    const others = namesOf(row, columns).filter((other) => other !== cell);
+    return namesInCell(cell, false).map((label) =>
+      everydayNames(label, others, namesOf(row, cultivars)[0]),
+    );
   });
 }
 
@@ -88,7 +90,7 @@ function botanicalReader(
     const [[cultivar = ""], common] = [namesOf(row, cultivars), namesOf(row, commons)];
     const names = namesInCell(cell, !isMixed);
     return names.map((name) => {
-      if (isMixed && !startsWithGenus(name)) return everydayNames(name, common);
+      if (isMixed && !startsWithGenus(name)) return everydayNames(name, common, cultivar);
       const botanical = /^\S+$/.test(name)
         ? `${name} ${namesOf(row, species)[0] ?? ""}`.trim()
         : name;

@@ -25,7 +25,7 @@ export const YES = /^(y|yes|j|ja|oui|si|sim|x|t|true|wahr|vrai|verdadei?ro|1( 0)
 /** What databases put in a date that has not come. */
 const NO_DATE = /\b(1899|1900|9999)\b/;
 const PUBLIC =
-  /^(public[oa]?|publique|oe?ffentlich\w*|openbaar|pubblic[oa]|open|every\w+|alle?|visible|sichtbar|frei)\b/;
+  /^(public[oa]?|publique|oe?ffentlich\w*|openbaar|pubblic[oa]|open|every\w+|alle?|visible|sichtbar|frei)\b|^yes .*\bpublic\b/;
 const PRIVATE =
   /^(privat\w*|privee?|privad[oa]|particulier)\b|^(not|nicht|non|nao|no) (publi|oe?ffentlich)/;
 const GROUP = /^(groupe?|gruppe|grupo|members?|mitglieder|club|verein)\b/;

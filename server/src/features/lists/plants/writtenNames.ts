@@ -28,11 +28,17 @@ function genusNamed(text: string): Plant | undefined {
   return areAlike ? plantById(genusIdOf(plants[0].id)) : undefined;
 }
 
+/** As an index has it: "Cherry, sour". */
+function inverted(text: string): string {
+  return text.split(",").reverse().join(" ");
+}
+
 /** The one plant that a title means: "Figueira", "Malus domestica 'Boskoop'" or "Fig (Ficus carica)". */
 export function plantWrittenAs(text: string): Plant | undefined {
   return (
     plantNamed(text) ??
     genusNamed(text) ??
+    plantNamed(inverted(text)) ??
     plantInLatin(text) ??
     plantInLatin(BRACKETED.exec(text)?.[1] ?? "")
   );
