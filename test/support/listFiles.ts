@@ -1,13 +1,16 @@
-import { strToU8, zipSync } from "fflate";
+import { zipSync } from "fflate";
 import { importsApi } from "@/core/api/imports";
 import { ownDataApi } from "@/core/api/ownData";
 
 const escaped = (text) => String(text).replace(/[&<]/g, (mark) => `&#${mark.charCodeAt(0)};`);
 
-export const zipOf = (parts: Record<string, string>) =>
-  zipSync(Object.fromEntries(Object.entries(parts).map(([name, text]) => [name, strToU8(text)])), {
-    mtime: "2026-01-01",
-  });
+export const zipOf = (parts: Record<string, string | Buffer>) =>
+  zipSync(
+    Object.fromEntries(Object.entries(parts).map(([name, text]) => [name, Buffer.from(text)])),
+    {
+      mtime: "2026-01-01",
+    },
+  );
 
 function cellXml(value, address) {
   if (value instanceof Date) return `<c r="${address}" s="1"><v>${+value / 864e5 + 25569}</v></c>`;

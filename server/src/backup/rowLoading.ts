@@ -1,8 +1,12 @@
 import { isDeepStrictEqual } from "node:util";
 import { sql } from "drizzle-orm";
 import { commaList, queryRows, type Db, type Tx } from "../db/database";
+import { errorCode } from "../db/sqlErrors";
 import { damaged, readBatches, rowCountOf, type BackupHeading } from "./backupFile";
 import { listForeignKeys, listTables, type TableShape } from "./catalogue";
+
+/** A value that is malformed, breaks a constraint or is too large, and a sequence that is unknown. */
+const BAD_VALUE_CODES = /^(22|23|54|42P01)/;
 
 export async function refuseUsedDatabase(db: Db): Promise<void> {
   for (const { name } of await listTables(db)) {
@@ -66,6 +70,9 @@ export async function loadRows(
       throw new Error(`The backup's table ${name} does not fit this database.`);
   }
 
+  const refuseBadValue = (error: unknown): never => {
+    throw BAD_VALUE_CODES.test(errorCode(error) ?? "") ? damaged(file, error) : error;
+  };
   await withoutKeysOrTriggers(tx, shapes, async () => {
     // Every table is locked by now, so a server that is running cannot write between this and the load.
     await refuseUsedDatabase(tx);
@@ -77,8 +84,10 @@ export async function loadRows(
       onProgress(loaded / rowCountOf(heading));
     }
     if (loaded !== rowCountOf(heading)) throw damaged(file);
-  });
+  }).catch(refuseBadValue);
   for (const { name, lastValue } of heading.sequences) {
-    await tx.execute(sql`select setval(quote_ident(${name}), ${lastValue}::text::bigint)`);
+    await tx
+      .execute(sql`select setval(quote_ident(${name}), ${lastValue}::text::bigint)`)
+      .catch(refuseBadValue);
   }
 }

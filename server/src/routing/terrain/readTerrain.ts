@@ -1,4 +1,4 @@
-import { readFile } from "node:fs/promises";
+import { open, readFile } from "node:fs/promises";
 import { basename } from "node:path";
 import { gunzipSync } from "node:zlib";
 import { unzipSync } from "fflate";
@@ -43,9 +43,10 @@ async function* rastersIn(file: string): AsyncIterable<Raster> {
   const type = (await fileTypeFromFile(file))?.ext;
   if (type === "tif") {
     // Loaded only here, since it would slow every other command's start.
-    const tiff = await (await import("geotiff")).fromFile(file);
+    const { firstImageIn } = await import("./tiffFile");
+    const tiff = await open(file);
     try {
-      yield geoTiffRaster(await tiff.getImage());
+      yield geoTiffRaster(await firstImageIn(tiff));
     } finally {
       await tiff.close();
     }
