@@ -45,7 +45,7 @@ export function ImportPreview({
       <Button label={t("Close")} tone="tinted" onPress={onClose} />
     );
   return (
-    <Screen title={fileName} map={map} footer={footer}>
+    <Screen title={fileName} map={map} footer={footer} onBack={onClose}>
       {!isWide && map && <View style={styles.map}>{map}</View>}
       <PreviewSummary preview={preview} spots={spots} />
       <UnknownNames preview={preview} answers={answers} onAnswer={answer} />

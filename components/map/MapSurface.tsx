@@ -24,7 +24,7 @@ export interface MapHandle {
   /** Keeps the zoom when given none. */
   moveTo(centre: LatLng, zoom?: number): void;
   zoomBy(steps: number): void;
-  /** Fits the points, but comes no closer than a neighbourhood. */
+  /** Fits the points with room around them, and comes no closer than a neighbourhood. */
   show(points: readonly LatLng[]): void;
 }
 
@@ -79,7 +79,7 @@ export function MapSurface({
     zoomBy: (steps) => goTo(cameraAt(current.centre, Math.round(current.zoom) + steps)),
     show(points) {
       const { centre, zoom } = cameraFitting(points, sizeWithin(size, padding));
-      goTo(cameraAt(centre, Math.min(zoom, ZOOMS.neighbourhood)));
+      goTo(cameraAt(centre, Math.min(zoom - 0.5, ZOOMS.neighbourhood)));
     },
   }));
 

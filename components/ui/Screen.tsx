@@ -23,6 +23,8 @@ interface ScreenProps extends BesideMapProps {
   scrolls?: boolean;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
+  /** For a later step of one screen, in place of leaving it. */
+  onBack?: () => void;
 }
 
 /** A page with its title, a way back, the offline banner and room for the system's bars. */
@@ -31,6 +33,7 @@ export function Screen({
   actions,
   scrolls = true,
   footer,
+  onBack = goBack,
   map,
   children,
 }: ScreenProps): ReactNode {
@@ -47,7 +50,7 @@ export function Screen({
               <IconButton
                 icon="arrow-back"
                 label={t("Back")}
-                onPress={goBack}
+                onPress={onBack}
                 style={styles.back}
               />
             )}

@@ -22,7 +22,7 @@ export interface Endpoint {
   query?: z.ZodObject;
   body?: z.ZodType;
   /** Set in place of `body` when the request is a file's bytes. */
-  upload?: { maxBytes: number; tooLargeMessage: () => string };
+  upload?: { kind: "photo" | "list"; maxBytes: number; tooLargeMessage: () => string };
   /** With neither this nor `download`, the answer is a 204. */
   response?: z.ZodType;
   /** The media type of an answer that is a file. */

@@ -83,6 +83,7 @@ export const importsApi = {
     access: "forager",
     query: importQuery,
     upload: {
+      kind: "list",
       maxBytes: MAX_IMPORT_MEGABYTES * 1_000_000,
       tooLargeMessage: (): string =>
         t("A list can be at most {megabytes} MB. Split it.", { megabytes: MAX_IMPORT_MEGABYTES }),

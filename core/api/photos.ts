@@ -13,6 +13,7 @@ export const PHOTO_SIDE_PX = 1600;
 export const SMALL_PHOTO_SIDE_PX = 400;
 
 export const photoUpload = {
+  kind: "photo" as const,
   maxBytes: MAX_PHOTO_MEGABYTES * 1_000_000,
   tooLargeMessage: (): string =>
     t("A photo can be at most {megabytes} MB.", { megabytes: MAX_PHOTO_MEGABYTES }),

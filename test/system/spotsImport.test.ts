@@ -8,6 +8,7 @@ import { runPlumward, spawnPlumward } from "@/dev/serverProcess";
 import { queryRows } from "@/server/src/db/database";
 import { withDatabaseAt } from "@/server/src/db/openDatabase";
 import { importInventory } from "@/server/src/features/inventories/inventoryImport";
+import { extractOf, STREET } from "../server/routing/tinyMaps";
 import { apiClient } from "../support/apiClient";
 import { PATIENTLY, realServers } from "../support/realServer";
 import { scratchFolders } from "../support/scratch";
@@ -113,4 +114,24 @@ test("a dry run takes columns as options and leaves no trace", async () => {
   const { stdout } = await runPlumward([...args, "--crs", "EPSG:31255"], settings);
   expect(stdout).toMatch(/Would import 1 spot from 2 rows.*poisonous/s);
   expect(readdirSync(settings.DATA_DIR)).toEqual([]);
+});
+
+test("an extract's trees are offered, imported, previewed and removed beside a running server", async () => {
+  const settings = await rig.installation("embedded");
+  const guest = apiClient((await rig.serve(settings)).url);
+  const run = async (...args: string[]) => (await runPlumward(args, settings)).stdout;
+  const credit = "© OpenStreetMap contributors, ODbL";
+  function writeExtract(northM: number) {
+    const nodes = { a: [0, 0], b: [500, 0], c: [0, northM, { natural: "tree", genus: "Malus" }] };
+    writeFileSync(file, extractOf({ nodes, ways: { ab: STREET } }));
+  }
+  writeExtract(10);
+  expect(await run("regions", "add", file)).toContain("also has 1 fruit tree");
+  expect(await run("spots", "import", file)).toContain("Added 1 spot");
+  expect(await run("spots", "sources")).toBe(`${credit}: 1 spot\n`);
+  writeExtract(30);
+  expect(await run("spots", "import", file, "--dry-run")).toContain("1  moved");
+  expect(await countOnWorldMap(guest)).toBe(1);
+  expect(await run("spots", "remove", "--credit", credit)).toContain("Removed 1 spot.");
+  expect(await countOnWorldMap(guest)).toBe(0);
 });

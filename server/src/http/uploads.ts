@@ -16,7 +16,7 @@ type UploadLimit = NonNullable<Endpoint["upload"]>;
 
 /**
  * A request's file, of which nothing is read until the handler has checked the caller's right and
- * calls this. One `digest` runs at a time in the whole process, so it should only decode or parse.
+ * calls this. One `digest` of a kind runs at a time in the process, so it should only decode or parse.
  */
 export type Upload = <Result>(digest: (file: Buffer) => Promise<Result>) => Promise<Result>;
 
@@ -76,7 +76,7 @@ export function uploadDoor(): (sender: Sender, limit: UploadLimit) => Upload {
           const size = await receiveInto(file, request, limit);
           // Each caller has one file in the common line, so callers alternate.
           return await digesting.run(caller, () =>
-            digesting.run("everyone", async () => {
+            digesting.run(limit.kind, async () => {
               if (request.socket.destroyed) throw cutShort();
               return digest((await file.read(Buffer.alloc(size), 0, size, 0)).buffer);
             }),

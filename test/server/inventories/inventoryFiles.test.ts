@@ -149,6 +149,7 @@ describe("ripening dates", () => {
     "1.8.,1.10.",
     "2024-08-01,2024-10-01",
     "8,10",
+    "46235,46296",
     "August,Okt",
     "1-août,1 oct.",
   ])("%s is August to October", async (dates) =>

@@ -5,7 +5,13 @@ import { spots } from "../../db/tables/spots";
 import { changeSpotsInBulk } from "../bulkChanges/bulkChanges";
 import type { Stage } from "../bulkChanges/staging";
 import type { ImportReport } from "./importReport";
-import { surveyInventory, type SurveyOptions, type Tree, type TreeMarks } from "./inventoryTrees";
+import {
+  surveyInventory,
+  type Newcomer,
+  type SurveyOptions,
+  type Tree,
+  type TreeMarks,
+} from "./inventoryTrees";
 import { stageSource } from "./sources";
 import { SpotChanges } from "./SpotChanges";
 import { readStoredTrees, type StoredTree } from "./storedTrees";
@@ -77,8 +83,9 @@ async function planImport(
   }
 
   // Only the rows that have changed are held until the file ends: any later one may be nearer.
-  const [held, struck]: [Tree[], TreeMarks[]] = [[], []];
-  const report = await surveyInventory(file, options, (batch) => {
+  const [held, struck, others]: [Tree[], TreeMarks[], Newcomer[]] = [[], [], []];
+  const knownRefs = new Set([...free].map(({ ref }) => ref));
+  const report = await surveyInventory(file, { ...options, knownRefs }, (batch) => {
     const sure: Tree[] = [];
     for (const tree of batch.trees) {
       const namesake = stored.get(tree.id);
@@ -87,6 +94,7 @@ async function planImport(
       );
     }
     if (stored.size > 0) for (const row of batch.struck) struck.push(row);
+    for (const row of batch.others) others.push(row);
     return settle(sure, ({ id }) => stored.get(id));
   });
   const matches = matchTrees(held, struck, free);
@@ -99,7 +107,7 @@ async function planImport(
   const displaced = displacedTrees(
     standing(),
     [...stored.values()].filter((tree) => !free.has(tree)),
-    held.filter((tree) => !matches.has(tree)),
+    others.concat(held.filter((tree) => !matches.has(tree))),
   );
   for (const tree of displaced) free.delete(tree);
   const missing = standing();

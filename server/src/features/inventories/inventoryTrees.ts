@@ -12,6 +12,8 @@ import { treeIdMaker, type TreeIdentity } from "./treeIds";
 
 export interface SurveyOptions extends ReadingOptions {
   plants?: PlantChoice;
+  /** The ids under which an earlier file listed its trees. */
+  knownRefs?: Set<string | null>;
   onProgress?: (shareRead: number) => void;
 }
 
@@ -28,10 +30,14 @@ export interface Tree extends TreeMarks, TreeIdentity {
   access: PickingAccess;
 }
 
+export type Newcomer = Pick<TreeMarks, "lat" | "lng" | "ref">;
+
 export interface TreeBatch {
   trees: Tree[];
   /** Felled, private or not for picking: any spot that one of these has must go. */
   struck: TreeMarks[];
+  /** Stumps and plants that make no spot, where their id is among `knownRefs`. */
+  others: Newcomer[];
 }
 
 function whyUnnamed({ label }: PlantNames): SkipReason {
@@ -53,6 +59,12 @@ async function* readTrees(
     const flaw = read.flaw(row);
     if (flaw) return skip(flaw);
     const judged = judge(names);
+    if (options.knownRefs?.size && typeof judged?.verdict !== "object") {
+      const ref = read.ref(row);
+      const saysWhat = judged || read.standing(row).objection === "gone";
+      const position = ref && saysWhat && options.knownRefs.has(ref) && read.position(row);
+      if (position) batch.others.push({ ...position, ref });
+    }
     if (!judged) return skip(whyUnnamed(names), names.label);
     const { verdict: plant, botanicalName, key, isGone } = judged;
     if (typeof plant === "string") return skip(isGone ? "gone" : plant, botanicalName);
@@ -83,7 +95,7 @@ async function* readTrees(
   }
 
   for await (const { rows, read } of readRows(table, INVENTORY_LIMITS.rows, options)) {
-    const batch: TreeBatch = { trees: [], struck: [] };
+    const batch: TreeBatch = { trees: [], struck: [], others: [] };
     report.rows += rows.length;
     for (const row of rows) {
       for (const names of read.names(row).plants) take(batch, row, names, read);

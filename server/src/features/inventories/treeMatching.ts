@@ -2,7 +2,7 @@ import Flatbush from "flatbush";
 import { distanceM, RADIANS_PER_DEGREE, EARTH_RADIUS_M, type LatLng } from "@/core/geo";
 import { genusIdOf, isPlantUnder } from "@/core/plants/catalogue";
 import { groupsBy } from "../../groupsBy";
-import type { TreeMarks } from "./inventoryTrees";
+import type { Newcomer, TreeMarks } from "./inventoryTrees";
 import type { StoredTree } from "./storedTrees";
 
 /** Two exports in different coordinate systems disagree by less. */
@@ -145,7 +145,7 @@ export function matchTrees(
 export function displacedTrees(
   unmatched: StoredTree[],
   matched: StoredTree[],
-  newcomers: TreeMarks[],
+  newcomers: Newcomer[],
 ): StoredTree[] {
   if (unmatched.length === 0 || newcomers.length === 0) return [];
   const newNear = neighbourFinder(newcomers, (row) => row, SAME_TREE_M);

@@ -20,6 +20,7 @@ export type TreeFate = "unchanged" | "moved" | "changed" | "returned" | "deleted
 
 /** What an inventory says of a spot, besides where it is, and the correction that overrules each. */
 const LISTED_FIELDS = [
+  ["snackType", "plant"],
   ["plantId", "plant"],
   ["plantName", "plant"],
   ["description", "plant"],

@@ -8,6 +8,7 @@ import { spots } from "@/server/src/db/tables/spots";
 import { importInventory } from "@/server/src/features/inventories/inventoryImport";
 import { listSources, removeSource } from "@/server/src/features/inventories/sources";
 import { eraseSpots } from "@/server/src/features/spots/spotDeletion";
+import { extractOf } from "@/test/server/routing/tinyMaps";
 import { idsOf } from "@/test/support/communityActs";
 import { everythingStored } from "@/test/support/everythingStored";
 import { LINZ } from "@/test/support/factories";
@@ -75,6 +76,30 @@ test("a second file under the same credit only adds", async () => {
     added: 3,
     missing: 2,
   });
+});
+
+test("a chestnut that turns out to be a horse chestnut goes at once", async () => {
+  await importRows([tree(1, 0, "Castanea sativa")]);
+  expect(await importRows([tree(1, 1, "Aesculus hippocastanum")])).toEqual({ displaced: 1 });
+});
+
+test("an extract's trees keep their access, and private ones stay out", async () => {
+  const node = (northM, tags) => [0, northM, { natural: "tree", ...tags }];
+  const nodes = {
+    a: node(0, { genus: "Prunus", species: "avium", access: "yes" }),
+    b: node(10, { taxon: "Malus domestica", access: "permissive" }),
+    c: node(20, { genus: "Prunus", "species:de": "Zwetschge" }),
+    d: node(30, { genus: "Malus", access: "private" }),
+    e: node(40, { genus: "Malus", access: "no" }),
+    f: node(50, { genus: "Castanea", "species:en": "Horse chestnut" }),
+  };
+  writeFileSync(file, extractOf({ nodes, ways: {} }));
+  await importFile(file);
+  expect((await onMap()).map((spot) => `${spot.snackType} ${spot.access}`)).toEqual([
+    "cherry public",
+    "apple permitted",
+    "plum unknown",
+  ]);
 });
 
 test("row numbers that have slipped move no tree", async () => {

@@ -25,6 +25,8 @@ const BETWEEN_SPANS = /[,;&+]| (?:and|und|et|y|e) |(?<=\p{L}\.? ?)\//iu;
 const BETWEEN_ENDS =
   /[–—]| (?:-|to|through|until|bis|à|au?|al|até|hasta|tot) |(?<=^[\d./]{1,6})-(?=[\d./]+$)|(?<=\p{L}\.? ?)-(?=.*\p{L})/iu;
 const DAY_AND_MONTH = /^(\d\d?)([./-]) ?(\d\d?)(?!\d)/;
+/** A date that has lost its format shows as the days since 30 December 1899. */
+const SPREADSHEET_DAY = /^[3-5]\d{4}$/;
 const YEAR_FIRST_OR_MONTH_ALONE = /^(?:\d{4}[./-]|(?=\d\d?$))(\d\d?)/;
 
 function orderShownBy(dates: string[]): DateOrder | undefined {
@@ -35,6 +37,8 @@ function orderShownBy(dates: string[]): DateOrder | undefined {
 }
 
 function monthNumberIn(date: string, order: DateOrder | undefined): number {
+  if (SPREADSHEET_DAY.test(date))
+    return new Date(Date.UTC(1899, 11, 30 + Number(date))).getUTCMonth() + 1;
   const [, first, , second] = (DAY_AND_MONTH.exec(date) ?? []).map(Number);
   if (!first) return Number(YEAR_FIRST_OR_MONTH_ALONE.exec(date)?.[1]);
   // "8.0" is a month that passed through a column of decimals.
