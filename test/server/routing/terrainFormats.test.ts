@@ -60,7 +60,7 @@ test.each([
   ["N42E001.hgt", bytes, "has no way that the terrain covers"],
   ["hills.zip", zipSync({ "readme.txt": bytes }), "holds no .hgt tile"],
   ["hills.tif", Buffer.from("<html>Please sign in</html>"), "hills.tif is not terrain"],
-  ["cut.tif", inUtm(32633).subarray(0, -1000), "cut.tif is damaged"],
+  ["cut.tif", inUtm(32719).subarray(0, -1000), "cut.tif is damaged"],
   ["own.tif", inUtm(32767), "own.tif is in a coordinate system that is not read"],
 ])("%s is refused with its fault", async (file, content, reason) => {
   await expect(mapOver({ [file]: content })).rejects.toThrow(reason);
