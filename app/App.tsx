@@ -2,6 +2,7 @@ import { createPathConfigForStaticNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { AppProviders } from "@/components/shell/AppProviders";
 import { useAppReady } from "@/hooks/shell/use-app-ready";
+import { useScreensAhead } from "./later";
 import { RootStack } from "./navigators";
 
 const Screens = RootStack.getComponent();
@@ -12,6 +13,7 @@ const paths = {
 } as const;
 
 export default function App(): ReactNode {
+  useScreensAhead();
   if (!useAppReady()) return null;
   return (
     <AppProviders paths={paths}>

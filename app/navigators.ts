@@ -5,51 +5,18 @@ import {
 } from "@react-navigation/native-stack";
 import { AppStack } from "@/components/shell/AppStack";
 import { AppTabs } from "@/components/shell/AppTabs";
-import DeleteAccountScreen from "./account/delete";
-import AlertScreen from "./alert";
-import BlockedScreen from "./blocked";
-import CollectionScreen from "./collection";
-import CollectionsScreen from "./collections";
-import CreditsScreen from "./credits";
-import FollowersScreen from "./forager/followers";
-import FollowingScreen from "./forager/following";
-import ForagerScreen from "./forager/profile";
-import FindForagerScreen from "./foragers";
-import GroupScreen from "./group";
-import EditHarvestScreen from "./harvest/edit";
-import NewHarvestScreen from "./harvest/new";
-import ImportsScreen from "./imports";
-import InboxScreen from "./inbox";
-import InviteScreen from "./invite";
-import NotFoundScreen from "./not-found";
-import OutboxScreen from "./outbox";
-import RemindersScreen from "./reminders";
-import ReviewScreen from "./review";
-import RouteScreen from "./route";
-import SavedRoutesScreen from "./saved-routes";
-import SettingsScreen from "./settings";
-import ShopScreen from "./shop";
+import { later } from "./later";
 import SignInScreen from "./sign-in";
-import CorrectSpotScreen from "./spot/correct";
 import SpotScreen from "./spot/detail";
-import EditSpotScreen from "./spot/edit";
-import NewSpotScreen from "./spot/new";
-import CommunityTab from "./tabs/community";
-import HarvestsTab from "./tabs/harvests";
 import MapTab from "./tabs/map";
-import ProfileTab from "./tabs/profile";
-import RoutesTab from "./tabs/routes";
-import UpgradeScreen from "./upgrade";
-import WatchZonesScreen from "./watch-zones";
-import NewZoneScreen from "./zone/new";
 
 const Tabs = createBottomTabNavigator({
   screens: {
     Map: { screen: MapTab, linking: "" },
-    Routes: { screen: RoutesTab, linking: "routes" },
-    Harvests: { screen: HarvestsTab, linking: "harvests" },
-    Community: { screen: CommunityTab, linking: "community" },
-    Profile: { screen: ProfileTab, linking: "profile" },
+    Routes: { screen: later("Routes"), linking: "routes" },
+    Harvests: { screen: later("Harvests"), linking: "harvests" },
+    Community: { screen: later("Community"), linking: "community" },
+    Profile: { screen: later("Profile"), linking: "profile" },
   },
 }).with(AppTabs);
 
@@ -65,48 +32,48 @@ export const RootStack = createNativeStackNavigator({
       screen: SpotScreen,
       linking: { path: "spot/:id", alias: ["s/:id"] },
     }),
-    NewSpot: { screen: NewSpotScreen, linking: "spot/new" },
-    EditSpot: { screen: EditSpotScreen, linking: "spot/edit/:id" },
-    CorrectSpot: { screen: CorrectSpotScreen, linking: "spot/correct/:id" },
+    NewSpot: { screen: later("NewSpot"), linking: "spot/new" },
+    EditSpot: { screen: later("EditSpot"), linking: "spot/edit/:id" },
+    CorrectSpot: { screen: later("CorrectSpot"), linking: "spot/correct/:id" },
     Route: createNativeStackScreen({
-      screen: RouteScreen,
+      screen: later("Route"),
       linking: { path: "route/:id", alias: ["r/:id"] },
     }),
-    SavedRoutes: { screen: SavedRoutesScreen, linking: "saved-routes" },
-    Collections: { screen: CollectionsScreen, linking: "collections" },
-    Collection: { screen: CollectionScreen, linking: "collection/:id" },
-    NewHarvest: { screen: NewHarvestScreen, linking: "harvest/new" },
-    EditHarvest: { screen: EditHarvestScreen, linking: "harvest/:id" },
-    Forager: { screen: ForagerScreen, linking: "forager/:id" },
-    Followers: { screen: FollowersScreen, linking: "forager/:id/followers" },
-    Following: { screen: FollowingScreen, linking: "forager/:id/following" },
-    FindForager: { screen: FindForagerScreen, linking: "foragers" },
-    Blocked: { screen: BlockedScreen, linking: "blocked" },
-    Group: { screen: GroupScreen, linking: "group/:id" },
+    SavedRoutes: { screen: later("SavedRoutes"), linking: "saved-routes" },
+    Collections: { screen: later("Collections"), linking: "collections" },
+    Collection: { screen: later("Collection"), linking: "collection/:id" },
+    NewHarvest: { screen: later("NewHarvest"), linking: "harvest/new" },
+    EditHarvest: { screen: later("EditHarvest"), linking: "harvest/:id" },
+    Forager: { screen: later("Forager"), linking: "forager/:id" },
+    Followers: { screen: later("Followers"), linking: "forager/:id/followers" },
+    Following: { screen: later("Following"), linking: "forager/:id/following" },
+    FindForager: { screen: later("FindForager"), linking: "foragers" },
+    Blocked: { screen: later("Blocked"), linking: "blocked" },
+    Group: { screen: later("Group"), linking: "group/:id" },
     Invite: createNativeStackScreen({
-      screen: InviteScreen,
+      screen: later("Invite"),
       linking: { path: "invite/:code", alias: ["join/:code"] },
     }),
-    WatchZones: { screen: WatchZonesScreen, linking: "watch-zones" },
-    NewZone: { screen: NewZoneScreen, linking: "zone/new" },
-    Alert: { screen: AlertScreen, linking: "alert/:id" },
-    Reminders: { screen: RemindersScreen, linking: "reminders" },
-    Inbox: { screen: InboxScreen, linking: "inbox" },
-    Outbox: { screen: OutboxScreen, linking: "outbox" },
-    Shop: { screen: ShopScreen, linking: "shop" },
-    Upgrade: { screen: UpgradeScreen, linking: "upgrade" },
-    Review: { screen: ReviewScreen, linking: "review" },
-    Settings: { screen: SettingsScreen, linking: "settings" },
-    Imports: { screen: ImportsScreen, linking: "imports" },
-    Credits: { screen: CreditsScreen, linking: "credits" },
-    DeleteAccount: { screen: DeleteAccountScreen, linking: "account/delete" },
+    WatchZones: { screen: later("WatchZones"), linking: "watch-zones" },
+    NewZone: { screen: later("NewZone"), linking: "zone/new" },
+    Alert: { screen: later("Alert"), linking: "alert/:id" },
+    Reminders: { screen: later("Reminders"), linking: "reminders" },
+    Inbox: { screen: later("Inbox"), linking: "inbox" },
+    Outbox: { screen: later("Outbox"), linking: "outbox" },
+    Shop: { screen: later("Shop"), linking: "shop" },
+    Upgrade: { screen: later("Upgrade"), linking: "upgrade" },
+    Review: { screen: later("Review"), linking: "review" },
+    Settings: { screen: later("Settings"), linking: "settings" },
+    Imports: { screen: later("Imports"), linking: "imports" },
+    Credits: { screen: later("Credits"), linking: "credits" },
+    DeleteAccount: { screen: later("DeleteAccount"), linking: "account/delete" },
     SignIn: createNativeStackScreen({
       screen: SignInScreen,
       // A mailed link joins the sign-in that is already open.
       getId: () => "only",
       linking: { path: "sign-in", alias: ["sign-in/link"] },
     }),
-    NotFound: { screen: NotFoundScreen, linking: "*" },
+    NotFound: { screen: later("NotFound"), linking: "*" },
   },
 }).with(AppStack);
 

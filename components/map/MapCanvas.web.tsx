@@ -1,66 +1,22 @@
-import "maplibre-gl/dist/maplibre-gl.css";
-import "./web/map.css";
-import type { CSSProperties, ReactNode } from "react";
-import { t } from "@/core/i18n";
-import { MARKER_SIZES } from "@/lib/map/markers";
-import { lightColors } from "@/lib/theme/colors";
-import { SchemeContext, useColors } from "@/lib/theme/theme";
-import { fonts, tintOf, type Colors } from "@/lib/theme/tokens";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { space } from "@/lib/theme/tokens";
+import { RetryNotice } from "../ui/RetryNotice";
+import { Spinner } from "../ui/Spinner";
 import type { MapCanvasProps } from "./mapProps";
-import { ScaleBar } from "./web/ScaleBar";
-import { useMapLibre } from "./web/use-map-libre";
-import { useMapPresses } from "./web/use-map-presses";
-import { useMapShapes } from "./web/use-map-shapes";
-import { HostMap } from "./web/WebMarker";
-import { WebMarkers } from "./web/WebMarkers";
+import { useMapCode } from "./web/use-map-code";
 
-/** The tokens that map.css reads. */
-const cssTokens = (colors: Colors): CSSProperties =>
-  ({
-    ...Object.fromEntries(Object.entries(colors).map(([name, color]) => [`--${name}`, color])),
-    ...Object.fromEntries(
-      Object.entries(MARKER_SIZES).map(([name, size]) => [`--${name}Size`, `${size}px`]),
-    ),
-    "--locationTint": tintOf(colors.location),
-    "--heavyFont": fonts.heavy,
-    "--regularFont": fonts.regular,
-  }) as CSSProperties;
-
-/** The browser's map, drawn from the server's own tiles. */
 export function MapCanvas(props: MapCanvasProps): ReactNode {
-  const colors = useColors();
-  const { attach, map, isUnsupported } = useMapLibre(props);
-  useMapPresses(map, props);
-  useMapShapes(map, props);
-  const { top, bottom, left } = props.padding;
-
+  const { data: code, error, refetch } = useMapCode();
+  if (code) return <code.LibreCanvas {...props} />;
+  if (props.isStill) return null;
   return (
-    <div className="map" style={cssTokens(colors)}>
-      {/* Markers are the same in both themes, as their pale discs stand out on either map. */}
-      <div ref={attach} data-testid="map" style={cssTokens(lightColors)} />
-      {map && (
-        <HostMap value={map}>
-          <SchemeContext value="light">
-            <WebMarkers {...props} />
-          </SchemeContext>
-        </HostMap>
-      )}
-      {map && !props.isStill && <ScaleBar map={map} style={{ bottom, left }} />}
-      {isUnsupported ? (
-        <p className="map-apology" style={{ top, bottom }}>
-          {t("The map needs WebGL, which this browser has turned off.")}
-        </p>
-      ) : (
-        <a
-          className="map-credit"
-          style={{ bottom, left }}
-          href="https://www.openstreetmap.org/copyright"
-          target="_blank"
-          rel="noreferrer"
-        >
-          {t("© OpenStreetMap")}
-        </a>
-      )}
-    </div>
+    <View style={[styles.room, props.padding]}>
+      {error ? <RetryNotice error={error} onRetry={() => refetch()} /> : <Spinner />}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  room: { position: "absolute", justifyContent: "center", padding: space.md },
+});

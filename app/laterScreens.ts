@@ -1,0 +1,37 @@
+// The screens that a browser fetches after the first one. They come as one file, since Metro moves
+// whatever two such files share into the first download.
+export { default as DeleteAccount } from "./account/delete";
+export { default as Alert } from "./alert";
+export { default as Blocked } from "./blocked";
+export { default as Collection } from "./collection";
+export { default as Collections } from "./collections";
+export { default as Credits } from "./credits";
+export { default as Followers } from "./forager/followers";
+export { default as Following } from "./forager/following";
+export { default as Forager } from "./forager/profile";
+export { default as FindForager } from "./foragers";
+export { default as Group } from "./group";
+export { default as EditHarvest } from "./harvest/edit";
+export { default as NewHarvest } from "./harvest/new";
+export { default as Imports } from "./imports";
+export { default as Inbox } from "./inbox";
+export { default as Invite } from "./invite";
+export { default as NotFound } from "./not-found";
+export { default as Outbox } from "./outbox";
+export { default as Reminders } from "./reminders";
+export { default as Review } from "./review";
+export { default as Route } from "./route";
+export { default as SavedRoutes } from "./saved-routes";
+export { default as Settings } from "./settings";
+export { default as Shop } from "./shop";
+export { default as SignIn } from "./sign-in";
+export { default as CorrectSpot } from "./spot/correct";
+export { default as EditSpot } from "./spot/edit";
+export { default as NewSpot } from "./spot/new";
+export { default as Community } from "./tabs/community";
+export { default as Harvests } from "./tabs/harvests";
+export { default as Profile } from "./tabs/profile";
+export { default as Routes } from "./tabs/routes";
+export { default as Upgrade } from "./upgrade";
+export { default as WatchZones } from "./watch-zones";
+export { default as NewZone } from "./zone/new";
