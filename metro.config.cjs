@@ -15,6 +15,7 @@ const config = getDefaultConfig(__dirname);
 config.transformer.babelTransformerPath = require.resolve("react-native-svg-transformer/expo");
 config.resolver.assetExts = config.resolver.assetExts.filter((extension) => extension !== "svg");
 config.resolver.sourceExts.push("svg");
+config.resolver.assetExts.push("woff2");
 
 const rootPattern = __dirname.replace(/\W/g, "\\$&");
 config.resolver.blockList = [

@@ -28,11 +28,14 @@ export const DISABLED_OPACITY = 0.45;
 export const MOTION_MS = 220;
 
 /** Each weight is a family of its own, so set `fontFamily` and never `fontWeight`. */
+/** What a browser draws with until Inter arrives, and for scripts that Inter lacks. */
+const FALLBACK = process.env.EXPO_OS === "web" ? ",system-ui" : "";
+
 export const fonts = {
-  regular: "Inter_400Regular",
-  semibold: "Inter_600SemiBold",
-  bold: "Inter_700Bold",
-  heavy: "Inter_800ExtraBold",
+  regular: `Inter_400Regular${FALLBACK}`,
+  semibold: `Inter_600SemiBold${FALLBACK}`,
+  bold: `Inter_700Bold${FALLBACK}`,
+  heavy: `Inter_800ExtraBold${FALLBACK}`,
 } as const;
 
 export const textStyles = {

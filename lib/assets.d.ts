@@ -5,3 +5,8 @@ declare module "*.svg" {
   const Drawing: FC<SvgProps>;
   export default Drawing;
 }
+
+declare module "*.woff2" {
+  const asset: number;
+  export default asset;
+}
