@@ -24,7 +24,6 @@ export { default as Route } from "./route";
 export { default as SavedRoutes } from "./saved-routes";
 export { default as Settings } from "./settings";
 export { default as Shop } from "./shop";
-export { default as SignIn } from "./sign-in";
 export { default as CorrectSpot } from "./spot/correct";
 export { default as EditSpot } from "./spot/edit";
 export { default as NewSpot } from "./spot/new";

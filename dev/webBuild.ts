@@ -1,3 +1,4 @@
+import { buildWebRelease } from "@/scripts/buildWebRelease";
 import { exportApp } from "@/scripts/expoCommand";
 import { packageFile } from "@/server/src/packageFiles";
 import { cached, fingerprintOf } from "./cache";
@@ -14,6 +15,7 @@ const APP_SOURCES = [
   "hooks",
   "lib",
   "public",
+  "scripts/buildIconFont.ts",
   "scripts/buildServiceWorker.ts",
   "app.config.ts",
   "babel.config.js",
@@ -31,7 +33,5 @@ export function standInWebBuild(): Promise<string> {
 
 /** Like `standInWebBuild`, for the build that a release ships. */
 export function releaseWebBuild(): Promise<string> {
-  return cached(`web/release-${fingerprintOf(...APP_SOURCES)}`, (directory) =>
-    exportApp(["web"], directory),
-  );
+  return cached(`web/release-${fingerprintOf(...APP_SOURCES)}`, buildWebRelease);
 }

@@ -2,7 +2,7 @@ import path from "node:path";
 import { packageFile } from "@/server/src/packageFiles";
 import { buildPlaces } from "./buildPlaces";
 import { buildCommand, buildDatabaseThread, buildListProgram } from "./buildServer";
-import { exportApp } from "./expoCommand";
+import { buildWebRelease } from "./buildWebRelease";
 
 buildPlaces();
 await Promise.all([buildCommand(), buildDatabaseThread(), buildListProgram()]);
@@ -15,4 +15,4 @@ const isBeingPackaged =
   path.relative(packageFile("."), startedIn).startsWith("..");
 
 if (isBeingPackaged || process.argv.includes("--web"))
-  await exportApp(["web"], packageFile("dist/web"));
+  await buildWebRelease(packageFile("dist/web"));

@@ -18,6 +18,7 @@ import {
 import { lightColors as colors, tintOf } from "@/lib/theme/colors";
 import { glyphColors } from "@/lib/theme/glyphColors";
 import { VISIT_LOOKS } from "@/lib/visits/visitLooks";
+import { ICON_CODES, ICON_FONT } from "./icons";
 
 interface Lettering {
   text: string;
@@ -40,9 +41,6 @@ const require = createRequire(import.meta.url);
 const FOLDER = "assets/markers";
 /** Phones scale this one density to their own. */
 const SCALE = 3;
-const ICONS = "@expo/vector-icons/build/vendor/react-native-vector-icons";
-const ICON_CODES = require(`${ICONS}/glyphmaps/Ionicons.json`) as Record<string, number>;
-const ICON_FONT = { family: "Ionicons", file: require.resolve(`${ICONS}/Fonts/Ionicons.ttf`) };
 const NUMBER_FONT = {
   family: "Inter Ultra-Bold",
   file: require.resolve("@expo-google-fonts/inter/800ExtraBold/Inter_800ExtraBold.ttf"),

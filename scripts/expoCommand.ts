@@ -3,6 +3,7 @@ import { once } from "node:events";
 import { createRequire } from "node:module";
 import { packageFile } from "@/server/src/packageFiles";
 import type { Environment } from "@/server/src/settings";
+import { buildIconFont } from "./buildIconFont";
 import { buildServiceWorker } from "./buildServiceWorker";
 
 const EXPO_CLI = createRequire(import.meta.url).resolve("expo/bin/cli");
@@ -42,5 +43,7 @@ export async function exportApp(
   const [exitCode] = await once(expo, "exit");
   if (exitCode !== 0)
     throw new Error(`The app could not be exported for ${platforms.join(" and ")}.`);
-  if (platforms.includes("web")) await buildServiceWorker(directory);
+  if (!platforms.includes("web")) return;
+  await buildIconFont(directory);
+  await buildServiceWorker(directory);
 }

@@ -17,7 +17,7 @@ export function ClimbText({ direction, heightM }: ClimbTextProps): ReactNode {
     direction === "up" ? t("{height} uphill", { height }) : t("{height} downhill", { height });
   return (
     <Row gap={1} accessible role="img" aria-label={label}>
-      <Icon name={`arrow-${direction}`} size={13} color="softInk" />
+      <Icon name={direction === "up" ? "arrow-up" : "arrow-down"} size={13} color="softInk" />
       <AppText variant="secondary" color="softInk">
         {height}
       </AppText>

@@ -1,18 +1,17 @@
 import { DarkTheme, DefaultTheme, type Theme } from "@react-navigation/native";
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
+import { configureFonts, type ProviderProps } from "react-native-paper";
 import { PALETTES, type Scheme } from "./colors";
 import { fonts } from "./tokens";
 
-export function paperTheme(scheme: Scheme): MD3Theme {
+/** Not built on Paper's own themes, as importing one puts the whole library into the bundle. */
+export function paperTheme(scheme: Scheme): ProviderProps["theme"] {
   const colors = PALETTES[scheme];
-  const base = scheme === "dark" ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...base,
+    dark: scheme === "dark",
     fonts: configureFonts({
       config: { fontFamily: fonts.regular, fontWeight: "400", letterSpacing: 0 },
     }),
     colors: {
-      ...base.colors,
       primary: colors.action,
       primaryContainer: colors.actionTint,
       onPrimaryContainer: colors.action,

@@ -27,10 +27,10 @@ export const PRESSED_OPACITY = 0.9;
 export const DISABLED_OPACITY = 0.45;
 export const MOTION_MS = 220;
 
-/** Each weight is a family of its own, so set `fontFamily` and never `fontWeight`. */
 /** What a browser draws with until Inter arrives, and for scripts that Inter lacks. */
 const FALLBACK = process.env.EXPO_OS === "web" ? ",system-ui" : "";
 
+/** Each weight is a family of its own, so set `fontFamily` and never `fontWeight`. */
 export const fonts = {
   regular: `Inter_400Regular${FALLBACK}`,
   semibold: `Inter_600SemiBold${FALLBACK}`,

@@ -1,10 +1,10 @@
 import fs from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
+import { installRelease } from "@/dev/installedRelease";
 import { startMailbox, type Mailbox } from "@/dev/mailbox";
 import { startServerProcess } from "@/dev/serverProcess";
 import { releaseWebBuild } from "@/dev/webBuild";
-import { packageFile } from "@/server/src/packageFiles";
 import { apiClient, type ApiClient } from "../support/apiClient";
 import { signInByMail } from "../support/mailSignIn";
 import { test as base } from "./fixtures";
@@ -16,17 +16,6 @@ interface Release {
   mailbox: Mailbox;
   guest: ApiClient;
   forager(handle: string): ReturnType<typeof signInByMail>;
-}
-
-/** Lays out the package as npm installs it. The command comes from `npm run build`. */
-async function install(folder: string, webBuild: string) {
-  const { files } = JSON.parse(fs.readFileSync(packageFile("package.json"), "utf8"));
-  const filter = (source) => source !== packageFile("dist/web");
-  for (const file of ["package.json", ...files].filter((name) => !name.includes("*")))
-    fs.cpSync(packageFile(file), path.join(folder, file), { recursive: true, filter });
-  fs.cpSync(webBuild, path.join(folder, "dist/web"), { recursive: true });
-  fs.symlinkSync(packageFile("node_modules"), path.join(folder, "node_modules"));
-  return path.join(folder, "dist/plumward.js");
 }
 
 /** The release's own web build, served by a real `plumward serve`. No stand-in is in either. */
@@ -46,7 +35,7 @@ export const test = base.extend<{ release: Release }, { webBuild: string }>({
         SMTP_URL: mailbox.smtpUrl,
         MAIL_FROM: "hello@plumward.test",
       },
-      await install(folder, webBuild),
+      installRelease(folder, webBuild),
     );
     await provide({
       url,

@@ -1,0 +1,49 @@
+import { LINZ } from "../support/factories";
+import { button, expect, text } from "./fixtures";
+import { marker } from "./mapActions";
+import { test } from "./releaseFixtures";
+import { openTab } from "./userSteps";
+
+const LATE_PARTS = /\/(LibreCanvas|laterScreens)-\w+\.js$/;
+
+test.use({ serviceWorkers: "block" });
+
+test("a small first download lists and opens spots, and the parts that were lost come later", async ({
+  page,
+  context,
+  release,
+}) => {
+  const author = await release.forager("fig_keeper");
+  const { description } = await author.dropSpot({ ...LINZ, snackType: "fig" });
+  await page.route(LATE_PARTS, (request) => request.abort());
+  const script = page.waitForResponse(/\/index-\w+\.js$/);
+  await page.goto("/");
+  await expect(text(page, description)).toBeVisible();
+  expect((await script).headers()).toMatchObject({
+    "content-encoding": "br",
+    "cache-control": expect.stringContaining("immutable"),
+  });
+  const sizes = await page.evaluate(() =>
+    performance.getEntriesByType("resource").map((entry) => entry.toJSON().transferSize),
+  );
+  expect(sizes.reduce((sum, size) => sum + size)).toBeLessThan(900_000);
+
+  await text(page, description).click();
+  await expect(button(page, "Show on the map")).toBeVisible();
+  await button(page, "Back").click();
+  await expect(text(page, "Part of the app didn't arrive")).toBeVisible();
+
+  await openTab(page, "Profile");
+  await expect(text(page, "That didn't load")).toBeVisible();
+  await page.unroute(LATE_PARTS);
+  await button(page, "Retry").click();
+  await expect(button(page, "Sign in")).toBeVisible();
+
+  await test.step("the map comes by itself when the connection returns", async () => {
+    await openTab(page, "Map");
+    await context.setOffline(true);
+    await expect(text(page, "Offline")).toBeVisible();
+    await context.setOffline(false);
+    await expect(marker(page, "Fig spot")).toBeVisible();
+  });
+});
