@@ -13,6 +13,10 @@ const TRANSFORMED_PACKAGES = [
   "standard-navigation",
   "@iconify-icons",
   "uuid",
+  "p-map",
+  "pbf",
+  "@mapbox",
+  "@maplibre",
   "intl-messageformat",
   "@formatjs",
 ];

@@ -8,11 +8,11 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 import { useDeferredValue } from "react";
-import type { AnyInput, Endpoint, InputOf, ResponseOf } from "@/core/api/endpoint";
+import type { Endpoint, InputOf, ResponseOf } from "@/core/api/endpoint";
 import type { Page } from "@/core/api/paging";
 import { MINUTE_MS } from "@/core/time";
-import { callApiUntil } from "@/lib/api/client";
-import { CACHE_LIFE_MS, FRESH_FOR_MS, queryKeyOf } from "@/lib/api/queryCache";
+import { answerQuery, pagesQuery } from "@/lib/api/apiQueries";
+import { CACHE_LIFE_MS, FRESH_FOR_MS } from "@/lib/api/queryCache";
 import { useAccountId, useIsForager } from "./use-user";
 
 export interface ReadOptions {
@@ -28,7 +28,6 @@ export interface ReadOptions {
 }
 
 interface SharedOptions {
-  queryKey: unknown[];
   enabled: boolean;
   subscribed: boolean;
   staleTime: number;
@@ -41,9 +40,8 @@ interface SharedOptions {
   ) => Data | undefined;
 }
 
-function useSharedOptions<E extends Endpoint>(
-  endpoint: E,
-  input: InputOf<E>,
+function useSharedOptions(
+  endpoint: Endpoint,
   {
     enabled = true,
     keepsPrevious = false,
@@ -55,7 +53,6 @@ function useSharedOptions<E extends Endpoint>(
   const accountId = useAccountId();
   const mayRead = useIsForager() || endpoint.access === "guest";
   return {
-    queryKey: queryKeyOf(accountId, endpoint, input),
     enabled: enabled && mayRead,
     // A screen that is out of view loads nothing, and catches up once it has been drawn again.
     subscribed: useDeferredValue(useIsFocused()),
@@ -75,8 +72,8 @@ export function useApiQuery<E extends Endpoint>(
   options: ReadOptions = {},
 ): UseQueryResult<ResponseOf<E>> {
   return useQuery({
-    ...useSharedOptions(endpoint, input, options),
-    queryFn: ({ signal }) => callApiUntil(signal, endpoint, input),
+    ...useSharedOptions(endpoint, options),
+    ...answerQuery(useAccountId(), endpoint, input),
   });
 }
 
@@ -93,17 +90,9 @@ export function useApiPagesAs<E extends Endpoint, Data>(
   input: InputOf<E>,
   options: ReadOptions = {},
 ): UseInfiniteQueryResult<Data> {
-  const shared = useSharedOptions(endpoint, input, options);
   return useInfiniteQuery({
-    ...shared,
-    queryKey: [...shared.queryKey, "pages"],
-    queryFn: ({ signal, pageParam: cursor }) => {
-      const given = input as AnyInput;
-      const pageInput = { ...given, query: { ...given.query, cursor } } as InputOf<E>;
-      return callApiUntil(signal, endpoint, pageInput);
-    },
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => (page as Page<unknown>).nextCursor,
+    ...useSharedOptions(endpoint, options),
+    ...pagesQuery(useAccountId(), endpoint, input),
     select,
   });
 }

@@ -2,15 +2,18 @@ import type { ReactNode } from "react";
 import { Platform } from "react-native";
 import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated";
 import { t } from "@/core/i18n";
+import type { MapView } from "@/lib/map/camera";
 import { useSidePanelWidth } from "@/lib/theme/layout";
 import { themedStyles } from "@/lib/theme/theme";
 import { radii, shadows, space } from "@/lib/theme/tokens";
+import { KeepViewButton } from "../areas/KeepViewButton";
 import { Button } from "../ui/Button";
 import { IconButton } from "../ui/IconButton";
 import { Row } from "../ui/Row";
 
 interface MapButtonsProps {
   panelTop: SharedValue<number>;
+  view: MapView | null;
   isSatellite: boolean;
   isPinning: boolean;
   onSatelliteChange: (isSatellite: boolean) => void;
@@ -21,6 +24,7 @@ interface MapButtonsProps {
 /** Rides on the panel's top edge, within reach of a thumb. */
 export function MapButtons({
   panelTop,
+  view,
   isSatellite,
   isPinning,
   onSatelliteChange,
@@ -33,7 +37,7 @@ export function MapButtons({
   return (
     <Animated.View style={[styles.bar, { left: sideWidth }, onPanel]}>
       <Row spreads style={styles.buttons}>
-        <Row gap={0} style={styles.tools}>
+        <Row gap={0} wraps style={styles.tools}>
           <IconButton icon="remove" label={t("Zoom out")} onPress={() => onZoom(-1)} />
           <IconButton icon="add" label={t("Zoom in")} onPress={() => onZoom(1)} />
           {Platform.OS !== "web" && (
@@ -46,6 +50,7 @@ export function MapButtons({
               onPress={() => onSatelliteChange(!isSatellite)}
             />
           )}
+          <KeepViewButton view={view} />
         </Row>
         <Button
           label={t("Pin here")}
@@ -69,6 +74,7 @@ const useStyles = themedStyles((colors) => ({
   },
   // Leaves room under it for the map's logo and credit, and in a browser its scale.
   tools: {
+    maxWidth: "56%",
     marginBottom: Platform.OS === "web" ? 36 : space.md,
     borderRadius: radii.floating,
     backgroundColor: colors.surface,

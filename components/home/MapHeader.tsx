@@ -24,6 +24,8 @@ interface MapHeaderProps {
   isSearchReady: boolean;
   onChoosePlace: (place: Place) => void;
   onLocate: () => void;
+  /** Part of the map in view is greyed out, as the device lacks it. */
+  hasShade: boolean;
 }
 
 export function MapHeader({
@@ -31,6 +33,7 @@ export function MapHeader({
   isSearchReady,
   onChoosePlace,
   onLocate,
+  hasShade,
 }: MapHeaderProps): ReactNode {
   const sideWidth = useSidePanelWidth();
   const insets = useSafeAreaInsets();
@@ -55,8 +58,11 @@ export function MapHeader({
         }
       >
         <FilterChips />
-        <OfflineBanner style={styles.banner} />
         <WelcomeNotice style={styles.banner} />
+        <OfflineBanner
+          note={hasShade ? t("Grey parts may have more spots.") : undefined}
+          style={styles.banner}
+        />
       </PlaceSearch>
     </View>
   );

@@ -3,7 +3,9 @@ import { useRef, useState, type ReactNode } from "react";
 import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { boxTouches } from "@/core/boxes";
 import type { LatLng } from "@/core/geo";
+import { useUnknownParts } from "@/hooks/areas/use-unknown-parts";
 import { useHomeCamera } from "@/hooks/home/use-home-camera";
 import { useHomeChoice } from "@/hooks/home/use-home-choice";
 import { usePinDrop } from "@/hooks/home/use-pin-drop";
@@ -11,6 +13,7 @@ import { useClusterOpening } from "@/hooks/map/use-cluster-opening";
 import { useMapSpots, useRestingView } from "@/hooks/map/use-map-spots";
 import { useKeepSpotsNear } from "@/hooks/spots/use-keep-spots-near";
 import { ZOOMS } from "@/lib/map/camera";
+import { areaToList } from "@/lib/map/mapArea";
 import { useSidePanelWidth } from "@/lib/theme/layout";
 import { ClusterSheet } from "../map/ClusterSheet";
 import { MapSurface, type MapHandle } from "../map/MapSurface";
@@ -32,7 +35,8 @@ export function MapScreen(): ReactNode {
   const clusters = useClusterOpening(view, moveTo);
   const { pinAt, pinHere, isWaitingForFix } = usePinDrop((view ?? opening).centre);
   const placeInView = resting && resting.zoom >= ZOOMS.country ? resting.centre : null;
-  useKeepSpotsNear(placeInView);
+  useKeepSpotsNear(placeInView, resting ? areaToList(resting) : undefined);
+  const unknownParts = useUnknownParts(view);
 
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
@@ -49,10 +53,12 @@ export function MapScreen(): ReactNode {
         isSearchReady={isLost}
         onChoosePlace={(place) => moveTo(place, place.zoom)}
         onLocate={locate}
+        hasShade={unknownParts.some((part) => view && boxTouches(view.bbox, part))}
       />
       <View style={styles.overMap}>
         <MapButtons
           panelTop={panelTop}
+          view={view}
           isSatellite={isSatellite}
           isPinning={isWaitingForFix}
           onSatelliteChange={setIsSatellite}
@@ -82,6 +88,7 @@ export function MapScreen(): ReactNode {
         style={[StyleSheet.absoluteFill, { left: sideWidth }]}
         spots={marks.spots}
         clusters={marks.clusters}
+        shades={unknownParts}
         userPosition={fix}
         isSatellite={isSatellite}
         onViewChange={noteView}

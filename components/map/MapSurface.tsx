@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, useState, type ReactNode, type Ref } from "react";
+import { useEffect, useImperativeHandle, useMemo, useState, type ReactNode, type Ref } from "react";
 import { Dimensions, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import type { LatLng } from "@/core/geo";
 import { useIsPastFirstFrame } from "@/hooks/use-first-frame";
@@ -85,9 +85,8 @@ export function MapSurface({
 
   const isPastFirstFrame = useIsPastFirstFrame();
   const reportView = useSteadyHandler(onViewChange);
-  useEffect(() => {
-    reportView(viewOf(current, size, padding));
-  }, [reportView, current, size, padding]);
+  const view = useMemo(() => viewOf(current, size, padding), [current, size, padding]);
+  useEffect(() => void reportView(view), [reportView, view]);
 
   return (
     <View
@@ -99,6 +98,7 @@ export function MapSurface({
         <MapCanvas
           {...content}
           destination={destination}
+          view={view}
           size={size}
           padding={padding}
           onCameraChange={setCurrent}

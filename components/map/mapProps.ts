@@ -1,8 +1,8 @@
 import type { Cluster } from "@/core/api/map";
-import type { LatLng } from "@/core/geo";
+import type { Bbox, LatLng } from "@/core/geo";
 import type { Glyph } from "@/core/plants/glyphs";
 import type { Bead } from "@/lib/map/beads";
-import type { Camera, Padding, Size } from "@/lib/map/camera";
+import type { Camera, MapView, Padding, Size } from "@/lib/map/camera";
 import type { MarkedSpot } from "@/lib/map/markers";
 
 export interface MapPin extends LatLng {
@@ -31,6 +31,8 @@ export interface MapContent {
   pin?: MapPin | null;
   circles?: readonly MapCircle[];
   lines?: readonly MapLine[];
+  /** Boxes to grey out. They neither overlap nor cross the antimeridian. */
+  shades?: readonly Bbox[];
   userPosition?: LatLng | null;
   /** A picture: it takes no gestures and lets the page scroll. */
   isStill?: boolean;
@@ -48,6 +50,8 @@ export interface MapContent {
 export interface MapCanvasProps extends MapContent {
   /** The map opens here, and moves here whenever this is a new object. */
   destination: Camera;
+  /** Where it last came to rest, or is moving to. */
+  view: MapView;
   size: Size;
   padding: Padding;
   onCameraChange: (camera: Camera) => void;

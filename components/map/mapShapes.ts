@@ -1,4 +1,4 @@
-import { offsetBy, type LatLng } from "@/core/geo";
+import { offsetBy, type Bbox, type LatLng } from "@/core/geo";
 import type { Bead } from "@/lib/map/beads";
 import type { MarkedSpot } from "@/lib/map/markers";
 import type { MapCircle } from "./mapProps";
@@ -20,6 +20,12 @@ export function levelOf({
 
 export function beadLevel({ face }: Bead): number {
   return typeof face === "number" ? MARKER_LEVELS.raisedSpot : MARKER_LEVELS.spot;
+}
+
+/** A closed ring. */
+export function cornersOf([west, south, east, north]: Bbox): LatLng[] {
+  const lngs = [west, east, east, west, west];
+  return [south, south, north, north, south].map((lat, corner) => ({ lat, lng: lngs[corner] }));
 }
 
 const CIRCLE_SIDES = 72;

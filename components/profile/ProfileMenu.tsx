@@ -47,6 +47,11 @@ export function ProfileMenu(): ReactNode {
           />
           <ImportRow />
           <MenuRow
+            onPress={() => navigation.navigate("KeptAreas")}
+            icon="cloud-download-outline"
+            title={t("Kept areas")}
+          />
+          <MenuRow
             onPress={() => navigation.navigate("Outbox")}
             icon="cloud-upload-outline"
             title={t("Outbox")}

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { t } from "@/core/i18n";
+import { pointsOf } from "@/core/legLines";
 import type { DraftSaving } from "@/hooks/routes/use-draft-saving";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { useDraft } from "@/lib/routes/draftStore";
@@ -8,6 +9,7 @@ import { exportDraft } from "@/lib/routes/gpxExport";
 import { hasUnsavedChanges } from "@/lib/routes/routeDraft";
 import { clearDraft } from "@/lib/routes/routeOpening";
 import { canBeTravelled } from "@/lib/routes/waypoints";
+import { KeepRouteSheet } from "../areas/KeepRouteSheet";
 import { ShareRouteSheet } from "../sharedRoutes/ShareRouteSheet";
 import { IconButton } from "../ui/IconButton";
 import { MenuSheet } from "../ui/MenuSheet";
@@ -19,6 +21,8 @@ export function RouteMenu({ saving }: { saving: DraftSaving }): ReactNode {
   const draft = useDraft();
   const isOffline = useIsOffline();
   const [isOpen, setIsOpen] = useState(false);
+  const [isKeeping, setIsKeeping] = useState(false);
+  const hasLine = draft.legs.length > 0;
   const isRoute = canBeTravelled(draft);
   const [isSharing, setIsSharing] = useState(false);
   const stopNaming = (): void => saving.setIsNaming(false);
@@ -62,6 +66,13 @@ export function RouteMenu({ saving }: { saving: DraftSaving }): ReactNode {
               setIsSharing(true);
             },
           },
+          hasLine && {
+            icon: "cloud-download-outline",
+            title: t("Keep this area"),
+            subtitle: t("Spots and streets along the way, without a signal"),
+            disabled: isOffline,
+            onPress: () => setIsKeeping(true),
+          },
           {
             icon: "albums-outline",
             title: t("Saved routes"),
@@ -83,6 +94,13 @@ export function RouteMenu({ saving }: { saving: DraftSaving }): ReactNode {
           },
         ]}
       />
+      {isKeeping && hasLine && (
+        <KeepRouteSheet
+          line={draft.legs.flatMap(pointsOf)}
+          name={draft.saved?.name}
+          onClose={() => setIsKeeping(false)}
+        />
+      )}
       <Sheet title={t("Save route")} isOpen={saving.isNaming} onClose={closeSheets}>
         <RouteNameForm onSaved={stopNaming} />
       </Sheet>

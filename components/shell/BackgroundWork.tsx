@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { useAreaUpkeep } from "@/hooks/areas/use-area-upkeep";
 import { usePushes } from "@/hooks/notifications/use-pushes";
 import { useOfflineUpkeep } from "@/hooks/outbox/use-outbox";
 import { usePremiumUpkeep } from "@/hooks/premium/use-premium-upkeep";
@@ -18,6 +19,7 @@ export function BackgroundWork(): null {
   useLanguageUpkeep();
   useOfflineUpkeep();
   useRouteUpkeep();
+  useAreaUpkeep();
   usePremiumUpkeep();
   usePushes();
   useReminderSchedule();

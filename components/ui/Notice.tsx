@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { useColors } from "@/lib/theme/theme";
 import { radii, space } from "@/lib/theme/tokens";
 import { AppText } from "./AppText";
@@ -10,6 +10,8 @@ import { Touchable } from "./Touchable";
 
 interface NoticeProps {
   text: string;
+  /** A second line. */
+  note?: string;
   icon: IconName;
   tone?: Tone;
   isBold?: boolean;
@@ -20,6 +22,7 @@ interface NoticeProps {
 /** A tinted strip that says one thing, with at most one action. */
 export function Notice({
   text,
+  note,
   icon,
   tone = "caution",
   isBold,
@@ -35,9 +38,16 @@ export function Notice({
       style={[styles.strip, { backgroundColor: colors[fill] }, style]}
     >
       <Icon name={icon} size={16} color={ink} />
-      <AppText variant={isBold ? "strong" : "secondary"} color={ink} style={styles.text}>
-        {text}
-      </AppText>
+      <View style={styles.text}>
+        <AppText variant={isBold ? "strong" : "secondary"} color={ink}>
+          {text}
+        </AppText>
+        {note && (
+          <AppText variant="secondary" color={ink}>
+            {note}
+          </AppText>
+        )}
+      </View>
       {action && (
         <Touchable onPress={() => action.onPress()} style={styles.action}>
           <AppText variant="strong" color={ink} style={styles.actionLabel}>

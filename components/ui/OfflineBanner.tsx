@@ -14,8 +14,14 @@ function openOutbox(): void {
   navigationRef.navigate("Outbox");
 }
 
+interface OfflineBannerProps {
+  /** What being offline means on this screen. */
+  note?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
 /** Says that the app is offline or, once it is not, what the server refuses: the account, or something queued. */
-export function OfflineBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
+export function OfflineBanner({ note, style }: OfflineBannerProps): ReactNode {
   const isOffline = useIsOffline();
   const isSuspended = useSession(({ user }) => user?.isSuspended);
   const items = useOutboxItems();
@@ -29,6 +35,7 @@ export function OfflineBanner({ style }: { style?: StyleProp<ViewStyle> }): Reac
     return (
       <Notice
         text={t("Offline")}
+        note={note}
         icon="cloud-offline-outline"
         isBold
         action={action}

@@ -24,6 +24,7 @@ import { routesApi } from "@/core/api/routes";
 import { shopApi } from "@/core/api/shop";
 import { socialSignInApi } from "@/core/api/socialSignIn";
 import { spotsApi } from "@/core/api/spots";
+import { squaresApi } from "@/core/api/squares";
 import { subscriptionApi } from "@/core/api/subscription";
 import { visitsApi } from "@/core/api/visits";
 import { zonesApi } from "@/core/api/zones";
@@ -41,6 +42,7 @@ const SPOTS: Endpoint[] = [
   routesApi.getRoute,
   importsApi.listImports,
   zonesApi.listPushSpots,
+  squaresApi.surveySquares,
   reportsApi.listGroupReports,
 ];
 const COMMENTS: Endpoint[] = [...all(commentsApi), ...all(feedApi), ...all(reviewApi)];

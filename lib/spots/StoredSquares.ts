@@ -1,8 +1,9 @@
 import { z } from "zod";
 import { spotSchema, type Spot } from "@/core/api/spots";
+import { SQUARE_ZOOM } from "@/core/api/squares";
 import type { LatLng } from "@/core/geo";
-import { toWorld } from "@/core/mercator";
 import { namesPoisonousPlant } from "@/core/plants/spotPlant";
+import { tileAt, tileName } from "@/core/tiles";
 import { deviceStorage } from "../storage/deviceStorage";
 import { parseStored } from "../storage/parseStored";
 import { ownerName } from "../storage/recordKeys";
@@ -11,8 +12,6 @@ import { SPOT_DEFAULTS } from "./spotShapes";
 const PREFIX = "plumward.spots.";
 const FIRST_RELEASE_KEY = "plumward.spots";
 
-/** About 1.2 km wide at the equator. */
-const SQUARES_ACROSS = 2 ** 15;
 /** So many of the longest spots stay under the 2 MB that Android can read back from one key. */
 const SPOTS_PER_KEY = 200;
 
@@ -28,6 +27,7 @@ const storedSpot = z
 const partSchema = z.object({
   version: z.literal(1),
   usedAtMs: z.number(),
+  stamp: z.string().optional(),
   spots: z.array(storedSpot),
 });
 const firstReleaseSchema = z.object({
@@ -36,12 +36,13 @@ const firstReleaseSchema = z.object({
 
 export interface Square {
   usedAtMs: number;
+  /** The server's, from when the square was last fetched whole. */
+  stamp?: string;
   spots: Spot[];
 }
 
 export function squareNameOf(position: LatLng): string {
-  const { x, y } = toWorld(position);
-  return `${Math.floor(x * SQUARES_ACROSS)}-${Math.floor(y * SQUARES_ACROSS)}`;
+  return tileName(tileAt(position, SQUARE_ZOOM));
 }
 
 /** One account's spots on the device: a key for each map square, and more for a crowded one. */
@@ -82,12 +83,12 @@ export class StoredSquares {
 
   write(squares: Map<string, Square>): Promise<void> {
     const changes = new Map<string, string | null>();
-    for (const [name, { usedAtMs, spots }] of squares) {
+    for (const [name, { usedAtMs, stamp, spots }] of squares) {
       for (const key of this.keysBySquare.get(name) ?? []) changes.set(key, null);
       const keys = Array.from({ length: Math.ceil(spots.length / SPOTS_PER_KEY) }, (_, part) => {
         const key = `${this.prefix}${name}.${part}`;
         const some = spots.slice(part * SPOTS_PER_KEY, (part + 1) * SPOTS_PER_KEY);
-        changes.set(key, JSON.stringify({ version: 1, usedAtMs, spots: some }));
+        changes.set(key, JSON.stringify({ version: 1, usedAtMs, stamp, spots: some }));
         return key;
       });
       this.keysBySquare.set(name, keys);
@@ -103,9 +104,13 @@ export class StoredSquares {
     const squares = new Map<string, Square>();
     for (const [key, text] of entries) {
       const name = this.nameIn(key);
-      const { usedAtMs = 0, spots = [] } = parseStored(partSchema, text) ?? {};
+      const { usedAtMs = 0, stamp, spots = [] } = parseStored(partSchema, text) ?? {};
       this.keysBySquare.set(name, [...new Set(this.keysBySquare.get(name)).add(key)]);
-      squares.set(name, { usedAtMs, spots: [...(squares.get(name)?.spots ?? []), ...spots] });
+      squares.set(name, {
+        usedAtMs,
+        stamp,
+        spots: [...(squares.get(name)?.spots ?? []), ...spots],
+      });
     }
     return squares;
   }

@@ -10,9 +10,10 @@ import { toApiError } from "../api/apiError";
 import { queryClient } from "../api/queryCache";
 import { currentAccountId } from "../session/sessionStore";
 import { spotsIn } from "./answerContents";
+import { doubtTilesAt } from "./browsedTiles";
 import { noteSpots } from "./knownSpots";
 import { useShownSpots } from "./shownSpots";
-import { forgetGroupSpots, forgetSpot, forgetSpotsThat } from "./spotForgetting";
+import { forgetGroupSpots, forgetOmitted, forgetSpot, forgetSpotsThat } from "./spotForgetting";
 import type { SpotTrace } from "./spotShapes";
 
 /** The server's distances and the app's may differ by a rounding. */
@@ -30,21 +31,9 @@ function pagesOf(answer: object): object[] {
   return "pages" in answer ? (answer.pages as object[]) : [answer];
 }
 
-function forgetOmitted(
-  listed: SpotTrace[],
-  isCovered: (spot: SpotTrace) => boolean,
-  asOfMs: number,
-): void {
-  const ids = new Set(listed.map(({ id }) => id));
-  const { byId } = useShownSpots.getState();
-  forgetSpotsThat(
-    "missing",
-    (spot) => !ids.has(spot.id) && isCovered(spot) && !byId.get(spot.id)?.isWaiting,
-    asOfMs,
-  );
-}
-
 function noteMap(input: AnyInput, [{ clusters, spots }]: MapAnswer[], asOfMs: number): void {
+  const { known } = useShownSpots.getState();
+  for (const spot of spots) if (!known.has(spot.id)) doubtTilesAt(spot);
   const query = mapApi.getMap.query.parse(input.query);
   if (activeFilters(query).length === 0 && clusters.length === 0)
     forgetOmitted(spots, (spot) => bboxContains(query.bbox, spot), asOfMs);

@@ -44,6 +44,21 @@ export function forgetSpotsThat(
   for (const query of queries) purge(query, ids);
 }
 
+/** For an answer that lists every spot of the place that it covers. */
+export function forgetOmitted(
+  listed: SpotTrace[],
+  isCovered: (spot: SpotTrace) => boolean,
+  asOfMs: number,
+): void {
+  const ids = new Set(listed.map(({ id }) => id));
+  const { byId } = useShownSpots.getState();
+  forgetSpotsThat(
+    "missing",
+    (spot) => !ids.has(spot.id) && isCovered(spot) && !byId.get(spot.id)?.isWaiting,
+    asOfMs,
+  );
+}
+
 export function forgetSpot(id: string): void {
   forgetSpotsThat("gone", (spot) => spot.id === id);
 }

@@ -22,6 +22,8 @@ const light = {
   waterName: "#3F6F8A",
   placeName: "#4A4538",
   nameHalo: `${lightColors.surface}B3`,
+  keptRoad: "#B3A78C",
+  shade: "#0F2B3340",
   route: lightColors.action,
   routeCasing: lightColors.surface,
 };
@@ -50,6 +52,8 @@ const dark: MapColors = {
   waterName: "#8FC0DB",
   placeName: "#E6E2D6",
   nameHalo: `${darkColors.page}CC`,
+  keptRoad: "#5A6764",
+  shade: "#A8B3B138",
   route: darkColors.action,
   routeCasing: darkColors.page,
 };

@@ -111,6 +111,7 @@ export async function fillEveryScreen(server: TestServer) {
     Imports: "/imports",
     Reminders: "/reminders",
     Inbox: "/inbox",
+    "Kept areas": "/kept-areas",
     Outbox: "/outbox",
     Upgrade: "/upgrade",
     Settings: "/settings",

@@ -45,19 +45,36 @@ interface Drawn {
   pin: MapPin | null;
 }
 
-/** What the map was given to draw. A canvas cannot be asked, so this reads the component's props. */
-export function drawnOnMap(page: Page): Promise<Drawn> {
-  return mapOf(page).evaluate((element) => {
+/** The props of the map's component, and the MapLibre map that it holds. */
+function partsOfMap(page: Page) {
+  return mapOf(page).evaluateHandle((element) => {
     const root = document.getElementById("root");
     const rootKey = Object.keys(root).find((key) => key.startsWith("__reactContainer"));
     const waiting = [[root[rootKey].stateNode.current, null]];
+    const parts = { props: null, map: null };
     for (const [fiber, above] of waiting) {
-      const props = fiber.memoizedProps?.onCameraChange ? fiber.memoizedProps : above;
-      if (fiber.stateNode === element)
-        return { lines: props.lines ?? [], circles: props.circles ?? [], pin: props.pin ?? null };
+      const { value, onCameraChange } = fiber.memoizedProps ?? {};
+      const props = onCameraChange ? fiber.memoizedProps : above;
+      if (fiber.stateNode === element) parts.props = props;
+      if (value?.getContainer?.() === element) parts.map = value;
       for (let child = fiber.child; child; child = child.sibling) waiting.push([child, props]);
     }
+    return parts;
   });
+}
+
+/** What the map was given to draw. */
+export async function drawnOnMap(page: Page): Promise<Drawn> {
+  return (await partsOfMap(page)).evaluate(
+    ({ props: { lines = [], circles = [], pin = null } }) => ({ lines, circles, pin }),
+  );
+}
+
+/** The layers of the map's style that have something in view. */
+export async function paintedOnMap(page: Page) {
+  return (await partsOfMap(page)).evaluate(({ map }) => [
+    ...new Set(map?.queryRenderedFeatures().map(({ layer }) => layer.id)),
+  ]);
 }
 
 export async function drawnLines(page: Page) {

@@ -93,7 +93,7 @@ test("listed spots stay on the map when the signal goes before the cache has fil
   server,
 }) => {
   await (await server.forager()).dropSpot({ description: "Russets along the towpath" });
-  await page.route(/nearby.*limit=500/, () => {});
+  await page.route(/\/squares/, () => {});
   await page.goto("/");
   await text(page, "Russets along the towpath").waitFor();
 

@@ -11,7 +11,7 @@ import { UNSORTED } from "./InArrivalOrder";
 type Shapes = Pick<MapContent, "circles" | "lines">;
 
 /** Android counts dashes in pixels, and turns them into dots under a round cap. */
-function dashed(pattern: number[]): { lineDashPattern: number[]; lineCap: "butt" } {
+export function dashed(pattern: number[]): { lineDashPattern: number[]; lineCap: "butt" } {
   const scale = Platform.OS === "android" ? PixelRatio.get() : 1;
   return { lineDashPattern: pattern.map((length) => length * scale), lineCap: "butt" };
 }

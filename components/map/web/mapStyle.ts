@@ -1,9 +1,9 @@
 import type { StyleSpecification } from "maplibre-gl";
-import { MAX_TILE_ZOOM, TILES_PATH } from "@/core/tiles";
-import { SERVER_URL } from "@/lib/api/serverUrl";
+import { MAX_TILE_ZOOM } from "@/core/tiles";
 import { fonts } from "@/lib/theme/tokens";
 import { PATH_LAYERS } from "./pathLayers";
 import { SHAPE_LAYERS, SHAPE_SOURCE } from "./shapeLayers";
+import { STREET_TILES_URL } from "./streetProtocol";
 import { area, byClass, byZoom, label, line, PAINTS, TILE_SOURCE } from "./styleParts";
 
 /** In points at MapLibre's zooms 7, 12, 15 and 19. */
@@ -45,7 +45,7 @@ export const MAP_STYLE: StyleSpecification = {
   sources: {
     [TILE_SOURCE]: {
       type: "vector",
-      tiles: [`${SERVER_URL}${TILES_PATH}/{z}/{x}/{y}`],
+      tiles: [STREET_TILES_URL],
       maxzoom: MAX_TILE_ZOOM,
     },
     [SHAPE_SOURCE]: {

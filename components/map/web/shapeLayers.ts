@@ -26,8 +26,16 @@ function stroke(
   };
 }
 
-/** Routes and circles, drawn over the streets. */
+/** Shades, routes and circles, drawn over the streets. */
 export const SHAPE_LAYERS: LayerSpecification[] = [
+  {
+    id: "shade",
+    type: "fill",
+    source: SHAPE_SOURCE,
+    filter: ["==", ["get", "shape"], "shade"],
+    // Smoothed edges would show as seams between the boxes.
+    paint: { "fill-color": PAINTS.shade, "fill-antialias": false },
+  },
   {
     id: "circle tint",
     type: "fill",

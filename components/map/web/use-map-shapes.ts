@@ -1,10 +1,10 @@
 import type { Feature, Position } from "geojson";
 import type { GeoJSONSource, Map as MapLibre } from "maplibre-gl";
 import { useEffect } from "react";
-import type { LatLng } from "@/core/geo";
+import type { Bbox, LatLng } from "@/core/geo";
 import { useColors } from "@/lib/theme/theme";
 import type { MapCircle, MapContent, MapLine } from "../mapProps";
-import { outlineOf } from "../mapShapes";
+import { cornersOf, outlineOf } from "../mapShapes";
 import { SHAPE_SOURCE } from "./shapeLayers";
 
 /** Carries on past ±180, so that a line over the antimeridian does not go round the world. */
@@ -31,11 +31,20 @@ function lineFeature({ points, isDashed }: MapLine): Feature {
   };
 }
 
-export function useMapShapes(map: MapLibre | null, { circles, lines }: MapContent): void {
+function shadeFeature(box: Bbox): Feature {
+  return {
+    type: "Feature",
+    geometry: { type: "Polygon", coordinates: [toPositions(cornersOf(box))] },
+    properties: { shape: "shade" },
+  };
+}
+
+export function useMapShapes(map: MapLibre | null, { shades, circles, lines }: MapContent): void {
   const { action } = useColors();
   useEffect(() => {
     if (!map) return;
     const features = [
+      ...(shades ?? []).map(shadeFeature),
       ...(circles ?? []).map((circle) => circleFeature(circle, action)),
       ...(lines ?? []).map(lineFeature),
     ];
@@ -45,5 +54,5 @@ export function useMapShapes(map: MapLibre | null, { circles, lines }: MapConten
         ?.setData({ type: "FeatureCollection", features });
     draw();
     return map.on("style.load", draw).unsubscribe;
-  }, [map, circles, lines, action]);
+  }, [map, shades, circles, lines, action]);
 }

@@ -40,6 +40,7 @@ const SCREENS = {
   inbox: [/now follows you/],
   "invite/:code": ["Join group", "invite"],
   "join/:code": ["Join group", "invite"],
+  "kept-areas": ["No areas kept yet"],
   outbox: ["Everything is synced"],
   "r/:id": ["Take a copy", "route"],
   reminders: ["Plum"],

@@ -16,6 +16,10 @@ export class Entry {
   get exists() {
     return disk.has(this.uri);
   }
+  get name() {
+    return this.uri.split("/").at(-1);
+  }
+  list = () => filesIn(`${this.uri}/`).map((uri) => new Entry(uri));
   create({ idempotent, overwrite }) {
     if (this.exists && !idempotent && !overwrite) throw new Error("It already exists");
     disk.set(this.uri, null);

@@ -1,9 +1,10 @@
 import { expect, test } from "vitest";
+import { tileAt } from "@/core/tiles";
 import { contoursOf } from "@/server/src/features/tiles/contours";
 import { encodeTile } from "@/server/src/features/tiles/tileShapes";
 import { heightsAround, terrainOf, type Relief } from "../routing/terrainFiles";
 import { ORIGIN, STREET, tinyMap } from "../routing/tinyMaps";
-import { featuresOf, tileAt } from "./readTile";
+import { featuresOf } from "./readTile";
 
 test("a contour keeps to its height, and ends where the terrain does", async () => {
   const slope: Relief = (east) => 1000 + 0.1 * east;

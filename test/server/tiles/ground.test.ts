@@ -1,4 +1,5 @@
 import { describe, expect, test } from "vitest";
+import { tileAt } from "@/core/tiles";
 import { dataDirWithRegion } from "@/dev/preparedRegions";
 import { pointsAlongStreets } from "@/dev/town/streetPoints";
 import { joinPieces, landRings } from "@/server/src/features/tiles/coast";
@@ -7,7 +8,7 @@ import { openRegionStore } from "@/server/src/routing/regionStore";
 import { ringContains } from "@/server/src/routing/scenery/rings";
 import { regionsDirectory } from "@/server/src/settings";
 import { sampleFileOrSkip } from "@/test/support/sampleFiles";
-import { featuresOf, tileAt } from "./readTile";
+import { featuresOf } from "./readTile";
 
 const encloses = (rings, [lng, lat]) =>
   rings.filter((ring) => ringContains(ring.flat(), lng, lat)).length % 2 === 1;

@@ -2,12 +2,13 @@ import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { afterAll, beforeAll, expect, test } from "vitest";
+import { tileAt } from "@/core/tiles";
 import { TOWN_CENTRE, writeTown } from "@/dev/town/town";
 import { addRegion } from "@/server/src/routing/regionFolder";
 import { regionsDirectory } from "@/server/src/settings";
 import { LINZ } from "@/test/support/factories";
 import { startTestServer } from "@/test/support/testServer";
-import { featuresOf, namesIn, tileAt } from "./readTile";
+import { featuresOf, namesIn } from "./readTile";
 
 const DATA_DIR = await mkdtemp(path.join(tmpdir(), "plumward-tiles-"));
 let server;

@@ -8,6 +8,7 @@ import { openMapIndex } from "./mapIndex";
 import { FOLD_EVERY_MS, foldMapChanges } from "./mapUpkeep";
 import { getMap } from "./mapView";
 import { listNearby } from "./nearbyList";
+import { squareRoutes } from "./squareReads";
 
 export function mapFeature({ db, now }: Context): Feature {
   const index = openMapIndex(db);
@@ -31,6 +32,7 @@ export function mapFeature({ db, now }: Context): Feature {
         const search = { ...filters, viewerId, origin: { lat, lng }, now: now() };
         return listNearby(db, index, search, { cursor, limit });
       }),
+      ...squareRoutes(db),
     ],
     jobs: [{ name: "fold map changes", everyMs: FOLD_EVERY_MS, run: () => foldMapChanges(db) }],
   };

@@ -25,6 +25,14 @@ function shapeOf(search: SpotSearch): SearchShape {
   };
 }
 
+/** For `askedRanges`. */
+export function rangeValues(ranges: KeyRange[]): Values {
+  return {
+    firstKeys: arrayText(ranges.map((range) => range[0])),
+    endKeys: arrayText(ranges.map((range) => range[1])),
+  };
+}
+
 function valuesOf(search: SpotSearch, ranges: KeyRange[]): Values {
   const [west, south, east, north] = search.bbox ?? [];
   return {
@@ -36,38 +44,36 @@ function valuesOf(search: SpotSearch, ranges: KeyRange[]): Values {
     south,
     east,
     north,
-    firstKeys: arrayText(ranges.map((range) => range[0])),
-    endKeys: arrayText(ranges.map((range) => range[1])),
+    ...rangeValues(ranges),
     firstKey: ranges[0][0],
     endKey: ranges[ranges.length - 1][1],
   };
 }
 
-/**
- * Prepares a statement for each shape of search as it first comes. The statement selects its rows
- * as one JSON array, which is several times quicker to read than the driver's rows.
- */
+type PreparedRows<Row> = (values: Values) => Promise<Row[]>;
+
+/** `select` gives its rows as one JSON array, which is several times quicker to read than the driver's rows. */
+export function prepareRows<Row>(db: Db, name: string, select: SQL): PreparedRows<Row> {
+  const statement = db
+    .select({ rows: sql<Row[] | null>`rows` })
+    .from(sql`(${select}) answer (rows)`)
+    .prepare(name);
+  return async (values) => (await statement.execute(values))[0].rows ?? [];
+}
+
+/** Prepares a statement for each shape of search as it first comes. */
 export function searchStatement<Row>(
   db: Db,
   name: string,
   selectRows: (shape: SearchShape) => SQL,
 ): SearchStatement<Row> {
-  const statements = new Map<
-    string,
-    { execute(values: Values): Promise<{ rows: Row[] | null }[]> }
-  >();
+  const statements = new Map<string, PreparedRows<Row>>();
   return async (search, ranges, ownValues) => {
     if (ranges.length === 0) return [];
     const shape = shapeOf(search);
     const shapeName = [name, ...Object.values(shape)].join("_");
-    const statement =
-      statements.get(shapeName) ??
-      db
-        .select({ rows: sql<Row[] | null>`rows` })
-        .from(sql`(${selectRows(shape)}) answer (rows)`)
-        .prepare(shapeName);
-    statements.set(shapeName, statement);
-    const [{ rows }] = await statement.execute(Object.assign(valuesOf(search, ranges), ownValues));
-    return rows ?? [];
+    const read = statements.get(shapeName) ?? prepareRows<Row>(db, shapeName, selectRows(shape));
+    statements.set(shapeName, read);
+    return read(Object.assign(valuesOf(search, ranges), ownValues));
   };
 }

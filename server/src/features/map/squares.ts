@@ -31,7 +31,7 @@ export function halfRangesDownTo(level: number): number[] {
   );
 }
 
-function squareAt(level: number, column: number, row: number): Square {
+export function squareAt(level: number, column: number, row: number): Square {
   return { level, column, row, id: (2 * mortonKey(column, row) + 1) * halfRangeAt(level) };
 }
 

@@ -2,10 +2,9 @@ import type { Leg } from "@/core/api/plans";
 import type { LatLng } from "@/core/geo";
 import { linesOf } from "@/core/legLines";
 import { toWorld } from "@/core/mercator";
-import { MAX_TILE_ZOOM } from "@/core/tiles";
+import { bboxOfTile, MAX_TILE_ZOOM, type TileAddress } from "@/core/tiles";
 import type { Region } from "../../routing/Region";
 import { groundOf } from "../tiles/ground";
-import { bboxOfTile, type TileAddress } from "../tiles/tileAddress";
 import { clipToTile, extentOf, TILE_EXTENT, TILE_MARGIN, type Shape } from "../tiles/tileShapes";
 
 type Point = number[];

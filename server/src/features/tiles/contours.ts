@@ -1,9 +1,9 @@
 import { contours } from "d3-contour";
 import type { Position } from "geojson";
 import type { Bbox } from "@/core/geo";
+import { bboxOfTile, type TileAddress } from "@/core/tiles";
 import type { Region } from "../../routing/Region";
 import { heightBetween, Terrain } from "../../routing/terrain/Terrain";
-import { bboxOfTile, type TileAddress } from "./tileAddress";
 import { TILE_MARGIN, type Shape } from "./tileShapes";
 
 /** By zoom, the metres from one line to the next. Wider views have none. */

@@ -1,8 +1,8 @@
+import { bboxOfTile, type TileAddress } from "@/core/tiles";
 import type { Region } from "../../routing/Region";
 import { contoursOf } from "./contours";
 import { groundOf } from "./ground";
 import { areaLabels, MIN_TOWN_ZOOM, townLabels } from "./labels";
-import { bboxOfTile, type TileAddress } from "./tileAddress";
 import { encodeTile, TILE_MARGIN } from "./tileShapes";
 
 /** Bounds a tile's time and size. The smallest things are the first to be left out. */

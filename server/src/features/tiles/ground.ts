@@ -1,8 +1,8 @@
 import type { LineString } from "geojson";
 import type { Bbox } from "@/core/geo";
+import { bboxOfTile, widenedTo, type TileAddress } from "@/core/tiles";
 import type { Region } from "../../routing/Region";
 import { isClosed, joinPieces, landRings } from "./coast";
-import { bboxOfTile, widenedTo, type TileAddress } from "./tileAddress";
 import { areaShape, extentOf, ringAround, TILE_MARGIN, type Shape } from "./tileShapes";
 import { hasLandIn, worldOutlineIn } from "./worldOutline";
 

@@ -3,8 +3,7 @@ import type { Feature, Geometry, Position } from "geojson";
 import GeoJSONVT, { type LegacyTile } from "geojson-vt";
 import polylabel from "polylabel";
 import type { Bbox } from "@/core/geo";
-import { MAX_TILE_ZOOM } from "@/core/tiles";
-import type { TileAddress } from "./tileAddress";
+import { MAX_TILE_ZOOM, type TileAddress } from "@/core/tiles";
 
 /** Anything that a tile draws. The browser map's style knows it by its layer and class. */
 export type Shape = Feature<Geometry, { layer: string; class?: string; name?: string }>;

@@ -5,12 +5,11 @@ import { Router } from "express";
 import { LRUCache } from "lru-cache";
 import { z } from "zod";
 import { urlNumber, wholeNumberWithin } from "@/core/api/fields";
-import { MAX_TILE_ZOOM, TILES_PATH } from "@/core/tiles";
+import { MAX_TILE_ZOOM, TILE_MEDIA_TYPE, TILES_PATH, type TileAddress } from "@/core/tiles";
 import type { Context } from "../../context";
 import type { Feature } from "../../http/feature";
 import { parseInput } from "../../http/input";
 import { drawTile } from "./drawTile";
-import type { TileAddress } from "./tileAddress";
 
 const CACHE_BYTES = 32 * 1024 * 1024;
 const CACHE_TILES = 20_000;
@@ -50,7 +49,7 @@ export function tilesFeature({ regionStore }: Context): Feature {
 
   const pages = Router().get(`${TILES_PATH}/:z/:x/:y`, cors(), (request, response) => {
     const packed = packedTile(parseInput(addressSchema, request.params) as TileAddress);
-    response.type("application/vnd.mapbox-vector-tile").vary("Accept-Encoding");
+    response.type(TILE_MEDIA_TYPE).vary("Accept-Encoding");
     response.set({ "Cache-Control": CACHE_CONTROL, ETag: `W/"${hash("sha1", packed)}"` });
     if (request.acceptsEncodings("gzip")) response.set("Content-Encoding", "gzip").send(packed);
     else response.send(gunzipSync(packed));
