@@ -41,7 +41,7 @@ export const mapTallies = pgTable(
   ],
 );
 
-/** The spots of each of the larger `mapSquares`, by plant. */
+/** The spots of each of the larger `mapSquares`, by plant and month. */
 export const mapPlantTallies = pgTable(
   "map_plant_tallies",
   {
@@ -49,8 +49,9 @@ export const mapPlantTallies = pgTable(
     ...sums,
     genus: text().notNull(),
     plantId: text().notNull(),
+    month: smallint().notNull(),
   },
-  (tally) => [primaryKey({ columns: [tally.squareId, tally.genus, tally.plantId] })],
+  (tally) => [primaryKey({ columns: [tally.squareId, tally.month, tally.genus, tally.plantId] })],
 );
 
 /** Written by triggers on `spots`. Writers only append here, so they never wait for each other. */

@@ -5,11 +5,10 @@ import {
   dropThinnedSquares,
   tallyCrowdedSquares,
   THINNED_SPOTS,
-  underEachMonth,
 } from "./crowdedSquares";
 import { foldIntoPlantTallies } from "./plantTallies";
 import { BOTTOM_LEVEL, halfRangesDownTo } from "./squares";
-import { addToKept, halfRangeOf, isTallied, keyArray, squareAround } from "./squareSql";
+import { addToKept, halfRangeOf, isTallied, keyArray, squareAround, underEachMonth } from "./squareSql";
 
 const HALF_RANGES = halfRangesDownTo(BOTTOM_LEVEL);
 

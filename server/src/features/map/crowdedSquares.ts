@@ -11,6 +11,7 @@ import {
   keyArray,
   quarterIds,
   squareAround,
+  underEachMonth,
 } from "./squareSql";
 
 // Which squares are tallied changes only the speed of a read, never its answer. Callers hold the
@@ -21,10 +22,6 @@ const CROWDED_SPOTS = 256;
 
 /** A square loses its tally below this. The gap keeps one on the border from going to and fro. */
 export const THINNED_SPOTS = CROWDED_SPOTS / 2;
-
-/** Joins a row that has a `season_mask` to each `month` that it is tallied under. */
-export const underEachMonth = sql`join generate_series(0, 12) month
-  on (2 * season_mask + 1) & (1 << month) <> 0`;
 
 function fromSpotsIn(squareId: SQL): SQL {
   return sql`from ${spots} where ${spots.isListed} and ${isInSquare(sql`cell`, squareId)}`;

@@ -74,12 +74,12 @@ export function sourceOf(search: SpotSearch): Source {
   return SOURCES[Math.max(0, ...ranks)];
 }
 
-/** Whether crowded squares keep the count that a search asks for. A plant's is kept for it alone. */
+/** Whether crowded squares keep the count that a search asks for. A plant's is kept only by month. */
 export function hasTallies(search: SpotSearch): boolean {
   const tested = activeFilters(search).filter((name) => FILTER_RULES[name].test);
   return (
     tested.every((name) => FILTER_RULES[name].source === "tallies") ||
-    tested.every((name) => name === "plant")
+    tested.every((name) => name === "plant" || name === "month")
   );
 }
 

@@ -47,13 +47,17 @@ const viewerId = given("viewerId", "uuid");
 
 export const askedGenus = sql`(select split_part(${givenFilter("plant")}, '-', 1))`;
 
+/** A sighting stays in the index as it ages, so the index is by day, and is entered at each of these. */
+const ripeDays = sql`array(select ${givenFilter("ripe")} + later from generate_series(0,
+  (select max(last_seen_on) from ${spots} where is_listed and last_state = 'ripe') - ${givenFilter("ripe")}) later)`;
+
 /** What lets the planner use the source's index of listed spots by cell. The last two have none. */
 const IN_RANGE_INDEX: Record<Source, SQL> = {
   totals: TRUE,
   tallies: TRUE,
   plant: sql`plant_id is not null
     and split_part(plant_id, '-', 1) collate "C" = ${askedGenus}`,
-  ripe: sql`last_state = 'ripe' and last_seen_on >= ${givenFilter("ripe")}`,
+  ripe: sql`last_state = 'ripe' and last_seen_on = any(${ripeDays})`,
   author: sql`false`,
   nowhere: sql`false`,
 };

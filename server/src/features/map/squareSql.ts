@@ -30,6 +30,10 @@ export function keyArray(keys: number[]): SQL {
   return sql`${sql.param(keys)}::int8[]`;
 }
 
+/** Joins a row that has a `season_mask` to each `month` that it is tallied under. */
+export const underEachMonth = sql`join generate_series(0, 12) month
+  on (2 * season_mask + 1) & (1 << month) <> 0`;
+
 /** For an insert into one of the tallies, named `kept`, that meets a row. */
 export const addToKept = sql`set count = kept.count + excluded.count,
   sum_x = kept.sum_x + excluded.sum_x, sum_y = kept.sum_y + excluded.sum_y`;

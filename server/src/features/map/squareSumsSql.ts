@@ -1,6 +1,6 @@
-import { sql, type SQL } from "drizzle-orm";
+import { sql, type SQL, type Table } from "drizzle-orm";
 import { mapChanges, mapPlantTallies, mapSquares, mapTallies } from "../../db/tables/mapCounts";
-import { givenFilter, passesAll, passesFilters, type Source } from "./filterSql";
+import { givenFilter, passesAll, passesFilters } from "./filterSql";
 import {
   askedGenus,
   askedRanges,
@@ -60,21 +60,26 @@ function scannedSums(shape: SearchShape): SQL {
   );
 }
 
-/** Selects the count and sums of a row of `mapSquares`, named `square`. */
-function sumsOfSquare(source: Source): SQL {
-  const summed = sql`select sum(count) as count, sum(sum_x) as sum_x, sum(sum_y) as sum_y`;
-  if (source === "totals") return sql`select count, sum_x, sum_y`;
-  return source === "plant"
-    ? sql`${summed} from ${mapPlantTallies}
-      where square_id = square.id and genus = ${askedGenus} and ${passesAll(["plant"])}`
-    : sql`${summed} from ${mapTallies} where square_id = square.id
-      and month = coalesce(${givenFilter("month")}, 0) and ${passesAll(["types", "minRating"])}`;
-}
-
 function talliedSums({ source }: SearchShape): SQL {
-  const sums = sumsOfSquare(source);
-  return sql`select id, 1, sums.*, ${noBounds} from ${mapSquares} square, lateral (${sums}) sums
-    where id = any(${given("talliedIds", "int8[]")})`;
+  const talliedIds = given("talliedIds", "int8[]");
+  const squaresWith = (sums: SQL): SQL =>
+    sql`select id, 1, ${sums}, ${noBounds} from ${mapSquares} where id = any(${talliedIds})`;
+  if (source === "totals") return squaresWith(sql`count, sum_x, sum_y`);
+
+  const summed = (table: Table, isWanted: SQL): SQL =>
+    sql`select square_id, 0, sum(count), sum(sum_x), sum(sum_y), ${noBounds} from ${table}
+      where square_id = any(${talliedIds}) and month = coalesce(${givenFilter("month")}, 0)
+        and ${isWanted} group by 1`;
+  const [types, isRated] = [givenFilter("types"), passesAll(["minRating"])];
+  const parts =
+    source === "plant"
+      ? [summed(mapPlantTallies, sql`genus = ${askedGenus} and ${passesAll(["plant"])}`)]
+      : [
+          // Only one of these runs. Kept apart, the second finds its types by the index.
+          summed(mapTallies, sql`${types} is null and ${isRated}`),
+          summed(mapTallies, sql`snack_type = any(${types}) and ${isRated}`),
+        ];
+  return unionAll([squaresWith(sql`0, 0, 0`), ...parts]);
 }
 
 function unfoldedSums(shape: SearchShape): SQL {

@@ -121,10 +121,11 @@ export async function startHistory(db: Db, dice: Dice) {
       await reference.checkMap(search, phoneView(search.origin, zoom), zoom);
       await reference.checkNearby({ ...search, bbox }, dice.pick([1, 5, 30]));
     }
-    // A plant's tallies are read only when it is the one filter on a wide view.
+    // A plant's tallies are read only on a wide view, with no other filter but the month.
     const byPlant = { viewerId: null, origin: LINZ, plant: dice.pick(PLANTS), now };
     const zoom = dice.roll(0, 7);
-    await reference.checkMap(byPlant, phoneView(LINZ, zoom), zoom);
+    for (const month of [undefined, dice.pick([1, 2, 4, 12])])
+      await reference.checkMap({ ...byPlant, month }, phoneView(LINZ, zoom), zoom);
   }
 
   await db.insert(memberships).values({ groupId, userId: userIds[0], joinedAt: now });
