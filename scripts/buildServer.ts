@@ -5,7 +5,7 @@ import { THREAD_PROGRAM } from "@/server/src/db/engine/ThreadKeeper";
 import { LIST_PROGRAM } from "@/server/src/features/imports/listProcess";
 import { packageFile } from "@/server/src/packageFiles";
 
-const FOR_NODE: BuildOptions = {
+export const FOR_NODE: BuildOptions = {
   bundle: true,
   packages: "external",
   platform: "node",

@@ -19,7 +19,8 @@ export interface RouteRequest {
 
 export function planRoute(regions: readonly Region[], request: RouteRequest): Plan {
   const { mode, stops, start, roundTrip = false, optimise, steps = false } = request;
-  const places = start ? [start, ...stops] : stops;
+  // Positions of one shape keep the router's machine code specialised.
+  const places = (start ? [start, ...stops] : stops).map(({ lat, lng }) => ({ lat, lng }));
   const table = new ConnectionTable(regions, mode, places);
 
   function eachLeg<Value>(order: number[], valueOf: (from: number, to: number) => Value): Value[] {

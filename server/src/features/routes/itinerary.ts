@@ -2,13 +2,12 @@ import type { Plan } from "@/core/api/plans";
 import {
   availableSpots,
   MIN_STOPS,
-  stopSpotSchema,
   type Itinerary,
   type ItineraryRequest,
 } from "@/core/api/routes";
 import type { Context } from "../../context";
 import { planRoute } from "../../routing/planRoute";
-import { findSpots } from "../spots/spotReads";
+import { findStopSpots } from "./stopSpots";
 
 /** An unavailable stop keeps its place in the list, and has no part in anything else. */
 export async function planItinerary(
@@ -16,10 +15,10 @@ export async function planItinerary(
   viewerId: string | null,
   { stopSpotIds, ...options }: ItineraryRequest,
 ): Promise<Itinerary & Pick<Plan, "givenOrderDurationS">> {
-  const found = await findSpots(db, viewerId, stopSpotIds);
+  const found = await findStopSpots(db, viewerId, stopSpotIds);
   const stops = stopSpotIds.map((spotId) => ({
     spotId,
-    spot: found.has(spotId) ? stopSpotSchema.parse(found.get(spotId)) : null,
+    spot: found.get(spotId) ?? null,
   }));
   const spots = availableSpots(stops);
   if (spots.length < MIN_STOPS) return { stops, legs: [], distanceM: null, durationS: null };

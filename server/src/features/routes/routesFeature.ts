@@ -5,14 +5,12 @@ import { route, type Viewer } from "../../http/route";
 import { toGpx } from "./gpx";
 import { planItinerary } from "./itinerary";
 import { listOutings } from "./outings";
-import { createPlanner } from "./planner";
+import { planStops } from "./planner";
 import { getRoute, listRoutes } from "./routeReads";
 import { createRoute, deleteRoute, updateRoute } from "./routeWrites";
 import { enforceStopLimit } from "./stopLimit";
 
 export function routesFeature(context: Context): Feature {
-  const plan = createPlanner(context);
-
   async function planUnsaved(viewer: Viewer, request: ItineraryRequest): Promise<Itinerary> {
     await enforceStopLimit(context, viewer, request.stopSpotIds);
     return planItinerary(context, viewer.id, request);
@@ -20,7 +18,7 @@ export function routesFeature(context: Context): Feature {
 
   return {
     routes: [
-      route(routesApi.planRoute, ({ viewer, body }) => plan(viewer, body)),
+      route(routesApi.planRoute, ({ viewer, body }) => planStops(context, viewer, body)),
       route(routesApi.planItinerary, ({ viewer, body }) => planUnsaved(viewer, body)),
       route(routesApi.exportItinerary, async ({ viewer, body: { name, ...request } }) =>
         toGpx({ name, ...(await planUnsaved(viewer, request)) }),

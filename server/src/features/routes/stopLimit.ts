@@ -4,7 +4,7 @@ import type { Context } from "../../context";
 import { routes } from "../../db/tables/routes";
 import type { Viewer } from "../../http/route";
 import { enforceTierLimit } from "../../policy/tiers";
-import { findSpots } from "../spots/spotReads";
+import { findStopSpots } from "./stopSpots";
 
 /**
  * Refuses a plan past the viewer's tier, unless its stops all come from one route that they saved.
@@ -24,6 +24,6 @@ export async function enforceStopLimit(
       and(eq(routes.userId, viewer.id), arrayContains(routes.stopSpotIds, spotIds)),
     )) > 0;
   if (isSaved) return;
-  const unavailable = spotIds.length - (await findSpots(db, viewer.id, spotIds)).size;
+  const unavailable = spotIds.length - (await findStopSpots(db, viewer.id, spotIds)).size;
   enforceTierLimit(viewer, "routeStops", stopCount - unavailable);
 }

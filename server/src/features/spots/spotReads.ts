@@ -1,10 +1,11 @@
-import { and, eq, sql, type SQL } from "drizzle-orm";
+import { and, eq, type SQL } from "drizzle-orm";
 import { notFound } from "@/core/api/errors";
 import type { Spot } from "@/core/api/spots";
 import type { Db, Tx } from "../../db/database";
 import { spots, type SpotRow } from "../../db/tables/spots";
 import { users } from "../../db/tables/users";
 import { canSeeSpot } from "../../policy/spotSight";
+import { spotFinder } from "./spotFinder";
 import { spotSelection, toSpot } from "./spotView";
 
 interface SpotSearch {
@@ -31,36 +32,16 @@ export async function listSpots(
   return rows.map(toSpot);
 }
 
-type SpotFinder = (viewerId: string | null, ids: string[]) => Promise<Spot[]>;
-
-/** Building and planning this read costs several times as much as running it. */
-function prepareFinder(db: Db): SpotFinder {
-  // The subselects hide the values from the planner, so that PostgreSQL keeps one plan.
-  const viewer = sql`(select ${sql.placeholder("viewerId")}::uuid)`;
-  const isWanted = sql`${spots.id} = any((select ${sql.placeholder("ids")}::uuid[])::uuid[])`;
-  const query = db
-    .select(spotSelection(viewer))
-    .from(spots)
-    .leftJoin(users, eq(users.id, spots.authorId))
-    .where(and(isWanted, canSeeSpot(viewer)))
-    .prepare("find_spots");
-  return async (viewerId, ids) => (await query.execute({ viewerId, ids })).map(toSpot);
-}
-
-/** Each transaction would prepare its own, so frequent writes read their answer after committing. */
-const finders = new WeakMap<Db, SpotFinder>();
-
-/** Those of `ids` that the viewer can see. */
-export async function findSpots(
-  db: Db,
-  viewerId: string | null,
-  ids: string[],
-): Promise<Map<string, Spot>> {
-  if (ids.length === 0) return new Map();
-  const find = finders.get(db) ?? prepareFinder(db);
-  finders.set(db, find);
-  return new Map((await find(viewerId, ids)).map((spot) => [spot.id, spot]));
-}
+export const findSpots = spotFinder(
+  (db, isWanted, viewer) =>
+    db
+      .select(spotSelection(viewer))
+      .from(spots)
+      .leftJoin(users, eq(users.id, spots.authorId))
+      .where(isWanted)
+      .prepare("find_spots"),
+  toSpot,
+);
 
 export async function getSpot(db: Db, viewerId: string | null, id: string): Promise<Spot> {
   const [spot] = (await findSpots(db, viewerId, [id])).values();

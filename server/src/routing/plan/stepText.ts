@@ -1,8 +1,24 @@
 import type { Step } from "@/core/api/plans";
-import { t } from "@/core/i18n";
+import { currentLanguage, t } from "@/core/i18n";
+
+const STREET_MARK = "\0";
+
+/** The words around the street. A plan has hundreds of steps, and they are of few kinds. */
+const wordsByKind = new Map<string, string[]>();
 
 /** A step as one sentence in the current language. It holds no distance. */
 export function stepText(step: Step): string {
+  const { action, turn, heading = "", exit = "", street, way = "" } = step;
+  const kind = `${currentLanguage()} ${action} ${turn} ${heading}${exit} ${street ? STREET_MARK : way}`;
+  let words = wordsByKind.get(kind);
+  if (!words) {
+    words = sentenceOf({ ...step, street: street && STREET_MARK }).split(STREET_MARK);
+    wordsByKind.set(kind, words);
+  }
+  return words.join(street ?? "");
+}
+
+function sentenceOf(step: Step): string {
   const { action, turn, heading = "", exit } = step;
   const street = step.street ?? "";
   const way = street ? "named" : (step.way ?? "");

@@ -1,0 +1,24 @@
+import { sql } from "drizzle-orm";
+import type { StopSpot } from "@/core/api/routes";
+import { namesPoisonousPlant } from "@/core/plants/spotPlant";
+import { fromSeasonMask } from "@/core/seasons";
+import { spots } from "../../db/tables/spots";
+import { spotFinder } from "../spots/spotFinder";
+
+const STOP_COLUMNS = {
+  id: spots.id,
+  lat: spots.lat,
+  lng: spots.lng,
+  snackType: spots.snackType,
+  plantId: spots.plantId,
+  plantName: spots.plantName,
+  description: spots.description,
+  seasonMonths: sql`${spots.seasonMask}`.mapWith(fromSeasonMask),
+  visibility: spots.visibility,
+  groupId: spots.groupId,
+};
+
+export const findStopSpots = spotFinder(
+  (db, isWanted) => db.select(STOP_COLUMNS).from(spots).where(isWanted).prepare("find_stop_spots"),
+  (spot): StopSpot => Object.assign(spot, { isPoisonous: namesPoisonousPlant(spot) }),
+);
