@@ -1,14 +1,17 @@
 import { sql } from "drizzle-orm";
 import { queryRows, type Tx } from "../../db/database";
 import { mapChanges, mapSquares, mapTallies } from "../../db/tables/mapCounts";
-import {
-  dropThinnedSquares,
-  tallyCrowdedSquares,
-  THINNED_SPOTS,
-} from "./crowdedSquares";
+import { dropThinnedSquares, tallyCrowdedSquares, THINNED_SPOTS } from "./crowdedSquares";
 import { foldIntoPlantTallies } from "./plantTallies";
 import { BOTTOM_LEVEL, halfRangesDownTo } from "./squares";
-import { addToKept, halfRangeOf, isTallied, keyArray, squareAround, underEachMonth } from "./squareSql";
+import {
+  addToKept,
+  halfRangeOf,
+  isTallied,
+  keyArray,
+  squareAround,
+  underEachMonth,
+} from "./squareSql";
 
 const HALF_RANGES = halfRangesDownTo(BOTTOM_LEVEL);
 

@@ -3,7 +3,15 @@ import type { Tx } from "../../db/database";
 import { mapChanges, mapPlantTallies } from "../../db/tables/mapCounts";
 import { spots } from "../../db/tables/spots";
 import { halfRangeAt, halfRangesDownTo } from "./squares";
-import { addToKept, isInSquare, isTallied, keyArray, quarterIds, squareAround, underEachMonth } from "./squareSql";
+import {
+  addToKept,
+  isInSquare,
+  isTallied,
+  keyArray,
+  quarterIds,
+  squareAround,
+  underEachMonth,
+} from "./squareSql";
 
 /**
  * Tallied squares down to this level, about 150 km wide, are also tallied by plant. In a view of

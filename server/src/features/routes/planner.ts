@@ -8,7 +8,11 @@ import { enforceStopLimit } from "./stopLimit";
 import { findStopSpots } from "./stopSpots";
 
 /** Plans through spots and bare positions. */
-export async function planStops(context: Context, viewer: Viewer, request: PlanRequest): Promise<Plan> {
+export async function planStops(
+  context: Context,
+  viewer: Viewer,
+  request: PlanRequest,
+): Promise<Plan> {
   const spotIds = spotIdsAmong(request.stops);
   await enforceStopLimit(context, viewer, spotIds, request.stops.length);
   const found = await findStopSpots(context.db, viewer.id, spotIds);
