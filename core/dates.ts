@@ -31,7 +31,7 @@ export function formatDate(time: Date, style: DateStyle = "short"): string {
 }
 
 export function formatClock(time: Date): string {
-  return formatDateTime(time, { hour: "numeric", minute: "2-digit" });
+  return formatDateTime(time, { hour: "numeric", minute: "2-digit" }).replace(" ", "\u00A0");
 }
 
 /** Sunday is 0, as 7 January 2001 was. */

@@ -60,7 +60,7 @@ export function PlannerPanel({
       {scene.kind === "picker" && centre && (
         <StopPicker centre={centre} resizeButton={resizeButton} />
       )}
-      {scene.kind === "empty" && <LoopChooser mapCentre={view?.centre} />}
+      {scene.kind === "empty" && <LoopChooser view={view} />}
     </>
   );
 

@@ -24,11 +24,12 @@ export function RouteMenu({ saving }: { saving: DraftSaving }): ReactNode {
   const [isKeeping, setIsKeeping] = useState(false);
   const hasLine = draft.legs.length > 0;
   const isRoute = canBeTravelled(draft);
-  const [isSharing, setIsSharing] = useState(false);
+  // By edition, so that a wish to share that a failed save left over dies with the next change.
+  const [editionToShare, setEditionToShare] = useState<number | null>(null);
   const stopNaming = (): void => saving.setIsNaming(false);
   const closeSheets = (): void => {
     stopNaming();
-    setIsSharing(false);
+    setEditionToShare(null);
   };
   return (
     <>
@@ -63,7 +64,7 @@ export function RouteMenu({ saving }: { saving: DraftSaving }): ReactNode {
             disabled: isOffline,
             onPress: () => {
               if (saving.canSave) saving.save();
-              setIsSharing(true);
+              setEditionToShare(draft.edition);
             },
           },
           hasLine && {
@@ -104,7 +105,7 @@ export function RouteMenu({ saving }: { saving: DraftSaving }): ReactNode {
       <Sheet title={t("Save route")} isOpen={saving.isNaming} onClose={closeSheets}>
         <RouteNameForm onSaved={stopNaming} />
       </Sheet>
-      {isSharing && draft.saved && !hasUnsavedChanges(draft) && (
+      {editionToShare === draft.edition && draft.saved && !hasUnsavedChanges(draft) && (
         <ShareRouteSheet route={{ ...draft.saved, stops: draft.stops }} onClose={closeSheets} />
       )}
     </>

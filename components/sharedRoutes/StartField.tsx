@@ -32,15 +32,15 @@ export function StartField({ value, error, onChange }: StartFieldProps): ReactNo
       }
     >
       {value && (
-        <Row gap={space.sm}>
-          <View style={styles.date}>
+        <Row wraps gap={space.sm} style={styles.boxes}>
+          <View style={styles.box}>
             <DateBox
               label={t("Date")}
               value={value.date}
               onChange={(date) => onChange({ ...value, date })}
             />
           </View>
-          <View style={styles.clock}>
+          <View style={styles.box}>
             <DateBox
               label={t("Time")}
               mode="time"
@@ -60,4 +60,4 @@ export function StartField({ value, error, onChange }: StartFieldProps): ReactNo
   );
 }
 
-const styles = StyleSheet.create({ date: { flex: 8 }, clock: { flex: 7 } });
+const styles = StyleSheet.create({ boxes: { rowGap: space.sm }, box: { flex: 1, minWidth: 155 } });

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { formatDuration } from "@/core/format/duration";
-import type { LatLng } from "@/core/geo";
 import { t } from "@/core/i18n";
 import { useLoopChoice } from "@/hooks/suggestions/use-loop-choice";
 import { useIsOffline } from "@/hooks/use-is-offline";
+import type { MapView } from "@/lib/map/camera";
 import { space } from "@/lib/theme/tokens";
 import { ModeControl } from "../routes/ModeControl";
 import { AppText } from "../ui/AppText";
@@ -15,9 +15,9 @@ import { OFFERED_MINUTES } from "./loopMinutes";
 import { NoLoopSheet } from "./NoLoopSheet";
 
 /** The empty planner's panel: a mode and a time give a round trip. */
-export function LoopChooser({ mapCentre }: { mapCentre: LatLng | undefined }): ReactNode {
+export function LoopChooser({ view }: { view: MapView | null }): ReactNode {
   const isOffline = useIsOffline();
-  const choice = useLoopChoice(mapCentre);
+  const choice = useLoopChoice(view);
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <View>

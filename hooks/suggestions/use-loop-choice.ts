@@ -1,11 +1,11 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import type { Remedies } from "@/core/api/suggestions";
-import type { LatLng } from "@/core/geo";
 import { plantById, plantLabel } from "@/core/plants/catalogue";
 import { SNACK_TYPES, snackLabel } from "@/core/snacks";
 import type { TravelMode } from "@/core/travelModes";
 import { showFailure } from "@/lib/feedback/failures";
+import type { MapView } from "@/lib/map/camera";
 import { useMapFilters } from "@/lib/map/mapFilters";
 import { useDraft } from "@/lib/routes/draftStore";
 import type { LoopWish } from "@/lib/routes/routeDraft";
@@ -27,12 +27,12 @@ interface LoopChoice {
   dismissMiss: () => void;
 }
 
-export function useLoopChoice(mapCentre: LatLng | undefined): LoopChoice {
+export function useLoopChoice(view: MapView | null): LoopChoice {
   const chosenMode = useDraft((draft) => draft.mode);
   const { types, plant } = useMapFilters();
   const [kinds, setKinds] = useState<Kinds>("usual");
   const { mutate, reset, isPending, variables, data } = useMutation({
-    mutationFn: (wish: LoopWish) => suggestLoop(wish, mapCentre),
+    mutationFn: (wish: LoopWish) => suggestLoop(wish, view),
     onError: (error) => showFailure(error),
   });
   const filters = {

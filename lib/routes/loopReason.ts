@@ -6,7 +6,7 @@ import { DAY_MS } from "@/core/time";
 
 const MOST_NAMED = 5;
 
-/** "Plum seen ripe yesterday · Walnut, Fig in season": each plant once, the latest seen ripe first. */
+/** Lines such as "Plum seen ripe yesterday" and "Walnut, Fig in season", with each plant once. */
 export function loopReason(
   spots: StopSpot[],
   seenRipeOn: Suggestion["seenRipeOn"],
@@ -29,5 +29,5 @@ export function loopReason(
   const count = plants.length - named.length;
   if (count > 0)
     phrases.push(t("{count, plural, one {# more plant} other {# more plants}}", { count }));
-  return phrases.join(" · ");
+  return phrases.join("\n");
 }

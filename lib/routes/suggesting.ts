@@ -5,9 +5,13 @@ import { callApi } from "../api/client";
 import { showToast } from "../feedback/toast";
 import { currentMonth } from "../format/dates";
 import { freshFix } from "../location/locationStore";
+import type { MapView } from "../map/camera";
 import { currentAccountId } from "../session/sessionStore";
 import { reviseDraft, useDraft } from "./draftStore";
 import { EMPTY_DRAFT, type LoopWish } from "./routeDraft";
+
+/** The middle of a wider view is no place that anyone chose. */
+const LEAST_START_ZOOM = 10;
 
 const draftInHand = (): string => [currentAccountId(), useDraft.getState().edition].join();
 
@@ -32,17 +36,18 @@ async function takeLoop(
 }
 
 /** From where the user is, or else from the middle of the map. */
-export function suggestLoop(wish: LoopWish, mapCentre?: LatLng): Promise<Remedies | null> {
+export function suggestLoop(wish: LoopWish, view: MapView | null): Promise<Remedies | null> {
   return takeLoop(wish, async () => {
     const fix = await freshFix();
     if (fix) return fix;
+    const mapCentre = view && view.zoom >= LEAST_START_ZOOM ? view.centre : null;
     showToast(
       mapCentre
         ? t("Your position isn't known, so the loop starts at the middle of the map.")
-        : t("Your position isn't known yet. Try again in a moment."),
+        : t("Your position isn't known. Zoom the map in on where you will start."),
       "info",
     );
-    return mapCentre ?? null;
+    return mapCentre;
   });
 }
 

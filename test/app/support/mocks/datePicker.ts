@@ -2,7 +2,9 @@
 jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker", () => ({
   open: jest.fn(),
 }));
-jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker", () => ({}));
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker", () => ({
+  open: jest.fn(),
+}));
 jest.mock(
   "@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker",
   () => ({}),

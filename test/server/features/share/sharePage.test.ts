@@ -43,6 +43,9 @@ describe("a spot's share page", () => {
       expect(html).toContain(shown);
     }
     expect(html).not.toContain("<script");
+    expect(html.match(/<a class="button filled".*/g)).toEqual([
+      expect.stringMatching(/href="https:.*destination=48.300100%2C14.294000">Directions</),
+    ]);
   });
 
   test("users' text stays text, and mushrooms get the stronger warning", async () => {

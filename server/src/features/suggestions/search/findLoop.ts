@@ -4,7 +4,7 @@ import { LoopSearch, type FoundLoop, type LoopLimits } from "./LoopSearch";
 
 /** About a millisecond's work. */
 const STEPS_PER_SLICE = 200_000;
-const SLICES = { best: 16, other: 4 };
+const SLICES = { best: 8, other: 2 };
 /** Each loop is found by way of all before it, so after this many they come round again. */
 const MOST_VARIANTS = 12;
 
