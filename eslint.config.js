@@ -11,6 +11,7 @@ const LIB_ORDER = [
   ...["storage", "outbox", "session", "preferences", "format", "theme", "language"],
   ...["api", "serverPages.ts", "auth", "spots", "feedback", "edits"],
   ...["billing", "push", "wiring.ts", "location", "map", "directions", "routes", "spotForm"],
+  ...["visits", "harvests", "guiding"],
 ];
 const LIB_PARTS = [...new Set([...LIB_ORDER, ...readdirSync(`${import.meta.dirname}/lib`)])];
 

@@ -11,6 +11,7 @@ export { default as Following } from "./forager/following";
 export { default as Forager } from "./forager/profile";
 export { default as FindForager } from "./foragers";
 export { default as Group } from "./group";
+export { default as Guide } from "./guide";
 export { default as EditHarvest } from "./harvest/edit";
 export { default as NewHarvest } from "./harvest/new";
 export { default as Imports } from "./imports";

@@ -39,6 +39,7 @@ export const RootStack = createNativeStackNavigator({
       screen: later("Route"),
       linking: { path: "route/:id", alias: ["r/:id"] },
     }),
+    Guide: { screen: later("Guide"), linking: "guide" },
     SavedRoutes: { screen: later("SavedRoutes"), linking: "saved-routes" },
     Collections: { screen: later("Collections"), linking: "collections" },
     Collection: { screen: later("Collection"), linking: "collection/:id" },

@@ -3,10 +3,8 @@ import { useController, type DefaultValues } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { MAX_NOTE_LENGTH } from "@/core/api/harvests";
 import { t } from "@/core/i18n";
-import { HARVEST_UNITS } from "@/core/quantities";
 import { useHarvestForm } from "@/hooks/harvests/use-harvest-form";
 import { useNeedsConnection } from "@/hooks/outbox/use-outbox";
-import { unitLabel } from "@/lib/format/quantity";
 import type { HarvestDraft } from "@/lib/harvests/harvestDraft";
 import { space } from "@/lib/theme/tokens";
 import { SaveNotice } from "../outbox/SaveNotice";
@@ -17,12 +15,10 @@ import { DateBox } from "../ui/DateBox";
 import { Field } from "../ui/Field";
 import { IconButton } from "../ui/IconButton";
 import { Screen } from "../ui/Screen";
-import { SegmentedControl } from "../ui/SegmentedControl";
 import { TextField } from "../ui/TextField";
 import { RipeOffer } from "./RipeOffer";
 import { SpotField } from "./SpotField";
-
-const unitSegments = () => HARVEST_UNITS.map((unit) => ({ value: unit, label: unitLabel(unit) }));
+import { UnitControl } from "./UnitControl";
 
 interface HarvestFormProps {
   start: DefaultValues<HarvestDraft>;
@@ -77,12 +73,7 @@ export function HarvestForm({ start, isNew }: HarvestFormProps): ReactNode {
           inputMode="decimal"
         />
         <Field label={t("Unit")}>
-          <SegmentedControl
-            label={t("Unit")}
-            segments={unitSegments()}
-            value={unit}
-            onChange={setUnit}
-          />
+          <UnitControl unit={unit} onChange={setUnit} />
         </Field>
         <Field label={t("Date")} error={date.fieldState.error?.message}>
           <DateBox label={t("Date")} value={date.field.value} onChange={date.field.onChange} />

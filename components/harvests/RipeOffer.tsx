@@ -7,10 +7,8 @@ import { VISIT_LOOKS } from "@/lib/visits/visitLooks";
 import { MenuRow } from "../ui/MenuRow";
 import { Toggle } from "../ui/Toggle";
 
-export function RipeOffer({ form }: { form: HarvestFormControls }): ReactNode {
-  const [spotId, date] = useWatch({ control: form.control, name: ["spotId", "date"] });
+export function RipeSwitch(): ReactNode {
   const { isTaken } = useRipeOffer();
-  if (!canLeaveVisit({ spotId, date })) return null;
   const title = t("Tell others it was ripe");
   return (
     <MenuRow
@@ -26,4 +24,9 @@ export function RipeOffer({ form }: { form: HarvestFormControls }): ReactNode {
       }
     />
   );
+}
+
+export function RipeOffer({ form }: { form: HarvestFormControls }): ReactNode {
+  const [spotId, date] = useWatch({ control: form.control, name: ["spotId", "date"] });
+  return canLeaveVisit({ spotId, date }) && <RipeSwitch />;
 }

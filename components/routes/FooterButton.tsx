@@ -2,9 +2,17 @@ import type { ComponentProps, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Button } from "../ui/Button";
 
-/** Takes half of the footer's row, or all of it when alone or when its text needs more. */
-export function FooterButton(props: ComponentProps<typeof Button>): ReactNode {
-  return <Button {...props} style={styles.button} />;
+interface FooterButtonProps extends ComponentProps<typeof Button> {
+  /** For a row of three. */
+  isNarrow?: boolean;
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: "48%", maxWidth: "100%" } });
+/** Takes half of the footer's row, or all of it when alone or when its text needs more. */
+export function FooterButton({ isNarrow, ...props }: FooterButtonProps): ReactNode {
+  return <Button {...props} style={isNarrow ? styles.narrow : styles.half} />;
+}
+
+const styles = StyleSheet.create({
+  half: { flexGrow: 1, minWidth: "48%", maxWidth: "100%" },
+  narrow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 6 },
+});

@@ -1,24 +1,26 @@
+import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { t } from "@/core/i18n";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { openDirections } from "@/lib/directions/openDirections";
-import { oncePerTap } from "@/lib/feedback/doubleTap";
 import { showFailure } from "@/lib/feedback/failures";
+import { askForCompass } from "@/lib/locator/compass";
 import { useDraft } from "@/lib/routes/draftStore";
 import { optimiseDraft } from "@/lib/routes/planning";
-import { endTrip, goToNextStop, returnToPreviousStop, startTrip } from "@/lib/routes/trip";
+import {
+  endTrip,
+  goToNextStop,
+  returnToPreviousStop,
+  startTrip,
+  tripStep,
+} from "@/lib/routes/trip";
 import { canBeTravelled, tripProgress, waypointName } from "@/lib/routes/waypoints";
 import { IconButton } from "../ui/IconButton";
 import { Notice } from "../ui/Notice";
 import { Row } from "../ui/Row";
 import { FooterButton } from "./FooterButton";
-
-/** Start, Next stop and Finish trip take each other's place, so a double tap would do two. */
-function tripStep(take: () => unknown): () => void {
-  return oncePerTap("trip step", take);
-}
 
 function TripActions(): ReactNode {
   const draft = useDraft();
@@ -60,11 +62,13 @@ function TripActions(): ReactNode {
   );
 }
 
-/** Optimise and Start, or the way on while the route is being handed over stop by stop. */
+/** Optimise, Start and Guide me, or the way on while the route is being handed over stop by stop. */
 export function RouteActions(): ReactNode {
+  const navigation = useNavigation();
   const isOffline = useIsOffline();
   const isReady = useDraft(canBeTravelled);
   const isUnderWay = useDraft(({ handedOver }) => handedOver.length > 0);
+  const isGuided = useDraft(({ guided }) => guided !== null);
   const { mutate: optimise, isPending } = useMutation({
     mutationFn: optimiseDraft,
     onError: (error) => showFailure(error),
@@ -74,7 +78,7 @@ export function RouteActions(): ReactNode {
     <>
       <FooterButton
         label={t("Optimise")}
-        icon="swap-vertical"
+        isNarrow
         tone="tinted"
         disabled={!isReady || isOffline}
         isBusy={isPending}
@@ -82,9 +86,21 @@ export function RouteActions(): ReactNode {
       />
       <FooterButton
         label={t("Start")}
-        icon="navigate"
+        accessibilityHint={t("Opens the route in your navigation app")}
+        isNarrow
+        tone="tinted"
         disabled={!isReady}
         onPress={tripStep(startTrip)}
+      />
+      <FooterButton
+        label={isGuided ? t("Resume") : t("Guide me")}
+        icon="navigate"
+        isNarrow
+        disabled={!isReady}
+        onPress={tripStep(() => {
+          askForCompass();
+          navigation.navigate("Guide");
+        })}
       />
     </>
   );

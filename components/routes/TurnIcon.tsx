@@ -22,12 +22,18 @@ const DRAWINGS: Record<Turn, IconName | { path: string }> = {
   arrive: "flag-outline",
 };
 
-export function TurnIcon({ turn, color }: { turn: Turn; color: ColorName }): ReactNode {
+interface TurnIconProps {
+  turn: Turn;
+  color: ColorName;
+  size?: number;
+}
+
+export function TurnIcon({ turn, color, size = 22 }: TurnIconProps): ReactNode {
   const colors = useColors();
   const drawing = DRAWINGS[turn];
-  if (typeof drawing === "string") return <Icon name={drawing} color={color} />;
+  if (typeof drawing === "string") return <Icon name={drawing} size={size - 2} color={color} />;
   return (
-    <Svg width={22} height={22} viewBox="0 0 24 24" aria-hidden>
+    <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden>
       <Path
         d={drawing.path}
         fill="none"

@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 import { useAreaUpkeep } from "@/hooks/areas/use-area-upkeep";
+import { useTripResuming } from "@/hooks/guiding/use-trip-resuming";
 import { usePushes } from "@/hooks/notifications/use-pushes";
 import { useOfflineUpkeep } from "@/hooks/outbox/use-outbox";
 import { usePremiumUpkeep } from "@/hooks/premium/use-premium-upkeep";
@@ -24,5 +25,6 @@ export function BackgroundWork(): null {
   usePushes();
   useReminderSchedule();
   useMailTimeZone();
+  useTripResuming();
   return null;
 }

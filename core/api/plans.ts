@@ -52,6 +52,11 @@ export type WayKind = (typeof WAY_KINDS)[number];
 export const HEADINGS = ["n", "ne", "e", "se", "s", "sw", "w", "nw"] as const;
 export type Heading = (typeof HEADINGS)[number];
 
+/** `bearing` is in degrees clockwise from north, within ±360. */
+export function headingOf(bearing: number): Heading {
+  return HEADINGS[Math.round((bearing + 360) / 45) % HEADINGS.length];
+}
+
 export const CAUTIONS = ["ford", "mountain_path", "steps", "ferry", "sometimes_closed"] as const;
 export type Caution = (typeof CAUTIONS)[number];
 

@@ -1,11 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, useFormState, type DefaultValues, type UseFormReturn } from "react-hook-form";
 import { Keyboard } from "react-native";
-import { harvestsApi } from "@/core/api/harvests";
 import { t } from "@/core/i18n";
-import { sendWrite } from "@/lib/api/writes";
-import { savedMessage } from "@/lib/edits/editMessages";
-import { deleteEverywhere, submit } from "@/lib/edits/editSending";
 import { askToConfirm } from "@/lib/feedback/confirmation";
 import { showFailure, showFormFailure } from "@/lib/feedback/failures";
 import { tick } from "@/lib/feedback/haptics";
@@ -17,8 +13,8 @@ import {
   type CheckedHarvest,
   type HarvestDraft,
 } from "@/lib/harvests/harvestDraft";
+import { deleteHarvest, editHarvest, logHarvest } from "@/lib/harvests/harvestSaving";
 import { goBack } from "@/lib/navigation";
-import { visitsOfHarvest } from "@/lib/visits/harvestVisit";
 import { useDiscardGuard } from "../use-discard-guard";
 import { useScreenOwner } from "../use-screen-owner";
 
@@ -29,30 +25,6 @@ export interface HarvestFormState {
   isSaving: boolean;
   save: () => void;
   confirmDelete: () => void;
-}
-
-/** Resolves to what to tell the user. */
-async function saveHarvest(
-  { spotTitle, ...body }: CheckedHarvest,
-  isNew: boolean,
-): Promise<string> {
-  const edit = {
-    changedFields: Object.keys(body),
-    ifSynced: () =>
-      sendWrite(harvestsApi.updateHarvest, { params: { id: body.id }, body }).then(() => ({})),
-  };
-  const receipt = await submit({
-    writes: [
-      { kind: "harvest", body, spotTitle },
-      ...(isNew ? visitsOfHarvest(body, spotTitle) : []),
-    ],
-    ...(!isNew && edit),
-  });
-  return savedMessage("harvest", receipt, true);
-}
-
-function deleteHarvest(id: string): Promise<void> {
-  return deleteEverywhere(id, () => sendWrite(harvestsApi.deleteHarvest, { params: { id } }));
 }
 
 export function useHarvestForm(
@@ -79,7 +51,10 @@ export function useHarvestForm(
     save: form.handleSubmit(async (harvest) => {
       Keyboard.dismiss();
       if (!(await owner.require())) return;
-      await saveHarvest(harvest, isNew).then(
+      const saving = isNew
+        ? logHarvest(harvest)
+        : editHarvest(harvest, harvestDraftSchema.parse(defaultValues));
+      await saving.then(
         (message) => {
           if (owner.isReplaced()) return;
           showMonth(monthOf(harvest.date));

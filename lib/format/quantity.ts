@@ -2,7 +2,7 @@ import type { Units } from "@/core/format/distance";
 import { formatNumber, t } from "@/core/i18n";
 import { roundQuantity, type Amount, type HarvestUnit } from "@/core/quantities";
 
-type Measure = Pick<Amount, "quantity" | "unit">;
+export type Measure = Pick<Amount, "quantity" | "unit">;
 
 const GRAMS_PER_OUNCE = 28.349523125;
 const OUNCES_PER_POUND = 16;

@@ -10,7 +10,7 @@ export const useDraft = createStoredState({
   initial: EMPTY_DRAFT,
 });
 
-const CLEARED = { ...UNPLANNED, optimisation: null, suggestion: null };
+const CLEARED = { ...UNPLANNED, optimisation: null, suggestion: null, detour: null };
 
 /** `change` must be pure: it is run again on the draft as another tab has left it. */
 export function reviseDraft(change: (draft: RouteDraft) => Partial<RouteDraft>): void {

@@ -2,6 +2,7 @@ import type { Itinerary, ItineraryRequest, NewRoute, SavedRoute } from "@/core/a
 import type { Suggestion, SuggestionRequest } from "@/core/api/suggestions";
 import type { LatLng } from "@/core/geo";
 import type { TravelMode } from "@/core/travelModes";
+import type { Detour, GuidedTrip } from "./guidedTrip";
 
 export type LoopWish = Omit<SuggestionRequest, "start" | "month">;
 
@@ -22,6 +23,9 @@ export interface RouteDraft extends Itinerary {
   leftOut: { count: number; titles: string[] } | null;
   /** On a trip that goes stop by stop: the keys of the waypoints handed to navigation so far. */
   handedOver: string[];
+  guided: GuidedTrip | null;
+  /** Goes whenever the legs do. */
+  detour: Detour | null;
   /** Goes up with every change, so that an answer for an earlier route is known and dropped. */
   edition: number;
 }
@@ -40,6 +44,8 @@ export const EMPTY_DRAFT: RouteDraft = {
   suggestion: null,
   leftOut: null,
   handedOver: [],
+  guided: null,
+  detour: null,
   edition: 0,
 };
 
@@ -69,6 +75,10 @@ export function savableFields({
 }: RouteDraft): Omit<NewRoute, "name"> {
   const kept = stops.filter(({ spot, spotId }) => spot ?? saved?.stopSpotIds.includes(spotId));
   return { mode, roundTrip, startFromHere, stopSpotIds: kept.map(({ spotId }) => spotId) };
+}
+
+export function isPartway({ handedOver, guided }: RouteDraft): boolean {
+  return handedOver.length > 0 || guided !== null;
 }
 
 export function hasUnsavedChanges(draft: RouteDraft): boolean {

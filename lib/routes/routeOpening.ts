@@ -11,7 +11,7 @@ import { showStopLimit, stopAllowance } from "./draftActions";
 import { loadSavedRoute, restartDraft, useDraft } from "./draftStore";
 import { keptRoutes, noteRouteCreated } from "./keptRoutes";
 import { showWholeRoute } from "./plannerView";
-import { hasUnsavedChanges } from "./routeDraft";
+import { hasUnsavedChanges, isPartway } from "./routeDraft";
 import { startHere } from "./startFromHere";
 
 const MOST_NAMED_LEFT_OUT = 4;
@@ -20,7 +20,7 @@ async function mayDropDraft(verb: "Replace" | "Clear"): Promise<boolean> {
   const draft = useDraft.getState();
   // A suggestion that was never edited is two taps away.
   const isUnsaved = hasUnsavedChanges(draft) && !draft.suggestion;
-  if (!isUnsaved && draft.handedOver.length === 0) return true;
+  if (!isUnsaved && !isPartway(draft)) return true;
   return askToConfirm({
     title:
       verb === "Clear"
@@ -44,7 +44,7 @@ export async function clearDraft(): Promise<void> {
 
 export async function openSavedRoute(route: SavedRoute): Promise<void> {
   const draft = useDraft.getState();
-  const isBeingFollowed = draft.saved?.id === route.id && draft.handedOver.length > 0;
+  const isBeingFollowed = draft.saved?.id === route.id && isPartway(draft);
   if (!isBeingFollowed) {
     if (!(await mayDropDraft("Replace"))) return;
     loadSavedRoute(route);

@@ -8,7 +8,8 @@ import { changesFrom, newsOfSpots, type StopNews } from "./stopNews";
 /** The one way in which news of a spot reaches the planner and every kept route. */
 export function reviseStops(news: StopNews): void {
   const changes = changesFrom(news, useDraft.getState());
-  if (changes?.legs) reviseDraft((draft) => ({ ...changesFrom(news, draft), optimisation: null }));
+  if (changes?.legs)
+    reviseDraft((draft) => ({ ...changesFrom(news, draft), optimisation: null, detour: null }));
   else if (changes) useDraft.setState((draft) => changesFrom(news, draft) ?? {});
   if (keptRoutes().some((route) => changesFrom(news, route)))
     changeKeptRoutes((routes) =>

@@ -4,6 +4,7 @@ import { VISIBILITIES } from "@/core/api/spots";
 import { namesPoisonousPlant } from "@/core/plants/spotPlant";
 import { SNACK_TYPES } from "@/core/snacks";
 import { TRAVEL_MODES } from "@/core/travelModes";
+import { detourSchema, guidedTripSchema } from "./guidedTrip";
 import type { RouteDraft } from "./routeDraft";
 import { storedLegSchema } from "./storedLegs";
 
@@ -77,6 +78,8 @@ export const storedDraftSchema: z.ZodType<RouteDraft> = options
       .nullable()
       .default(null),
     handedOver: z.array(z.string()),
+    guided: guidedTripSchema.nullable().default(null),
+    detour: detourSchema.nullable().default(null),
     edition: z.int(),
   })
   // Release 1.0.0 stored the position alone.

@@ -2,8 +2,14 @@ import { t } from "@/core/i18n";
 import { placesPerLink } from "../directions/navigationLinks";
 import { openDirections, thisDevice } from "../directions/openDirections";
 import { askToConfirm } from "../feedback/confirmation";
+import { oncePerTap } from "../feedback/doubleTap";
 import { useDraft } from "./draftStore";
 import { tripProgress, waypointsOf } from "./waypoints";
+
+/** A trip's buttons take each other's place, so a double tap would take two steps. */
+export function tripStep(take: () => unknown): () => void {
+  return oncePerTap("trip step", take);
+}
 
 export async function goToNextStop(): Promise<void> {
   const draft = useDraft.getState();

@@ -2,6 +2,7 @@ import { photosApi } from "@/core/api/photos";
 import { spotsApi, type NewSpot } from "@/core/api/spots";
 import { spotTitle } from "@/core/snacks";
 import { sendWrite } from "../api/writes";
+import { changedFieldsOf } from "../edits/changedFields";
 import type { Receipt } from "../edits/editKind";
 import { deleteEverywhere, submit, type EditSubmission } from "../edits/editSending";
 import { fieldsOf } from "../outbox/outboxItem";
@@ -17,13 +18,6 @@ const FIELD_SETS: (keyof NewSpot)[][] = [
 
 function bodyOf({ photos, ...fields }: SpotDraft): NewSpot {
   return { ...fields, groupId: fields.visibility === "group" ? fields.groupId : null };
-}
-
-function changedFieldsOf(body: NewSpot, before: NewSpot): string[] {
-  const asText = (value: unknown): string => JSON.stringify(value === "" ? null : (value ?? null));
-  return (Object.keys(body) as (keyof NewSpot)[])
-    .filter((field) => asText(body[field]) !== asText(before[field]))
-    .flatMap((field) => FIELD_SETS.find((fields) => fields.includes(field)) ?? field);
 }
 
 function newPhotosOf(draft: SpotDraft): EditSubmission {
@@ -42,7 +36,7 @@ function newPhotosOf(draft: SpotDraft): EditSubmission {
 function editOf(draft: SpotDraft, before: SpotDraft): Partial<EditSubmission> {
   const { id } = draft;
   const body = bodyOf(draft);
-  const changedFields = changedFieldsOf(body, bodyOf(before));
+  const changedFields = changedFieldsOf(body, bodyOf(before), FIELD_SETS);
   const keptIds = draft.photos.map((photo) => photo.id);
   const discardedIds = before.photos
     .map((photo) => photo.id)

@@ -24,9 +24,9 @@ export function canLeaveVisit(harvest: Picking): harvest is Picking & { spotId: 
 }
 
 /** None or one. */
-export function visitsOfHarvest(harvest: Picking, title: string | null): VisitEdit[] {
+export function visitsOfHarvest(harvest: Picking, title: string | null, id?: string): VisitEdit[] {
   if (!useRipeOffer.getState().isTaken || !canLeaveVisit(harvest)) return [];
   const day = dayjs(harvest.date);
   const seenAt = day.isSame(dayjs(), "day") ? new Date() : day.hour(12).toDate();
-  return [newVisit({ id: harvest.spotId, title }, "ripe", seenAt)];
+  return [newVisit({ id: harvest.spotId, title }, "ripe", { id, seenAt })];
 }

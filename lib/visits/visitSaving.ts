@@ -14,10 +14,10 @@ import { noteWrittenSpot } from "../spots/knownSpots";
 export function newVisit(
   spot: { id: string; title: string | null },
   state: VisitState,
-  seenAt: Date = new Date(),
+  { id = newClientId(), seenAt = new Date() }: { id?: string; seenAt?: Date } = {},
 ): VisitEdit {
   const body = {
-    id: newClientId(),
+    id,
     spotId: spot.id,
     state,
     seenAt: dayjs(seenAt).format("YYYY-MM-DDTHH:mm:ss.SSSZ"),
@@ -25,7 +25,7 @@ export function newVisit(
   return { kind: "visit", body, spotTitle: spot.title };
 }
 
-export function takeVisitBack({ id, spotId }: Visit): Promise<void> {
+export function takeVisitBack({ id, spotId }: Pick<Visit, "id" | "spotId">): Promise<void> {
   const params = { id: spotId, visitId: id };
   return deleteEverywhere(id, () =>
     sendWrite(visitsApi.deleteVisit, { params }).then(noteWrittenSpot),

@@ -90,6 +90,7 @@ export async function fillEveryScreen(server: TestServer) {
     "Saved routes": "/saved-routes",
     "Route Planner": "/routes",
     Outing: `/route/${outing.id}`,
+    Guide: "/guide",
     "Harvest Log": "/harvests",
     "Edit harvest": `/harvest/${harvest.id}`,
     Collections: "/collections",

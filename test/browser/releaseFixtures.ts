@@ -3,6 +3,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { installRelease } from "@/dev/installedRelease";
 import { startMailbox, type Mailbox } from "@/dev/mailbox";
+import { dataDirWithRegion } from "@/dev/preparedRegions";
 import { startServerProcess } from "@/dev/serverProcess";
 import { releaseWebBuild } from "@/dev/webBuild";
 import { apiClient, type ApiClient } from "../support/apiClient";
@@ -26,12 +27,14 @@ export const test = base.extend<{ release: Release }, { webBuild: string }>({
     async ({}, provide) => provide(await releaseWebBuild()),
     { scope: "worker", timeout: 0 },
   ],
-  release: async ({ webBuild }, provide) => {
+  release: async ({ webBuild, extract }, provide) => {
     const folder = fs.mkdtempSync(path.join(tmpdir(), "plumward-release-"));
+    const DATA_DIR = path.join(folder, "data");
+    if (extract) fs.cpSync(await dataDirWithRegion(extract), DATA_DIR, { recursive: true });
     const mailbox = await startMailbox();
     const { url, stop } = await startServerProcess(
       {
-        DATA_DIR: path.join(folder, "data"),
+        DATA_DIR,
         SMTP_URL: mailbox.smtpUrl,
         MAIL_FROM: "hello@plumward.test",
       },

@@ -35,6 +35,7 @@ const SCREENS = {
   "forager/:id": ["Bramley", "friend"],
   foragers: ["Find a forager"],
   "group/:id": ["No group spots yet", "group"],
+  guide: ["No route to follow"],
   "harvest/:id": ["Save harvest", "harvest"],
   "harvest/new": ["Save harvest"],
   inbox: [/now follows you/],

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { collectionsApi } from "@/core/api/collections";
 import { commentsApi } from "@/core/api/comments";
+import { harvestsApi } from "@/core/api/harvests";
 import { DEFAULT_PAGE_SIZE } from "@/core/api/paging";
 import { remindersApi } from "@/core/api/reminders";
 import { TIER_LIMITS } from "@/core/tierLimits";
@@ -9,7 +10,7 @@ import { queryClient } from "@/lib/api/queryCache";
 import { useSession } from "@/lib/session/sessionStore";
 import { wiring } from "@/lib/wiring";
 import { earn } from "@/test/support/communityActs";
-import { logHarvest } from "@/test/support/harvestActs";
+import { harvestsOf, logHarvest } from "@/test/support/harvestActs";
 import { createCollection } from "@/test/support/routeActs";
 import { at, me } from "@/test/support/spotActs";
 import { answeredCalls, failReplies, loseReplies, mendSignal } from "../support/badSignal";
@@ -143,4 +144,17 @@ test("an account whose deletion's reply is lost is known to be deleted", async (
   await press("Delete for good");
   await see("Your account has been deleted");
   expect(useSession.getState().lastEnd).toBe("account deleted");
+});
+
+test("an edited harvest sends only what was changed", async () => {
+  const forager = await server.forager();
+  const { id } = await logHarvest(forager, { quantity: 500, note: "For jam" });
+  await renderApp(`/harvest/${id}`, forager);
+  await screen.findByLabelText("Quantity");
+  await forager.call(harvestsApi.updateHarvest, { params: { id }, body: { note: "For chutney" } });
+  type("Quantity", "650");
+  await press("Save harvest");
+  await waitFor(async () =>
+    expect(await harvestsOf(forager)).toMatchObject([{ quantity: 650, note: "For chutney" }]),
+  );
 });

@@ -6,6 +6,7 @@ import { onTestFinished } from "vitest";
 import { LINE_PRECISION, type Leg } from "@/core/api/plans";
 import { distanceM, offsetBy, type LatLng } from "@/core/geo";
 import type { TravelMode } from "@/core/travelModes";
+import { townExtract } from "@/dev/sampleStreets";
 import { MapDraft } from "@/dev/town/MapDraft";
 import { encodePbf } from "@/dev/town/pbfWriter";
 import type { OsmMember, Tags } from "@/server/src/routing/osm/elements";
@@ -47,6 +48,9 @@ export async function regionOfBytes(bytes: Uint8Array, terrainFiles: Sketch["ter
     await rm(folder, { recursive: true });
   }
 }
+
+export const townRegion = async () =>
+  new Region("town", await prepareRegion({ extract: await townExtract(), terrain: [] }));
 
 export function extractOf({ nodes, ways, relations = [], origin = ORIGIN }: Sketch) {
   const draft = new MapDraft();

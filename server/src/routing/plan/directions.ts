@@ -1,4 +1,4 @@
-import { HEADINGS, type Heading, type Step, type StepAction, type Turn } from "@/core/api/plans";
+import { headingOf, type Step, type StepAction, type Turn } from "@/core/api/plans";
 import { nameOf } from "../packed/names";
 import { bearingAlong } from "../packed/points";
 import type { RegionData } from "../regionData";
@@ -77,10 +77,6 @@ function turnOf({ action, angle, kind }: Manoeuvre): Turn {
   if (degrees < 135) return isLeft ? "left" : "right";
   if (degrees < 175) return isLeft ? "sharp_left" : "sharp_right";
   return "u_turn";
-}
-
-function headingOf(bearing: number): Heading {
-  return HEADINGS[Math.round((bearing + 360) / 45) % HEADINGS.length];
 }
 
 /** Off the ways, from one point of the track to another. */

@@ -6,4 +6,5 @@ jest.mock("expo-location", () => ({
   hasServicesEnabledAsync: jest.fn(async () => true),
   getCurrentPositionAsync: jest.fn(),
   watchPositionAsync: jest.fn(),
+  watchHeadingAsync: jest.fn(async () => ({ remove() {} })),
 }));

@@ -1,0 +1,130 @@
+import { useMutation } from "@tanstack/react-query";
+import { useState, type ReactNode } from "react";
+import type { StopSpot } from "@/core/api/routes";
+import { t } from "@/core/i18n";
+import { safetyAdvice } from "@/core/snacks";
+import { visitLabel } from "@/core/visits";
+import { showFailure } from "@/lib/feedback/failures";
+import { formatQuantity } from "@/lib/format/quantity";
+import { pickAt, sayAt, takeBack } from "@/lib/guiding/stopOutcomes";
+import { moveOnFrom } from "@/lib/guiding/tripSteps";
+import type { Arrival } from "@/lib/routes/guidedTrip";
+import { tripStep } from "@/lib/routes/trip";
+import type { Waypoint } from "@/lib/routes/waypoints";
+import { VISIT_LOOKS } from "@/lib/visits/visitLooks";
+import { FooterButton } from "../routes/FooterButton";
+import { AppText } from "../ui/AppText";
+import { Button } from "../ui/Button";
+import { Notice } from "../ui/Notice";
+import { GoalPanel } from "./GoalPanel";
+import { PickedSheet } from "./PickedSheet";
+import { SightingSheet } from "./SightingSheet";
+
+interface StopPanelProps {
+  goal: Waypoint;
+  spot: StopSpot;
+  arrival: Arrival;
+}
+
+/** A stop that was stepped back to, with what was logged there. */
+function LoggedStop({ goal, arrival }: StopPanelProps): ReactNode {
+  const { picked, said } = arrival;
+  const { mutate: undo, isPending } = useMutation({
+    mutationFn: () => takeBack(arrival),
+    onError: (error) => showFailure(error),
+  });
+  return (
+    <GoalPanel
+      goal={goal}
+      actions={
+        <FooterButton
+          isNarrow
+          label={t("Take it back")}
+          tone="tinted"
+          isBusy={isPending}
+          onPress={tripStep(undo)}
+        />
+      }
+      mainAction={<Button label={t("Move on")} onPress={tripStep(() => moveOnFrom(goal.key))} />}
+    >
+      {picked && (
+        <Notice
+          tone="ripe"
+          icon="checkmark-circle"
+          text={t("You picked {quantity} here.", { quantity: formatQuantity(picked) })}
+        />
+      )}
+      {said && (
+        <Notice
+          tone="quiet"
+          icon={VISIT_LOOKS[said].icon}
+          text={t("You told others: {state}", { state: visitLabel(said) })}
+        />
+      )}
+    </GoalPanel>
+  );
+}
+
+function OpenStop({ goal, spot, arrival }: StopPanelProps): ReactNode {
+  const [asked, setAsked] = useState<"picked" | "nothing" | "skip" | null>(null);
+  const ask = (question: typeof asked): (() => void) => tripStep(() => setAsked(question));
+  const { mutate, isPending } = useMutation({
+    mutationFn: (save: () => Promise<void>) => save(),
+    onError: (error) => showFailure(error),
+  });
+  const answer = (save: () => Promise<void>): void => tripStep(() => mutate(save))();
+  const sheet = { isBusy: isPending, onClose: () => setAsked(null) };
+
+  return (
+    <GoalPanel
+      goal={goal}
+      actions={
+        <>
+          <FooterButton
+            isNarrow
+            label={t("Nothing there")}
+            tone="tinted"
+            onPress={ask("nothing")}
+          />
+          <FooterButton
+            isNarrow
+            label={t("Skip")}
+            tone={spot.isPoisonous ? "filled" : "tinted"}
+            onPress={ask("skip")}
+          />
+        </>
+      }
+      mainAction={
+        !spot.isPoisonous && <Button label={t("Picked")} icon="basket" onPress={ask("picked")} />
+      }
+    >
+      {!spot.isPoisonous && (
+        <Notice
+          tone={spot.snackType === "mushroom" ? "error" : "quiet"}
+          icon="alert-circle-outline"
+          text={safetyAdvice(spot.snackType)}
+        />
+      )}
+      <AppText color="softInk">{spot.description}</AppText>
+      {asked === "picked" && (
+        <PickedSheet
+          {...sheet}
+          onPick={(measure) => answer(() => pickAt(spot, arrival, measure))}
+        />
+      )}
+      {(asked === "nothing" || asked === "skip") && (
+        <SightingSheet
+          {...sheet}
+          mayBeRipe={asked === "skip" && !spot.isPoisonous}
+          onSay={(state) => answer(() => sayAt(spot, arrival, state))}
+          onPass={tripStep(() => moveOnFrom(goal.key))}
+        />
+      )}
+    </GoalPanel>
+  );
+}
+
+export function StopPanel(props: StopPanelProps): ReactNode {
+  const { picked, said } = props.arrival;
+  return picked || said ? <LoggedStop {...props} /> : <OpenStop {...props} />;
+}
