@@ -1,10 +1,11 @@
-import type { ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { t } from "@/core/i18n";
 import { useEditHold } from "@/hooks/outbox/use-outbox";
 import { useSpot } from "@/hooks/spots/use-spot";
 import { useFirstValue } from "@/hooks/use-first-value";
 import { useAccountId } from "@/hooks/use-user";
-import { draftOf } from "@/lib/spotForm/spotDraft";
+import { draftOf, type SpotDraft } from "@/lib/spotForm/spotDraft";
+import { restoredEdit, unfinishedAt } from "@/lib/spotForm/unfinishedSpots";
 import { EmptyState } from "../ui/EmptyState";
 import { ForagersOnly } from "../ui/ForagersOnly";
 import { QueryState } from "../ui/QueryState";
@@ -18,6 +19,14 @@ const authorsOnly = () =>
     message: t("Anyone signed in can suggest a correction from the spot's page."),
   }) as const;
 
+function EditForm({ before }: { before: SpotDraft }): ReactNode {
+  const [start, setStart] = useState(() => (unfinishedAt(before) ? null : before));
+  useEffect(() => {
+    if (!start) void restoredEdit(before).then(setStart);
+  }, [start, before]);
+  return start && <SpotForm start={start} before={before} />;
+}
+
 export function EditSpot({ id }: { id: string }): ReactNode {
   useEditHold(id);
   const accountId = useAccountId();
@@ -25,7 +34,7 @@ export function EditSpot({ id }: { id: string }): ReactNode {
   const { data: spot, isFetching } = query;
   const isOwn = accountId !== null && spot?.authorId === accountId;
   const draft = useFirstValue(isOwn && !isFetching ? draftOf(spot) : undefined);
-  if (draft) return <SpotForm start={draft} before={draft} />;
+  if (draft) return <EditForm before={draft} />;
   return (
     <Screen title={t("Edit spot")}>
       <ForagersOnly {...authorsOnly()}>

@@ -50,10 +50,10 @@ export function useSpotForm(
   });
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const owner = useScreenOwner();
-  const isRestored = origin?.source === "restored";
+  const isRestored = before ? defaultValues !== before : origin?.source === "restored";
   const isChanged = isDirty || isRestored;
   const picking = usePhotoPicking(form, isRestored);
-  const finish = useKeptForm(form, origin, isChanged || picking.isPicking);
+  const finish = useKeptForm(form, before ?? origin, isChanged || picking.isPicking);
   const allowLeaving = useDiscardGuard(isChanged, finish);
   const [duplicate, setDuplicate] = useState<Duplicate | null>(null);
 

@@ -1,22 +1,22 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
 import type { UseFormReturn } from "react-hook-form";
-import type { LatLng } from "@/core/geo";
 import { navigationRef } from "@/lib/navigation";
 import type { SpotDraft } from "@/lib/spotForm/spotDraft";
 import {
   forgetUnfinished,
   interruptedOrigin,
   keepUnfinished,
+  type FormOrigin,
 } from "@/lib/spotForm/unfinishedSpots";
 import { useIsOutboxLoaded } from "../outbox/use-outbox";
 import { useScreenOwner } from "../use-screen-owner";
 import { useAccountId } from "../use-user";
 
-/** Keeps a new spot's form on the device as it is filled. Call what it returns on a save or a discard. */
+/** Keeps a spot's form on the device as it is filled. Call what it returns on a save or a discard. */
 export function useKeptForm(
   form: UseFormReturn<SpotDraft>,
-  origin: LatLng | undefined,
+  origin: FormOrigin | undefined,
   isWorthKeeping: boolean,
 ): () => void {
   const { isPresent } = useScreenOwner();

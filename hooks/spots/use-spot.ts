@@ -16,12 +16,13 @@ export interface DeviceRead<Data> {
 /** One spot: as the device has it, which a read from the server then puts right. */
 export function useSpot(id: string): DeviceRead<ShownSpot> {
   const onDevice = useShownSpots(({ byId }) => byId.get(id));
-  const enabled = useIsOutboxLoaded() && !onDevice?.isWaiting;
+  const isOutboxLoaded = useIsOutboxLoaded();
+  const enabled = isOutboxLoaded && !onDevice?.isWaiting;
   const { data, error, isFetching, refetch } = useApiQuery(
     spotsApi.getSpot,
     { params: { id } },
     { enabled, isKeptOffline: false },
   );
   if (onDevice?.isWaiting) return { data: onDevice, error: null, isFetching: false, refetch };
-  return { data: onDevice ?? data, error, isFetching, refetch };
+  return { data: onDevice ?? data, error, isFetching: isFetching || !isOutboxLoaded, refetch };
 }

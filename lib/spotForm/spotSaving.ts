@@ -36,7 +36,7 @@ function newPhotosOf(draft: SpotDraft): EditSubmission {
 function editOf(draft: SpotDraft, before: SpotDraft): Partial<EditSubmission> {
   const { id } = draft;
   const body = bodyOf(draft);
-  const changedFields = changedFieldsOf(body, bodyOf(before), FIELD_SETS);
+  const changedFields = changedSpotFields(draft, before);
   const keptIds = draft.photos.map((photo) => photo.id);
   const discardedIds = before.photos
     .map((photo) => photo.id)
@@ -59,6 +59,10 @@ function editOf(draft: SpotDraft, before: SpotDraft): Partial<EditSubmission> {
     return { spot };
   }
   return { changedFields, discardedIds, ifSynced };
+}
+
+export function changedSpotFields(draft: SpotDraft, before: SpotDraft): string[] {
+  return changedFieldsOf(bodyOf(draft), bodyOf(before), FIELD_SETS);
 }
 
 /** A new or queued spot goes through the outbox, as do all photos. A synced one needs a connection. */

@@ -52,14 +52,22 @@ export class StoredRecord<State extends object> {
     this.state = this.format.initial;
   }
 
+  /** Undefined once the device holds every change. */
+  unsavedText(): string | undefined {
+    return this.unsaved.length > 0 ? this.toText() : undefined;
+  }
+
+  private toText(): string {
+    return JSON.stringify({ version: (this.format.upgrades?.length ?? 0) + 1, state: this.state });
+  }
+
   private async save(): Promise<void> {
     const { unsaved } = this;
     if (unsaved.length === 0) return;
     let saved = { text: "", count: 0 };
     await deviceStorage.update(this.key, (stored) => {
       if (this.unsaved === unsaved) this.noteStored(stored);
-      const version = (this.format.upgrades?.length ?? 0) + 1;
-      saved = { text: JSON.stringify({ version, state: this.state }), count: unsaved.length };
+      saved = { text: this.toText(), count: unsaved.length };
       return saved.text;
     });
     unsaved.splice(0, saved.count);

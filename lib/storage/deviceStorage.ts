@@ -24,7 +24,8 @@ export const deviceStorage: DeviceStorage = {
     localLocks.withLock("writing", async () =>
       AsyncStorage.setItem(key, change(await AsyncStorage.getItem(key))),
     ),
-  // A phone runs the app once, and never clears its data.
+  // A phone runs the app once, never reloads it, and never clears its data.
   onWriteElsewhere: () => () => {},
+  rescueOnClose() {},
   protect() {},
 };

@@ -1,15 +1,37 @@
-import { createStore, get, promisifyRequest, setMany, update, type UseStore } from "idb-keyval";
+import { createStore, get, promisifyRequest, update, type UseStore } from "idb-keyval";
 import { deviceLocks } from "./deviceLocks";
-import type { DeviceStorage } from "./deviceStorageTypes";
+import type { Change, DeviceStorage } from "./deviceStorageTypes";
 
 const database = createStore("plumward", "entries");
 const otherTabs = new BroadcastChannel("plumward.storage");
 
-/** Release 1.0.0 used localStorage, which holds only 5 MB and has no transactions. */
-async function moveFromLocalStorage(): Promise<void> {
-  const entries = Object.entries(localStorage).filter(([key]) => key.startsWith("plumward."));
-  await setMany(entries, database);
-  for (const [key] of entries) localStorage.removeItem(key);
+async function writeTo(target: UseStore, changes: Change[]): Promise<void> {
+  await target("readwrite", (entries) => {
+    for (const [key, text] of changes) {
+      if (text === null) entries.delete(key);
+      else entries.put(text, key);
+    }
+    return promisifyRequest(entries.transaction);
+  });
+  noteWritten(changes.map(([key]) => key));
+}
+
+function noteWritten(keys: string[]): void {
+  // What a closed page left for these keys is now out of date.
+  for (const key of keys) localStorage.removeItem(key);
+  otherTabs.postMessage(keys);
+}
+
+/**
+ * localStorage holds only 5 MB and has no transactions. Release 1.0.0 used it, and a closing page
+ * still does, since it cannot wait for IndexedDB. An empty text there stands for a removal.
+ */
+function moveFromLocalStorage(): Promise<void> {
+  const keys = Object.keys(localStorage).filter((key) => key.startsWith("plumward."));
+  return writeTo(
+    database,
+    keys.map((key) => [key, localStorage.getItem(key) || null]),
+  );
 }
 
 let moving: Promise<void> | undefined;
@@ -31,24 +53,20 @@ export const deviceStorage: DeviceStorage = {
       ]);
       return new Map(keys.map((key, index) => [String(key), texts[index]]));
     }),
-  async write(changes) {
-    await store("readwrite", (entries) => {
-      for (const [key, text] of changes) {
-        if (text === null) entries.delete(key);
-        else entries.put(text, key);
-      }
-      return promisifyRequest(entries.transaction);
-    });
-    otherTabs.postMessage(changes.map(([key]) => key));
-  },
+  write: (changes) => writeTo(store, changes),
   async update(key, change) {
     await update<string>(key, (text) => change(text ?? null), store);
-    otherTabs.postMessage([key]);
+    noteWritten([key]);
   },
   onWriteElsewhere(listener) {
     const onMessage = ({ data }: MessageEvent<string[]>): void => listener(data);
     otherTabs.addEventListener("message", onMessage);
     return () => otherTabs.removeEventListener("message", onMessage);
+  },
+  rescueOnClose(unsaved) {
+    addEventListener("pagehide", () => {
+      for (const [key, text] of unsaved()) localStorage.setItem(key, text ?? "");
+    });
   },
   protect() {
     if (isSecureContext) void navigator.storage.persist();

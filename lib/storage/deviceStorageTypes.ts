@@ -11,6 +11,8 @@ export interface DeviceStorage {
   update(key: string, change: (text: string | null) => string): Promise<void>;
   /** Tells which keys another tab has written. Returns a stop. */
   onWriteElsewhere(listener: (keys: string[]) => void): () => void;
+  /** As a page closes or reloads, keeps the changes that `unsaved` says are still on their way. */
+  rescueOnClose(unsaved: () => Change[]): void;
   /** Asks that nothing be cleared when space runs low. */
   protect(): void;
 }

@@ -1,6 +1,7 @@
 import { create, type StoreApi, type UseBoundStore } from "zustand";
 import { deviceLocks } from "./deviceLocks";
 import { deviceStorage } from "./deviceStorage";
+import type { Change } from "./deviceStorageTypes";
 import { adoptFirstReleaseRecords } from "./firstReleaseRecords";
 import { localLocks } from "./localLocks";
 import { RECORD_PREFIX, recordKey, type Scope } from "./recordKeys";
@@ -13,7 +14,11 @@ interface StoredStateOptions<State> extends RecordFormat<State> {
 
 // Every account's records are read at launch, so that a change of account shows in the same frame.
 const unopened = new Map<string, string | null>();
-const opened = new Map<string, Pick<StoredRecord<object>, "noteStored" | "noteErased">>();
+const opened = new Map<
+  string,
+  Pick<StoredRecord<object>, "noteStored" | "noteErased" | "unsavedText">
+>();
+const erasures = new Set<Change[]>();
 const refreshers: (() => void)[] = [];
 let ownerId: string | null = null;
 let loading: Promise<void> | undefined;
@@ -69,10 +74,21 @@ function eraseRecords(shouldGo: (key: string) => boolean): void {
     unopened.delete(key);
     opened.get(key)?.noteErased();
   }
+  const erasure = keys.map((key): Change => [key, null]);
+  erasures.add(erasure);
   // Whatever stays behind is still shown to no other account.
   localLocks
-    .withLock("records", () => deviceStorage.write(keys.map((key) => [key, null])))
-    .catch(() => {});
+    .withLock("records", () => deviceStorage.write(erasure))
+    .catch(() => {})
+    .finally(() => erasures.delete(erasure));
+}
+
+function unsavedChanges(): Change[] {
+  const written = [...opened].flatMap(([key, record]): Change[] => {
+    const text = record.unsavedText();
+    return text ? [[key, text]] : [];
+  });
+  return [...[...erasures].flat(), ...written];
 }
 
 /** Has every store show this account's records, and erases what has ended for the one before. */
@@ -94,6 +110,7 @@ async function load(): Promise<void> {
   });
   await deviceLocks.withLock("upgrade", adoptFirstReleaseRecords);
   for (const [key, text] of await deviceStorage.read(RECORD_PREFIX)) noteStored(key, text);
+  deviceStorage.rescueOnClose(unsavedChanges);
   // The app may have been closed in the middle of a sign-out.
   const own = recordKey("signIn", ownerId);
   eraseRecords((key) => key.startsWith(`${RECORD_PREFIX}signIn.`) && !key.startsWith(own));

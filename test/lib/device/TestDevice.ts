@@ -52,6 +52,7 @@ export class TestDevice {
         ...whileOpen(this.storageFor(tab)),
         onWriteElsewhere: (listener) =>
           tab.onWrite.add(listener) && (() => tab.onWrite.delete(listener)),
+        rescueOnClose() {},
         protect() {},
       },
       locks: whileOpen(this.locks.of(tab)),
