@@ -15,6 +15,9 @@ import { answerQuery, pagesQuery } from "@/lib/api/apiQueries";
 import { CACHE_LIFE_MS, FRESH_FOR_MS } from "@/lib/api/queryCache";
 import { useAccountId, useIsForager } from "./use-user";
 
+/** Long enough to read a spot and come back to a list with all its pages. */
+const OUT_OF_VIEW_MS = 10 * MINUTE_MS;
+
 export interface ReadOptions {
   enabled?: boolean;
   /** Shows the answer for the previous input while the next one loads. */
@@ -58,7 +61,7 @@ function useSharedOptions(
     subscribed: useDeferredValue(useIsFocused()),
     staleTime: freshForMs,
     refetchInterval: refetchEveryMs,
-    gcTime: isKeptOffline ? CACHE_LIFE_MS : MINUTE_MS,
+    gcTime: isKeptOffline ? CACHE_LIFE_MS : OUT_OF_VIEW_MS,
     meta: { isKeptOffline },
     placeholderData: (previous, query) =>
       keepsPrevious && query?.queryKey[0] === accountId ? previous : undefined,

@@ -9,10 +9,12 @@ import { MARKED_STATES } from "@/core/visits";
 import { beadLook } from "@/lib/map/beads";
 import {
   badges,
+  CLUSTER_FIGURE,
   clusterSize,
   clusterText,
   clusterTextSize,
   MARKER_SIZES,
+  PICTURED_COUNTS,
   PIN_SHAPE,
 } from "@/lib/map/markers";
 import { lightColors as colors, tintOf } from "@/lib/theme/colors";
@@ -91,6 +93,23 @@ function badgePicture(name: string, size: number, fill: string, lettering: Lette
   return square(name, side, circle(size + ring, fill, colors.surface, place), lettering);
 }
 
+function countLettering(text: string, count: number): Lettering {
+  return {
+    text,
+    font: NUMBER_FONT,
+    size: clusterTextSize(count),
+    color: colors.action,
+    x: 0,
+    y: 0,
+  };
+}
+
+function clusterPicture(name: string, size: number, lettering?: Lettering): Picture {
+  const side = size + 2 * halo;
+  const shapes = circle(side + ring, colors.halo) + circle(size, colors.surface, colors.action);
+  return square(name, side, shapes, lettering);
+}
+
 const onBadge = { color: colors.surface, size: 11, x: badgeOffset };
 
 const pictures: Picture[] = await Promise.all([
@@ -128,16 +147,20 @@ const pictures: Picture[] = await Promise.all([
     const lettering = text ? { ...onBadge, text, font: NUMBER_FONT, x: 0, y: 0 } : undefined;
     return square(`bead_${face}`, 44, circle(size, colors[color], colors.surface), lettering);
   }),
-  ...[...upTo(100), 1000, 10_000].map((count) => {
-    const [size, text] = [clusterSize(count), clusterText(count)];
-    const side = size + 2 * halo;
-    return square(
-      `cluster_${text.replace("+", "")}`,
-      side,
-      circle(side + ring, colors.halo) + circle(size, colors.surface, colors.action),
-      { text, font: NUMBER_FONT, size: clusterTextSize(count), color: colors.action, x: 0, y: 0 },
-    );
-  }),
+  ...upTo(PICTURED_COUNTS - 1).map((count) =>
+    clusterPicture(
+      `cluster_${count}`,
+      clusterSize(count),
+      countLettering(clusterText(count), count),
+    ),
+  ),
+  ...[100, 1000, 10_000].map(clusterSize).map((size) => clusterPicture(`disc_${size}`, size)),
+  ...Array.from("0123456789k", (figure) => ({
+    ...CLUSTER_FIGURE,
+    name: `figure_${figure}`,
+    shapes: "",
+    lettering: countLettering(figure, PICTURED_COUNTS),
+  })),
   square(
     "user",
     48,

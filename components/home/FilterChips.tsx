@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { t } from "@/core/i18n";
 import { monthName } from "@/core/seasons";
@@ -15,7 +15,12 @@ import { Icon } from "../ui/Icon";
 
 const GLYPH_SIZE = 16;
 
-export function SnackChip({ snackType }: { snackType: SnackType }): ReactNode {
+interface SnackChipProps {
+  snackType: SnackType;
+  onToggle?: (snackType: SnackType) => void;
+}
+
+export function SnackChip({ snackType, onToggle = toggleType }: SnackChipProps): ReactNode {
   // Fourteen glyphs are slow to build, so they come a frame after their chips.
   const hasGlyph = useIsPastFirstFrame();
   return (
@@ -27,7 +32,7 @@ export function SnackChip({ snackType }: { snackType: SnackType }): ReactNode {
         </View>
       }
       isChosen={useMapFilters(({ types }) => types.includes(snackType))}
-      onPress={() => toggleType(snackType)}
+      onPress={() => onToggle(snackType)}
     />
   );
 }
@@ -73,10 +78,23 @@ function MineChip(): ReactNode {
 
 export function FilterChips(): ReactNode {
   const plant = useMapFilters((filters) => filters.plant);
+  const types = useMapFilters((filters) => filters.types);
+  // Types chosen elsewhere come to the front. One tapped here stays under the finger.
+  const [{ known, leading }, setOrder] = useState({ known: types, leading: types });
+  if (types !== known) setOrder({ known: types, leading: types });
+  const toggleInPlace = (snackType: SnackType): void => {
+    toggleType(snackType);
+    setOrder({ known: useMapFilters.getState().types, leading });
+  };
+  const chipOf = (snackType: SnackType): ReactNode => (
+    <SnackChip key={snackType} snackType={snackType} onToggle={toggleInPlace} />
+  );
+  const strip = useRef<ScrollView>(null);
+  useEffect(() => void strip.current?.scrollTo({ x: 0, animated: false }), [plant, leading]);
+
   return (
     <ScrollView
-      // A new plant brings the strip back to its start, where its chip is.
-      key={plant}
+      ref={strip}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -84,12 +102,11 @@ export function FilterChips(): ReactNode {
       contentContainerStyle={styles.chips}
     >
       <PlantChip />
+      {leading.map(chipOf)}
       <SeasonChip />
       <RipeChip />
       <MineChip />
-      {SNACK_TYPES.map((snackType) => (
-        <SnackChip key={snackType} snackType={snackType} />
-      ))}
+      {SNACK_TYPES.filter((snackType) => !leading.includes(snackType)).map(chipOf)}
     </ScrollView>
   );
 }

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement, type ReactNode } from "react";
+import { useDeferredValue, useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { distanceM, type LatLng } from "@/core/geo";
 import type { ShownSpot } from "@/lib/spots/spotShapes";
@@ -6,21 +6,32 @@ import { themedStyles } from "@/lib/theme/theme";
 import { space } from "@/lib/theme/tokens";
 import { AddToRouteButton } from "../routes/AddToRouteButton";
 import { SpotRow } from "../spots/SpotRow";
-import { PanelList } from "../ui/BottomPanel";
+import { PanelList, type PanelListHandle } from "../ui/BottomPanel";
 
 interface NearbyListProps {
   spots: ShownSpot[];
   origin: LatLng;
+  /** The list returns to its top when this changes. */
+  searchKey: string;
   empty: ReactElement | null;
   onEndReached?: () => void;
 }
 
-export function NearbyList({ spots, origin, empty, onEndReached }: NearbyListProps): ReactNode {
+export function NearbyList({
+  spots,
+  origin,
+  searchKey,
+  empty,
+  onEndReached,
+}: NearbyListProps): ReactNode {
   const styles = useStyles();
   // New rows arrive after every pan, and must not hold up the next one.
   const rows = useDeferredValue(spots);
+  const list = useRef<PanelListHandle<ShownSpot>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [searchKey]);
   return (
     <PanelList
+      ref={list}
       data={rows}
       keyExtractor={({ id }: ShownSpot) => id}
       renderItem={({ item }: { item: ShownSpot }) => <NearbyRow spot={item} origin={origin} />}

@@ -4,8 +4,9 @@ import type { LatLng } from "@/core/geo";
 import { t } from "@/core/i18n";
 import type { MapSpots } from "@/hooks/map/use-map-spots";
 import { useNearbySpots, type NearbySearch } from "@/hooks/spots/use-nearby-spots";
+import { useDistanceFormat } from "@/hooks/use-distance-format";
 import type { MapView } from "@/lib/map/camera";
-import { areaToList } from "@/lib/map/mapArea";
+import { reachOf, type Reach } from "@/lib/map/mapArea";
 import { useIsWide } from "@/lib/theme/layout";
 import { space, TOUCH_SIZE } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
@@ -36,10 +37,13 @@ interface NearbyPanelProps extends Omit<BottomPanelProps, "children"> {
   onShow: (position: LatLng) => void;
 }
 
-function summaryOf(total: number, hasFix: boolean): string {
-  if (total === 0) return hasFix ? "" : t("Distances from the map centre");
-  const count = t("{count, plural, one {# spot} other {# spots}}", { count: total });
-  return `${count}, ${hasFix ? t("nearest first") : t("distances from the map centre")}`;
+function reachText({ isFromUser, radiusM }: Reach, format: (metres: number) => string): string {
+  if (radiusM === undefined)
+    return isFromUser ? t("Distances from you") : t("Distances from the map centre");
+  const distance = format(radiusM);
+  return isFromUser
+    ? t("Within {distance} of you", { distance })
+    : t("Within {distance} of the map centre", { distance });
 }
 
 /** Lists the spots in and around the view or, under a distance filter, all those within that distance. */
@@ -53,8 +57,16 @@ export function NearbyPanel({
   ...panel
 }: NearbyPanelProps): ReactNode {
   const isWide = useIsWide();
-  const bbox = view && !choice.filters?.radiusM ? areaToList(view) : undefined;
-  const nearby = useNearbySpots({ ...choice, bbox }, view !== null);
+  const formatDistance = useDistanceFormat();
+  const { filters, origin } = choice;
+  const reach =
+    view && !filters?.radiusM
+      ? reachOf(view, fix && origin)
+      : { origin, isFromUser: fix !== null, radiusM: filters?.radiusM };
+  const nearby = useNearbySpots(
+    { origin: reach.origin, filters: { ...filters, radiusM: reach.radiusM } },
+    view !== null,
+  );
   const error = nearby.error ?? marks.error;
   const nextStep = (panel.step + 1) % panel.heights.length;
   const retry = (): void => {
@@ -64,12 +76,21 @@ export function NearbyPanel({
 
   const heading = (
     <>
-      <Row wraps gap={8} style={styles.titles}>
-        <AppText variant="panelTitle">{t("Nearby")}</AppText>
-        <AppText variant="secondary" color="softInk" style={styles.summary}>
-          {summaryOf(nearby.total, fix !== null)}
+      <View style={styles.titles}>
+        <Row wraps gap={8} style={styles.firstLine}>
+          <AppText variant="panelTitle">{t("Nearby")}</AppText>
+          {nearby.total > 0 && (
+            <AppText variant="secondary" color="softInk" style={styles.summary}>
+              {t("{count, plural, one {# spot} other {# spots}}, nearest first", {
+                count: nearby.total,
+              })}
+            </AppText>
+          )}
+        </Row>
+        <AppText variant="caption" color="softInk">
+          {reachText(reach, formatDistance)}
         </AppText>
-      </Row>
+      </View>
       {nearby.isLoading || marks.isLoading ? (
         <Spinner size={20} />
       ) : (
@@ -94,15 +115,12 @@ export function NearbyPanel({
       {error && <RetryNotice error={error} onRetry={retry} style={styles.failure} />}
       <NearbyList
         spots={nearby.spots}
-        origin={fix ?? choice.origin}
+        origin={(reach.isFromUser && fix) || reach.origin}
+        searchKey={JSON.stringify([filters, reach.isFromUser || reach.origin])}
         onEndReached={error ? undefined : nearby.loadMore}
         empty={
           nearby.isLoading || error ? null : (
-            <NearbyEmpty
-              choice={view && bbox ? { ...choice, origin: view.centre } : choice}
-              onPin={onPin}
-              onShow={onShow}
-            />
+            <NearbyEmpty choice={{ filters, origin: reach.origin }} onPin={onPin} onShow={onShow} />
           )
         }
       />
@@ -118,7 +136,8 @@ const styles = StyleSheet.create({
     gap: 4,
     paddingHorizontal: space.md,
   },
-  titles: { flex: 1, alignItems: "baseline", rowGap: 0 },
+  titles: { flex: 1 },
+  firstLine: { alignItems: "baseline", rowGap: 0 },
   summary: { flexShrink: 1 },
   failure: { marginHorizontal: space.md },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import type { Cluster } from "@/core/api/map";
 import { t } from "@/core/i18n";
@@ -28,16 +28,14 @@ function OpenClusterSheet({
   choice,
   onClose,
 }: ClusterSheetProps & { cluster: Cluster }): ReactNode {
-  const { spots, total, isLoading, error, retry, loadMore } = useNearbySpots({
-    origin: cluster,
-    ...choice,
-    bbox: cluster.bounds,
-  });
+  // A new search, as the user walks on, would start again from its first page.
+  const [search] = useState({ origin: cluster, ...choice, bbox: cluster.bounds });
+  const { spots, total, isLoading, error, retry, loadMore } = useNearbySpots(search);
+  // Without an answer, the total is only of what the device holds.
+  const count = isLoading || error ? cluster.count : total;
   return (
     <Sheet
-      title={t("{count, plural, one {# spot} other {# spots}} here", {
-        count: total > 1 ? total : cluster.count,
-      })}
+      title={t("{count, plural, one {# spot} other {# spots}} here", { count })}
       isOpen
       onClose={onClose}
     >

@@ -8,7 +8,7 @@ export const LINE_WIDTHS = { casing: 10, solid: 6, dashed: 4, circle: 1.5 };
 export const DASHES = { line: [7, 6], circle: [4, 3] };
 
 /** Which lies on which. A badge takes the level above its marker's. */
-export const MARKER_LEVELS = { user: 1, spot: 2, cluster: 4, raisedSpot: 5, pin: 7 };
+export const MARKER_LEVELS = { user: 1, spot: 2, cluster: 4, raisedSpot: 6, pin: 8 };
 
 /** A stop or an unsent spot is in no cluster, and must not hide under one. */
 export function levelOf({

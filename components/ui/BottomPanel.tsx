@@ -1,6 +1,9 @@
-import BottomSheet, { BottomSheetFlatList } from "@gorhom/bottom-sheet";
+import BottomSheet, {
+  BottomSheetFlatList,
+  type BottomSheetFlatListMethods,
+} from "@gorhom/bottom-sheet";
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useRef, useState, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactNode, type Ref } from "react";
 import { FlatList, StyleSheet, View, type FlatListProps } from "react-native";
 import { Easing, type SharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -37,9 +40,13 @@ export function BottomPanel(props: BottomPanelProps): ReactNode {
   return wasInView && <PlacedPanel {...props} />;
 }
 
+export type PanelListHandle<Item> = FlatList<Item> & BottomSheetFlatListMethods;
+
 /** A list that drags the panel along, where the panel can be dragged. */
 export function PanelList<Item>(
-  props: Omit<FlatListProps<Item>, "decelerationRate" | "onScroll" | "scrollEventThrottle">,
+  props: Omit<FlatListProps<Item>, "decelerationRate" | "onScroll" | "scrollEventThrottle"> & {
+    ref?: Ref<PanelListHandle<Item>>;
+  },
 ): ReactNode {
   return useIsWide() ? <FlatList {...props} /> : <BottomSheetFlatList {...props} />;
 }

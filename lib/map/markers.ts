@@ -79,16 +79,23 @@ export function clusterName(count: number): string {
   return t("Cluster of {count, plural, one {{count} spot} other {{count} spots}}", { count });
 }
 
+/** Exact for as long as it fits in five figures. */
 export function clusterText(count: number): string {
-  if (count >= 10_000) return "10k+";
-  if (count >= 1000) return "1k+";
-  return count >= 100 ? "100+" : String(count);
+  return count >= 100_000 ? `${Math.floor(count / 1000)}k` : String(count);
 }
 
 export function clusterSize(count: number): number {
-  if (count >= 100) return 48;
+  if (count >= 10_000) return 58;
+  if (count >= 1000) return 52;
+  if (count >= 100) return 46;
   return count >= 10 ? 40 : 34;
 }
+
+/** Phones have a picture for each count below this, and put a larger one together from figures. */
+export const PICTURED_COUNTS = 100;
+
+/** A figure's picture is wider than any number, so that an anchor within it can place it. */
+export const CLUSTER_FIGURE = { advance: 9.2, width: 48, height: 16 };
 
 export function clusterTextSize(count: number): number {
   return count >= 100 ? 14 : 15;

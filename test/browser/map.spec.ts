@@ -98,6 +98,41 @@ test("going back from a linked spot shows the map with Nearby open", async ({ pa
   await expect(button(page, /^Nearby/)).toHaveAttribute("aria-expanded", "true");
 });
 
+test("lists keep their place for the same search and start again for a new one", async ({
+  page,
+  server,
+}) => {
+  const author = await server.forager();
+  const elsewhere = { lat: 47.66, lng: 9.17 };
+  for (const place of [offsetBy(LINZ, 60, 0), offsetBy(elsewhere, 120, 0)])
+    for (let count = 0; count < 14; count++) await author.dropSpot({ ...place, snackType: "nut" });
+  await page.goto("/");
+  await expect(text(page, "Within 1 km of you")).toBeVisible();
+  await marker(page, "Cluster of 14 spots").click();
+  const lastRow = page
+    .getByRole("dialog", { name: "14 spots here" })
+    .getByRole("button", { name: /^Nut/ })
+    .nth(13);
+  await lastRow.click();
+  await button(page, "Back").click();
+  await expect(lastRow).toBeInViewport();
+  await button(page, "Close").click();
+
+  const nearby = page.getByTestId("nearby");
+  await nearby.evaluate((list) => (list.scrollTop = 300));
+  await page.getByRole("searchbox").fill("47.66, 9.17");
+  await button(page, /^47.66/).click();
+  await expect(text(page, "Within 1 km of the map centre")).toBeVisible();
+  await expect(text(page, "120 m").first()).toBeVisible();
+  expect(await nearby.evaluate((list) => list.scrollTop)).toBe(0);
+
+  const nutChip = page.getByRole("checkbox", { name: "Nut" });
+  await button(page, "Filters").click();
+  await page.getByRole("dialog").locator(nutChip).click();
+  await button(page, "Close").click();
+  await expect(nutChip).toBeInViewport({ ratio: 1 });
+});
+
 test.describe("with no location and no last view", () => {
   test.use({ position: null });
 

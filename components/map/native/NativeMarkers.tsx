@@ -6,10 +6,13 @@ import { fromCoordinate } from "@/lib/map/mapRegion";
 import {
   badgeOf,
   badges,
+  CLUSTER_FIGURE,
   clusterName,
+  clusterSize,
   clusterText,
   GONE_OPACITY,
   markedStateName,
+  PICTURED_COUNTS,
   PIN_SHAPE,
   spotMarkerName,
 } from "@/lib/map/markers";
@@ -70,15 +73,31 @@ export const ClusterMarker = memo(function ClusterMarker({
   onPress,
   ...cluster
 }: ClusterMarkerProps): ReactNode {
+  const { lat, lng, count } = cluster;
+  const shared = { lat, lng, onPress: () => onPress?.(cluster) };
+  const figures = count < PICTURED_COUNTS ? [] : Array.from(clusterText(count));
   return (
-    <PictureMarker
-      lat={cluster.lat}
-      lng={cluster.lng}
-      picture={`cluster_${clusterText(cluster.count).replace("+", "")}`}
-      name={clusterName(cluster.count)}
-      zIndex={MARKER_LEVELS.cluster}
-      onPress={() => onPress?.(cluster)}
-    />
+    <>
+      <PictureMarker
+        {...shared}
+        picture={figures.length > 0 ? `disc_${clusterSize(count)}` : `cluster_${count}`}
+        name={clusterName(count)}
+        zIndex={MARKER_LEVELS.cluster}
+      />
+      {figures.map((figure, index) => {
+        const x = (index - (figures.length - 1) / 2) * CLUSTER_FIGURE.advance;
+        return (
+          <PictureMarker
+            key={x}
+            {...shared}
+            picture={`figure_${figure}`}
+            anchor={{ x: 0.5 - x / CLUSTER_FIGURE.width, y: 0.5 }}
+            centerOffset={{ x, y: 0 }}
+            zIndex={MARKER_LEVELS.cluster + 1}
+          />
+        );
+      })}
+    </>
   );
 });
 

@@ -12,7 +12,8 @@ const MIDDLE = { x: 0.5, y: 0.5 };
 
 interface PictureMarkerProps extends LatLng, Omit<MapMarkerProps, "coordinate"> {
   picture: string;
-  name: string;
+  /** Left out for a part of another marker. */
+  name?: string;
 }
 
 export function PictureMarker({

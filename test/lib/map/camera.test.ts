@@ -1,9 +1,9 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { mapApi } from "@/core/api/map";
-import { bboxAround, bboxContains } from "@/core/geo";
+import { bboxAround, bboxContains, offsetBy } from "@/core/geo";
 import { cameraFitting, middleOf, viewOf } from "@/lib/map/camera";
-import { areaToList, areaToLoad } from "@/lib/map/mapArea";
+import { areaToList, areaToLoad, reachOf } from "@/lib/map/mapArea";
 import { fromRegion, toRegion } from "@/lib/map/mapRegion";
 
 const PHONE = { width: 390, height: 700 };
@@ -46,6 +46,15 @@ test("Nearby covers a wide view, and a kilometre around a close one", () => {
   const wide = viewOf({ centre, zoom: 12 }, PHONE);
   expect(areaToList(wide)).toEqual(wide.bbox);
   expect(areaToList(viewOf({ centre, zoom: 18 }, PHONE))).toEqual(bboxAround(centre, 1000));
+});
+
+test("Nearby reaches a round distance from the user, or from the centre of a view of somewhere else", () => {
+  const centre = { lat: 48, lng: 14 };
+  const [near, far] = [offsetBy(centre, 300, 0), offsetBy(centre, 377_000, 0)];
+  const at = (zoom, user) => reachOf(viewOf({ centre, zoom }, PHONE), user);
+  expect(at(18, near)).toEqual({ origin: near, isFromUser: true, radiusM: 1000 });
+  expect(at(14, far)).toEqual({ origin: centre, isFromUser: false, radiusM: 3000 });
+  expect(at(1, null)).toEqual({ origin: centre, isFromUser: false });
 });
 
 test("a fit shows every point", () => {
