@@ -1,8 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { feedApi, type FeedItem } from "@/core/api/feed";
+import { profilesApi } from "@/core/api/profiles";
 import { t } from "@/core/i18n";
-import { useApiPages } from "@/hooks/use-api-query";
+import { useApiPages, useApiQuery } from "@/hooks/use-api-query";
+import { useAccountId } from "@/hooks/use-user";
 import { formatAge } from "@/lib/format/dates";
 import { themedStyles } from "@/lib/theme/theme";
 import { radii, space } from "@/lib/theme/tokens";
@@ -31,14 +33,23 @@ function FeedCard({
 
 export function Feed({ onOpenLeaderboards }: { onOpenLeaderboards: () => void }): ReactNode {
   const navigation = useNavigation();
+  const feed = useApiPages(feedApi.listFeed, {});
+  const profile = useApiQuery(
+    profilesApi.getProfile,
+    { params: { id: useAccountId() ?? "" } },
+    { enabled: !feed.data?.length },
+  );
+  const followsAnyone = Boolean(profile.data?.followingCount);
   return (
     <PagedList
-      query={useApiPages(feedApi.listFeed, {})}
+      query={feed}
       keyOf={({ kind, id }) => kind + id}
       renderItem={(item) => <FeedCard item={item} />}
       empty={{
         icon: "newspaper-outline",
-        title: t("Follow foragers to see their finds"),
+        title: followsAnyone
+          ? t("Nothing yet from the foragers you follow")
+          : t("Follow foragers to see their finds"),
         message: t("Their new spots and comments will show here."),
         action: { label: t("See the leaderboards"), onPress: onOpenLeaderboards },
         secondAction: {

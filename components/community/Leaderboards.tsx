@@ -4,13 +4,17 @@ import { leaderboardsApi, type LeaderboardQuery } from "@/core/api/leaderboards"
 import { t } from "@/core/i18n";
 import { useApiPages } from "@/hooks/use-api-query";
 import { useIsOffline } from "@/hooks/use-is-offline";
+import { useAccountId } from "@/hooks/use-user";
 import { formatAge } from "@/lib/format/dates";
 import { space } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import { PagedList } from "../ui/PagedList";
 import { Row } from "../ui/Row";
 import { SegmentedControl } from "../ui/SegmentedControl";
+import { OwnStanding } from "./OwnStanding";
 import { StandingCard } from "./StandingCard";
+
+const ROWS_IN_VIEW = 4;
 
 const periods = () =>
   [
@@ -29,6 +33,10 @@ export function Leaderboards(): ReactNode {
   const [period, setPeriod] = useState<LeaderboardQuery["period"]>("month");
   const [scope, setScope] = useState<LeaderboardQuery["scope"]>("global");
   const standings = useApiPages(leaderboardsApi.listStandings, { query: { period, scope } });
+  const accountId = useAccountId();
+  const leaders = standings.data?.slice(0, ROWS_IN_VIEW) ?? [];
+  const isOutOfView =
+    leaders.length > 0 && leaders.every(({ forager }) => forager.id !== accountId);
 
   const header = (
     <Row wraps style={styles.switches}>
@@ -53,6 +61,7 @@ export function Leaderboards(): ReactNode {
           {t("Updated {age}", { age: formatAge(standings.dataUpdatedAt) })}
         </AppText>
       )}
+      {isOutOfView && <OwnStanding board={{ period, scope }} />}
     </Row>
   );
   return (

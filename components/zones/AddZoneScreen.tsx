@@ -1,12 +1,10 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { MAX_ZONE_NAME_LENGTH, unnamedZone } from "@/core/api/zones";
-import { offsetBy } from "@/core/geo";
 import { t } from "@/core/i18n";
 import { useZoneForm } from "@/hooks/zones/use-zone-form";
 import { useIsWide } from "@/lib/theme/layout";
 import { radii } from "@/lib/theme/tokens";
-import { MapSurface } from "../map/MapSurface";
 import { PlaceSearch } from "../map/PlaceSearch";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
@@ -15,16 +13,16 @@ import { IconButton } from "../ui/IconButton";
 import { Screen } from "../ui/Screen";
 import { TextField } from "../ui/TextField";
 import { RadiusSlider } from "./RadiusSlider";
+import { ZoneMap } from "./ZoneMap";
 
 export function AddZoneScreen(): ReactNode {
   const isWide = useIsWide();
   const { control, centre, setCentre, centreOnUser, radiusM, setRadiusM, save, isSaving } =
     useZoneForm();
   const map = (
-    <MapSurface
-      fit={centre ? [offsetBy(centre, radiusM, radiusM), offsetBy(centre, -radiusM, -radiusM)] : []}
-      pin={centre}
-      circles={centre ? [{ centre, radiusM }] : []}
+    <ZoneMap
+      centre={centre}
+      radiusM={radiusM}
       onPinMove={setCentre}
       onPress={setCentre}
       style={isWide ? undefined : styles.map}

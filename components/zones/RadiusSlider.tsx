@@ -30,7 +30,7 @@ export function RadiusSlider({
           label={t("Smaller radius")}
           look="tinted"
           disabled={radiusM <= min}
-          onPress={() => onChange(radiusM - STEP_M)}
+          onPress={() => onChange(Math.max(min, radiusM - STEP_M))}
         />
         <Slider
           aria-label={t("Radius")}
@@ -53,7 +53,7 @@ export function RadiusSlider({
           label={t("Larger radius")}
           look="tinted"
           disabled={radiusM >= max}
-          onPress={() => onChange(radiusM + STEP_M)}
+          onPress={() => onChange(Math.min(max, radiusM + STEP_M))}
         />
       </Row>
     </Field>

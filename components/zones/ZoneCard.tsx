@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { placesApi } from "@/core/api/places";
 import { zonesApi, type Zone } from "@/core/api/zones";
 import { formatCoordinates } from "@/core/geo";
@@ -15,9 +15,11 @@ import { IconButton } from "../ui/IconButton";
 import { MenuRow } from "../ui/MenuRow";
 import { Row } from "../ui/Row";
 import { Toggle } from "../ui/Toggle";
+import { EditZoneSheet } from "./EditZoneSheet";
 
 export function ZoneCard({ zone }: { zone: Zone }): ReactNode {
   const isOffline = useIsOffline();
+  const [isEditing, setIsEditing] = useState(false);
   const formatDistance = useDistanceFormat();
   const place = useApiQuery(placesApi.namePlace, { query: { lat: zone.lat, lng: zone.lng } });
   const update = useApiWrite(zonesApi.updateZone);
@@ -52,17 +54,30 @@ export function ZoneCard({ zone }: { zone: Zone }): ReactNode {
 
   return (
     <Card style={styles.card}>
-      <MenuRow
-        icon="radio-outline"
-        title={zone.name}
-        subtitle={t("{distance} around {place}", {
-          distance: formatDistance(zone.radiusM),
-          place: place.data?.name ?? formatCoordinates(zone),
-        })}
-        trailing={controls}
-      />
+      <View style={styles.name}>
+        <MenuRow
+          icon="radio-outline"
+          title={zone.name}
+          subtitle={t("{distance} around {place}", {
+            distance: formatDistance(zone.radiusM),
+            place: place.data?.name ?? formatCoordinates(zone),
+          })}
+          onPress={() => setIsEditing(true)}
+        />
+      </View>
+      {controls}
+      {isEditing && <EditZoneSheet zone={zone} onClose={() => setIsEditing(false)} />}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: space.sm, paddingRight: 2 } });
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.xs,
+    padding: space.sm,
+    paddingRight: 2,
+  },
+  name: { flex: 1 },
+});

@@ -14,7 +14,7 @@ const standingSchema = z
 
 export type Standing = z.output<typeof standingSchema>;
 
-const leaderboardQuery = pageQuery.extend({
+const boardQuery = z.object({
   period: z
     .enum(["month", "allTime"], { error: () => t("The period is month or allTime.") })
     .default("month"),
@@ -23,6 +23,9 @@ const leaderboardQuery = pageQuery.extend({
     .default("global"),
 });
 
+export type Board = z.output<typeof boardQuery>;
+
+const leaderboardQuery = pageQuery.extend(boardQuery.shape);
 export type LeaderboardQuery = z.output<typeof leaderboardQuery>;
 
 export const leaderboardsApi = {
@@ -33,5 +36,15 @@ export const leaderboardsApi = {
     access: "forager",
     query: leaderboardQuery,
     response: pageOf(standingSchema),
+  },
+  getOwnStanding: {
+    method: "get",
+    path: "/leaderboard/me",
+    summary: "One's own place on a leaderboard",
+    access: "forager",
+    query: boardQuery,
+    response: z.object({
+      standing: standingSchema.nullable().describe("Null with nothing earned"),
+    }),
   },
 } as const satisfies Endpoints;

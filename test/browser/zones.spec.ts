@@ -1,6 +1,7 @@
 import { offsetBy } from "@/core/geo";
 import { LINZ } from "../support/factories";
 import { button, expect, openAs, test, text } from "./fixtures";
+import { drawnOnMap } from "./mapActions";
 
 const returnToApp = (page) =>
   Promise.all([
@@ -14,6 +15,16 @@ test("acceptance check 7: watch zone alert", async ({ page, server }) => {
   await page.getByLabel("Name").fill("Home");
   await button(page, "Save zone").click();
   await expect(text(page, /^1 km around/)).toBeVisible();
+
+  await test.step("its toast takes no tap, and the zone can be seen, resized and renamed", async () => {
+    await button(page, /^Home/).click();
+    await button(page, "Larger radius").click();
+    expect((await drawnOnMap(page)).circles).toEqual([{ centre: LINZ, radiusM: 1500 }]);
+    await page.getByLabel("Name").fill("Old town");
+    await button(page, "Save zone").click();
+    await expect(text(page, "Zone saved")).toHaveCSS("pointer-events", "none");
+    await expect(button(page, /^Old town 1.5 km around/)).toBeVisible();
+  });
 
   const spot = await (await server.forager("finder")).dropSpot(offsetBy(LINZ, 400, 0));
   await server.runJobs();

@@ -47,6 +47,21 @@ test("a forager found by handle and followed fills the feed and the followed lea
   await see("Updated just now");
 });
 
+test("a quiet feed says so and can be refreshed, and a low place is shown above the leaders", async () => {
+  const [reader, ...others] = await foragers(server, 5);
+  for (const other of others) await follow(reader, other);
+  await renderApp("/community", reader);
+  await see("Nothing yet from the foragers you follow");
+  await others[0].dropSpot({ ...TARTU, description: "A first find by the river" });
+  await press("Refresh");
+  await see("A first find by the river");
+
+  await Promise.all([earn(reader, 10), ...others.map((other) => earn(other, 20))]);
+  await pressText("Leaderboards");
+  await press("Following");
+  await waitFor(() => expect(screen.getByLabelText("Your place")).toHaveTextContent(/^5.*You/));
+});
+
 test("a forager is reported and blocked from their profile", async () => {
   const [forager, pest] = await foragers(server, 2);
   await follow(forager, pest);

@@ -26,6 +26,18 @@ describe("leaderboards", () => {
         expect(rows.map(({ place }) => place)).toEqual([1, 1, 3, 3, 3, 6]);
         expect(new Set(rows.map(({ forager }) => forager.id)).size).toBe(6);
       }
+      const own = await Promise.all(
+        all.map((forager) => forager.call(leaderboardsApi.getOwnStanding, { query: { period } })),
+      );
+      expect(own.map(({ standing }) => standing && standing.place)).toEqual([
+        1,
+        1,
+        3,
+        3,
+        3,
+        6,
+        null,
+      ]);
     }
   });
 
