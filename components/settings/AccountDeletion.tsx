@@ -50,14 +50,14 @@ export function AccountDeletion(): ReactNode {
           isDestructive
           title={t("Erased for good")}
           subtitle={t(
-            "Your email and handle, private and group spots, harvests, collections, routes, zones, reminders, follows, likes, Snackberries and anything still in your Outbox.",
+            "Your email and handle, private and group spots, harvests, collections, routes and their links, zones, reminders, inbox, proposed corrections, photos of visits, follows, likes, Snackberries, premium and anything still in your Outbox.",
           )}
         />
         <MenuRow
           icon="earth-outline"
           title={t("Kept without your name")}
           subtitle={t(
-            "Your public spots and comments, as “former forager”, and your ratings and visits. Delete any spot or comment that should go first.",
+            "Your public spots with their photos and your comments, as “former forager”, and your ratings, visits and reports. A report keeps a one-way fingerprint of your email. Delete any spot or comment that should go first.",
           )}
         />
         <MenuRow

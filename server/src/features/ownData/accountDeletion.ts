@@ -1,8 +1,10 @@
-import { and, eq, inArray, isNull, ne, sql } from "drizzle-orm";
+import { and, eq, inArray, isNotNull, isNull, ne, sql } from "drizzle-orm";
 import type { Context } from "../../context";
 import { identities, signInTickets } from "../../db/tables/identities";
+import { inboxItems } from "../../db/tables/inbox";
 import { premiumGifts, subscriptions } from "../../db/tables/premium";
 import { likes } from "../../db/tables/reactions";
+import { signInCodes } from "../../db/tables/sessions";
 import { spots } from "../../db/tables/spots";
 import { users } from "../../db/tables/users";
 import { digest } from "../../policy/digest";
@@ -20,6 +22,26 @@ async function eraseUnsharedSpots({ tx, user, now }: UserLock): Promise<void> {
     );
   const ids = unshared.map(({ id }) => id);
   await eraseSpots(tx, ids, now);
+}
+
+/** The rows that stay must not tell what was pinned and when, nor which came from one file. */
+async function blankLeftSpots({ tx, user, now }: UserLock): Promise<void> {
+  const isOwn = eq(spots.authorId, user.id);
+  await tx
+    .update(spots)
+    .set({ snackType: "other", seasonMask: 0, yield: "medium", access: "unknown", createdAt: now })
+    .where(and(isOwn, eq(spots.status, "deleted")));
+  await tx
+    .update(spots)
+    .set({ importKey: null })
+    .where(and(isOwn, isNotNull(spots.importKey)));
+}
+
+/** Other inboxes go on telling only of comments, since those stay. */
+async function eraseNewsOf({ tx, user }: UserLock): Promise<void> {
+  await tx
+    .delete(inboxItems)
+    .where(and(eq(inboxItems.foragerId, user.id), isNull(inboxItems.commentId)));
 }
 
 async function uncountLikes({ tx, user }: UserLock): Promise<void> {
@@ -40,6 +62,7 @@ async function cutOutsideTies({ tx, user, now }: UserLock): Promise<void> {
     .where(and(eq(identities.userId, user.id), isNull(identities.refreshToken)));
   if (!user.email) return;
   await tx.delete(premiumGifts).where(eq(premiumGifts.emailHash, digest(user.email)));
+  await tx.delete(signInCodes).where(eq(signInCodes.emailHash, digest(user.email)));
   await tx.delete(signInTickets).where(eq(signInTickets.email, user.email));
 }
 
@@ -47,7 +70,9 @@ export function deleteAccount(context: Context, userId: string): Promise<void> {
   return withUserLock(context, userId, async (lock) => {
     await leaveEveryGroup(lock);
     await eraseUnsharedSpots(lock);
+    await blankLeftSpots(lock);
     await eraseVisitPhotos(lock);
+    await eraseNewsOf(lock);
     await uncountLikes(lock);
     await cutOutsideTies(lock);
     // Each table's foreign key then erases its rows or takes the name off them.

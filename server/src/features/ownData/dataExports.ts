@@ -4,6 +4,7 @@ import { and, eq } from "drizzle-orm";
 import { plantById } from "@/core/plants/catalogue";
 import { namesPoisonousPlant } from "@/core/plants/spotPlant";
 import { fromSeasonMask } from "@/core/seasons";
+import { markedIfPoisonous, spotTitle } from "@/core/snacks";
 import type { Db } from "../../db/database";
 import { afterTimeCursor, timeKey, toPage } from "../../db/paging";
 import { harvests } from "../../db/tables/harvests";
@@ -69,18 +70,30 @@ export async function exportSpots(db: Db, userId: string, format: SpotFormat): P
 
 export async function exportHarvests(db: Db, userId: string): Promise<string> {
   const { date, snackType, quantity, unit, note } = harvests;
-  const columns = { date, snackType, quantity, unit, note, spotId: spots.id };
-  const rows = await db
-    .select(columns)
+  const { id, lat, lng, plantId, plantName } = spots;
+  const logged = { date, snackType, quantity, unit, note };
+  const found = await db
+    .select({ ...logged, spot: { id, lat, lng, plantId, plantName, snackType: spots.snackType } })
     .from(harvests)
     .leftJoin(spots, and(eq(spots.id, harvests.spotId), canSeeSpot(userId)))
     .where(eq(harvests.userId, userId))
     .orderBy(date, harvests.createdAt);
+  const rows = found.map(({ spot, ...harvest }) => ({
+    ...harvest,
+    ...(spot && {
+      spotId: spot.id,
+      spotName: markedIfPoisonous(spotTitle(spot), { isPoisonous: namesPoisonousPlant(spot) }),
+      lat: spot.lat,
+      lng: spot.lng,
+    }),
+  }));
   // Without the byte order mark, Excel misreads accents.
   return stringify(rows, {
     header: true,
-    columns: Object.keys(columns),
+    columns: [...Object.keys(logged), "spotId", "spotName", "lat", "lng"],
     escape_formulas: true,
+    // A negative number is no formula.
+    cast: { number: (value) => ({ value: String(value), escape_formulas: false }) },
     quoted_string: true,
     bom: true,
   });

@@ -5,7 +5,10 @@ import { commentsApi } from "@/core/api/comments";
 import { groupsApi } from "@/core/api/groups";
 import { harvestsApi } from "@/core/api/harvests";
 import { ownDataApi } from "@/core/api/ownData";
+import { inboxItems } from "@/server/src/db/tables/inbox";
+import { spots } from "@/server/src/db/tables/spots";
 import { busyAccount, SECRET } from "@/test/support/busyAccount";
+import { follow } from "@/test/support/communityActs";
 import { everythingStored } from "@/test/support/everythingStored";
 import { LINZ } from "@/test/support/factories";
 import { serverPerTest } from "@/test/support/serverPerTest";
@@ -29,6 +32,27 @@ describe("deleting an account", () => {
       balance: 0,
       isPremium: false,
     });
+  });
+
+  test("leaves nothing of what a private spot was, nor of whom it followed", async () => {
+    const [leaver, other] = [await server.forager(), await server.forager()];
+    await leaver.dropSpot({ snackType: "mushroom", seasonMonths: [9], visibility: "private" });
+    await follow(leaver, other);
+    expect(await server.db.$count(inboxItems)).toBe(1);
+    await leaver.call(ownDataApi.deleteMe);
+    expect(await server.db.select().from(spots)).toMatchObject([
+      { snackType: "other", seasonMask: 0, lat: 0 },
+    ]);
+    expect(await server.db.$count(inboxItems)).toBe(0);
+  });
+
+  test("keeps rows only in the tables that its screen and page speak of", async () => {
+    const { rows } = await server.db
+      .execute(`select conrelid::regclass::text as name from pg_constraint
+      where confrelid = 'users'::regclass and confdeltype <> 'c' order by 1`);
+    expect(rows.map(({ name }) => name).join(" ")).toBe(
+      "comments groups identities inbox_items photos ratings reports spots subscriptions visits",
+    );
   });
 
   test("keeps its public spots, comments and ratings without a name, and hands its group on", async () => {
@@ -69,6 +93,25 @@ describe("exporting", () => {
         },
       ],
     });
+  });
+
+  test("names a harvest's spot and gives its position, for as long as it can be seen", async () => {
+    const [forager, author] = [await server.forager(), await server.forager()];
+    const spot = await author.dropSpot({ plantName: "=Bramley", lat: 41.15, lng: -8.61 });
+    const body = {
+      id: randomUUID(),
+      snackType: "apple",
+      quantity: 2,
+      unit: "kg",
+      date: "2027-05-01",
+      spotId: spot.id,
+    };
+    await forager.call(harvestsApi.createHarvest, { body });
+    const exported = async () =>
+      parse(await forager.call(ownDataApi.exportHarvests), { bom: true, columns: true });
+    expect(await exported()).toMatchObject([{ spotName: "'=Bramley", lat: "41.15", lng: "-8.61" }]);
+    await deleteSpot(author, spot);
+    expect(await exported()).toMatchObject([{ spotId: "", spotName: "", lat: "", lng: "" }]);
   });
 
   test("gives harvests as CSV in which a note never becomes a formula", async () => {
