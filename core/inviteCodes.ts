@@ -4,10 +4,10 @@ export const INVITE_CODE_LENGTH = 8;
 
 const INVITE_CODE = new RegExp(`^[${INVITE_CODE_ALPHABET}]{${INVITE_CODE_LENGTH}}$`);
 
-/** The code in what was typed or pasted: in any case, with spaces or dashes, or as a whole link. */
+/** The code in what was typed or pasted: in any case, with spaces or punctuation, or as a whole link. */
 export function readInviteCode(text: string): string {
-  const code = /\/join\/(\w+)/i.exec(text)?.[1] ?? text;
-  return code.replace(/[\s-]/g, "").toUpperCase();
+  const code = /\/(?:join|invite)\/([a-z\d]+)/i.exec(text)?.[1] ?? text;
+  return code.replace(/[\s\p{P}]/gu, "").toUpperCase();
 }
 
 export function isInviteCode(code: string): boolean {

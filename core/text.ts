@@ -43,6 +43,18 @@ export function optionalUserText(
     .optional();
 }
 
+const LINE_BREAK = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/;
+const MAX_SHOWN_LINES = 12;
+
+/** Text as it is shown: one blank line at most in a row, and lines past the twelfth run on. */
+export function withFewBreaks(text: string): string {
+  if (!LINE_BREAK.test(text)) return text;
+  const lines = text
+    .split(LINE_BREAK)
+    .filter((line, at, all) => line.trim() || all[at - 1]?.trim());
+  return [lines.slice(0, MAX_SHOWN_LINES).join("\n"), ...lines.slice(MAX_SHOWN_LINES)].join(" ");
+}
+
 /** "1 spot", "1,825 spots": for the command line and the log, which stay English. */
 export function countOf(count: number, singular: string, plural: string = `${singular}s`): string {
   return `${count.toLocaleString("en")} ${count === 1 ? singular : plural}`;

@@ -1,5 +1,6 @@
 import { getStateFromPath, type LinkingOptions } from "@react-navigation/native";
 import { Linking } from "react-native";
+import { withoutSentenceEnd } from "@/core/pastedLinks";
 import { SERVER_URL } from "./api/serverUrl";
 
 /** Which of the links that a phone hands over open a screen. */
@@ -9,6 +10,9 @@ export const appLinks: LinkingOptions<ReactNavigation.RootParamList> = {
   filter: (link) => !link.startsWith("plumward://sign-in?"),
   // By default the link that started the app is dropped if it takes over 150 ms to arrive.
   getInitialURL: () => Linking.getInitialURL().catch(() => null),
-  // A fragment would be read as part of the id.
-  getStateFromPath: (path, config) => getStateFromPath(path.split("#")[0], config),
+  getStateFromPath(link, config) {
+    // A fragment would be read as part of the id.
+    const [path, ...query] = link.split("#")[0].split("?");
+    return getStateFromPath([withoutSentenceEnd(path), ...query].join("?"), config);
+  },
 };

@@ -6,6 +6,7 @@ import type { Spot } from "@/core/api/spots";
 import { formatCoordinates } from "@/core/geo";
 import { t } from "@/core/i18n";
 import { spotTitle } from "@/core/snacks";
+import { descriptionOf } from "@/core/spotDescription";
 import { space } from "@/lib/theme/tokens";
 import { PhotoThumb } from "../spotDetail/PhotoThumb";
 import { GlyphTile } from "../spots/GlyphTile";
@@ -40,7 +41,7 @@ export function ReportedSpot({ spot }: { spot: Spot }): ReactNode {
         </View>
         {spot.status === "active" && <OpenSpotButton id={spot.id} />}
       </Row>
-      <AppText>{spot.description}</AppText>
+      <AppText>{descriptionOf(spot)}</AppText>
       {spot.photoIds.length > 0 && (
         <Row>
           {spot.photoIds.map((id, index) => (

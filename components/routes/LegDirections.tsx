@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { t } from "@/core/i18n";
+import { descriptionOf } from "@/core/spotDescription";
 import type { LegScene } from "@/hooks/routes/use-planner-scene";
 import { showLeg, showWholeRoute } from "@/lib/routes/plannerView";
 import { waypointName } from "@/lib/routes/waypoints";
@@ -74,7 +75,7 @@ export function LegDirections({ waypoint, leg, stepIndex, previous, next }: LegS
         ListFooterComponent={
           spot && (
             <View style={styles.inset}>
-              <AppText color="softInk">{spot.description}</AppText>
+              <AppText color="softInk">{descriptionOf(spot)}</AppText>
               <Button
                 label={t("Open spot")}
                 tone="tinted"

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { t } from "@/core/i18n";
 import { spotTitle } from "@/core/snacks";
+import { descriptionOf } from "@/core/spotDescription";
 import { currentMonth } from "@/lib/format/dates";
 import { useDraft } from "@/lib/routes/draftStore";
 import { showLeg } from "@/lib/routes/plannerView";
@@ -67,7 +68,7 @@ export function StopRow({
       markColor={number === 1 ? "night" : "action"}
       picture={spot}
       title={spotTitle(spot)}
-      aside={showsDescription ? spot.description : undefined}
+      aside={showsDescription ? descriptionOf(spot) : undefined}
       hint={leg ? directionsHint() : t("Opens the spot")}
       onPress={() => (leg ? showLeg(key) : navigation.navigate("Spot", { id: spot.id }))}
     >

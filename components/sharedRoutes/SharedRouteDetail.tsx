@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { availableSpots, type SavedRoute } from "@/core/api/routes";
 import { t } from "@/core/i18n";
 import { spotTitle } from "@/core/snacks";
+import { descriptionOf } from "@/core/spotDescription";
 import { canBeTravelled } from "@/lib/routes/waypoints";
 import { useIsWide } from "@/lib/theme/layout";
 import { ForagerName } from "../foragers/ForagerName";
@@ -34,7 +35,7 @@ function Stops({ route: { stops, legs } }: { route: SavedRoute }): ReactNode {
           markColor={index === 0 ? "night" : "action"}
           picture={spot}
           title={spotTitle(spot)}
-          aside={spot.description}
+          aside={descriptionOf(spot)}
           isFirst={index === 0}
           isLast={index === legs.length}
           hint={t("Opens the spot")}

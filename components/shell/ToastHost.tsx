@@ -15,6 +15,9 @@ const ICONS: Record<string, IconName> = {
   danger: "alert-circle",
 };
 
+/** A toast stands below the header, whose buttons are often wanted next. */
+const HEADER_ROOM = 64;
+
 function Toast({ message: { message, type = "info" } }: MessageComponentProps): ReactNode {
   const isWide = useIsWide();
   const styles = useStyles();
@@ -27,7 +30,7 @@ function Toast({ message: { message, type = "info" } }: MessageComponentProps): 
         styles.toast,
         isWide && columns.dialog,
         type === "danger" && styles.danger,
-        { marginTop: insets.top + space.sm },
+        { marginTop: insets.top + HEADER_ROOM },
       ]}
     >
       <Icon name={ICONS[type]} color="surface" />
@@ -57,6 +60,8 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radii.floating,
     backgroundColor: colors.night,
     boxShadow: shadows.raised,
+    // In a browser the library's own frame turns taps back on for what is in it.
+    pointerEvents: "none",
   },
   danger: { backgroundColor: colors.error },
   text: { flex: 1 },

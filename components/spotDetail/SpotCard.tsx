@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from "react-native";
 import { t } from "@/core/i18n";
 import { rankLabel } from "@/core/snackberries";
 import { snackLabel, spotTitle, yieldPhrase } from "@/core/snacks";
+import { descriptionOf } from "@/core/spotDescription";
 import type { ShownSpot } from "@/lib/spots/spotShapes";
 import { useSidePanelWidth } from "@/lib/theme/layout";
 import { themedStyles } from "@/lib/theme/theme";
@@ -56,7 +57,7 @@ export function SpotCard({ spot }: { spot: ShownSpot }): ReactNode {
       {spot.lastVisit && (
         <SightingLine sighting={spot.lastVisit} variant="label" isMuted={spot.isPoisonous} />
       )}
-      <AppText selectable>{spot.description}</AppText>
+      <AppText selectable>{descriptionOf(spot)}</AppText>
       <AccessLine access={spot.access} isSpelledOut />
       <SpotPlace spot={spot} />
       <Row spreads wraps gap={12} style={styles.origin}>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { t } from "@/core/i18n";
 import { formatAverage } from "@/core/ratings";
 import { spotTitle, yieldPhrase } from "@/core/snacks";
+import { listedNameOf } from "@/core/spotDescription";
 import { useDistanceFormat } from "@/hooks/use-distance-format";
 import { GONE_OPACITY } from "@/lib/map/markers";
 import type { ShownSpot } from "@/lib/spots/spotShapes";
@@ -54,7 +55,7 @@ export function SpotRow({ spot, distanceM, onPress, trailing }: SpotRowProps): R
           </Row>
           {spot.lastVisit && <SightingLine sighting={spot.lastVisit} isMuted={spot.isPoisonous} />}
           <AppText variant="secondary" color="softInk" numberOfLines={1}>
-            {spot.description}
+            {listedNameOf(spot) ?? spot.description}
           </AppText>
           <Row gap={12} wraps>
             <Row gap={3}>

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
+import { withFewBreaks } from "@/core/text";
 import { themedStyles } from "@/lib/theme/theme";
 import { textStyles, type ColorName, type TextVariant } from "@/lib/theme/tokens";
 
@@ -12,10 +13,15 @@ export function AppText({
   variant = "body",
   color = "ink",
   style,
+  children,
   ...props
 }: AppTextProps): ReactNode {
   const inks = useInks();
-  return <Text style={[styles.text, styles[variant], inks[color], style]} {...props} />;
+  return (
+    <Text style={[styles.text, styles[variant], inks[color], style]} {...props}>
+      {typeof children === "string" ? withFewBreaks(children) : children}
+    </Text>
+  );
 }
 
 const styles = StyleSheet.create({

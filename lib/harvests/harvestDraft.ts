@@ -3,6 +3,7 @@ import type { DefaultValues } from "react-hook-form";
 import { z } from "zod";
 import { dateField, newHarvestSchema, quantityField } from "@/core/api/harvests";
 import type { Spot } from "@/core/api/spots";
+import { t } from "@/core/i18n";
 import { readQuantity } from "@/core/quantities";
 import { spotTitle } from "@/core/snacks";
 import { newClientId } from "../clientId";
@@ -25,6 +26,10 @@ const typedQuantity = z
 
 export const harvestDraftSchema = newHarvestSchema.extend({
   quantity: typedQuantity,
+  // A browser's date field reads a typed 27 as the year 0027.
+  date: dateField.refine((date) => !date.startsWith("0"), {
+    error: () => t("Write the year in full, such as 2027."),
+  }),
   spotTitle: z.string().nullable(),
 });
 

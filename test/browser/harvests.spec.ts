@@ -79,3 +79,10 @@ test("a free forager's 31st harvest brings the upgrade prompt and keeps the form
   await expect(quantityField(page)).toHaveValue("750");
   expect(await harvestsOf(picker)).toHaveLength(30);
 });
+
+test("a year typed as 27 is asked for in full", async ({ page, server }) => {
+  await openAs(page, await server.forager(), "/harvest/new");
+  await page.getByLabel("Date", { exact: true }).pressSequentially("050527");
+  await button(page, "Save harvest").click();
+  await expect(page.getByText("Write the year in full, such as 2027.")).toBeVisible();
+});

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
-import { countOf, optionalUserText, textLength, userText } from "@/core/text";
+import { countOf, optionalUserText, textLength, userText, withFewBreaks } from "@/core/text";
 
 describe("users' text", () => {
   const note = userText(() => "The note", 2, 5);
@@ -39,6 +39,12 @@ describe("users' text", () => {
 
   test("blank optional text becomes null", () => {
     expect(optionalUserText(() => "The name", 5).parse("  ")).toBeNull();
+  });
+
+  test("line breaks cannot make a text tall, and no word is lost", () => {
+    expect(withFewBreaks(`Ripe${"\r\n \n".repeat(100)}now`)).toBe("Ripe\n \nnow");
+    expect(withFewBreaks("a\u2028".repeat(14).trim())).toBe(`${"a\n".repeat(11)}a a a`);
+    expect(withFewBreaks("One\n\nTwo\nThree")).toBe("One\n\nTwo\nThree");
   });
 
   test("counts read as English", () => {

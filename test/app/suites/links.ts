@@ -23,7 +23,7 @@ test("while running, a link opens over the screen in view, once, and a sign-in's
 
   await openLink("plumward://sign-in?ticket=abc");
   for (let tap = 0; tap < 2; tap++)
-    await openLink(`${process.env.EXPO_PUBLIC_SERVER_URL}/s/${second.id}#_=_`);
+    await openLink(`${process.env.EXPO_PUBLIC_SERVER_URL}/s/${second.id}.#_=_`);
   expect(stack()).toEqual(["Tabs", "Spot", "Spot"]);
   expect(navigationRef.getCurrentRoute().params).toEqual({ id: second.id });
   await press("Back");

@@ -4,6 +4,7 @@ import { LINE_PRECISION, PROFILE_PRECISION, type Leg } from "@/core/api/plans";
 import { availableSpots, tooFewStops, type Itinerary } from "@/core/api/routes";
 import { distanceM } from "@/core/geo";
 import { markedIfPoisonous, spotTitle } from "@/core/snacks";
+import { descriptionOf } from "@/core/spotDescription";
 import { gpxDocument, gpxPoint } from "../../gpx";
 
 const point = (lat: number, lng: number): Record<string, string> =>
@@ -31,7 +32,7 @@ export function toGpx({ name, stops, legs }: Itinerary & { name: string }): stri
   const stopPoints = availableSpots(stops).map((spot, index) => ({
     ...point(spot.lat, spot.lng),
     name: `${index + 1}. ${markedIfPoisonous(spotTitle(spot), spot)}`,
-    desc: spot.description,
+    desc: descriptionOf(spot),
     type: spot.snackType,
   }));
   const trackPoints = legs.flatMap((leg, index) => trackPointsOf(leg).slice(index === 0 ? 0 : 1));

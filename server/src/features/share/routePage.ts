@@ -7,6 +7,7 @@ import { formatDateTime, t } from "@/core/i18n";
 import { glyphOf } from "@/core/plants/glyphs";
 import { hazardAdvice, hazardsOf, modeLabel } from "@/core/routeWords";
 import { markedIfPoisonous, safetyAdvice, spotTitle } from "@/core/snacks";
+import { descriptionOf } from "@/core/spotDescription";
 import type { Context } from "../../context";
 import type { PageHead } from "../../pages/renderPage";
 import { namePlace } from "../places/placeNames";
@@ -67,7 +68,7 @@ export function routePage(
       name: markedIfPoisonous(spotTitle(spot), spot),
       isPoisonous: spot.isPoisonous,
       glyph: glyphOf(spot),
-      description: spot.description,
+      description: descriptionOf(spot),
       way: index > 0 && travelText(legs[index - 1]),
     })),
     wayBack: wayBack && travelText(wayBack),

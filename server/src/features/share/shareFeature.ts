@@ -1,6 +1,7 @@
 import { Router, type RequestHandler } from "express";
 import { idField } from "@/core/api/fields";
 import { t } from "@/core/i18n";
+import { withoutSentenceEnd } from "@/core/pastedLinks";
 import type { Context } from "../../context";
 import type { Feature } from "../../http/feature";
 import { appLink, renderPage, type PageHead } from "../../pages/renderPage";
@@ -42,7 +43,7 @@ const SHARED = {
 /** Shows what a guest can see. A member still reaches what is a group's by the missing page's links. */
 function sharePage(context: Context, thing: keyof typeof SHARED): RequestHandler {
   return async (request, response) => {
-    const id = idField.safeParse(request.path.split("/")[2]).data;
+    const id = idField.safeParse(withoutSentenceEnd(request.path).split("/")[2]).data;
     const page = id && (await SHARED[thing].read(context, id));
     const webLink = id ? `/${thing}/${id}` : "/";
     const links = { webLink, appLink: appLink(webLink) };

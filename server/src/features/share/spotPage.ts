@@ -10,6 +10,7 @@ import { plantOfSpot } from "@/core/plants/spotPlant";
 import { formatAverage } from "@/core/ratings";
 import { formatSeason, monthName, MONTHS } from "@/core/seasons";
 import { markedIfPoisonous, safetyAdvice, snackLabel, spotTitle, yieldLabels } from "@/core/snacks";
+import { descriptionOf } from "@/core/spotDescription";
 import { DAY_MS, shiftedBy, utcDayOf } from "@/core/time";
 import { markedStateOf, sightingPhrase } from "@/core/visits";
 import type { Context } from "../../context";
@@ -30,7 +31,8 @@ export function spotPage(
   { settings, regionStore, now }: Context,
   spot: Spot,
 ): PageHead & Record<string, unknown> {
-  const { id, snackType, description, seasonMonths } = spot;
+  const { id, snackType, seasonMonths } = spot;
+  const description = descriptionOf(spot);
   const name = spotTitle(spot);
   const glyph = glyphOf(spot);
   const plant = plantOfSpot(spot);

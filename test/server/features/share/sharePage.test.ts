@@ -22,6 +22,11 @@ describe("a spot's share page", () => {
     return sharp(await (await fetch(url)).arrayBuffer()).metadata();
   }
 
+  test("it opens from a link that ends a sentence", async () => {
+    const { id } = await (await server.forager()).dropSpot();
+    expect((await pageOf({ id: `${id}).` })).status).toBe(200);
+  });
+
   test("it shows the spot, the safety line and its links, with no script", async () => {
     const spot = await (
       await server.forager()
