@@ -17,10 +17,6 @@ const ALL_YEAR = { seasonMonths: MONTHS };
 const stops = (page) => page.getByRole("list", { name: "Stops" });
 const suggestion = (page) => page.getByRole("group", { name: "Suggested loop" });
 const routesOf = async (forager) => (await forager.call(routesApi.listRoutes)).items;
-const shot = async (page, name, fullPage = false) => {
-  await page.waitForTimeout(1200);
-  await page.screenshot({ path: `/tmp/loops-shots/${name}.png`, fullPage, scale: "css" });
-}; // SHOT
 
 test("a suggested loop is shared with a group, copied by a member, and then shared by link", async ({
   page,
@@ -43,11 +39,8 @@ test("a suggested loop is shared with a group, copied by a member, and then shar
   for (const spot of [plum, secret]) await visit(leader, spot, "ripe");
 
   await openAs(page, leader, "/routes");
-  await button(page, "Suggest a loop of 1 h").waitFor();
-  await shot(page, "1"); // SHOT
   await button(page, "Suggest a loop of 1 h").click();
   await expect(suggestion(page)).toContainText(/Plum.* seen ripe .* in season/);
-  await shot(page, "2"); // SHOT
   const first = await stops(page).innerText();
   await page.reload();
   await button(page, "Another").dblclick();
@@ -66,7 +59,6 @@ test("a suggested loop is shared with a group, copied by a member, and then shar
   await page.getByLabel("Date", { exact: true }).fill("2047-09-07");
   await page.getByLabel("Time", { exact: true }).fill("14:30");
   await expect(text(page, /1 stop isn't public/)).toBeVisible();
-  await shot(page, "3"); // SHOT
   server.faults.set({ kind: "lose-reply", only: "PATCH /routes", times: 1 });
   await button(page, "Share with the group").click();
   await expect(text(page, "Shared with the group")).toBeVisible();
@@ -76,11 +68,8 @@ test("a suggested loop is shared with a group, copied by a member, and then shar
   await openAs(page, member, "/inbox");
   await expect(text(page, /@leader plans the outing “Plum Saturday”/)).toHaveCount(1);
   await page.goto(`/group/${group.groupId}`);
-  await button(page, /Plum Saturday/).waitFor();
-  await shot(page, "4"); // SHOT
   await button(page, /Plum Saturday/).click();
   await expect(stops(page).getByRole("listitem")).toHaveCount(4);
-  await shot(page, "5"); // SHOT
   await button(page, "Take a copy").dblclick();
   await expect(button(page, "Route menu")).toBeVisible();
   expect(await routesOf(member)).toMatchObject([
@@ -90,28 +79,15 @@ test("a suggested loop is shared with a group, copied by a member, and then shar
   await openAs(page, leader, `/route/${route.id}`);
   await button(page, "Share route").click();
   await choose(page, "Link");
-  await page.setViewportSize({ width: 320, height: 640 });
-  await page.emulateMedia({ colorScheme: "dark" });
-  await shot(page, "6"); // SHOT
   await button(page, "Share the link").click();
   await expect(text(page, /^Copied/)).toBeVisible();
-  await page.setViewportSize({ width: 1366, height: 768 });
-  await shot(page, "w");
-  await page.setViewportSize({ width: 390, height: 844 });
-  await page.emulateMedia({ colorScheme: "light" }); // SHOT
   const message = await page.evaluate(() => navigator.clipboard.readText());
   await page.goto(message.split("\n").at(-1));
-  await shot(page, "p1", true); // SHOT
   await expect(page.getByRole("main")).toContainText(/September 7, 2047 at 2:30.*4 stops/s);
   await expect(page.getByRole("img", { name: "A map of the route" })).toBeVisible();
   const download = page.waitForEvent("download");
   await page.getByRole("link", { name: "Download GPX" }).click();
   expect((await download).suggestedFilename()).toBe("Plum Saturday.gpx");
-  await page.setViewportSize({ width: 320, height: 640 });
-  await page.emulateMedia({ colorScheme: "dark" });
-  await shot(page, "p2", true);
-  await page.goto(`/s/${plum.id}`);
-  await shot(page, "p3", true); // SHOT
 });
 
 test.describe("with location denied", () => {
@@ -126,16 +102,11 @@ test.describe("with location denied", () => {
     await openAs(page, forager);
     await marker(page, "Apple spot").waitFor();
     await openTab(page, "Routes");
-    await page.setViewportSize({ width: 320, height: 640 });
-    await page.emulateMedia({ colorScheme: "dark" });
-    await shot(page, "7"); // SHOT
     await button(page, "Suggest a loop of 30 min").click();
     await expect(text(page, /starts at the middle of the map/)).toBeVisible();
     await expect(button(page, "Take 1 h")).toBeVisible();
-    await shot(page, "8"); // SHOT
     await button(page, "Cycle for 30 min").click();
     await expect(suggestion(page)).toContainText("in season");
     await expect(page.getByRole("radio", { name: "Cycle" })).toBeChecked();
-    await shot(page, "9"); // SHOT
   });
 });
