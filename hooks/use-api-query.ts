@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import {
   useInfiniteQuery,
   useQuery,
@@ -7,12 +6,12 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
-import { useDeferredValue } from "react";
 import type { Endpoint, InputOf, ResponseOf } from "@/core/api/endpoint";
 import type { Page } from "@/core/api/paging";
 import { MINUTE_MS } from "@/core/time";
 import { answerQuery, pagesQuery } from "@/lib/api/apiQueries";
 import { CACHE_LIFE_MS, FRESH_FOR_MS } from "@/lib/api/queryCache";
+import { useIsInView } from "./use-is-in-view";
 import { useAccountId, useIsForager } from "./use-user";
 
 /** Long enough to read a spot and come back to a list with all its pages. */
@@ -58,7 +57,7 @@ function useSharedOptions(
   return {
     enabled: enabled && mayRead,
     // A screen that is out of view loads nothing, and catches up once it has been drawn again.
-    subscribed: useDeferredValue(useIsFocused()),
+    subscribed: useIsInView(),
     staleTime: freshForMs,
     refetchInterval: refetchEveryMs,
     gcTime: isKeptOffline ? CACHE_LIFE_MS : OUT_OF_VIEW_MS,

@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
 import {
   askForLocation,
@@ -6,6 +5,7 @@ import {
   useWhereabouts,
   type Whereabouts,
 } from "@/lib/location/locationStore";
+import { useIsInView } from "./use-is-in-view";
 
 export { freshFix } from "@/lib/location/locationStore";
 
@@ -13,7 +13,7 @@ export { freshFix } from "@/lib/location/locationStore";
 export function useLocation(): Pick<Whereabouts, "status" | "fix"> {
   const status = useWhereabouts((whereabouts) => whereabouts.status);
   const fix = useWhereabouts((whereabouts) => whereabouts.fix);
-  const isFocused = useIsFocused();
+  const isFocused = useIsInView();
 
   useEffect(() => {
     if (!isFocused) return;

@@ -15,9 +15,11 @@ import {
   toggleMonth,
   useMapFilters,
 } from "@/lib/map/mapFilters";
-import { space } from "@/lib/theme/tokens";
+import { space, TOUCH_SIZE } from "@/lib/theme/tokens";
+import { AfterFirstFrame } from "../ui/AfterFirstFrame";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
+import { TILE_MARGIN } from "../ui/ChoiceTile";
 import { Field } from "../ui/Field";
 import { MonthPicker } from "../ui/MonthPicker";
 import { Row } from "../ui/Row";
@@ -25,6 +27,9 @@ import { SegmentedControl } from "../ui/SegmentedControl";
 import { Sheet, type SheetProps } from "../ui/Sheet";
 import { Toggle } from "../ui/Toggle";
 import { SnackChip } from "./FilterChips";
+
+const USUAL_CHIP_ROWS = 5;
+const SEGMENTS_HEIGHT = TOUCH_SIZE + 2;
 
 const anyChoice = () => ({ value: undefined, label: t("Any") });
 const RATINGS = [1, 2, 3, 4, 5].map((stars) => ({
@@ -73,43 +78,51 @@ function FilterFields(): ReactNode {
         <Toggle label={t("In season now")} isOn={isInSeason} onChange={setInSeason} />
       </Row>
       <Field label={t("Or in any month")}>
-        <MonthPicker
-          role="checkbox"
-          chosen={chosenMonth ? [chosenMonth] : []}
-          onPress={toggleMonth}
-        />
+        <AfterFirstFrame height={2 * (TOUCH_SIZE - TILE_MARGIN)}>
+          <MonthPicker
+            role="checkbox"
+            chosen={chosenMonth ? [chosenMonth] : []}
+            onPress={toggleMonth}
+          />
+        </AfterFirstFrame>
       </Field>
       <Field
         label={t("Snack type")}
         summary={types.length > 0 ? t("{count} chosen", { count: types.length }) : t("All")}
       >
-        <Row wraps style={styles.chips}>
-          {SNACK_TYPES.map((snackType) => (
-            <SnackChip key={snackType} snackType={snackType} />
-          ))}
-        </Row>
+        <AfterFirstFrame height={USUAL_CHIP_ROWS * TOUCH_SIZE}>
+          <Row wraps style={styles.chips}>
+            {SNACK_TYPES.map((snackType) => (
+              <SnackChip key={snackType} snackType={snackType} />
+            ))}
+          </Row>
+        </AfterFirstFrame>
       </Field>
       <Field
         label={t("Minimum rating")}
         summary={minRating ? t("Leaves out unrated spots") : t("In stars")}
       >
-        <SegmentedControl
-          label={t("Minimum rating in stars")}
-          segments={[anyChoice(), ...RATINGS]}
-          value={minRating}
-          onChange={(stars) => setFilters({ minRating: stars })}
-        />
+        <AfterFirstFrame height={SEGMENTS_HEIGHT}>
+          <SegmentedControl
+            label={t("Minimum rating in stars")}
+            segments={[anyChoice(), ...RATINGS]}
+            value={minRating}
+            onChange={(stars) => setFilters({ minRating: stars })}
+          />
+        </AfterFirstFrame>
       </Field>
       <Field label={t("Distance")} summary={hasFix ? t("From you") : t("From the map centre")}>
-        <SegmentedControl
-          label={t("Distance")}
-          segments={[
-            anyChoice(),
-            ...FILTER_RADII_M.map((value) => ({ value, label: formatDistance(value) })),
-          ]}
-          value={radiusM}
-          onChange={(metres) => setFilters({ radiusM: metres })}
-        />
+        <AfterFirstFrame height={SEGMENTS_HEIGHT}>
+          <SegmentedControl
+            label={t("Distance")}
+            segments={[
+              anyChoice(),
+              ...FILTER_RADII_M.map((value) => ({ value, label: formatDistance(value) })),
+            ]}
+            value={radiusM}
+            onChange={(metres) => setFilters({ radiusM: metres })}
+          />
+        </AfterFirstFrame>
       </Field>
     </>
   );

@@ -1,10 +1,10 @@
-import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Place } from "@/core/api/places";
 import type { LatLng } from "@/core/geo";
 import { t } from "@/core/i18n";
+import { useIsInView } from "@/hooks/use-is-in-view";
 import { filterToPlant } from "@/lib/map/mapFilters";
 import { useSidePanelWidth } from "@/lib/theme/layout";
 import { shadows, space } from "@/lib/theme/tokens";
@@ -37,7 +37,7 @@ export function MapHeader({
 }: MapHeaderProps): ReactNode {
   const sideWidth = useSidePanelWidth();
   const insets = useSafeAreaInsets();
-  const isInView = useIsFocused();
+  const isInView = useIsInView();
   return (
     <View style={[styles.header, { left: sideWidth, paddingTop: insets.top + space.sm }]}>
       <StatusBarFade />

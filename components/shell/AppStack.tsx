@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { stackRouter } from "@/lib/navigation/routers";
 import { wiring } from "@/lib/wiring";
 import { InCurrentLanguage } from "./InCurrentLanguage";
+import { InViewProvider } from "./InViewProvider";
 
 interface AppStackProps {
   Navigator: JSXElementConstructor<{
@@ -27,9 +28,11 @@ export function AppStack({ Navigator }: AppStackProps): ReactNode {
       }}
       layout={({ children }) => <wiring.Frame>{children}</wiring.Frame>}
       // The tabs would forget which is open, so each does this for itself.
-      screenLayout={({ route, children }) =>
-        route.name === "Tabs" ? children : <InCurrentLanguage>{children}</InCurrentLanguage>
-      }
+      screenLayout={({ route, children }) => (
+        <InViewProvider>
+          {route.name === "Tabs" ? children : <InCurrentLanguage>{children}</InCurrentLanguage>}
+        </InViewProvider>
+      )}
       UNSTABLE_router={stackRouter}
     />
   );

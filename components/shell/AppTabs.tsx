@@ -10,6 +10,7 @@ import { useColors } from "@/lib/theme/theme";
 import { fonts, space } from "@/lib/theme/tokens";
 import { Icon } from "../ui/Icon";
 import { InCurrentLanguage } from "./InCurrentLanguage";
+import { InViewProvider } from "./InViewProvider";
 
 const TABS = {
   Map: { title: () => t("Map"), icon: "map" },
@@ -53,7 +54,11 @@ export function AppTabs({ Navigator }: AppTabsProps): ReactNode {
   const newCount = useUnreadCount() + (useWaitingCounts()?.total ?? 0);
   return (
     <Navigator
-      screenLayout={({ children }) => <InCurrentLanguage>{children}</InCurrentLanguage>}
+      screenLayout={({ children }) => (
+        <InViewProvider>
+          <InCurrentLanguage>{children}</InCurrentLanguage>
+        </InViewProvider>
+      )}
       UNSTABLE_router={tabRouter}
       screenOptions={({ route: { name } }) => ({
         headerShown: false,

@@ -11,6 +11,7 @@ import type { ShownSpot } from "@/lib/spots/spotShapes";
 import { useIsWide } from "@/lib/theme/layout";
 import { useColors } from "@/lib/theme/theme";
 import { MapSurface } from "../map/MapSurface";
+import { AfterFirstFrame } from "../ui/AfterFirstFrame";
 import { Touchable } from "../ui/Touchable";
 import { CoverPager } from "./CoverPager";
 import { CoverPhoto } from "./CoverPhoto";
@@ -63,21 +64,24 @@ export function SpotCover({ spot }: { spot: ShownSpot }): ReactNode {
     return (
       <View style={{ height: insets.top + HEIGHTS.bare, backgroundColor: colors.actionTint }} />
     );
+  const height = insets.top + (photos.length > 0 ? HEIGHTS.photos : HEIGHTS.map);
   return (
-    <CoverPager
-      height={insets.top + (photos.length > 0 ? HEIGHTS.photos : HEIGHTS.map)}
-      coveredBottom={COVER_OVERLAP}
-      pages={[
-        ...photos.map((photo, index) => (
-          <CoverPhoto
-            key={photo.id}
-            spot={spot}
-            photo={photo}
-            label={t("Photo {number}", { number: index + 1 })}
-          />
-        )),
-        ...(isWide ? [] : [place]),
-      ]}
-    />
+    <AfterFirstFrame height={height}>
+      <CoverPager
+        height={height}
+        coveredBottom={COVER_OVERLAP}
+        pages={[
+          ...photos.map((photo, index) => (
+            <CoverPhoto
+              key={photo.id}
+              spot={spot}
+              photo={photo}
+              label={t("Photo {number}", { number: index + 1 })}
+            />
+          )),
+          ...(isWide ? [] : [place]),
+        ]}
+      />
+    </AfterFirstFrame>
   );
 }

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "@/core/i18n";
 import { spotTitle } from "@/core/snacks";
+import { useIsPastFirstFrame } from "@/hooks/use-first-frame";
 import { goBack } from "@/lib/navigation";
 import { shareText } from "@/lib/sharing/shareText";
 import { spotMessage } from "@/lib/sharing/spotMessage";
@@ -19,7 +20,8 @@ export function SpotTopBar({ spot, isSolid }: { spot: ShownSpot; isSolid: boolea
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const look = isSolid ? "bare" : "floating";
-  const message = spotMessage(spot);
+  const isWhole = useIsPastFirstFrame();
+  const message = isWhole ? spotMessage(spot) : null;
   return (
     <Row
       gap={space.sm}
@@ -45,7 +47,7 @@ export function SpotTopBar({ spot, isSolid }: { spot: ShownSpot; isSolid: boolea
           onPress={() => shareText(message)}
         />
       )}
-      <SpotMenu spot={spot} look={look} />
+      {isWhole && <SpotMenu spot={spot} look={look} />}
     </Row>
   );
 }

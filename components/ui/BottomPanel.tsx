@@ -2,11 +2,11 @@ import BottomSheet, {
   BottomSheetFlatList,
   type BottomSheetFlatListMethods,
 } from "@gorhom/bottom-sheet";
-import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useRef, useState, type ReactNode, type Ref } from "react";
 import { FlatList, StyleSheet, View, type FlatListProps } from "react-native";
 import { Easing, type SharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useIsInView } from "@/hooks/use-is-in-view";
 import { useIsWide, useSidePanelWidth } from "@/lib/theme/layout";
 import { themedStyles } from "@/lib/theme/theme";
 import { MOTION_MS, radii, shadows, space } from "@/lib/theme/tokens";
@@ -32,7 +32,7 @@ export interface BottomPanelProps {
 /** A panel that is dragged up over a map, or on a wide screen stands at its left. It takes its room from its parent. */
 export function BottomPanel(props: BottomPanelProps): ReactNode {
   const isWide = useIsWide();
-  const isInView = useIsFocused();
+  const isInView = useIsInView();
   const [wasInView, setWasInView] = useState(isInView);
   if (isInView && !wasInView) setWasInView(true);
   if (isWide) return <SidePanel {...props} />;

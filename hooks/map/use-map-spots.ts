@@ -13,6 +13,8 @@ import { useIsOffline } from "../use-is-offline";
 import { useSteadyValue } from "../use-steady";
 
 const PAN_PAUSE_MS = 200;
+/** Further than a pinch goes, as from the world to the user. */
+const LEAP_ZOOM_STEPS = 5;
 const NOWHERE: MapArea = { bbox: [0, 0, 0, 0], zoom: 0 };
 
 export interface MapSpots extends MapMarks {
@@ -21,9 +23,10 @@ export interface MapSpots extends MapMarks {
   retry: () => void;
 }
 
-/** The view once the map has stayed there for a moment, and the first one at once. */
+/** The view once the map has stayed there for a moment, and at once the first view, or one after a leap. */
 export function useRestingView(view: MapView | null): MapView | null {
-  return useDebounced(view, PAN_PAUSE_MS) ?? view;
+  const rested = useDebounced(view, PAN_PAUSE_MS);
+  return rested && !(view && view.zoom > rested.zoom + LEAP_ZOOM_STEPS) ? rested : view;
 }
 
 /**

@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
 import type { UseFormReturn } from "react-hook-form";
 import { navigationRef } from "@/lib/navigation";
@@ -10,6 +9,7 @@ import {
   type FormOrigin,
 } from "@/lib/spotForm/unfinishedSpots";
 import { useIsOutboxLoaded } from "../outbox/use-outbox";
+import { useIsInView } from "../use-is-in-view";
 import { useScreenOwner } from "../use-screen-owner";
 import { useAccountId } from "../use-user";
 
@@ -42,7 +42,7 @@ export function useKeptForm(
 /** Goes back to a form that was never saved or discarded, as when Android ends the app behind its camera. */
 export function useInterruptedForm(): void {
   const isOutboxLoaded = useIsOutboxLoaded();
-  const mayOpen = useIsFocused() && isOutboxLoaded;
+  const mayOpen = useIsInView() && isOutboxLoaded;
   useEffect(() => {
     if (!mayOpen) return;
     void interruptedOrigin().then(

@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { squaresApi } from "@/core/api/squares";
@@ -9,6 +8,7 @@ import { TILE_FRESH_FOR_MS } from "@/lib/spots/browsedTiles";
 import { keepView, tilesToKeep } from "@/lib/spots/viewKeeping";
 import { useGroupChoices } from "../groups/use-group-choices";
 import { useDebounced } from "../use-debounced";
+import { useIsInView } from "../use-is-in-view";
 import { useSteadyValue } from "../use-steady";
 import { useAccountId } from "../use-user";
 
@@ -17,7 +17,7 @@ const MEMBERSHIP_CHECK_MS = 30 * SECOND_MS;
 
 /** Readies the device for losing its signal: the spots near a place or in a box, and the user's groups. */
 export function useKeepSpotsNear(centre: LatLng | null, bbox?: Bbox): void {
-  const isInView = useIsFocused();
+  const isInView = useIsInView();
   const current = useSteadyValue(centre && tilesToKeep(centre, bbox));
   const tiles = useDebounced(current, VIEW_SETTLES_MS) ?? current ?? [];
   useQuery({

@@ -86,6 +86,22 @@ export function forgetDeleted(id: string, deletion: WriteEndpoint): void {
   }
 }
 
+/** Resolves when a read ends with no other under way, or else after `limitMs`. */
+export function nextPauseInReads(limitMs: number): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(end, limitMs);
+    const unsubscribe = answers.subscribe((event) => {
+      const hasEnded = event.type === "updated" && ["success", "error"].includes(event.action.type);
+      if (hasEnded && queryClient.isFetching() === 0) end();
+    });
+    function end(): void {
+      clearTimeout(timer);
+      unsubscribe();
+      resolve();
+    }
+  });
+}
+
 onAccountChange((accountId) => {
   queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== accountId });
 });

@@ -1,5 +1,4 @@
 import "maplibre-gl/dist/maplibre-gl.css";
-import "./map.css";
 import type { CSSProperties, ReactNode } from "react";
 import { t } from "@/core/i18n";
 import { MARKER_SIZES } from "@/lib/map/markers";

@@ -1,7 +1,14 @@
 /* The navigator takes a covered screen out of the layout, and a panel over its map then loses its height. */
 [aria-hidden="true"]:has(.map) {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
+}
+
+/* Slower, as every element inherits it. */
+@supports not (content-visibility: hidden) {
+  [aria-hidden="true"]:has(.map) {
+    visibility: hidden;
+  }
 }
 
 .map,
@@ -50,6 +57,13 @@
   color: var(--softInk);
   font: 10px / 14px var(--regularFont);
   pointer-events: none;
+}
+
+.map-awaited {
+  position: absolute;
+  inset-inline: 16px;
+  display: grid;
+  align-content: center;
 }
 
 .map-apology {

@@ -1,9 +1,18 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useLateCode } from "@/hooks/shell/use-late-code";
+import { nextPauseInReads } from "@/lib/api/queryCache";
 
-const fetchMap = () => import("./LibreCanvas");
+const LONGEST_WAIT_MS = 3000;
 
-/** MapLibre is a third of the first screen's code, and the list of spots does not wait for it. */
+let firstReads: Promise<void> | undefined;
+
+async function fetchMap() {
+  // On a first visit the list of spots goes first, as it needs a hundredth of the signal that the map does.
+  if (!navigator.serviceWorker?.controller)
+    await (firstReads ??= nextPauseInReads(LONGEST_WAIT_MS));
+  return import("./LibreCanvas");
+}
+
 export function useMapCode(): UseQueryResult<Awaited<ReturnType<typeof fetchMap>>> {
   return useLateCode("map", fetchMap);
 }
