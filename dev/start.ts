@@ -29,6 +29,8 @@ async function startMetro(port: number, serverUrl: string, isOnLan: boolean): Pr
       ...STAND_INS,
       EXPO_PUBLIC_SERVER_URL: serverUrl,
       BROWSER: "none",
+      // Metro would otherwise bundle the map and the later screens only once a browser asks.
+      EXPO_NO_METRO_LAZY: "1",
       NODE_OPTIONS: "--dns-result-order=ipv4first",
     },
     // On the LAN, Expo's own screen shows the QR code for a phone.
