@@ -3,6 +3,7 @@ import { useState, type ReactNode } from "react";
 import type { StopSpot } from "@/core/api/routes";
 import { t } from "@/core/i18n";
 import { safetyAdvice } from "@/core/snacks";
+import { descriptionOf } from "@/core/spotDescription";
 import { visitLabel } from "@/core/visits";
 import { showFailure } from "@/lib/feedback/failures";
 import { formatQuantity } from "@/lib/format/quantity";
@@ -105,7 +106,7 @@ function OpenStop({ goal, spot, arrival }: StopPanelProps): ReactNode {
           text={safetyAdvice(spot.snackType)}
         />
       )}
-      <AppText color="softInk">{spot.description}</AppText>
+      <AppText color="softInk">{descriptionOf(spot)}</AppText>
       {asked === "picked" && (
         <PickedSheet
           {...sheet}

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { formatDuration } from "@/core/format/duration";
 import { t } from "@/core/i18n";
+import { descriptionOf } from "@/core/spotDescription";
 import { useDistanceFormat } from "@/hooks/use-distance-format";
 import { restOf, totalOf } from "@/lib/guiding/stretch";
 import { arrive, moveOnFrom } from "@/lib/guiding/tripSteps";
@@ -69,7 +70,7 @@ export function WayPanel({ stretch, guidance, reception }: GuidedProps): ReactNo
         <Notice key={advice} icon={icon} tone={tone} text={advice} />
       ))}
       {guidance?.state === "beeline" && goal.stop && (
-        <AppText color="softInk">{goal.stop.spot.description}</AppText>
+        <AppText color="softInk">{descriptionOf(goal.stop.spot)}</AppText>
       )}
     </GoalPanel>
   );

@@ -1,7 +1,7 @@
 import { distanceM } from "@/core/geo";
 import type { Fix } from "../locator/locator";
 import { passesNear, type Course, type Pass } from "./course";
-import { accuracyOf } from "./FixFilter";
+import { accuracyOf, secondsBetween } from "./FixFilter";
 
 /** One reading of where on the course the traveller is. */
 interface Guess {
@@ -27,6 +27,8 @@ const ASIDE_PER_M = 0.5;
 const ASTRAY_PER_S = 25;
 /** However far back someone went, turning round soon makes up for it. */
 const MOST_LOST_M = 70;
+/** So does some time away from the line. */
+const LOST_FOR_S = 15;
 
 function leastDoubted(guesses: Guess[]): Guess {
   return guesses.reduce((best, guess) => (guess.doubt < best.doubt ? guess : best));
@@ -37,9 +39,10 @@ function advance(guess: Guess, { alongM, awayM }: Pass, fix: Fix): Guess {
   const misfit = Math.abs(gainM - distanceM(guess.fix, fix));
   const leap = LEAP + LEAP_PER_M * Math.abs(gainM);
   const aside = ASIDE_PER_M * Math.max(0, awayM - accuracyOf(fix));
+  const isUnbroken = misfit < leap && secondsBetween(guess.fix, fix) <= LOST_FOR_S;
   return {
     alongM,
-    lostM: misfit < leap ? Math.min(MOST_LOST_M, Math.max(0, guess.lostM - gainM)) : 0,
+    lostM: isUnbroken ? Math.min(MOST_LOST_M, Math.max(0, guess.lostM - gainM)) : 0,
     fix,
     doubt: guess.doubt + Math.min(misfit, leap) + aside,
   };

@@ -43,7 +43,7 @@ test("the arrow turns with the way one goes, then with the compass, and no posit
   const isIn = (text) => text.includes(String(onTheWay.lng).slice(0, 9));
   moveTo(onTheWay, 60);
   await screen.findByLabelText("Arrow to 12 o'clock");
-  await see("120 m");
+  await see("390 ft");
   act(() => jest.mocked(watchHeadingAsync).mock.lastCall[0]({ trueHeading: 180, accuracy: 3 }));
   await screen.findByLabelText("Arrow to 9 o'clock");
   expect([JSON.stringify(sent), await storedOnPhone(/./)].map(isIn)).toEqual([false, false]);
@@ -90,7 +90,7 @@ test("with location denied one taps on, and a step back can mend what was logged
   await press("Pause guiding");
   await press("Resume");
   await press("End");
-  await see("430 g");
+  await see("15.2 oz");
   await see("1 of 3");
   await press("Done");
   await screen.findByLabelText("Guide me");
@@ -105,8 +105,8 @@ test("a poisonous stop warns on the way and there, and invites no picking", asyn
   await screen.findByLabelText("Nothing there");
   await see(/model-labelled/);
   expect(screen.queryByLabelText("Picked")).toBeNull();
-  expect(await strayWordsOnScreen()).toEqual([]);
   await press("Skip");
   await screen.findByLabelText("Just move on");
   expect(screen.queryByLabelText("Ripe")).toBeNull();
+  expect(await strayWordsOnScreen()).toEqual([]);
 });

@@ -80,7 +80,7 @@ describe.each(TRAVEL_MODES)("round trips through a town, by %s", (mode) => {
       const end = wrongEnd(leg, truths[at], 200);
       if (distanceToLeg(end, leg) < 150) continue;
       count++;
-      const pace = follow([leg], mode, truths.slice(0, at), seed).at(-1).pace;
+      const pace = distanceM(truths[at], truths[at + 1]) < 2 ? "walk" : mode;
       truths.splice(at, 0, ...pacedAlong([truths[at], end, truths[at]], SPEEDS_MPS[pace]));
       const told = follow([leg], mode, truths, seed);
       expect(
