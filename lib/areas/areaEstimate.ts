@@ -4,7 +4,7 @@ import { ApiError } from "../api/apiError";
 import { callApi } from "../api/client";
 import { keptSquareTest, useKeptAreas, type KeptArea } from "../spots/keptAreas";
 import { spotStore } from "../spots/knownSpots";
-import { spotCountOf } from "../spots/squareSync";
+import { spotCountOf } from "../spots/squareChoice";
 import { areaBytes, MAX_AREAS, MAX_KEPT_SPOTS, tooManySpotsError } from "./areaLimits";
 import { estimateStreetBytes } from "./streetTiles";
 

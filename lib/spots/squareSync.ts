@@ -1,35 +1,12 @@
 import type { Spot } from "@/core/api/spots";
-import {
-  MAX_TILES_PER_CALL,
-  SQUARE_PAGE_SIZE,
-  squaresApi,
-  type SurveyedSquare,
-} from "@/core/api/squares";
+import { squaresApi } from "@/core/api/squares";
 import { isWithinAny, tileNamed } from "@/core/tiles";
 import { callApi } from "../api/client";
 import { noteSpots, spotStore } from "./knownSpots";
 import { forgetOmitted } from "./spotForgetting";
 import type { SpotTrace } from "./spotShapes";
+import { inBatches, spotCountOf } from "./squareChoice";
 import { squareNameOf } from "./StoredSquares";
-
-export function spotCountOf(squares: { count: number }[]): number {
-  return squares.reduce((sum, { count }) => sum + count, 0);
-}
-
-/** Runs of squares that each fill at most a page, but for one that is fuller by itself. */
-function inBatches(squares: SurveyedSquare[]): SurveyedSquare[][] {
-  const batches: SurveyedSquare[][] = [];
-  for (const square of squares) {
-    const last = batches.at(-1);
-    const hasRoom =
-      last &&
-      last.length < MAX_TILES_PER_CALL &&
-      spotCountOf(last) + square.count <= SQUARE_PAGE_SIZE;
-    if (hasRoom) last.push(square);
-    else batches.push([square]);
-  }
-  return batches;
-}
 
 async function fetchSpots(squares: string[], cursor?: string): Promise<Spot[]> {
   const query = { squares, cursor };

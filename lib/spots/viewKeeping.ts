@@ -1,27 +1,8 @@
-import { SQUARE_ZOOM } from "@/core/api/squares";
-import { leastDistanceM } from "@/core/boxes";
-import { bboxAround, type Bbox, type LatLng } from "@/core/geo";
-import { bboxOfTile, finestTilesOver, isWithinAny, tileName, tileNamed } from "@/core/tiles";
+import { isWithinAny, tileNamed } from "@/core/tiles";
 import { isTileFresh, noteBrowsed } from "./browsedTiles";
 import { spotStore } from "./knownSpots";
-import { spotCountOf, syncTiles } from "./squareSync";
-
-/** Of a view that holds more, only the middle is kept. */
-const SPOTS_PER_VIEW = 1000;
-const TILES_PER_VIEW = 25;
-/** So near the middle of a view, squares are taken singly, in case its wider tiles are too full. */
-const CLOSE_BY_M = 300;
-
-/** The names of the tiles to keep for a view, from its middle outwards. */
-export function tilesToKeep(centre: LatLng, bbox?: Bbox): string[] {
-  const nearestFirst = (box: Bbox): string[] =>
-    finestTilesOver(box, SQUARE_ZOOM, TILES_PER_VIEW)
-      .map((tile) => ({ tile, awayM: leastDistanceM(centre, bboxOfTile(tile)) }))
-      .sort((a, b) => a.awayM - b.awayM)
-      .map(({ tile }) => tileName(tile));
-  const close = nearestFirst(bboxAround(centre, CLOSE_BY_M));
-  return bbox ? [...new Set([...close, ...nearestFirst(bbox)])] : close;
-}
+import { spotCountOf, SPOTS_PER_VIEW } from "./squareChoice";
+import { syncTiles } from "./squareSync";
 
 /** Unless `rechecks`, it asks only about the tiles that no view has just covered. */
 export async function keepView(tiles: string[], rechecks: boolean): Promise<void> {

@@ -7,8 +7,8 @@ import {
   type FilterValues,
 } from "@/core/spotFilters";
 import { firstRipeDay } from "@/core/visits";
+import { arrayText, given } from "../../db/statementValues";
 import type { SpotSearch } from "./spotSearch";
-import { arrayText, given } from "./statementValues";
 
 /**
  * Where a search finds its public spots, from the most spots to the fewest. It takes the last that

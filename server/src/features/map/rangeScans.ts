@@ -2,6 +2,7 @@ import { sql, type SQL } from "drizzle-orm";
 import type { MapSpot } from "@/core/api/map";
 import { namesPoisonousPlant } from "@/core/plants/spotPlant";
 import type { Db } from "../../db/database";
+import { given } from "../../db/statementValues";
 import {
   askedRanges,
   distanceFromOrigin,
@@ -14,7 +15,6 @@ import {
 import { searchStatement } from "./searchStatement";
 import type { SpotSearch } from "./spotSearch";
 import type { KeyRange } from "./squares";
-import { given } from "./statementValues";
 
 /** A spot's place in a list that runs nearest first. */
 export interface Rank {

@@ -1,9 +1,9 @@
 import { sql, type SQL } from "drizzle-orm";
 import { EARTH_RADIUS_M } from "@/core/geo";
+import { given } from "../../db/statementValues";
 import { spots } from "../../db/tables/spots";
 import { sightGrounds } from "../../policy/spotSight";
 import { givenFilter, passesFilters, type Source } from "./filterSql";
-import { given } from "./statementValues";
 
 /** All that a statement's text depends on. The rest of a search arrives as values. */
 export interface SearchShape {

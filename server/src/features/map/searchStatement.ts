@@ -1,10 +1,10 @@
 import { sql, type SQL } from "drizzle-orm";
 import type { Db } from "../../db/database";
+import { arrayText } from "../../db/statementValues";
 import { filterValues, hasTallies, sourceOf } from "./filterSql";
 import type { SearchShape } from "./searchSql";
 import type { SpotSearch } from "./spotSearch";
 import type { KeyRange } from "./squares";
-import { arrayText } from "./statementValues";
 
 type Values = Record<string, unknown>;
 

@@ -1,12 +1,12 @@
 import type { SpotSum } from "@/core/clustering/spotSums";
 import type { Db } from "../../db/database";
+import { arrayText } from "../../db/statementValues";
 import { hasTallies } from "./filterSql";
 import { PLANT_BOTTOM_LEVEL } from "./plantTallies";
 import { searchStatement } from "./searchStatement";
 import type { SpotSearch } from "./spotSearch";
 import { boundsOf, halfRangeAt, keyRange, type KeyRange, type Square } from "./squares";
 import { COUNTING_METHODS, selectSquareSums, type SquareSums } from "./squareSumsSql";
-import { arrayText } from "./statementValues";
 import type { TalliedSquaresCache } from "./talliedSquaresCache";
 
 export interface SquareCount<Asked> extends SpotSum {

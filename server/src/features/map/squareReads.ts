@@ -6,6 +6,7 @@ import { GRID_BITS } from "@/core/mercator";
 import { tileName, tileNamed } from "@/core/tiles";
 import type { Db } from "../../db/database";
 import { readCursor, toPage } from "../../db/paging";
+import { given } from "../../db/statementValues";
 import { spots } from "../../db/tables/spots";
 import { route, type Route } from "../../http/route";
 import { sightGrounds } from "../../policy/spotSight";
@@ -14,7 +15,6 @@ import { BEFORE_ALL } from "./nearbyList";
 import { askedRanges, unionAll } from "./searchSql";
 import { prepareRows, rangeValues } from "./searchStatement";
 import { keyRange, squareAt } from "./squares";
-import { given } from "./statementValues";
 
 interface SquareRow {
   /** Of its tile among those asked for, from 1. */

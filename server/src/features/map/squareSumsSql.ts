@@ -1,4 +1,5 @@
 import { sql, type SQL, type Table } from "drizzle-orm";
+import { given } from "../../db/statementValues";
 import { mapChanges, mapPlantTallies, mapSquares, mapTallies } from "../../db/tables/mapCounts";
 import { givenFilter, passesAll, passesFilters } from "./filterSql";
 import {
@@ -13,7 +14,6 @@ import {
   type SearchShape,
 } from "./searchSql";
 import { squareAround } from "./squareSql";
-import { given } from "./statementValues";
 
 /** How the public spots of a range are counted. On the area's rim, each is also tested against it. */
 export const COUNTING_METHODS = { tally: 0, scan: 1, rim: 2 } as const;

@@ -7,12 +7,12 @@ import { toSeasonMask } from "@/core/seasons";
 import type { SpotFilters } from "@/core/spotFilters";
 import { firstRipeDay } from "@/core/visits";
 import type { Context } from "../../context";
+import { arrayText, given } from "../../db/statementValues";
 import { spots, type SpotRow } from "../../db/tables/spots";
 import { canSeeSpot } from "../../policy/spotSight";
 import { openMapIndex } from "../map/mapIndex";
 import { BEFORE_ALL, rankNearest } from "../map/nearbyList";
 import type { Rank } from "../map/rangeScans";
-import { arrayText, given } from "../map/statementValues";
 import { reachOf } from "./reach";
 import type { Prospect } from "./search/loopProblem";
 

@@ -1,1 +1,0 @@
-export { arrayText, given } from "../../db/statementValues";
