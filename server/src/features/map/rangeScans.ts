@@ -9,6 +9,7 @@ import {
   fromListedSpots,
   fromPersonalSpots,
   isInArea,
+  isInRadius,
   unionAll,
   type SearchShape,
 } from "./searchSql";
@@ -22,10 +23,18 @@ export interface Rank {
   id: string;
 }
 
+export const BEFORE_ALL: Rank = { distanceM: -1, id: "00000000-0000-0000-0000-000000000000" };
+
+interface RankAmongAll extends Rank {
+  /** The search's spots in all of the ranges. */
+  total: number;
+}
+
 /** Reads of a search's spots one by one, in ranges that do not overlap. */
 export interface RangeScans {
   listMarkers(search: SpotSearch, ranges: KeyRange[]): Promise<MapSpot[]>;
   listNearest(search: SpotSearch, ranges: KeyRange[], after: Rank, limit: number): Promise<Rank[]>;
+  listNearestOfAll(search: SpotSearch, ranges: KeyRange[], limit: number): Promise<RankAmongAll[]>;
 }
 
 const MARKER_COLUMNS = sql`id, lat, lng, snack_type as "snackType", visibility,
@@ -47,6 +56,19 @@ function foundSpots(shape: SearchShape, columns: SQL): SQL {
   return sql`${unionAll([listed, ...personal])} found`;
 }
 
+function selectNearest(shape: SearchShape, columns: SQL): SQL {
+  // The radius is tested last, so that each distance is worked out once.
+  const found = foundSpots({ ...shape, hasRadius: false }, sql`id, lat, lng`);
+  return sql`select json_agg(nearest order by "distanceM", id) from (
+    select ${columns} from (
+      select ${distanceFromOrigin} as "distanceM", id from ${found} offset 0
+    ) measured
+    where ${isInRadius(shape, sql`"distanceM"`)}
+      and ("distanceM", id) > (${given("distanceM", "float8")}, ${given("id", "uuid")})
+    order by "distanceM", id limit ${given("limit", "int")}
+  ) nearest`;
+}
+
 function inOrder(ranges: KeyRange[]): KeyRange[] {
   return ranges.toSorted((a, b) => a[0] - b[0]);
 }
@@ -57,20 +79,17 @@ export function rangeScans(db: Db): RangeScans {
     "list_markers",
     (shape) => sql`select json_agg(found) from ${foundSpots(shape, MARKER_COLUMNS)}`,
   );
-  const nearest = searchStatement<Rank>(
-    db,
-    "list_nearest",
-    (shape) => sql`select json_agg(nearest order by "distanceM", id) from (
-      select * from (
-        select ${distanceFromOrigin} as "distanceM", id from ${foundSpots(shape, sql`id, lat, lng`)} offset 0
-      ) measured
-      where ("distanceM", id) > (${given("distanceM", "float8")}, ${given("id", "uuid")})
-      order by "distanceM", id limit ${given("limit", "int")}
-    ) nearest`,
+  const nearest = searchStatement<Rank>(db, "list_nearest", (shape) =>
+    selectNearest(shape, sql`*`),
+  );
+  const nearestOfAll = searchStatement<RankAmongAll>(db, "list_nearest_of_all", (shape) =>
+    selectNearest(shape, sql`*, count(*) over () as total`),
   );
   return {
     listMarkers: async (search, ranges) => (await markers(search, inOrder(ranges))).map(toMarker),
     listNearest: (search, ranges, after, limit) =>
       nearest(search, inOrder(ranges), { ...after, limit }),
+    listNearestOfAll: (search, ranges, limit) =>
+      nearestOfAll(search, inOrder(ranges), { ...BEFORE_ALL, limit }),
   };
 }

@@ -16,7 +16,7 @@ export interface SearchShape {
 
 const TRUE = sql`true`;
 const [firstKeys, endKeys] = ["firstKeys", "endKeys"].map((name) => given(name, "int8[]"));
-const [lat, lng, radiusM] = ["lat", "lng", "radiusM"].map((name) => given(name, "float8"));
+const [lat, lng] = ["lat", "lng"].map((name) => given(name, "float8"));
 const [west, south, east, north] = ["west", "south", "east", "north"].map((name) =>
   given(name, "float8"),
 );
@@ -24,15 +24,19 @@ const [west, south, east, north] = ["west", "south", "east", "north"].map((name)
 // The sum of `distanceM` in core/geo.ts. Counting from the south pole and the antimeridian rounds
 // away an angle such as 1e-200, whose square PostgreSQL would refuse as an underflow.
 export const distanceFromOrigin = sql`${sql.raw(String(2 * EARTH_RADIUS_M))} * asin(least(1, sqrt(
-  sin(radians((lat + 90) - (${lat} + 90)) / 2) ^ 2
-  + sin(radians(lat + 90)) * sin(radians(${lat} + 90))
-    * sin(radians((lng + 180) - (${lng} + 180)) / 2) ^ 2)))`;
+  sin(radians((lat + 90) - (select ${lat} + 90)) / 2) ^ 2
+  + sin(radians(lat + 90)) * (select sin(radians(${lat} + 90)))
+    * sin(radians((lng + 180) - (select ${lng} + 180)) / 2) ^ 2)))`;
 
 const isInBox = sql`lat between ${south} and ${north} and case when ${west} <= ${east}
   then lng between ${west} and ${east} else lng >= ${west} or lng <= ${east} end`;
 
-export function isInArea({ hasBox, hasRadius }: SearchShape): SQL {
-  return sql`(${hasBox ? isInBox : TRUE} and ${hasRadius ? sql`${distanceFromOrigin} <= ${radiusM}` : TRUE})`;
+export function isInRadius({ hasRadius }: SearchShape, distance: SQL): SQL {
+  return hasRadius ? sql`${distance} <= ${givenFilter("radiusM")}` : TRUE;
+}
+
+export function isInArea(shape: SearchShape): SQL {
+  return sql`(${shape.hasBox ? isInBox : TRUE} and ${isInRadius(shape, distanceFromOrigin)})`;
 }
 
 /** The place among the asked ranges, from 1, of the last that starts at or before a row's cell. */

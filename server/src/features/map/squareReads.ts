@@ -11,7 +11,7 @@ import { spots } from "../../db/tables/spots";
 import { route, type Route } from "../../http/route";
 import { sightGrounds } from "../../policy/spotSight";
 import { findSpots } from "../spots/spotReads";
-import { BEFORE_ALL } from "./nearbyList";
+import { BEFORE_ALL } from "./rangeScans";
 import { askedRanges, unionAll } from "./searchSql";
 import { prepareRows, rangeValues } from "./searchStatement";
 import { keyRange, squareAt } from "./squares";

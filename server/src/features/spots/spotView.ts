@@ -8,21 +8,47 @@ import { likes, ratings } from "../../db/tables/reactions";
 import { spots, spotSources, type SpotRow } from "../../db/tables/spots";
 import type { ViewerRef } from "../../policy/spotSight";
 
+const SHOWN_COLUMNS = {
+  id: spots.id,
+  lat: spots.lat,
+  lng: spots.lng,
+  snackType: spots.snackType,
+  plantId: spots.plantId,
+  plantName: spots.plantName,
+  description: spots.description,
+  yield: spots.yield,
+  yieldIsKnown: spots.yieldIsKnown,
+  access: spots.access,
+  lastState: spots.lastState,
+  lastSeenOn: spots.lastSeenOn,
+  seasonMask: spots.seasonMask,
+  seasonIsUsual: spots.seasonIsUsual,
+  visibility: spots.visibility,
+  groupId: spots.groupId,
+  status: spots.status,
+  authorId: spots.authorId,
+  ratingSum: spots.ratingSum,
+  ratingCount: spots.ratingCount,
+  likeCount: spots.likeCount,
+  createdAt: spots.createdAt,
+  updatedAt: spots.updatedAt,
+};
+
 type Extras = Pick<Spot, "credit" | "photoIds" | "myStars" | "likedByMe">;
 
-type SpotSelection = { spot: typeof spots; author: typeof foragerColumns } & {
+type SpotSelection = { spot: typeof SHOWN_COLUMNS; author: typeof foragerColumns } & {
   [Name in keyof Extras]: SQL<Extras[Name]>;
 };
 
 interface SelectedSpot extends Extras {
-  spot: SpotRow;
+  spot: Pick<SpotRow, keyof typeof SHOWN_COLUMNS>;
   author: Parameters<typeof toForager>[0] | null;
 }
 
 /** Select this from `spots`, left-joined to their authors, for `toSpot`. */
 export function spotSelection(viewer: ViewerRef): SpotSelection {
   return {
-    spot: spots,
+    spot: SHOWN_COLUMNS,
     author: foragerColumns,
     credit: sql<string | null>`(select ${spotSources.credit} from ${spotSources}
         where ${spotSources.id} = ${spots.sourceId})`,
@@ -36,7 +62,7 @@ export function spotSelection(viewer: ViewerRef): SpotSelection {
   };
 }
 
-export function toSpot({ spot, author, ...extras }: SelectedSpot): Spot {
+export function toSpot({ spot, author, credit, photoIds, myStars, likedByMe }: SelectedSpot): Spot {
   return {
     id: spot.id,
     lat: spot.lat,
@@ -61,7 +87,10 @@ export function toSpot({ spot, author, ...extras }: SelectedSpot): Spot {
     ratingSum: spot.ratingSum,
     ratingCount: spot.ratingCount,
     likeCount: spot.likeCount,
-    ...extras,
+    credit,
+    photoIds,
+    myStars,
+    likedByMe,
     createdAt: spot.createdAt.toISOString(),
     updatedAt: spot.updatedAt.toISOString(),
   };
