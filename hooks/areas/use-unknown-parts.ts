@@ -4,9 +4,9 @@ import { bboxOfTile, finestTilesOver, tileAt } from "@/core/tiles";
 import { unknownParts } from "@/lib/areas/unknownParts";
 import type { MapView } from "@/lib/map/camera";
 import { useBrowsedTiles } from "@/lib/spots/browsedTiles";
-import { useAreaCopies, useKeptAreas } from "@/lib/spots/keptAreas";
 import { useIsOffline } from "../use-is-offline";
 import { useSteadyValue } from "../use-steady";
+import { useKeptTiles } from "./use-is-kept";
 
 /** Nine tiles of so many zooms less than the view's reach well past any screen. */
 const ZOOMS_OUT = 3;
@@ -17,14 +17,12 @@ const WIDEST_ZOOM = 2;
 export function useUnknownParts(view: MapView | null): Bbox[] {
   const isOffline = useIsOffline();
   const browsed = useBrowsedTiles(({ tiles }) => (isOffline ? tiles : null));
-  const areas = useKeptAreas((state) => state.areas);
-  const copies = useAreaCopies((state) => state.copies);
+  const kept = useKeptTiles();
   const zoom = Math.floor(view?.zoom ?? 0) - ZOOMS_OUT;
   const middle = useSteadyValue(
     view && isOffline && tileAt(view.centre, Math.min(SQUARE_ZOOM, Math.max(WIDEST_ZOOM, zoom))),
   );
   if (!middle || !browsed) return [];
-  const kept = areas.flatMap(({ id, tiles }) => (copies[id] ? tiles : []));
   const around = finestTilesOver(bboxOfTile(middle, 0.5), middle.z, Infinity);
   return unknownParts(around, [...browsed, ...kept]);
 }

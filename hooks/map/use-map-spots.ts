@@ -7,6 +7,7 @@ import { isChosen, type SpotChoice } from "@/lib/map/spotChoice";
 import { askedAtMsOf } from "@/lib/spots/answerWatch";
 import { spotsOnDevice, useShownSpots, withOwnChanges } from "@/lib/spots/shownSpots";
 import type { ShownSpot } from "@/lib/spots/spotShapes";
+import { useIsKept } from "../areas/use-is-kept";
 import { useApiQuery } from "../use-api-query";
 import { useDebounced } from "../use-debounced";
 import { useIsOffline } from "../use-is-offline";
@@ -45,7 +46,7 @@ export function useMapSpots(view: MapView | null, given: SpotChoice = {}): MapSp
   const { data, error, isFetching, refetch } = useApiQuery(
     mapApi.getMap,
     { query: { ...area, ...filters, lat: origin?.lat, lng: origin?.lng, groupId } },
-    { enabled: resting !== null, keepsPrevious: true, isKeptOffline: false },
+    { enabled: resting !== null, keepsPrevious: !useIsKept(area.bbox), isKeptOffline: false },
   );
   const shown = useShownSpots();
 

@@ -11,6 +11,7 @@ import {
   type SpotAnswer,
 } from "@/lib/spots/shownSpots";
 import type { ShownSpot } from "@/lib/spots/spotShapes";
+import { useIsKept } from "../areas/use-is-kept";
 import { useApiPagesAs } from "../use-api-query";
 import { useIsOffline } from "../use-is-offline";
 import { useSteadyValue } from "../use-steady";
@@ -51,7 +52,7 @@ export function useNearbySpots(given: NearbySearch, enabled = true): NearbySpots
       joinPages,
       mapApi.listNearby,
       { query: { lat: origin.lat, lng: origin.lng, ...filters, bbox, groupId } },
-      { enabled, keepsPrevious: true, isKeptOffline: false },
+      { enabled, keepsPrevious: !useIsKept(bbox), isKeptOffline: false },
     );
   const shown = useShownSpots();
 
@@ -61,7 +62,10 @@ export function useNearbySpots(given: NearbySearch, enabled = true): NearbySpots
   const listed = answer
     ? withOwnChanges(answer, shown, belongs).map((spot) => shown.byId.get(spot.id) ?? spot)
     : spotsOnDevice(shown).filter(belongs);
-  const spots = listed.sort((a, b) => distanceM(origin, a) - distanceM(origin, b));
+  const spots = listed
+    .map((spot) => ({ spot, awayM: distanceM(origin, spot) }))
+    .sort((a, b) => a.awayM - b.awayM)
+    .map(({ spot }) => spot);
   const hasMore = answer && hasNextPage && !isPlaceholderData;
 
   return {

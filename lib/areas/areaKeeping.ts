@@ -1,7 +1,7 @@
 import { create } from "zustand";
 import { MAX_SURVEYED_SPOTS } from "@/core/api/squares";
 import { DAY_MS } from "@/core/time";
-import { ApiError, toApiError } from "../api/apiError";
+import { toApiError, type ApiError } from "../api/apiError";
 import { newClientId } from "../clientId";
 import { useAreaCopies, useKeptAreas, type AreaCopy, type KeptArea } from "../spots/keptAreas";
 import { spotStore } from "../spots/knownSpots";
@@ -14,6 +14,7 @@ import { deviceFullError, tooManySpotsError } from "./areaLimits";
 import { keepOwnThings } from "./ownThings";
 import { keepStreets, streetTilesOf } from "./streetTiles";
 
+const OWN_THINGS_LAST_MS = DAY_MS;
 const STREETS_LAST_MS = 7 * DAY_MS;
 /** Of the progress that is shown. The rest is the streets'. */
 const SPOTS_SHARE = 0.3;
@@ -63,10 +64,7 @@ export async function refreshArea(
     const streetBytes = await deviceLocks.withLock("tiles", () =>
       keepStreets(tiles, renews, (share) => advanceTo(SPOTS_SHARE + share * (1 - SPOTS_SHARE))),
     );
-    await keepOwnThings().catch((error) => {
-      // A suspended account is refused them, and may still keep the map.
-      if (error instanceof ApiError && error.isRetryable) throw error;
-    });
+    await keepOwnThings(before && !renews ? OWN_THINGS_LAST_MS : 0);
     advanceTo(1);
     const streetsAtMs = before && !renews ? before.streetsAtMs : spotsAtMs;
     setCopy(id, { spotCount: spots.spotCount, streetBytes, spotsAtMs, streetsAtMs });

@@ -5,22 +5,18 @@ import { groupsApi } from "@/core/api/groups";
 import { harvestsApi } from "@/core/api/harvests";
 import { MAX_PAGE_SIZE } from "@/core/api/paging";
 import { profilesApi } from "@/core/api/profiles";
-import { DAY_MS } from "@/core/time";
+import { ApiError } from "../api/apiError";
 import { answerQuery, pagesQuery } from "../api/apiQueries";
 import { queryClient } from "../api/queryCache";
 import { useSession } from "../session/sessionStore";
 
-/**
- * Puts in the cache of answers what the user's own screens first show, so that these open offline
- * without having been visited. Saved routes keep themselves.
- */
-export async function keepOwnThings(): Promise<void> {
+async function fetchOwnThings(staleTime: number): Promise<void> {
   const { user } = useSession.getState();
   if (!user?.handle) return;
   const keep = <E extends Endpoint>(endpoint: E, input: InputOf<E>) =>
-    queryClient.fetchQuery({ ...answerQuery(user.id, endpoint, input), staleTime: DAY_MS });
+    queryClient.fetchQuery({ ...answerQuery(user.id, endpoint, input), staleTime });
   const keepList = <E extends Endpoint>(endpoint: E, input: InputOf<E>) =>
-    queryClient.fetchInfiniteQuery({ ...pagesQuery(user.id, endpoint, input), staleTime: DAY_MS });
+    queryClient.fetchInfiniteQuery({ ...pagesQuery(user.id, endpoint, input), staleTime });
   const month = dayjs().format("YYYY-MM");
 
   const [collections] = await Promise.all([
@@ -39,4 +35,15 @@ export async function keepOwnThings(): Promise<void> {
       keepList(collectionsApi.listCollectionSpots, { params: { id } }),
     ]),
   );
+}
+
+/**
+ * Puts in the cache of answers what the user's own screens first show, so that these open offline
+ * without having been visited. Saved routes keep themselves.
+ */
+export async function keepOwnThings(freshForMs: number): Promise<void> {
+  await fetchOwnThings(freshForMs).catch((error) => {
+    // A suspended account is refused them, and may still keep the map.
+    if (error instanceof ApiError && error.isRetryable) throw error;
+  });
 }

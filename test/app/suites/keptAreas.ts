@@ -18,7 +18,7 @@ import { squareNameOf } from "@/lib/spots/StoredSquares";
 import { keepView } from "@/lib/spots/viewKeeping";
 import { tileFiles } from "@/lib/storage/tileFiles";
 import { editSpot, rate } from "@/test/support/spotActs";
-import { answeredCalls, loseReplies } from "../support/badSignal";
+import { answeredCalls, loseReplies, stallReplies } from "../support/badSignal";
 import { panMapTo, setPhonePosition } from "../support/mapActions";
 import { filesIn } from "../support/phoneFiles";
 import { renderApp, server, setAirplaneMode } from "../support/renderApp";
@@ -113,6 +113,21 @@ test("a guest's area outlasts a lost reply and a sign-in, leaves with the accoun
   startSession(reader);
   await waitFor(() => expect(streetFiles()).not.toEqual([]));
   expect(idsOnDevice()).toContain(secret.id);
+});
+
+test("in a kept area, a pan does not wait for a signal that is too weak to answer", async () => {
+  const there = offsetBy(here, 0, 4000);
+  await author.dropSpot(here);
+  await author.dropSpot({ ...there, snackType: "fig", description: "Over the far wall" });
+  setPhonePosition(here);
+  await renderApp("/", reader);
+  await screen.findByLabelText("Apple spot");
+  await refreshArea(addArea("Valley", tilesOfView(bboxAround(there, 3000))));
+  stallReplies(/^GET \/(map|nearby|squares)/);
+  panMapTo(there);
+  await screen.findByLabelText("Fig spot");
+  await see("Over the far wall");
+  expect(screen.queryByText("Offline")).toBeNull();
 });
 
 test("offline, a phone draws the kept paths and water, and greys out what it lacks", async () => {
