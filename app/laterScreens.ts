@@ -18,6 +18,7 @@ export { default as Imports } from "./imports";
 export { default as Inbox } from "./inbox";
 export { default as Invite } from "./invite";
 export { default as NotFound } from "./not-found";
+export { default as KeptAreas } from "./kept-areas";
 export { default as Outbox } from "./outbox";
 export { default as Reminders } from "./reminders";
 export { default as Review } from "./review";

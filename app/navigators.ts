@@ -60,7 +60,7 @@ export const RootStack = createNativeStackNavigator({
     Alert: { screen: later("Alert"), linking: "alert/:id" },
     Reminders: { screen: later("Reminders"), linking: "reminders" },
     Inbox: { screen: later("Inbox"), linking: "inbox" },
-    KeptAreas: { screen: later("Outbox"), linking: "kept-areas" },
+    KeptAreas: { screen: later("KeptAreas"), linking: "kept-areas" },
     Outbox: { screen: later("Outbox"), linking: "outbox" },
     Shop: { screen: later("Shop"), linking: "shop" },
     Upgrade: { screen: later("Upgrade"), linking: "upgrade" },

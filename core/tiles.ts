@@ -29,10 +29,6 @@ export function tileAt(position: LatLng, z: number): TileAddress {
   return { z, x: Math.floor(x / sideAt(z)), y: Math.floor(y / sideAt(z)) };
 }
 
-export function centreOfTile({ z, x, y }: TileAddress): LatLng {
-  return fromWorld({ x: (x + 0.5) / 2 ** z, y: (y + 0.5) / 2 ** z });
-}
-
 /** `margin` is a share of the tile's side. It stops at the antimeridian. */
 export function bboxOfTile({ z, x, y }: TileAddress, margin = 0): Bbox {
   const corner = (right: number, down: number) =>

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { t } from "@/core/i18n";
+import { bboxOfTile, tileNamed } from "@/core/tiles";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { refreshArea, removeArea, useAreaDownloads } from "@/lib/areas/areaKeeping";
 import { areaBytes } from "@/lib/areas/areaLimits";
-import { middleOfArea } from "@/lib/areas/areaOutline";
 import { askToConfirm } from "@/lib/feedback/confirmation";
 import { formatAge } from "@/lib/format/dates";
 import { formatFileSize } from "@/lib/format/fileSize";
@@ -12,6 +12,7 @@ import { useMapFocus } from "@/lib/map/mapFocus";
 import { openMap } from "@/lib/navigation";
 import { useAreaCopies, type KeptArea } from "@/lib/spots/keptAreas";
 import { space } from "@/lib/theme/tokens";
+import { cornersOf } from "../map/mapShapes";
 import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
 import { IconButton } from "../ui/IconButton";
@@ -21,7 +22,7 @@ import { Touchable } from "../ui/Touchable";
 import { DownloadProgress } from "./DownloadProgress";
 
 function showOnMap({ tiles }: KeptArea): void {
-  useMapFocus.setState({ focus: middleOfArea(tiles) });
+  useMapFocus.setState({ focus: tiles.flatMap((name) => cornersOf(bboxOfTile(tileNamed(name)))) });
   openMap();
 }
 

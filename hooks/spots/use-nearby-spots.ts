@@ -1,6 +1,6 @@
 import type { InfiniteData } from "@tanstack/react-query";
 import { mapApi, type NearbyPage } from "@/core/api/map";
-import { bboxContains, distanceM, type Bbox, type LatLng } from "@/core/geo";
+import { bboxAround, bboxContains, distanceM, type Bbox, type LatLng } from "@/core/geo";
 import type { ApiError } from "@/lib/api/apiError";
 import { isChosen, type SpotChoice } from "@/lib/map/spotChoice";
 import { askedAtMsOf } from "@/lib/spots/answerWatch";
@@ -46,13 +46,14 @@ function joinPages({ pages }: InfiniteData<NearbyPage>): Listed & SpotAnswer<Sho
 export function useNearbySpots(given: NearbySearch, enabled = true): NearbySpots {
   const search = useSteadyValue(given);
   const { filters, origin, bbox, groupId } = search;
+  const reach = filters?.radiusM ? bboxAround(origin, filters.radiusM) : bbox;
   const isOffline = useIsOffline();
   const { data, error, isFetching, hasNextPage, isPlaceholderData, fetchNextPage, refetch } =
     useApiPagesAs(
       joinPages,
       mapApi.listNearby,
       { query: { lat: origin.lat, lng: origin.lng, ...filters, bbox, groupId } },
-      { enabled, keepsPrevious: !useIsKept(bbox), isKeptOffline: false },
+      { enabled, keepsPrevious: !useIsKept(reach), isKeptOffline: false },
     );
   const shown = useShownSpots();
 

@@ -1,5 +1,5 @@
 import { bboxAround, distanceM, wrapLng, type Bbox, type LatLng } from "@/core/geo";
-import { centreOfTile, MAX_TILE_ZOOM, tileName, tileNamed, tilesOver } from "@/core/tiles";
+import { MAX_TILE_ZOOM, tileName, tilesOver } from "@/core/tiles";
 import { MAX_AREA_TILES } from "./areaLimits";
 
 /** Room for a wrong turn, on both sides of a route. */
@@ -24,11 +24,4 @@ export function tilesAlong(line: readonly LatLng[]): string[] | null {
     }
   }
   return [...names];
-}
-
-/** In the tile that is nearest to all the others, as a route's true middle may be off the route. */
-export function middleOfArea(tiles: string[]): LatLng {
-  const centres = tiles.map((name) => centreOfTile(tileNamed(name)));
-  const spreads = centres.map((one) => centres.reduce((sum, to) => sum + distanceM(one, to), 0));
-  return centres[spreads.indexOf(Math.min(...spreads))];
 }

@@ -1,9 +1,10 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { bboxAround, bboxContains, offsetBy } from "@/core/geo";
-import { centreOfTile, isWithinAny, tileAt, tileName } from "@/core/tiles";
+import { bboxOfTile, isWithinAny, tileAt, tileName } from "@/core/tiles";
 import { tilesAlong, tilesOfView } from "@/lib/areas/areaOutline";
 import { unknownParts } from "@/lib/areas/unknownParts";
+import { middleOf } from "@/lib/map/camera";
 import { LINZ } from "../support/factories";
 
 const nameAt = (position) => tileName(tileAt(position, 14));
@@ -38,7 +39,7 @@ test("every place is either known or in exactly one unknown part", () => {
     fc.property(fc.array(knownTile), place, (known, at) => {
       const tile = tileAt(at, 9);
       const parts = unknownParts([{ z: 0, x: 0, y: 0 }], known);
-      expect(parts.filter((part) => bboxContains(part, centreOfTile(tile)))).toHaveLength(
+      expect(parts.filter((part) => bboxContains(part, middleOf(bboxOfTile(tile))))).toHaveLength(
         isWithinAny(new Set(known), tile) ? 0 : 1,
       );
     }),

@@ -3,11 +3,12 @@ import { fromGeojsonVt } from "@maplibre/vt-pbf";
 import { screen, waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { bboxAround, offsetBy } from "@/core/geo";
-import { bboxOfTile, centreOfTile, tileAt, tileName } from "@/core/tiles";
+import { bboxOfTile, tileAt, tileName } from "@/core/tiles";
 import { noteReachability } from "@/lib/api/connection";
 import { estimateArea } from "@/lib/areas/areaEstimate";
 import { addArea, refreshArea, removeArea } from "@/lib/areas/areaKeeping";
 import { tilesOfView } from "@/lib/areas/areaOutline";
+import { middleOf } from "@/lib/map/camera";
 import { endSession, startSession } from "@/lib/session/sessionStore";
 import { useBrowsedTiles } from "@/lib/spots/browsedTiles";
 import { knownSpotsLoaded, noteSpots } from "@/lib/spots/knownSpots";
@@ -132,10 +133,10 @@ test("in a kept area, a pan does not wait for a signal that is too weak to answe
 
 test("offline, a phone draws the kept paths and water, and greys out what it lacks", async () => {
   const tile = tileAt(here, 14);
-  const centre = centreOfTile(tile);
+  const centre = middleOf(bboxOfTile(tile));
   setPhonePosition(centre);
   await renderApp("/", reader);
-  await refreshArea(addArea("Wood", [tileName(tile)]));
+  await refreshArea(addArea("Wood", tilesOfView(bboxAround(centre, 3000))));
   const at = (right, down) => [2048 + right, 2048 + down];
   const ring = (side) => [
     at(-side, -side),
@@ -152,9 +153,11 @@ test("offline, a phone draws the kept paths and water, and greys out what it lac
   expect(screen.queryByTestId("kept path")).toBeNull();
 
   await setAirplaneMode(true);
+  // The map may have opened on a wide view, and so know more than was kept.
+  useBrowsedTiles.setState({ tiles: [] });
   const [, south, east] = bboxOfTile(tile);
   expect((await screen.findByTestId("kept path")).props.coordinates).toEqual([
-    { latitude: centre.lat, longitude: centre.lng },
+    { latitude: expect.closeTo(centre.lat, 5), longitude: expect.closeTo(centre.lng, 5) },
     { latitude: south, longitude: east },
   ]);
   expect(screen.getByTestId("kept water").props.holes).toHaveLength(1);
