@@ -105,6 +105,13 @@ test.each([
   ).toEqual(types);
 });
 
+test("an unknown plant is not taken for the type that it is filed under", async () => {
+  const list = await read(
+    "name,type,lat,lng\nFig,fig,47,9\nJerusalem thorn,cherry,47,9\n,pear,47,9",
+  );
+  expect(list.spots.map((spot) => spot.snackType)).toEqual(["fig", "other", "pear"]);
+});
+
 test("a common name rules out the plant that the botanical one names", async () => {
   expect(await read("latin,common name,lat,lng\nCastanea,Horse chestnut,47,9")).toMatchObject({
     unknownNames: ["Horse chestnut"],
@@ -151,6 +158,11 @@ test.each([
   ["pickable", "no", "private", "ask"],
 ])("%s: %s is at most %s, with the access %s", async (column, value, widestAudience, access) => {
   expect(await appleWith(column, value)).toMatchObject({ widestAudience, access });
+});
+
+test("only an id that is a number loses its zeros", async () => {
+  expect((await appleWith("id", "0105.0")).ref).toBe("105");
+  expect((await appleWith("id", "012c2a1e-7b55")).ref).toBe("012c2a1e-7b55");
 });
 
 test("a private mark survives KML and another app's GPX, and a hidden placemark is none", async () => {

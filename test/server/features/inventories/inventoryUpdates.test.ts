@@ -228,7 +228,10 @@ describe.skipIf(!sampleFileOrSkip("lists/other-map.csv"))("lists that operators 
   });
 
   test("a club's list and a member's export", async () => {
-    expect(countsOf((await importSample("lists/own-export.geojson")).skipped).unshared).toBe(1);
+    expect(countsOf((await importSample("lists/own-export.geojson")).skipped)).toEqual({
+      unshared: 1,
+    });
+    expect(await onMap()).toMatchObject([{ snackType: "plum" }]);
     expect(countsOf((await importSample("lists/club-list.csv")).skipped)).toMatchObject({
       vague: 1,
       position: 1,

@@ -23,6 +23,7 @@ export interface RowNames {
 }
 
 const MAX_NAME_LENGTH = 1000;
+const MOSTLY = 0.5;
 /** The most exact first. */
 const EVERYDAY_KINDS: ColumnKind[] = ["common", "species", "name", "genus", "type"];
 
@@ -42,11 +43,16 @@ function everydayReader(
   namesPlants: (cell: string) => boolean,
 ): (row: Row) => PlantNames[] {
   const shareNamed = (column: number): number =>
-    shareOf(sample, (row) => namesOf(row, [column]).some(namesPlants));
+    shareOf(
+      sample.flatMap((row) => namesOf(row, [column])),
+      namesPlants,
+    );
+  const namesMostRows = (column: number): boolean =>
+    shareOf(sample, (row) => namesOf(row, [column]).some(namesPlants)) >= MOSTLY;
   const headed = [...new Set(EVERYDAY_KINDS.flatMap((kind) => header.columnsOf(kind)))];
   const columns = headed.some(shareNamed)
     ? headed
-    : [...headed, ...[...header.names.keys()].filter((column) => shareNamed(column) >= 0.5)];
+    : [...headed, ...[...header.names.keys()].filter(namesMostRows)];
   if (columns.length === 0) {
     throw header.lacks(
       t("The file has no column of plant names."),
@@ -58,7 +64,11 @@ function everydayReader(
   const cultivars = header.columnsOf("cultivar");
 
   return rememberedByCells([...columns, ...cultivars], (row) => {
-    const cell = namesOf(row, columns).find(namesPlants) ?? namesOf(row, surestFirst)[0] ?? "";
+    // An unknown name in a column of plant names stays unknown, whatever type it is filed under.
+    const telling = columns.filter(
+      (column) => shares.get(column)! >= MOSTLY || namesOf(row, [column]).some(namesPlants),
+    );
+    const [cell = ""] = namesOf(row, [...telling, ...surestFirst]);
     const others = namesOf(row, columns).filter((other) => other !== cell);
     return namesInCell(cell, false).map((label) =>
       everydayNames(label, others, namesOf(row, cultivars)[0]),
@@ -83,10 +93,11 @@ function botanicalReader(
   // People title their waypoints now in Latin, now in their own language.
   const isMixed =
     !header.named.botanical && [...whole, ...genus].every((column) => titles.includes(column));
-  const read = [...whole, ...genus, ...cultivars, ...commons];
+  const naming = [...whole, ...genus, ...(isMixed ? header.columnsOf("type") : [])];
+  const read = [...naming, ...cultivars, ...commons];
 
   return rememberedByCells(read, (row) => {
-    const [cell = ""] = namesOf(row, [...whole, ...genus]);
+    const [cell = ""] = namesOf(row, naming);
     const [[cultivar = ""], common] = [namesOf(row, cultivars), namesOf(row, commons)];
     const names = namesInCell(cell, !isMixed);
     return names.map((name) => {

@@ -22,6 +22,7 @@ export function refReader(header: Header, sample: readonly Row[]): (row: Row) =>
   return (row) =>
     cellOf(row, column)
       .slice(0, MAX_REF_LENGTH)
-      .replace(/^0+(?=\d)|\.0$|\p{C}/gu, "")
+      .replace(/\p{C}/gu, "")
+      .replace(/^0*(\d+)(\.0)?$/, "$1")
       .toLowerCase() || null;
 }
