@@ -1,6 +1,6 @@
 import { z } from "zod";
-import type { FilterName, SpotFilters } from "../spotFilters";
 import { t } from "../i18n";
+import type { FilterName, SpotFilters } from "../spotFilters";
 import type { Endpoints } from "./endpoint";
 import {
   idField,

@@ -23,10 +23,14 @@ export async function addVisitPhoto(forager, { params }, photoId = randomUUID())
   return { params: { id: params.id, photoId } };
 }
 
-export const visitsOf = async (reader, spot) => (await reader.call(visitsApi.listVisits, at(spot))).items;
+export const visitsOf = async (reader, spot) =>
+  (await reader.call(visitsApi.listVisits, at(spot))).items;
 
 export const propose = (forager, spot, changes) =>
-  forager.call(correctionsApi.createCorrection, { ...at(spot), body: { reason: "I was there today", ...changes } });
+  forager.call(correctionsApi.createCorrection, {
+    ...at(spot),
+    body: { reason: "I was there today", ...changes },
+  });
 
 export const inboxOf = async (forager) => (await forager.call(inboxApi.listInbox)).items;
 

@@ -1,11 +1,11 @@
 import { existsSync, statSync } from "node:fs";
 import path from "node:path";
 import type { Database } from "../db/database";
+import { freeBytes, RESERVE_BYTES } from "../db/diskRoom";
 import { isEmbedded } from "../db/embedded";
 import { withLock } from "../db/locks";
 import { migrationLevel } from "../db/migrations";
 import { withDatabaseAt, type DatabaseAddress } from "../db/openDatabase";
-import { freeBytes, RESERVE_BYTES } from "../db/diskRoom";
 import {
   LAST_LINE,
   refuseExistingFile,

@@ -9,8 +9,8 @@ import { isShortOfRoom } from "./diskRoom";
 import { findServer, listenForCommands } from "./engine/commandSocket";
 import { LineSocket, type Dial } from "./engine/line";
 import { ThreadKeeper } from "./engine/ThreadKeeper";
-import { tryFileLock } from "./fileLock";
 import { BACKGROUND_NAME } from "./engine/TurnOrder";
+import { tryFileLock } from "./fileLock";
 import { isAtLevelOf, migrateDatabase, MIGRATIONS } from "./migrations";
 import { SERVING_LIMITS, survivingLosses } from "./pool";
 

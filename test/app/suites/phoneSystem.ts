@@ -89,7 +89,9 @@ test("location allowed or withdrawn outside the app counts on the return to it",
   await screen.findByLabelText("Your position");
   answerLocation(null);
   await setAppState("active");
-  await waitFor(() => expect(useWhereabouts.getState()).toEqual({ status: "denied", fix: null }));
+  await waitFor(() =>
+    expect(useWhereabouts.getState()).toEqual({ status: "denied", fix: null, latestFix: null }),
+  );
 });
 
 test("Android's location dialog shows only for a fix asked for with location off", async () => {

@@ -25,6 +25,7 @@ test("a comment whose reply is lost is posted once, and reloads only the comment
   const spot = await forager.dropSpot(HEDGE);
   await renderApp(`/spot/${spot.id}`, forager);
   await screen.findByLabelText("Add a comment");
+  await waitFor(() => expect(answeredCalls.join()).toContain("/corrections"));
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
   mendSignal();
   loseReplies(/^POST/);

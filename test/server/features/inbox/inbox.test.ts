@@ -41,7 +41,9 @@ test("an author hears of all that others do, by name only where that is known an
     ["like", fan.id, null],
     ["comment", fan.id, "Sweet ones"],
   ]);
-  expect(await inboxOf(fan)).toMatchObject([{ kind: "reply", text: "Thank you", spot: { id: spot.id } }]);
+  expect(await inboxOf(fan)).toMatchObject([
+    { kind: "reply", text: "Thank you", spot: { id: spot.id } },
+  ]);
 
   await block(author, fan);
   expect([await kindsIn(author), await unreadOf(author)]).toEqual([["visit", "rating"], 2]);
@@ -71,7 +73,10 @@ test("marking read stops at the item that was seen, and old items go", async () 
   expect(await author.call(inboxApi.markRead, { body })).toEqual({ unreadCount: 1 });
   expect((await inboxOf(author)).map(({ isRead }) => isRead)).toEqual([false, true, true]);
 
-  for (const [days, kept] of [[89, 3], [2, 0]]) {
+  for (const [days, kept] of [
+    [89, 3],
+    [2, 0],
+  ]) {
     server.clock.advance(days * DAY_MS);
     await server.runJobs();
     expect(await inboxOf(author)).toHaveLength(kept);
@@ -84,11 +89,18 @@ test("a zone alert stays in the inbox for as long as one of its spots is in sigh
   const spot = await author.dropSpot(LINZ);
   await server.runJobs();
   const [{ alert }] = await inboxOf(watcher);
-  expect(alert).toMatchObject({ zoneName: "Home", spotIds: [spot.id], wasShown: false, isRead: false });
+  expect(alert).toMatchObject({
+    zoneName: "Home",
+    spotIds: [spot.id],
+    wasShown: false,
+    isRead: false,
+  });
 
   await watcher.call(zonesApi.markPushesShown, { body: { ids: [alert.id] } });
   await watcher.call(inboxApi.markRead, { body: {} });
-  expect((await watcher.call(zonesApi.listPushes)).items).toMatchObject([{ wasShown: true, isRead: true }]);
+  expect((await watcher.call(zonesApi.listPushes)).items).toMatchObject([
+    { wasShown: true, isRead: true },
+  ]);
   await editSpot(author, spot, { visibility: "private" });
   expect(await inboxOf(watcher)).toEqual([]);
 });
