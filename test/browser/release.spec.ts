@@ -1,9 +1,9 @@
 import { distanceM, offsetBy } from "@/core/geo";
 import { storedInBrowser } from "@/dev/browserStorage";
 import { LINZ } from "../support/factories";
-import { firstReleaseDevice, ITS_QUEUE_SYNCED, syncedBy } from "../support/firstReleaseDevice";
 import { spotsSeenBy } from "../support/nearbySpots";
 import { plainPicture } from "../support/pictures";
+import { firstReleaseDevice, ITS_QUEUE_SYNCED, syncedBy } from "../support/storedDevice";
 import { button, expect, text } from "./fixtures";
 import { drawnOnMap, marker } from "./mapActions";
 import { test } from "./releaseFixtures";

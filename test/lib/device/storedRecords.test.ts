@@ -1,20 +1,49 @@
 import { expect, test } from "vitest";
 import { LINZ } from "@/test/support/factories";
-import { firstReleaseDevice, ITS_QUEUE_SYNCED, syncedBy } from "@/test/support/firstReleaseDevice";
 import { serverPerTest } from "@/test/support/serverPerTest";
+import {
+  firstReleaseDevice,
+  ITS_QUEUE_SYNCED,
+  storedDevice,
+  syncedBy,
+} from "@/test/support/storedDevice";
 import { appCode } from "./appCode";
 import { TestDevice } from "./TestDevice";
 
 const server = serverPerTest();
 
+async function offlinePhone({ entries, files }) {
+  const device = new TestDevice(await appCode("phone"), server.url);
+  device.entries = new Map(Object.entries(entries));
+  for (const [uri, bytes] of Object.entries(files))
+    device.files.set(uri, new Uint8Array(Buffer.from(bytes, "base64")));
+  device.link = "down";
+  return device;
+}
+
+test.each(["1.1.0"])(
+  "a phone left by release %s shows what it showed, and syncs",
+  async (release) => {
+    const forager = await server.forager();
+    const { phone, shown } = storedDevice(release, forager);
+    const device = await offlinePhone(phone);
+    const app = await device.openTab();
+    await device.settle();
+    expect(app.everythingShown()).toMatchObject(shown);
+
+    device.link = "up";
+    app.comeToForeground();
+    await device.settle();
+    const synced = await syncedBy(forager);
+    expect(synced).toMatchObject(ITS_QUEUE_SYNCED);
+    expect(synced.spot.lastVisit).toEqual({ state: "ripe", seenOn: "2026-09-01" });
+  },
+);
+
 test("a phone left by release 1.0.0 opens whole with no signal, and then syncs", async () => {
   const forager = await server.forager();
   const { phone, stops } = firstReleaseDevice(forager);
-  const device = new TestDevice(await appCode("phone"), server.url);
-  device.entries = new Map(Object.entries(phone.entries));
-  for (const [uri, bytes] of Object.entries(phone.files))
-    device.files.set(uri, new Uint8Array(Buffer.from(bytes, "base64")));
-  device.link = "down";
+  const device = await offlinePhone(phone);
   const upgrading = await device.openTab();
   await device.settle();
   upgrading.close();
