@@ -53,6 +53,11 @@ export default function CreditsScreen(): ReactNode {
           title={t("Tree inventories")}
           subtitle={t("Each imported spot names its source and licence.")}
         />
+        <MenuRow
+          icon="language-outline"
+          title={t("Translations")}
+          subtitle={t("Model-made: written by an AI model, and not checked by native speakers.")}
+        />
       </MenuGroup>
       <AppText variant="secondary" color="softInk">
         {t("Plumward {version}", { version: Constants.expoConfig?.version })}

@@ -59,7 +59,7 @@ export function CaseDecisions({
   return (
     <Row gap={8} wraps>
       <Button
-        label={isHidden ? t("Restore") : t("Dismiss")}
+        label={isHidden ? t("Restore") : t("Dismiss", {}, "turn down reports")}
         tone="tinted"
         isCompact
         isBusy={dismiss.isPending}

@@ -11,6 +11,7 @@ import {
   type Language,
 } from "@/core/i18n";
 import { createStoredState, storedStateLoaded } from "../storage/storedState";
+import { setPageLanguage } from "./pageLanguage";
 
 const CATALOGUES: Record<Language, () => Promise<{ default: Record<string, string> }>> = {
   en: async () => ({ default: {} }),
@@ -50,6 +51,7 @@ export async function speakWantedLanguage(): Promise<void> {
   useTranslator.setState({
     translator: new Translator(language, catalogue.default, numberLocale.join("-")),
   });
+  setPageLanguage(language);
 }
 
 /** The choice is kept only once its catalogue is at hand. */

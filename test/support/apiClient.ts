@@ -14,7 +14,7 @@ import { TEST_ACCOUNTS } from "@/dev/testAccounts";
 import { newSpot } from "./factories";
 
 /** Calls a server over HTTP as one user, or as a guest. */
-export function apiClient(serverUrl: string, token?: string) {
+export function apiClient(serverUrl: string, token?: string, language?: string) {
   const send = async (method: string, url: string, data?: unknown, asBytes = false) => {
     const {
       status,
@@ -24,7 +24,10 @@ export function apiClient(serverUrl: string, token?: string) {
       method,
       url: serverUrl + url,
       data: data instanceof Uint8Array ? Buffer.from(data) : data,
-      headers: token ? { Authorization: `Bearer ${token}` } : {},
+      headers: {
+        Authorization: token ? `Bearer ${token}` : undefined,
+        "Accept-Language": language,
+      },
       responseType: asBytes ? "arraybuffer" : undefined,
       validateStatus: null,
       adapter: "http",
