@@ -56,6 +56,6 @@ const useStyles = themedStyles((colors) => ({
   head: { paddingBottom: 8 },
   row: { paddingVertical: 12, borderTopWidth: 1, borderTopColor: colors.hairline },
   name: { flex: 1 },
-  free: { minWidth: "16%", textAlign: "center" },
-  premium: { minWidth: "26%", maxWidth: "45%", flexShrink: 1, textAlign: "right" },
+  free: { minWidth: "18%", textAlign: "center" },
+  premium: { width: "32%", textAlign: "right" },
 }));

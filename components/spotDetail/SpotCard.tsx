@@ -41,7 +41,7 @@ export function SpotCard({ spot }: { spot: ShownSpot }): ReactNode {
           <Row wraps gap={8}>
             <AppText
               role="heading"
-              variant={title.length > LONG_TITLE_LENGTH ? "panelTitle" : "cardTitle"}
+              variant={isNarrow || title.length > LONG_TITLE_LENGTH ? "panelTitle" : "cardTitle"}
               maxFontSizeMultiplier={1.4}
               style={styles.title}
             >

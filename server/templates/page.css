@@ -243,8 +243,15 @@ footer a {
 
 .heading {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   gap: 14px;
+}
+/* A word too long to stand beside the tile moves under it before it breaks. */
+.heading div {
+  flex: 1;
+  max-width: 100%;
+  overflow-wrap: break-word;
 }
 .heading h1 {
   font-size: 1.5rem;

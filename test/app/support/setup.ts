@@ -1,6 +1,11 @@
 import "react-native-gesture-handler/jestSetup";
 import { readdirSync } from "node:fs";
 
+// Of Intl, Hermes has only these.
+const IN_HERMES = ["Collator", "DateTimeFormat", "NumberFormat", "getCanonicalLocales"];
+for (const name of Object.getOwnPropertyNames(Intl))
+  if (!IN_HERMES.includes(name)) Reflect.deleteProperty(Intl, name);
+
 // Most files there stand in for the native side of one library, or a few.
 for (const file of readdirSync(`${__dirname}/mocks`)) jest.requireActual(`./mocks/${file}`);
 
