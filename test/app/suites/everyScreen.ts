@@ -102,7 +102,7 @@ test("the list has each address", () => {
 test.each(Object.entries(SCREENS))(
   "/%s opens from a cold start, and has no word that cannot be translated",
   async (route, [text, subject]) => {
-    const path = route.replace(/:\w+/, ids[subject]);
+    const path = route.replace(/:\w+/, ids[subject]).replace("*", "nowhere");
     const query = route === "spot/new" ? `?lat=${PLACE.lat}&lng=${PLACE.lng}` : "";
     setPhonePosition(PLACE);
     await renderApp(`/${path}${query}`, route in visitors ? visitors[route] : forager);
