@@ -7,7 +7,6 @@ import { dropRow, evenly } from "../support/routeActs";
 import { shareAmong } from "../support/spotActs";
 import { visit } from "../support/visitActs";
 import { button, expect, openAs, test, text } from "./fixtures";
-import { marker } from "./mapActions";
 import { choose, openTab } from "./userSteps";
 
 test.use({ position: TOWN_CENTRE, extract: await townExtract(), timezoneId: "Europe/Vienna" });
@@ -100,7 +99,7 @@ test.describe("with location denied", () => {
     const forager = await server.forager();
     await dropRow(forager, TOWN_CENTRE, [-1200, -800, 800, 1200], ALL_YEAR);
     await openAs(page, forager);
-    await marker(page, "Apple spot").waitFor();
+    await expect(text(page, "800 m")).toHaveCount(2);
     await openTab(page, "Routes");
     await button(page, "Suggest a loop of 30 min").click();
     await expect(text(page, /starts at the middle of the map/)).toBeVisible();
