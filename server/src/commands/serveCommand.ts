@@ -1,11 +1,12 @@
 import { once } from "node:events";
 import { existsSync } from "node:fs";
-import { createServer, type Server } from "node:http";
+import type { Server } from "node:http";
 import type { AddressInfo } from "node:net";
 import { Command } from "commander";
 import type { Context } from "../context";
 import type { Database } from "../db/database";
 import { withDatabaseAt } from "../db/openDatabase";
+import { httpServerFor } from "../http/httpServer";
 import { webApp } from "../http/webApp";
 import { runJob, startJobs } from "../jobs";
 import { createLog } from "../log";
@@ -48,7 +49,7 @@ async function serve(database: Database): Promise<void> {
   // So that nobody is shown half of an import that a kill cut short.
   await runJob(bulkChangeJob(database), log, stopping);
 
-  const server = createServer(app).listen(settings.PORT, settings.HOST);
+  const server = httpServerFor(app).listen(settings.PORT, settings.HOST);
   await once(server, "listening");
   const stopJobs = startJobs([...jobs, ...upkeepJobs(database, context)], log);
   await renewRegionsAside(context, stopping);
