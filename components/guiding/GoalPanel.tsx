@@ -72,7 +72,7 @@ export function GoalPanel({ goal, children, actions, mainAction }: GoalPanelProp
 }
 
 const styles = StyleSheet.create({
-  underMap: { flexGrow: 0 },
+  underMap: { flexGrow: 0, maxHeight: "40%" },
   content: { gap: 8, paddingHorizontal: space.md, paddingVertical: 12 },
   title: { flex: 1 },
   actions: { alignItems: "stretch" },

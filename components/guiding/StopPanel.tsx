@@ -27,13 +27,20 @@ interface StopPanelProps {
   arrival: Arrival;
 }
 
+type Saving = () => Promise<void>;
+
+function useSaving(): [save: (saving: Saving) => void, isSaving: boolean] {
+  const { mutate, isPending } = useMutation({
+    mutationFn: (saving: Saving) => saving(),
+    onError: (error) => showFailure(error),
+  });
+  return [(saving) => tripStep(() => mutate(saving))(), isPending];
+}
+
 /** A stop that was stepped back to, with what was logged there. */
 function LoggedStop({ goal, arrival }: StopPanelProps): ReactNode {
   const { picked, said } = arrival;
-  const { mutate: undo, isPending } = useMutation({
-    mutationFn: () => takeBack(arrival),
-    onError: (error) => showFailure(error),
-  });
+  const [save, isSaving] = useSaving();
   return (
     <GoalPanel
       goal={goal}
@@ -42,8 +49,8 @@ function LoggedStop({ goal, arrival }: StopPanelProps): ReactNode {
           isNarrow
           label={t("Take it back")}
           tone="tinted"
-          isBusy={isPending}
-          onPress={tripStep(undo)}
+          isBusy={isSaving}
+          onPress={() => save(() => takeBack(arrival))}
         />
       }
       mainAction={<Button label={t("Move on")} onPress={tripStep(() => moveOnFrom(goal.key))} />}
@@ -69,12 +76,8 @@ function LoggedStop({ goal, arrival }: StopPanelProps): ReactNode {
 function OpenStop({ goal, spot, arrival }: StopPanelProps): ReactNode {
   const [asked, setAsked] = useState<"picked" | "nothing" | "skip" | null>(null);
   const ask = (question: typeof asked): (() => void) => tripStep(() => setAsked(question));
-  const { mutate, isPending } = useMutation({
-    mutationFn: (save: () => Promise<void>) => save(),
-    onError: (error) => showFailure(error),
-  });
-  const answer = (save: () => Promise<void>): void => tripStep(() => mutate(save))();
-  const sheet = { isBusy: isPending, onClose: () => setAsked(null) };
+  const [save, isSaving] = useSaving();
+  const sheet = { isBusy: isSaving, onClose: () => setAsked(null) };
 
   return (
     <GoalPanel
@@ -108,16 +111,13 @@ function OpenStop({ goal, spot, arrival }: StopPanelProps): ReactNode {
       )}
       <AppText color="softInk">{descriptionOf(spot)}</AppText>
       {asked === "picked" && (
-        <PickedSheet
-          {...sheet}
-          onPick={(measure) => answer(() => pickAt(spot, arrival, measure))}
-        />
+        <PickedSheet {...sheet} onPick={(measure) => save(() => pickAt(spot, arrival, measure))} />
       )}
       {(asked === "nothing" || asked === "skip") && (
         <SightingSheet
           {...sheet}
           mayBeRipe={asked === "skip" && !spot.isPoisonous}
-          onSay={(state) => answer(() => sayAt(spot, arrival, state))}
+          onSay={(state) => save(() => sayAt(spot, arrival, state))}
           onPass={tripStep(() => moveOnFrom(goal.key))}
         />
       )}
