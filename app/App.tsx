@@ -2,7 +2,7 @@ import { createPathConfigForStaticNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { AppProviders } from "@/components/shell/AppProviders";
 import { useAppReady } from "@/hooks/shell/use-app-ready";
-import { useScreensAhead } from "./later";
+import { useLaterParts } from "./later";
 import { RootStack } from "./navigators";
 
 const Screens = RootStack.getComponent();
@@ -13,8 +13,8 @@ const paths = {
 } as const;
 
 export default function App(): ReactNode {
-  useScreensAhead();
-  if (!useAppReady()) return null;
+  const mayStart = useLaterParts();
+  if (!useAppReady() || !mayStart) return null;
   return (
     <AppProviders paths={paths}>
       <Screens />

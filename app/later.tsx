@@ -7,4 +7,6 @@ export function later<Name extends keyof Screens>(name: Name): Screens[Name] {
   return screens[name];
 }
 
-export function useScreensAhead(): void {}
+export function useLaterParts(): boolean {
+  return true;
+}

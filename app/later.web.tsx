@@ -1,7 +1,7 @@
 import type { ComponentType, ReactNode } from "react";
 import { useMapCode } from "@/components/map/web/use-map-code";
 import { AwaitedScreen } from "@/components/shell/AwaitedScreen";
-import { useLateCode } from "@/hooks/shell/use-late-code";
+import { IS_LINK_SLOW, useLateCode } from "@/hooks/shell/use-late-code";
 
 const fetchScreens = () => import("./laterScreens");
 type ScreenName = keyof Awaited<ReturnType<typeof fetchScreens>>;
@@ -16,7 +16,12 @@ export function later(name: ScreenName): ComponentType {
   };
 }
 
-/** Fetches them as soon as the map has arrived, so that a tap seldom waits for them. */
-export function useScreensAhead(): void {
-  useLateCode("screens", fetchScreens, useMapCode().isFetched);
+/**
+ * Fetches the rest of the app, and says whether it may start. On a slow link it starts at once, and
+ * the screens follow the map. Otherwise it starts whole, so that a signal lost next costs nothing.
+ */
+export function useLaterParts(): boolean {
+  const map = useMapCode();
+  const screens = useLateCode("screens", fetchScreens, !IS_LINK_SLOW || map.isFetched);
+  return IS_LINK_SLOW || (map.isFetched && screens.isFetched);
 }

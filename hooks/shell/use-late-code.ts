@@ -1,6 +1,13 @@
 import { QueryClient, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { t } from "@/core/i18n";
 
+const SLOW_DOWNLOAD_MS = 2500;
+
+/** Whether the app's first part was slow to arrive. It never is from the browser's own store. */
+export const IS_LINK_SLOW = performance
+  .getEntriesByType("resource")
+  .some(({ duration }) => duration > SLOW_DOWNLOAD_MS);
+
 // Apart from the server's answers, which are stored and belong to an account.
 const codeClient = new QueryClient({
   defaultOptions: {

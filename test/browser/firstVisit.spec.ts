@@ -1,14 +1,16 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import { LINZ } from "../support/factories";
 import { button, expect, text } from "./fixtures";
 import { marker } from "./mapActions";
 import { test } from "./releaseFixtures";
 import { openTab } from "./userSteps";
 
+const FIRST_PART = /\/index-\w+\.js$/;
 const LATE_PARTS = /\/(LibreCanvas|laterScreens)-\w+\.js$/;
 
 test.use({ serviceWorkers: "block" });
 
-test("a small first download lists and opens spots, and the parts that were lost come later", async ({
+test("on a slow link a small first part lists and opens spots, and lost parts come later", async ({
   page,
   context,
   release,
@@ -16,7 +18,8 @@ test("a small first download lists and opens spots, and the parts that were lost
   const author = await release.forager("fig_keeper");
   const { description } = await author.dropSpot({ ...LINZ, snackType: "fig" });
   await page.route(LATE_PARTS, (request) => request.abort());
-  const script = page.waitForResponse(/\/index-\w+\.js$/);
+  await page.route(FIRST_PART, (request) => sleep(3000).then(() => request.continue()));
+  const script = page.waitForResponse(FIRST_PART);
   await page.goto("/");
   await expect(text(page, description)).toBeVisible();
   expect((await script).headers()).toMatchObject({

@@ -1,5 +1,5 @@
 import type { UseQueryResult } from "@tanstack/react-query";
-import { useLateCode } from "@/hooks/shell/use-late-code";
+import { IS_LINK_SLOW, useLateCode } from "@/hooks/shell/use-late-code";
 import { nextPauseInReads } from "@/lib/api/queryCache";
 
 const LONGEST_WAIT_MS = 3000;
@@ -7,9 +7,8 @@ const LONGEST_WAIT_MS = 3000;
 let firstReads: Promise<void> | undefined;
 
 async function fetchMap() {
-  // On a first visit the list of spots goes first, as it needs a hundredth of the signal that the map does.
-  if (!navigator.serviceWorker?.controller)
-    await (firstReads ??= nextPauseInReads(LONGEST_WAIT_MS));
+  // The list of spots goes first, as it needs a hundredth of the signal that the map does.
+  if (IS_LINK_SLOW) await (firstReads ??= nextPauseInReads(LONGEST_WAIT_MS));
   return import("./LibreCanvas");
 }
 
