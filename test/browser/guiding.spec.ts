@@ -69,7 +69,6 @@ test("an outing on the release: suggested, kept, walked with no signal, and sync
   const { legs, stops } = await (await suggested).json();
   const spots = availableSpots(stops);
   expect([spots.length, legs.length]).toEqual([4, 5]);
-  /*shot*/
 
   await tap("Route menu");
   await tap(/^Keep this area/);
@@ -85,7 +84,6 @@ test("an outing on the release: suggested, kept, walked with no signal, and sync
     await tap("Guide me");
     await expect(text(page, "Stop 1 of 4")).toBeVisible();
     await expect(directions).toContainText(/Head|Walk/);
-    /*shot*/
   });
 
   await test.step("a wrong turn, then a pick that tells others", async () => {
@@ -93,16 +91,13 @@ test("an outing on the release: suggested, kept, walked with no signal, and sync
     await walk(TOWN_CENTRE, lost);
     await expect(directions).toContainText("Off the route");
     await expect(text(page, "A new plan needs a connection.")).toBeVisible();
-    /*shot*/
     await walk(lost, ...pointsOf(legs[0]));
     await expect(directions).toContainText("You're there");
     // Three pulses for going astray, two for arriving, and one before a turn.
     expect(await page.evaluate(() => window.buzzes.filter((parts) => parts > 1))).toEqual([5, 3]);
-    /*shot*/
     await tap("Picked");
     await page.getByRole("switch", { name: "Tell others it was ripe" }).click();
     await choose(page, "kg");
-    /*shot*/
     await tap("1.5 kg");
     await expect(text(page, "Stop 2 of 4")).toBeVisible();
   });
@@ -117,29 +112,24 @@ test("an outing on the release: suggested, kept, walked with no signal, and sync
     await tap("Picked");
     await tap("2 kg");
     await expect(text(page, "Stop 3 of 4")).toBeVisible();
-    /*shot*/
     await tap("Step back");
     await expect(text(page, "You picked 2 kg here.")).toBeVisible();
-    /*shot*/
     await tap("Move on");
   });
 
   await test.step("a bare tree, a skipped one, and the way home", async () => {
     await walk(...pointsOf(legs[2]));
     await tap("Nothing there");
-    /*shot*/
     await tap("Nothing left");
     await expect(text(page, "Stop 4 of 4")).toBeVisible();
     await tap("Skip");
     await expect(text(page, "Back to the start")).toBeVisible();
-    /*shot*/
     await walk(...pointsOf(legs[3]), ...pointsOf(legs[4]));
     await expect(page.getByRole("group", { name: "The way you went" })).toContainText("3 of 4");
     const basket = page.getByRole("group", { name: "Your basket" });
     await expect(basket).toContainText(`${spots[0].snackType}1.5 kg`, { ignoreCase: true });
     await expect(basket).toContainText(`${spots[1].snackType}2 kg`, { ignoreCase: true });
     await expect(text(page, "5 in Outbox")).toBeVisible();
-    /*shot*/
     await tap("Done");
   });
 
