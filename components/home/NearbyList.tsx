@@ -27,6 +27,7 @@ export function NearbyList({
   const styles = useStyles();
   // New rows arrive after every pan, and must not hold up the next one.
   const rows = useDeferredValue(spots);
+  const rowsOrigin = useDeferredValue(origin);
   const list = useRef<PanelListHandle<ShownSpot>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [searchKey]);
   return (
@@ -34,7 +35,7 @@ export function NearbyList({
       ref={list}
       data={rows}
       keyExtractor={({ id }: ShownSpot) => id}
-      renderItem={({ item }: { item: ShownSpot }) => <NearbyRow spot={item} origin={origin} />}
+      renderItem={({ item }: { item: ShownSpot }) => <NearbyRow spot={item} origin={rowsOrigin} />}
       ItemSeparatorComponent={Hairline}
       ListEmptyComponent={spots.length === 0 ? empty : null}
       onEndReached={onEndReached}

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
+import { foldText } from "@/core/foldText";
 import { t } from "@/core/i18n";
 import { rankLabel } from "@/core/snackberries";
 import { snackLabel, spotTitle, yieldPhrase } from "@/core/snacks";
@@ -47,7 +48,9 @@ export function SpotCard({ spot }: { spot: ShownSpot }): ReactNode {
             >
               {title}
             </AppText>
-            {title !== type && spot.snackType !== "other" && <Pill label={type} tone="quiet" />}
+            {!foldText(title).includes(foldText(type)) && spot.snackType !== "other" && (
+              <Pill label={type} tone="quiet" />
+            )}
             <SpotPills spot={spot} />
           </Row>
           <SpotFigures spot={spot} />

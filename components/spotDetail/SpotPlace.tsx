@@ -34,6 +34,6 @@ export function SpotPlace({ spot: { lat, lng } }: { spot: LatLng }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { marginVertical: -8 },
-  name: { flex: 1, minWidth: 110 },
+  name: { flex: 1, minWidth: 110, paddingVertical: 8 },
   directions: { gap: 4, paddingHorizontal: 0 },
 });

@@ -37,7 +37,7 @@ export function BottomPanel(props: BottomPanelProps): ReactNode {
   if (isInView && !wasInView) setWasInView(true);
   if (isWide) return <SidePanel {...props} />;
   // In a browser, the screen under a linked one has no height, so its panel would open collapsed.
-  return wasInView && <PlacedPanel {...props} />;
+  return wasInView && <PlacedPanel {...props} isInView={isInView} />;
 }
 
 export type PanelListHandle<Item> = FlatList<Item> & BottomSheetFlatListMethods;
@@ -71,21 +71,23 @@ function PlacedPanel({
   onStepChange,
   top,
   dragsByContent = true,
+  isInView,
   children,
-}: BottomPanelProps): ReactNode {
+}: BottomPanelProps & { isInView: boolean }): ReactNode {
   const sheet = useRef<BottomSheet>(null);
   // Given a new `index`, the library writes to its animation while rendering.
   const [firstStep] = useState(step);
   useEffect(() => {
-    sheet.current?.snapToIndex(step);
-  }, [step]);
+    if (isInView) sheet.current?.snapToIndex(step);
+  }, [step, isInView]);
 
   return (
     <BottomSheet
       ref={sheet}
       snapPoints={heights}
       index={firstStep}
-      onChange={(index) => index >= 0 && onStepChange(index)}
+      // A covered screen can lose its height for a moment, and the panel then falls by itself.
+      onChange={(index) => isInView && index >= 0 && onStepChange(index)}
       animatedPosition={top}
       animationConfigs={MOTION}
       animateOnMount={false}

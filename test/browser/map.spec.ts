@@ -98,6 +98,16 @@ test("going back from a linked spot shows the map with Nearby open", async ({ pa
   await expect(button(page, /^Nearby/)).toHaveAttribute("aria-expanded", "true");
 });
 
+test("one dropped read is asked again, and the app stays online", async ({ page, server }) => {
+  const spot = await (await server.forager()).dropSpot();
+  await page.route(`**/spots/${spot.id}`, (route) => route.abort(), { times: 1 });
+  // Once offline, the app would stay so.
+  await page.route("**/health", () => {});
+  await page.goto(`/spot/${spot.id}`);
+  await expect(text(page, spot.description)).toBeVisible();
+  await expect(text(page, "Offline")).toHaveCount(0);
+});
+
 test("lists keep their place for the same search and start again for a new one", async ({
   page,
   server,
