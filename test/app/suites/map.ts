@@ -155,7 +155,8 @@ test("a late answer for an earlier filter does not replace the later one", async
 
 test("with location denied, the map opens on the server's spots, then where it was left", async () => {
   const { here, forager } = await openMapAmong(PLUM_AND_FIG.slice(1), null);
-  expect(await screen.findByText(/^\d+ spots?, distances from the map centre/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^\d+ spots?, nearest first/)).toBeOnTheScreen();
+  expect(screen.getByText(/the map centre$/)).toBeOnTheScreen();
   await waitFor(() =>
     expect(fromRegion(nativeMap().props.region, Dimensions.get("window")).zoom).toBeGreaterThan(6),
   );

@@ -27,6 +27,13 @@ describe("a spot's share page", () => {
     expect((await pageOf({ id: `${id}).` })).status).toBe(200);
   });
 
+  test("an imported tree's sentence is in the reader's language", async () => {
+    const description = "Listed in a tree inventory as Malus.";
+    const { id } = await (await server.forager()).dropSpot({ description });
+    const page = await fetch(`${server.url}/s/${id}`, { headers: { "Accept-Language": "de" } });
+    expect(await page.text()).toContain("In einem Baumkataster als Malus geführt.");
+  });
+
   test("it shows the spot, the safety line and its links, with no script", async () => {
     const spot = await (
       await server.forager()
