@@ -54,7 +54,9 @@ export function useGuidance(
     buzz(guidance.news);
     if (guidance.news === "arrival") arrive(stretch);
   });
-  // Before the next paint, so that a new stretch does not open with "Finding you".
+  // A new stretch opens where the last one left off, and not with "Finding you".
+  const carryOn = useSteadyHandler(() => told && onFix(told.guidance.fix));
+  useLayoutEffect(() => void carryOn(), [follower, carryOn]);
   useLayoutEffect(
     () => (isDenied ? undefined : followSteadily(onFix)),
     [isDenied, follower, onFix],

@@ -48,8 +48,11 @@ test("the arrow turns with the way one goes, then with the compass, and no posit
   await screen.findByLabelText("Arrow to 9 o'clock");
   expect([JSON.stringify(sent), await storedOnPhone(/./)].map(isIn)).toEqual([false, false]);
 
+  // The device has stood still, and its last fix has grown old.
+  moveTo(onTheWay, -60);
   await press("New plan from here");
   await waitFor(() => expect(drawnLines("dashed")).toHaveLength(1));
+  await see("It lies to the east");
   expect(isIn(JSON.stringify(sent))).toBe(true);
   axios.interceptors.request.eject(watch);
 
