@@ -23,10 +23,13 @@ export async function isAtLevelOf(db: Db, migrations: MigrationConfig): Promise<
 
 /** Writes nothing to a database that is up to date, which therefore opens on a full disk too. */
 export async function migrateDatabase(db: Db, migrations: MigrationConfig): Promise<void> {
-  const dueCount = readMigrationFiles(migrations).length - (await migrationLevel(db));
+  const level = await migrationLevel(db);
+  const dueCount = readMigrationFiles(migrations).length - level;
   if (dueCount < 0) {
     throw new Error("A newer release of Plumward has migrated this database. Run that release.");
   }
   if (dueCount > 0) await migrate(db as NodePgDatabase, migrations);
   if (migrations === MIGRATIONS) await upgradeSpotPlants(db);
+  // New columns have no statistics until much of their table changes, which misleads the planner.
+  if (level > 0 && dueCount > 0) await db.execute(sql`analyze`);
 }
