@@ -3,10 +3,10 @@ import { Tour } from "./Tour";
 
 // Work is counted and chance is seeded, so that the same costs always give the same order.
 const SEED = 1;
-const MIN_RUNS = 18;
-const MAX_RUNS = 120;
-const AGREEING_RUNS = 8;
-const FRUITLESS_KICKS = 1;
+const MIN_RUNS = 15;
+const MAX_RUNS = 60;
+const AGREEING_RUNS = 7;
+const FRUITLESS_KICKS = 3;
 
 /** Runs a local search from fresh starts until several agree, so that hard cases get more work. */
 export function searchTour(costs: Int32Array, size: number): number[] {
