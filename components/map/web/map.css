@@ -1,14 +1,8 @@
 /* The navigator takes a covered screen out of the layout, and a panel over its map then loses its height. */
 [aria-hidden="true"]:has(.map) {
   display: flex !important;
-  content-visibility: hidden;
-}
-
-/* Slower, as every element inherits it. */
-@supports not (content-visibility: hidden) {
-  [aria-hidden="true"]:has(.map) {
-    visibility: hidden;
-  }
+  /* Not content-visibility, after which Chromium can leave the screen blank. */
+  visibility: hidden;
 }
 
 .map,
