@@ -39,7 +39,7 @@ test("a suggested loop is shared with a group, copied by a member, and then shar
 
   await openAs(page, leader, "/routes");
   await button(page, "Suggest a loop of 1 h").click();
-  await expect(suggestion(page)).toContainText(/Plum.* seen ripe .* in season/);
+  await expect(suggestion(page)).toContainText(/Plum.* seen ripe .* in season/s);
   const first = await stops(page).innerText();
   await page.reload();
   await button(page, "Another").dblclick();

@@ -4,6 +4,7 @@ import { notificationAsync } from "expo-haptics";
 import { useKeepAwake } from "expo-keep-awake";
 import { watchHeadingAsync } from "expo-location";
 import { offsetBy } from "@/core/geo";
+import { usePreferences } from "@/lib/preferences/preferencesStore";
 import { loadSavedRoute, useDraft } from "@/lib/routes/draftStore";
 import { forgetSpot } from "@/lib/spots/spotForgetting";
 import { harvestsOf } from "@/test/support/harvestActs";
@@ -18,6 +19,7 @@ import { press, pressAgain, see, type } from "../support/screenActions";
 const HEDGE = { lat: -42.7, lng: 171.2 };
 
 async function setOut(fields = {}) {
+  usePreferences.setState({ units: "metric" });
   const forager = await server.forager();
   const spots = await dropRow(forager, HEDGE, [0, 300, 600], { visibility: "private", ...fields });
   const route = await saveRoute(forager, spots);
@@ -43,7 +45,7 @@ test("the arrow turns with the way one goes, then with the compass, and no posit
   const isIn = (text) => text.includes(String(onTheWay.lng).slice(0, 9));
   moveTo(onTheWay, 60);
   await screen.findByLabelText("Arrow to 12 o'clock");
-  await see("390 ft");
+  await see("120 m");
   act(() => jest.mocked(watchHeadingAsync).mock.lastCall[0]({ trueHeading: 180, accuracy: 3 }));
   await screen.findByLabelText("Arrow to 9 o'clock");
   expect([JSON.stringify(sent), await storedOnPhone(/./)].map(isIn)).toEqual([false, false]);
@@ -93,7 +95,7 @@ test("with location denied one taps on, and a step back can mend what was logged
   await press("Pause guiding");
   await press("Resume");
   await press("End");
-  await see("15.2 oz");
+  await see("430 g");
   await see("1 of 3");
   await press("Done");
   await screen.findByLabelText("Guide me");

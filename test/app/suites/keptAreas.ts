@@ -99,7 +99,7 @@ test("a guest's area outlasts a lost reply and a sign-in, leaves with the accoun
   await press("Keep this area");
   await see("1 spot, with streets and paths");
   await see(/^About [\d.]+ MB$/);
-  loseReplies(/squares\?tiles=14/);
+  loseReplies(/squares\?tiles=14/, 2);
   await pressText("Keep");
   await see("The rest is downloaded once you have a connection.");
   await pressText("Kept areas");
