@@ -35,7 +35,7 @@ test("a guest comes by a share link, and their comment is posted once they have 
   const spot = await (await server.forager()).dropSpot();
   const { user } = await server.forager("sloe_walker");
   await page.goto(`/s/${spot.id}`);
-  await page.getByRole("link", { name: "Open it in the browser" }).click();
+  await page.getByRole("link", { name: "Open in the browser" }).click();
   const field = page.getByLabel("Add a comment");
   await field.fill("Plenty left on the middle tree.");
   await button(page, "Post comment").click();

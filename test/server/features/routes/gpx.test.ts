@@ -50,7 +50,7 @@ test("a route exports as GPX 1.1, with its stops in order and its line as a trac
 test("users' text stays text, and what XML cannot hold is replaced", async () => {
   const forager = await server.forager();
   const markup = `</desc><a b='c'>&nbsp;&amp;&#1;]]>"🍐`;
-  const description = `${markup}\u0001\u000b\u001f\uffff\nend`;
+  const description = `${markup}\u0001\u000e\u001f\uffff\nend`;
   const spots = await dropRow(forager, TOWN_CENTRE, [0, 100], { description, plantName: markup });
   const { gpx } = await exported(
     forager,
