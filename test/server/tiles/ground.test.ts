@@ -141,4 +141,6 @@ test.skipIf(!porto)(
     ])
       expect([11, 14].map((zoom) => groundAt(regions, seafront, zoom))).toEqual(["land", "land"]);
   },
+  // The first run prepares the whole city.
+  180_000,
 );
