@@ -41,8 +41,9 @@ await page
 await page.getByRole("radio", { name: "Large" }).click();
 await shoot();
 
-await page.goto(url);
-await button(/In season.*\d\.\d ?\(\d\)/).click();
+await button(/^Close/).click();
+await button("Discard").click();
+await button(/Ripe, seen/).click();
 await shoot();
 
 await button("Back").click();
