@@ -29,10 +29,12 @@ interface PlantFieldsProps {
   form: UseFormReturn<SpotDraft>;
   isNew: boolean;
   place: ErrorScroll["place"];
+  /** Stands above the yield and season, so that it is seen before saving. */
+  children: ReactNode;
 }
 
 /** What grows there: type, plant, description, yield and season. */
-export function PlantFields({ form, isNew, place }: PlantFieldsProps): ReactNode {
+export function PlantFields({ form, isNew, place, children }: PlantFieldsProps): ReactNode {
   const { control } = form;
   const snackType = useController({ control, name: "snackType" });
   const { value: size, onChange: setSize } = useController({ control, name: "yield" }).field;
@@ -65,6 +67,7 @@ export function PlantFields({ form, isNew, place }: PlantFieldsProps): ReactNode
           style={{ minHeight: Math.max(TWO_LINES_HEIGHT, textHeight) }}
         />
       </View>
+      {children}
       <Field label={t("Yield")}>
         <SegmentedControl
           label={t("Yield")}

@@ -48,10 +48,11 @@ export function SpotForm({ start, before, origin }: SpotFormProps): ReactNode {
   return (
     <PinFormPage map={map} footer={footer} scrollRef={attach}>
       <PinNotice {...pinSource} />
-      <PlantFields form={form} isNew={!before && !start.seasonMonths?.length} place={place} />
-      <View onLayout={place("groupId")}>
-        <AudiencePicker control={form.control} />
-      </View>
+      <PlantFields form={form} isNew={!before && !start.seasonMonths?.length} place={place}>
+        <View onLayout={place("groupId")}>
+          <AudiencePicker control={form.control} />
+        </View>
+      </PlantFields>
       <AccessPicker control={form.control} />
       <PhotoPicker form={form} picking={picking} />
       {duplicate && (
