@@ -53,7 +53,7 @@ export function useMapSpots(view: MapView | null, given: SpotChoice = {}): MapSp
   const answer = isOffline ? undefined : data;
   const belongs = (spot: ShownSpot): boolean => isChosen(spot, choice);
   // A queued spot is never clustered, so that its author can see that it is waiting.
-  const marks =
+  const marks: MapMarks =
     answer ??
     marksIn(
       spotsOnDevice(shown).filter((spot) => !spot.isWaiting && belongs(spot)),
