@@ -9,12 +9,24 @@ export function cpuMsOf(pid: number | undefined): number {
   return (Number(userTicks) + Number(systemTicks)) * MS_PER_TICK;
 }
 
-/** With its children, and 0 once it has ended. */
+function commandOf(pid: number | string | undefined): string | null {
+  try {
+    return readFileSync(`/proc/${pid}/cmdline`, "utf8");
+  } catch {
+    return null;
+  }
+}
+
+/**
+ * With its children, and 0 once it has ended. A child that has not yet started its own program
+ * holds only its parent's pages.
+ */
 export function megabytesOf(pid: number | string | undefined): number {
   try {
     const kibibytes = /VmRSS:\s*(\d+)/.exec(readFileSync(`/proc/${pid}/status`, "utf8"))?.[1] ?? 0;
     const children = readFileSync(`/proc/${pid}/task/${pid}/children`, "utf8").match(/\d+/g) ?? [];
     return children
+      .filter((child) => commandOf(child) !== commandOf(pid))
       .map(megabytesOf)
       .reduce((sum, each) => sum + each, Number(kibibytes) * 0.001024);
   } catch {

@@ -7,7 +7,7 @@ interface NodeFileLayer {
 }
 
 const SETTINGS = [
-  "shared_buffers=128MB",
+  "shared_buffers=64MB",
   "fsync=on",
   "wal_sync_method=fsync",
   // What a checkpoint keeps of the log's files for reuse.
