@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from "react-native";
+import { noteTap } from "@/lib/feedback/doubleTap";
 import { DISABLED_OPACITY, PRESSED_OPACITY, TOUCH_SIZE } from "@/lib/theme/tokens";
 
 export interface TouchableProps extends Omit<PressableProps, "style"> {
@@ -17,6 +18,7 @@ export function Touchable({
   role = "button",
   disabled,
   style,
+  onPress,
   ...props
 }: TouchableProps): ReactNode {
   return (
@@ -29,6 +31,10 @@ export function Touchable({
         pressed && styles.pressed,
         disabled && styles.disabled,
       ]}
+      onPress={(event) => {
+        noteTap();
+        onPress?.(event);
+      }}
       {...props}
     />
   );

@@ -1,6 +1,11 @@
 const DOUBLE_TAP_MS = 400;
 
-let last: { action: string; at: number } | null = null;
+let last: { action: string; at: number; tapsSince: number } | null = null;
+
+/** Told of every tap, since two with another between them are no double tap, however quick. */
+export function noteTap(): void {
+  if (last) last.tapsSince++;
+}
 
 /**
  * Whether a tap is the second half of a double tap. It is told by the action and not the button,
@@ -8,8 +13,11 @@ let last: { action: string; at: number } | null = null;
  */
 export function isSecondTap(action: string): boolean {
   const at = Date.now();
-  if (last?.action === action && Math.abs(at - last.at) < DOUBLE_TAP_MS) return true;
-  last = { action, at };
+  if (last?.action === action && last.tapsSince <= 1 && Math.abs(at - last.at) < DOUBLE_TAP_MS) {
+    last.tapsSince = 0;
+    return true;
+  }
+  last = { action, at, tapsSince: 0 };
   return false;
 }
 
