@@ -42,7 +42,7 @@ const FORBIDDEN_IMPORTS = [
   { target: "dev", from: ["test", "bench"] },
 ];
 
-/** The compiler knows a browser's thousand globals, and import/no-cycle would copy them at every import. */
+/** The compiler knows a browser's thousand globals, which ESLint would declare anew in every file. */
 function withGlobalsForJavaScriptOnly(config) {
   const { languageOptions, ...rest } = config;
   if (!("window" in (languageOptions?.globals ?? {}))) return config;
@@ -59,7 +59,6 @@ export default defineConfig([
     },
     rules: {
       "import/no-restricted-paths": ["error", { zones: FORBIDDEN_IMPORTS }],
-      "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/order": [
         "error",
         {

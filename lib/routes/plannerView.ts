@@ -3,7 +3,9 @@ import { onAccountChange } from "../session/sessionStore";
 
 /** What the planner's map and panel show. */
 export type PlannerView =
-  { kind: "route" } | { kind: "picker" } | { kind: "leg"; waypointKey: string; stepIndex?: number };
+  | { kind: "route" }
+  | { kind: "picker" }
+  | { kind: "leg"; waypointKey: string; stepIndex?: number };
 
 export const usePlannerView = create<PlannerView>(() => ({ kind: "route" }));
 

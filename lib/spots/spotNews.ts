@@ -7,7 +7,8 @@ import type { SpotTrace } from "./spotShapes";
 export type Loss = "gone" | "missing";
 
 export type SpotNews =
-  { kind: "heard"; spots: SpotTrace[] } | { kind: Loss; isAbout: (spot: SpotTrace) => boolean };
+  | { kind: "heard"; spots: SpotTrace[] }
+  | { kind: Loss; isAbout: (spot: SpotTrace) => boolean };
 
 const listeners = new Set<(news: SpotNews) => void>();
 

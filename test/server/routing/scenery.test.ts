@@ -7,7 +7,7 @@ const HIGH_STREET = { ...STREET, name: "High Street" };
 let map: Awaited<ReturnType<typeof tinyMap>>;
 
 beforeAll(async () => {
-  // prettier-ignore
+  // oxfmt-ignore
   map = await tinyMap({
     nodes: {
       T: [0, 50, { place: "town", name: "Upton" }], V: [9000, 50, { place: "village", name: "Downton" }],

@@ -88,7 +88,8 @@ export function connectPlayStore({ environment, fetch }: Context): Store | null 
     refOf: (receipt) => receipt,
     async findPurchase(token) {
       const found = (await (await call("subscriptionsv2", token))?.json()) as
-        PlaySubscription | undefined;
+        | PlaySubscription
+        | undefined;
       if (!found || (found.testPurchase && !settings.ACCEPT_SANDBOX_PURCHASES)) return null;
       const state = STATES[found.subscriptionState];
       const item = found.lineItems.find(
