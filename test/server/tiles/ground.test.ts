@@ -1,39 +1,6 @@
 import { describe, expect, test } from "vitest";
-import { tileAt } from "@/core/tiles";
-import { dataDirWithRegion } from "@/dev/preparedRegions";
-import { pointsAlongStreets } from "@/dev/town/streetPoints";
 import { joinPieces, landRings } from "@/server/src/features/tiles/coast";
-import { drawTile } from "@/server/src/features/tiles/drawTile";
-import { openRegionStore } from "@/server/src/routing/regionStore";
-import { ringContains } from "@/server/src/routing/scenery/rings";
-import { regionsDirectory } from "@/server/src/settings";
-import { sampleFileOrSkip } from "@/test/support/sampleFiles";
-import { featuresOf } from "./readTile";
-
-const encloses = (rings, [lng, lat]) =>
-  rings.filter((ring) => ringContains(ring.flat(), lng, lat)).length % 2 === 1;
-
-/** Paints the ground's layers in the style's order, and says what is on top. */
-function groundAt(regions, position, zoom) {
-  const { x, y, z } = tileAt(position, zoom);
-  const bytes = drawTile(regions, { x, y, z });
-  const covers = (feature) => {
-    const { type, coordinates } = feature.toGeoJSON(x, y, z).geometry;
-    return encloses(type === "Polygon" ? coordinates : coordinates.flat(), [
-      position.lng,
-      position.lat,
-    ]);
-  };
-  const top = ["land", "sea", "continent", "ocean"].find((layer) =>
-    featuresOf(bytes, layer).some(covers),
-  );
-  return top === "sea" || top === "ocean" ? "water" : "land";
-}
-
-async function regionsOf(extract) {
-  const DATA_DIR = await dataDirWithRegion(extract);
-  return (await openRegionStore(regionsDirectory({ DATA_DIR }))).regions();
-}
+import { encloses, groundAt } from "./readTile";
 
 test.each([
   ["the Sahara", 23, 10, "land"],
@@ -118,29 +85,3 @@ describe("a coast that the extract cuts off", () => {
     ).toEqual([true, false, true, true]);
   });
 });
-
-const malta = sampleFileOrSkip("osm/malta.osm.pbf");
-const porto = sampleFileOrSkip("osm/porto.osm.pbf");
-
-test.skipIf(!malta)("Malta's streets stand on land, and its harbour is water", async () => {
-  const regions = await regionsOf(malta);
-  const streets = pointsAlongStreets(regions[0], { count: 12, seed: 3, mode: "drive", maxGapM: 0 });
-  const valletta = { lat: 35.8989, lng: 14.5146 };
-  for (const street of [valletta, ...streets]) expect(groundAt(regions, street, 14)).toBe("land");
-  expect(groundAt(regions, { lat: 35.8962, lng: 14.5205 }, 14)).toBe("water");
-  expect(groundAt(regions, { lat: 35.97, lng: 14.55 }, 10)).toBe("water");
-});
-
-test.skipIf(!porto)(
-  "Porto's seafront stands on land, though its extract has no coastline",
-  async () => {
-    const regions = await regionsOf(porto);
-    for (const seafront of [
-      { lat: 41.1565, lng: -8.6815 },
-      { lat: 41.2015, lng: -8.7125 },
-    ])
-      expect([11, 14].map((zoom) => groundAt(regions, seafront, zoom))).toEqual(["land", "land"]);
-  },
-  // The first run prepares the whole city.
-  180_000,
-);

@@ -13,7 +13,7 @@ import { Region } from "@/server/src/routing/Region";
 import { loadRegion } from "@/server/src/routing/regionFolder";
 import { regionsDirectory } from "@/server/src/settings";
 import { sampleFileOrSkip } from "@/test/support/sampleFiles";
-import { lineOf, regionOfBytes } from "./tinyMaps";
+import { lineOf, regionOfBytes } from "../server/routing/tinyMaps";
 
 const [shortCuts, liechtenstein, andorra] = ["short-cuts", "liechtenstein", "andorra"].map((name) =>
   sampleFileOrSkip(`osm/${name}.osm.pbf`),
