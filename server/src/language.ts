@@ -12,6 +12,7 @@ import de from "@/core/messages/de.json" with { type: "json" };
 import es from "@/core/messages/es.json" with { type: "json" };
 import fr from "@/core/messages/fr.json" with { type: "json" };
 import pt from "@/core/messages/pt.json" with { type: "json" };
+import { rememberedByHeader } from "./http/rememberedByHeader";
 
 const TRANSLATORS: Record<Language, Translator> = {
   en: ENGLISH,
@@ -31,5 +32,9 @@ export function inLanguage<Result>(language: Language, work: () => Result): Resu
   return translator === currentTranslator() ? work() : inUse.run(translator, work);
 }
 
+const languageOf = rememberedByHeader("accept-language", (request) =>
+  firstSpokenLanguage(request.acceptsLanguages()),
+);
+
 export const speakCallersLanguage: RequestHandler = (request, _response, next) =>
-  inLanguage(firstSpokenLanguage(request.acceptsLanguages()), next);
+  inLanguage(languageOf(request), next);

@@ -25,9 +25,9 @@ function refuseOversizedShape(value: unknown, depth: number = 1): void {
 }
 
 /** Parses one part of a request, or refuses it with the first message for each field. */
-export function parseInput(schema: z.ZodType | undefined, input: unknown): unknown {
-  const parsed = schema?.safeParse(input);
-  if (!parsed?.error) return parsed?.data;
+export function parseInput(schema: z.ZodType, input: unknown): unknown {
+  const parsed = schema.safeParse(input);
+  if (!parsed.error) return parsed.data;
   const fields: Record<string, string> = {};
   for (const { path, message } of parsed.error.issues) {
     if (path.length > 0) fields[String(path[0])] ??= message;

@@ -1,33 +1,39 @@
-import { promisify } from "node:util";
-import type { NextFunction, Request, RequestHandler, Response } from "express";
-import { rateLimit, type Options } from "express-rate-limit";
+import type { RequestHandler } from "express";
+import { MemoryStore, type Options } from "express-rate-limit";
 import type { Logger } from "pino";
 import { Refusal } from "@/core/api/errors";
 import { t } from "@/core/i18n";
 import { MINUTE_MS } from "@/core/time";
+import { callerOf } from "./fairTurns";
 
 /** Counted by each process. An address has room for a club of 40 that shares it. */
 const REQUESTS_PER_MINUTE = { address: 12_000, user: 1200 };
 
-function limiter(perMinute: number, options: Partial<Options> = {}): RequestHandler {
-  return rateLimit({
-    windowMs: MINUTE_MS,
-    limit: Math.ceil(perMinute),
-    legacyHeaders: false,
-    // Any caller can send the forwarding headers that these checks take for a set-up mistake.
-    validate: { xForwardedForHeader: false, forwardedHeader: false },
-    handler: (_request, _response, next) =>
-      next(
-        new Refusal("too_fast", t("Too many requests. Try again in a minute."), {
-          retryAfterS: 60,
-        }),
-      ),
-    ...options,
-  });
+/** Counts one request of a caller, and refuses it if that is one too many. */
+type Limit = (caller: string) => Promise<void>;
+
+function limiter(perMinute: number): Limit {
+  // The library's middleware does several times the work of its store.
+  const store = new MemoryStore();
+  store.init({ windowMs: MINUTE_MS } as Options);
+  return async (caller) => {
+    if ((await store.increment(caller)).totalHits <= Math.ceil(perMinute)) return;
+    throw new Refusal("too_fast", t("Too many requests. Try again in a minute."), {
+      retryAfterS: 60,
+    });
+  };
 }
 
 export function limitByAddress(factor: number): RequestHandler {
-  return limiter(REQUESTS_PER_MINUTE.address * factor);
+  const limit = limiter(REQUESTS_PER_MINUTE.address * factor);
+  return async (request, _response, next) => {
+    await limit(callerOf(request));
+    next();
+  };
+}
+
+export function limitByUser(factor: number): Limit {
+  return limiter(REQUESTS_PER_MINUTE.user * factor);
 }
 
 /** Says it once, since any caller can send such a header. */
@@ -42,18 +48,4 @@ export function warnOfUntrustedProxy(log: Logger): RequestHandler {
     }
     next();
   };
-}
-
-export function limitByUser(
-  factor: number,
-): (userId: string, request: Request, response: Response) => Promise<void> {
-  const limit = limiter(REQUESTS_PER_MINUTE.user * factor, {
-    keyGenerator: (_request, response) => String(response.locals.userId),
-  });
-  return promisify(
-    (userId: string, request: Request, response: Response, done: (error?: unknown) => void) => {
-      response.locals.userId = userId;
-      limit(request, response, done as NextFunction);
-    },
-  );
 }

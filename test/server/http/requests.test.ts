@@ -36,7 +36,9 @@ describe("any request", () => {
   });
 
   test.each([
+    ["", 404],
     ["/nowhere", 404],
+    ["/me/nowhere", 404],
     ["/spots/%E0%A4%A", 400],
   ])("the path %s gets a %i", async (path, status) => {
     expect(await server.guest.request("get", path)).toMatchObject({
@@ -44,6 +46,26 @@ describe("any request", () => {
       body: { error: { message: expect.any(String) } },
     });
   });
+
+  test.each([
+    ["gzip, deflate, br", "br"],
+    ["gzip, br;q=0", "gzip"],
+    ["identity", null],
+  ])(
+    "a caller that accepts %s gets the same answers, small or large, in that encoding",
+    async (accepted, encoding) => {
+      const forager = await server.forager();
+      for (let count = 0; count < 3; count++) await forager.dropSpot();
+      for (const path of [`/nearby?lat=${LINZ.lat}&lng=${LINZ.lng}`, "/openapi.json"]) {
+        const response = await fetch(`${server.url}/api/v1${path}`, {
+          headers: { "Accept-Encoding": accepted },
+        });
+        expect(response.headers.get("content-encoding")).toBe(encoding);
+        expect(response.headers.get("content-type")).toBe("application/json; charset=utf-8");
+        expect(await response.json()).toEqual((await server.guest.request("get", path)).body);
+      }
+    },
+  );
 
   test("a proxy that TRUST_PROXY does not name is reported in the log, once", async () => {
     const headers = { "X-Forwarded-For": "192.0.2.1" };
