@@ -8,12 +8,15 @@ import { cached, fingerprintOf } from "./cache";
 
 /** The embedded engine on the caller's own thread. */
 export function databaseOn(pglite: PGlite): Database {
-  const { db, close } = connectEmbedded(new SharedSession(pglite).dial);
+  let signInChanges = 0;
+  const host = { refusesWrites: () => false, onSignInChange: () => signInChanges++ };
+  const { db, close } = connectEmbedded(new SharedSession(pglite, host).dial);
   const locked = new Set<LockName>();
   return {
     db,
     takesTurnsWithMembers: false,
     isShortOfRoom: () => false,
+    signInChanges: () => signInChanges,
     async tryLock(name) {
       if (locked.has(name)) return null;
       locked.add(name);

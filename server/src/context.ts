@@ -1,5 +1,5 @@
 import type { Logger } from "pino";
-import type { Db } from "./db/database";
+import type { Database, Db } from "./db/database";
 import type { Mailer } from "./mailer";
 import type { RegionStore } from "./routing/regionStore";
 import type { Environment, Settings } from "./settings";
@@ -9,6 +9,7 @@ export interface Context {
   db: Db;
   /** While its disk is, the database refuses writes. */
   isShortOfRoom: () => boolean;
+  signInChanges: Database["signInChanges"];
   /** The only clock that rules may read. */
   now: () => Date;
   settings: Settings;

@@ -15,6 +15,7 @@ import { openApiDocument } from "./http/openApi";
 import { limitByAddress, warnOfUntrustedProxy } from "./http/rateLimits";
 import { requestLog } from "./http/requestLog";
 import { securityHeaders } from "./http/securityHeaders";
+import { sendJson } from "./http/sendText";
 import type { Job } from "./jobs";
 import { speakCallersLanguage } from "./language";
 import { createLog } from "./log";
@@ -29,13 +30,14 @@ export interface Service {
 }
 
 export async function createContext(
-  { db, isShortOfRoom }: Database,
+  { db, isShortOfRoom, signInChanges }: Database,
   environment: Environment,
 ): Promise<Context> {
   const settings = readSettings(environment);
   return {
     db,
     isShortOfRoom,
+    signInChanges,
     now: () => new Date(),
     settings,
     environment,
@@ -46,6 +48,11 @@ export async function createContext(
   };
 }
 
+const markAsApi: RequestHandler = (_request, response, next) => {
+  response.setHeader(API_MARK_HEADER, "1").setHeader("Cache-Control", "no-store");
+  next();
+};
+
 export function createService(context: Context, serveWebApp?: RequestHandler): Service {
   const { settings, log, regionStore } = context;
   const features = FEATURES.map((feature) => feature(context));
@@ -53,31 +60,29 @@ export function createService(context: Context, serveWebApp?: RequestHandler): S
   const takeTurn = fairTurns(settings.RATE_LIMIT_FACTOR);
   let apiDocument: object | undefined;
 
-  const app = express();
-  app.set("trust proxy", settings.TRUST_PROXY);
-  app.set("etag", false);
-  app.use(
-    speakCallersLanguage,
-    requestLog(log),
-    securityHeaders(settings.PUBLIC_URL),
-    compression(),
-  );
+  const guards = [
+    ...(settings.TRUST_PROXY === 0 ? [warnOfUntrustedProxy(log)] : []),
+    limitByAddress(settings.RATE_LIMIT_FACTOR),
+  ];
+
+  const api = Router();
   // Callers prove themselves by bearer token and never by cookie, so any origin may call.
-  app.use(API_PREFIX, cors({ maxAge: 86_400, exposedHeaders: API_MARK_HEADER }));
-  app.use(API_PREFIX, (_request, response, next) => {
-    response.set({ [API_MARK_HEADER]: "1", "Cache-Control": "no-store" });
-    next();
-  });
-  if (settings.TRUST_PROXY === 0) app.use(warnOfUntrustedProxy(log));
-  app.use(limitByAddress(settings.RATE_LIMIT_FACTOR));
-  app.get(`${API_PREFIX}/openapi.json`, (_request, response) => {
+  api.use(cors({ maxAge: 86_400, exposedHeaders: API_MARK_HEADER }), markAsApi, guards);
+  api.get("/openapi.json", (_request, response) => {
     apiDocument ??= openApiDocument(
       routes.map((route) => route.endpoint),
       settings.PUBLIC_URL,
     );
-    response.json(apiDocument);
+    return sendJson(response, apiDocument);
   });
-  app.use(API_PREFIX, apiRouter(context, routes, viewerFinder(context), takeTurn));
+  api.use(apiRouter(context, routes, viewerFinder(context), takeTurn));
+
+  const app = express();
+  app.set("trust proxy", settings.TRUST_PROXY);
+  app.set("etag", false);
+  app.use(speakCallersLanguage, requestLog(log), securityHeaders(settings.PUBLIC_URL));
+  app.use(API_PREFIX, api);
+  app.use(compression(), guards);
   app.use(inTurn(takeTurn, Router().use(features.flatMap(({ pages }) => pages ?? []))));
   if (serveWebApp) app.use(serveWebApp);
   app.use(() => {

@@ -24,6 +24,11 @@ export interface Database {
   /** On a running server's embedded database, members wait while a statement or transaction lasts. */
   takesTurnsWithMembers: boolean;
   isShortOfRoom(): boolean;
+  /**
+   * A count that rises with any change to a session or to its user's standing, before anybody hears
+   * of the commit. Only the process that runs the embedded database can know that.
+   */
+  signInChanges?: () => number;
   /** For locks.ts. Gives what unlocks it, or null if it is taken. A killed process holds none. */
   tryLock(name: LockName): Promise<(() => void) | null>;
   close(): Promise<void>;

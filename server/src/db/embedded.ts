@@ -99,6 +99,7 @@ async function openOwn(
     backgroundDb: background.db,
     ...inFolder(dataDir),
     takesTurnsWithMembers: serverLog !== undefined,
+    signInChanges: keeper.signInChanges,
     close() {
       stopListening?.();
       return close().finally(stop);

@@ -5,7 +5,8 @@ import {
   closeMessage,
   definitionOf,
   encode,
-  holdsError,
+  ERROR,
+  holds,
   PARSE,
   PARSED,
   queryMessage,
@@ -48,7 +49,7 @@ export class Statements {
       name = definition.length > KEPT.maxEntrySize ? "" : `kept_${this.nameCount++}`;
       const named = withStatementName(parse, name);
       const parsing = await this.exchange([...this.closings.splice(0), named, SYNC_MESSAGE]);
-      if (holdsError(parsing)) return parsing;
+      if (holds(parsing, ERROR)) return parsing;
       this.names.set(definition, name);
     }
     const reply = await this.exchange([withStatementName(bind, name), ...rest]);

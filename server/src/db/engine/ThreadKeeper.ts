@@ -1,7 +1,7 @@
 import { MessageChannel, Worker } from "node:worker_threads";
 import { SECOND_MS } from "@/core/time";
 import { packageFile } from "../../packageFiles";
-import type { ThreadOrder, ThreadReport } from "./databaseThread";
+import type { ThreadData, ThreadOrder, ThreadReport } from "./databaseThread";
 import { forward, lineThrough, type Dial } from "./line";
 
 export const THREAD_PROGRAM = packageFile("dist/databaseThread.js");
@@ -13,6 +13,7 @@ const STOP_LIMIT_MS = 10 * SECOND_MS;
 
 /** Runs the embedded database on a thread of its own. Ending that thread loses no commit. */
 export class ThreadKeeper {
+  private readonly signInCounter = new Int32Array(new SharedArrayBuffer(4));
   private thread: Worker | undefined;
   private reason = "";
   private silentMs = 0;
@@ -21,8 +22,11 @@ export class ThreadKeeper {
 
   constructor(private readonly directory: string) {}
 
+  readonly signInChanges = (): number => Atomics.load(this.signInCounter, 0);
+
   start(): Promise<void> {
-    const thread = new Worker(THREAD_PROGRAM, { workerData: this.directory, execArgv: [] });
+    const workerData: ThreadData = { directory: this.directory, signInCounter: this.signInCounter };
+    const thread = new Worker(THREAD_PROGRAM, { workerData, execArgv: [] });
     this.thread = thread;
     this.silentMs = 0;
     this.reason = "It stopped answering.";
@@ -35,6 +39,8 @@ export class ThreadKeeper {
       thread.on("error", (error) => (this.reason = error.message ?? "Its files cannot be used."));
       thread.on("exit", () => {
         this.thread = undefined;
+        // It may have ended between a commit and the counting of it.
+        Atomics.add(this.signInCounter, 0, 1);
         this.onCollapse?.(this.reason);
         reject(this.failure());
       });

@@ -3,6 +3,8 @@
 
 export const PARSE = "P";
 export const BIND = "B";
+export const ERROR = "E";
+export const NOTIFICATION = "A";
 const QUERY = "Q";
 const SYNC = "S";
 const HEAD_BYTES = 5;
@@ -46,8 +48,11 @@ export function leavesTransactionOpen(reply: Buffer): boolean {
   return reply.at(-1) !== "I".charCodeAt(0);
 }
 
-export function holdsError(reply: Buffer): boolean {
-  return new MessageReader().read(reply).some(({ kind }) => kind === "E");
+export function holds(reply: Buffer, kind: string): boolean {
+  for (let at = 0; at < reply.length; at += 1 + reply.readUInt32BE(at + 1)) {
+    if (reply[at] === kind.charCodeAt(0)) return true;
+  }
+  return false;
 }
 
 /** A caller sends messages up to one of these, and gets one reply to them all. */

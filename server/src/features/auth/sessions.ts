@@ -1,5 +1,5 @@
 import { randomBytes } from "node:crypto";
-import { eq, lte, sql } from "drizzle-orm";
+import { eq, lte } from "drizzle-orm";
 import type { SignedIn } from "@/core/api/auth";
 import { DAY_MS, HOUR_MS, shiftedBy } from "@/core/time";
 import type { Context } from "../../context";
@@ -11,6 +11,7 @@ import { digest } from "../../policy/digest";
 import { isPremium } from "../../policy/tiers";
 import { getUser, isAdmin } from "../account/accountQueries";
 import { giftedUntil } from "../premium/premiumUntil";
+import { sessionFinder } from "./sessionFinder";
 
 const IDLE_LIMIT_MS = 90 * DAY_MS;
 // Noting every use would turn each read into a write.
@@ -43,23 +44,11 @@ export async function deleteIdleSessions({ db, now }: Context): Promise<void> {
 
 export function viewerFinder(context: Context): FindViewer {
   const { db, now, settings } = context;
-  const findSession = db
-    .select({
-      id: users.id,
-      email: users.email,
-      handle: users.handle,
-      premiumUntil: users.premiumUntil,
-      suspendedAt: users.suspendedAt,
-      lastUsedAt: sessions.lastUsedAt,
-    })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.tokenHash, sql.placeholder("tokenHash")))
-    .prepare("find_session");
+  const findSession = sessionFinder(context);
 
   return async (token) => {
     const tokenHash = digest(token);
-    const [found] = await findSession.execute({ tokenHash });
+    const found = await findSession(tokenHash);
     if (!found) return undefined;
     const idleMs = now().getTime() - found.lastUsedAt.getTime();
     if (idleMs >= IDLE_LIMIT_MS) return undefined;
