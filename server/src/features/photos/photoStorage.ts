@@ -4,7 +4,7 @@ import { t } from "@/core/i18n";
 import type { Context } from "../../context";
 import { photos } from "../../db/tables/photos";
 import type { Upload } from "../../http/uploads";
-import { isFirstDelivery, wasDelivered } from "../../policy/clientWrites";
+import { makeOnce, wasDelivered } from "../../policy/clientWrites";
 import { drawOnQuota } from "../../policy/quotas";
 import { withUserLock, type UserLock } from "../../policy/userLock";
 import { cleanPhoto, smallCopyOf } from "./cleanPhoto";
@@ -61,14 +61,17 @@ export async function storePhoto(
   if (!isWanted) return;
 
   const { image, small } = await upload(cleanPhoto);
-  await withUserLock(context, userId, async (lock) => {
-    if (!(await isFirstDelivery(lock, photoId))) return;
-    const place = await claimPlace(lock);
-    await requireRoom(lock, image.length + small.length, settings.PHOTO_MB_PER_ACCOUNT);
-    await lock.tx
-      .insert(photos)
-      .values({ ...place, id: photoId, userId, image, small, createdAt: lock.now });
-  });
+  await withUserLock(context, userId, (lock) =>
+    makeOnce(lock, photoId, async (id) => {
+      const place = await claimPlace(lock);
+      await requireRoom(lock, image.length + small.length, settings.PHOTO_MB_PER_ACCOUNT);
+      return lock.tx
+        .insert(photos)
+        .values({ ...place, id, userId, image, small, createdAt: lock.now })
+        .onConflictDoNothing()
+        .returning({ id: photos.id });
+    }),
+  );
 }
 
 /** Gives photos from release 1.0.0 their small size. */

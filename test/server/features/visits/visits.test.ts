@@ -189,6 +189,17 @@ test("a visit has one photo, which its maker, the spot's author or an admin can 
   }
 });
 
+test("a visit's photo cannot take the id of another's photo", async () => {
+  const { visitor, other, spot } = await scene();
+  const { params } = await addVisitPhoto(visitor, await visit(visitor, spot, "ripe"));
+  const second = await visit(other, spot, "over");
+  await expect(addVisitPhoto(other, second, params.photoId)).rejects.toMatchObject({ status: 409 });
+  expect((await visitsOf(other, spot)).map(({ photoId }) => photoId)).toEqual([
+    null,
+    params.photoId,
+  ]);
+});
+
 test("a photo left in a group stays with the group when its spot becomes public", async () => {
   const { author, visitor, other, spot } = await scene();
   const inPublic = await visit(visitor, spot, "unripe");
