@@ -8,6 +8,7 @@ import {
 } from "@/core/api/endpoint";
 import { callerIdField } from "@/core/api/fields";
 import { ownDataApi } from "@/core/api/ownData";
+import { visitsApi } from "@/core/api/visits";
 import { t } from "@/core/i18n";
 import { newClientId } from "../clientId";
 import { currentAccountId } from "../session/sessionStore";
@@ -35,7 +36,9 @@ function withCallerId(endpoint: Endpoint, input: AnyInput, id: string): AnyInput
 
 function showsDeleted(endpoint: Endpoint, { kind }: ApiError): boolean {
   if (endpoint === ownDataApi.deleteMe) return kind === "not_signed_in";
-  return endpoint.method === "delete" && kind === "not_found";
+  return (
+    (endpoint.method === "delete" || endpoint === visitsApi.answerGone) && kind === "not_found"
+  );
 }
 
 async function attempt(endpoint: Endpoint, input: AnyInput): Promise<unknown> {

@@ -13,6 +13,7 @@ import { earn } from "@/test/support/communityActs";
 import { harvestsOf, logHarvest } from "@/test/support/harvestActs";
 import { createCollection } from "@/test/support/routeActs";
 import { at, me } from "@/test/support/spotActs";
+import { visit } from "@/test/support/visitActs";
 import { answeredCalls, failReplies, loseReplies, mendSignal } from "../support/badSignal";
 import { renderApp, server, setAirplaneMode } from "../support/renderApp";
 import { press, pressAgain, pressText, see, type } from "../support/screenActions";
@@ -69,6 +70,18 @@ test("a double tap deletes one reminder, even when its reply is lost", async () 
   expect((await forager.call(remindersApi.listReminders)).items).toMatchObject([
     { snackType: "pear" },
   ]);
+});
+
+test("a gone spot is deleted with no complaint when the reply is lost", async () => {
+  const author = await server.forager();
+  const spot = await author.dropSpot(HEDGE);
+  await visit(await server.forager(), spot, "gone");
+  await renderApp(`/spot/${spot.id}`, author);
+  await see("Yes, delete it");
+  loseReplies(/gone$/);
+  await press("Yes, delete it");
+  await press("");
+  await see("Spot deleted.");
 });
 
 test("a collection that has been answered 404 does not come back offline", async () => {

@@ -16,9 +16,13 @@ export async function lockGroup(tx: Tx, viewerId: string, id: string): Promise<G
   return group;
 }
 
-export async function lockOwnGroup(tx: Tx, viewerId: string, id: string): Promise<GroupRow> {
-  const group = await lockGroup(tx, viewerId, id);
+export function requireOwner(group: GroupRow, viewerId: string): void {
   if (group.ownerId !== viewerId)
     throw new Refusal("forbidden", t("Only the group's owner can do that."));
+}
+
+export async function lockOwnGroup(tx: Tx, viewerId: string, id: string): Promise<GroupRow> {
+  const group = await lockGroup(tx, viewerId, id);
+  requireOwner(group, viewerId);
   return group;
 }

@@ -9,7 +9,7 @@ import { makeOnce } from "../../policy/clientWrites";
 import { drawOnQuota } from "../../policy/quotas";
 import { withUserLock, type UserLock } from "../../policy/userLock";
 import { newInviteCode } from "./groupInvites";
-import { lockOwnGroup } from "./groupLocks";
+import { lockGroup, lockOwnGroup, requireOwner } from "./groupLocks";
 import { addMember, isMembership, makeRoutesPrivate, makeSpotsPrivate } from "./groupMembers";
 import { getGroup, hasMember } from "./groupReads";
 
@@ -29,6 +29,7 @@ export function createGroup(context: Context, ownerId: string, group: NewGroup):
   });
 }
 
+/** Asking again, as after a lost reply, changes nothing. */
 export function handOverGroup(
   context: Context,
   ownerId: string,
@@ -36,9 +37,12 @@ export function handOverGroup(
   heirId: string,
 ): Promise<Group> {
   return withUserLock(context, ownerId, async ({ tx }) => {
-    await lockOwnGroup(tx, ownerId, id);
-    if (!(await tx.$count(memberships, isMembership(id, heirId)))) throw notFound("member");
-    await tx.update(groups).set({ ownerId: heirId }).where(eq(groups.id, id));
+    const group = await lockGroup(tx, ownerId, id);
+    if (group.ownerId !== heirId) {
+      requireOwner(group, ownerId);
+      if (!(await tx.$count(memberships, isMembership(id, heirId)))) throw notFound("member");
+      await tx.update(groups).set({ ownerId: heirId }).where(eq(groups.id, id));
+    }
     return getGroup({ ...context, db: tx }, ownerId, id);
   });
 }

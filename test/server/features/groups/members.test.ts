@@ -119,10 +119,10 @@ describe("a group's members", () => {
       "conflict",
       "not_found",
     ]);
-    expect(await handOver(owner, group, younger)).toMatchObject({
-      role: "member",
-      inviteCode: null,
-    });
+    const handed = await handOver(owner, group, younger);
+    expect(handed).toMatchObject({ role: "member", inviteCode: null });
+    expect(await handOver(owner, group, younger), "sent again").toEqual(handed);
+    expect(await outcomesOf([handOver(owner, group, elder)])).toEqual(["forbidden"]);
     await leave(owner, group);
     expect(await rolesSeenBy(elder)).toEqual([
       [elder.id, "member"],
