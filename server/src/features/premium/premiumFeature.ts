@@ -17,7 +17,8 @@ export function premiumFeature(context: Context): Feature {
       route(subscriptionApi.getSubscription, async ({ viewerId }) => ({
         subscription: await findSubscription(context.db, viewerId),
       })),
-      route(subscriptionApi.submitReceipt, async ({ viewer, body }) => {
+      route(subscriptionApi.submitReceipt, async ({ viewer, body, endTurn }) => {
+        endTurn();
         await redeemReceipt(context, stores[body.store], viewer.id, body);
         return getUser(context, viewer);
       }),

@@ -222,3 +222,21 @@ describe("with EVERYONE_PREMIUM", () => {
     expect(plan.status).toBe(200);
   });
 });
+
+describe("a store that is slow to answer", () => {
+  const server = serverPerTest();
+
+  test("holds up none of the buyer's other requests", async () => {
+    const { forager, receipt } = await buy(server, "apple");
+    const { answer } = server.stores;
+    const held = [];
+    server.stores.answer = (request) =>
+      new Promise((resolve) => held.push(() => resolve(answer(request))));
+    const sent = [1, 2, 3].map(() => submit(forager, receipt));
+    await expect.poll(() => held.length).toBe(3);
+    expect(await isPremium(forager)).toBe(false);
+    for (const release of held) release();
+    await Promise.all(sent);
+    expect(await isPremium(forager)).toBe(true);
+  });
+});
