@@ -24,7 +24,7 @@ export function AccountRow({ forager, isSuspended, detail }: AccountRowProps): R
       (await askToConfirm({
         title: t("Suspend @{handle}?", { handle: forager.handle }),
         message: t(
-          "They can only browse as a guest until you lift it. Their spots and comments stay. Their visits, corrections and reports are withdrawn, and spots that they helped to hide come back.",
+          "They can only browse as a guest until you lift it. Their spots and comments stay, and their routes and collections become private. Their visits, corrections and reports are withdrawn, and spots that they helped to hide come back.",
         ),
         confirmLabel: t("Suspend account"),
         isDestructive: true,

@@ -115,7 +115,8 @@ export const reviewApi = {
   suspendUser: {
     method: "put",
     path: "/suspensions/:id",
-    summary: "Suspend an account, which can then do only what a guest can, and undo its reports",
+    summary:
+      "Leave an account only what a guest can do. Withdraws its reports, visits and corrections, and makes its routes and collections private",
     access: "admin",
     params: idParams,
   },

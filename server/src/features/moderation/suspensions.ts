@@ -6,10 +6,13 @@ import { t } from "@/core/i18n";
 import type { Context } from "../../context";
 import { foragerColumns, toForager } from "../../db/foragerView";
 import { afterTimeCursor, timeKey, toPage } from "../../db/paging";
+import { collections } from "../../db/tables/collections";
+import { routes } from "../../db/tables/routes";
 import { users } from "../../db/tables/users";
 import { visits } from "../../db/tables/visits";
 import { isAdmin } from "../account/accountQueries";
 import { withdrawCorrectionsOf } from "../corrections/correctionWrites";
+import { makeRoutesPrivate } from "../groups/groupMembers";
 import { withdrawVisits } from "../visits/visitWrites";
 import { undoReportsOf } from "./hiding";
 import { mailboxHashOf, updateReporter } from "./reporters";
@@ -52,5 +55,8 @@ export async function setSuspension(
     await undoReportsOf(tx, mailboxHashOf(user), now());
     await withdrawVisits(tx, eq(visits.userId, userId));
     await withdrawCorrectionsOf(tx, userId);
+    // An admin has no other way to take down what these are called.
+    await makeRoutesPrivate(tx, eq(routes.userId, userId));
+    await tx.update(collections).set({ isPublic: false }).where(eq(collections.ownerId, userId));
   });
 }

@@ -22,7 +22,7 @@ function mapLinks(spot: Spot): Record<string, string> {
   const [lat, lng] = [spot.lat.toFixed(6), spot.lng.toFixed(6)];
   return {
     "Google Maps": `https://www.google.com/maps/search/?api=1&query=${lat}%2C${lng}`,
-    "Apple Maps": `https://maps.apple.com/?ll=${lat},${lng}&q=${snackLabel(spot.snackType)}`,
+    "Apple Maps": `https://maps.apple.com/?ll=${lat},${lng}&q=${encodeURIComponent(snackLabel(spot.snackType))}`,
   };
 }
 

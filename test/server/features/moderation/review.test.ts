@@ -1,8 +1,12 @@
 import { beforeEach, describe, expect, test } from "vitest";
+import { collectionsApi } from "@/core/api/collections";
 import { ownDataApi } from "@/core/api/ownData";
 import { reviewApi } from "@/core/api/review";
+import { routesApi } from "@/core/api/routes";
 import { SECOND_MS } from "@/core/time";
+import { outcomesOf } from "@/test/support/communityActs";
 import { plainPicture } from "@/test/support/pictures";
+import { createCollection, saveRoute, shareRoute } from "@/test/support/routeActs";
 import { serverPerTest } from "@/test/support/serverPerTest";
 import {
   addPhoto,
@@ -174,6 +178,22 @@ describe("an admin's review", () => {
     ]);
     await admin.call(reviewApi.removeComment, at(rude));
     expect(await cases()).toEqual([]);
+  });
+
+  test("a suspension takes down the account's shared routes and collections, and deletes neither", async () => {
+    const route = await saveRoute(author, [spot, await author.dropSpot()]);
+    await shareRoute(author, route);
+    const collection = await createCollection(author, { isPublic: true });
+    const readsBy = (reader) =>
+      outcomesOf([
+        reader.call(routesApi.getRoute, at(route)),
+        reader.call(collectionsApi.getCollection, at(collection)),
+      ]);
+    expect(await readsBy(server.guest)).toEqual(["ok", "ok"]);
+    await admin.call(reviewApi.suspendUser, at(author));
+    expect(await readsBy(server.guest)).toEqual(["not_found", "not_found"]);
+    await admin.call(reviewApi.liftSuspension, at(author));
+    expect(await readsBy(author)).toEqual(["ok", "ok"]);
   });
 
   test("a suspended account cannot write until the suspension is lifted", async () => {
