@@ -27,7 +27,7 @@ export function sumOfOne({ lat, lng }: LatLng): SpotSum {
   return { count: 1, sumX: x, sumY: y, bounds: [lng, lat, lng, lat] };
 }
 
-function joinSums(a: SpotSum, b: SpotSum): SpotSum {
+export function joinSums(a: SpotSum, b: SpotSum): SpotSum {
   return {
     count: a.count + b.count,
     sumX: a.sumX + b.sumX,

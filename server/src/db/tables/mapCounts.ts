@@ -33,11 +33,12 @@ export const mapTallies = pgTable(
     snackType: snackType().notNull(),
     /** A spot counts under each month of its season, and under 0. */
     month: smallint().notNull(),
-    ratingBand: smallint().notNull(),
+    /** It also counts under each minimum that its rating meets, from 0. */
+    minRating: smallint().notNull(),
     ...sums,
   },
   (tally) => [
-    primaryKey({ columns: [tally.squareId, tally.month, tally.snackType, tally.ratingBand] }),
+    primaryKey({ columns: [tally.squareId, tally.month, tally.minRating, tally.snackType] }),
   ],
 );
 

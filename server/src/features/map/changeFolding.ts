@@ -10,6 +10,7 @@ import {
   isTallied,
   keyArray,
   squareAround,
+  underEachMinRating,
   underEachMonth,
 } from "./squareSql";
 
@@ -43,11 +44,11 @@ export async function foldChanges(tx: Tx, limit: number): Promise<number> {
         from taken, unnest(${keyArray(HALF_RANGES)}) half_range group by 1, 2, 3, 4
       ) sums
     ), tallies as (
-      insert into ${mapTallies} as kept (square_id, month, snack_type, rating_band, count, sum_x, sum_y)
-      select square_id, month, snack_type, rating_band, sum(count), sum(sum_x), sum(sum_y)
-      from placed ${underEachMonth} where is_tallied
-      group by 1, 2, 3, 4 order by 1, 2, 3, 4
-      on conflict (square_id, month, snack_type, rating_band) do update ${addToKept}
+      insert into ${mapTallies} as kept (square_id, month, min_rating, snack_type, count, sum_x, sum_y)
+      select square_id, month, min_rating, snack_type, sum(count), sum(sum_x), sum(sum_y)
+      from placed ${underEachMonth} ${underEachMinRating} where is_tallied
+      group by 1, 2, 3, 4 having (sum(count), sum(sum_x), sum(sum_y)) <> (0, 0, 0) order by 1, 2, 3, 4
+      on conflict (square_id, month, min_rating, snack_type) do update ${addToKept}
     ), squares as (
       insert into ${mapSquares} as kept (id, count, sum_x, sum_y)
       select square_id, sum(count), sum(sum_x), sum(sum_y) from placed where is_tallied group by 1

@@ -11,6 +11,7 @@ import {
   keyArray,
   quarterIds,
   squareAround,
+  underEachMinRating,
   underEachMonth,
 } from "./squareSql";
 
@@ -41,28 +42,29 @@ async function tallyLevel(tx: Tx, squareIds: number[], halfRange: number): Promi
       select * from ${mapChanges}
       where ${squareAround(sql`cell`, sql`${halfRange}::int8`)} = any(${keyArray(squareIds)})
     ), tallies as (
-      insert into ${mapTallies} (square_id, month, snack_type, rating_band, count, sum_x, sum_y)
+      insert into ${mapTallies} (square_id, month, min_rating, snack_type, count, sum_x, sum_y)
       select square.id, tally.* from unnest(${keyArray(squareIds)}) square (id), lateral (
-        select month, snack_type, rating_band, sum(count), sum(sum_x), sum(sum_y)
+        select month, min_rating, snack_type, sum(count), sum(sum_x), sum(sum_y)
         from ${quarterIds(sql`square.id`)}, lateral (
-          select month, snack_type, rating_band, count, sum_x, sum_y
+          select month, min_rating, snack_type, count, sum_x, sum_y
           from ${mapTallies} where square_id = quarter.id
           union all
-          select month, snack_type, rating_band, count, sum_x, sum_y from (
+          select month, min_rating, snack_type, count, sum_x, sum_y from (
             select snack_type, rating_band, season_mask, count(*)::int, sum(x) as sum_x, sum(y) as sum_y
             ${fromSpotsIn(sql`quarter.id`)} group by 1, 2, 3
             union all
             select snack_type, rating_band, season_mask, -sign, -sign * x, -sign * y
             from unfolded where ${isInSquare(sql`cell`, sql`quarter.id`)}
-          ) kinds ${underEachMonth}
+          ) kinds ${underEachMonth} ${underEachMinRating}
           where (select not ${isTallied(sql`quarter.id`)})
         ) parts
         group by 1, 2, 3 order by 1, 2, 3
       ) tally
-      returning square_id, month, count, sum_x, sum_y
+      returning square_id, month, min_rating, count, sum_x, sum_y
     )
     insert into ${mapSquares} (id, count, sum_x, sum_y)
-    select square_id, sum(count), sum(sum_x), sum(sum_y) from tallies where month = 0 group by 1`);
+    select square_id, sum(count), sum(sum_x), sum(sum_y) from tallies
+    where month = 0 and min_rating = 0 group by 1`);
 }
 
 /** Tallies those of the squares that are crowded, and every crowded square within them. */

@@ -7,14 +7,15 @@ import {
   type FilterValues,
 } from "@/core/spotFilters";
 import { firstRipeDay } from "@/core/visits";
-import { arrayText, given } from "../../db/statementValues";
+import { arrayText } from "../../db/statementValues";
+import { input } from "./preparedRows";
 import type { SpotSearch } from "./spotSearch";
 
 /**
  * Where a search finds its public spots, from the most spots to the fewest. It takes the last that
  * one of its filters names, and each holds the columns that the filters of those before it test.
  */
-const SOURCES = ["totals", "tallies", "plant", "ripe", "author", "nowhere"] as const;
+const SOURCES = ["totals", "tallies", "types", "plant", "ripe", "author", "nowhere"] as const;
 export type Source = (typeof SOURCES)[number];
 
 interface FilterRule<Value> {
@@ -28,9 +29,12 @@ interface FilterRule<Value> {
 
 const NOBODY = "00000000-0000-0000-0000-000000000000";
 
+/** What the ids of a genus's species start with, and null for a species. */
+const speciesPrefix = (id: SQL): SQL => sql`(select ${id} || '-' where strpos(${id}, '-') = 0)`;
+
 const FILTER_RULES: { [Name in FilterName]: FilterRule<FilterValues[Name]> } = {
   types: {
-    source: "tallies",
+    source: "types",
     type: "snack_type[]",
     toValue: (types) => arrayText([...new Set(types)]),
     test: (types) => sql`snack_type = any(${types})`,
@@ -50,7 +54,7 @@ const FILTER_RULES: { [Name in FilterName]: FilterRule<FilterValues[Name]> } = {
   plant: {
     source: "plant",
     type: "text",
-    test: (id) => sql`(plant_id = ${id} or split_part(plant_id, '-', 1) = ${id})`,
+    test: (id) => sql`(plant_id = ${id} or starts_with(plant_id, ${speciesPrefix(id)}))`,
   },
   ripe: {
     source: "ripe",
@@ -78,7 +82,7 @@ export function sourceOf(search: SpotSearch): Source {
 export function hasTallies(search: SpotSearch): boolean {
   const tested = activeFilters(search).filter((name) => FILTER_RULES[name].test);
   return (
-    tested.every((name) => FILTER_RULES[name].source === "tallies") ||
+    tested.every((name) => rankOf(FILTER_RULES[name].source) <= rankOf("types")) ||
     tested.every((name) => name === "plant" || name === "month")
   );
 }
@@ -95,14 +99,14 @@ export function filterValues(search: SpotSearch): Record<string, unknown> {
   );
 }
 
-export function givenFilter(name: FilterName): SQL {
-  return given(name, FILTER_RULES[name].type);
+export function filterInput(name: FilterName): SQL {
+  return input(name, FILTER_RULES[name].type);
 }
 
 /** As one opaque test, or the planner would expect almost no row to pass and sort them all. */
 export function passesAll(names: FilterName[]): SQL {
   const tests = names.flatMap((name) => {
-    const [{ test }, value] = [FILTER_RULES[name], givenFilter(name)];
+    const [{ test }, value] = [FILTER_RULES[name], filterInput(name)];
     return test ? sql`(${value} is null or ${test(value)})` : [];
   });
   return tests.length > 0 ? sql`coalesce(${sql.join(tests, sql` and `)}, false)` : sql`true`;

@@ -2,7 +2,7 @@ import { sql, type SQL } from "drizzle-orm";
 import type { MapSpot } from "@/core/api/map";
 import { namesPoisonousPlant } from "@/core/plants/spotPlant";
 import type { Db } from "../../db/database";
-import { given } from "../../db/statementValues";
+import { input } from "./preparedRows";
 import {
   askedRanges,
   distanceFromOrigin,
@@ -64,8 +64,8 @@ function selectNearest(shape: SearchShape, columns: SQL): SQL {
       select ${distanceFromOrigin} as "distanceM", id from ${found} offset 0
     ) measured
     where ${isInRadius(shape, sql`"distanceM"`)}
-      and ("distanceM", id) > (${given("distanceM", "float8")}, ${given("id", "uuid")})
-    order by "distanceM", id limit ${given("limit", "int")}
+      and ("distanceM", id) > (${input("distanceM", "float8")}, ${input("id", "uuid")})
+    order by "distanceM", id limit ${input("limit", "int")}
   ) nearest`;
 }
 

@@ -1,9 +1,9 @@
 import { sql, type SQL } from "drizzle-orm";
 import { EARTH_RADIUS_M } from "@/core/geo";
-import { given } from "../../db/statementValues";
 import { spots } from "../../db/tables/spots";
 import { sightGrounds } from "../../policy/spotSight";
-import { givenFilter, passesFilters, type Source } from "./filterSql";
+import { filterInput, passesFilters, type Source } from "./filterSql";
+import { input } from "./preparedRows";
 
 /** All that a statement's text depends on. The rest of a search arrives as values. */
 export interface SearchShape {
@@ -15,10 +15,10 @@ export interface SearchShape {
 }
 
 const TRUE = sql`true`;
-const [firstKeys, endKeys] = ["firstKeys", "endKeys"].map((name) => given(name, "int8[]"));
-const [lat, lng] = ["lat", "lng"].map((name) => given(name, "float8"));
+const [firstKeys, endKeys] = ["firstKeys", "endKeys"].map((name) => input(name, "int8[]"));
+const [lat, lng] = ["lat", "lng"].map((name) => input(name, "float8"));
 const [west, south, east, north] = ["west", "south", "east", "north"].map((name) =>
-  given(name, "float8"),
+  input(name, "float8"),
 );
 
 // The sum of `distanceM` in core/geo.ts. Counting from the south pole and the antimeridian rounds
@@ -32,7 +32,7 @@ const isInBox = sql`lat between ${south} and ${north} and case when ${west} <= $
   then lng between ${west} and ${east} else lng >= ${west} or lng <= ${east} end`;
 
 export function isInRadius({ hasRadius }: SearchShape, distance: SQL): SQL {
-  return hasRadius ? sql`${distance} <= ${givenFilter("radiusM")}` : TRUE;
+  return hasRadius ? sql`${distance} <= ${filterInput("radiusM")}` : TRUE;
 }
 
 export function isInArea(shape: SearchShape): SQL {
@@ -42,23 +42,26 @@ export function isInArea(shape: SearchShape): SQL {
 /** The place among the asked ranges, from 1, of the last that starts at or before a row's cell. */
 export const rangeOfCell = sql`width_bucket(cell, ${firstKeys})`;
 
-export const isInAnyRange = sql`cell >= ${given("firstKey", "int8")} and cell < ${given("endKey", "int8")}
+export const isInAnyRange = sql`cell >= ${input("firstKey", "int8")} and cell < ${input("endKey", "int8")}
   and cell < ${endKeys}[${rangeOfCell}]`;
 
 export const askedRanges = sql`unnest(${firstKeys}, ${endKeys}) with ordinality asked (first_key, end_key, place)`;
 
-const viewerId = given("viewerId", "uuid");
+const viewerId = input("viewerId", "uuid");
 
-export const askedGenus = sql`(select split_part(${givenFilter("plant")}, '-', 1))`;
+export const isOfAskedType = sql`snack_type = any(${filterInput("types")})`;
+
+export const askedGenus = sql`(select split_part(${filterInput("plant")}, '-', 1))`;
 
 /** A sighting stays in the index as it ages, so the index is by day, and is entered at each of these. */
-const ripeDays = sql`array(select ${givenFilter("ripe")} + later from generate_series(0,
-  (select max(last_seen_on) from ${spots} where is_listed and last_state = 'ripe') - ${givenFilter("ripe")}) later)`;
+const ripeDays = sql`array(select ${filterInput("ripe")} + later from generate_series(0,
+  (select max(last_seen_on) from ${spots} where is_listed and last_state = 'ripe') - ${filterInput("ripe")}) later)`;
 
 /** What lets the planner use the source's index of listed spots by cell. The last two have none. */
 const IN_RANGE_INDEX: Record<Source, SQL> = {
   totals: TRUE,
   tallies: TRUE,
+  types: isOfAskedType,
   plant: sql`plant_id is not null
     and split_part(plant_id, '-', 1) collate "C" = ${askedGenus}`,
   ripe: sql`last_state = 'ripe' and last_seen_on = any(${ripeDays})`,

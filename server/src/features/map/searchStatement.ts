@@ -1,7 +1,8 @@
-import { sql, type SQL } from "drizzle-orm";
+import type { SQL } from "drizzle-orm";
 import type { Db } from "../../db/database";
 import { arrayText } from "../../db/statementValues";
 import { filterValues, hasTallies, sourceOf } from "./filterSql";
+import { prepareRows, type PreparedRows } from "./preparedRows";
 import type { SearchShape } from "./searchSql";
 import type { SpotSearch } from "./spotSearch";
 import type { KeyRange } from "./squares";
@@ -48,17 +49,6 @@ function valuesOf(search: SpotSearch, ranges: KeyRange[]): Values {
     firstKey: ranges[0][0],
     endKey: ranges[ranges.length - 1][1],
   };
-}
-
-type PreparedRows<Row> = (values: Values) => Promise<Row[]>;
-
-/** `select` gives its rows as one JSON array, which is several times quicker to read than the driver's rows. */
-export function prepareRows<Row>(db: Db, name: string, select: SQL): PreparedRows<Row> {
-  const statement = db
-    .select({ rows: sql<Row[] | null>`rows` })
-    .from(sql`(${select}) answer (rows)`)
-    .prepare(name);
-  return async (values) => (await statement.execute(values))[0].rows ?? [];
 }
 
 /** Prepares a statement for each shape of search as it first comes. */

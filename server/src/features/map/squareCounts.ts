@@ -1,4 +1,4 @@
-import type { SpotSum } from "@/core/clustering/spotSums";
+import { joinSums, type SpotSum } from "@/core/clustering/spotSums";
 import type { Db } from "../../db/database";
 import { arrayText } from "../../db/statementValues";
 import { hasTallies } from "./filterSql";
@@ -44,6 +44,19 @@ function toRuns(inOrder: { square: Square; method: number }[]): Run[] {
   return runs;
 }
 
+function addUp<Asked extends Square>(rows: SquareSums[], inOrder: Asked[]): SquareCount<Asked>[] {
+  const counts: SquareCount<Asked>[] = [];
+  let place = 0;
+  for (const [id, , count, sumX, sumY, ...scanned] of rows.sort((a, b) => a[0] - b[0])) {
+    while (inOrder[place].id < id) place++;
+    const [square, last] = [inOrder[place], counts.at(-1)];
+    const part = { count, sumX, sumY, bounds: scanned.length ? scanned : boundsOf(square), square };
+    if (last?.square === square) Object.assign(last, joinSums(last, part));
+    else counts.push(part);
+  }
+  return counts.filter(({ count }) => count > 0);
+}
+
 export function squareCounter(db: Db, talliedSquares: TalliedSquaresCache): CountSquares {
   const readSums = searchStatement<SquareSums>(db, "sum_squares", selectSquareSums);
 
@@ -77,20 +90,10 @@ export function squareCounter(db: Db, talliedSquares: TalliedSquaresCache): Coun
       return countSquares(search, whole, onRim);
     }
 
-    let place = 0;
-    return rows
-      .filter(([, , count]) => count > 0)
-      .map(([id, talliesFound, count, sumX, sumY, ...scannedBounds]) => {
-        while (asked[place].square.id < id) place++;
-        const { square } = asked[place];
-        return {
-          count,
-          sumX,
-          sumY,
-          bounds: talliesFound ? boundsOf(square) : scannedBounds,
-          square,
-        };
-      });
+    return addUp(
+      rows,
+      asked.map(({ square }) => square),
+    );
   };
   return countSquares;
 }

@@ -6,14 +6,14 @@ import { GRID_BITS } from "@/core/mercator";
 import { tileName, tileNamed } from "@/core/tiles";
 import type { Db } from "../../db/database";
 import { readCursor, toPage } from "../../db/paging";
-import { given } from "../../db/statementValues";
 import { spots } from "../../db/tables/spots";
 import { route, type Route } from "../../http/route";
 import { sightGrounds } from "../../policy/spotSight";
 import { findSpots } from "../spots/spotReads";
+import { input, prepareRows } from "./preparedRows";
 import { BEFORE_ALL } from "./rangeScans";
 import { askedRanges, unionAll } from "./searchSql";
-import { prepareRows, rangeValues } from "./searchStatement";
+import { rangeValues } from "./searchStatement";
 import { keyRange, squareAt } from "./squares";
 
 interface SquareRow {
@@ -30,7 +30,7 @@ const SQUARE_SHIFT = sql.raw(String(GRID_BITS - SQUARE_ZOOM));
 
 /** The viewer's spots, one tile after another in the order asked. */
 function seenSpots(columns: SQL): SQL {
-  const { listed, personal } = sightGrounds(given("viewerId", "uuid"));
+  const { listed, personal } = sightGrounds(input("viewerId", "uuid"));
   const scans = [listed, ...personal].map(
     (ground) => sql`select ${columns} from ${spots}
       where ${ground} and cell >= asked.first_key and cell < asked.end_key`,
@@ -43,14 +43,14 @@ const SURVEY = sql`select json_agg(squares) from (
   select place, x >> ${SQUARE_SHIFT} as x, y >> ${SQUARE_SHIFT} as y, count(*) as count,
     to_hex(bit_xor(uuid_hash_extended(id, written::text::int8))) as stamp
   from (
-    select place, seen.* from ${seenSpots(sql`id, x, y, xmin as written`)} limit ${given("limit", "int")}
+    select place, seen.* from ${seenSpots(sql`id, x, y, xmin as written`)} limit ${input("limit", "int")}
   ) counted
   group by 1, 2, 3
 ) squares`;
 
 const PAGE = sql`select json_agg(page order by cell, id) from (
   select seen.* from ${seenSpots(sql`cell, id`)}
-  where (cell, id) > (${given("cell", "int8")}, ${given("id", "uuid")})
+  where (cell, id) > (${input("cell", "int8")}, ${input("id", "uuid")})
   order by cell, id limit ${sql.raw(String(SQUARE_PAGE_SIZE + 1))}
 ) page`;
 

@@ -34,6 +34,9 @@ export function keyArray(keys: number[]): SQL {
 export const underEachMonth = sql`join generate_series(0, 12) month
   on (2 * season_mask + 1) & (1 << month) <> 0`;
 
+/** Joins a row that has a `rating_band` to each `min_rating` that it is tallied under. */
+export const underEachMinRating = sql`join generate_series(0, 5) min_rating on min_rating <= rating_band`;
+
 /** For an insert into one of the tallies, named `kept`, that meets a row. */
 export const addToKept = sql`set count = kept.count + excluded.count,
   sum_x = kept.sum_x + excluded.sum_x, sum_y = kept.sum_y + excluded.sum_y`;

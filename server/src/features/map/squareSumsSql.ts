@@ -1,7 +1,8 @@
 import { sql, type SQL, type Table } from "drizzle-orm";
-import { given } from "../../db/statementValues";
+import type { Bbox } from "@/core/geo";
 import { mapChanges, mapPlantTallies, mapSquares, mapTallies } from "../../db/tables/mapCounts";
-import { givenFilter, passesAll, passesFilters } from "./filterSql";
+import { filterInput, passesFilters } from "./filterSql";
+import { input } from "./preparedRows";
 import {
   askedGenus,
   askedRanges,
@@ -9,34 +10,31 @@ import {
   fromPersonalSpots,
   isInAnyRange,
   isInArea,
+  isOfAskedType,
   rangeOfCell,
   unionAll,
   type SearchShape,
 } from "./searchSql";
-import { squareAround } from "./squareSql";
+import { isTallied, squareAround } from "./squareSql";
 
 /** How the public spots of a range are counted. On the area's rim, each is also tested against it. */
 export const COUNTING_METHODS = { tally: 0, scan: 1, rim: 2 } as const;
 
-/** The bounds leave out what a tally counted. */
+/** Some of the spots in a square. Only those that were scanned have bounds. */
 export type SquareSums = [
   id: number,
   talliesFound: number,
   count: number,
   sumX: number,
   sumY: number,
-  west: number,
-  south: number,
-  east: number,
-  north: number,
+  ...bounds: Bbox | [],
 ];
 
-const halfRanges = given("halfRanges", "int8[]");
+const halfRanges = input("halfRanges", "int8[]");
 const squareOfCell = squareAround(sql`cell`, sql`${halfRanges}[${rangeOfCell}]`);
-const noBounds = sql`null::float8, null::float8, null::float8, null::float8`;
 
 function isCountedBy(method: keyof typeof COUNTING_METHODS, place: SQL): SQL {
-  return sql`(${given("methods", "int[]")}[${place}] = ${sql.raw(String(COUNTING_METHODS[method]))})`;
+  return sql`(${input("methods", "int[]")}[${place}] = ${sql.raw(String(COUNTING_METHODS[method]))})`;
 }
 
 function scannedSums(shape: SearchShape): SQL {
@@ -54,47 +52,56 @@ function scannedSums(shape: SearchShape): SQL {
   );
   return unionAll(
     [listed, ...personal].map(
-      (found) => sql`select id, 0, count(*)::float8, sum(x)::float8, sum(y)::float8,
-        min(lng), min(lat), max(lng), max(lat) from (${found}) found group by 1`,
+      (
+        found,
+      ) => sql`select array[id, 0, count(*), sum(x), sum(y), min(lng), min(lat), max(lng), max(lat)]
+        from (${found}) found group by id`,
     ),
   );
 }
 
-function talliedSums({ source }: SearchShape): SQL {
-  const talliedIds = given("talliedIds", "int8[]");
-  const squaresWith = (sums: SQL): SQL =>
-    sql`select id, 1, ${sums}, ${noBounds} from ${mapSquares} where id = any(${talliedIds})`;
-  if (source === "totals") return squaresWith(sql`count, sum_x, sum_y`);
+const talliedIds = input("talliedIds", "int8[]");
 
-  const summed = (table: Table, isWanted: SQL): SQL =>
-    sql`select square_id, 0, sum(count), sum(sum_x), sum(sum_y), ${noBounds} from ${table}
-      where square_id = any(${talliedIds}) and month = coalesce(${givenFilter("month")}, 0)
-        and ${isWanted} group by 1`;
-  const [types, isRated] = [givenFilter("types"), passesAll(["minRating"])];
-  const parts =
-    source === "plant"
-      ? [summed(mapPlantTallies, sql`genus = ${askedGenus} and ${passesAll(["plant"])}`)]
-      : [
-          // Only one of these runs. Kept apart, the second finds its types by the index.
-          summed(mapTallies, sql`${types} is null and ${isRated}`),
-          summed(mapTallies, sql`snack_type = any(${types}) and ${isRated}`),
-        ];
-  return unionAll([squaresWith(sql`0, 0, 0`), ...parts]);
+/** A row for each square, even if it has no such tally. */
+function summedTallies(table: Table, isWanted: SQL): SQL {
+  return sql`select (
+    select array[square.id, (count(*) > 0 or ${isTallied(sql`square.id`)})::int,
+      coalesce(sum(count), 0), coalesce(sum(sum_x), 0), coalesce(sum(sum_y), 0)]
+    from ${table}
+    where square_id = square.id and month = coalesce(${filterInput("month")}, 0) and ${isWanted}
+  ) from unnest(${talliedIds}) square (id)`;
+}
+
+function talliedSums({ source }: SearchShape): SQL {
+  if (source === "totals") {
+    return sql`select array[id, 1, count, sum_x, sum_y] from ${mapSquares} where id = any(${talliedIds})`;
+  }
+  if (source === "plant") {
+    const plant = filterInput("plant");
+    const isOfGenus = sql`genus = ${askedGenus}`;
+    // Only one of these runs. Kept apart, the second finds its species by the index.
+    return unionAll([
+      sql`${summedTallies(mapPlantTallies, isOfGenus)} where ${plant} = ${askedGenus}`,
+      sql`${summedTallies(mapPlantTallies, sql`${isOfGenus} and plant_id = ${plant}`)}
+        where ${plant} <> ${askedGenus}`,
+    ]);
+  }
+  const isRated = sql`min_rating = coalesce(${filterInput("minRating")}, 0)`;
+  return summedTallies(
+    mapTallies,
+    source === "types" ? sql`${isRated} and ${isOfAskedType}` : isRated,
+  );
 }
 
 function unfoldedSums(shape: SearchShape): SQL {
-  return sql`select ${squareOfCell}, 0, sign, sign * x, sign * y, ${noBounds} from ${mapChanges}
-    where ${isInAnyRange} and ${isCountedBy("tally", rangeOfCell)} and ${passesFilters(shape.source)}`;
+  return sql`select array[id, 0, sum(sign), sum(sign * x), sum(sign * y)]::float8[] from (
+    select ${squareOfCell} as id, sign, x, y from ${mapChanges}
+    where ${isInAnyRange} and ${isCountedBy("tally", rangeOfCell)} and ${passesFilters(shape.source)}
+  ) changes group by id`;
 }
 
 /** One statement reads spots, tallies and unfolded changes, so no write or fold falls between them. */
 export function selectSquareSums(shape: SearchShape): SQL {
   const parts = shape.hasTallies ? [scannedSums, talliedSums, unfoldedSums] : [scannedSums];
-  return sql`select to_json(array_agg(sums)) from (
-    select array[id, sum(tallies), coalesce(sum(count), 0), sum(sum_x), sum(sum_y),
-      min(west), min(south), max(east), max(north)] as sums
-    from ${unionAll(parts.map((part) => part(shape)))}
-      parts (id, tallies, count, sum_x, sum_y, west, south, east, north)
-    group by id order by id
-  ) squares`;
+  return sql`select json_agg(sums) from ${unionAll(parts.map((part) => part(shape)))} parts (sums)`;
 }

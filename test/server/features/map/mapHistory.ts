@@ -126,6 +126,10 @@ export async function startHistory(db: Db, dice: Dice) {
     const zoom = dice.roll(0, 7);
     for (const month of [undefined, dice.pick([1, 2, 4, 12])])
       await reference.checkMap({ ...byPlant, month }, phoneView(LINZ, zoom), zoom);
+    for (const types of [undefined, ["plum", "fig"] as const]) {
+      const byRating = { viewerId: null, origin: LINZ, types, minRating: 1 + (zoom % 5), now };
+      await reference.checkMap(byRating, phoneView(LINZ, zoom), zoom);
+    }
   }
 
   await db.insert(memberships).values({ groupId, userId: userIds[0], joinedAt: now });
