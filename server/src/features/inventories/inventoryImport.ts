@@ -17,7 +17,7 @@ import { SpotChanges } from "./SpotChanges";
 import { readStoredTrees, type StoredTree } from "./storedTrees";
 import { displacedTrees, matchTrees } from "./treeMatching";
 import { stageNewSpots } from "./treeSpots";
-import { stageUpdates, stageWithdrawals, updateOf } from "./treeUpdates";
+import { stageUpdates, stageWithdrawals, TREES_PER_STEP, updateOf } from "./treeUpdates";
 
 export interface ImportOptions extends SurveyOptions {
   /** The source and licence, as each spot shows them. */
@@ -29,7 +29,6 @@ export interface ImportOptions extends SurveyOptions {
   onWritten?: (share: number) => void;
 }
 
-const TREES_PER_STEP = 5000;
 const NO_STAGE: Stage = { insert: async () => {}, update: async () => {} };
 
 /** What was taken off the map also returns under another credit, as when a misspelt one is mended. */
@@ -39,7 +38,9 @@ async function readCandidates(db: Db, sourceId: number): Promise<Map<string, Sto
     db,
     and(ne(spots.sourceId, sourceId), isNotNull(spots.withdrawnFrom)),
   );
-  return new Map(own.concat(withdrawn).map((tree) => [tree.spot.id, tree]));
+  const byId = new Map<string, StoredTree>();
+  for (const tree of own.concat(withdrawn)) byId.set(tree.id, tree);
+  return byId;
 }
 
 /** A spot's id tells where and as what it was first listed, which is all that 1.0.0 kept of a deleted one. */

@@ -29,6 +29,10 @@ function kindOf({ plantId, snackType }: TreeMarks): string {
   return `${genusIdOf(plantId ?? "")} ${snackType}`;
 }
 
+function pointOf({ lat, lng }: LatLng): string {
+  return `${lat} ${lng}`;
+}
+
 function nearestFirst<Item>(
   row: TreeMarks,
   items: Item[],
@@ -81,13 +85,12 @@ function seatRows(rows: TreeMarks[], stands: Stand[], withinM: number): void {
   for (const { row } of byGap) seat(row, new Set());
 }
 
-/** Finds for each row the stored tree that it is, one to one. */
-export function matchTrees(
+function matchOneKind(
   living: TreeMarks[],
   struck: TreeMarks[],
-  stored: Iterable<StoredTree>,
-): Map<TreeMarks, StoredTree> {
-  const matches = new Map<TreeMarks, StoredTree>();
+  stored: StoredTree[],
+  matches: Map<TreeMarks, StoredTree>,
+): void {
   const free = new Set(stored);
   const unmatched = (rows: TreeMarks[]): TreeMarks[] => rows.filter((row) => !matches.has(row));
   function pair(row: TreeMarks, tree: StoredTree): void {
@@ -96,11 +99,10 @@ export function matchTrees(
   }
 
   function pairByRef(withinM: number): void {
-    const keyOf = (marks: TreeMarks): string | null => marks.ref && `${kindOf(marks)} ${marks.ref}`;
-    const byRef = groupsBy(free, keyOf);
+    const byRef = groupsBy(free, ({ ref }) => ref);
     byRef.delete(null);
     for (const row of unmatched(living.concat(struck))) {
-      const namesakes = byRef.get(keyOf(row))?.slice(0, MAX_CANDIDATES) ?? [];
+      const namesakes = byRef.get(row.ref)?.slice(0, MAX_CANDIDATES) ?? [];
       const tree = nearestFirst(row, namesakes, (each) => each, withinM).find((each) =>
         free.has(each),
       );
@@ -111,19 +113,15 @@ export function matchTrees(
   function pairByPlace(rows: TreeMarks[], withinM: number): void {
     // A spot that is on the map comes before one that was taken off it.
     for (const isWithdrawn of [false, true]) {
-      const kinds = groupsBy(
+      const waiting = unmatched(rows);
+      if (waiting.length === 0) return;
+      const points = groupsBy(
         [...free].filter(({ spot }) => !!spot.withdrawnFrom === isWithdrawn),
-        kindOf,
+        (tree) => `${pointOf(tree)} ${tree.plantId}`,
       );
-      for (const [kind, ofKind] of groupsBy(unmatched(rows), kindOf)) {
-        const points = groupsBy(
-          kinds.get(kind) ?? [],
-          ({ lat, lng, plantId }) => `${lat} ${lng} ${plantId}`,
-        );
-        const stands = [...points.values()].map((trees): Stand => ({ trees, rows: [] }));
-        if (stands.length > 0) seatRows(ofKind, stands, withinM);
-        for (const stand of stands) stand.rows.forEach((row, at) => pair(row, stand.trees[at]));
-      }
+      const stands = [...points.values()].map((trees): Stand => ({ trees, rows: [] }));
+      if (stands.length > 0) seatRows(waiting, stands, withinM);
+      for (const stand of stands) stand.rows.forEach((row, at) => pair(row, stand.trees[at]));
     }
   }
 
@@ -135,6 +133,18 @@ export function matchTrees(
   pairByPlace(struck, SAME_POINT_M);
   pairByPlace(struck, SAME_TREE_M);
   pairByRef(SAME_REF_M);
+}
+
+/** Finds for each row the stored tree that it is, one to one. */
+export function matchTrees(
+  living: TreeMarks[],
+  struck: TreeMarks[],
+  stored: Iterable<StoredTree>,
+): Map<TreeMarks, StoredTree> {
+  const matches = new Map<TreeMarks, StoredTree>();
+  const [livingByKind, struckByKind] = [living, struck].map((rows) => groupsBy(rows, kindOf));
+  for (const [kind, trees] of groupsBy(stored, kindOf))
+    matchOneKind(livingByKind.get(kind) ?? [], struckByKind.get(kind) ?? [], trees, matches);
   return matches;
 }
 
@@ -150,14 +160,13 @@ export function displacedTrees(
   if (unmatched.length === 0 || newcomers.length === 0) return [];
   const newNear = neighbourFinder(newcomers, (row) => row, SAME_TREE_M);
   const isNewEdition = matched.length > unmatched.length;
-  const sharedPoints = new Set(matched.map(({ lat, lng }) => `${lat} ${lng}`));
+  const lonePoints = new Set(unmatched.map(pointOf));
+  for (const tree of matched) lonePoints.delete(pointOf(tree));
   return unmatched.filter((tree) =>
     newNear(tree).some((row) =>
       tree.ref
         ? row.ref === tree.ref && distanceM(row, tree) <= SAME_TREE_M
-        : isNewEdition &&
-          distanceM(row, tree) <= SAME_POINT_M &&
-          !sharedPoints.has(`${tree.lat} ${tree.lng}`),
+        : isNewEdition && distanceM(row, tree) <= SAME_POINT_M && lonePoints.has(pointOf(tree)),
     ),
   );
 }

@@ -1,18 +1,21 @@
 import { isDeepStrictEqual } from "node:util";
 import type { CorrectedPart } from "@/core/corrections";
 import { distanceM } from "@/core/geo";
+import { chunksOf } from "../../chunks";
 import { spots, type SpotRow } from "../../db/tables/spots";
 import { groupsBy } from "../../groupsBy";
 import type { Stage } from "../bulkChanges/staging";
 import type { Tree } from "./inventoryTrees";
-import type { ImportedSpot, StoredTree } from "./storedTrees";
+import type { StoredTree } from "./storedTrees";
 import { SAME_POINT_M } from "./treeMatching";
 import { toSpot, type Origin } from "./treeSpots";
+
+export const TREES_PER_STEP = 5000;
 
 type Fields = Partial<typeof spots.$inferInsert>;
 
 export interface SpotUpdate {
-  spot: ImportedSpot;
+  stored: StoredTree;
   fields: Fields;
 }
 
@@ -39,12 +42,12 @@ export function updateOf(
   const { lat, lng, plantId, snackType, ref } = tree;
   const listedAs = { lat, lng, plantId, snackType };
   const fields: Fields = {};
-  if (ref && ref !== spot.sourceRef) fields.sourceRef = ref;
+  if (ref && ref !== stored.ref) fields.sourceRef = ref;
   // Release 1.0.0 kept nothing of a deleted spot but its id.
   const isDeleted = spot.status === "deleted" && !spot.withdrawnFrom;
   if ((spot.listedAs || isDeleted) && !isDeepStrictEqual(spot.listedAs, listedAs))
     fields.listedAs = listedAs;
-  if (isDeleted) return { spot, fields, fate: "deleted" };
+  if (isDeleted) return { stored, fields, fate: "deleted" };
 
   let fate: TreeFate = "unchanged";
   const wanted = toSpot(tree, origin);
@@ -54,7 +57,7 @@ export function updateOf(
     Object.assign(fields, { [field]: wanted[field] });
     fate = "changed";
   }
-  if (isOpen("position") && distanceM(spot, tree) > SAME_POINT_M) {
+  if (isOpen("position") && distanceM(spot.position ?? stored, tree) > SAME_POINT_M) {
     Object.assign(fields, { lat, lng, x: wanted.x, y: wanted.y, cell: wanted.cell });
     fate = "moved";
   }
@@ -67,7 +70,7 @@ export function updateOf(
     fate = "returned";
   }
   if (fate !== "unchanged") fields.updatedAt = origin.now;
-  return { spot, fields, fate };
+  return { stored, fields, fate };
 }
 
 /** A spot that is deleted, hidden or corrected in the meantime is left as it is then. */
@@ -75,10 +78,10 @@ export async function stageUpdates(stage: Stage, updates: SpotUpdate[]): Promise
   const needed = updates.filter(({ fields }) => Object.keys(fields).length > 0);
   for (const alike of groupsBy(
     needed,
-    ({ spot }) => `${spot.status} ${spot.correctedFields}`,
+    ({ stored: { spot } }) => `${spot.status} ${spot.correctedFields}`,
   ).values()) {
-    const { status, correctedFields } = alike[0].spot;
-    const rows = alike.map(({ spot, fields }) => ({ ...fields, id: spot.id }));
+    const { status, correctedFields } = alike[0].stored.spot;
+    const rows = alike.map(({ stored, fields }) => ({ ...fields, id: stored.id }));
     await stage.update(spots, rows, { status, correctedFields });
   }
 }
@@ -90,12 +93,14 @@ export async function stageWithdrawals(
   now: Date,
 ): Promise<StoredTree[]> {
   const standing = trees.filter(({ spot }) => spot.status !== "deleted");
-  await stageUpdates(
-    stage,
-    standing.map(({ spot }) => ({
-      spot,
-      fields: { status: "deleted", withdrawnFrom: spot.status, updatedAt: now },
-    })),
-  );
+  for (const some of chunksOf(standing, TREES_PER_STEP)) {
+    await stageUpdates(
+      stage,
+      some.map((stored) => ({
+        stored,
+        fields: { status: "deleted", withdrawnFrom: stored.spot.status, updatedAt: now },
+      })),
+    );
+  }
   return standing;
 }
