@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { renameSync, rmSync } from "node:fs";
+import { mkdirSync, renameSync, rmSync, writeFileSync } from "node:fs";
+import path from "node:path";
 import { build, type BuildOptions } from "esbuild";
 import { THREAD_PROGRAM } from "@/server/src/db/engine/ThreadKeeper";
 import { LIST_PROGRAM } from "@/server/src/features/imports/listProcess";
@@ -21,15 +22,23 @@ export async function buildDatabaseThread(): Promise<void> {
   });
 }
 
-/** Each development server builds it too, perhaps while another runs it. */
+/** Each development server builds it too, perhaps while another runs it, so every file appears whole. */
 export async function buildListProgram(): Promise<void> {
-  const draft = `${LIST_PROGRAM}.${randomUUID()}`;
-  await build({
+  const { outputFiles } = await build({
     ...FOR_NODE,
     entryPoints: [packageFile("server/src/features/imports/listProgram.ts")],
-    outfile: draft,
+    outdir: path.dirname(LIST_PROGRAM),
+    // As one file, it would load every format's library for each list.
+    splitting: true,
+    chunkNames: "server/list-[name]-[hash]",
+    write: false,
   });
-  renameSync(draft, LIST_PROGRAM);
+  for (const { path: file, contents } of outputFiles) {
+    const draft = `${file}.${randomUUID()}`;
+    mkdirSync(path.dirname(file), { recursive: true });
+    writeFileSync(draft, contents);
+    renameSync(draft, file);
+  }
 }
 
 export async function buildCommand(): Promise<void> {
