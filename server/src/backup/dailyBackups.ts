@@ -31,20 +31,23 @@ async function prune(folder: string, newest: string, keptCount: number): Promise
   for (const name of names) if (!kept.includes(name)) await rm(path.join(folder, name));
 }
 
+export function dailyBackupFile(dataDir: string, day: Date): string {
+  return path.join(dataDir, "backups", `plumward-daily-${utcDayOf(day)}.backup`);
+}
+
 /** Makes one backup of the embedded database on each day (UTC), and clears up after killed ones. */
 export function dailyBackupJob(
   database: Database,
   { settings, now, log }: Pick<Context, "settings" | "now" | "log">,
 ): Job {
-  const folder = path.join(settings.DATA_DIR, "backups");
   let retryAt = 0;
 
   async function run(stopping?: AbortSignal): Promise<void> {
+    const file = dailyBackupFile(settings.DATA_DIR, now());
+    const { dir: folder, base: name } = path.parse(file);
     await unlessLocked(database, "backup", () => forgetMoment(database.db));
     if (existsSync(folder)) await removeAbandonedDrafts(folder);
 
-    const name = `plumward-daily-${utcDayOf(now())}.backup`;
-    const file = path.join(folder, name);
     if (settings.BACKUPS_KEPT === 0 || existsSync(file) || now().getTime() < retryAt) return;
     // A server that has lost its database must not replace the backups of it with empty ones.
     if (await isEmpty(database.db)) return;
