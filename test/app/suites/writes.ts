@@ -80,7 +80,7 @@ test("a gone spot is deleted with no complaint when the reply is lost", async ()
   await see("Yes, delete it");
   loseReplies(/gone$/);
   await press("Yes, delete it");
-  await press("");
+  await press("Delete");
   await see("Spot deleted.");
 });
 
