@@ -7,3 +7,14 @@ export function onForeground(callback: () => void): () => void {
   });
   return () => subscription.remove();
 }
+
+/** Runs `work` now, every so often, and at each return to the app. Returns a stop. */
+export function repeatWhileOpen(everyMs: number, work: () => void): () => void {
+  const timer = setInterval(work, everyMs);
+  const stopWatching = onForeground(work);
+  work();
+  return () => {
+    clearInterval(timer);
+    stopWatching();
+  };
+}

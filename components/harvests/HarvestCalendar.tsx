@@ -5,7 +5,7 @@ import { useHarvestMonth } from "@/hooks/harvests/use-harvests";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { useToday } from "@/hooks/use-today";
 import { formatDay, monthNameOf, monthOf } from "@/lib/format/calendar";
-import { logHarvest, showDate, useCalendarView } from "@/lib/harvests/calendarStore";
+import { openHarvestForm, showDate, useCalendarView } from "@/lib/harvests/calendarStore";
 import { space, TOUCH_SIZE } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
@@ -43,7 +43,7 @@ export function HarvestCalendar(): ReactNode {
     message: isOffline
       ? t("That is as far as this device last heard. What you log now syncs later.")
       : t("Log what you bring home, and it adds up here."),
-    action: { label: t("Log a harvest"), onPress: logHarvest },
+    action: { label: t("Log a harvest"), onPress: openHarvestForm },
   };
   const header = (
     <View style={styles.header}>

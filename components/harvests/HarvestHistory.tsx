@@ -4,7 +4,7 @@ import { harvestsApi } from "@/core/api/harvests";
 import { t } from "@/core/i18n";
 import { useQueuedHarvests } from "@/hooks/harvests/use-harvests";
 import { useApiPages } from "@/hooks/use-api-query";
-import { logHarvest } from "@/lib/harvests/calendarStore";
+import { openHarvestForm } from "@/lib/harvests/calendarStore";
 import { queuedThenSynced, type ShownHarvest } from "@/lib/harvests/shownHarvests";
 import { PagedList } from "../ui/PagedList";
 import { HarvestRow } from "./HarvestRow";
@@ -23,7 +23,7 @@ export function HarvestHistory(): ReactNode {
         icon: "basket-outline",
         title: t("No harvests yet"),
         message: t("Everything that you log becomes your foraging history."),
-        action: { label: t("Log a harvest"), onPress: logHarvest },
+        action: { label: t("Log a harvest"), onPress: openHarvestForm },
       }}
     />
   );

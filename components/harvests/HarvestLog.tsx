@@ -2,7 +2,7 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { t } from "@/core/i18n";
 import { useIsForager } from "@/hooks/use-user";
-import { logHarvest, showDate } from "@/lib/harvests/calendarStore";
+import { openHarvestForm, showDate } from "@/lib/harvests/calendarStore";
 import { space } from "@/lib/theme/tokens";
 import { Button } from "../ui/Button";
 import { Screen } from "../ui/Screen";
@@ -32,7 +32,9 @@ export function HarvestLog(): ReactNode {
     <Screen
       title={t("Harvests")}
       scrolls={false}
-      actions={isForager && <Button label={t("Add")} icon="add" isCompact onPress={logHarvest} />}
+      actions={
+        isForager && <Button label={t("Add")} icon="add" isCompact onPress={openHarvestForm} />
+      }
     >
       <HarvestersOnly>
         <View style={styles.switch}>

@@ -5,7 +5,7 @@ import { t } from "@/core/i18n";
 import { useQueuedHarvests } from "@/hooks/harvests/use-harvests";
 import { useApiQuery } from "@/hooks/use-api-query";
 import { useToday } from "@/hooks/use-today";
-import { logHarvest } from "@/lib/harvests/calendarStore";
+import { openHarvestForm } from "@/lib/harvests/calendarStore";
 import { space } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import type { EmptyStateProps } from "../ui/EmptyState";
@@ -25,7 +25,7 @@ export function HarvestYears(): ReactNode {
     icon: "basket-outline",
     title: t("Nothing picked in {year} or the year before", { year: String(year) }),
     message: t("Log what you bring home, and it adds up here."),
-    action: { label: t("Log a harvest"), onPress: logHarvest },
+    action: { label: t("Log a harvest"), onPress: openHarvestForm },
   };
   return (
     <ScrollView contentContainerStyle={styles.content}>

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from "react";
 import { MINUTE_MS } from "@/core/time";
-import { onForeground } from "@/lib/appForeground";
+import { repeatWhileOpen } from "@/lib/appForeground";
 import { handAreasOver } from "@/lib/areas/areaHandover";
 import { refreshAreas } from "@/lib/areas/areaKeeping";
 import { useGroupChoices } from "../groups/use-group-choices";
@@ -17,15 +17,7 @@ export function useAreaUpkeep(): void {
   useEffect(() => handAreasOver(), []);
 
   useEffect(() => {
-    if (isOffline) return;
-    const refresh = (): void => void refreshAreas(SPOTS_LAST_MS);
-    refresh();
-    const timer = setInterval(refresh, LOOK_EVERY_MS);
-    const stop = onForeground(refresh);
-    return () => {
-      clearInterval(timer);
-      stop();
-    };
+    if (!isOffline) return repeatWhileOpen(LOOK_EVERY_MS, () => refreshAreas(SPOTS_LAST_MS));
   }, [isOffline, accountId]);
 
   // A new group brings its spots into sight, and its member may be about to set off.

@@ -1,9 +1,9 @@
 import { useEffect } from "react";
 import { MINUTE_MS } from "@/core/time";
-import { onForeground } from "@/lib/appForeground";
+import { repeatWhileOpen } from "@/lib/appForeground";
 import { resendReceipt } from "@/lib/billing/receipts";
 import { retryLimitRefusals } from "@/lib/edits/editSending";
-import { useQueuedEdits } from "@/lib/edits/queuedEdits";
+import { useIsOutboxLoaded } from "../outbox/use-outbox";
 import { useIsOffline } from "../use-is-offline";
 import { useAccountId, useUser } from "../use-user";
 
@@ -15,20 +15,13 @@ export function usePremiumUpkeep(): void {
   const accountId = useAccountId();
   const isOffline = useIsOffline();
   const isPremium = useUser()?.isPremium;
-  const isOutboxLoaded = useQueuedEdits(({ isLoaded }) => isLoaded);
+  const isOutboxLoaded = useIsOutboxLoaded();
 
   useEffect(() => {
     if (isPremium && isOutboxLoaded) void retryLimitRefusals();
   }, [isPremium, isOutboxLoaded]);
 
   useEffect(() => {
-    if (!accountId || isOffline) return;
-    resendReceipt();
-    const timer = setInterval(resendReceipt, RESEND_EVERY_MS);
-    const stopWatching = onForeground(resendReceipt);
-    return () => {
-      clearInterval(timer);
-      stopWatching();
-    };
+    if (accountId && !isOffline) return repeatWhileOpen(RESEND_EVERY_MS, resendReceipt);
   }, [accountId, isOffline]);
 }

@@ -1,4 +1,5 @@
 import { accountApi, type User } from "@/core/api/account";
+import { updateSessionUser } from "@/lib/session/sessionStore";
 import { useApiWrite } from "../use-api-write";
 import { useUser } from "../use-user";
 
@@ -10,7 +11,7 @@ export function useUserSwitch(name: UserSwitchName): {
   turn: (isOn: boolean) => void;
 } {
   const user = useUser();
-  const update = useApiWrite(accountApi.updateMe);
+  const update = useApiWrite(accountApi.updateMe, { onSuccess: updateSessionUser });
   return {
     isOn: update.pendingInput?.body?.[name] ?? user?.[name] ?? false,
     turn: (isOn) => update.send({ body: { [name]: isOn } }),

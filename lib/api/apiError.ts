@@ -4,7 +4,13 @@ import { t } from "@/core/i18n";
 /** The server's own codes, and two for a call that it never answered. */
 export type FailureKind = ErrorCode | "unreachable" | "slow";
 
-const PASSING_KINDS: FailureKind[] = ["unreachable", "slow", "too_fast", "internal", "unavailable"];
+const RETRYABLE_KINDS: FailureKind[] = [
+  "unreachable",
+  "slow",
+  "too_fast",
+  "internal",
+  "unavailable",
+];
 
 /** Any failed call. Branch on `kind`; `message` is fit to show. */
 export class ApiError extends Error {
@@ -18,7 +24,7 @@ export class ApiError extends Error {
 
   /** Whether waiting and sending the same call again can help. */
   get isRetryable(): boolean {
-    return PASSING_KINDS.includes(this.kind);
+    return RETRYABLE_KINDS.includes(this.kind);
   }
 }
 

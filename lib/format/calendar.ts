@@ -46,7 +46,7 @@ export function monthNameOf(month: string): string {
 }
 
 export function formatDay(date: string, style?: DateStyle): string {
-  return formatDate(dayjs(localNoon(date)).toDate(), style);
+  return formatDate(localNoon(date), style);
 }
 
 /** The whole weeks that cover a month. `firstWeekday` is 0 for Sunday. */

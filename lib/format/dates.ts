@@ -2,6 +2,7 @@ import dayjs from "dayjs";
 import { formatClock, formatDate } from "@/core/dates";
 import { t } from "@/core/i18n";
 import { sightingPhrase, type Sighting } from "@/core/visits";
+import { today } from "./calendar";
 
 /** From 1 to 12, in the device's time zone. */
 export function currentMonth(): number {
@@ -10,7 +11,7 @@ export function currentMonth(): number {
 
 /** "Ripe, seen 2 days ago", by the device's calendar. */
 export function formatSighting(sighting: Sighting): string {
-  return sightingPhrase(sighting, dayjs().format("YYYY-MM-DD"));
+  return sightingPhrase(sighting, today());
 }
 
 /** "Saturday, 4 September, 10:00", by the device's clock. Another year is named. */

@@ -31,7 +31,8 @@ export function openTrip(): void {
   };
   useDraft.setState((draft) => {
     const trip = draft.guided ?? (canBeTravelled(draft) ? fresh : null);
-    return { guided: trip && { ...trip, status: trip.status === "ended" ? "ended" : "open" } };
+    const status = trip?.status === "ended" ? "ended" : "open";
+    return { guided: trip && { ...trip, status, changedAtMs: nowMs } };
   });
 }
 

@@ -19,8 +19,8 @@ export function showDate(date: string | null): void {
   useCalendarView.setState({ date });
 }
 
-/** Opens the form, on the day that is chosen in the calendar if one is. */
-export function logHarvest(): void {
+/** On the day that is chosen in the calendar, if one is. */
+export function openHarvestForm(): void {
   const { date } = useCalendarView.getState();
   navigationRef.navigate("NewHarvest", date ? { date } : undefined);
 }

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { SECOND_MS } from "@/core/time";
-import { onForeground } from "../appForeground";
+import { repeatWhileOpen } from "../appForeground";
 import { newClientId } from "../clientId";
 import { notifier } from "../notifications/notifier";
 import { createStoredState } from "../storage/storedState";
@@ -34,13 +34,7 @@ export const devicePushGateway: PushGateway = {
         (pushes) => pushes.forEach(handler),
         () => {},
       );
-    const timer = setInterval(collect, COLLECT_EVERY_MS);
-    const stopOnForeground = onForeground(collect);
-    collect();
-    return () => {
-      clearInterval(timer);
-      stopOnForeground();
-    };
+    return repeatWhileOpen(COLLECT_EVERY_MS, collect);
   },
 
   onOpen: notifier.onTap,

@@ -4,6 +4,7 @@ import { notificationAsync } from "expo-haptics";
 import { useKeepAwake } from "expo-keep-awake";
 import { watchHeadingAsync } from "expo-location";
 import { offsetBy } from "@/core/geo";
+import { wasInterrupted } from "@/lib/guiding/tripSteps";
 import { usePreferences } from "@/lib/preferences/preferencesStore";
 import { loadSavedRoute, useDraft } from "@/lib/routes/draftStore";
 import { forgetSpot } from "@/lib/spots/spotForgetting";
@@ -93,7 +94,12 @@ test("with location denied one taps on, and a step back can mend what was logged
   await see("Stop 3 of 3");
   await see("Location is off");
   await press("Pause guiding");
+  await screen.findByLabelText("Resume");
+  // Taken up the next morning, it must again outlast a restart.
+  act(() => useDraft.setState(({ guided }) => ({ guided: { ...guided, changedAtMs: 0 } })));
   await press("Resume");
+  await screen.findByLabelText("End");
+  expect(wasInterrupted()).toBe(true);
   await press("End");
   await see("430 g");
   await see("1 of 3");

@@ -173,3 +173,11 @@ test("an edited harvest sends only what was changed", async () => {
     expect(await harvestsOf(forager)).toMatchObject([{ quantity: 650, note: "For chutney" }]),
   );
 });
+
+test("a switch that was saved stays turned when the user cannot be read again", async () => {
+  await renderApp("/settings", await server.forager());
+  await waitFor(() => expect(answeredCalls).toContain("GET /me"));
+  failReplies(/^GET \/me$/);
+  await press("Zone alerts");
+  await waitFor(() => expect(useSession.getState().user.wantsZoneAlerts).toBe(false));
+});
