@@ -21,11 +21,18 @@ export type DateStyle = keyof typeof STYLES;
 
 /** The day on which `time` falls in the local time zone. */
 export function formatDate(time: Date, style: DateStyle = "short"): string {
+  // Names are slow to look up, and a calendar asks for dozens of bare days.
   return STYLES[style]({
-    weekday: weekdayName(time.getDay()),
+    get weekday() {
+      return weekdayName(time.getDay());
+    },
+    get month() {
+      return monthName(time.getMonth() + 1);
+    },
+    get shortMonth() {
+      return shortMonthName(time.getMonth() + 1);
+    },
     day: String(time.getDate()),
-    month: monthName(time.getMonth() + 1),
-    shortMonth: shortMonthName(time.getMonth() + 1),
     year: String(time.getFullYear()).padStart(4, "0"),
   });
 }

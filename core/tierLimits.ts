@@ -22,25 +22,22 @@ export function tierAllowance(limit: TierLimit, isPremium: boolean): number {
   return TIER_LIMITS[limit][isPremium ? "premium" : "free"];
 }
 
-export function freeLimitMessage(limit: TierLimit): string {
-  const values = { count: TIER_LIMITS[limit].free };
-  return {
-    collections: t(
-      "The free plan allows {count, plural, one {# collection} other {# collections}}.",
-      values,
-    ),
-    zones: t(
-      "The free plan allows {count, plural, one {# watch zone} other {# watch zones}}.",
-      values,
-    ),
-    groups: t("The free plan allows {count, plural, one {# group} other {# groups}}.", values),
-    harvests: t(
+const FREE_LIMIT_MESSAGES: Record<TierLimit, (free: { count: number }) => string> = {
+  collections: (free) =>
+    t("The free plan allows {count, plural, one {# collection} other {# collections}}.", free),
+  zones: (free) =>
+    t("The free plan allows {count, plural, one {# watch zone} other {# watch zones}}.", free),
+  groups: (free) =>
+    t("The free plan allows {count, plural, one {# group} other {# groups}}.", free),
+  harvests: (free) =>
+    t(
       "The free plan allows {count, plural, one {# harvest a month} other {# harvests a month}}.",
-      values,
+      free,
     ),
-    routeStops: t(
-      "The free plan allows {count, plural, one {# route stop} other {# route stops}}.",
-      values,
-    ),
-  }[limit];
+  routeStops: (free) =>
+    t("The free plan allows {count, plural, one {# route stop} other {# route stops}}.", free),
+};
+
+export function freeLimitMessage(limit: TierLimit): string {
+  return FREE_LIMIT_MESSAGES[limit]({ count: TIER_LIMITS[limit].free });
 }

@@ -6,7 +6,7 @@ import { DAY_MS, shiftedBy, utcDayOf } from "./time";
 export const VISIT_STATES = ["unripe", "ripe", "over", "gone"] as const;
 export type VisitState = (typeof VISIT_STATES)[number];
 
-export const RIPE_FOR_DAYS = 10;
+const RIPE_FOR_DAYS = 10;
 
 /** All that other foragers learn of a visit. */
 export interface Sighting {

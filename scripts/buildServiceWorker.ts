@@ -12,7 +12,7 @@ const NEVER_ASKED_FOR = /\.(br|gz|map)$|^\/(metadata\.json|service-worker\.js)$/
  * Matches the path and query of every screen, and of nothing that the server draws. The table of
  * screens is read as text, since only Metro can load it.
  */
-export function screenAddresses(): RegExp {
+function screenAddresses(): RegExp {
   const table = readFileSync(packageFile("app/navigators.ts"), "utf8");
   const paths = [...table.matchAll(/\b(?:linking|path): "([\w/:-]*)"/g)].map(([, address]) =>
     address.replaceAll(/:\w+/g, "[^/?]+"),

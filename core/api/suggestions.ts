@@ -5,7 +5,7 @@ import { idField, monthField, plantIdField, snackTypeField, wholeNumberWithin } 
 import { itinerarySchema, modeField, option, startField } from "./routes";
 
 export const PICKING_S_PER_STOP = 300;
-export const MIN_LOOP_MINUTES = 15;
+const MIN_LOOP_MINUTES = 15;
 export const MAX_LOOP_MINUTES = 180;
 
 const suggestionRequestSchema = z.object({

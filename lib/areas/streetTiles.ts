@@ -1,6 +1,7 @@
 import axios from "axios";
 import pMap from "p-map";
 import { t } from "@/core/i18n";
+import { sum } from "@/core/lists";
 import { namesDownTo, TILE_MEDIA_TYPE, tileNamed, TILES_PATH } from "@/core/tiles";
 import { SECOND_MS } from "@/core/time";
 import { ApiError } from "../api/apiError";
@@ -30,10 +31,6 @@ export async function fetchTile(name: string, signal?: AbortSignal): Promise<Uin
 /** An area's own tiles, and the wider ones that show when the map is zoomed out. */
 export function streetTilesOf(tiles: string[]): string[] {
   return [...new Set(tiles.map(tileNamed).flatMap(namesDownTo))];
-}
-
-function sum(numbers: number[]): number {
-  return numbers.reduce((total, number) => total + number, 0);
 }
 
 /** From a sample that is spread over the zooms and the area. */

@@ -1,9 +1,10 @@
+import { sum } from "@/core/lists";
+
 /**
  * Rounds parts so that they add up to their total as that is rounded. Those that were nearest to
  * rounding the other way give in. `stepAt` says how coarsely a value of some size is shown.
  */
 export function roundTogether(parts: number[], stepAt: (value: number) => number): number[] {
-  const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
   const round = (value: number): number => Math.round(value / stepAt(value)) * stepAt(value);
   const shown = parts.map(round);
   const total = round(sum(parts));

@@ -5,7 +5,7 @@ import { freeBytes, RESERVE_BYTES } from "../db/diskRoom";
 import { isEmbedded } from "../db/embedded";
 import { withLock } from "../db/locks";
 import { migrationLevel } from "../db/migrations";
-import { withDatabaseAt, type DatabaseAddress } from "../db/openDatabase";
+import { mayExist, withDatabaseAt, type DatabaseAddress } from "../db/openDatabase";
 import {
   LAST_LINE,
   refuseExistingFile,
@@ -15,7 +15,6 @@ import {
 } from "./backupFile";
 import { tablesBytes } from "./catalogue";
 import { withEmbeddedMoment } from "./embeddedMoment";
-import { mayExist } from "./migrationLevels";
 import { withPostgresMoment, type Moment } from "./moment";
 
 export interface BackupOptions {

@@ -1,15 +1,7 @@
-import { existsSync } from "node:fs";
 import fs from "node:fs/promises";
 import os from "node:os";
 import path from "node:path";
 import type { MigrationConfig } from "drizzle-orm/migrator";
-import { embeddedDirectory } from "../db/embedded";
-import type { DatabaseAddress } from "../db/openDatabase";
-
-/** False only where opening it would create it. */
-export function mayExist({ DATABASE_URL, DATA_DIR }: DatabaseAddress): boolean {
-  return !!DATABASE_URL || existsSync(embeddedDirectory(DATA_DIR));
-}
 
 /** Drizzle runs all that a folder's journal lists, so stopping earlier takes a shortened copy. */
 export async function withFirstMigrations<Result>(

@@ -2,9 +2,9 @@ import { sql } from "drizzle-orm";
 import { readMigrationFiles } from "drizzle-orm/migrator";
 import type { Database } from "../db/database";
 import { migrationLevel, MIGRATIONS } from "../db/migrations";
-import { withDatabaseAt, type DatabaseAddress } from "../db/openDatabase";
+import { mayExist, withDatabaseAt, type DatabaseAddress } from "../db/openDatabase";
 import { readHeading, refuseDamagedFile, type BackupHeading } from "./backupFile";
-import { mayExist, withFirstMigrations } from "./migrationLevels";
+import { withFirstMigrations } from "./migrationLevels";
 import { loadRows, refuseUsedDatabase } from "./rowLoading";
 
 async function refuseUnfitTarget(

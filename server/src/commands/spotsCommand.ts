@@ -1,6 +1,6 @@
 import { Command, Option } from "commander";
 import { countOf, userText } from "@/core/text";
-import { mayExist } from "../backup/migrationLevels";
+import { mayExist } from "../db/openDatabase";
 import { isExtract } from "../features/inventories/inventoryFile";
 import { importInventory, type ImportOptions } from "../features/inventories/inventoryImport";
 import { surveyInventory } from "../features/inventories/inventoryTrees";

@@ -1,10 +1,16 @@
+import { existsSync } from "node:fs";
 import type { Database, OpeningOptions } from "./database";
-import { openEmbedded } from "./embedded";
+import { embeddedDirectory, openEmbedded } from "./embedded";
 import { openPostgres } from "./postgres";
 
 export interface DatabaseAddress {
   DATABASE_URL?: string;
   DATA_DIR: string;
+}
+
+/** False only where opening it would create it. */
+export function mayExist({ DATABASE_URL, DATA_DIR }: DatabaseAddress): boolean {
+  return !!DATABASE_URL || existsSync(embeddedDirectory(DATA_DIR));
 }
 
 export function openDatabase(

@@ -4,6 +4,7 @@ import { fieldRefusal } from "@/core/api/errors";
 import { idField } from "@/core/api/fields";
 import type { Page } from "@/core/api/paging";
 import { t } from "@/core/i18n";
+import { commaList } from "./database";
 
 const SEPARATOR = "~";
 export const LAST_EPOCH_MS = Date.UTC(9999, 0);
@@ -54,7 +55,7 @@ export function rowKey({ id }: { id: string }): [string] {
 
 /** Some columns of the one matching row of their table. */
 export function keyOfRow(columns: AnyColumn[], where: SQL | undefined): SQL {
-  return sql`(select ${sql.join(columns, sql`, `)} from ${columns[0].table} where ${where})`;
+  return sql`(select ${commaList(columns)} from ${columns[0].table} where ${where})`;
 }
 
 /** The rows after a `rowKey` cursor, in a list that falls by `order`, whose last column is the id. */
@@ -66,5 +67,5 @@ export function afterRowCursor(
   if (cursor === undefined) return undefined;
   const [id] = readCursor(cursor, z.tuple([idField]));
   const isCursorRow = and(isInList, eq(order[order.length - 1], id));
-  return sql`(${sql.join(order, sql`, `)}) < ${keyOfRow(order, isCursorRow)}`;
+  return sql`(${commaList(order)}) < ${keyOfRow(order, isCursorRow)}`;
 }

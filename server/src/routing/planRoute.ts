@@ -1,5 +1,6 @@
 import type { Plan } from "@/core/api/plans";
 import type { LatLng } from "@/core/geo";
+import { sum } from "@/core/lists";
 import type { TravelMode } from "@/core/travelModes";
 import { ConnectionTable } from "./plan/ConnectionTable";
 import { legOf } from "./plan/legs";
@@ -43,8 +44,4 @@ export function planRoute(regions: readonly Region[], request: RouteRequest): Pl
     ...(optimise && { givenOrderDurationS }),
     legs,
   };
-}
-
-function sum(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
 }

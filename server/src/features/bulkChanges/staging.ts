@@ -4,6 +4,7 @@ import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
 import { chunksOf } from "../../chunks";
 import type { Db, Tx } from "../../db/database";
 import type { StagedAction } from "../../db/tables/stagedWrites";
+import { groupsBy } from "../../groupsBy";
 import { noteBatch, statementFor } from "./stagedBatches";
 
 /** On the embedded database, a member waits for as long as one batch takes to write. */
@@ -49,13 +50,6 @@ function sqlFieldsMaker(table: PgTable, keys: string[]): (row: Fields) => Fields
   };
 }
 
-/** A statement sets the same columns in all its rows. */
-function byGivenKeys(rows: Fields[]): Iterable<Fields[]> {
-  const groups: Record<string, Fields[]> = {};
-  for (const row of rows) (groups[givenKeys(row).join()] ??= []).push(row);
-  return Object.values(groups);
-}
-
 function stageWith(take: (action: StagedAction, json: string) => Promise<unknown>): Stage {
   async function note(
     verb: StagedAction["verb"],
@@ -63,7 +57,8 @@ function stageWith(take: (action: StagedAction, json: string) => Promise<unknown
     rows: Fields[],
     expected: Fields = {},
   ): Promise<void> {
-    for (const alike of byGivenKeys(rows)) {
+    // A statement sets the same columns in all its rows.
+    for (const alike of groupsBy(rows, (row) => givenKeys(row).join()).values()) {
       const toSqlFields = sqlFieldsMaker(table, givenKeys(alike[0]));
       const action: StagedAction = {
         verb,

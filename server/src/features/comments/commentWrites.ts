@@ -11,6 +11,7 @@ import { makeOnce } from "../../policy/clientWrites";
 import { drawOnQuota } from "../../policy/quotas";
 import { canSeeSpot } from "../../policy/spotSight";
 import { withUserLock, type UserLock } from "../../policy/userLock";
+import { isBlock } from "../follows/followReads";
 import { tell } from "../inbox/inboxWrites";
 import { lockSpot } from "../spots/spotReads";
 import { getComment } from "./commentReads";
@@ -20,12 +21,7 @@ async function insertComment(
   spot: SpotRow,
   comment: Required<NewComment>,
 ): Promise<unknown[]> {
-  const isBlocked =
-    spot.authorId &&
-    (await tx.$count(
-      blocks,
-      and(eq(blocks.blockerId, spot.authorId), eq(blocks.blockedId, user.id)),
-    ));
+  const isBlocked = spot.authorId && (await tx.$count(blocks, isBlock(spot.authorId, user.id)));
   if (isBlocked) throw new Refusal("forbidden", t("You can't comment on this spot."));
 
   return tx

@@ -3,6 +3,7 @@ import { idField } from "@/core/api/fields";
 import type { Spot } from "@/core/api/spots";
 import { foldText } from "@/core/foldText";
 import { positionColumns } from "../../db/spotGrid";
+import { isAmong } from "../../db/statementValues";
 import { spots } from "../../db/tables/spots";
 import { groupsBy } from "../../groupsBy";
 import { canSeeSpot } from "../../policy/spotSight";
@@ -24,7 +25,7 @@ export async function withoutKnown(
     ({ ref }) => (ref?.length === 36 && idField.safeParse(ref).data) || [],
   );
   const mayBeListed = or(
-    sql`${id} = any(${sql.param(ids)}::uuid[])`,
+    isAmong(id, ids),
     sql`${importKey} = any(${sql.param(listed.map(importKeyOf))}::text[])`,
     sql`${spots.cell} = any(${sql.param(listed.map((spot) => positionColumns(spot).cell))}::bigint[])`,
   );

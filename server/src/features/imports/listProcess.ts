@@ -1,9 +1,9 @@
-import { execFile, type ExecFileException } from "node:child_process";
-import { promisify } from "node:util";
+import { type ExecFileException } from "node:child_process";
 import { Refusal } from "@/core/api/errors";
 import { currentLanguage, t } from "@/core/i18n";
 import { SECOND_MS } from "@/core/time";
 import { packageFile } from "../../packageFiles";
+import { runProgram } from "../../runProgram";
 import type { MemberList } from "./listedSpots";
 import type { ListAnswer } from "./listProgram";
 
@@ -15,14 +15,8 @@ const TIME_LIMIT_MS = 12 * SECOND_MS;
 
 /** In a process of its own, no file can hold up other callers or use up the server's memory. */
 export async function readInOwnProcess(file: Buffer): Promise<MemberList> {
-  const reading = promisify(execFile)(
-    process.execPath,
-    [HEAP_LIMIT, LIST_PROGRAM, currentLanguage()],
-    { maxBuffer: Infinity, timeout: TIME_LIMIT_MS },
-  );
-  // Its exit reports a process that died before it had read everything.
-  reading.child.stdin?.on("error", () => {}).end(file);
-  const { stdout } = await reading.catch((error: ExecFileException) => {
+  const reading = runProgram([HEAP_LIMIT, LIST_PROGRAM, currentLanguage()], file, TIME_LIMIT_MS);
+  const written = await reading.catch((error: ExecFileException) => {
     throw error.signal
       ? new Refusal(
           "too_large",
@@ -30,7 +24,7 @@ export async function readInOwnProcess(file: Buffer): Promise<MemberList> {
         )
       : error;
   });
-  const answer = JSON.parse(stdout) as ListAnswer;
+  const answer = JSON.parse(written.toString()) as ListAnswer;
   if ("list" in answer) return answer.list;
   throw new Refusal(answer.code, answer.message);
 }

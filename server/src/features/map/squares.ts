@@ -16,7 +16,7 @@ export interface Square {
 export type KeyRange = [first: number, end: number];
 
 /** Only squares of these levels are ever tallied. */
-export const TOP_LEVEL = 2;
+const TOP_LEVEL = 2;
 export const BOTTOM_LEVEL = 22;
 
 /** Half the number of keys in a square. */

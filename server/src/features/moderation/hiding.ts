@@ -1,6 +1,7 @@
 import { and, eq, not, sql, type SQL } from "drizzle-orm";
 import { REPORTS_THAT_HIDE } from "@/core/api/reports";
 import type { Tx } from "../../db/database";
+import { isAmong } from "../../db/statementValues";
 import { reporters, reports } from "../../db/tables/reports";
 import { spots } from "../../db/tables/spots";
 import { lockReporter, updateReporter } from "./reporters";
@@ -37,9 +38,11 @@ export async function undoReportsOf(tx: Tx, mailboxHash: string, now: Date): Pro
     .orderBy(spots.id)
     .for("no key update", { of: spots });
   await tx.update(reports).set({ isOpen: false }).where(isOwnOpenReport);
-  const wasReported = sql`${spots.id} = any(${sql.param(reported.map(({ id }) => id))}::uuid[])`;
+  const reportedIds = reported.map(({ id }) => id);
   await tx
     .update(spots)
     .set({ status: "active" })
-    .where(and(wasReported, eq(spots.status, "hidden"), not(isReportedEnough())));
+    .where(
+      and(isAmong(spots.id, reportedIds), eq(spots.status, "hidden"), not(isReportedEnough())),
+    );
 }

@@ -10,32 +10,13 @@ import { afterTimeCursor, timeKey, toPage } from "../../db/paging";
 import { harvests } from "../../db/tables/harvests";
 import { spots, type SpotRow } from "../../db/tables/spots";
 import { canSeeSpot } from "../../policy/spotSight";
+import { FACT_COLUMNS } from "../spots/spotView";
 import type { SpotFormat } from "./spotFormats";
 
 const SPOTS_PER_READ = 500;
 
-const EXPORTED_COLUMNS = {
-  id: spots.id,
-  lat: spots.lat,
-  lng: spots.lng,
-  snackType: spots.snackType,
-  plantId: spots.plantId,
-  plantName: spots.plantName,
-  description: spots.description,
-  yield: spots.yield,
-  yieldIsKnown: spots.yieldIsKnown,
-  access: spots.access,
-  seasonMask: spots.seasonMask,
-  seasonIsUsual: spots.seasonIsUsual,
-  visibility: spots.visibility,
-  groupId: spots.groupId,
-  ratingSum: spots.ratingSum,
-  ratingCount: spots.ratingCount,
-  createdAt: spots.createdAt,
-};
-
 export async function exportSpots(db: Db, userId: string, format: SpotFormat): Promise<string> {
-  function entryOf({ seasonMask, ...spot }: Pick<SpotRow, keyof typeof EXPORTED_COLUMNS>): string {
+  function entryOf({ seasonMask, ...spot }: Pick<SpotRow, keyof typeof FACT_COLUMNS>): string {
     return format.entry(
       Object.assign(spot, {
         createdAt: spot.createdAt.toISOString(),
@@ -49,7 +30,7 @@ export async function exportSpots(db: Db, userId: string, format: SpotFormat): P
   let cursor: string | undefined;
   do {
     const found = await db
-      .select(EXPORTED_COLUMNS)
+      .select(FACT_COLUMNS)
       .from(spots)
       .where(
         and(

@@ -1,5 +1,3 @@
-import { execFile } from "node:child_process";
-import { promisify } from "node:util";
 import { fileTypeFromBuffer } from "file-type";
 import sharp, { type Metadata } from "sharp";
 import { Refusal } from "@/core/api/errors";
@@ -7,6 +5,7 @@ import { MAX_PHOTO_MEGAPIXELS, PHOTO_SIDE_PX, SMALL_PHOTO_SIDE_PX } from "@/core
 import { t } from "@/core/i18n";
 import { MINUTE_MS } from "@/core/time";
 import { packageFile } from "../../packageFiles";
+import { runProgram } from "../../runProgram";
 import { shrunkTo } from "./shrinking";
 
 // sharp would also draw an SVG, whose cost no limit on bytes or pixels bounds.
@@ -60,15 +59,8 @@ function refuseOversized(header: Metadata): void {
 
 /** The C allocator would keep much of what a large picture takes, once for each of Node's threads. */
 async function shrunkInOwnProcess(sidePx: number, picture: Buffer): Promise<Buffer> {
-  const shrinking = promisify(execFile)(process.execPath, [SHRINK_PROGRAM, String(sidePx)], {
-    encoding: "buffer",
-    maxBuffer: Infinity,
-    timeout: MINUTE_MS,
-  });
-  // Its exit reports a process that died before it had read everything.
-  shrinking.child.stdin?.on("error", () => {}).end(picture);
-  const { stdout } = await shrinking;
-  return stdout.length > 0 ? stdout : refuseUnreadable();
+  const shrunk = await runProgram([SHRINK_PROGRAM, String(sidePx)], picture, MINUTE_MS);
+  return shrunk.length > 0 ? shrunk : refuseUnreadable();
 }
 
 export function smallCopyOf(image: Uint8Array): Promise<Buffer> {

@@ -1,5 +1,6 @@
 import { wrapLng } from "@/core/geo";
 import { currentLanguage, LANGUAGES } from "@/core/i18n";
+import { middleRange } from "@/core/lists";
 import { toWorld } from "@/core/mercator";
 import type { GazetteerEntry } from "./gazetteerData";
 
@@ -38,18 +39,14 @@ export function countryNames(code: string): string[] {
   return [...new Set([...names, ...(EVERYDAY_NAMES[code] ?? [])])];
 }
 
-function mainRange(values: number[]): [least: number, greatest: number] {
-  const sorted = values.toSorted((a, b) => a - b);
-  const outlying = Math.floor(sorted.length * OUTLYING_SHARE);
-  return [sorted[outlying], sorted[sorted.length - 1 - outlying]];
-}
-
 /** A country is where its towns are. */
 export function countryOf(code: string, towns: GazetteerEntry[]): Country {
   const [name, ...otherNames] = countryNames(code);
-  const [south, north] = mainRange(towns.map(({ lat }) => lat));
+  const lats = towns.map(({ lat }) => lat);
+  const [south, north] = middleRange(lats, OUTLYING_SHARE);
   // Measured from one town, since a country may cross the antimeridian.
-  const [west, east] = mainRange(towns.map(({ lng }) => wrapLng(lng - towns[0].lng)));
+  const lngs = towns.map(({ lng }) => wrapLng(lng - towns[0].lng));
+  const [west, east] = middleRange(lngs, OUTLYING_SHARE);
   const height = toWorld({ lat: south, lng: 0 }).y - toWorld({ lat: north, lng: 0 }).y;
   return {
     code,

@@ -1,4 +1,5 @@
 import type { Bbox, LatLng } from "@/core/geo";
+import { middleRange } from "@/core/lists";
 import type { Context } from "../../context";
 import { spots } from "../../db/tables/spots";
 import { canSeeSpot } from "../../policy/spotSight";
@@ -9,12 +10,6 @@ const REACH_DEGREES = 0.5;
 /** At each side, so that a few strays do not shrink the town to a dot. */
 const SHARE_LEFT_OUT = 0.05;
 
-function middleSpan(values: number[]): [least: number, most: number] {
-  const leftOut = Math.floor(values.length * SHARE_LEFT_OUT);
-  const sorted = values.toSorted((a, b) => a - b);
-  return [sorted[leftOut], sorted[sorted.length - 1 - leftOut]];
-}
-
 function busiestArea(points: LatLng[]): Bbox {
   const around = ({ lat, lng }: LatLng): LatLng[] =>
     points.filter(
@@ -23,8 +18,9 @@ function busiestArea(points: LatLng[]): Bbox {
   const crowd = points
     .map(around)
     .reduce((most, each) => (each.length > most.length ? each : most));
-  const [west, east] = middleSpan(crowd.map(({ lng }) => lng));
-  const [south, north] = middleSpan(crowd.map(({ lat }) => lat));
+  const [lngs, lats] = [crowd.map(({ lng }) => lng), crowd.map(({ lat }) => lat)];
+  const [west, east] = middleRange(lngs, SHARE_LEFT_OUT);
+  const [south, north] = middleRange(lats, SHARE_LEFT_OUT);
   return [west, south, east, north];
 }
 

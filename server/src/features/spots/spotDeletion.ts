@@ -1,9 +1,9 @@
-import { sql } from "drizzle-orm";
 import { PIN_REVERSAL_MS, type Spot } from "@/core/api/spots";
 import type { Context } from "../../context";
 import type { Tx } from "../../db/database";
 import { KEEP_LISTING } from "../../db/listings";
 import { positionColumns } from "../../db/spotGrid";
+import { isAmong } from "../../db/statementValues";
 import { corrections } from "../../db/tables/corrections";
 import { inboxItems } from "../../db/tables/inbox";
 import { photos } from "../../db/tables/photos";
@@ -18,7 +18,6 @@ import { lockOwnSpot } from "./spotWrites";
 
 /** Erases what the spots said and where they were. Their ids stay taken, so that no retry revives one. */
 export async function eraseSpots(tx: Tx, ids: string[], now: Date): Promise<void> {
-  const anyId = sql`any(${sql.param(ids)}::uuid[])`;
   const blank = {
     ...positionColumns({ lat: 0, lng: 0 }),
     description: "",
@@ -34,7 +33,7 @@ export async function eraseSpots(tx: Tx, ids: string[], now: Date): Promise<void
   await tx
     .update(spots)
     .set({ ...blank, status: "deleted", visibility: "private", groupId: null, updatedAt: now })
-    .where(sql`${spots.id} = ${anyId}`);
+    .where(isAmong(spots.id, ids));
   for (const table of [
     photos,
     comments,
@@ -46,7 +45,7 @@ export async function eraseSpots(tx: Tx, ids: string[], now: Date): Promise<void
     corrections,
     inboxItems,
   ]) {
-    await tx.delete(table).where(sql`${table.spotId} = ${anyId}`);
+    await tx.delete(table).where(isAmong(table.spotId, ids));
   }
 }
 

@@ -1,17 +1,11 @@
 import { fieldRefusal } from "@/core/api/errors";
 import type { Spot } from "@/core/api/spots";
 import { t } from "@/core/i18n";
-import { genusIdOf, plantById, type Plant } from "@/core/plants/catalogue";
+import { genusIdOf, plantById } from "@/core/plants/catalogue";
 import { plantsNamed } from "@/core/plants/plantNames";
 import { plantFitsType, snackTypeFor, type PlantFields } from "@/core/plants/spotPlant";
 
 type Named = PlantFields & Pick<Spot, "snackType">;
-
-export function requireListedPlant(plantId: string): Plant {
-  const plant = plantById(plantId);
-  if (!plant) throw fieldRefusal("plantId", t("That plant is not in the catalogue."));
-  return plant;
-}
 
 /**
  * What else must change so that a new or edited spot's plant, name and type agree. A newly chosen
@@ -21,7 +15,8 @@ export function requireListedPlant(plantId: string): Plant {
 export function plantConsequences(spot: Named, before?: Named): Partial<Named> {
   const { plantId, plantName, snackType } = spot;
   if (!plantId) return {};
-  const plant = requireListedPlant(plantId);
+  const plant = plantById(plantId);
+  if (!plant) throw fieldRefusal("plantId", t("That plant is not in the catalogue."));
   const namedIds = plantsNamed(plantName ?? "").map(({ id }) => id);
   if (plantId !== before?.plantId) {
     const isNameStale =

@@ -8,7 +8,8 @@ import { likes, ratings } from "../../db/tables/reactions";
 import { spots, spotSources, type SpotRow } from "../../db/tables/spots";
 import type { ViewerRef } from "../../policy/spotSight";
 
-const SHOWN_COLUMNS = {
+/** What an export and the API both say of a spot. */
+export const FACT_COLUMNS = {
   id: spots.id,
   lat: spots.lat,
   lng: spots.lng,
@@ -19,18 +20,22 @@ const SHOWN_COLUMNS = {
   yield: spots.yield,
   yieldIsKnown: spots.yieldIsKnown,
   access: spots.access,
-  lastState: spots.lastState,
-  lastSeenOn: spots.lastSeenOn,
   seasonMask: spots.seasonMask,
   seasonIsUsual: spots.seasonIsUsual,
   visibility: spots.visibility,
   groupId: spots.groupId,
-  status: spots.status,
-  authorId: spots.authorId,
   ratingSum: spots.ratingSum,
   ratingCount: spots.ratingCount,
-  likeCount: spots.likeCount,
   createdAt: spots.createdAt,
+};
+
+const SHOWN_COLUMNS = {
+  ...FACT_COLUMNS,
+  lastState: spots.lastState,
+  lastSeenOn: spots.lastSeenOn,
+  status: spots.status,
+  authorId: spots.authorId,
+  likeCount: spots.likeCount,
   updatedAt: spots.updatedAt,
 };
 

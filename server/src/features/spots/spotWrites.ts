@@ -79,14 +79,10 @@ export async function createSpot(
   return { ...(await getSpot(context.db, authorId, spot.id)), ...pay };
 }
 
-export function requireAuthor(spot: Pick<Spot, "authorId">, userId: string): void {
-  if (spot.authorId !== userId)
-    throw new Refusal("forbidden", t("Only its author can change a spot."));
-}
-
 export async function lockOwnSpot({ tx, user }: UserLock, id: string): Promise<SpotRow> {
   const spot = await lockSpot(tx, user.id, id);
-  requireAuthor(spot, user.id);
+  if (spot.authorId !== user.id)
+    throw new Refusal("forbidden", t("Only its author can change a spot."));
   return spot;
 }
 

@@ -7,11 +7,13 @@ import { toSeasonMask } from "@/core/seasons";
 import type { SpotFilters } from "@/core/spotFilters";
 import { firstRipeDay } from "@/core/visits";
 import type { Context } from "../../context";
-import { arrayText, given } from "../../db/statementValues";
+import { commaList } from "../../db/database";
+import { arrayText } from "../../db/statementValues";
 import { spots, type SpotRow } from "../../db/tables/spots";
 import { canSeeSpot } from "../../policy/spotSight";
 import { openMapIndex } from "../map/mapIndex";
 import { rankNearest } from "../map/nearbyList";
+import { input, prepareRows } from "../map/preparedRows";
 import { BEFORE_ALL } from "../map/rangeScans";
 import type { Rank } from "../map/rangeScans";
 import { reachOf } from "./reach";
@@ -71,15 +73,12 @@ function toCandidate(row: Row, { distanceM }: Rank, wish: Wish, since: string): 
 export function candidateReads({ db, now }: Pick<Context, "db" | "now">): CandidateReads {
   const index = openMapIndex(db);
   const columns = FIELDS.map((field) => sql`${spots[field]} as ${sql.identifier(field)}`);
-  // One JSON array is several times quicker to read than the driver's rows.
-  const readRows = db
-    .select({ rows: sql<Row[] | null>`json_agg(found)` })
-    .from(
-      sql`(select ${sql.join(columns, sql`, `)} from ${spots}
-        where ${spots.id} = any(${given("ids", "uuid[]")})
-        and ${canSeeSpot(given("viewerId", "uuid"))}) found`,
-    )
-    .prepare("read_loop_candidates");
+  const readRows = prepareRows<Row>(
+    db,
+    "read_loop_candidates",
+    sql`select json_agg(found) from (select ${commaList(columns)} from ${spots}
+      where ${spots.id} = any(${input("ids", "uuid[]")}) and ${canSeeSpot(input("viewerId", "uuid"))}) found`,
+  );
 
   function rank(wish: Wish, filters: SpotFilters, limit: number, beyondM = -1): Promise<Rank[]> {
     const { viewerId, start: origin, types, plant } = wish;
@@ -100,9 +99,9 @@ export function candidateReads({ db, now }: Pick<Context, "db" | "now">): Candid
   async function read(wish: Wish, ranks: Rank[]): Promise<Candidate[]> {
     const rankById = Object.fromEntries(ranks.map((each) => [each.id, each]));
     const ids = arrayText(Object.keys(rankById));
-    const [{ rows }] = await readRows.execute({ ids, viewerId: wish.viewerId });
+    const rows = await readRows({ ids, viewerId: wish.viewerId });
     const since = firstRipeDay(now());
-    return (rows ?? [])
+    return rows
       .flatMap((row) => toCandidate(row, rankById[row.id], wish, since))
       .sort((a, b) => a.distanceM - b.distanceM || (a.id < b.id ? -1 : 1));
   }

@@ -1,4 +1,5 @@
 import { distanceM } from "@/core/geo";
+import { groupsBy } from "../../groupsBy";
 import type { Candidate } from "./candidates";
 import type { Reach } from "./reach";
 import { ownScoreOf, SAME_PLACE_M } from "./search/loopProblem";
@@ -18,9 +19,7 @@ function interleaved<Item>(lists: Item[][]): Item[] {
 }
 
 function plantByPlant(candidates: Candidate[]): Candidate[] {
-  const byPlant = new Map(candidates.map(({ plant }) => [plant, [] as Candidate[]]));
-  for (const candidate of candidates) byPlant.get(candidate.plant)?.push(candidate);
-  return interleaved([...byPlant.values()]);
+  return interleaved([...groupsBy(candidates, ({ plant }) => plant).values()]);
 }
 
 function addsChoice(candidate: Candidate, listed: Candidate[]): boolean {

@@ -1,5 +1,6 @@
 import { desc, sql, type SQL } from "drizzle-orm";
-import type { Tx } from "../../db/database";
+import { commaList, type Tx } from "../../db/database";
+import { isAmong } from "../../db/statementValues";
 import { spots } from "../../db/tables/spots";
 import { visits } from "../../db/tables/visits";
 
@@ -10,12 +11,12 @@ export const VISIT_ORDER = [visits.seenAt, visits.createdAt, visits.id];
 export function ofLastVisit(columns: SQL): SQL {
   return sql`(select ${columns} from ${visits}
     where ${visits.spotId} = ${spots.id} and not ${visits.isDenied}
-    order by ${sql.join(VISIT_ORDER.map(desc), sql`, `)} limit 1)`;
+    order by ${commaList(VISIT_ORDER.map(desc))} limit 1)`;
 }
 
 /** Copies onto each spot the visit that now counts. The caller holds the spots. */
 export async function refreshLastVisits(tx: Tx, spotIds: string[]): Promise<void> {
   await tx.execute(sql`update ${spots}
     set (last_state, last_seen_on) = ${ofLastVisit(sql`${visits.state}, ${visits.seenOn}`)}
-    where id = any(${sql.param(spotIds)}::uuid[])`);
+    where ${isAmong(spots.id, spotIds)}`);
 }

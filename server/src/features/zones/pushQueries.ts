@@ -8,11 +8,12 @@ import { DAY_MS, shiftedBy } from "@/core/time";
 import type { Context } from "../../context";
 import type { Db } from "../../db/database";
 import { afterTimeCursor, timeKey, toPage } from "../../db/paging";
+import { isAmong } from "../../db/statementValues";
 import { inboxItems } from "../../db/tables/inbox";
 import { spots } from "../../db/tables/spots";
 import { pushes, watchZones } from "../../db/tables/zones";
 import { canSeeSpot } from "../../policy/spotSight";
-import { listSpots } from "../spots/spotReads";
+import { listNewestSpots } from "../spots/newestSpots";
 
 const KEPT_FOR_MS = 30 * DAY_MS;
 
@@ -80,22 +81,14 @@ export async function listPushSpots(
   db: Db,
   userId: string,
   id: string,
-  { cursor, limit }: PageQuery,
+  page: PageQuery,
 ): Promise<Page<Spot>> {
   const [push] = await db
     .select()
     .from(pushes)
     .where(and(eq(pushes.id, id), eq(pushes.userId, userId)));
   if (!push) throw notFound("alert");
-  const found = await listSpots(db, userId, {
-    where: and(
-      sql`${spots.id} = any(${sql.param(push.spotIds)}::uuid[])`,
-      afterTimeCursor(cursor, spots),
-    ),
-    orderBy: [desc(spots.createdAt), desc(spots.id)],
-    limit: limit + 1,
-  });
-  return toPage(found, limit, timeKey);
+  return listNewestSpots(db, userId, isAmong(spots.id, push.spotIds), page);
 }
 
 export async function deleteOldPushes({ db, now }: Context): Promise<void> {

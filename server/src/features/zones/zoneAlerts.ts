@@ -2,6 +2,7 @@ import { setImmediate as letRequestsIn } from "node:timers/promises";
 import { eq, inArray, sql, type SQL } from "drizzle-orm";
 import type { Context } from "../../context";
 import { queryRows, type Db, type Tx } from "../../db/database";
+import { isAmong } from "../../db/statementValues";
 import { inboxItems } from "../../db/tables/inbox";
 import { mailings } from "../../db/tables/mailings";
 import { spotAnnouncements, spots } from "../../db/tables/spots";
@@ -26,7 +27,7 @@ async function holdAlerts(tx: Tx, spotId: string, zoneIds: string[], now: SQL): 
   await tx.execute(sql`
     insert into ${heldAlerts} (zone_id, spot_id, due_at)
     select id, ${spotId}, greatest(${now}, last_push_at + interval '1 hour')
-    from ${watchZones} where id = any(${sql.param(zoneIds)}::uuid[]) for key share`);
+    from ${watchZones} where ${isAmong(watchZones.id, zoneIds)} for key share`);
 }
 
 /** One push, inbox item and mail for each zone with due alerts, of the spots that its owner can still see. */

@@ -2,7 +2,7 @@ import { hasAny, tagTable, tagValues, type Tags, type ValuesByKey } from "../osm
 import { parseMaxspeed } from "./measures";
 
 /** A key such as `sidewalk`, and its forms for each side of the road. */
-export function onAnySide(key: string, ...values: string[]): ValuesByKey {
+function onAnySide(key: string, ...values: string[]): ValuesByKey {
   const keys = [key, `${key}:both`, `${key}:left`, `${key}:right`];
   return Object.fromEntries(keys.map((each) => [each, tagValues(...values)]));
 }

@@ -33,7 +33,7 @@ export function wayKindOf(tags: Tags): WayKind {
 
 export const isFerry = (tags: Tags): boolean => tags.route === "ferry";
 export const isRoundabout = (tags: Tags): boolean => ROUNDABOUTS.has(tags.junction);
-export const isBridge = (tags: Tags): boolean => isSet(tags.bridge);
+const isBridge = (tags: Tags): boolean => isSet(tags.bridge);
 
 export function isTunnel(tags: Tags): boolean {
   return isSet(tags.tunnel) && tags.tunnel !== "building_passage";
