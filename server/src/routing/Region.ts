@@ -4,7 +4,7 @@ import { Obstacles } from "./obstacles/Obstacles";
 import { toUnits } from "./packed/points";
 import type { RegionData } from "./regionData";
 import { nameAt } from "./scenery/nameAt";
-import { namedPlacesOf, type NamedPlace } from "./scenery/namedPlaces";
+import { namedPlacesOf, type LocalityFinder, type NamedPlace } from "./scenery/namedPlaces";
 import { Scenery, type SceneryFeature } from "./scenery/Scenery";
 import { Terrain } from "./terrain/Terrain";
 
@@ -53,8 +53,8 @@ export class Region {
   }
 
   /** Worked out on each call, so keep the result. */
-  namedPlaces(): NamedPlace[] {
-    return namedPlacesOf(this.scenery);
+  namedPlaces(outsideLocalityAt?: LocalityFinder): NamedPlace[] {
+    return namedPlacesOf(this.scenery, outsideLocalityAt);
   }
 
   nameAt(position: LatLng, withinM: number): string | undefined {

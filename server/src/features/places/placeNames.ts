@@ -1,30 +1,11 @@
 import { bboxAround, distanceM, type LatLng } from "@/core/geo";
 import { t } from "@/core/i18n";
 import type { Region } from "../../routing/Region";
-import type { GazetteerEntry } from "./gazetteerData";
 import { regionPlaces } from "./regionPlaces";
-import { leastBy, worldTowns } from "./worldTowns";
+import { leastBy, worldTownAt } from "./worldTowns";
 
 const BESIDE_STREET_M = 75;
 const IN_LOCALITY_M = 1_000;
-const NEAR_TOWN_M = 30_000;
-
-/** The list has only a point for each town, so its extent is guessed from its population. */
-function radiusM({ population }: GazetteerEntry): number {
-  return Math.max(IN_LOCALITY_M, 11 * Math.sqrt(population));
-}
-
-function worldTownAt(position: LatLng): { name: string; isInside: boolean } | undefined {
-  const towns = worldTowns()
-    .around(position, NEAR_TOWN_M)
-    .filter((town) => town.kind === "town");
-  const enclosing = leastBy(
-    towns.filter((town) => distanceM(position, town) <= radiusM(town)),
-    (town) => distanceM(position, town) / radiusM(town),
-  );
-  const town = enclosing ?? leastBy(towns, (each) => distanceM(position, each) - radiusM(each));
-  return town && { name: town.name, isInside: town === enclosing };
-}
 
 /** The town of the nearest named place, so that a street has the same one here as in search. */
 function localityAt(regions: readonly Region[], position: LatLng): string | null | undefined {

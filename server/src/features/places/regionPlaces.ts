@@ -3,7 +3,7 @@ import { distanceM, type LatLng } from "@/core/geo";
 import type { NamedPlace, Region } from "../../routing/Region";
 import { Gazetteer } from "./Gazetteer";
 import { packGazetteer, type GazetteerEntry, type Surroundings } from "./gazetteerData";
-import { nearestTown, worldTowns } from "./worldTowns";
+import { nearestTown, worldTownAt, worldTowns } from "./worldTowns";
 
 const RANKS_LIKE_POPULATION: Record<NamedPlace["kind"], number> = {
   street: 1500,
@@ -23,9 +23,13 @@ function worldTownNamed(name: string, near: LatLng, withinM: number): GazetteerE
 }
 
 /** An extract names no countries. A place's own town is a better guide by a border than the nearest. */
-function surroundingsOf(place: NamedPlace): Surroundings {
+function surroundingsOf(place: NamedPlace, settlements: NamedPlace[]): Surroundings {
   const ownTown = place.locality && worldTownNamed(place.locality, place, OWN_TOWN_M);
-  const { country = "", codes = "" } = (ownTown || nearestTown(place))?.surroundings ?? {};
+  const centre = settlements.find(
+    (each) => each.name === place.locality && distanceM(each, place) <= OWN_TOWN_M,
+  );
+  const { country = "", codes = "" } =
+    (ownTown || nearestTown(centre ?? place))?.surroundings ?? {};
   return {
     area: place.locality ?? null,
     country,
@@ -34,15 +38,16 @@ function surroundingsOf(place: NamedPlace): Surroundings {
 }
 
 /** Looks up a town once for its whole neighbourhood, since a region may have 100,000 streets. */
-function surroundingsFinder(): (place: NamedPlace) => Surroundings {
-  const found = new Map<string, Surroundings>();
+function oncePerNeighbourhood<Place extends LatLng & { locality?: string }, Found>(
+  find: (place: Place) => Found,
+): (place: Place) => Found {
+  const found = new Map<string, Found>();
   return (place) => {
     const cellsPerDegree = place.locality ? 10 : 100;
     const cell = [place.lat, place.lng].map((degrees) => Math.floor(degrees * cellsPerDegree));
     const key = `${place.locality} ${cell}`;
-    const surroundings = found.get(key) ?? surroundingsOf(place);
-    found.set(key, surroundings);
-    return surroundings;
+    if (!found.has(key)) found.set(key, find(place));
+    return found.get(key) as Found;
   };
 }
 
@@ -63,9 +68,12 @@ function toEntry(
 }
 
 function buildGazetteer(region: Region): Gazetteer | undefined {
-  const findSurroundings = surroundingsFinder();
-  const entries = region
-    .namedPlaces()
+  const places = region.namedPlaces(oncePerNeighbourhood((place) => worldTownAt(place)?.name));
+  const settlements = places.filter(({ kind, locality }) => kind === "settlement" && !locality);
+  const findSurroundings = oncePerNeighbourhood((place: NamedPlace) =>
+    surroundingsOf(place, settlements),
+  );
+  const entries = places
     .filter(
       (place) => place.kind !== "settlement" || !worldTownNamed(place.name, place, SAME_TOWN_M),
     )

@@ -9,6 +9,8 @@ import { packGazetteer, type GazetteerData, type GazetteerEntry } from "./gazett
 /** Written by scripts/buildPlaces.ts. */
 export const WORLD_TOWNS_FILE = packageFile("dist/places/towns.bin");
 
+const SMALLEST_TOWN_M = 1_000;
+const NEAR_TOWN_M = 30_000;
 const WIDENING_RADII_M = [5_000, 50_000, 300_000];
 
 export interface WorldData {
@@ -63,4 +65,21 @@ export function nearestTown(position: LatLng): GazetteerEntry | undefined {
     if (nearest && distanceM(position, nearest) <= radiusM) return nearest;
   }
   return undefined;
+}
+
+/** The list has only a point for each town, so its extent is guessed from its population. */
+function extentM({ population }: GazetteerEntry): number {
+  return Math.max(SMALLEST_TOWN_M, 11 * Math.sqrt(population));
+}
+
+export function worldTownAt(position: LatLng): { name: string; isInside: boolean } | undefined {
+  const towns = worldTowns()
+    .around(position, NEAR_TOWN_M)
+    .filter((town) => town.kind === "town");
+  const enclosing = leastBy(
+    towns.filter((town) => distanceM(position, town) <= extentM(town)),
+    (town) => distanceM(position, town) / extentM(town),
+  );
+  const town = enclosing ?? leastBy(towns, (each) => distanceM(position, each) - extentM(each));
+  return town && { name: town.name, isInside: town === enclosing };
 }

@@ -25,9 +25,16 @@ const LONGEST_REACH_M = 12_000;
 /** Pieces with one name that lie this close are one place, even across a locality's edge. */
 const SAME_PLACE_M = 500;
 
-/** Each named street, park and settlement, once for each locality that has it. */
-export function namedPlacesOf(scenery: Scenery): NamedPlace[] {
-  const localityAt = localityFinder(scenery);
+export type LocalityFinder = (position: LatLng) => string | undefined;
+
+/**
+ * Each named street, park and settlement, once for each locality that has it. `outsideLocalityAt`
+ * is asked where the extract has none, as one cut down to its streets never has.
+ */
+export function namedPlacesOf(scenery: Scenery, outsideLocalityAt?: LocalityFinder): NamedPlace[] {
+  const ownLocalityAt = localityFinder(scenery);
+  const localityAt: LocalityFinder = (position) =>
+    ownLocalityAt(position) ?? outsideLocalityAt?.(position);
   const groups = new Map<string, Map<string | undefined, NamedPlace[]>>();
   for (let feature = 0; feature < scenery.featureCount; feature++) {
     const kind = PLACE_KINDS[scenery.kindOf(feature).layer];
@@ -65,7 +72,7 @@ function reachOf(scenery: Scenery, feature: number): number {
   return REACH_M[scenery.kindOf(feature).class] ?? 0;
 }
 
-function localityFinder(scenery: Scenery): (position: LatLng) => string | undefined {
+function localityFinder(scenery: Scenery): LocalityFinder {
   const localities: (LatLng & { name?: string; reachM: number })[] = [];
   for (let feature = 0; feature < scenery.featureCount; feature++) {
     const reachM = reachOf(scenery, feature);
