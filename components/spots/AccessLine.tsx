@@ -23,13 +23,18 @@ export function AccessLine({
 }): ReactNode {
   const color = access === "ask" ? "caution" : "softInk";
   return (
-    <Row gap={4} style={styles.line}>
+    <Row gap={4} style={styles.shrinking}>
       <Icon name={ACCESS_ICONS[access]} size={isSpelledOut ? 15 : 13} color={color} />
-      <AppText variant={isSpelledOut ? "secondary" : "caption"} color={color} style={styles.words}>
+      <AppText
+        variant={isSpelledOut ? "secondary" : "caption"}
+        color={color}
+        numberOfLines={isSpelledOut ? undefined : 1}
+        style={styles.shrinking}
+      >
         {isSpelledOut ? accessAdvice(access) : accessLabel(access)}
       </AppText>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ line: { maxWidth: "100%" }, words: { flexShrink: 1 } });
+const styles = StyleSheet.create({ shrinking: { flexShrink: 1 } });

@@ -13,6 +13,8 @@ interface SightingLineProps {
   variant?: TextVariant;
   /** For a visit that no longer counts, or one that should invite nobody to pick. */
   isMuted?: boolean;
+  /** Follows it, as far as one line has room. */
+  note?: string;
 }
 
 /** "Ripe, seen 2 days ago". It has a colour only while it is worth acting on. */
@@ -20,14 +22,21 @@ export function SightingLine({
   sighting,
   variant = "strong",
   isMuted,
+  note,
 }: SightingLineProps): ReactNode {
   const { icon, color } = VISIT_LOOKS[sighting.state];
   const ink = markedStateOf({ lastVisit: sighting }, new Date()) && !isMuted ? color : "softInk";
   return (
     <Row gap={4}>
       <Icon name={icon} size={14} color={ink} />
-      <AppText variant={variant} color={ink} style={styles.words}>
+      <AppText
+        variant={variant}
+        color={ink}
+        numberOfLines={note ? 1 : undefined}
+        style={styles.words}
+      >
         {formatSighting(sighting)}
+        {note && <AppText variant="secondary" color="softInk">{` · ${note}`}</AppText>}
       </AppText>
     </Row>
   );
