@@ -23,7 +23,8 @@ interface PhotoPickerProps {
 
 export function PhotoPicker({ form, picking }: PhotoPickerProps): ReactNode {
   const styles = useStyles();
-  const [spotId, photos] = useWatch({ control: form.control, name: ["id", "photos"] });
+  const [spotId, inForm] = useWatch({ control: form.control, name: ["id", "photos"] });
+  const photos = inForm.filter(({ id }) => id !== picking.arrivingId);
   const [isChoosingSource, setIsChoosingSource] = useState(false);
   const chooseSource = (): void => {
     Keyboard.dismiss();

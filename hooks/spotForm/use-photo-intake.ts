@@ -1,5 +1,6 @@
 import type { ImagePickerAsset } from "expo-image-picker";
 import { useEffect, useState } from "react";
+import { Platform } from "react-native";
 import { t, type Words } from "@/core/i18n";
 import { showToast } from "@/lib/feedback/toast";
 import {
@@ -57,6 +58,14 @@ export function usePhotoIntake({
   useEffect(() => {
     if (isRestored) photosPickedMeanwhile().then(takeIn, () => showToast(unreadable(), "danger"));
   }, [isRestored, takeIn]);
+
+  useEffect(() => {
+    if (!isShrinking || Platform.OS !== "web") return;
+    // Until it is stored, a photo lives only in this page, so the browser asks before leaving it.
+    const ask = (event: Event): void => event.preventDefault();
+    addEventListener("beforeunload", ask);
+    return () => removeEventListener("beforeunload", ask);
+  }, [isShrinking]);
 
   const add = async (source: PhotoSource): Promise<void> => {
     setIsPicking(true);

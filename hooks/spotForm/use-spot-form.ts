@@ -53,8 +53,9 @@ export function useSpotForm(
   const isRestored = before ? defaultValues !== before : origin?.source === "restored";
   const isChanged = isDirty || isRestored;
   const picking = usePhotoPicking(form, isRestored);
-  const finish = useKeptForm(form, before ?? origin, isChanged || picking.isPicking);
-  const allowLeaving = useDiscardGuard(isChanged, finish);
+  const awaitsPhoto = picking.isPicking || picking.isShrinking;
+  const finish = useKeptForm(form, before ?? origin, isChanged || awaitsPhoto);
+  const allowLeaving = useDiscardGuard(isChanged || picking.isShrinking, finish);
   const [duplicate, setDuplicate] = useState<Duplicate | null>(null);
 
   const save = (draft: SpotDraft, waitMs: number): Promise<void> => {

@@ -65,9 +65,17 @@ async function keepPhoto(id: string, uri: string): Promise<void> {
   if (!(await photoFiles.read(id))) await photoFiles.keep(id, uri);
 }
 
+let photoWrites = Promise.resolve();
+
+/** Resolves once the device holds the photos of every form, or has refused them. */
+export function formPhotosStored(): Promise<void> {
+  return photoWrites;
+}
+
 export function keepUnfinished(origin: FormOrigin, { photos, ...fields }: SpotDraft): void {
   const added = photos.filter(({ id }) => !unfinishedAt(origin)?.photoIds.includes(id));
-  void Promise.allSettled(added.map(({ id, uri }) => uri && keepPhoto(id, uri)));
+  for (const { id, uri } of added)
+    if (uri) photoWrites = photoWrites.then(() => keepPhoto(id, uri)).catch(() => {});
   replaceAt(origin, [{ origin, fields, photoIds: photos.map(({ id }) => id) }]);
 }
 
