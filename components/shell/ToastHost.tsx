@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import FlashMessage, { type MessageComponentProps } from "react-native-flash-message";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useToastClearance } from "@/lib/feedback/toast";
 import { columns, useIsWide } from "@/lib/theme/layout";
 import { themedStyles } from "@/lib/theme/theme";
 import { radii, shadows, space } from "@/lib/theme/tokens";
@@ -22,6 +23,7 @@ function Toast({ message: { message, type = "info" } }: MessageComponentProps): 
   const isWide = useIsWide();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const clearance = useToastClearance();
   return (
     <Row
       role="status"
@@ -30,7 +32,7 @@ function Toast({ message: { message, type = "info" } }: MessageComponentProps): 
         styles.toast,
         isWide && columns.dialog,
         type === "danger" && styles.danger,
-        { marginTop: insets.top + HEADER_ROOM },
+        { marginTop: Math.max(insets.top + HEADER_ROOM, clearance.top + space.sm) },
       ]}
     >
       <Icon name={ICONS[type]} color="surface" />

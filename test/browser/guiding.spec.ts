@@ -14,6 +14,7 @@ import { button, expect, text } from "./fixtures";
 import { appIsInstalled, test } from "./releaseFixtures";
 import { choose, openTab, signUp } from "./userSteps";
 
+const BANNER_HEIGHT = 100;
 const FIX_EVERY_S = 12;
 
 test.use({ position: TOWN_CENTRE, extract: await townExtract() });
@@ -98,7 +99,11 @@ test("an outing on the release: suggested, kept, walked with no signal, and sync
     await tap("Picked");
     await page.getByRole("switch", { name: "Tell others it was ripe" }).click();
     await choose(page, "kg");
+    const toast = page.waitForFunction(
+      () => document.querySelector("[role=status]")?.getBoundingClientRect().top,
+    );
     await tap("1.5 kg");
+    expect(await (await toast).jsonValue()).toBeGreaterThan(BANNER_HEIGHT);
     await expect(text(page, "Stop 2 of 4")).toBeVisible();
   });
 
