@@ -13,7 +13,7 @@ import { QueryState } from "../ui/QueryState";
 import { Sheet, type SheetProps } from "../ui/Sheet";
 import { ShowMore } from "../ui/ShowMore";
 import { Touchable } from "../ui/Touchable";
-import { CollectionForm } from "./CollectionForm";
+import { CollectionSheet } from "./CollectionSheet";
 import { collectionsPitch } from "./collectionsPitch";
 import { CollectionSummary } from "./CollectionSummary";
 
@@ -54,15 +54,9 @@ export function CollectSheet({ spotId, isOpen, onClose }: CollectSheetProps): Re
   const isOffline = useIsOffline();
   const [isCreating, setIsCreating] = useState(false);
   const query = useApiPages(collectionsApi.listCollections, {}, { enabled: isOpen });
-  const stopCreating = (): void => setIsCreating(false);
 
-  if (isCreating) {
-    return (
-      <Sheet title={t("New collection")} isOpen={isOpen} onClose={stopCreating}>
-        <CollectionForm firstSpotId={spotId} onSaved={stopCreating} />
-      </Sheet>
-    );
-  }
+  if (isOpen && isCreating)
+    return <CollectionSheet firstSpotId={spotId} onClose={() => setIsCreating(false)} />;
   return (
     <Sheet title={t("Add to a collection")} isOpen={isOpen} onClose={onClose}>
       <ForagersOnly {...collectionsPitch()}>

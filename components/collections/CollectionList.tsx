@@ -7,9 +7,8 @@ import { AddButton } from "../ui/AddButton";
 import { ForagersOnly } from "../ui/ForagersOnly";
 import { PagedList } from "../ui/PagedList";
 import { Screen } from "../ui/Screen";
-import { Sheet } from "../ui/Sheet";
-import { CollectionForm } from "./CollectionForm";
 import { CollectionRow } from "./CollectionRow";
+import { CollectionSheet } from "./CollectionSheet";
 import { collectionsPitch } from "./collectionsPitch";
 
 export function CollectionList(): ReactNode {
@@ -17,7 +16,7 @@ export function CollectionList(): ReactNode {
   const [isCreating, setIsCreating] = useState(false);
   const query = useApiPages(collectionsApi.listCollections, {});
   const create = (): void => setIsCreating(true);
-  const stopCreating = (): void => setIsCreating(false);
+
   return (
     <Screen title={t("Collections")} scrolls={false} actions={<AddButton onPress={create} />}>
       <ForagersOnly {...collectionsPitch()}>
@@ -31,9 +30,7 @@ export function CollectionList(): ReactNode {
           }}
         />
       </ForagersOnly>
-      <Sheet title={t("New collection")} isOpen={isCreating} onClose={stopCreating}>
-        <CollectionForm onSaved={stopCreating} />
-      </Sheet>
+      {isCreating && <CollectionSheet onClose={() => setIsCreating(false)} />}
     </Screen>
   );
 }

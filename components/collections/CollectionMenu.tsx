@@ -8,8 +8,7 @@ import { showToast } from "@/lib/feedback/toast";
 import { goBack } from "@/lib/navigation";
 import { IconButton } from "../ui/IconButton";
 import { MenuSheet } from "../ui/MenuSheet";
-import { Sheet } from "../ui/Sheet";
-import { CollectionForm } from "./CollectionForm";
+import { CollectionSheet } from "./CollectionSheet";
 
 export function CollectionMenu({ collection }: { collection: Collection }): ReactNode {
   const isOffline = useIsOffline();
@@ -59,9 +58,7 @@ export function CollectionMenu({ collection }: { collection: Collection }): Reac
           },
         ]}
       />
-      <Sheet title={t("Edit collection")} isOpen={shown === "form"} onClose={close}>
-        <CollectionForm collection={collection} onSaved={close} />
-      </Sheet>
+      {shown === "form" && <CollectionSheet collection={collection} onClose={close} />}
     </>
   );
 }

@@ -43,6 +43,7 @@ export function PickedSheet({ isBusy, onPick, onClose }: PickedSheetProps): Reac
       isOpen
       title={t("How much did you pick?")}
       onClose={onClose}
+      isChanged={formState.dirtyFields.quantity}
       footer={
         formState.dirtyFields.quantity && (
           <Button label={t("Save harvest")} isBusy={isBusy} onPress={saveTyped} />

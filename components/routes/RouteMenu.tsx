@@ -13,8 +13,7 @@ import { KeepRouteSheet } from "../areas/KeepRouteSheet";
 import { ShareRouteSheet } from "../sharedRoutes/ShareRouteSheet";
 import { IconButton } from "../ui/IconButton";
 import { MenuSheet } from "../ui/MenuSheet";
-import { Sheet } from "../ui/Sheet";
-import { RouteNameForm } from "./RouteNameForm";
+import { RouteNameSheet } from "./RouteNameSheet";
 
 export function RouteMenu({ saving }: { saving: DraftSaving }): ReactNode {
   const navigation = useNavigation();
@@ -102,9 +101,7 @@ export function RouteMenu({ saving }: { saving: DraftSaving }): ReactNode {
           onClose={() => setIsKeeping(false)}
         />
       )}
-      <Sheet title={t("Save route")} isOpen={saving.isNaming} onClose={closeSheets}>
-        <RouteNameForm onSaved={stopNaming} />
-      </Sheet>
+      {saving.isNaming && <RouteNameSheet onSaved={stopNaming} onClose={closeSheets} />}
       {editionToShare === draft.edition && draft.saved && !hasUnsavedChanges(draft) && (
         <ShareRouteSheet route={{ ...draft.saved, stops: draft.stops }} onClose={closeSheets} />
       )}

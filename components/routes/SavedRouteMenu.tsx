@@ -10,8 +10,7 @@ import { noteRouteDeleted } from "@/lib/routes/keptRoutes";
 import { ShareRouteSheet } from "../sharedRoutes/ShareRouteSheet";
 import { IconButton } from "../ui/IconButton";
 import { MenuSheet } from "../ui/MenuSheet";
-import { Sheet } from "../ui/Sheet";
-import { RouteNameForm } from "./RouteNameForm";
+import { RouteNameSheet } from "./RouteNameSheet";
 
 export function SavedRouteMenu({ route }: { route: SavedRoute }): ReactNode {
   const isOffline = useIsOffline();
@@ -68,9 +67,7 @@ export function SavedRouteMenu({ route }: { route: SavedRoute }): ReactNode {
           },
         ]}
       />
-      <Sheet title={t("Rename route")} isOpen={shown === "name"} onClose={close}>
-        <RouteNameForm route={route} onSaved={close} />
-      </Sheet>
+      {shown === "name" && <RouteNameSheet route={route} onSaved={close} onClose={close} />}
       {shown === "share" && <ShareRouteSheet route={route} onClose={close} />}
     </>
   );

@@ -21,7 +21,7 @@ interface ShareRouteSheetProps {
 
 /** Who can see one's own route, and when it sets out. */
 export function ShareRouteSheet({ route, onClose }: ShareRouteSheetProps): ReactNode {
-  const { sharing, errors, change, submit, isPending } = useRouteSharing(route, onClose);
+  const { sharing, isChanged, errors, change, submit, isPending } = useRouteSharing(route, onClose);
   const groups = useGroupChoices();
   const onlyGroupId = groups.data?.length === 1 ? groups.data[0].id : null;
   const looks = audienceLooks();
@@ -32,6 +32,7 @@ export function ShareRouteSheet({ route, onClose }: ShareRouteSheetProps): React
       title={t("Share route")}
       isOpen
       onClose={onClose}
+      isChanged={isChanged}
       footer={<Button label={action} isBusy={isPending} onPress={submit} />}
     >
       <Field label={t("Who can see it")} summary={who} error={errors.groupId?.message}>

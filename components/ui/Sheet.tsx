@@ -1,11 +1,12 @@
 import { NavigationRouteContext, useIsFocused } from "@react-navigation/native";
-import { Activity, use, type ReactNode } from "react";
+import { Activity, use, useState, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { Modal, Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "@/core/i18n";
 import { useOverlay } from "@/hooks/shell/use-overlay";
 import { useKeyboardHeight } from "@/hooks/use-is-keyboard-open";
+import { askToDiscard } from "@/lib/feedback/confirmation";
 import { columns, useIsWide } from "@/lib/theme/layout";
 import { themedStyles } from "@/lib/theme/theme";
 import { radii, space } from "@/lib/theme/tokens";
@@ -22,6 +23,8 @@ export interface SheetProps {
   children: ReactNode;
   /** Stays in view while the rest scrolls. */
   footer?: ReactNode;
+  /** It holds input that closing would lose, so it asks first. */
+  isChanged?: boolean;
 }
 
 /** A bottom sheet over a scrim, or a dialog on a wide screen. While another screen covers its own, it hides and keeps its text. */
@@ -30,7 +33,13 @@ export function Sheet({ isOpen, ...sheet }: SheetProps): ReactNode {
   return isOpen ? <OpenSheet {...sheet} /> : null;
 }
 
-function OpenSheet({ title, onClose, children, footer }: Omit<SheetProps, "isOpen">): ReactNode {
+function OpenSheet({
+  title,
+  onClose,
+  children,
+  footer,
+  isChanged,
+}: Omit<SheetProps, "isOpen">): ReactNode {
   const isWide = useIsWide();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -41,14 +50,22 @@ function OpenSheet({ title, onClose, children, footer }: Omit<SheetProps, "isOpe
   // A portal draws its content outside the screen, where `useRoute` would throw.
   const route = use(NavigationRouteContext);
   const isScreenInView = useIsFocused();
-  useOverlay(onClose, isScreenInView);
+  const [isAsking, setIsAsking] = useState(false);
+  const close = async (): Promise<void> => {
+    if (!isChanged) return onClose();
+    setIsAsking(true);
+    if (await askToDiscard()) onClose();
+    setIsAsking(false);
+  };
+  // Back takes the sheet out of the history, so it enters again once the question is answered.
+  useOverlay(close, isScreenInView && !isAsking);
   return (
     <Portal>
       <NavigationRouteContext value={route}>
         <Activity mode={isScreenInView ? "visible" : "hidden"}>
           <Modal
             visible
-            onDismiss={onClose}
+            onDismiss={close}
             overlayAccessibilityLabel={t("Dismiss")}
             style={[styles.modal, !isWide && styles.atBottom, { marginBottom }]}
             contentContainerStyle={[styles.sheet, isWide && [columns.dialog, styles.dialog]]}
@@ -63,7 +80,7 @@ function OpenSheet({ title, onClose, children, footer }: Omit<SheetProps, "isOpe
                 <AppText role="heading" variant="panelTitle" style={styles.title}>
                   {title}
                 </AppText>
-                <IconButton icon="close" label={t("Close")} color="softInk" onPress={onClose} />
+                <IconButton icon="close" label={t("Close")} color="softInk" onPress={close} />
               </Row>
               <FieldScroll contentContainerStyle={styles.content}>{children}</FieldScroll>
               {footer && <View style={styles.content}>{footer}</View>}

@@ -39,6 +39,7 @@ export function EditZoneSheet({ zone, onClose }: { zone: Zone; onClose: () => vo
       title={t("Edit zone")}
       isOpen
       onClose={onClose}
+      isChanged={form.formState.isDirty || radiusM !== zone.radiusM}
       footer={
         <Button
           label={t("Save zone")}

@@ -18,6 +18,7 @@ import { useApiWrite } from "../use-api-write";
 
 interface RouteSharing {
   sharing: Sharing;
+  isChanged: boolean;
   errors: FieldErrors<Sharing>;
   change: (changes: Partial<Sharing>) => void;
   submit: () => void;
@@ -37,8 +38,10 @@ export function useRouteSharing(route: ShareableRoute, onDone: () => void): Rout
   });
   return {
     sharing: useWatch({ control: form.control, compute: (values: Sharing) => values }),
+    isChanged: form.formState.isDirty,
     errors: form.formState.errors,
-    change: (changes) => form.reset({ ...form.getValues(), ...changes }),
+    change: (changes) =>
+      form.reset({ ...form.getValues(), ...changes }, { keepDefaultValues: true }),
     submit: form.handleSubmit((sharing) =>
       send({ params: { id: route.id }, body: changesOf(sharing) }),
     ),

@@ -32,7 +32,7 @@ export function useZoneForm(): ZoneForm {
   const [chosenCentre, setCentre] = useState<LatLng | null>(null);
   const [radiusM, setRadiusM] = useState(DEFAULT_RADIUS_M);
   const form = useForm({ resolver: zodResolver(nameSchema), defaultValues: { name: "" } });
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const allowLeaving = useDiscardGuard(form.formState.isDirty || radiusM !== DEFAULT_RADIUS_M);
   const centre = chosenCentre ?? fix;
 
   const creation = useApiWrite(zonesApi.createZone, {

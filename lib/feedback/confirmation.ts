@@ -1,4 +1,5 @@
 import { create } from "zustand";
+import { t } from "@/core/i18n";
 
 export interface Question {
   title: string;
@@ -24,5 +25,15 @@ export function askToConfirm(question: Question): Promise<boolean> {
       resolve(isConfirmed);
     };
     useConfirmation.setState({ question, answer });
+  });
+}
+
+export function askToDiscard(): Promise<boolean> {
+  return askToConfirm({
+    title: t("Discard your changes?"),
+    message: t("What you entered here has not been saved."),
+    confirmLabel: t("Discard"),
+    cancelLabel: t("Keep editing"),
+    isDestructive: true,
   });
 }

@@ -20,7 +20,12 @@ test("acceptance check 7: watch zone alert", async ({ page, server }) => {
     await button(page, /^Home/).click();
     await button(page, "Larger radius").click();
     expect((await drawnOnMap(page)).circles).toEqual([{ centre: LINZ, radiusM: 1500 }]);
+    await button(page, "Close").click();
+    await button(page, "Keep editing").click();
     await page.getByLabel("Name").fill("Old town");
+    await page.keyboard.press("Escape");
+    await expect(text(page, "Discard your changes?")).toBeVisible();
+    await page.keyboard.press("Escape");
     await button(page, "Save zone").click();
     await expect(text(page, "Zone saved")).toHaveCSS("pointer-events", "none");
     await expect(button(page, /^Old town 1.5 km around/)).toBeVisible();

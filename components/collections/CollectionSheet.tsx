@@ -13,6 +13,7 @@ import { showFormFailure } from "@/lib/feedback/failures";
 import { Button } from "../ui/Button";
 import { Field } from "../ui/Field";
 import { SegmentedControl, type Segment } from "../ui/SegmentedControl";
+import { Sheet } from "../ui/Sheet";
 import { TextField } from "../ui/TextField";
 
 const audiences = (): Segment<boolean>[] => [
@@ -20,23 +21,23 @@ const audiences = (): Segment<boolean>[] => [
   { value: true, label: t("Public"), icon: "globe-outline" },
 ];
 
-interface CollectionFormProps {
+interface CollectionSheetProps {
   /** The collection to change. Without it the form makes a new one. */
   collection?: Collection;
   firstSpotId?: string;
-  onSaved: () => void;
+  onClose: () => void;
 }
 
-export function CollectionForm({
+export function CollectionSheet({
   collection,
   firstSpotId,
-  onSaved,
-}: CollectionFormProps): ReactNode {
+  onClose,
+}: CollectionSheetProps): ReactNode {
   const form = useForm({
     resolver: zodResolver(newCollectionSchema),
     defaultValues: { name: collection?.name ?? "", isPublic: collection?.isPublic ?? false },
   });
-  const outcome = { onSuccess: onSaved, onError: (error: unknown) => showFormFailure(form, error) };
+  const outcome = { onSuccess: onClose, onError: (error: unknown) => showFormFailure(form, error) };
   const create = useApiWrite(collectionsApi.createCollection, outcome);
   const update = useApiWrite(collectionsApi.updateCollection, outcome);
   const isBusy = create.isPending || update.isPending;
@@ -47,7 +48,19 @@ export function CollectionForm({
   });
 
   return (
-    <>
+    <Sheet
+      title={collection ? t("Edit collection") : t("New collection")}
+      isOpen
+      onClose={onClose}
+      isChanged={form.formState.isDirty}
+      footer={
+        <Button
+          label={collection ? t("Save changes") : t("Create collection")}
+          onPress={submit}
+          isBusy={isBusy}
+        />
+      }
+    >
       <TextField
         control={form.control}
         name="name"
@@ -73,11 +86,6 @@ export function CollectionForm({
           </Field>
         )}
       />
-      <Button
-        label={collection ? t("Save changes") : t("Create collection")}
-        onPress={submit}
-        isBusy={isBusy}
-      />
-    </>
+    </Sheet>
   );
 }

@@ -15,15 +15,17 @@ import { useDraft } from "@/lib/routes/draftStore";
 import { noteRouteChanged, noteRouteCreated } from "@/lib/routes/keptRoutes";
 import { savableFields } from "@/lib/routes/routeDraft";
 import { Button } from "../ui/Button";
+import { Sheet } from "../ui/Sheet";
 import { TextField } from "../ui/TextField";
 
-interface RouteNameFormProps {
+interface RouteNameSheetProps {
   /** The route to rename. Without it the form saves the planner's route as a new one. */
   route?: SavedRoute;
   onSaved: () => void;
+  onClose: () => void;
 }
 
-export function RouteNameForm({ route, onSaved }: RouteNameFormProps): ReactNode {
+export function RouteNameSheet({ route, onSaved, onClose }: RouteNameSheetProps): ReactNode {
   const draft = useDraft();
   const form = useForm({
     resolver: zodResolver(routeNameSchema),
@@ -48,7 +50,13 @@ export function RouteNameForm({ route, onSaved }: RouteNameFormProps): ReactNode
   });
 
   return (
-    <>
+    <Sheet
+      title={route ? t("Rename route") : t("Save route")}
+      isOpen
+      onClose={onClose}
+      isChanged={form.formState.isDirty}
+      footer={<Button label={t("Save")} onPress={submit} isBusy={isBusy} />}
+    >
       <TextField
         control={form.control}
         name="name"
@@ -57,7 +65,6 @@ export function RouteNameForm({ route, onSaved }: RouteNameFormProps): ReactNode
         autoFocus
         onSubmitEditing={submit}
       />
-      <Button label={t("Save")} onPress={submit} isBusy={isBusy} />
-    </>
+    </Sheet>
   );
 }
