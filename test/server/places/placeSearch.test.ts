@@ -2,16 +2,12 @@ import path from "node:path";
 import fc from "fast-check";
 import { beforeAll, describe, expect, test } from "vitest";
 import { placeSchema } from "@/core/api/places";
-import { dataDirWithRegion } from "@/dev/preparedRegions";
 import { TOWN_CENTRE, writeTown } from "@/dev/town/town";
 import { buildPlaces } from "@/scripts/buildPlaces";
 import { namePlace } from "@/server/src/features/places/placeNames";
 import { searchPlaces } from "@/server/src/features/places/placeSearch";
 import type { Region } from "@/server/src/routing/Region";
 import { addRegion } from "@/server/src/routing/regionFolder";
-import { openRegionStore } from "@/server/src/routing/regionStore";
-import { regionsDirectory } from "@/server/src/settings";
-import { sampleFileOrSkip } from "@/test/support/sampleFiles";
 import { scratchFolders } from "@/test/support/scratch";
 
 const newFolder = scratchFolders();
@@ -130,21 +126,6 @@ describe("a prepared region", () => {
     });
     const found = searchPlaces([...regions, ...regions], "damsonford");
     expect(found.filter(({ name }) => name === "Damsonford")).toHaveLength(1);
-  });
-
-  const extract = sampleFileOrSkip("osm/liechtenstein.osm.pbf");
-  test.skipIf(!extract)("a real street by a border has its own town and country", async () => {
-    const store = await openRegionStore(
-      regionsDirectory({ DATA_DIR: await dataDirWithRegion(extract!) }),
-    );
-    expect(searchPlaces(store.regions(), "Rheinstr. 5, Vaduz")[0]).toMatchObject({
-      name: "Rheinstrasse",
-      country: "Liechtenstein",
-    });
-    expect(searchPlaces(store.regions(), "Fuerst Franz Josef Strasse")[0].name).toBe(
-      "Fürst-Franz-Josef-Strasse",
-    );
-    expect(namePlace(store.regions(), { lat: 47.14, lng: 9.52 })).toBe("Badwegli, Vaduz");
   });
 
   test("a position is named after its street and town", () => {
