@@ -2,6 +2,7 @@ import { QueryClient, useQuery, type UseQueryResult } from "@tanstack/react-quer
 import { t } from "@/core/i18n";
 
 const SLOW_DOWNLOAD_MS = 2500;
+const RETRY_EVERY_MS = 10_000;
 
 /** Whether the app's first part was slow to arrive. It never is from the browser's own store. */
 export const IS_LINK_SLOW = performance
@@ -19,6 +20,8 @@ const codeClient = new QueryClient({
       networkMode: "always",
       refetchOnReconnect: true,
       retry: 1,
+      // A signal can go and come back without the app noticing.
+      refetchInterval: ({ state }) => state.status === "error" && RETRY_EVERY_MS,
     },
   },
 });

@@ -1,8 +1,9 @@
+import { useConnection } from "../api/connection";
 import { onForeground } from "../appForeground";
 
 const QUIET_MS = 2500;
 
-// Both fail without a connection, and are tried again at the next return to the app.
+// Both fail without a connection, and are tried again when it or the user returns.
 function installOrUpdate(): void {
   navigator.serviceWorker
     .register("/service-worker.js")
@@ -25,11 +26,16 @@ export function keepAppInstalled(): () => void {
       installOrUpdate();
     }, QUIET_MS);
   });
-  downloads.observe({ type: "resource", buffered: true });
+  const awaitPause = (): void => downloads.observe({ type: "resource", buffered: true });
+  awaitPause();
   const stopUpdating = onForeground(installOrUpdate);
+  const stopResuming = useConnection.subscribe(({ isOffline }) => {
+    if (!isOffline && !navigator.serviceWorker.controller) awaitPause();
+  });
   return () => {
     clearTimeout(timer);
     downloads.disconnect();
     stopUpdating();
+    stopResuming();
   };
 }

@@ -11,8 +11,8 @@ export function securityHeaders(publicUrl: string): RequestHandler {
     crossOriginOpenerPolicy: false,
     contentSecurityPolicy: {
       directives: {
-        // The hash is of the one line in public/index.html that sets the theme.
-        scriptSrc: ["'self'", "'sha256-qdzXESSOOjSLbhqvrVRxMIPXf+dMRG5c9+GCwINm7Pw='"],
+        // The hash is of the script in public/index.html.
+        scriptSrc: ["'self'", "'sha256-52RzafUY6EY7Xz4qZMzVRVNMiFWZzli9IvuB5g/E2I4='"],
         // The browser map's worker and a photo that has not been sent yet are blobs.
         workerSrc: ["'self'", "blob:"],
         imgSrc: ["'self'", "data:", "blob:"],
