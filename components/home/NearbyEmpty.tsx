@@ -27,6 +27,10 @@ export function NearbyEmpty({ choice, onPin, onShow }: NearbyEmptyProps): ReactN
   const formatDistance = useDistanceFormat();
   const nearest = useNearbySpots(choice).spots.at(0);
 
+  const title = (): string => {
+    if (isFiltered) return t("No spots match here");
+    return isOffline ? t("No saved spots here") : t("No spots here yet");
+  };
   const advice = (): string => {
     if (isOffline) return t("Only spots saved on this device show while you are offline.");
     if (nearest)
@@ -45,9 +49,7 @@ export function NearbyEmpty({ choice, onPin, onShow }: NearbyEmptyProps): ReactN
           <Icon name={isFiltered ? "options-outline" : "leaf-outline"} size={28} color="action" />
         </View>
         <View style={styles.words}>
-          <AppText variant="panelTitle">
-            {isFiltered ? t("No spots match here") : t("No spots here yet")}
-          </AppText>
+          <AppText variant="panelTitle">{title()}</AppText>
           <AppText color="softInk">{advice()}</AppText>
         </View>
       </Row>
@@ -60,7 +62,9 @@ export function NearbyEmpty({ choice, onPin, onShow }: NearbyEmptyProps): ReactN
             style={styles.button}
           />
         ) : (
-          <Button label={t("Pin the first")} isCompact onPress={onPin} style={styles.button} />
+          !isOffline && (
+            <Button label={t("Pin the first")} isCompact onPress={onPin} style={styles.button} />
+          )
         )}
         {nearest && (
           <Button
