@@ -33,6 +33,7 @@ export function CodeStep({
   });
   const resend = useApiWrite(authApi.requestCode, {
     onSuccess: () => {
+      form.reset();
       setAwaitedCode({ email, claim });
       showToast(t("We sent a new code."));
     },

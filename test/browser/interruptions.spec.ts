@@ -9,7 +9,7 @@ import { harvestsOf, logHarvest } from "../support/harvestActs";
 import { createCollection, dropRow, evenly, saveRoute } from "../support/routeActs";
 import { editSpot } from "../support/spotActs";
 import { button, expect, openAs, test, text } from "./fixtures";
-import { openTab } from "./userSteps";
+import { choose, openTab } from "./userSteps";
 
 const stops = (page) => page.getByRole("list", { name: "Stops" }).getByRole("listitem");
 
@@ -74,13 +74,25 @@ test("a receipt outlives a reload, and then releases the harvest that the limit 
   await expect.poll(() => harvestsOf(forager)).toHaveLength(TIER_LIMITS.harvests.free + 1);
 });
 
-test("a reload keeps the code step", async ({ page }) => {
-  await page.goto("/sign-in");
+test("a reload keeps the code step, and the way back to the spot", async ({ page, server }) => {
+  const spot = await (await server.forager()).dropSpot(LINZ);
+  await page.goto(`/spot/${spot.id}`);
+  await choose(page, "Ripe");
   await page.getByRole("textbox", { name: "Email" }).fill("picker@example.org");
   await page.keyboard.press("Enter");
   await expect.poll(() => storedInBrowser(page, "plumward.")).toContain("picker@example.org");
   await page.reload();
   await expect(text(page, "code to picker@example.org")).toBeVisible();
+
+  const code = page.getByLabel("Code", { exact: true });
+  await code.fill("123");
+  await button(page, "Send a new code").click();
+  await expect(code).toBeEmpty();
+  await code.fill(server.mailbox.latestCode("picker@example.org"));
+  await button(page, "Continue").click();
+  await page.getByLabel("Handle").fill("picker");
+  await button(page, "Start foraging").click();
+  await expect(page).toHaveURL(`/spot/${spot.id}`);
 });
 
 test("two tabs add to one route", async ({ page, context, server }) => {
