@@ -3,6 +3,7 @@ import { MAX_PAGE_SIZE } from "@/core/api/paging";
 import { tallyHarvests } from "@/core/harvestStats";
 import { monthOf } from "@/lib/format/calendar";
 import { queuedThenSynced, toShownHarvest, type ShownHarvest } from "@/lib/harvests/shownHarvests";
+import { useShownSpots } from "@/lib/spots/shownSpots";
 import { useIsOutboxLoaded, useQueued } from "../outbox/use-outbox";
 import type { DeviceRead } from "../spots/use-spot";
 import { useApiPages, useApiQuery } from "../use-api-query";
@@ -10,7 +11,10 @@ import { useEveryPage } from "../use-every-page";
 
 /** Newest first. */
 export function useQueuedHarvests(): ShownHarvest[] {
-  return useQueued("harvest").map(toShownHarvest).reverse();
+  const spots = useShownSpots(({ byId }) => byId);
+  return useQueued("harvest")
+    .map((queued) => toShownHarvest(queued, spots.get(queued.body.spotId ?? "")))
+    .reverse();
 }
 
 export interface HarvestMonth {

@@ -1,21 +1,21 @@
 import type { Harvest } from "@/core/api/harvests";
+import type { Spot } from "@/core/api/spots";
 import { t } from "@/core/i18n";
 import type { QueuedEdit } from "../edits/editKinds";
 
 /** A harvest from the server, or one that is still in the outbox. */
 export type ShownHarvest = Omit<Harvest, "userId"> & { queueState?: "waiting" | "refused" };
 
-export function toShownHarvest({
-  body,
-  spotTitle,
-  queuedAt,
-  refusal,
-}: QueuedEdit<"harvest">): ShownHarvest {
+/** It takes its spot's plant, as the server will once it has synced. */
+export function toShownHarvest(
+  { body, spotTitle, queuedAt, refusal }: QueuedEdit<"harvest">,
+  spot?: Spot,
+): ShownHarvest {
   return {
     ...body,
     spotId: body.spotId ?? null,
     spotTitle,
-    plantId: null,
+    plantId: spot?.snackType === body.snackType ? spot.plantId : null,
     note: body.note ?? null,
     createdAt: queuedAt,
     queueState: refusal ? "refused" : "waiting",
