@@ -1,19 +1,24 @@
+import { storedInBrowser } from "@/dev/browserStorage";
 import { LINZ } from "../support/factories";
+import { plainPicture } from "../support/pictures";
 import { editSpot, readSpot } from "../support/spotActs";
 import { button, expect, openAs, test, text } from "./fixtures";
-import { descriptionField } from "./spotFormSteps";
+import { descriptionField, pickFromLibrary } from "./spotFormSteps";
 
-/** Keeps every write to IndexedDB waiting until the page is gone, as a slow phone might. */
-function stallStorage(page) {
+/** Keeps every write to IndexedDB waiting until it is freed or the page is gone, as a slow phone might. */
+function stallStorage(page, database = "plumward", store = "entries") {
   return page.evaluate(
-    () =>
+    ([name, table]) =>
       new Promise((resolve) => {
-        indexedDB.open("plumward").onsuccess = ({ target }) => {
-          const entries = target.result.transaction("entries", "readwrite").objectStore("entries");
-          const keepBusy = () => (entries.get("none").onsuccess = keepBusy);
+        const opening = indexedDB.open(name);
+        opening.onupgradeneeded = () => opening.result.createObjectStore(table);
+        opening.onsuccess = ({ target }) => {
+          const entries = target.result.transaction(table, "readwrite").objectStore(table);
+          const keepBusy = () => window.isStorageFree || (entries.get("none").onsuccess = keepBusy);
           resolve(void keepBusy());
         };
       }),
+    [database, store],
   );
 }
 
@@ -56,4 +61,27 @@ test("an edit outlasts such a reload too, over what was changed elsewhere meanwh
     description: "Now behind a fence",
     visibility: "private",
   });
+});
+
+test("a photo shows only once a reload would keep it, and until then the browser asks", async ({
+  page,
+  server,
+}) => {
+  const isLeavingQuestioned = () =>
+    page.evaluate(() => !dispatchEvent(new Event("beforeunload", { cancelable: true })));
+  const tile = button(page, "Remove photo 1");
+  await openAs(page, await server.forager(), `/spot/new?lat=${LINZ.lat}&lng=${LINZ.lng}`);
+  await stallStorage(page, "plumward.drafts.guest", "photos");
+  await pickFromLibrary(page, await plainPicture().jpeg().toBuffer());
+  await expect
+    .poll(() => storedInBrowser(page, "plumward.records.account"))
+    .toContain('"photoIds":["');
+  await expect(tile).toHaveCount(0);
+  expect(await isLeavingQuestioned()).toBe(true);
+
+  await page.evaluate(() => (window.isStorageFree = true));
+  await tile.waitFor();
+  await expect.poll(isLeavingQuestioned).toBe(false);
+  await page.reload();
+  await expect(tile).toBeVisible();
 });
