@@ -1,10 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import { useEffect, useState, type ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "@/core/i18n";
-import { useToastClearance } from "@/lib/feedback/toast";
 import { useColors } from "@/lib/theme/theme";
 import { space, type ColorName } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
@@ -30,22 +29,14 @@ export function Banner({ sign, headline, advice, isAlarm }: BannerProps): ReactN
     // iOS has no live regions.
     if (Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(advice);
   }, [advice]);
-  const isFocused = useIsFocused();
-  const [height, setHeight] = useState(0);
-  useEffect(() => {
-    if (!isFocused) return;
-    useToastClearance.setState({ top: height });
-    return () => useToastClearance.setState({ top: 0 });
-  }, [isFocused, height]);
   return (
     <Row
       role="group"
       aria-label={t("Directions")}
       gap={space.md}
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       style={[styles.banner, { paddingTop, backgroundColor: colors[fill] }]}
     >
-      {isFocused && !isAlarm && <StatusBar style="light" />}
+      {useIsFocused() && !isAlarm && <StatusBar style="light" />}
       {typeof sign === "string" ? <Icon name={sign} size={SIGN_SIZE} color={ink} /> : sign(ink)}
       <View style={styles.words}>
         <AppText variant="screenTitle" color={ink} maxFontSizeMultiplier={1.3}>

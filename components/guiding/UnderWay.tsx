@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useGuidance } from "@/hooks/guiding/use-guidance";
 import { useAwakeScreen } from "@/hooks/guiding/use-guided-trip";
+import { useToastsBelow } from "@/hooks/use-toasts-below";
 import type { Stretch } from "@/lib/guiding/stretch";
 import { useDraft } from "@/lib/routes/draftStore";
 import { useIsWide } from "@/lib/theme/layout";
@@ -17,6 +18,7 @@ export function UnderWay({ stretch }: { stretch: Stretch }): ReactNode {
   useAwakeScreen();
   const styles = useStyles();
   const isWide = useIsWide();
+  const keepToastsBelow = useToastsBelow();
   const mode = useDraft((draft) => draft.mode);
   const { guidance, reception } = useGuidance(stretch, mode);
   const { goal, arrival } = stretch;
@@ -24,7 +26,9 @@ export function UnderWay({ stretch }: { stretch: Stretch }): ReactNode {
   return (
     <BesideMap map={map}>
       <View style={styles.page}>
-        <GuideBanner stretch={stretch} guidance={guidance} reception={reception} />
+        <View onLayout={keepToastsBelow}>
+          <GuideBanner stretch={stretch} guidance={guidance} reception={reception} />
+        </View>
         {!isWide && map}
         {goal.stop && arrival ? (
           <StopPanel key={goal.key} goal={goal} spot={goal.stop.spot} arrival={arrival} />
