@@ -45,7 +45,7 @@ test("an invite link survives sign-in and asks before joining", async ({ page, s
   const group = await createGroup(owner, "Sunday pickers");
   await page.goto(group.inviteLink);
   await expect(text(page, group.inviteCode)).toBeVisible();
-  await page.getByRole("link", { name: "Open it in the browser" }).click();
+  await page.getByRole("link", { name: "Open in the browser" }).click();
 
   await button(page, "Sign in").click();
   await signUp(page, server.mailbox, "sloe_walker");

@@ -67,7 +67,7 @@ test("a group's link takes a member past the missing page to the spot and its ph
   await addPhoto(author, spot, await plainPicture().jpeg().toBuffer());
   await openAs(page, member, `/s/${spot.id}`);
   await expect(page.getByRole("heading", { name: "Spot unavailable" })).toBeVisible();
-  await page.getByRole("link", { name: "Open it in the browser" }).click();
+  await page.getByRole("link", { name: "Open in the browser" }).click();
   await expect(page.getByAltText("Photo 1")).toHaveJSProperty("naturalWidth", 40);
 
   await button(page, "Share").click();
