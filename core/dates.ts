@@ -1,4 +1,4 @@
-import { currentLanguage, formatDateTime, t } from "./i18n";
+import { currentLanguage, currentTranslator, formatDateTime, t } from "./i18n";
 import { monthName, shortMonthName } from "./seasons";
 
 type DateParts = Record<"weekday" | "day" | "month" | "shortMonth" | "year", string>;
@@ -38,7 +38,7 @@ export function formatDate(time: Date, style: DateStyle = "short"): string {
 }
 
 export function formatClock(time: Date): string {
-  return formatDateTime(time, { hour: "numeric", minute: "2-digit" }).replace(" ", "\u00A0");
+  return currentTranslator().clockFormat().format(time).replace(" ", "\u00A0");
 }
 
 /** Sunday is 0, as 7 January 2001 was. */

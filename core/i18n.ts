@@ -41,16 +41,20 @@ export class Translator {
   constructor(
     readonly language: Language,
     private readonly messages: Readonly<Record<string, string>> = {},
-    /** Numbers follow the device, whose decimal mark the keypad has too. */
-    private readonly numberLocale: string = language,
+    /** Numbers and clock times follow the device, whose keypad has the same decimal mark. */
+    private readonly deviceLocale: string = language,
   ) {}
 
   readonly numberFormat = memoized(
-    (options?: Intl.NumberFormatOptions) => new Intl.NumberFormat(this.numberLocale, options),
+    (options?: Intl.NumberFormatOptions) => new Intl.NumberFormat(this.deviceLocale, options),
   );
 
   readonly dateFormat = memoized(
     (options?: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(this.language, options),
+  );
+
+  readonly clockFormat = memoized(
+    () => new Intl.DateTimeFormat(this.deviceLocale, { hour: "numeric", minute: "2-digit" }),
   );
 
   private readonly pluralRules = memoized(

@@ -47,9 +47,9 @@ export async function speakWantedLanguage(): Promise<void> {
   const catalogue = await CATALOGUES[language]().catch(() => null);
   if (!catalogue || language !== wantedLanguage()) return;
   const [{ languageCode, regionCode }] = getLocales();
-  const numberLocale = [languageCode ?? language, regionCode, "u-nu-latn"].filter(Boolean);
+  const deviceLocale = [languageCode ?? language, regionCode, "u-nu-latn"].filter(Boolean);
   useTranslator.setState({
-    translator: new Translator(language, catalogue.default, numberLocale.join("-")),
+    translator: new Translator(language, catalogue.default, deviceLocale.join("-")),
   });
   setPageLanguage(language);
 }
