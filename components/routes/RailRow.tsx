@@ -74,7 +74,7 @@ export function RailRow(props: RailRowProps): ReactNode {
         <View style={[styles.track, isLast && styles.unseen]} />
       </View>
       <Row gap={0} style={styles.fill}>
-        <View style={styles.hairline} />
+        {!isFirst && <View style={styles.hairline} />}
         {onPress ? (
           <Touchable accessibilityHint={props.hint} onPress={onPress} style={styles.content}>
             {content}

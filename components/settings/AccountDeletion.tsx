@@ -34,8 +34,8 @@ export function AccountDeletion(): ReactNode {
       title: t("Delete your account?"),
       message:
         billingStore === "apple"
-          ? `${t("This cannot be undone.")} ${appleKeepsBilling()}`
-          : t("This cannot be undone."),
+          ? `${t("This can't be undone.")} ${appleKeepsBilling()}`
+          : t("This can't be undone."),
       confirmLabel: t("Delete for good"),
       isDestructive: true,
     });

@@ -49,6 +49,9 @@ export function ShareRouteSheet({ route, onClose }: ShareRouteSheetProps): React
             onChange={(groupId) => change({ groupId })}
           />
         )}
+        {route.visibility === "group" && sharing.visibility !== "group" && (
+          <Notice icon="people-outline" text={t("The group will no longer list this route.")} />
+        )}
         {count > 0 && (
           <Notice
             tone="quiet"

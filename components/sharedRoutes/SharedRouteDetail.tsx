@@ -7,6 +7,7 @@ import { spotTitle } from "@/core/snacks";
 import { descriptionOf } from "@/core/spotDescription";
 import { canBeTravelled } from "@/lib/routes/waypoints";
 import { useIsWide } from "@/lib/theme/layout";
+import { space } from "@/lib/theme/tokens";
 import { ForagerName } from "../foragers/ForagerName";
 import { PoisonousPill } from "../plants/PoisonousPill";
 import { LegFacts } from "../routes/LegFacts";
@@ -115,5 +116,11 @@ export function SharedRouteDetail({ route }: { route: SavedRoute }): ReactNode {
 
 const styles = StyleSheet.create({
   map: { height: 240, overflow: "hidden" },
-  stops: { gap: 0, padding: 0, overflow: "hidden" },
+  stops: {
+    gap: 0,
+    paddingVertical: space.xs,
+    paddingLeft: 0,
+    paddingRight: space.sm,
+    overflow: "hidden",
+  },
 });

@@ -78,9 +78,13 @@ test("a suggested loop is shared with a group, copied by a member, and then shar
   await openAs(page, leader, `/route/${route.id}`);
   await button(page, "Share route").click();
   await choose(page, "Link");
+  await expect(text(page, "The group will no longer list this route.")).toBeVisible();
+  await button(page, "Close").click();
+  await button(page, "Keep editing").click();
   await button(page, "Share the link").click();
   await expect(text(page, /^Copied/)).toBeVisible();
   const message = await page.evaluate(() => navigator.clipboard.readText());
+  expect(message).toContain("7 September 2047, 14:30");
   await page.goto(message.split("\n").at(-1));
   await expect(page.getByRole("main")).toContainText(/September 7, 2047 at 2:30.*4 stops/s);
   await expect(page.getByRole("img", { name: "A map of the route" })).toBeVisible();

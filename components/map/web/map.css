@@ -47,7 +47,11 @@
 .map-scale .maplibregl-ctrl-scale {
   border-width: 0 1.5px 1.5px;
   border-color: var(--softInk);
-  background: color-mix(in srgb, var(--surface) 85%, transparent);
+  /* A marker may lie under it. */
+  background: none;
+  text-shadow:
+    0 0 2px var(--surface),
+    0 0 4px var(--surface);
   color: var(--softInk);
   font: 10px / 14px var(--regularFont);
   pointer-events: none;
