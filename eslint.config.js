@@ -49,6 +49,10 @@ function withGlobalsForJavaScriptOnly(config) {
   return [rest, { files: ["**/*.js", "**/*.cjs"], languageOptions }];
 }
 
+const REACT_RULES = expo
+  .flatMap(({ rules = {} }) => Object.keys(rules))
+  .filter((rule) => rule.startsWith("react"));
+
 export default defineConfig([
   globalIgnores(["dist", ".cache", ".expo", "ios", "android", "plumward-data", "test-results"]),
   expo.flatMap(withGlobalsForJavaScriptOnly),
@@ -84,6 +88,11 @@ export default defineConfig([
       "@typescript-eslint/explicit-module-boundary-types": "error",
       "@typescript-eslint/ban-ts-comment": "error",
     },
+  },
+  // React's rules take a third of the time, and would find nothing here.
+  {
+    ignores: [...APP, "dev/app", "test/app"].map((folder) => `${folder}/**`),
+    rules: Object.fromEntries(REACT_RULES.map((rule) => [rule, "off"])),
   },
   // These run in Node, where nothing inlines the environment.
   { files: ["app.config.ts", "scripts/**"], rules: { "expo/no-env-var-destructuring": "off" } },
