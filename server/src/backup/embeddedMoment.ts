@@ -12,12 +12,22 @@ import { describeMoment, readRows, rowsPerBatch, selectAsJson, type Moment } fro
  * short statement of its own.
  */
 
-const PAGES_PER_LISTING = 64;
+const PAGES_PER_RANGE = 64;
+
+/** Where a range's rows now are. Each is what follows a `from`. */
+interface MomentRows {
+  unchanged: SQL;
+  kept: SQL;
+}
 
 /** A backup onto another disk has to work while a full one has made the database read-only. */
 const EVEN_IF_READ_ONLY = { accessMode: "read write" } as const;
 
 async function startKeepingRows(tx: Tx, shapes: TableShape[]): Promise<void> {
+  const triggers = shapes.map(
+    ({ name }) => sql`create trigger keep_row after update or delete on ${sql.identifier(name)}
+      for each row execute function moment.keep_row();`,
+  );
   await tx.execute(sql`create schema moment;
     create table moment.start as select pg_current_xact_id()::xid as transaction;
     create table moment.sizes as
@@ -28,11 +38,8 @@ async function startKeepingRows(tx: Tx, shapes: TableShape[]): Promise<void> {
       insert into moment.kept select tg_relid, old.ctid, old::text
       from moment.start where age(old.xmin) > age(transaction);
       return null;
-    end $$`);
-  for (const { name } of shapes) {
-    await tx.execute(sql`create trigger keep_row after update or delete on ${sql.identifier(name)}
-      for each row execute function moment.keep_row()`);
-  }
+    end $$;
+    ${sql.join(triggers)}`);
 }
 
 /** The caller holds the backup lock. */
@@ -41,28 +48,42 @@ export async function forgetMoment(db: Db): Promise<void> {
   await db.transaction((tx) => tx.execute(sql`drop schema moment cascade`), EVEN_IF_READ_ONLY);
 }
 
-async function* batchesOf(db: Db, shape: TableShape): AsyncIterable<string[]> {
-  const table = sql.identifier(shape.name);
-  const isThisTable = sql`relation = quote_ident(${shape.name})::regclass`;
-  const between = (first: string, last: string): { unchanged: SQL; kept: SQL } => ({
-    unchanged: sql`${table} where ctid between ${first}::tid and ${last}::tid
+const isOfTable = ({ name }: TableShape): SQL => sql`relation = quote_ident(${name})::regclass`;
+
+function rowsBetween(shape: TableShape, first: string, last: string): MomentRows {
+  return {
+    unchanged: sql`${sql.identifier(shape.name)} where ctid between ${first}::tid and ${last}::tid
       and age(xmin) > (select age(transaction) from moment.start)`,
-    kept: sql`moment.kept where ${isThisTable} and place between ${first}::tid and ${last}::tid`,
-  });
+    kept: sql`moment.kept where ${isOfTable(shape)} and place between ${first}::tid and ${last}::tid`,
+  };
+}
+
+async function* rangesOf(db: Db, shape: TableShape, firstPage: number): AsyncIterable<MomentRows> {
   const [{ pages }] = await queryRows<{ pages: number }>(
     db,
-    sql`select pages::int from moment.sizes where ${isThisTable}`,
+    sql`select pages::int from moment.sizes where ${isOfTable(shape)}`,
   );
+  // Places on a page count from 1, so these ranges do not overlap.
+  for (let page = firstPage; page < pages; page += PAGES_PER_RANGE)
+    yield rowsBetween(shape, `(${page},0)`, `(${page + PAGES_PER_RANGE},0)`);
+}
 
-  for (let page = 0; page < pages; page += PAGES_PER_LISTING) {
-    // Places on a page count from 1, so these ranges do not overlap.
-    const listed = between(`(${page},0)`, `(${page + PAGES_PER_LISTING},0)`);
+async function countAfterFirstRange(db: Db, shape: TableShape): Promise<number> {
+  let count = 0;
+  for await (const { unchanged, kept } of rangesOf(db, shape, PAGES_PER_RANGE))
+    count += await db.$count(sql`(select from ${kept} union all select from ${unchanged}) found`);
+  return count;
+}
+
+async function* batchesOf(db: Db, shape: TableShape): AsyncIterable<string[]> {
+  const table = sql.identifier(shape.name);
+  for await (const listed of rangesOf(db, shape, 0)) {
     const places = await queryRows<{ place: string }>(
       db,
       sql`select place from ${listed.kept} union all select ctid from ${listed.unchanged} order by 1`,
     );
     for (const batch of chunksOf(places, rowsPerBatch(shape))) {
-      const { unchanged, kept } = between(batch[0].place, batch[batch.length - 1].place);
+      const { unchanged, kept } = rowsBetween(shape, batch[0].place, batch[batch.length - 1].place);
       const keptRows = sql`unnest(array(select whole::public.${table} from ${kept}))`;
       yield readRows(
         db,
@@ -78,12 +99,17 @@ export async function withEmbeddedMoment<Result>(
   work: (moment: Moment) => Promise<Result>,
 ): Promise<Result> {
   await forgetMoment(db);
-  const description = await db.transaction(async (tx) => {
-    const described = await describeMoment(tx);
+  // Everybody waits for this, so it counts only the start of each table.
+  const { heading, shapes } = await db.transaction(async (tx) => {
+    const described = await describeMoment(tx, sql`ctid < ${`(${PAGES_PER_RANGE},0)`}::tid`);
     await startKeepingRows(tx, described.shapes);
     return described;
   }, EVEN_IF_READ_ONLY);
-  return work({ ...description, batchesOf: (shape) => batchesOf(db, shape) }).finally(() =>
-    forgetMoment(db),
-  );
+  try {
+    for (const [place, shape] of shapes.entries())
+      heading.tables[place].rowCount += await countAfterFirstRange(db, shape);
+    return await work({ heading, shapes, batchesOf: (shape) => batchesOf(db, shape) });
+  } finally {
+    await forgetMoment(db);
+  }
 }

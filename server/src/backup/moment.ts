@@ -16,13 +16,23 @@ export interface Moment {
 const EXACT_TEXT = sql`select set_config('datestyle', 'ISO', true), set_config('timezone', 'UTC', true),
   set_config('extra_float_digits', '3', true), set_config('bytea_output', 'hex', true)`;
 
-export async function describeMoment(tx: Tx): Promise<Omit<Moment, "batchesOf">> {
+export async function describeMoment(
+  tx: Tx,
+  isCounted: SQL = sql`true`,
+): Promise<Omit<Moment, "batchesOf">> {
   const shapes = await listTables(tx);
-  const tables: BackupHeading["tables"] = [];
-  for (const { name, columns } of shapes) {
-    const rowCount = await tx.$count(sql`${sql.identifier(name)}`);
-    tables.push({ name, columns: columns.map((column) => column.name), rowCount });
-  }
+  const counts = shapes.map(
+    ({ name }) => sql`(select count(*)::float8 from ${sql.identifier(name)} where ${isCounted})`,
+  );
+  const [{ rowCounts }] = await queryRows<{ rowCounts: number[] }>(
+    tx,
+    sql`select array[${commaList(counts)}] as "rowCounts"`,
+  );
+  const tables = shapes.map(({ name, columns }, place) => ({
+    name,
+    columns: columns.map((column) => column.name),
+    rowCount: rowCounts[place],
+  }));
   const heading: BackupHeading = {
     format: BACKUP_FORMAT,
     release: VERSION,

@@ -8,8 +8,8 @@ import { addPhoto, comment, deleteSpot, rate } from "@/test/support/spotActs";
 
 const server = serverPerTest();
 
-async function contentsOf({ shapes, batchesOf }, afterBatch?) {
-  const rows = [];
+async function contentsOf({ heading, shapes, batchesOf }, afterBatch?) {
+  const rows = heading.tables.map(({ name, rowCount }) => `${rowCount} in ${name}`);
   for (const shape of shapes) {
     for await (const batch of batchesOf(shape)) {
       rows.push(...batch.map((row) => `${shape.name} ${row}`));
