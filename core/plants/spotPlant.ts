@@ -17,11 +17,21 @@ function poisonousPlantNamed(text: string): Plant | undefined {
   return plants.every((plant) => plant?.isPoisonous) ? plants[0] : undefined;
 }
 
+const NAMES_REMEMBERED = 5000;
+const poisonousByName = new Map<string, Plant | undefined>();
+
+/** Every spot in every answer is asked about, and they share few names. */
+function rememberedPoisonousPlant(text: string): Plant | undefined {
+  if (poisonousByName.size > NAMES_REMEMBERED) poisonousByName.clear();
+  if (!poisonousByName.has(text)) poisonousByName.set(text, poisonousPlantNamed(text));
+  return poisonousByName.get(text);
+}
+
 /** The plant whose advice a spot shows. A poisonous one named in free text outweighs the choice. */
 export function plantOfSpot({ plantId, plantName }: PlantFields): Plant | undefined {
   const chosen = plantById(plantId);
   if (chosen?.isPoisonous || !plantName) return chosen;
-  return poisonousPlantNamed(plantName) ?? chosen;
+  return rememberedPoisonousPlant(plantName) ?? chosen;
 }
 
 export function namesPoisonousPlant(spot: PlantFields): boolean {
