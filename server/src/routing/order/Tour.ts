@@ -35,29 +35,31 @@ export class Tour {
     this.measureFrom(1);
   }
 
-  /** Starts afresh: takes the places in a random order, and puts each where it adds the least. */
-  rebuild(random: Random): void {
-    const { costs, places, size } = this;
-    for (let placed = 1; placed < size; placed++) {
-      const drawn = placed + Math.floor(random() * (size - placed));
-      const place = places[drawn];
-      places[drawn] = places[placed];
-      places[placed] = 0;
-      let bestCut = 1;
-      let leastAdded = Infinity;
-      for (let cut = 1; cut <= placed; cut++) {
-        const row = places[cut - 1] * size;
-        const added =
-          costs[row + place] + costs[place * size + places[cut]] - costs[row + places[cut]];
-        if (added >= leastAdded) continue;
-        leastAdded = added;
-        bestCut = cut;
-      }
-      for (let position = placed; position > bestCut; position--)
-        places[position] = places[position - 1];
-      places[bestCut] = place;
+  /** Starts afresh, around `scattered` places in a random order. */
+  rebuild(scattered: number, random: Random): void {
+    for (let position = 1; position <= scattered; position++)
+      this.places[position] = this.drawFrom(position, random);
+    this.insertFrom(scattered + 1, random);
+    this.unsettled = (1 << this.size) - 1;
+    this.measureFrom(1);
+  }
+
+  /** Takes out `count` places in a row, going on past the end if need be, and puts them back afresh. */
+  rebuildStretch(first: number, count: number, random: Random): void {
+    const { places, spare, size, positionOf } = this;
+    let kept = 1;
+    let taken = 0;
+    for (let position = 1; position < size; position++) {
+      const offset = position < first ? position - first + size - 1 : position - first;
+      if (offset < count) spare[taken++] = places[position];
+      else places[kept++] = places[position];
     }
-    this.unsettled = (1 << size) - 1;
+    for (let index = 0; index < taken; index++) places[kept + index] = spare[index];
+    this.insertFrom(kept, random);
+    for (let cut = 1; cut <= size; cut++) {
+      const wasNext = (positionOf[places[cut]] || size) === positionOf[places[cut - 1]] + 1;
+      if (!wasNext) this.unsettleAt(cut);
+    }
     this.measureFrom(1);
   }
 
@@ -95,6 +97,38 @@ export class Tour {
       if (!this.improveBySwap(place)) this.improveByReversal(place);
     }
     this.unsettled = 0;
+  }
+
+  /** Takes one of the places from that position on, and leaves the position free. */
+  private drawFrom(position: number, random: Random): number {
+    const { places, size } = this;
+    const drawn = position + Math.floor(random() * (size - position));
+    const place = places[drawn];
+    places[drawn] = places[position];
+    return place;
+  }
+
+  /** Takes the places from that position on in a random order, and puts each where it adds the least. */
+  private insertFrom(first: number, random: Random): void {
+    const { costs, places, size } = this;
+    for (let placed = first; placed < size; placed++) {
+      const place = this.drawFrom(placed, random);
+      places[placed] = 0;
+      let bestCut = 1;
+      let leastAdded = costs[place] + costs[place * size + places[1]] - costs[places[1]];
+      for (let cut = 2; cut <= placed; cut++) {
+        const row = places[cut - 1] * size;
+        const added =
+          costs[row + place] + costs[place * size + places[cut]] - costs[row + places[cut]];
+        // All bits are set if it adds less. A branch here would be guessed wrong too often.
+        const isLess = (added - leastAdded) >> 31;
+        leastAdded ^= (leastAdded ^ added) & isLess;
+        bestCut ^= (bestCut ^ cut) & isLess;
+      }
+      for (let position = placed; position > bestCut; position--)
+        places[position] = places[position - 1];
+      places[bestCut] = place;
+    }
   }
 
   /** Gives `a` a nearer successor, whose old predecessor `b` then takes that of some `c`. */

@@ -3,10 +3,13 @@ import { Tour } from "./Tour";
 
 // Work is counted and chance is seeded, so that the same costs always give the same order.
 const SEED = 1;
-const MIN_RUNS = 15;
-const MAX_RUNS = 60;
+const MIN_RUNS = 10;
+const MAX_RUNS = 80;
 const AGREEING_RUNS = 7;
 const FRUITLESS_KICKS = 3;
+const REBUILT_SHARE = 0.6;
+/** Starts that are all built with care share one outline, and would agree on it even when it is wrong. */
+const SCATTERED_PLACES = 8;
 
 /** Runs a local search from fresh starts until several agree, so that hard cases get more work. */
 export function searchTour(costs: Int32Array, size: number): number[] {
@@ -29,12 +32,13 @@ export function searchTour(costs: Int32Array, size: number): number[] {
 
 /** Iterated local search: disturb a good tour, let it settle, and keep it if it is no worse. */
 function searchAfresh(tour: Tour, kept: Int32Array, random: Random): void {
-  tour.rebuild(random);
+  tour.rebuild(SCATTERED_PLACES, random);
   tour.descend();
   for (let fruitless = 0; fruitless < FRUITLESS_KICKS;) {
     const keptCost = tour.cost;
     kept.set(tour.places);
-    kick(tour, random);
+    if (fruitless % 2 === 0) rebuildPart(tour, random);
+    else kick(tour, random);
     tour.descend(keptCost);
     fruitless = tour.cost < keptCost ? 0 : fruitless + 1;
     if (tour.cost > keptCost) tour.restore(kept);
@@ -54,6 +58,15 @@ function levelled(costs: Int32Array, size: number): Int32Array {
     for (let from = 0; from < size; from++) result[from * size + to] -= mean;
   }
   return result;
+}
+
+function rebuildPart(tour: Tour, random: Random): void {
+  const movable = tour.places.length - 2;
+  tour.rebuildStretch(
+    1 + Math.floor(random() * movable),
+    Math.round(REBUILT_SHARE * movable),
+    random,
+  );
 }
 
 /** Makes two overlapping changes at four random cuts, which no single change undoes. */
