@@ -49,7 +49,7 @@ export const WAY_KINDS = [
 ] as const;
 export type WayKind = (typeof WAY_KINDS)[number];
 
-const HEADINGS = ["n", "ne", "e", "se", "s", "sw", "w", "nw"] as const;
+export const HEADINGS = ["n", "ne", "e", "se", "s", "sw", "w", "nw"] as const;
 export type Heading = (typeof HEADINGS)[number];
 
 /** `bearing` is in degrees clockwise from north, within ±360. */

@@ -9,7 +9,7 @@ import type { SceneryData } from "./scenery/buildScenery";
 import type { HeightGrid } from "./terrain/Terrain";
 
 /** Raise it with any change to what `RegionData` holds or means. Older regions are then prepared again. */
-export const REGION_FORMAT = 2;
+export const REGION_FORMAT = 3;
 
 /** Everything that is prepared from an extract: a few plain values, and the rest typed arrays. */
 export interface RegionData {

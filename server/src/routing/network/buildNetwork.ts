@@ -4,7 +4,7 @@ import type { WayShapes } from "../osm/WayShapes";
 import { groupByKey } from "../packed/grouping";
 import { intList, NumberList } from "../packed/NumberList";
 import { pointAt, toUnits } from "../packed/points";
-import type { Network } from "./network";
+import { measureStartBearing, type Network } from "./network";
 import type { RoadCollector } from "./RoadCollector";
 
 /** A longer segment could pass over a hill between its two points. */
@@ -94,8 +94,11 @@ export function buildNetwork(
     kind: new Uint8Array(edgeCount),
     name: new Int32Array(edgeCount),
     startJunction: startJunction.toArray(),
+    startBearing: new Float32Array(2 * edgeCount),
     exits: groupByKey(startJunction.toArray(), junctionNodes.length),
   };
+  for (let link = 0; link < 2 * edgeCount; link++)
+    network.startBearing[link] = measureStartBearing(network, link);
   roads.forEach(({ kind, name }, road) => {
     const [first, end] = [firstEdge.values[road], firstEdge.values[road + 1]];
     network.kind.fill(WAY_KINDS.indexOf(kind), first, end);

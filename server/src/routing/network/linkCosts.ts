@@ -3,15 +3,7 @@ import type { Profile } from "../profiles/profile";
 import { PROFILES } from "../profiles/profiles";
 import type { Survey } from "./buildNetwork";
 import { costOfSeconds, LOCAL_ENTRY_COST, secondsToCover, USUAL_KMH } from "./costs";
-import {
-  edgeOf,
-  isBackward,
-  reverseOf,
-  startBearing,
-  turnAngle,
-  type Contact,
-  type Network,
-} from "./network";
+import { edgeOf, isBackward, reverseOf, turnAngle, type Contact, type Network } from "./network";
 
 export const CLOSED = 0;
 
@@ -101,11 +93,10 @@ export function turnPricer(network: Network, profile: Profile, prices: LinkPrice
   const { turning } = profile;
   if (!turning) return () => 0;
   const { linkCost, isLocalOnly } = prices;
-  const bearings = new Float32Array(linkCost.length);
+  const { startBearing } = network;
   const roadsMeeting = new Int32Array(network.exits.first.length);
   for (let link = 0; link < linkCost.length; link++) {
     if (linkCost[link] === CLOSED && linkCost[reverseOf(link)] === CLOSED) continue;
-    bearings[link] = startBearing(network, link);
     roadsMeeting[network.startJunction[link]]++;
   }
 
@@ -113,7 +104,7 @@ export function turnPricer(network: Network, profile: Profile, prices: LinkPrice
     if (to === reverseOf(from)) return turning.aboutS;
     const isMereBend = roadsMeeting[network.startJunction[to]] <= 2;
     if (isMereBend) return 0;
-    const rightAngles = turnAngle(bearings[reverseOf(from)], bearings[to]) / 90;
+    const rightAngles = turnAngle(startBearing[reverseOf(from)], startBearing[to]) / 90;
     return turning.rightAngleS * Math.min(2, rightAngles ** 2);
   };
 

@@ -1,5 +1,4 @@
 import { WAY_KINDS, type WayKind } from "@/core/api/plans";
-import { wrapLng } from "@/core/geo";
 import { membersOf, type Grouping } from "../packed/grouping";
 import { bearingAlong, type Points } from "../packed/points";
 
@@ -21,6 +20,8 @@ export interface Network {
   name: Int32Array;
   /** Per link, the junction that it leaves. */
   startJunction: Int32Array;
+  /** Per link, the bearing on which it leaves. */
+  startBearing: Float32Array;
   /** Per junction, the links that leave it. */
   exits: Grouping;
 }
@@ -67,7 +68,7 @@ export function heightAfter({ heightsM }: Network, { point, share }: Contact): n
   return heightsM ? heightsM[point] + share * (heightsM[point + 1] - heightsM[point]) : NaN;
 }
 
-export function startBearing(network: Network, link: number): number {
+export function measureStartBearing(network: Network, link: number): number {
   return bearingAlong(network, startPoint(network, link), endPoint(network, link), BEARING_SPAN_M);
 }
 
@@ -76,5 +77,6 @@ export function startBearing(network: Network, link: number): number {
  * along the way in and on along the way out.
  */
 export function turnAngle(backBearing: number, onwardBearing: number): number {
-  return wrapLng(onwardBearing - backBearing + 180);
+  const between = onwardBearing - backBearing;
+  return between > 0 ? between - 180 : between + 180;
 }

@@ -5,11 +5,23 @@ export interface Names {
 }
 
 export const NO_NAME = 0;
+const NAMES_REMEMBERED = 50_000;
 
 const utf8 = new TextDecoder();
 
 export function nameOf({ firstByte, bytes }: Names, id: number): string | undefined {
   return id === NO_NAME ? undefined : utf8.decode(bytes.subarray(firstByte[id], firstByte[id + 1]));
+}
+
+const decoded = new WeakMap<Names, Map<number, string | undefined>>();
+
+/** For names that are asked for again and again, as the streets of directions are. */
+export function rememberedNameOf(names: Names, id: number): string | undefined {
+  let known = decoded.get(names);
+  if (!known || known.size > NAMES_REMEMBERED) decoded.set(names, (known = new Map()));
+  let name = known.get(id);
+  if (name === undefined && id !== NO_NAME) known.set(id, (name = nameOf(names, id)));
+  return name;
 }
 
 export class NameCollector {

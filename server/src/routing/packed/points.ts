@@ -30,30 +30,41 @@ export interface MeasuredPoints {
   alongM: Float64Array | Float32Array;
 }
 
-/**
- * Degrees clockwise from north, within ±180, from one point of a line to the place `spanM` farther
- * along it towards `last`, or to `last` if that is nearer.
- */
-export function bearingAlong(
+/** From one point of a line to the place `spanM` farther along it towards `last`, or to `last` if that is nearer. */
+export function offsetAlong(
   { points, alongM }: MeasuredPoints,
   from: number,
   last: number,
   spanM: number,
-): number {
-  const step = Math.sign(last - from);
+): { north: number; east: number } {
+  const step = last < from ? -1 : 1;
   let to = from;
   while (to !== last && (alongM[to] - alongM[from]) * step < spanM) to += step;
   const overM = (alongM[to] - alongM[from]) * step - spanM;
-  const back = overM > 0 ? overM / Math.abs(alongM[to] - alongM[to - step]) : 0;
-  const north =
-    points[2 * to] - points[2 * from] + back * (points[2 * (to - step)] - points[2 * to]);
+  const before = overM > 0 ? to - step : to;
+  const back = overM > 0 ? overM / Math.abs(alongM[to] - alongM[before]) : 0;
+  const north = points[2 * to] - points[2 * from] + back * (points[2 * before] - points[2 * to]);
   const east =
     points[2 * to + 1] -
     points[2 * from + 1] +
-    back * (points[2 * (to - step) + 1] - points[2 * to + 1]);
-  const cosLat = Math.cos((points[2 * from] / UNITS_PER_DEGREE) * RADIANS_PER_DEGREE);
-  const eastDegrees = wrapLng(east / UNITS_PER_DEGREE) * cosLat;
-  return Math.atan2(eastDegrees, north / UNITS_PER_DEGREE) / RADIANS_PER_DEGREE;
+    back * (points[2 * before + 1] - points[2 * to + 1]);
+  return { north: north / UNITS_PER_DEGREE, east: wrapLng(east / UNITS_PER_DEGREE) };
+}
+
+/** How long a degree of longitude is there, in degrees of latitude. */
+export function eastScaleAt(points: Points, point: number): number {
+  return Math.cos((points[2 * point] / UNITS_PER_DEGREE) * RADIANS_PER_DEGREE);
+}
+
+/** Of `offsetAlong`, in degrees clockwise from north, within ±180. */
+export function bearingAlong(
+  line: MeasuredPoints,
+  from: number,
+  last: number,
+  spanM: number,
+): number {
+  const { north, east } = offsetAlong(line, from, last, spanM);
+  return Math.atan2(east * eastScaleAt(line.points, from), north) / RADIANS_PER_DEGREE;
 }
 
 /** Measures from one position to nearby segments, taking the ground around it as flat. */

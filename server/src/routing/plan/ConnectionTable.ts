@@ -1,4 +1,4 @@
-import { distanceM, type LatLng } from "@/core/geo";
+import { distanceM, EARTH_RADIUS_M, RADIANS_PER_DEGREE, type LatLng } from "@/core/geo";
 import type { TravelMode } from "@/core/travelModes";
 import { secondsToCover, USUAL_KMH } from "../network/costs";
 import { MAX_GAP_M } from "../network/joins";
@@ -7,6 +7,7 @@ import type { Connection } from "./connection";
 import { pathlessSeconds, RegionRoutes, type Landing } from "./RegionRoutes";
 
 const MAX_STRAIGHT_WALK_M = 100;
+const MAX_STRAIGHT_WALK_LAT = MAX_STRAIGHT_WALK_M / EARTH_RADIUS_M / RADIANS_PER_DEGREE;
 /** Two extracts of one place differ by about this much. A wider gap means that ways are missing. */
 const SAME_GAPS_M = 20;
 
@@ -20,18 +21,13 @@ export class ConnectionTable {
   private readonly routes: RegionRoutes[];
   /** Per stop, as the region with the nearest way sees it. */
   private readonly landings: (Landing | undefined)[];
-  /** Per stop, how far it is from itself and each stop before it. */
-  private readonly straightM: number[][];
 
   constructor(
     regions: readonly Region[],
     private readonly mode: TravelMode,
     readonly stops: readonly LatLng[],
   ) {
-    this.straightM = stops.map((from, index) =>
-      stops.slice(0, index + 1).map((to) => distanceM(from, to)),
-    );
-    const spanM = Math.max(...this.straightM.map((row) => Math.max(...row)));
+    const spanM = roughSpanM(stops);
     this.routes = regions
       .filter((region) => stops.some((stop) => region.isNear(stop, MAX_GAP_M)))
       .map((region) => new RegionRoutes(region, mode, stops, spanM));
@@ -72,10 +68,12 @@ export class ConnectionTable {
   }
 
   private apartM(from: number, to: number): number {
-    return this.straightM[Math.max(from, to)][Math.min(from, to)];
+    return distanceM(this.stops[from], this.stops[to]);
   }
 
   private straightWalk(from: number, to: number): Choice | undefined {
+    if (Math.abs(this.stops[from].lat - this.stops[to].lat) > MAX_STRAIGHT_WALK_LAT)
+      return undefined;
     const apartM = this.apartM(from, to);
     if (apartM > MAX_STRAIGHT_WALK_M) return undefined;
     const [start, end] = [this.landings[from], this.landings[to]];
@@ -110,6 +108,13 @@ export class ConnectionTable {
     }
     return best;
   }
+}
+
+/** Nearly the greatest distance between two stops: the farthest from that farthest from the first. */
+function roughSpanM(stops: readonly LatLng[]): number {
+  const fromFirstM = stops.map((stop) => distanceM(stops[0], stop));
+  const outermost = stops[fromFirstM.indexOf(Math.max(...fromFirstM))];
+  return Math.max(...stops.map((stop) => distanceM(outermost, stop)));
 }
 
 type RoutedChoice = Extract<Choice, { kind: "routed" }>;

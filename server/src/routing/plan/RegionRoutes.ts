@@ -34,7 +34,7 @@ export class RegionRoutes {
   private readonly rides: CourseTable;
   private readonly walks: CourseTable;
 
-  /** `spanM` is the greatest distance between two of the stops. */
+  /** `spanM` is about the greatest distance between two of the stops. */
   constructor(
     readonly region: Region,
     mode: TravelMode,
@@ -76,9 +76,11 @@ export class RegionRoutes {
     const start = this.landings[from];
     const end = this.landings[to];
     if (!start || !end) return undefined;
-    let seconds = start.leaveS + end.reachS;
-    this.eachStage(from, to, (table, a, b) => (seconds += table.durationS(a, b) ?? NaN));
-    return Number.isNaN(seconds) ? undefined : seconds;
+    const onWaysS =
+      start.onPaths || end.onPaths
+        ? this.secondsOfStages(from, to)
+        : (this.rides.durationS(from, to) ?? NaN);
+    return Number.isNaN(onWaysS) ? undefined : start.leaveS + end.reachS + onWaysS;
   }
 
   /** Only for a pair that has a duration. */
@@ -86,6 +88,12 @@ export class RegionRoutes {
     const stages: Stage[] = [];
     this.eachStage(from, to, (table, a, b) => stages.push(table.stage(a, b)));
     return stages;
+  }
+
+  private secondsOfStages(from: number, to: number): number {
+    let seconds = 0;
+    this.eachStage(from, to, (table, a, b) => (seconds += table.durationS(a, b) ?? NaN));
+    return seconds;
   }
 
   private eachStage(

@@ -1,9 +1,10 @@
 import { headingOf, type Step, type StepAction, type Turn } from "@/core/api/plans";
-import { nameOf } from "../packed/names";
+import { rememberedNameOf } from "../packed/names";
 import { bearingAlong } from "../packed/points";
 import type { RegionData } from "../regionData";
 import type { Connection } from "./connection";
-import { isSameWay, manoeuvresOf, TURN_DEGREES, type Manoeuvre } from "./manoeuvres";
+import { isSameWay, TURN_DEGREES, type Manoeuvre } from "./manoeuvre";
+import { ManoeuvreFinder } from "./ManoeuvreFinder";
 import { stepText } from "./stepText";
 import { positionOn, type Track } from "./track";
 
@@ -13,10 +14,10 @@ const MIN_WORDED_GAP_M = 10;
 /** The steps of a leg. The first is at its start, and their whole metres add up to its own. */
 export function directionsOf({ from, to, ways, isEstimate }: Connection, track: Track): Step[] {
   const lastPoint = track.count - 1;
-  const atM = ({ point }: Step): number => Math.round(track.alongM[point]);
+
   const arrival = stepAt(track, lastPoint, "arrive", "arrive");
   const steps: Step[] = [];
-  if (atM(arrival) > 0) {
+  if (wholeMetresTo(arrival, track) > 0) {
     if (ways) addRoutedSteps(steps, ways.region, track);
     else steps.push(straightStep(track, 0, isEstimate ? "estimate" : "walk"));
   }
@@ -24,11 +25,17 @@ export function directionsOf({ from, to, ways, isEstimate }: Connection, track: 
   // The line rounds a stop's position, and a step at the stop does not.
   [steps[0].lat, steps[0].lng] = [from.position.lat, from.position.lng];
   [arrival.lat, arrival.lng] = [to.position.lat, to.position.lng];
-  steps.forEach((step, index) => {
-    if (step !== arrival) step.distanceM = atM(steps[index + 1]) - atM(step);
+  for (let index = 0; index < steps.length; index++) {
+    const step = steps[index];
+    if (step !== arrival)
+      step.distanceM = wholeMetresTo(steps[index + 1], track) - wholeMetresTo(step, track);
     step.text = stepText(step);
-  });
+  }
   return steps;
+}
+
+function wholeMetresTo({ point }: Step, { alongM }: Track): number {
+  return Math.round(alongM[point]);
 }
 
 function addRoutedSteps(steps: Step[], region: RegionData, track: Track): void {
@@ -38,11 +45,12 @@ function addRoutedSteps(steps: Step[], region: RegionData, track: Track): void {
   for (const traced of stages) {
     const { mode } = traced.stage;
     const changeOver = isRiding ? "park" : mode;
-    const manoeuvres = manoeuvresOf(region, track, traced);
-    manoeuvres.forEach((manoeuvre, index) => {
+    const manoeuvres = new ManoeuvreFinder(region, track, traced).findAll();
+    for (let index = 0; index < manoeuvres.length; index++) {
+      const manoeuvre = manoeuvres[index];
       const point = steps.length > 0 || isStartWorded ? manoeuvre.point : 0;
       const step = stepAt(track, point, manoeuvre.action, turnOf(manoeuvre));
-      step.street = nameOf(region.names, manoeuvre.name) ?? null;
+      step.street = rememberedNameOf(region.names, manoeuvre.name) ?? null;
       step.way = manoeuvre.kind;
       if (step.turn === "ferry") step.action = "ferry";
       else if (step.action === "depart") {
@@ -55,7 +63,7 @@ function addRoutedSteps(steps: Step[], region: RegionData, track: Track): void {
         if (isSameWay(manoeuvres[index - 1], manoeuvre)) step.action = "stay";
       }
       steps.push(step);
-    });
+    }
     if (manoeuvres.length > 0) isRiding = mode !== "walk";
   }
 

@@ -1,21 +1,30 @@
-import type { Step } from "@/core/api/plans";
-import { currentLanguage, t } from "@/core/i18n";
+import { HEADINGS, STEP_ACTIONS, TURNS, WAY_KINDS, type Step } from "@/core/api/plans";
+import { currentLanguage, LANGUAGES, t } from "@/core/i18n";
 
 const STREET_MARK = "\0";
 
 /** The words around the street. A plan has hundreds of steps, and they are of few kinds. */
-const wordsByKind = new Map<string, string[]>();
+const wordsByKind = new Map<number, string[]>();
 
 /** A step as one sentence in the current language. It holds no distance. */
 export function stepText(step: Step): string {
-  const { action, turn, heading = "", exit = "", street, way = "" } = step;
-  const kind = `${currentLanguage()} ${action} ${turn} ${heading}${exit} ${street ? STREET_MARK : way}`;
+  const { street } = step;
+  const kind = kindOf(step);
   let words = wordsByKind.get(kind);
   if (!words) {
     words = sentenceOf({ ...step, street: street && STREET_MARK }).split(STREET_MARK);
     wordsByKind.set(kind, words);
   }
-  return words.join(street ?? "");
+  return words.length === 2 ? words[0] + street + words[1] : words.join(street ?? "");
+}
+
+/** One number for all that decides a step's words, other than the name of its street. */
+function kindOf({ action, turn, heading, exit = 0, street, way }: Step): number {
+  let kind = exit * LANGUAGES.length + LANGUAGES.indexOf(currentLanguage());
+  kind = kind * STEP_ACTIONS.length + STEP_ACTIONS.indexOf(action);
+  kind = kind * TURNS.length + TURNS.indexOf(turn);
+  kind = kind * (HEADINGS.length + 1) + (heading ? 1 + HEADINGS.indexOf(heading) : 0);
+  return kind * (WAY_KINDS.length + 2) + (street ? 1 : way ? 2 + WAY_KINDS.indexOf(way) : 0);
 }
 
 function sentenceOf(step: Step): string {
