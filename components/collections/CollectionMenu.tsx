@@ -3,7 +3,7 @@ import { collectionsApi, type Collection } from "@/core/api/collections";
 import { t } from "@/core/i18n";
 import { useApiWrite } from "@/hooks/use-api-write";
 import { useIsOffline } from "@/hooks/use-is-offline";
-import { askToConfirm } from "@/lib/feedback/confirmation";
+import { askToDelete } from "@/lib/feedback/confirmation";
 import { showToast } from "@/lib/feedback/toast";
 import { goBack } from "@/lib/navigation";
 import { IconButton } from "../ui/IconButton";
@@ -20,15 +20,13 @@ export function CollectionMenu({ collection }: { collection: Collection }): Reac
       showToast(t("Collection deleted"));
     },
   });
-  const askToDelete = async (): Promise<void> => {
-    const isSure = await askToConfirm({
-      title: t("Delete this collection?"),
-      message: t("“{name}” will be gone for good. Its spots stay on the map.", {
+  const deleteIfSure = async (): Promise<void> => {
+    const isSure = await askToDelete(
+      t("Delete this collection?"),
+      t("“{name}” will be gone for good. Its spots stay on the map.", {
         name: collection.name,
       }),
-      confirmLabel: t("Delete"),
-      isDestructive: true,
-    });
+    );
     if (isSure) deletion.send({ params: { id: collection.id } });
   };
 
@@ -54,7 +52,7 @@ export function CollectionMenu({ collection }: { collection: Collection }): Reac
             icon: "trash-outline",
             title: t("Delete collection"),
             isDestructive: true,
-            onPress: askToDelete,
+            onPress: deleteIfSure,
           },
         ]}
       />

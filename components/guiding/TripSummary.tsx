@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { availableSpots } from "@/core/api/routes";
 import { formatDuration } from "@/core/format/duration";
 import { t } from "@/core/i18n";
 import { linesOf, pointsOf } from "@/core/legLines";
@@ -11,6 +10,7 @@ import { stepBack } from "@/lib/guiding/tripSteps";
 import { goBack } from "@/lib/navigation";
 import type { GuidedTrip } from "@/lib/routes/guidedTrip";
 import type { RouteDraft } from "@/lib/routes/routeDraft";
+import { numberedStops } from "@/lib/routes/routeMarks";
 import { tripStep } from "@/lib/routes/trip";
 import { radii, space } from "@/lib/theme/tokens";
 import { MapSurface } from "../map/MapSurface";
@@ -37,7 +37,7 @@ export function TripSummary({ draft, trip }: { draft: RouteDraft; trip: GuidedTr
   const formatDistance = useDistanceFormat();
   const { arrivals, startedAtMs, changedAtMs } = trip;
   const legs = legsGone(draft, trip);
-  const stops = availableSpots(draft.stops).map((spot, at) => ({ ...spot, stopNumber: at + 1 }));
+  const stops = numberedStops(draft.stops);
   const reached = stops.filter(({ id }) => arrivalAt(trip, id));
   return (
     <Screen

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, type RefObject } from "react";
-import { availableSpots } from "@/core/api/routes";
 import { linesOf, pointsOf } from "@/core/legLines";
 import { useClusterOpening } from "@/hooks/map/use-cluster-opening";
 import { useMapSpots } from "@/hooks/map/use-map-spots";
@@ -11,7 +10,7 @@ import { ZOOMS, type MapView } from "@/lib/map/camera";
 import { addToRoute, removeFromRoute } from "@/lib/routes/draftActions";
 import { useDraft } from "@/lib/routes/draftStore";
 import { showPicker } from "@/lib/routes/plannerView";
-import { markStops, parkingBeads } from "@/lib/routes/routeMarks";
+import { markStops, numberedStops, parkingBeads } from "@/lib/routes/routeMarks";
 import { ClusterSheet } from "../map/ClusterSheet";
 import { MapSurface, type MapHandle, type MapSurfaceProps } from "../map/MapSurface";
 
@@ -28,10 +27,7 @@ export function PlannerMap({ scene, view, mapRef, ...surface }: PlannerMapProps)
   const stops = useDraft((draft) => draft.stops);
   const legs = useDraft((draft) => draft.legs);
   const { fix } = useLocation();
-  const stopMarks = availableSpots(stops).map((spot, index) => ({
-    ...spot,
-    stopNumber: index + 1,
-  }));
+  const stopMarks = numberedStops(stops);
   const isStop = (id: string): boolean => stopMarks.some((stop) => stop.id === id);
 
   const isBrowsing = scene.kind === "picker" || scene.kind === "empty";

@@ -3,7 +3,7 @@ import { routesApi, type SavedRoute } from "@/core/api/routes";
 import { t } from "@/core/i18n";
 import { useApiWrite } from "@/hooks/use-api-write";
 import { useIsOffline } from "@/hooks/use-is-offline";
-import { askToConfirm } from "@/lib/feedback/confirmation";
+import { askToDelete } from "@/lib/feedback/confirmation";
 import { showToast } from "@/lib/feedback/toast";
 import { exportSavedRoute } from "@/lib/routes/gpxExport";
 import { noteRouteDeleted } from "@/lib/routes/keptRoutes";
@@ -22,15 +22,13 @@ export function SavedRouteMenu({ route }: { route: SavedRoute }): ReactNode {
       showToast(t("Route deleted"));
     },
   });
-  const askToDelete = async (): Promise<void> => {
-    const isSure = await askToConfirm({
-      title: t("Delete this route?"),
-      message: t("“{name}” will be gone for good. Its spots stay on the map.", {
+  const deleteIfSure = async (): Promise<void> => {
+    const isSure = await askToDelete(
+      t("Delete this route?"),
+      t("“{name}” will be gone for good. Its spots stay on the map.", {
         name: route.name,
       }),
-      confirmLabel: t("Delete"),
-      isDestructive: true,
-    });
+    );
     if (isSure) deletion.send({ params: { id: route.id } });
   };
 
@@ -63,7 +61,7 @@ export function SavedRouteMenu({ route }: { route: SavedRoute }): ReactNode {
             icon: "trash-outline",
             title: t("Delete route"),
             isDestructive: true,
-            onPress: askToDelete,
+            onPress: deleteIfSure,
           },
         ]}
       />

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
-import { availableSpots, type Itinerary } from "@/core/api/routes";
+import { type Itinerary } from "@/core/api/routes";
 import { linesOf } from "@/core/legLines";
 import type { MapView } from "@/lib/map/camera";
-import { markStops, parkingBeads } from "@/lib/routes/routeMarks";
+import { markStops, numberedStops, parkingBeads } from "@/lib/routes/routeMarks";
 import { MapSurface } from "../map/MapSurface";
 
 /** A route that is read and not edited. */
@@ -16,10 +16,7 @@ export function RouteLineMap({
 }): ReactNode {
   const navigation = useNavigation();
   const [view, setView] = useState<MapView | null>(null);
-  const stops = availableSpots(route.stops).map((spot, index) => ({
-    ...spot,
-    stopNumber: index + 1,
-  }));
+  const stops = numberedStops(route.stops);
   const lines = route.legs.flatMap(linesOf);
   const { spots, beads } = markStops(stops, view);
   return (

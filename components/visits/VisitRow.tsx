@@ -2,9 +2,10 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import type { Spot } from "@/core/api/spots";
 import { t } from "@/core/i18n";
-import { confirmDeletion, useDeleteVisit } from "@/hooks/spotDetail/use-deletion";
+import { useDeleteVisit } from "@/hooks/spotDetail/use-deletion";
 import { useUser } from "@/hooks/use-user";
 import type { ShownVisit } from "@/hooks/visits/use-visits";
+import { askToDelete } from "@/lib/feedback/confirmation";
 import { showFailure } from "@/lib/feedback/failures";
 import { showToast } from "@/lib/feedback/toast";
 import { formatSighting } from "@/lib/format/dates";
@@ -32,7 +33,7 @@ function remarkOn({ isWaiting, isDenied, isMine }: ShownVisit, spot: Spot): stri
 }
 
 async function askToRemovePhoto(visit: ShownVisit, photoId: string): Promise<void> {
-  if (await confirmDeletion(t("Delete this photo?"), t("This can't be undone.")))
+  if (await askToDelete(t("Delete this photo?"), t("This can't be undone.")))
     await removeVisitPhoto(visit, photoId).then(() => showToast(t("Photo deleted.")), showFailure);
 }
 

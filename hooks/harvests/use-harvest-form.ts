@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, useFormState, type DefaultValues, type UseFormReturn } from "react-hook-form";
 import { Keyboard } from "react-native";
 import { t } from "@/core/i18n";
-import { askToConfirm } from "@/lib/feedback/confirmation";
+import { askToDelete } from "@/lib/feedback/confirmation";
 import { showFailure, showFormFailure } from "@/lib/feedback/failures";
 import { tick } from "@/lib/feedback/haptics";
 import { showToast } from "@/lib/feedback/toast";
@@ -64,12 +64,10 @@ export function useHarvestForm(
       );
     }),
     async confirmDelete() {
-      const isConfirmed = await askToConfirm({
-        title: t("Delete this harvest?"),
-        message: t("Any Snackberries that it earned are taken back."),
-        confirmLabel: t("Delete"),
-        isDestructive: true,
-      });
+      const isConfirmed = await askToDelete(
+        t("Delete this harvest?"),
+        t("Any Snackberries that it earned are taken back."),
+      );
       if (isConfirmed)
         await deleteHarvest(form.getValues("id")).then(
           () => leave(t("Harvest deleted")),

@@ -4,22 +4,13 @@ import { PIN_REVERSAL_MS } from "@/core/api/spots";
 import { t } from "@/core/i18n";
 import { deleteOwnSpot } from "@/lib/edits/editDeletion";
 import { holdEdit } from "@/lib/edits/editSending";
-import { askToConfirm } from "@/lib/feedback/confirmation";
+import { askToDelete } from "@/lib/feedback/confirmation";
 import { showFailure } from "@/lib/feedback/failures";
 import { showToast } from "@/lib/feedback/toast";
 import { forgetSpot } from "@/lib/spots/spotForgetting";
 import type { ShownSpot } from "@/lib/spots/spotShapes";
 import { useApiWrite } from "../use-api-write";
 import { useAccountId } from "../use-user";
-
-export function confirmDeletion(title: string, message: string): Promise<boolean> {
-  return askToConfirm({
-    title,
-    message,
-    confirmLabel: t("Delete"),
-    isDestructive: true,
-  });
-}
 
 function whatIsLost(spot: ShownSpot): string {
   if (spot.isWaiting) return t("It has not synced yet, and will be removed from this device.");
@@ -32,7 +23,7 @@ function whatIsLost(spot: ShownSpot): string {
 }
 
 export function confirmSpotDeletion(spot: ShownSpot): Promise<boolean> {
-  return confirmDeletion(t("Delete this spot?"), whatIsLost(spot));
+  return askToDelete(t("Delete this spot?"), whatIsLost(spot));
 }
 
 /** Asks, then deletes a spot: as its author, or else as an admin. */
@@ -63,7 +54,7 @@ export function useDeleteComment(
     onSuccess: () => showToast(t("Comment deleted.")),
   });
   return async () => {
-    if (await confirmDeletion(t("Delete this comment?"), t("This can't be undone.")))
+    if (await askToDelete(t("Delete this comment?"), t("This can't be undone.")))
       write.send({ params: { id } });
   };
 }
@@ -74,7 +65,7 @@ export function useDeleteVisit(id: string): () => Promise<void> {
     onSuccess: () => showToast(t("Visit deleted.")),
   });
   return async () => {
-    if (await confirmDeletion(t("Delete this visit?"), t("This can't be undone.")))
+    if (await askToDelete(t("Delete this visit?"), t("This can't be undone.")))
       write.send({ params: { id } });
   };
 }

@@ -37,3 +37,7 @@ export function askToDiscard(): Promise<boolean> {
     isDestructive: true,
   });
 }
+
+export function askToDelete(title: string, message: string): Promise<boolean> {
+  return askToConfirm({ title, message, confirmLabel: t("Delete"), isDestructive: true });
+}

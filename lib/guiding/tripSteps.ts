@@ -31,8 +31,11 @@ export function openTrip(): void {
   };
   useDraft.setState((draft) => {
     const trip = draft.guided ?? (canBeTravelled(draft) ? fresh : null);
-    const status = trip?.status === "ended" ? "ended" : "open";
-    return { guided: trip && { ...trip, status, changedAtMs: nowMs } };
+    if (!trip || !stretchOf(draft, trip)) return {};
+    // The night that a trip lay forgotten is no part of its duration.
+    const idleMs = nowMs - trip.changedAtMs;
+    const startedAtMs = trip.startedAtMs + (idleMs < RESUMES_WITHIN_MS ? 0 : idleMs);
+    return { guided: { ...trip, status: "open", startedAtMs, changedAtMs: nowMs } };
   });
 }
 

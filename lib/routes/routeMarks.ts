@@ -1,4 +1,5 @@
 import type { Leg } from "@/core/api/plans";
+import { availableSpots, type Stop, type StopSpot } from "@/core/api/routes";
 import { bboxContains, type LatLng } from "@/core/geo";
 import { t } from "@/core/i18n";
 import { toWorld } from "@/core/mercator";
@@ -11,6 +12,10 @@ export type StopMark = MarkedSpot & { stopNumber: number };
 /** With more markers than this in view, little is left to see of the line. */
 const MOST_MARKERS = 8;
 const BEADS_APART = 18;
+
+export function numberedStops(stops: Stop[]): (StopSpot & StopMark)[] {
+  return availableSpots(stops).map((spot, index) => ({ ...spot, stopNumber: index + 1 }));
+}
 
 /** Stops get their full markers where there is room, and are beads on the line where there is not. */
 export function markStops(

@@ -4,6 +4,7 @@ import { notificationAsync } from "expo-haptics";
 import { useKeepAwake } from "expo-keep-awake";
 import { watchHeadingAsync } from "expo-location";
 import { offsetBy } from "@/core/geo";
+import { HOUR_MS } from "@/core/time";
 import { wasInterrupted } from "@/lib/guiding/tripSteps";
 import { usePreferences } from "@/lib/preferences/preferencesStore";
 import { loadSavedRoute, useDraft } from "@/lib/routes/draftStore";
@@ -95,14 +96,16 @@ test("with location denied one taps on, and a step back can mend what was logged
   await see("Location is off");
   await press("Pause guiding");
   await screen.findByLabelText("Resume");
-  // Taken up the next morning, it must again outlast a restart.
-  act(() => useDraft.setState(({ guided }) => ({ guided: { ...guided, changedAtMs: 0 } })));
+  // Taken up on another day, it outlasts a restart again, and its duration leaves the wait out.
+  const longAgo = { startedAtMs: 0, changedAtMs: 2 * HOUR_MS };
+  act(() => useDraft.setState(({ guided }) => ({ guided: { ...guided, ...longAgo } })));
   await press("Resume");
   await screen.findByLabelText("End");
   expect(wasInterrupted()).toBe(true);
   await press("End");
   await see("430 g");
   await see("1 of 3");
+  await see(/^2 h/);
   await press("Done");
   await screen.findByLabelText("Guide me");
   expect(await harvestsOf(forager)).toMatchObject([{ quantity: 430, spotId: spots[0].id }]);
