@@ -16,6 +16,8 @@ export const CAUTIONS = {
   bitterAlmond: () =>
     t("Bitter almonds look the same, and a few can kill a child. Eat none that tastes bitter."),
   bitterNuts: () => t("Some wild kinds release cyanide. Eat none that tastes bitter."),
+  bitterSquash: () =>
+    t("Ornamental and self-sown kinds can be poisonous, even cooked. Eat none that tastes bitter."),
   sumac: () => t("Do not touch a sumac with white or pale berries: it is poisonous."),
   milkySap: () => t("A stem that bleeds milky sap is a poisonous spurge."),
   puffball: () =>

@@ -985,5 +985,23 @@ export const POISONOUS_PLANTS: PlantEntries = {
       pt: "Entoloma-lívido",
       cautions: ["sickness"],
     },
+    {
+      latin: "Inocybe *, Inosperma",
+      en: "Fibrecap",
+      de: "Risspilz",
+      fr: "Inocybe",
+      es: "Inocibe",
+      pt: "Inocibe",
+      cautions: ["deadlyKinds"],
+    },
+    {
+      latin: "Tricholoma equestre, Tricholoma flavovirens, Tricholoma auratum",
+      en: "Yellow knight, Man on horseback",
+      de: "Grünling",
+      fr: "Tricholome équestre, Bidaou",
+      es: "Seta de los caballeros",
+      pt: "Míscaro-amarelo",
+      cautions: ["onceCalledEdible", "delayed"],
+    },
   ],
 };

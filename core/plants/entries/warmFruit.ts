@@ -669,6 +669,17 @@ export const WARM_FRUIT: PlantEntries = {
       cautions: ["onlyRipe", "leavesPoisonous"],
     },
     {
+      latin: "Cucurbita, Cucurbita pepo, Cucurbita maxima, Cucurbita moschata",
+      en: "Squash, Pumpkin, Courgette, Zucchini",
+      de: "Kürbis, Zucchini",
+      fr: "Courge, Potiron, Citrouille, Courgette",
+      es: "Calabaza, Calabacín",
+      pt: "Abóbora, Abobrinha",
+      parts: ["fruit"],
+      months: [7, 10],
+      cautions: ["bitterSquash"],
+    },
+    {
       latin: "Ugni molinae",
       en: "Chilean guava",
       de: "Chilenische Guave",

@@ -3,7 +3,7 @@ import { expect, test } from "vitest";
 import { foldText } from "@/core/foldText";
 import { genusIdOf, lookAlikesOf, plantById, plantIdsUnder, PLANTS } from "@/core/plants/catalogue";
 import { CAUTIONS } from "@/core/plants/cautions";
-import { plantOfBotanicalName } from "@/core/plants/plantNames";
+import { plantNamed, plantOfBotanicalName } from "@/core/plants/plantNames";
 import { PLANT_PARTS } from "@/core/plants/plantParts";
 import { namesPoisonousPlant } from "@/core/plants/spotPlant";
 import { sampleFileOrSkip } from "@/test/support/sampleFiles";
@@ -40,6 +40,18 @@ test("an edible plant gives its parts and poisonous look-alikes, and a poisonous
   }
   expect(idsOf(lookAlikesOf(plantById("allium-ursinum")!))).toContain("colchicum");
   expect(idsOf(lookAlikesOf(plantById("colchicum")!))).toContain("allium-ursinum");
+});
+
+test.each([
+  ["Wild parsnip", "oenanthe"],
+  ["Wiesenkerbel", "conium-maculatum"],
+  ["Consoude", "digitalis"],
+  ["Gelber Enzian", "veratrum"],
+  ["Stockschwämmchen", "galerina"],
+  ["Russula virescens", "amanita-phalloides"],
+  ["Puffballs", "amanita-phalloides"],
+])("%s warns of %s, which has been picked for it", (name, poisonousId) => {
+  expect(plantNamed(name)?.lookAlikeIds).toContain(poisonousId);
 });
 
 test("every caution and part is used, and none calls anything safe", () => {
