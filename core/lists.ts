@@ -15,3 +15,12 @@ export function middleRange(numbers: readonly number[], shareLeftOut: number): [
   const leftOut = Math.floor(sorted.length * shareLeftOut);
   return [sorted[leftOut], sorted[sorted.length - 1 - leftOut]];
 }
+
+export function leastBy<Item>(items: Item[], measure: (item: Item) => number): Item | undefined {
+  let least: { item?: Item; value: number } = { value: Infinity };
+  for (const item of items) {
+    const value = measure(item);
+    if (value < least.value) least = { item, value };
+  }
+  return least.item;
+}

@@ -1,8 +1,9 @@
 import { bboxAround, distanceM, type LatLng } from "@/core/geo";
 import { t } from "@/core/i18n";
+import { leastBy } from "@/core/lists";
 import type { Region } from "../../routing/Region";
 import { regionPlaces } from "./regionPlaces";
-import { leastBy, worldTownAt } from "./worldTowns";
+import { worldTownAt } from "./worldTowns";
 
 const BESIDE_STREET_M = 75;
 const IN_LOCALITY_M = 1_000;

@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 import { deserialize } from "node:v8";
 import { distanceM, type LatLng } from "@/core/geo";
+import { leastBy } from "@/core/lists";
 import { packageFile } from "../../packageFiles";
 import type { Country } from "./countries";
 import { Gazetteer } from "./Gazetteer";
@@ -46,15 +47,6 @@ export function worldCountries(): Gazetteer {
 
 export function countryNamed(englishName: string): Country | undefined {
   return world().countriesByName.get(englishName);
-}
-
-export function leastBy<Item>(items: Item[], measure: (item: Item) => number): Item | undefined {
-  let least: { item?: Item; value: number } = { value: Infinity };
-  for (const item of items) {
-    const value = measure(item);
-    if (value < least.value) least = { item, value };
-  }
-  return least.item;
 }
 
 /** There is none far out at sea or on the ice. */

@@ -1,6 +1,6 @@
 import type { Position } from "geojson";
 import type { Bbox } from "@/core/geo";
-import { leastBy } from "../places/worldTowns";
+import { leastBy } from "@/core/lists";
 import { ringAround } from "./tileShapes";
 
 type Line = Position[];
