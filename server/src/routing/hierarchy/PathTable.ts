@@ -1,5 +1,5 @@
 import { intList } from "../packed/NumberList";
-import { climb, COST, PARENT, ARC, VERTEX, VISIT_SIZE, type SearchTrees, type Seed } from "./climb";
+import { climb, Visit, type SearchTrees, type Seed } from "./climb";
 import { ARRIVING, LEAVING, unpack, UNREACHABLE, type Hierarchy } from "./hierarchy";
 
 export interface Path<End extends Seed> {
@@ -64,7 +64,7 @@ export class PathTable<End extends Seed> {
   penalty(source: number, target: number): number {
     const { penalties, summits } = this;
     const at = 2 * (source * this.targets.length + target);
-    return penalties[0][summits[at] / VISIT_SIZE] + penalties[1][summits[at + 1] / VISIT_SIZE];
+    return penalties[0][summits[at] / Visit.Size] + penalties[1][summits[at + 1] / Visit.Size];
   }
 
   /** Only for a pair that has a path. */
@@ -81,13 +81,14 @@ export class PathTable<End extends Seed> {
 
   private chainTargets(): void {
     const { first, visits } = this.inward;
+    entries.extend(visits.length);
+    const [chains, heads] = [entries.values, firstEntry];
     for (let target = 0; target < this.targets.length; target++) {
-      for (let visit = first[target]; visit < first[target + 1]; visit += VISIT_SIZE) {
-        const entry = entries.extend(VISIT_SIZE);
-        entries.values[entry] = target;
-        entries.values[entry + 1] = visits[visit + COST];
-        entries.values[entry + 2] = firstEntry[visits[visit + VERTEX]];
-        firstEntry[visits[visit + VERTEX]] = entry;
+      for (let visit = first[target], end = first[target + 1]; visit < end; visit += Visit.Size) {
+        chains[visit] = target;
+        chains[visit + 1] = visits[visit + Visit.Cost];
+        chains[visit + 2] = heads[visits[visit + Visit.Vertex]];
+        heads[visits[visit + Visit.Vertex]] = visit;
       }
     }
   }
@@ -98,9 +99,9 @@ export class PathTable<End extends Seed> {
     const chains = entries.values;
     for (let source = 0; source < this.sources.length; source++) {
       const row = source * this.targets.length;
-      for (let visit = first[source]; visit < first[source + 1]; visit += VISIT_SIZE) {
-        const costUp = visits[visit + COST];
-        let entry = firstEntry[visits[visit + VERTEX]];
+      for (let visit = first[source]; visit < first[source + 1]; visit += Visit.Size) {
+        const costUp = visits[visit + Visit.Cost];
+        let entry = firstEntry[visits[visit + Visit.Vertex]];
         for (; entry !== NO_ENTRY; entry = chains[entry + 2]) {
           const pair = row + chains[entry];
           const cost = costUp + chains[entry + 1];
@@ -115,8 +116,8 @@ export class PathTable<End extends Seed> {
 
   private clearChains(): void {
     const { visits } = this.inward;
-    for (let visit = 0; visit < visits.length; visit += VISIT_SIZE) {
-      firstEntry[visits[visit + VERTEX]] = NO_ENTRY;
+    for (let visit = 0; visit < visits.length; visit += Visit.Size) {
+      firstEntry[visits[visit + Visit.Vertex]] = NO_ENTRY;
     }
     entries.length = 0;
   }
@@ -127,24 +128,25 @@ function penaltiesOf(
   seedSets: Seed[][],
   arcPenalty: Int32Array,
 ): Int32Array {
-  const penalties = new Int32Array(visits.length / VISIT_SIZE);
-  seedSets.forEach((seeds, search) => {
-    for (let visit = first[search]; visit < first[search + 1]; visit += VISIT_SIZE) {
-      const parent = visits[visit + PARENT];
-      penalties[visit / VISIT_SIZE] =
+  const penalties = new Int32Array(visits.length / Visit.Size);
+  for (let search = 0; search < seedSets.length; search++) {
+    const seeds = seedSets[search];
+    for (let visit = first[search]; visit < first[search + 1]; visit += Visit.Size) {
+      const parent = visits[visit + Visit.Parent];
+      penalties[visit / Visit.Size] =
         parent < 0
           ? (seeds[~parent].penalty ?? 0)
-          : penalties[parent / VISIT_SIZE] + arcPenalty[visits[visit + ARC]];
+          : penalties[parent / Visit.Size] + arcPenalty[visits[visit + Visit.Arc]];
     }
-  });
+  }
   return penalties;
 }
 
 function traceBack({ visits }: SearchTrees, from: number): { arcs: number[]; seed: number } {
   const arcs: number[] = [];
   let visit = from;
-  for (; visits[visit + PARENT] >= 0; visit = visits[visit + PARENT]) {
-    arcs.push(visits[visit + ARC]);
+  for (; visits[visit + Visit.Parent] >= 0; visit = visits[visit + Visit.Parent]) {
+    arcs.push(visits[visit + Visit.Arc]);
   }
-  return { arcs, seed: ~visits[visit + PARENT] };
+  return { arcs, seed: ~visits[visit + Visit.Parent] };
 }

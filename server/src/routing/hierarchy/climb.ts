@@ -10,14 +10,16 @@ export interface Seed {
   penalty?: number;
 }
 
-/** A visit is four consecutive numbers, at these offsets. */
-export const VERTEX = 0;
-export const COST = 1;
-/** The offset of the visit before, or `~index` of the seed for a first one. */
-export const PARENT = 2;
-/** The arc that leads here from the visit before. */
-export const ARC = 3;
-export const VISIT_SIZE = 4;
+/** A visit is four consecutive numbers, at these offsets. Unlike constants, the bundler inlines them. */
+export enum Visit {
+  Vertex,
+  Cost,
+  /** The offset of the visit before, or `~index` of the seed for a first one. */
+  Parent,
+  /** The arc that leads here from the visit before. */
+  Arc,
+  Size,
+}
 
 /** Search `s` made the visits from `first[s]` up to `first[s + 1]`. */
 export interface SearchTrees {
@@ -48,8 +50,8 @@ export function climb(
       if (cost < leastOffers[vertex]) offer(vertex, cost, ~index, 0);
     });
     visitAll(hierarchy, side, maxCost);
-    for (let at = 0; at < offers.length; at += VISIT_SIZE) {
-      leastOffers[offers.values[at + VERTEX]] = UNREACHABLE;
+    for (let at = 0; at < offers.length; at += Visit.Size) {
+      leastOffers[offers.values[at + Visit.Vertex]] = UNREACHABLE;
     }
     offers.length = 0;
     first.push(visits.length);
@@ -58,12 +60,12 @@ export function climb(
 }
 
 function record(list: IntList, vertex: number, cost: number, parent: number, arc: number): number {
-  const at = list.extend(VISIT_SIZE);
+  const at = list.extend(Visit.Size);
   const { values } = list;
-  values[at + VERTEX] = vertex;
-  values[at + COST] = cost;
-  values[at + PARENT] = parent;
-  values[at + ARC] = arc;
+  values[at + Visit.Vertex] = vertex;
+  values[at + Visit.Cost] = cost;
+  values[at + Visit.Parent] = parent;
+  values[at + Visit.Arc] = arc;
   return at;
 }
 
@@ -78,10 +80,10 @@ function visitAll(hierarchy: Hierarchy, side: Side, maxCost: number): void {
   while (queue.size > 0) {
     const at = queue.pop();
     const { values } = offers;
-    const vertex = values[at + VERTEX];
-    const cost = values[at + COST];
+    const vertex = values[at + Visit.Vertex];
+    const cost = values[at + Visit.Cost];
     if (cost > costs[vertex] || isCheaperFromAbove(hierarchy, vertex, side, costs)) continue;
-    const visit = record(visits, vertex, cost, values[at + PARENT], values[at + ARC]);
+    const visit = record(visits, vertex, cost, values[at + Visit.Parent], values[at + Visit.Arc]);
     const list = 2 * vertex + side;
     for (let arc = firstArc[list], end = firstArc[list + 1]; arc < end; arc++) {
       const head = arcs[2 * arc];

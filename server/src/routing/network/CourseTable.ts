@@ -21,6 +21,12 @@ export interface Stage {
   course: Course;
 }
 
+interface Hop {
+  cost: number;
+  penalty: number;
+  course: Course;
+}
+
 interface FootholdSeed extends Seed {
   foothold: Foothold;
 }
@@ -34,7 +40,7 @@ function behind({ link, share }: Foothold, perLink: Int32Array): number {
 export class CourseTable {
   private readonly paths: PathTable<FootholdSeed>;
   /** By pair, the courses that stay on one link and so never reach a vertex. */
-  private readonly hops = new Map<number, { cost: number; penalty: number; course: Course }>();
+  private readonly hops: (Hop | undefined)[];
 
   constructor(
     private readonly graph: ModeGraph,
@@ -46,11 +52,12 @@ export class CourseTable {
     const sources = footholds.map((own) => this.departures(own));
     const targets = footholds.map((own) => this.approaches(own));
     this.paths = new PathTable(graph.hierarchy, sources, targets, maxCost, graph.arcPenalty);
+    this.hops = new Array<Hop | undefined>(joins.length ** 2);
     this.findHops(footholds);
   }
 
   durationS(from: number, to: number): number | undefined {
-    const hop = this.hops.get(from * this.joins.length + to);
+    const hop = this.hops[from * this.joins.length + to];
     if (hop) return secondsOfCost(hop.cost - hop.penalty);
     const cost = this.paths.cost(from, to);
     return cost === UNREACHABLE ? undefined : secondsOfCost(cost - this.paths.penalty(from, to));
@@ -65,15 +72,17 @@ export class CourseTable {
   /** Whether each join has a path to each other. */
   isComplete(): boolean {
     const { joins, paths } = this;
-    return joins.every(
-      (start, from) =>
-        !start ||
-        joins.every((end, to) => !end || from === to || paths.cost(from, to) !== UNREACHABLE),
-    );
+    for (let from = 0; from < joins.length; from++) {
+      for (let to = 0; to < joins.length; to++) {
+        if (from !== to && joins[from] && joins[to] && paths.cost(from, to) === UNREACHABLE)
+          return false;
+      }
+    }
+    return true;
   }
 
   private course(from: number, to: number): Course {
-    const hop = this.hops.get(from * this.joins.length + to);
+    const hop = this.hops[from * this.joins.length + to];
     if (hop) return hop.course;
     const { source, target, labels: links } = this.paths.path(from, to);
     links.unshift(source.foothold.link);
@@ -106,18 +115,28 @@ export class CourseTable {
   }
 
   private findHops(footholds: Foothold[][]): void {
-    const { linkCost, linkPenalty } = this.graph;
-    const placed: { stop: number; foothold: Foothold }[] = [];
-    footholds.forEach((own, stop) => own.forEach((foothold) => placed.push({ stop, foothold })));
-    for (const { stop: fromStop, foothold: from } of placed) {
-      for (const { stop: toStop, foothold: to } of placed) {
-        if (from.link !== to.link || from.behindM > to.behindM) continue;
-        const pair = fromStop * footholds.length + toStop;
-        const cost = behind(to, linkCost) - behind(from, linkCost);
-        if (cost > (this.hops.get(pair)?.cost ?? this.paths.cost(fromStop, toStop))) continue;
-        const penalty = Math.min(cost, behind(to, linkPenalty) - behind(from, linkPenalty));
-        this.hops.set(pair, { cost, penalty, course: { from, to, links: [from.link] } });
+    const byLink = new Map<number, { stop: number; foothold: Foothold }[]>();
+    for (let stop = 0; stop < footholds.length; stop++) {
+      for (const foothold of footholds[stop]) {
+        const sharers = byLink.get(foothold.link) ?? [];
+        byLink.set(foothold.link, sharers);
+        sharers.push({ stop, foothold });
+        for (const other of sharers) {
+          this.offerHop(other.stop, other.foothold, stop, foothold);
+          if (other.foothold !== foothold)
+            this.offerHop(stop, foothold, other.stop, other.foothold);
+        }
       }
     }
+  }
+
+  private offerHop(fromStop: number, from: Foothold, toStop: number, to: Foothold): void {
+    if (from.behindM > to.behindM) return;
+    const { linkCost, linkPenalty } = this.graph;
+    const pair = fromStop * this.joins.length + toStop;
+    const cost = behind(to, linkCost) - behind(from, linkCost);
+    if (cost > (this.hops[pair]?.cost ?? this.paths.cost(fromStop, toStop))) return;
+    const penalty = Math.min(cost, behind(to, linkPenalty) - behind(from, linkPenalty));
+    this.hops[pair] = { cost, penalty, course: { from, to, links: [from.link] } };
   }
 }
