@@ -2,21 +2,21 @@ import { readFile, writeFile } from "node:fs/promises";
 import { PGlite } from "@electric-sql/pglite";
 import type { Database, LockName } from "@/server/src/db/database";
 import { connectEmbedded } from "@/server/src/db/embedded";
+import { ChangeCounts } from "@/server/src/db/engine/ChangeCounts";
 import { SharedSession } from "@/server/src/db/engine/SharedSession";
 import { migrateDatabase, MIGRATIONS } from "@/server/src/db/migrations";
 import { cached, fingerprintOf } from "./cache";
 
 /** The embedded engine on the caller's own thread. */
 export function databaseOn(pglite: PGlite): Database {
-  let signInChanges = 0;
-  const host = { refusesWrites: () => false, onSignInChange: () => signInChanges++ };
-  const { db, close } = connectEmbedded(new SharedSession(pglite, host).dial);
+  const changes = new ChangeCounts();
+  const { db, close } = connectEmbedded(new SharedSession(pglite, changes).dial);
   const locked = new Set<LockName>();
   return {
     db,
     takesTurnsWithMembers: false,
     isShortOfRoom: () => false,
-    signInChanges: () => signInChanges,
+    changes,
     async tryLock(name) {
       if (locked.has(name)) return null;
       locked.add(name);

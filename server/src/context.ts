@@ -9,7 +9,7 @@ export interface Context {
   db: Db;
   /** While its disk is, the database refuses writes. */
   isShortOfRoom: () => boolean;
-  signInChanges: Database["signInChanges"];
+  changes: Database["changes"];
   /** The only clock that rules may read. */
   now: () => Date;
   settings: Settings;

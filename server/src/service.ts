@@ -30,14 +30,14 @@ export interface Service {
 }
 
 export async function createContext(
-  { db, isShortOfRoom, signInChanges }: Database,
+  { db, isShortOfRoom, changes }: Database,
   environment: Environment,
 ): Promise<Context> {
   const settings = readSettings(environment);
   return {
     db,
     isShortOfRoom,
-    signInChanges,
+    changes,
     now: () => new Date(),
     settings,
     environment,

@@ -2,6 +2,7 @@ import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import type { MigrationConfig } from "drizzle-orm/migrator";
 import type { PgDatabase, PgQueryResultHKT, PgTransaction } from "drizzle-orm/pg-core";
 import type { Logger } from "pino";
+import type { ChangeCounts } from "./engine/ChangeCounts";
 
 /**
  * The database or a transaction on it. Inside a transaction use only that transaction: the
@@ -24,11 +25,8 @@ export interface Database {
   /** On a running server's embedded database, members wait while a statement or transaction lasts. */
   takesTurnsWithMembers: boolean;
   isShortOfRoom(): boolean;
-  /**
-   * A count that rises with any change to a session or to its user's standing, before anybody hears
-   * of the commit. Only the process that runs the embedded database can know that.
-   */
-  signInChanges?: () => number;
+  /** Each rises before anybody hears of the commit, so only the embedded database's own process has them. */
+  changes?: ChangeCounts;
   /** For locks.ts. Gives what unlocks it, or null if it is taken. A killed process holds none. */
   tryLock(name: LockName): Promise<(() => void) | null>;
   close(): Promise<void>;

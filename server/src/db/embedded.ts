@@ -99,7 +99,7 @@ async function openOwn(
     backgroundDb: background.db,
     ...inFolder(dataDir),
     takesTurnsWithMembers: serverLog !== undefined,
-    signInChanges: keeper.signInChanges,
+    changes: keeper.changes,
     close() {
       stopListening?.();
       return close().finally(stop);

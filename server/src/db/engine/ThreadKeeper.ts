@@ -1,6 +1,7 @@
 import { MessageChannel, Worker } from "node:worker_threads";
 import { SECOND_MS } from "@/core/time";
 import { packageFile } from "../../packageFiles";
+import { ChangeCounts, TOPICS } from "./ChangeCounts";
 import type { ThreadData, ThreadOrder, ThreadReport } from "./databaseThread";
 import { forward, lineThrough, type Dial } from "./line";
 
@@ -13,7 +14,7 @@ const STOP_LIMIT_MS = 10 * SECOND_MS;
 
 /** Runs the embedded database on a thread of its own. Ending that thread loses no commit. */
 export class ThreadKeeper {
-  private readonly signInCounter = new Int32Array(new SharedArrayBuffer(4));
+  readonly changes = new ChangeCounts();
   private thread: Worker | undefined;
   private reason = "";
   private silentMs = 0;
@@ -22,10 +23,8 @@ export class ThreadKeeper {
 
   constructor(private readonly directory: string) {}
 
-  readonly signInChanges = (): number => Atomics.load(this.signInCounter, 0);
-
   start(): Promise<void> {
-    const workerData: ThreadData = { directory: this.directory, signInCounter: this.signInCounter };
+    const workerData: ThreadData = { directory: this.directory, counts: this.changes.counts };
     const thread = new Worker(THREAD_PROGRAM, { workerData, execArgv: [] });
     this.thread = thread;
     this.silentMs = 0;
@@ -40,7 +39,7 @@ export class ThreadKeeper {
       thread.on("exit", () => {
         this.thread = undefined;
         // It may have ended between a commit and the counting of it.
-        Atomics.add(this.signInCounter, 0, 1);
+        this.changes.raise(TOPICS);
         this.onCollapse?.(this.reason);
         reject(this.failure());
       });

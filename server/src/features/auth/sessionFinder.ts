@@ -1,6 +1,6 @@
 import { eq, sql } from "drizzle-orm";
-import { LRUCache } from "lru-cache";
 import type { Context } from "../../context";
+import { readMemory } from "../../db/readMemory";
 import { sessions } from "../../db/tables/sessions";
 import { users, type UserRow } from "../../db/tables/users";
 
@@ -17,31 +17,17 @@ export const STANDING_COLUMNS = {
 
 type Session = Pick<UserRow, keyof typeof STANDING_COLUMNS> & { lastUsedAt: Date };
 
-/** Always gives what the database holds now. Where that reports changes, it is asked only after one. */
-export function sessionFinder({
-  db,
-  signInChanges,
-}: Context): (tokenHash: string) => Promise<Session | undefined> {
-  const statement = db
+const remembered = readMemory<Session | undefined>("sign_in_changed", SESSIONS_REMEMBERED);
+
+export function sessionFinder(
+  context: Context,
+): (tokenHash: string) => Promise<Session | undefined> {
+  const statement = context.db
     .select({ ...STANDING_COLUMNS, lastUsedAt: sessions.lastUsedAt })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(eq(sessions.tokenHash, sql.placeholder("tokenHash")))
     .prepare("find_session");
-  const read = async (tokenHash: string): Promise<Session | undefined> =>
-    (await statement.execute({ tokenHash }))[0];
-  if (!signInChanges) return read;
-
-  const remembered = new LRUCache<string, { session: Session; changes: number }>({
-    max: SESSIONS_REMEMBERED,
-  });
-  return async (tokenHash) => {
-    // Counted before reading, so that a change during the read outdates it.
-    const changes = signInChanges();
-    const known = remembered.get(tokenHash);
-    if (known?.changes === changes) return known.session;
-    const session = await read(tokenHash);
-    if (session) remembered.set(tokenHash, { session, changes });
-    return session;
-  };
+  return (tokenHash) =>
+    remembered(context, tokenHash, async () => (await statement.execute({ tokenHash }))[0]);
 }
