@@ -3,9 +3,9 @@ import { Tour } from "./Tour";
 
 // Work is counted and chance is seeded, so that the same costs always give the same order.
 const SEED = 1;
-const MIN_RUNS = 10;
+const MIN_RUNS = 12;
 const MAX_RUNS = 80;
-const AGREEING_RUNS = 7;
+const AGREEING_RUNS = 9;
 const FRUITLESS_KICKS = 3;
 const REBUILT_SHARE = 0.6;
 /** Starts that are all built with care share one outline, and would agree on it even when it is wrong. */
