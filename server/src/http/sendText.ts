@@ -5,7 +5,7 @@ import { rememberedByHeader } from "./rememberedByHeader";
 
 /** Less fits in one packet anyway. */
 const LEAST_PACKED_BYTES = 1024;
-/** Up to here, packing takes less time than handing the work to another thread. */
+/** Up to here, packing holds up nobody for long, and a trip to another thread would slow the answer. */
 const MOST_PACKED_AT_ONCE_BYTES = 200_000;
 
 const brotliAt = (quality: number): zlib.BrotliOptions => ({
