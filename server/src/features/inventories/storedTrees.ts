@@ -52,10 +52,10 @@ export async function readStoredTrees(db: Db, where: SQL | undefined): Promise<S
       sql`select ${columns} from ${spots} where ${where} and ${isLater} order by ${spots.id} limit ${SPOTS_PER_READ}`,
     );
     for (const { id, sourceRef, lat, lng, ...traits } of page) {
-const spot = shared({ ...traits, position: traits.listedAs && { lat, lng } });
-const { plantId, snackType } = spot;
-trees.push({ id, lat, lng, plantId, snackType, ref: sourceRef, spot, ...spot.listedAs });
-}
+      const spot = shared({ ...traits, position: traits.listedAs && { lat, lng } });
+      const { plantId, snackType } = spot;
+      trees.push({ id, lat, lng, plantId, snackType, ref: sourceRef, spot, ...spot.listedAs });
+    }
   }
   return trees;
 }
