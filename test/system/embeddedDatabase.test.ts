@@ -4,6 +4,7 @@ import path from "node:path";
 import { sql } from "drizzle-orm";
 import { expect, test, vi } from "vitest";
 import { healthApi } from "@/core/api/health";
+import { routesApi } from "@/core/api/routes";
 import { databaseOn } from "@/dev/memoryDatabase";
 import { runPlumward, spawnPlumward } from "@/dev/serverProcess";
 import { queryRows } from "@/server/src/db/database";
@@ -26,9 +27,14 @@ test("a command joins the server through a private socket, and a second server i
   await expect(apiClient(first.url).call(healthApi.getHealth)).resolves.toBeUndefined();
 
   const sloe = await rig.signIn(first.url, "sloe");
+  expect(await me(sloe)).toMatchObject({ isPremium: false });
+  const stops = [0, 1, 2, 3, 4, 5].map((lat) => ({ lat, lng: 0 }));
+  const planSixStops = () => sloe.call(routesApi.planRoute, { body: { mode: "walk", stops } });
+  await expect(planSixStops()).rejects.toMatchObject({ code: "limit_reached" });
   const grant = ["premium", "grant", "sloe@plumward.test", "--until", "2099-01-01"];
   expect(await runPlumward(grant, settings)).toMatchObject({ exitCode: 0 });
   expect(await me(sloe)).toMatchObject({ isPremium: true });
+  expect((await planSixStops()).legs).toHaveLength(5);
   expect(fs.statSync(path.join(settings.DATA_DIR, "commands")).mode & 0o777).toBe(0o700);
   expect(await first.stop()).toBe(0);
 });

@@ -28,7 +28,7 @@ const spread = (times, token, call) =>
 
 const countOf = (answers, status) => answers.filter((answer) => answer.status === status).length;
 
-test("three processes share sign-in codes and the limits on guessing", async () => {
+test("three processes share sign-in codes, sign-outs and the limits on guessing", async () => {
   const email = "sloe@plumward.test";
   await apiClient(urls[0]).call(authApi.requestCode, { body: { email } });
   const code = rig.mailbox.latestCode(email);
@@ -47,6 +47,9 @@ test("three processes share sign-in codes and the limits on guessing", async () 
     api.request("post", "/groups/join", { inviteCode: "ABCDEFGH" }),
   );
   expect(countOf(guesses, 429)).toBe(8);
+
+  await apiClient(urls[0], token).call(authApi.signOut);
+  expect(countOf(await spread(3, token, (api) => api.request("get", "/me")), 401)).toBe(3);
 });
 
 test("three processes save each spot once, count it once and alert once", async () => {
