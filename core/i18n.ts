@@ -42,7 +42,7 @@ export class Translator {
     readonly language: Language,
     private readonly messages: Readonly<Record<string, string>> = {},
     /** Numbers and clock times follow the device, whose keypad has the same decimal mark. */
-    private readonly deviceLocale: string = language,
+    readonly deviceLocale: string = language,
   ) {}
 
   readonly numberFormat = memoized(

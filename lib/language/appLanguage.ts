@@ -47,10 +47,14 @@ export async function speakWantedLanguage(): Promise<void> {
   const catalogue = await CATALOGUES[language]().catch(() => null);
   if (!catalogue || language !== wantedLanguage()) return;
   const [{ languageCode, regionCode }] = getLocales();
-  const deviceLocale = [languageCode ?? language, regionCode, "u-nu-latn"].filter(Boolean);
-  useTranslator.setState({
-    translator: new Translator(language, catalogue.default, deviceLocale.join("-")),
-  });
+  const deviceLocale = [languageCode ?? language, regionCode, "u-nu-latn"]
+    .filter(Boolean)
+    .join("-");
+  const { translator } = useTranslator.getState();
+  if (translator.language !== language || translator.deviceLocale !== deviceLocale)
+    useTranslator.setState({
+      translator: new Translator(language, catalogue.default, deviceLocale),
+    });
   setPageLanguage(language);
 }
 

@@ -2,6 +2,7 @@ import { getLocales } from "expo-localization";
 import { Translator } from "@/core/i18n";
 import fr from "@/core/messages/fr.json";
 import pt from "@/core/messages/pt.json";
+import { speakWantedLanguage, useTranslator } from "@/lib/language/appLanguage";
 import { logHarvest } from "@/test/support/harvestActs";
 import { renderApp, server } from "../support/renderApp";
 import { pressText, see } from "../support/screenActions";
@@ -21,7 +22,7 @@ test("plurals are right on the rules that the app brings for Hermes", () => {
   expect(spots(new Translator("pt", pt))).toEqual(["0 pontos", "1 ponto", "2 pontos"]);
 });
 
-test("a German phone gets German words and its own decimal mark", async () => {
+test("a German phone gets German words and its own decimal mark, from a translator that is kept", async () => {
   jest
     .mocked(getLocales)
     .mockReturnValue([
@@ -34,4 +35,8 @@ test("a German phone gets German words and its own decimal mark", async () => {
   await pressText("Verlauf");
   await see("Pflaume · 1,234 kg");
   await see("Feige · 1,5 Tassen");
+
+  const { translator } = useTranslator.getState();
+  await speakWantedLanguage();
+  expect(useTranslator.getState().translator).toBe(translator);
 });
