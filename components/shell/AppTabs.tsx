@@ -29,6 +29,12 @@ interface AppTabsProps {
 }
 
 export function AppTabs({ Navigator }: AppTabsProps): ReactNode {
+  const newCount = useUnreadCount() + (useWaitingCounts()?.total ?? 0);
+  return <BadgedTabs Navigator={Navigator} newCount={newCount} />;
+}
+
+/** Apart from the reads of its count, which would draw every tab again as a screen covers them. */
+function BadgedTabs({ Navigator, newCount }: AppTabsProps & { newCount: number }): ReactNode {
   // The compiler cannot see that the titles depend on the language.
   "use no memo";
   useLanguage();
@@ -51,7 +57,6 @@ export function AppTabs({ Navigator }: AppTabsProps): ReactNode {
     tabBarItemStyle: { flex: 1, maxHeight: 66, marginVertical: 2 },
     sceneStyle: { paddingBottom: insets.bottom },
   };
-  const newCount = useUnreadCount() + (useWaitingCounts()?.total ?? 0);
   return (
     <Navigator
       screenLayout={({ children }) => (

@@ -1,11 +1,10 @@
 import { LINZ } from "../support/factories";
 import { dropRow, saveRoute } from "../support/routeActs";
 import { button, expect, openAs, test } from "./fixtures";
-import { marker } from "./mapActions";
+import { mapOf, marker } from "./mapActions";
 import { descriptionField, startSpot } from "./spotFormSteps";
 
 const tab = (page, name) => page.getByRole("tab", { name });
-const visibleMap = (page) => page.getByTestId("map").locator("visible=true");
 
 test("Back and Escape close a sheet or directions first, and the address follows the screen", async ({
   page,
@@ -53,6 +52,34 @@ test("Back and Escape close a sheet or directions first, and the address follows
   await page.goBack();
   await expect(button(page, "Pin here")).toBeVisible();
   await expect(page).toHaveURL("/");
+});
+
+test("the keyboard stays out of a covered screen, and is let in again on the return", async ({
+  page,
+  server,
+}) => {
+  const forager = await server.forager();
+  await dropRow(forager, LINZ, [100]);
+  await openAs(page, forager);
+  const search = page.getByRole("searchbox");
+  const expectTabsToStayInView = async () => {
+    for (const key of [...Array(3).fill("Tab"), ...Array(12).fill("Shift+Tab")]) {
+      await page.keyboard.press(key);
+      await expect(page.locator("[aria-hidden=true] :focus")).toHaveCount(0);
+    }
+  };
+
+  await marker(page, "Apple spot").press("Enter");
+  await button(page, "Share").waitFor();
+  await expectTabsToStayInView();
+  await page.goBack();
+  await search.focus();
+  await expect(search).toBeFocused();
+
+  await tab(page, "Community").click();
+  await tab(page, "Harvests").click();
+  await button(page, "Previous month").waitFor();
+  await expectTabsToStayInView();
 });
 
 test("Back from a changed form asks first, and Back again keeps the form and its address", async ({
@@ -105,7 +132,7 @@ test.describe("on a laptop", () => {
   }) => {
     const expectBesideMap = (part) =>
       expect(async () => {
-        const [box, map] = [await part.boundingBox(), await visibleMap(page).boundingBox()];
+        const [box, map] = [await part.boundingBox(), await mapOf(page).boundingBox()];
         expect(box.x + box.width).toBeLessThanOrEqual(map.x);
         expect(map).toMatchObject({ height: viewport.height, width: viewport.width - map.x });
       }).toPass();

@@ -1,8 +1,6 @@
 /* The navigator takes a covered screen out of the layout, and a panel over its map then loses its height. */
 [aria-hidden="true"]:has(.map) {
   display: flex !important;
-  /* Not content-visibility, after which Chromium can leave the screen blank. */
-  visibility: hidden;
 }
 
 .map,
