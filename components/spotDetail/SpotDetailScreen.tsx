@@ -2,6 +2,8 @@ import type { ReactNode } from "react";
 import { idField } from "@/core/api/fields";
 import { t } from "@/core/i18n";
 import { useSpotDetail } from "@/hooks/spotDetail/use-spot-detail";
+import { useIsPastFirstFrame } from "@/hooks/use-first-frame";
+import { InViewContext, useIsInView } from "@/hooks/use-is-in-view";
 import { useIsForager } from "@/hooks/use-user";
 import { openMap } from "@/lib/navigation";
 import { requireForager } from "@/lib/session/signInGate";
@@ -44,5 +46,11 @@ function SpotLoader({ id }: { id: string }): ReactNode {
 /** `id` is as a link gave it. */
 export function SpotDetailScreen({ id }: { id: string }): ReactNode {
   const spotId = idField.safeParse(id).data;
-  return spotId ? <SpotLoader key={spotId} id={spotId} /> : <SpotUnavailable />;
+  // The first frame shows what the device has. Reads and the location's watch start after it.
+  const isPastFirstFrame = useIsPastFirstFrame();
+  return (
+    <InViewContext value={useIsInView() && isPastFirstFrame}>
+      {spotId ? <SpotLoader key={spotId} id={spotId} /> : <SpotUnavailable />}
+    </InViewContext>
+  );
 }
