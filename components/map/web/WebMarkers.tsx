@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from "react";
 import { t } from "@/core/i18n";
-import { glyphOf, GLYPHS } from "@/core/plants/glyphs";
+import { glyphOf, type Glyph } from "@/core/plants/glyphs";
 import { beadKey, beadLook, type Bead } from "@/lib/map/beads";
 import {
   badgeOf,
@@ -128,21 +128,23 @@ function BeadMarker({
 }
 
 /** Each glyph is built once, and every marker that wears it refers to it. */
-const SYMBOLS = (
-  <svg display="none">
-    {GLYPHS.map((glyph) => (
-      <symbol key={glyph} id={`glyph-${glyph}`}>
-        <GlyphDrawing glyph={glyph} size={MARKER_SIZES.glyph} />
-      </symbol>
-    ))}
-  </svg>
-);
+const GlyphSymbol = memo(function GlyphSymbol({ glyph }: { glyph: Glyph }): ReactNode {
+  return (
+    <symbol id={`glyph-${glyph}`}>
+      <GlyphDrawing glyph={glyph} size={MARKER_SIZES.glyph} />
+    </symbol>
+  );
+});
 
 export function WebMarkers({ pin, onPinMove, userPosition, ...content }: MapContent): ReactNode {
   const { spots, clusters } = useMarkerProps(content);
   return (
     <>
-      {SYMBOLS}
+      <svg display="none">
+        {[...new Set(spots.map(glyphOf))].sort().map((glyph) => (
+          <GlyphSymbol key={glyph} glyph={glyph} />
+        ))}
+      </svg>
       {userPosition && (
         <WebMarker lat={userPosition.lat} lng={userPosition.lng} level={MARKER_LEVELS.user}>
           <div className="marker-user" role="img" aria-label={t("Your position")} />
