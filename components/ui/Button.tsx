@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import { ActivityIndicator } from "react-native-paper";
+import { ActivityIndicator, StyleSheet } from "react-native";
 import { useColors } from "@/lib/theme/theme";
 import { radii, space, type ColorName } from "@/lib/theme/tokens";
 import { AppText } from "./AppText";

@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
-import type { StyleProp, ViewStyle } from "react-native";
-import { ActivityIndicator } from "react-native-paper";
+import { ActivityIndicator, type StyleProp, type ViewStyle } from "react-native";
 import { t } from "@/core/i18n";
+import { useColors } from "@/lib/theme/theme";
 
+/** The platform's own, since in a browser Paper's is drawn by React for every frame. */
 export function Spinner({
   size = 24,
   style,
@@ -10,5 +11,12 @@ export function Spinner({
   size?: number;
   style?: StyleProp<ViewStyle>;
 }): ReactNode {
-  return <ActivityIndicator aria-label={t("Loading")} size={size} style={style} />;
+  return (
+    <ActivityIndicator
+      aria-label={t("Loading")}
+      size={size}
+      color={useColors().action}
+      style={style}
+    />
+  );
 }
