@@ -9,8 +9,11 @@ import type { DraftSaving } from "@/hooks/routes/use-draft-saving";
 import type { PlannerScene } from "@/hooks/routes/use-planner-scene";
 import type { MapView } from "@/lib/map/camera";
 import { useIsWide } from "@/lib/theme/layout";
+import { themedStyles } from "@/lib/theme/theme";
+import { radii } from "@/lib/theme/tokens";
 import { LoopChooser } from "../suggestions/LoopChooser";
 import { BottomPanel, PANEL_HANDLE_HEIGHT, type BottomPanelProps } from "../ui/BottomPanel";
+import { Coverable } from "../ui/Coverable";
 import { IconButton } from "../ui/IconButton";
 import { LegDirections } from "./LegDirections";
 import { PlannerFooter } from "./PlannerFooter";
@@ -33,6 +36,7 @@ export function PlannerPanel({
   ...panel
 }: PlannerPanelProps): ReactNode {
   const isWide = useIsWide();
+  const styles = useStyles();
   const planning = useDraftPlanning(useIsFocused());
   const centre = useRestingView(view)?.centre;
   const top = useSharedValue(room - panel.heights[panel.step]);
@@ -51,12 +55,22 @@ export function PlannerPanel({
     />
   );
 
+  const showsLeg = scene.kind === "leg";
   const content = (
     <>
-      {scene.kind === "route" && (
-        <RouteOverview planning={planning} saving={saving} resizeButton={resizeButton} />
+      {/* The stops stay under a leg's directions, and so are back at once, scrolled as they were. */}
+      {(scene.kind === "route" || showsLeg) && (
+        <View aria-hidden={showsLeg} style={styles.content}>
+          <Coverable isCovered={showsLeg}>
+            <RouteOverview planning={planning} saving={saving} resizeButton={resizeButton} />
+          </Coverable>
+        </View>
       )}
-      {scene.kind === "leg" && <LegDirections {...scene} />}
+      {showsLeg && (
+        <View style={styles.cover}>
+          <LegDirections {...scene} />
+        </View>
+      )}
       {scene.kind === "picker" && centre && (
         <StopPicker centre={centre} resizeButton={resizeButton} />
       )}
@@ -78,4 +92,12 @@ export function PlannerPanel({
   );
 }
 
-const styles = StyleSheet.create({ content: { flex: 1 } });
+const useStyles = themedStyles((colors) => ({
+  content: { flex: 1 },
+  cover: {
+    ...StyleSheet.absoluteFill,
+    borderTopLeftRadius: radii.control,
+    borderTopRightRadius: radii.control,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -6,16 +6,21 @@ import type { Stop } from "@/core/api/routes";
 import { t } from "@/core/i18n";
 import { useStopMoves } from "@/hooks/routes/use-stop-moves";
 import { useIsOffline } from "@/hooks/use-is-offline";
+import { useSteadyValue } from "@/hooks/use-steady";
 import { oncePerTap } from "@/lib/feedback/doubleTap";
 import { removeStop, useDraft } from "@/lib/routes/draftStore";
 import { showLeg } from "@/lib/routes/plannerView";
 import { RETURN_KEY, waypointName, waypointsOf } from "@/lib/routes/waypoints";
 import { MOTION_MS } from "@/lib/theme/tokens";
+import { AfterFirstFrame } from "../ui/AfterFirstFrame";
 import { LegFacts } from "./LegFacts";
 import { RailRow } from "./RailRow";
 import { StartRow } from "./StartRow";
 import { StopControls } from "./StopControls";
 import { directionsHint, RowNote, StopRow } from "./StopRow";
+
+/** As many as show in the panel at rest. */
+const PREVIEWED_STOPS = 3;
 
 interface StopListProps {
   /** What scrolls when a stop is dragged to an edge. */
@@ -27,20 +32,24 @@ export function StopList({ scrollRef }: StopListProps): ReactNode {
   const isOffline = useIsOffline();
   const { movedSpotId, move, pressHandle, dragHandlers } = useStopMoves();
   const { stops, startFromHere, handedOver } = draft;
-  const waypoints = waypointsOf(draft);
+  const waypoints = useSteadyValue(waypointsOf(draft));
   const wayBack = waypoints.find(({ key }) => key === RETURN_KEY);
 
-  const renderStop = ({
-    item: { spotId, spot },
-    index,
-  }: {
-    item: Stop;
-    index: number;
-  }): ReactNode => {
+  const renderStop = (
+    {
+      item: { spotId, spot },
+      index,
+    }: {
+      item: Stop;
+      index: number;
+    },
+    hasControls = !isOffline,
+  ): ReactNode => {
     const waypoint = waypoints.find(({ key }) => key === spotId);
     const isLastStop = index === stops.length - 1;
     return (
       <StopRow
+        key={spotId}
         waypoint={waypoint}
         isFirst={index === 0 && !startFromHere}
         isLast={isLastStop && !wayBack}
@@ -50,7 +59,7 @@ export function StopList({ scrollRef }: StopListProps): ReactNode {
           stops.filter((stop) => stop.spot?.snackType === spot?.snackType).length > 1
         }
         trailing={
-          !isOffline && (
+          hasControls && (
             <StopControls
               name={waypoint ? waypointName(waypoint) : t("the unavailable spot")}
               isBeingMoved={movedSpotId === spotId}
@@ -68,22 +77,28 @@ export function StopList({ scrollRef }: StopListProps): ReactNode {
   return (
     <View role="list" aria-label={t("Stops")}>
       {startFromHere && <StartRow />}
-      <Sortable.Grid
-        data={stops}
-        keyExtractor={({ spotId }) => spotId}
-        renderItem={renderStop}
-        scrollableRef={scrollRef}
-        customHandle
-        overDrag="vertical"
-        dragActivationDelay={0}
-        dragActivationFailOffset={Infinity}
-        enableActiveItemSnap={false}
-        activeItemScale={1.02}
-        inactiveItemOpacity={1}
-        activationAnimationDuration={MOTION_MS}
-        dropAnimationDuration={MOTION_MS}
-        {...dragHandlers}
-      />
+      <AfterFirstFrame
+        preview={stops
+          .slice(0, PREVIEWED_STOPS)
+          .map((item, index) => renderStop({ item, index }, false))}
+      >
+        <Sortable.Grid
+          data={stops}
+          keyExtractor={({ spotId }) => spotId}
+          renderItem={renderStop}
+          scrollableRef={scrollRef}
+          customHandle
+          overDrag="vertical"
+          dragActivationDelay={0}
+          dragActivationFailOffset={Infinity}
+          enableActiveItemSnap={false}
+          activeItemScale={1.02}
+          inactiveItemOpacity={1}
+          activationAnimationDuration={MOTION_MS}
+          dropAnimationDuration={MOTION_MS}
+          {...dragHandlers}
+        />
+      </AfterFirstFrame>
       {wayBack && (
         <RailRow
           isLast

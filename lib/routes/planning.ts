@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from "@tanstack/react-query";
 import { routesApi, type Itinerary } from "@/core/api/routes";
 import { callApi, callApiUntil } from "../api/client";
 import { forgetSpot } from "../spots/spotForgetting";
@@ -9,7 +10,10 @@ import { newsOfStops } from "./stopNews";
 /** Drops an answer for a route that has changed since it was asked about. */
 function takePlan({ edition }: RouteDraft, plan: Itinerary & Partial<RouteDraft>): void {
   if (useDraft.getState().edition !== edition) return;
-  useDraft.setState((draft) => (draft.edition === edition ? plan : {}));
+  // What is unchanged stays the same object, so that its rows and lines are not drawn again.
+  useDraft.setState((draft) =>
+    draft.edition === edition ? replaceEqualDeep(draft, { ...draft, ...plan }) : {},
+  );
   reviseStops(newsOfStops(plan.stops));
   for (const { spotId, spot } of plan.stops) if (!spot) forgetSpot(spotId);
 }
