@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import {
   askForLocation,
   followLocation,
@@ -12,8 +12,11 @@ export { freshFix } from "@/lib/location/locationStore";
 /** Follows the device while this screen is in view, asking for permission the first time. */
 export function useLocation(): Pick<Whereabouts, "status" | "fix"> {
   const status = useWhereabouts((whereabouts) => whereabouts.status);
-  const fix = useWhereabouts((whereabouts) => whereabouts.fix);
   const isFocused = useIsInView();
+  // A covered screen keeps its last fix, so that it is not redrawn at every step of a walk.
+  const followedFix = useWhereabouts((whereabouts) => (isFocused ? whereabouts.fix : undefined));
+  const [fix, setFix] = useState(() => useWhereabouts.getState().fix);
+  if (followedFix !== undefined && followedFix !== fix) setFix(followedFix);
 
   useEffect(() => {
     if (!isFocused) return;

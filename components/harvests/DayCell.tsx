@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { t } from "@/core/i18n";
 import { snackLabel, type SnackType } from "@/core/snacks";
 import { formatDay } from "@/lib/format/calendar";
+import { showDate } from "@/lib/harvests/calendarStore";
 import { themedStyles } from "@/lib/theme/theme";
 import { radii } from "@/lib/theme/tokens";
 import { SnackGlyph } from "../spots/SnackGlyph";
@@ -20,16 +21,9 @@ interface DayCellProps {
   picked?: SnackType[];
   isToday: boolean;
   isChosen: boolean;
-  onPress: () => void;
 }
 
-export function DayCell({
-  date,
-  picked = [],
-  isToday,
-  isChosen,
-  onPress,
-}: DayCellProps): ReactNode {
+export function DayCell({ date, picked = [], isToday, isChosen }: DayCellProps): ReactNode {
   const styles = useStyles();
   const label = [
     formatDay(date, "dayAndMonth"),
@@ -43,7 +37,7 @@ export function DayCell({
       role="radio"
       aria-label={label.join(", ")}
       aria-checked={isChosen}
-      onPress={onPress}
+      onPress={() => showDate(isChosen ? null : date)}
       style={[styles.cell, isChosen && styles.chosen]}
     >
       <View style={[styles.number, isToday && styles.today]}>

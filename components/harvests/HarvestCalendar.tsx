@@ -3,6 +3,7 @@ import { FlatList, StyleSheet, View, type LayoutChangeEvent } from "react-native
 import { t } from "@/core/i18n";
 import { useHarvestMonth } from "@/hooks/harvests/use-harvests";
 import { useIsOffline } from "@/hooks/use-is-offline";
+import { useSteadyValue } from "@/hooks/use-steady";
 import { useToday } from "@/hooks/use-today";
 import { formatDay, monthNameOf, monthOf } from "@/lib/format/calendar";
 import { openHarvestForm, showDate, useCalendarView } from "@/lib/harvests/calendarStore";
@@ -25,6 +26,8 @@ export function HarvestCalendar(): ReactNode {
   const { month: chosenMonth, date } = useCalendarView();
   const month = chosenMonth ?? monthOf(date ?? today);
   const { stats, snackTypesByDay, entries } = useHarvestMonth(month);
+  // Each page of a long month brings the same days anew.
+  const pickedByDay = useSteadyValue(snackTypesByDay);
   const listed = date ? entries.filter((harvest) => harvest.date === date) : entries;
   const list = useRef<FlatList>(null);
   const [listHeight, setListHeight] = useState(0);
@@ -47,7 +50,7 @@ export function HarvestCalendar(): ReactNode {
   };
   const header = (
     <View style={styles.header}>
-      <MonthCard month={month} today={today} chosenDate={date} snackTypesByDay={snackTypesByDay} />
+      <MonthCard month={month} today={today} chosenDate={date} snackTypesByDay={pickedByDay} />
       {date && (
         <Row key={date} spreads wraps onLayout={revealDay} style={styles.dayHeading}>
           <AppText role="heading" variant="panelTitle">

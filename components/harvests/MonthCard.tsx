@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { HarvestStats } from "@/core/api/harvests";
 import { t } from "@/core/i18n";
 import { formatDay, formatMonth, monthOf, shiftMonth, weeksOf } from "@/lib/format/calendar";
-import { showDate, showMonth } from "@/lib/harvests/calendarStore";
+import { showMonth } from "@/lib/harvests/calendarStore";
 import { space } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
@@ -83,7 +83,6 @@ export function MonthCard({
                     picked={snackTypesByDay[date]}
                     isToday={date === today}
                     isChosen={date === chosenDate}
-                    onPress={() => showDate(date === chosenDate ? null : date)}
                   />
                 )}
               </View>

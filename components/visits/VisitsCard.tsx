@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { startTransition, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { t } from "@/core/i18n";
 import { VISIT_STATES, visitLabel } from "@/core/visits";
@@ -78,7 +78,7 @@ export function VisitsCard({ spot }: { spot: ShownSpot }): ReactNode {
           label={t("Earlier visits")}
           tone="plain"
           isCompact
-          onPress={() => setShowsAll(true)}
+          onPress={() => startTransition(() => setShowsAll(true))}
         />
       ) : (
         <ShowMore query={query} />
