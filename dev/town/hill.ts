@@ -5,7 +5,7 @@ import { distanceM, offsetBy, type LatLng } from "@/core/geo";
 import { TOWN_CENTRE } from "./town";
 
 const VALLEY_M = 210;
-const HILL = { top: offsetBy(TOWN_CENTRE, 560, 420), heightM: 85, radiusM: 520 };
+const HILL = { northM: 560, eastM: 420, heightM: 85, radiusM: 520 };
 
 /** The name and bytes of the `.hgt` tile that holds a position. */
 export function hgtTile(
@@ -29,9 +29,10 @@ export function hgtTile(
 }
 
 /** Terrain for the made-up town, which has a hill in its north-east. */
-export async function writeHill(folder: string): Promise<string> {
-  const [name, bytes] = hgtTile(TOWN_CENTRE, (position) => {
-    const radii = distanceM(position, HILL.top) / HILL.radiusM;
+export async function writeHill(folder: string, centre = TOWN_CENTRE): Promise<string> {
+  const top = offsetBy(centre, HILL.northM, HILL.eastM);
+  const [name, bytes] = hgtTile(centre, (position) => {
+    const radii = distanceM(position, top) / HILL.radiusM;
     return VALLEY_M + HILL.heightM * Math.exp(-(radii ** 2));
   });
   const file = join(folder, `${name}.gz`);
