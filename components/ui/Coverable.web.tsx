@@ -9,11 +9,15 @@ export function Coverable({
   children,
 }: PropsWithChildren<{ isCovered: boolean }>): ReactNode {
   const holder = useRef<HTMLDivElement>(null);
+  const hasShown = useRef(false);
   useLayoutEffect(() => {
+    if (!isCovered) hasShown.current = true;
     const screen = holder.current;
     if (!screen || !isCovered) return;
     screen.querySelector<HTMLElement>(":focus")?.blur();
     const shut = (): void => screen.setAttribute("inert", "");
+    // What starts out under a linked screen has not been painted yet.
+    if (!hasShown.current) shut();
     addEventListener("keydown", shut, true);
     screen.addEventListener("focusin", shut);
     return () => {
