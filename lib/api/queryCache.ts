@@ -30,6 +30,9 @@ const answers: QueryCache = new QueryCache({
   onError(error, query) {
     const id = subjectOf(query);
     if (id && error.kind === "not_found") spreadNotFound(answersOf(query.queryKey[0]), id, error);
+    // The row that a page was to follow has been deleted, so the list is read from its start.
+    if (query.state.fetchMeta?.fetchMore && error.details.fields?.cursor)
+      void queryClient.refetchQueries({ queryKey: query.queryKey, exact: true });
   },
 });
 

@@ -4,16 +4,19 @@ import { fieldRefusal } from "@/core/api/errors";
 import { idField } from "@/core/api/fields";
 import type { Page } from "@/core/api/paging";
 import { t } from "@/core/i18n";
-import { commaList } from "./database";
+import { commaList, type Db } from "./database";
 
 const SEPARATOR = "~";
 export const LAST_EPOCH_MS = Date.UTC(9999, 0);
 
+function refuseCursor(): never {
+  throw fieldRefusal("cursor", t("That cursor is not from this list."));
+}
+
 /** Reads a cursor that `toPage` wrote. Its parts arrive as text. */
 export function readCursor<Key>(cursor: string, key: z.ZodType<Key>): Key {
   const parsed = key.safeParse(cursor.split(SEPARATOR));
-  if (!parsed.success) throw fieldRefusal("cursor", t("That cursor is not from this list."));
-  return parsed.data;
+  return parsed.success ? parsed.data : refuseCursor();
 }
 
 /** Makes a page of rows fetched with `limit + 1`: the extra row shows that there are more. */
@@ -59,13 +62,16 @@ export function keyOfRow(columns: AnyColumn[], where: SQL | undefined): SQL {
 }
 
 /** The rows after a `rowKey` cursor, in a list that falls by `order`, whose last column is the id. */
-export function afterRowCursor(
+export async function afterRowCursor(
+  db: Db,
   cursor: string | undefined,
   order: AnyColumn[],
   isInList: SQL,
-): SQL | undefined {
+): Promise<SQL | undefined> {
   if (cursor === undefined) return undefined;
   const [id] = readCursor(cursor, z.tuple([idField]));
   const isCursorRow = and(isInList, eq(order[order.length - 1], id));
+  // Once that row is deleted, the list would seem to end here.
+  if (!(await db.$count(sql`${order[0].table}`, isCursorRow))) refuseCursor();
   return sql`(${commaList(order)}) < ${keyOfRow(order, isCursorRow)}`;
 }

@@ -1,7 +1,10 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
+import { DEFAULT_PAGE_SIZE } from "@/core/api/paging";
+import { visitsApi } from "@/core/api/visits";
+import { DAY_MS } from "@/core/time";
 import { foragers } from "@/test/support/communityActs";
-import { visitsOf } from "@/test/support/visitActs";
+import { visit, visitsOf } from "@/test/support/visitActs";
 import { renderApp, server, setAirplaneMode } from "../support/renderApp";
 import { press, pressText, see } from "../support/screenActions";
 
@@ -31,4 +34,19 @@ test("a visit and its camera photo wait out airplane mode, and then reach anothe
       { state: "ripe", photoId: expect.any(String) },
     ]),
   );
+});
+
+test("the earlier visits still come when the last one listed has been taken back", async () => {
+  const [author, visitor] = await foragers(server, 2);
+  const spot = await author.dropSpot(PLACE);
+  const daysAgo = (days) => new Date(Date.now() - days * DAY_MS).toISOString();
+  await visit(visitor, spot, "unripe", daysAgo(DEFAULT_PAGE_SIZE + 1));
+  const visits = [];
+  for (let days = 1; days <= DEFAULT_PAGE_SIZE; days++)
+    visits.push(await visit(visitor, spot, "ripe", daysAgo(days)));
+  await renderApp(`/spot/${spot.id}`);
+  await press("Earlier visits");
+  await visitor.call(visitsApi.deleteVisit, { params: visits.at(-1).params });
+  await press("Show more");
+  await see(/^Unripe, seen/);
 });

@@ -28,6 +28,7 @@ export async function listInbox(
   { cursor, limit }: PageQuery,
 ): Promise<Page<InboxItem>> {
   const order = [inboxItems.createdAt, inboxItems.id];
+  const isPastCursor = await afterRowCursor(db, cursor, order, eq(inboxItems.userId, userId));
   const rows = await db
     .select({
       item: inboxItems,
@@ -43,7 +44,7 @@ export async function listInbox(
     .leftJoin(corrections, eq(corrections.id, inboxItems.correctionId))
     .leftJoin(visits, eq(visits.id, inboxItems.visitId))
     .leftJoin(routes, eq(routes.id, inboxItems.routeId))
-    .where(and(canSeeItem(userId), afterRowCursor(cursor, order, eq(inboxItems.userId, userId))))
+    .where(and(canSeeItem(userId), isPastCursor))
     .orderBy(...order.map(desc))
     .limit(limit + 1);
   const { items, nextCursor } = toPage(rows, limit, ({ item }) => rowKey(item));

@@ -54,6 +54,6 @@ export async function listVisits(
 ): Promise<Page<Visit>> {
   await getSpot(db, viewer?.id ?? null, spotId);
   const isOfSpot = eq(visits.spotId, spotId);
-  const where = and(isOfSpot, afterRowCursor(cursor, VISIT_ORDER, isOfSpot));
+  const where = and(isOfSpot, await afterRowCursor(db, cursor, VISIT_ORDER, isOfSpot));
   return toPage(await readVisits(db, viewer, where, limit + 1), limit, rowKey);
 }

@@ -282,3 +282,14 @@ test("the share page says how the spot was last seen and whether one may pick", 
     /Ripe, seen 2 days ago.*Ask first/s,
   );
 });
+
+test("a page that follows a deleted visit is refused, and does not end the list early", async () => {
+  const [author, ...visitors] = await foragers(server, 3);
+  const spot = await author.dropSpot();
+  for (const visitor of visitors) await visit(visitor, spot, "ripe");
+  const page = (cursor?) =>
+    author.call(visitsApi.listVisits, { ...at(spot), query: { limit: 1, cursor } });
+  const { items, nextCursor } = await page();
+  await (await server.admin()).call(reviewApi.removeVisit, at(items[0]));
+  await expect(page(nextCursor)).rejects.toMatchObject({ fields: { cursor: expect.any(String) } });
+});
