@@ -3,7 +3,7 @@ import BottomSheet, {
   type BottomSheetFlatListMethods,
 } from "@gorhom/bottom-sheet";
 import { useEffect, useRef, useState, type ReactNode, type Ref } from "react";
-import { FlatList, StyleSheet, View, type FlatListProps } from "react-native";
+import { FlatList, Platform, StyleSheet, View, type FlatListProps } from "react-native";
 import { Easing, type SharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useIsInView } from "@/hooks/use-is-in-view";
@@ -81,6 +81,20 @@ function PlacedPanel({
     if (isInView) sheet.current?.snapToIndex(step);
   }, [step, isInView]);
 
+  const inside = useRef<View>(null);
+  const topStep = heights.length - 1;
+  useEffect(() => {
+    if (Platform.OS !== "web") return;
+    // To show a control that Tab has reached, a browser shoves the panel out of its place.
+    const riseInstead = ({ target }: Event): void => {
+      if (!(target instanceof Element && target.contains(inside.current as Node | null))) return;
+      target.scrollTop = 0;
+      onStepChange(topStep);
+    };
+    document.addEventListener("scroll", riseInstead, { capture: true });
+    return () => document.removeEventListener("scroll", riseInstead, { capture: true });
+  }, [topStep, onStepChange]);
+
   return (
     <BottomSheet
       ref={sheet}
@@ -101,6 +115,7 @@ function PlacedPanel({
       accessibilityRole={null}
       accessibilityLabel={null}
     >
+      <View ref={inside} />
       {children}
     </BottomSheet>
   );

@@ -2,6 +2,9 @@ import AxeBuilder from "@axe-core/playwright";
 import { distanceM, offsetBy } from "@/core/geo";
 import { storedInBrowser } from "@/dev/browserStorage";
 import { LINZ } from "../support/factories";
+import { dropRow } from "../support/routeActs";
+import { rate } from "../support/spotActs";
+import { visit } from "../support/visitActs";
 import { button, expect, openAs, test, text } from "./fixtures";
 import { countOnMap, drawnOnMap, longPressMap, mapOf, marker } from "./mapActions";
 
@@ -34,6 +37,28 @@ test("acceptance check 4: In-season filter", async ({ page, server }) => {
   expect(violations.filter(({ impact }) => impact === "serious" || impact === "critical")).toEqual(
     [],
   );
+});
+
+test("full rows keep to three lines, and one reached by keyboard raises the panel", async ({
+  page,
+  server,
+}) => {
+  const [author, visitor] = [await server.forager(), await server.forager()];
+  const [nearest] = await dropRow(author, LINZ, [50, 100, 150, 200, 250], {
+    access: "overhanging",
+  });
+  await Promise.all([rate(visitor, nearest, 4), visit(visitor, nearest, "ripe")]);
+  await page.goto("/");
+  const row = button(page, /Ripe, seen .* \(1\) Medium yield Overhangs a path$/);
+  expect((await row.boundingBox()).height).toBeLessThan(77);
+
+  const fifth = button(page, "Add Apple to route").nth(4);
+  await fifth.focus();
+  await expect(fifth).toBeInViewport();
+  const topOf = async (name) => (await button(page, name).boundingBox()).y;
+  await expect
+    .poll(async () => (await topOf(/^Nearby/)) - (await topOf("Pin here")))
+    .toBeGreaterThan(56);
 });
 
 test("a guest's long press asks for sign-in and then opens the same pin", async ({ page }) => {
