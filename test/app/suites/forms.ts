@@ -6,6 +6,7 @@ import { getCurrentPositionAsync, watchPositionAsync } from "expo-location";
 import { Platform } from "react-native";
 import { offsetBy } from "@/core/geo";
 import { fromCoordinate } from "@/lib/map/mapRegion";
+import { navigationRef } from "@/lib/navigation";
 import { endSession, startSession } from "@/lib/session/sessionStore";
 import { noteSpots } from "@/lib/spots/knownSpots";
 import { harvestsOf } from "@/test/support/harvestActs";
@@ -201,4 +202,19 @@ test("a harvest takes the day picked on the device, and its type from the chosen
       { date: "2026-05-31", snackType: "nut", spotId: spot.id },
     ]),
   );
+});
+
+test("a sheet asks at every Back before it discards what was typed", async () => {
+  const goBack = () => act(async () => navigationRef.goBack());
+  await renderApp("/collections", await server.forager());
+  await press("Create");
+  await screen.findByLabelText("Name");
+  type("Name", "Jam");
+  await goBack();
+  await press("Keep editing");
+  expect(screen.getByDisplayValue("Jam")).toBeOnTheScreen();
+  await goBack();
+  await press("Discard");
+  await waitFor(() => expect(screen.queryByLabelText("Name")).toBeNull());
+  expect(navigationRef.getCurrentRoute().name).toBe("Collections");
 });

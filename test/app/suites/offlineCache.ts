@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { persistQueryClientRestore } from "@tanstack/react-query-persist-client";
 import { Platform } from "react-native";
 import { groupsApi } from "@/core/api/groups";
 import { mapApi } from "@/core/api/map";
@@ -7,12 +8,14 @@ import { bboxAround, offsetBy } from "@/core/geo";
 import { callApi } from "@/lib/api/client";
 import { noteReachability } from "@/lib/api/connection";
 import { queryClient, queryKeyOf } from "@/lib/api/queryCache";
+import { queryPersistence } from "@/lib/api/queryPersistence";
 import { endSession, startSession } from "@/lib/session/sessionStore";
 import { findDuplicate } from "@/lib/spotForm/duplicateCheck";
 import { watchAnswers } from "@/lib/spots/answerWatch";
 import { knownSpotsLoaded, noteSpots, noteWrittenSpot } from "@/lib/spots/knownSpots";
 import { spotsOnDevice, useShownSpots, withOwnChanges } from "@/lib/spots/shownSpots";
 import { deviceStorage } from "@/lib/storage/deviceStorage";
+import keptAnswers from "@/test/fixtures/answers-1.1.0.json";
 import { at, deleteSpot, editSpot, shareAmong } from "@/test/support/spotActs";
 import { storedOnPhone } from "../support/phoneStorage";
 import { server } from "../support/renderApp";
@@ -103,6 +106,23 @@ test("an answer that was on its way neither undoes the user's write nor hides th
     withOwnChanges({ spots: [], askedAtMs: atMs }, useShownSpots.getState(), () => true);
   expect(marked(askedAtMs)).toMatchObject([{ id: before.id, visibility: "private" }]);
   expect(marked(Date.now())).toEqual([]);
+});
+
+test("the user's own things as release 1.1.0 kept them outlast an upgrade and a long rest", async () => {
+  const ownThings = keptAnswers.clientState.queries;
+  const stranger = (path) => ({
+    queryKey: [reader.id, path],
+    queryHash: path,
+    state: { data: { of: "another shape" } },
+  });
+  const queries = [...ownThings, stranger("/harvests"), stranger("/feed")];
+  const stored = { release: "earlier", timestamp: 1, clientState: { queries } };
+  await deviceStorage.write([["plumward.answers", JSON.stringify(stored)]]);
+  await persistQueryClientRestore({ queryClient, ...queryPersistence });
+  expect(queryClient.getQueriesData({})).toMatchObject(
+    ownThings.map(({ queryKey, state }) => [queryKey, state.data]),
+  );
+  expect(ownThings).toHaveLength(9);
 });
 
 test("an ended sign-in takes the cache off the device", async () => {
