@@ -65,7 +65,7 @@ export function TripSummary({ draft, trip }: { draft: RouteDraft; trip: GuidedTr
         <Row wraps>
           <Figure
             value={formatDistance(arrivals.reduce((sum, { wayM }) => sum + wayM, 0))}
-            label={t("Distance")}
+            label={t("Distance", {}, "travelled")}
           />
           <Figure
             value={formatDuration((changedAtMs - startedAtMs) / SECOND_MS)}

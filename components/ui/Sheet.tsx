@@ -102,6 +102,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   header: { paddingTop: space.sm, paddingLeft: space.md, paddingRight: space.xs },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: space.xs },
   content: { gap: space.md, padding: space.md, paddingTop: space.xs },
 }));
