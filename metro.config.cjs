@@ -1,4 +1,5 @@
 const { getDefaultConfig } = require("expo/metro-config");
+const { version } = require("./package.json");
 
 const LEFT_OUT_MODULES = [
   // Registers the phone with a push vendor as soon as expo-notifications is imported.
@@ -25,9 +26,9 @@ config.resolver.blockList = [
   new RegExp(`^${rootPattern}[\\\\/](\\.cache|dist|plumward-data|server|test-results)([\\\\/]|$)`),
 ];
 
-// A release bundle has the server's address compiled in, so another address needs another cache.
+// The version and a release's server address are compiled in, so each needs a cache of its own.
 const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
-if (serverUrl && process.env.NODE_ENV === "production") config.cacheVersion = serverUrl;
+config.cacheVersion = [version, process.env.NODE_ENV === "production" ? serverUrl : ""].join();
 
 config.resolver.resolveRequest = (context, name, platform) => {
   if (!serverUrl && !context.dev && ["ios", "android"].includes(platform)) {

@@ -1,5 +1,6 @@
 import { distanceM, offsetBy } from "@/core/geo";
 import { storedInBrowser } from "@/dev/browserStorage";
+import { VERSION } from "@/server/src/packageFiles";
 import { LINZ } from "../support/factories";
 import { spotsSeenBy } from "../support/nearbySpots";
 import { plainPicture } from "../support/pictures";
@@ -21,6 +22,8 @@ test("the release follows a real position, and keeps a secret spot through reloa
     context.setGeolocation({ latitude: lat, longitude: lng, accuracy });
   const tree = offsetBy(LINZ, 60, 0);
   await moveTo(LINZ, 80);
+  await page.goto("/credits");
+  await expect(text(page, `Plumward ${VERSION}`)).toBeVisible();
   await page.goto("/sign-in");
   await expect(text(page, "Test logins")).toHaveCount(0);
   await signUp(page, release.mailbox, "sloe_walker");
