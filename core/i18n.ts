@@ -120,3 +120,8 @@ export function formatDateTime(time: Date, options: Intl.DateTimeFormatOptions):
 export function midSentence(noun: string): string {
   return currentLanguage() === "de" ? noun : noun.charAt(0).toLowerCase() + noun.slice(1);
 }
+
+/** A date as it stands at the start of a line. Most languages write days and months in lower case. */
+export function capitalised(words: string): string {
+  return words.charAt(0).toUpperCase() + words.slice(1);
+}

@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: space.sm,
-    paddingHorizontal: 12,
+    paddingHorizontal: space.xs,
     borderWidth: 1,
     borderRadius: radii.control,
   },

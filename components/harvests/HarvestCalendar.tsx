@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactNode } from "react";
 import { FlatList, StyleSheet, View, type LayoutChangeEvent } from "react-native";
-import { t } from "@/core/i18n";
+import { capitalised, t } from "@/core/i18n";
 import { useHarvestMonth } from "@/hooks/harvests/use-harvests";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { useSteadyValue } from "@/hooks/use-steady";
@@ -54,7 +54,7 @@ export function HarvestCalendar(): ReactNode {
       {date && (
         <Row key={date} spreads wraps onLayout={revealDay} style={styles.dayHeading}>
           <AppText role="heading" variant="panelTitle">
-            {formatDay(date, "weekdayAndDay")}
+            {capitalised(formatDay(date, "weekdayAndDay"))}
           </AppText>
           <Button
             label={t("Whole month")}

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { capitalised } from "@/core/i18n";
 import { formatStart } from "@/lib/format/dates";
 import type { TextVariant } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
@@ -11,7 +12,7 @@ interface StartLineProps {
 export function StartLine({ startsAt, variant = "strong" }: StartLineProps): ReactNode {
   return (
     <AppText variant={variant} color="berry">
-      {formatStart(startsAt)}
+      {capitalised(formatStart(startsAt))}
     </AppText>
   );
 }

@@ -23,7 +23,7 @@ interface SpotRowProps {
   trailing?: ReactNode;
 }
 
-/** The row that every list of spots uses, in three lines at most. It has no side padding or background. */
+/** The row that every list of spots uses. It has no side padding or background. */
 export function SpotRow({ spot, distanceM, onPress, trailing }: SpotRowProps): ReactNode {
   const navigation = useNavigation();
   const formatDistance = useDistanceFormat();

@@ -62,6 +62,7 @@ export function ZoneCard({ zone }: { zone: Zone }): ReactNode {
             distance: formatDistance(zone.radiusM),
             place: place.data?.name ?? formatCoordinates(zone),
           })}
+          trailing={false}
           onPress={() => setIsEditing(true)}
         />
       </View>

@@ -1,5 +1,6 @@
 import dayjs, { type Dayjs } from "dayjs";
 import { formatDate, type DateStyle } from "@/core/dates";
+import { capitalised } from "@/core/i18n";
 
 // A date is "2027-05-31" and a month "2027-05". Neither goes through UTC, which would shift them.
 
@@ -38,7 +39,7 @@ export function shiftMonth(month: string, count: number): string {
 }
 
 export function formatMonth(month: string): string {
-  return formatDay(`${month}-01`, "monthAndYear");
+  return capitalised(formatDay(`${month}-01`, "monthAndYear"));
 }
 
 export function monthNameOf(month: string): string {

@@ -7,7 +7,7 @@ import {
   type SavedRoute,
 } from "@/core/api/routes";
 import { chooseGroupMessage } from "@/core/api/spots";
-import { t } from "@/core/i18n";
+import { capitalised, t } from "@/core/i18n";
 import { SERVER_URL } from "../api/serverUrl";
 import { clockOf, dateOf, localTime } from "../format/calendar";
 import { formatStart } from "../format/dates";
@@ -85,5 +85,7 @@ export function routeMessage(route: ShareableRoute): string {
   const { name, visibility, startsAt } = route;
   // A message can be forwarded beyond the group.
   if (visibility !== "link") return routeLink(route);
-  return [name, ...(startsAt ? [formatStart(startsAt)] : []), routeLink(route)].join("\n");
+  return [name, ...(startsAt ? [capitalised(formatStart(startsAt))] : []), routeLink(route)].join(
+    "\n",
+  );
 }

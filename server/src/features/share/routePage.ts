@@ -3,7 +3,7 @@ import type { Leg } from "@/core/api/plans";
 import { availableSpots, routesApi, type SavedRoute } from "@/core/api/routes";
 import { formatDistance } from "@/core/format/distance";
 import { formatDuration } from "@/core/format/duration";
-import { formatDateTime, t } from "@/core/i18n";
+import { capitalised, formatDateTime, t } from "@/core/i18n";
 import { glyphOf } from "@/core/plants/glyphs";
 import { hazardAdvice, hazardsOf, modeLabel } from "@/core/routeWords";
 import { markedIfPoisonous, safetyAdvice, spotTitle } from "@/core/snacks";
@@ -19,7 +19,7 @@ function travelText({ durationS, distanceM }: Pick<Leg, "durationS" | "distanceM
 }
 
 function startText(startsAt: string, timeZone: string): string {
-  return formatDateTime(new Date(startsAt), {
+  const start = formatDateTime(new Date(startsAt), {
     weekday: "long",
     day: "numeric",
     month: "long",
@@ -29,6 +29,7 @@ function startText(startsAt: string, timeZone: string): string {
     timeZone,
     timeZoneName: "short",
   });
+  return capitalised(start);
 }
 
 /** What the "route" template shows, of a route as a guest reads it. */
