@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { onAccountChange } from "../session/sessionStore";
 import { createStoredState } from "../storage/storedState";
 import { ZOOMS, type Camera } from "./camera";
 
@@ -20,6 +21,16 @@ export function lastCamera(): Camera | null {
   return useLastCamera.getState().camera;
 }
 
+let latest: Camera | null = null;
+
 export function rememberCamera({ centre, zoom }: Camera): void {
-  if (zoom >= ZOOMS.country) useLastCamera.setState({ camera: { centre, zoom } });
+  if (zoom < ZOOMS.country) return;
+  latest = { centre, zoom };
+  useLastCamera.setState({ camera: latest });
 }
+
+// A guest who signs in is still looking at the same place.
+onAccountChange((_, previous) => {
+  if (!previous.accountId && latest) useLastCamera.setState({ camera: latest });
+  latest = null;
+});

@@ -9,6 +9,7 @@ import { callApi } from "@/lib/api/client";
 import { noteReachability } from "@/lib/api/connection";
 import { queryClient, queryKeyOf } from "@/lib/api/queryCache";
 import { queryPersistence } from "@/lib/api/queryPersistence";
+import { lastCamera, rememberCamera } from "@/lib/map/lastCamera";
 import { endSession, startSession } from "@/lib/session/sessionStore";
 import { findDuplicate } from "@/lib/spotForm/duplicateCheck";
 import { watchAnswers } from "@/lib/spots/answerWatch";
@@ -123,6 +124,17 @@ test("the user's own things as release 1.1.0 kept them outlast an upgrade and a 
     ownThings.map(({ queryKey, state }) => [queryKey, state.data]),
   );
   expect(ownThings).toHaveLength(9);
+});
+
+test("a guest's place on the map stays through their sign-in, and goes with it", () => {
+  endSession("signed out");
+  rememberCamera({ centre: here, zoom: 15 });
+  startSession(reader);
+  expect(lastCamera()).toEqual({ centre: here, zoom: 15 });
+  rememberCamera({ centre: here, zoom: 18 });
+  endSession("signed out");
+  startSession(author);
+  expect(lastCamera()).toBeNull();
 });
 
 test("an ended sign-in takes the cache off the device", async () => {
