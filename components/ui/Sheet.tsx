@@ -1,12 +1,14 @@
 import { NavigationRouteContext, useIsFocused } from "@react-navigation/native";
-import { Activity, use, useState, type ReactNode } from "react";
+import { Activity, use, useEffect, useState, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { Modal, Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "@/core/i18n";
 import { useOverlay } from "@/hooks/shell/use-overlay";
 import { useKeyboardHeight } from "@/hooks/use-is-keyboard-open";
+import { useScreenOwner } from "@/hooks/use-screen-owner";
 import { askToDiscard } from "@/lib/feedback/confirmation";
+import { onAccountChange } from "@/lib/session/sessionStore";
 import { columns, useIsWide } from "@/lib/theme/layout";
 import { themedStyles } from "@/lib/theme/theme";
 import { radii, space } from "@/lib/theme/tokens";
@@ -59,6 +61,8 @@ function OpenSheet({
   };
   // Back takes the sheet out of the history, so it enters again once the question is answered.
   useOverlay(close, isScreenInView && !isAsking);
+  const { isReplaced } = useScreenOwner();
+  useEffect(() => onAccountChange(() => isReplaced() && onClose()), [isReplaced, onClose]);
   return (
     <Portal>
       <NavigationRouteContext value={route}>

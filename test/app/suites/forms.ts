@@ -7,6 +7,7 @@ import { Platform } from "react-native";
 import { offsetBy } from "@/core/geo";
 import { fromCoordinate } from "@/lib/map/mapRegion";
 import { navigationRef } from "@/lib/navigation";
+import { openOverlays } from "@/lib/navigation/overlays";
 import { endSession, startSession } from "@/lib/session/sessionStore";
 import { noteSpots } from "@/lib/spots/knownSpots";
 import { harvestsOf } from "@/test/support/harvestActs";
@@ -204,8 +205,11 @@ test("a harvest takes the day picked on the device, and its type from the chosen
   );
 });
 
-test("a sheet asks at every Back before it discards what was typed", async () => {
-  const goBack = () => act(async () => navigationRef.goBack());
+test("a sheet asks at every Back before it discards its text, which no other account sees", async () => {
+  const goBack = async () => {
+    await waitFor(() => expect(openOverlays()).toHaveLength(1));
+    await act(async () => navigationRef.goBack());
+  };
   await renderApp("/collections", await server.forager());
   await press("Create");
   await screen.findByLabelText("Name");
@@ -217,4 +221,11 @@ test("a sheet asks at every Back before it discards what was typed", async () =>
   await press("Discard");
   await waitFor(() => expect(screen.queryByLabelText("Name")).toBeNull());
   expect(navigationRef.getCurrentRoute().name).toBe("Collections");
+
+  await press("Add");
+  await screen.findByLabelText("Name");
+  type("Name", "Secret");
+  const next = await server.forager();
+  act(() => startSession(next));
+  await waitFor(() => expect(screen.queryByLabelText("Name")).toBeNull());
 });
