@@ -52,7 +52,7 @@ test("full rows keep to three lines, and one reached by keyboard raises the pane
   const row = button(page, /Ripe, seen .* \(1\) Medium yield Overhangs a path$/);
   expect((await row.boundingBox()).height).toBeLessThan(77);
 
-  const fifth = button(page, "Add Apple to route").nth(4);
+  const fifth = button(page, /^Add .* to route$/).nth(4);
   await fifth.focus();
   await expect(fifth).toBeInViewport();
   const topOf = async (name) => (await button(page, name).boundingBox()).y;
