@@ -31,7 +31,8 @@ export function StopList({ scrollRef }: StopListProps): ReactNode {
   const draft = useDraft();
   const isOffline = useIsOffline();
   const { movedSpotId, move, pressHandle, dragHandlers } = useStopMoves();
-  const { stops, startFromHere, handedOver } = draft;
+  const { stops, startFromHere, handedOver, guided } = draft;
+  const passed = guided?.passed ?? handedOver.slice(0, -1);
   const waypoints = useSteadyValue(waypointsOf(draft));
   const wayBack = waypoints.find(({ key }) => key === RETURN_KEY);
 
@@ -54,7 +55,7 @@ export function StopList({ scrollRef }: StopListProps): ReactNode {
         isFirst={index === 0 && !startFromHere}
         isLast={isLastStop && !wayBack}
         isStart={waypoint === waypoints[0] && !startFromHere}
-        isPassed={handedOver.slice(0, -1).includes(spotId)}
+        isPassed={passed.includes(spotId)}
         showsDescription={
           stops.filter((stop) => stop.spot?.snackType === spot?.snackType).length > 1
         }

@@ -57,7 +57,7 @@ export function AccountDeletion(): ReactNode {
           icon="earth-outline"
           title={t("Kept without your name")}
           subtitle={t(
-            "Your public spots with their photos and your comments, as “former forager”, and your ratings, visits and reports. A report keeps a one-way fingerprint of your email. Delete any spot or comment that should go first.",
+            "Your public spots with their photos and your comments, as “former forager”, and your ratings, visits and reports. A report or suspension keeps a one-way fingerprint of your email. Delete any spot or comment that should go first.",
           )}
         />
         <MenuRow
