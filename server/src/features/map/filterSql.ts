@@ -104,7 +104,7 @@ export function filterInput(name: FilterName): SQL {
 }
 
 /** As one opaque test, or the planner would expect almost no row to pass and sort them all. */
-export function passesAll(names: FilterName[]): SQL {
+function passesAll(names: FilterName[]): SQL {
   const tests = names.flatMap((name) => {
     const [{ test }, value] = [FILTER_RULES[name], filterInput(name)];
     return test ? sql`(${value} is null or ${test(value)})` : [];
