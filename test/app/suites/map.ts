@@ -94,14 +94,15 @@ test("filters add up, an empty result offers to clear them, and so does showing 
 });
 
 test("a cluster zooms in, and lists its spots once they share a point", async () => {
-  await openMapAmong([
+  const { here } = await openMapAmong([
     { northM: 50, snackType: "pear" },
     { northM: 0, plantName: "Bramley" },
     { northM: 0, plantName: "Russet" },
   ]);
-  expect((await screen.findByLabelText("Cluster of 3 spots")).props.image).toBe(
-    MARKER_PICTURES.cluster_3,
-  );
+  // Until then the map may still show the world, and a cluster of three from another test.
+  await expectCentre(here);
+  await expectMarkers("Cluster of 3 spots");
+  expect(screen.getByLabelText("Cluster of 3 spots").props.image).toBe(MARKER_PICTURES.cluster_3);
   await pressMarker("Cluster of 3 spots");
   await expectMarkers("Cluster of 2 spots", "Pear spot");
   await pressMarker("Cluster of 2 spots");
