@@ -1,6 +1,14 @@
 import { availableParallelism } from "node:os";
 import { defineConfig } from "vitest/config";
 
+/** Long random histories, and whole files imported. */
+const LONG_TESTS = [
+  "test/lib/outbox/brokenLink.test.ts",
+  "test/server/policy/histories/*.test.ts",
+  "test/server/features/map/mapUpkeep.test.ts",
+  "test/server/features/{imports,inventories}/*.test.ts",
+];
+
 export default defineConfig({
   resolve: { alias: { "@": import.meta.dirname } },
   test: {
@@ -15,9 +23,11 @@ export default defineConfig({
         test: {
           name: "unit",
           include: ["test/{core,lib,server,dev}/**/*.test.ts"],
+          exclude: LONG_TESTS,
           isolate: false,
         },
       },
+      { extends: true, test: { name: "long", include: LONG_TESTS, isolate: false } },
       {
         extends: true,
         test: {

@@ -219,7 +219,7 @@ test("a sheet asks at every Back before it discards its text, which no other acc
   expect(screen.getByDisplayValue("Jam")).toBeOnTheScreen();
   await goBack();
   await press("Discard");
-  await waitFor(() => expect(screen.queryByLabelText("Name")).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText("Name")).not.toBeOnTheScreen());
   expect(navigationRef.getCurrentRoute().name).toBe("Collections");
 
   await press("Add");
@@ -227,5 +227,5 @@ test("a sheet asks at every Back before it discards its text, which no other acc
   type("Name", "Secret");
   const next = await server.forager();
   act(() => startSession(next));
-  await waitFor(() => expect(screen.queryByLabelText("Name")).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText("Name")).not.toBeOnTheScreen());
 });

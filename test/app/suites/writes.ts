@@ -52,7 +52,7 @@ test("a collection sent again after every reply was lost is made once", async ()
   await setAirplaneMode(false);
   await see("Jam fruit");
   await press("Create collection");
-  await waitFor(() => expect(screen.queryByLabelText("Name")).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText("Name")).not.toBeOnTheScreen());
   expect((await forager.call(collectionsApi.listCollections)).items).toHaveLength(1);
 });
 

@@ -9,8 +9,15 @@ for (const name of Object.getOwnPropertyNames(Intl))
 // Most files there stand in for the native side of one library, or a few.
 for (const file of readdirSync(`${__dirname}/mocks`)) jest.requireActual(`./mocks/${file}`);
 
+// Each use of one of React Native's exports would go through Jest's slow `require` again.
+const reactNative = jest.requireActual("react-native");
+for (const [name, { get }] of Object.entries(Object.getOwnPropertyDescriptors(reactNative))) {
+  let value;
+  if (get) Reflect.defineProperty(reactNative, name, { get: () => (value ??= get()) });
+}
+
 // Jest's own window is wide enough for a tablet's layout.
-const { Dimensions } = jest.requireActual("react-native");
+const { Dimensions } = reactNative;
 const narrow = { ...Dimensions.get("window"), width: 600 };
 Dimensions.set({ window: narrow, screen: narrow });
 
