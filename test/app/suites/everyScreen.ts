@@ -1,6 +1,5 @@
 import { createPathConfigForStaticNavigation } from "@react-navigation/native";
 import { screen, waitFor } from "@testing-library/react-native";
-import { Platform } from "react-native";
 import { RootStack } from "@/app/navigators";
 import { remindersApi } from "@/core/api/reminders";
 import { zonesApi } from "@/core/api/zones";
@@ -14,7 +13,7 @@ import { setPhonePosition } from "../support/mapActions";
 import { strayWordsOnScreen } from "../support/pseudoScreens";
 import { renderApp, server } from "../support/renderApp";
 
-const PLACE = { lat: 64.1, lng: Platform.OS === "ios" ? -21.9 : -20.9 };
+const PLACE = { lat: 64.1, lng: -21.9 };
 
 /** By address: a text that it shows once loaded, and what its parameter names. */
 const SCREENS = {

@@ -19,7 +19,7 @@ import { press, pressText, type } from "../support/screenActions";
 import { openKeyboard } from "../support/systemActions";
 
 const picker = jest.requireMock("expo-image-picker");
-const HOBART = { lat: -42.88, lng: Platform.OS === "ios" ? 147.3 : 147.4 };
+const HOBART = { lat: -42.88, lng: 147.3 };
 
 const openForm = ({ lat, lng }, forager, more = "") =>
   renderApp(`/spot/new?lat=${lat}&lng=${lng}${more}`, forager);

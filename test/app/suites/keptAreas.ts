@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { fromGeojsonVt } from "@maplibre/vt-pbf";
 import { screen, waitFor } from "@testing-library/react-native";
-import { Platform } from "react-native";
 import { bboxAround, offsetBy } from "@/core/geo";
 import { bboxOfTile, tileAt, tileName } from "@/core/tiles";
 import { noteReachability } from "@/lib/api/connection";
@@ -25,7 +24,7 @@ import { filesIn } from "../support/phoneFiles";
 import { renderApp, server, setAirplaneMode } from "../support/renderApp";
 import { press, pressText, see } from "../support/screenActions";
 
-let here = { lat: -33.1, lng: Platform.OS === "ios" ? 21 : 23 };
+let here = { lat: -33.1, lng: 21 };
 let author, reader;
 
 const tilesAround = (centre) => tilesOfView(bboxAround(centre, 500));

@@ -6,7 +6,7 @@ import { renderApp, server } from "../support/renderApp";
 import { press, pressText, see, type } from "../support/screenActions";
 import { openLink, resizeWindow, WINDOW } from "../support/systemActions";
 
-const HERE = { lat: -54.8, lng: Platform.OS === "ios" ? -68.3 : -67.3 };
+const HERE = { lat: -54.8, lng: -68.3 };
 
 afterEach(() => resizeWindow(WINDOW));
 

@@ -21,7 +21,7 @@ import {
 } from "../support/mapActions";
 import { renderApp, server, setAirplaneMode } from "../support/renderApp";
 
-const LAT = Platform.OS === "ios" ? -52 : -54;
+const LAT = -52;
 let nextLng = -150;
 
 const press = async (name, role = "button") =>

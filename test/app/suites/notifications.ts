@@ -9,7 +9,7 @@ import { signOut } from "@/lib/auth/signOut";
 import { renderApp, server } from "../support/renderApp";
 
 const system = jest.mocked(Notifications);
-const PLACE = { lat: 61.5, lng: process.env.EXPO_OS === "ios" ? 23.7 : 25.7 };
+const PLACE = { lat: 61.5, lng: 23.7 };
 
 beforeEach(() => {
   system.getPermissionsAsync.mockResolvedValue({ granted: true });

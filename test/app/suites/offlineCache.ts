@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
 import { persistQueryClientRestore } from "@tanstack/react-query-persist-client";
-import { Platform } from "react-native";
 import { groupsApi } from "@/core/api/groups";
 import { mapApi } from "@/core/api/map";
 import { spotsApi } from "@/core/api/spots";
@@ -21,7 +20,7 @@ import { at, deleteSpot, editSpot, shareAmong } from "@/test/support/spotActs";
 import { storedOnPhone } from "../support/phoneStorage";
 import { server } from "../support/renderApp";
 
-let here = { lat: -41.4, lng: Platform.OS === "ios" ? 146 : 147 };
+let here = { lat: -41.4, lng: 146 };
 let author, reader, gone, kept;
 
 const read = (endpoint, input) =>

@@ -1,5 +1,4 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { Platform } from "react-native";
 import { DEFAULT_PAGE_SIZE } from "@/core/api/paging";
 import { visitsApi } from "@/core/api/visits";
 import { DAY_MS } from "@/core/time";
@@ -9,7 +8,7 @@ import { renderApp, server, setAirplaneMode } from "../support/renderApp";
 import { press, pressText, see } from "../support/screenActions";
 
 const picker = jest.requireMock("expo-image-picker");
-const PLACE = { lat: 57.7, lng: Platform.OS === "ios" ? 11.9 : 12.9 };
+const PLACE = { lat: 57.7, lng: 11.9 };
 
 test("a visit and its camera photo wait out airplane mode, and then reach another's spot", async () => {
   const [author, visitor] = await foragers(server, 2);

@@ -2,7 +2,11 @@ import { startFakeBackend } from "@/dev/fakeBackend";
 import { openMemoryDatabase } from "@/dev/memoryDatabase";
 import { startJobs } from "@/server/src/jobs";
 
-const { url, jobs, context } = await startFakeBackend(await openMemoryDatabase());
-startJobs(jobs, context.log);
+async function startBackend() {
+  const { url, jobs, context } = await startFakeBackend(await openMemoryDatabase());
+  startJobs(jobs, context.log);
+  return url;
+}
+
 process.on("disconnect", () => process.exit());
-process.send(url);
+process.send(JSON.stringify({ ios: await startBackend(), android: await startBackend() }));

@@ -20,7 +20,7 @@ import { closeKeyboard } from "./systemActions";
 
 configure({ asyncUtilTimeout: 10_000 });
 
-/** Shared by every test and both platforms, so use new foragers and a place of your own. */
+/** Shared by every test, so use new foragers and a place of your own. */
 export const server = callersOf(process.env.EXPO_PUBLIC_SERVER_URL);
 
 let isInAirplaneMode = false;

@@ -1,6 +1,8 @@
 import "react-native-gesture-handler/jestSetup";
 import { readdirSync } from "node:fs";
 
+process.env.EXPO_PUBLIC_SERVER_URL = JSON.parse(process.env.BACKEND_URLS)[process.env.EXPO_OS];
+
 // Of Intl, Hermes has only these.
 const IN_HERMES = ["Collator", "DateTimeFormat", "NumberFormat", "getCanonicalLocales"];
 for (const name of Object.getOwnPropertyNames(Intl))
