@@ -89,6 +89,8 @@ export default defineConfig([
       "@typescript-eslint/ban-ts-comment": "error",
     },
   },
+  // The compiler does not read tests, where a name that is not exported would just be undefined.
+  { files: ["test/**"], rules: { "import/named": "error" } },
   // React's rules take a third of the time, and would find nothing here.
   {
     ignores: [...APP, "dev/app", "test/app"].map((folder) => `${folder}/**`),

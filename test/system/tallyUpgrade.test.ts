@@ -3,7 +3,7 @@ import { sql } from "drizzle-orm";
 import { test } from "vitest";
 import { withDatabaseAt } from "@/server/src/db/openDatabase";
 import { positionColumns } from "@/server/src/db/spotGrid";
-import { halfRangeAt, TOP_LEVEL } from "@/server/src/features/map/squares";
+import { halfRangeAt, TOP_SQUARES } from "@/server/src/features/map/squares";
 import { squareAround, underEachMonth } from "@/server/src/features/map/squareSql";
 import { referenceFor } from "../server/features/map/mapReference";
 import { WHOLE_WORLD } from "../server/features/map/mapSupport";
@@ -17,7 +17,7 @@ test("the tallies that release 1.0.0 kept by rating still count every filter exa
   const settings = await rig.installation("embedded");
   execFileSync("tar", ["-xJf", storedFilesOf("1.0.0").database, "-C", settings.DATA_DIR]);
   const { lat, lng, cell, x, y } = positionColumns(LINZ);
-  const topSquare = squareAround(sql`cell`, sql`${halfRangeAt(TOP_LEVEL)}::int8`);
+  const topSquare = squareAround(sql`cell`, sql`${halfRangeAt(TOP_SQUARES[0].level)}::int8`);
   await withDatabaseAt(settings, { migrations: null }, async ({ db }) => {
     await db.execute(sql`insert into spots (id, lat, lng, cell, x, y, created_at, updated_at, yield,
         visibility, description, season_mask, snack_type, rating_count, rating_sum)
