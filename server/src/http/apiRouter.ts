@@ -56,11 +56,12 @@ export function apiRouter(
       body: endpoint.body && parseInput(endpoint.body, await readJson(request, response)),
     };
     const caller = callerOf(request, viewer?.id);
-    const endTurn = await takeTurn(caller);
+    const isRead = endpoint.method === "get";
+    const endTurn = await takeTurn(caller, { isRead });
     if (endpoint.upload) input.body = uploadOf({ caller, request, endTurn }, endpoint.upload);
     try {
       // A read whose caller has given up while it waited, as after a pan, is not worth doing.
-      if (endpoint.method === "get" && request.socket.destroyed) return;
+      if (isRead && request.socket.destroyed) return;
       const viewerId = viewer?.id ?? null;
       const answer = await handle({ viewer, viewerId, request, response, endTurn, ...input });
       if (endpoint.response) await sendJson(response, answer);

@@ -3,8 +3,11 @@ import { ipKeyGenerator } from "express-rate-limit";
 import { LRUCache } from "lru-cache";
 import { SECOND_MS } from "@/core/time";
 import { CallerLines } from "./CallerLines";
+import { ReadLine } from "./ReadLine";
 
 const TURNS_AT_ONCE = 3;
+/** Of all callers together. A few more than the database has connections keep it busy. */
+const READS_AT_ONCE = 16;
 /** Work this short holds nobody up, so it is not counted. A club of guests asks for much of it. */
 const LIGHT_WORK_MS = 25;
 /** The share of the time that one caller's heavy work may fill, once `BURST_MS` of it is spent. */
@@ -16,7 +19,7 @@ const COMPANY_MS = 30 * SECOND_MS;
 const CALLERS_REMEMBERED = 10_000;
 
 /** Waits for the caller's turn, and resolves to the function that ends it. */
-export type TakeTurn = (caller: string) => Promise<() => void>;
+export type TakeTurn = (caller: string, work?: { isRead: boolean }) => Promise<() => void>;
 
 /** Each account is a caller of its own, so a club behind one address shares nothing once signed in. */
 export function callerOf(request: Request, userId?: string): string {
@@ -52,16 +55,24 @@ export function fairTurns(factor: number): TakeTurn {
   const lines = new CallerLines((caller) =>
     loadMs(caller) > burstMs / 2 ? 1 : Math.ceil(TURNS_AT_ONCE * factor),
   );
+  const reads = new ReadLine(Math.ceil(READS_AT_ONCE * Math.max(1, factor)));
 
-  return async (caller) => {
+  return async (caller, work) => {
     if (latest.caller !== caller) Object.assign(latest, { caller, anotherAt: latest.at });
     latest.at = performance.now();
     const leave = await lines.enter(caller);
+    if (work?.isRead) {
+      await reads.enter().catch((refusal: unknown) => {
+        leave();
+        throw refusal;
+      });
+    }
     const startedAt = performance.now();
     let isOver = false;
     return () => {
       if (isOver) return;
       isOver = true;
+      if (work?.isRead) reads.leave();
       const restMs = restMsAfter(caller, performance.now() - startedAt);
       // Never at once: others' requests must be read before this caller's next one starts.
       if (restMs > 0) setTimeout(leave, restMs);
