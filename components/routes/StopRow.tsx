@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { t } from "@/core/i18n";
 import { spotTitle } from "@/core/snacks";
-import { descriptionOf } from "@/core/spotDescription";
-import { currentMonth } from "@/lib/format/dates";
+import { listedNameOf } from "@/core/spotDescription";
+import { monthOfOuting } from "@/lib/format/dates";
 import { useDraft } from "@/lib/routes/draftStore";
 import { showLeg } from "@/lib/routes/plannerView";
 import type { Waypoint } from "@/lib/routes/waypoints";
@@ -42,6 +42,7 @@ export function StopRow({
   const isSeenRipe = useDraft(({ suggestion }) =>
     Boolean(waypoint && suggestion?.seenRipeOn[waypoint.key]),
   );
+  const month = useDraft(({ saved }) => monthOfOuting(saved?.startsAt));
   if (!waypoint?.stop) {
     return (
       <RailRow
@@ -60,7 +61,7 @@ export function StopRow({
     leg,
     stop: { number, spot },
   } = waypoint;
-  const isOutOfSeason = spot.seasonMonths.length > 0 && !spot.seasonMonths.includes(currentMonth());
+  const isOutOfSeason = spot.seasonMonths.length > 0 && !spot.seasonMonths.includes(month);
   return (
     <RailRow
       {...row}
@@ -68,11 +69,16 @@ export function StopRow({
       markColor={number === 1 ? "night" : "action"}
       picture={spot}
       title={spotTitle(spot)}
-      aside={showsDescription ? descriptionOf(spot) : undefined}
+      aside={showsDescription ? (listedNameOf(spot) ?? spot.description) : undefined}
       hint={leg ? directionsHint() : t("Opens the spot")}
       onPress={() => (leg ? showLeg(key) : navigation.navigate("Spot", { id: spot.id }))}
     >
       {leg ? <LegFacts leg={leg} /> : <RowNote text={isStart ? t("Starting point") : "–"} />}
+      {isPassed && (
+        <AppText variant="pill" color="action">
+          {t("Passed")}
+        </AppText>
+      )}
       {spot.isPoisonous && <PoisonousPill />}
       {isOutOfSeason && !isSeenRipe && (
         <AppText variant="pill" color="caution">

@@ -9,6 +9,11 @@ export function currentMonth(): number {
   return dayjs().month() + 1;
 }
 
+/** The month in which a route will be taken: that of its date, unless it has none or that has gone by. */
+export function monthOfOuting(startsAt: string | null | undefined): number {
+  return startsAt && dayjs().isBefore(startsAt) ? dayjs(startsAt).month() + 1 : currentMonth();
+}
+
 /** "Ripe, seen 2 days ago", by the device's calendar. */
 export function formatSighting(sighting: Sighting): string {
   return sightingPhrase(sighting, today());

@@ -96,6 +96,7 @@ test("with location denied one taps on, and a step back can mend what was logged
   await see("Location is off");
   await press("Pause guiding");
   await screen.findByLabelText("Resume");
+  await waitFor(() => expect(screen.getAllByText("Passed")).toHaveLength(2));
   // Taken up on another day, it outlasts a restart again, and its duration leaves the wait out.
   const longAgo = { startedAtMs: 0, changedAtMs: 2 * HOUR_MS };
   act(() => useDraft.setState(({ guided }) => ({ guided: { ...guided, ...longAgo } })));

@@ -1,7 +1,9 @@
 import androidDialog from "@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import dayjs from "dayjs";
 import { Platform, Share } from "react-native";
 import { routesApi } from "@/core/api/routes";
+import { loadSavedRoute } from "@/lib/routes/draftStore";
 import { dropRow, evenly, saveRoute } from "@/test/support/routeActs";
 import { at } from "@/test/support/spotActs";
 import { renderApp, server } from "../support/renderApp";
@@ -44,4 +46,21 @@ test("a route is shared by the phone's share sheet, with the time picked on the 
     "link",
     expect.stringMatching(/^Sat .* 14:30:00/),
   ]);
+});
+
+test("the stops of a coming outing are in or out of season by its date, and of a past one by today's", async () => {
+  const forager = await server.forager();
+  const start = dayjs().add(5, "month");
+  const spots = await dropRow(forager, { lat: -33.8, lng: 18.4 }, evenly(2), {
+    visibility: "private",
+    seasonMonths: [start.month() + 1],
+  });
+  const route = await saveRoute(forager, spots);
+  await renderApp("/routes", forager);
+  await screen.findByLabelText("Saved routes");
+  act(() => loadSavedRoute({ ...route, startsAt: start.subtract(1, "year").toISOString() }));
+  await waitFor(() => expect(screen.getAllByText("Out of season")).toHaveLength(2));
+  act(() => loadSavedRoute({ ...route, startsAt: start.toISOString() }));
+  await see("Starting point");
+  expect(screen.queryByText("Out of season")).toBeNull();
 });
