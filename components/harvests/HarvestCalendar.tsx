@@ -78,6 +78,7 @@ export function HarvestCalendar(): ReactNode {
       renderItem={({ item }) => <HarvestRow harvest={item} />}
       keyExtractor={({ id }) => id}
       ListHeaderComponent={header}
+      initialNumToRender={4}
       windowSize={5}
       contentContainerStyle={styles.content}
     />

@@ -4,6 +4,7 @@ import { t } from "@/core/i18n";
 import { useIsForager } from "@/hooks/use-user";
 import { openHarvestForm, showDate } from "@/lib/harvests/calendarStore";
 import { space } from "@/lib/theme/tokens";
+import { AfterFirstFrame } from "../ui/AfterFirstFrame";
 import { Button } from "../ui/Button";
 import { Screen } from "../ui/Screen";
 import { SegmentedControl } from "../ui/SegmentedControl";
@@ -45,9 +46,11 @@ export function HarvestLog(): ReactNode {
             onChange={changeView}
           />
         </View>
-        {view === "calendar" && <HarvestCalendar />}
-        {view === "year" && <HarvestYears />}
-        {view === "history" && <HarvestHistory />}
+        <AfterFirstFrame key={view}>
+          {view === "calendar" && <HarvestCalendar />}
+          {view === "year" && <HarvestYears />}
+          {view === "history" && <HarvestHistory />}
+        </AfterFirstFrame>
       </HarvestersOnly>
     </Screen>
   );

@@ -15,11 +15,10 @@ import {
   toggleMonth,
   useMapFilters,
 } from "@/lib/map/mapFilters";
-import { space, TOUCH_SIZE } from "@/lib/theme/tokens";
+import { space } from "@/lib/theme/tokens";
 import { AfterFirstFrame } from "../ui/AfterFirstFrame";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
-import { TILE_MARGIN } from "../ui/ChoiceTile";
 import { Field } from "../ui/Field";
 import { MonthPicker } from "../ui/MonthPicker";
 import { Row } from "../ui/Row";
@@ -28,8 +27,7 @@ import { Sheet, type SheetProps } from "../ui/Sheet";
 import { Toggle } from "../ui/Toggle";
 import { SnackChip } from "./FilterChips";
 
-const USUAL_CHIP_ROWS = 5;
-const SEGMENTS_HEIGHT = TOUCH_SIZE + 2;
+const USUAL_FIELDS_HEIGHT = 614;
 
 const anyChoice = () => ({ value: undefined, label: t("Any") });
 const RATINGS = [1, 2, 3, 4, 5].map((stars) => ({
@@ -56,7 +54,9 @@ export function FilterSheet({
   );
   return (
     <Sheet title={t("Filters")} isOpen={isOpen} onClose={onClose} footer={footer}>
-      <FilterFields />
+      <AfterFirstFrame height={USUAL_FIELDS_HEIGHT}>
+        <FilterFields />
+      </AfterFirstFrame>
     </Sheet>
   );
 }
@@ -78,51 +78,43 @@ function FilterFields(): ReactNode {
         <Toggle label={t("In season now")} isOn={isInSeason} onChange={setInSeason} />
       </Row>
       <Field label={t("Or in any month")}>
-        <AfterFirstFrame height={2 * (TOUCH_SIZE - TILE_MARGIN)}>
-          <MonthPicker
-            role="checkbox"
-            chosen={chosenMonth ? [chosenMonth] : []}
-            onPress={toggleMonth}
-          />
-        </AfterFirstFrame>
+        <MonthPicker
+          role="checkbox"
+          chosen={chosenMonth ? [chosenMonth] : []}
+          onPress={toggleMonth}
+        />
       </Field>
       <Field
         label={t("Snack type")}
         summary={types.length > 0 ? t("{count} chosen", { count: types.length }) : t("All")}
       >
-        <AfterFirstFrame height={USUAL_CHIP_ROWS * TOUCH_SIZE}>
-          <Row wraps style={styles.chips}>
-            {SNACK_TYPES.map((snackType) => (
-              <SnackChip key={snackType} snackType={snackType} />
-            ))}
-          </Row>
-        </AfterFirstFrame>
+        <Row wraps style={styles.chips}>
+          {SNACK_TYPES.map((snackType) => (
+            <SnackChip key={snackType} snackType={snackType} />
+          ))}
+        </Row>
       </Field>
       <Field
         label={t("Minimum rating")}
         summary={minRating ? t("Leaves out unrated spots") : t("In stars")}
       >
-        <AfterFirstFrame height={SEGMENTS_HEIGHT}>
-          <SegmentedControl
-            label={t("Minimum rating in stars")}
-            segments={[anyChoice(), ...RATINGS]}
-            value={minRating}
-            onChange={(stars) => setFilters({ minRating: stars })}
-          />
-        </AfterFirstFrame>
+        <SegmentedControl
+          label={t("Minimum rating in stars")}
+          segments={[anyChoice(), ...RATINGS]}
+          value={minRating}
+          onChange={(stars) => setFilters({ minRating: stars })}
+        />
       </Field>
       <Field label={t("Distance")} summary={hasFix ? t("From you") : t("From the map centre")}>
-        <AfterFirstFrame height={SEGMENTS_HEIGHT}>
-          <SegmentedControl
-            label={t("Distance")}
-            segments={[
-              anyChoice(),
-              ...FILTER_RADII_M.map((value) => ({ value, label: formatDistance(value) })),
-            ]}
-            value={radiusM}
-            onChange={(metres) => setFilters({ radiusM: metres })}
-          />
-        </AfterFirstFrame>
+        <SegmentedControl
+          label={t("Distance")}
+          segments={[
+            anyChoice(),
+            ...FILTER_RADII_M.map((value) => ({ value, label: formatDistance(value) })),
+          ]}
+          value={radiusM}
+          onChange={(metres) => setFilters({ radiusM: metres })}
+        />
       </Field>
     </>
   );

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactNode, type RefObject } from "react";
+import { useDeferredValue, type ReactNode, type RefObject } from "react";
 import { linesOf, pointsOf } from "@/core/legLines";
 import { useClusterOpening } from "@/hooks/map/use-cluster-opening";
 import { useMapSpots } from "@/hooks/map/use-map-spots";
@@ -22,10 +22,17 @@ interface PlannerMapProps extends Pick<MapSurfaceProps, "padding" | "style" | "o
   mapRef: RefObject<MapHandle | null>;
 }
 
-export function PlannerMap({ scene, view, mapRef, ...surface }: PlannerMapProps): ReactNode {
+export function PlannerMap({
+  scene: latestScene,
+  view,
+  mapRef,
+  ...surface
+}: PlannerMapProps): ReactNode {
   const navigation = useNavigation();
-  const stops = useDraft((draft) => draft.stops);
-  const legs = useDraft((draft) => draft.legs);
+  // The panel answers a tap first, and the map follows.
+  const scene = useDeferredValue(latestScene);
+  const stops = useDeferredValue(useDraft((draft) => draft.stops));
+  const legs = useDeferredValue(useDraft((draft) => draft.legs));
   const { fix } = useLocation();
   const stopMarks = numberedStops(stops);
   const isStop = (id: string): boolean => stopMarks.some((stop) => stop.id === id);

@@ -32,7 +32,7 @@ export function StopList({ scrollRef }: StopListProps): ReactNode {
   const isOffline = useIsOffline();
   const { movedSpotId, move, pressHandle, dragHandlers } = useStopMoves();
   const { stops, startFromHere, handedOver, guided } = draft;
-  const passed = guided?.passed ?? handedOver.slice(0, -1);
+  const passed = useSteadyValue(guided?.passed ?? handedOver.slice(0, -1));
   const waypoints = useSteadyValue(waypointsOf(draft));
   const wayBack = waypoints.find(({ key }) => key === RETURN_KEY);
 

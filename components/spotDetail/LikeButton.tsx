@@ -6,9 +6,13 @@ import { t } from "@/core/i18n";
 import { useApiWrite } from "@/hooks/use-api-write";
 import { tick } from "@/lib/feedback/haptics";
 import { noteWrittenSpot } from "@/lib/spots/knownSpots";
+import { TOUCH_SIZE } from "@/lib/theme/tokens";
 import { AppText } from "../ui/AppText";
 import { Icon } from "../ui/Icon";
 import { Touchable } from "../ui/Touchable";
+
+/** Its target reaches beyond this on both sides. */
+export const LIKE_WIDTH = 24;
 
 export function LikeButton({ spot }: { spot: Spot }): ReactNode {
   const like = useApiWrite(likesApi.likeSpot, { onSuccess: noteWrittenSpot });
@@ -40,5 +44,5 @@ export function LikeButton({ spot }: { spot: Spot }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  heart: { alignItems: "center", marginHorizontal: -10, paddingTop: 2 },
+  heart: { alignItems: "center", marginHorizontal: (LIKE_WIDTH - TOUCH_SIZE) / 2, paddingTop: 2 },
 });

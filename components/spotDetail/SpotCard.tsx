@@ -19,14 +19,15 @@ import { Card } from "../ui/Card";
 import { Pill } from "../ui/Pill";
 import { Row } from "../ui/Row";
 import { SightingLine } from "../visits/SightingLine";
-import { LikeButton } from "./LikeButton";
+import { LIKE_WIDTH, LikeButton } from "./LikeButton";
 import { SpotFigures } from "./SpotFigures";
 import { SpotPlace } from "./SpotPlace";
 
 const LONG_TITLE_LENGTH = 14;
 const NARROW_WIDTH = 360;
 
-export function SpotCard({ spot }: { spot: ShownSpot }): ReactNode {
+/** Until `isWhole`, it has no controls and ends with the description. */
+export function SpotCard({ spot, isWhole }: { spot: ShownSpot; isWhole: boolean }): ReactNode {
   const styles = useStyles();
   const title = spotTitle(spot);
   const type = snackLabel(spot.snackType);
@@ -55,12 +56,22 @@ export function SpotCard({ spot }: { spot: ShownSpot }): ReactNode {
           </Row>
           <SpotFigures spot={spot} />
         </View>
-        {!spot.isWaiting && <LikeButton spot={spot} />}
+        {!spot.isWaiting &&
+          (isWhole ? <LikeButton spot={spot} /> : <View style={styles.likeRoom} />)}
       </Row>
       {spot.lastVisit && (
         <SightingLine sighting={spot.lastVisit} variant="label" isMuted={spot.isPoisonous} />
       )}
       <AppText selectable>{descriptionOf(spot)}</AppText>
+      {isWhole && <Particulars spot={spot} />}
+    </Card>
+  );
+}
+
+function Particulars({ spot }: { spot: ShownSpot }): ReactNode {
+  const styles = useStyles();
+  return (
+    <>
       <AccessLine access={spot.access} isSpelledOut />
       <SpotPlace spot={spot} />
       <Row spreads wraps gap={12} style={styles.origin}>
@@ -83,7 +94,7 @@ export function SpotCard({ spot }: { spot: ShownSpot }): ReactNode {
           </Row>
         )}
       </Row>
-    </Card>
+    </>
   );
 }
 
@@ -99,6 +110,7 @@ const useStyles = themedStyles((colors) => ({
   },
   titles: { flex: 1, gap: 2 },
   title: { maxWidth: "100%" },
+  likeRoom: { width: LIKE_WIDTH },
   origin: {
     minHeight: TOUCH_SIZE,
     alignContent: "center",

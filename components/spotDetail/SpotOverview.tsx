@@ -18,13 +18,13 @@ import { SpotActions } from "./SpotActions";
 import { SpotCard } from "./SpotCard";
 import { COVER_OVERLAP, SpotCover } from "./SpotCover";
 
-/** All of Spot Detail above the comments. Until `isWhole`, it ends with the spot's card. */
+/** All of Spot Detail above the comments. Until `isWhole`, it ends with the top of the spot's card. */
 export function SpotOverview({ spot, isWhole }: { spot: ShownSpot; isWhole: boolean }): ReactNode {
   return (
     <View>
       <SpotCover spot={spot} />
       <View style={styles.cards}>
-        <SpotCard spot={spot} />
+        <SpotCard spot={spot} isWhole={isWhole} />
         {isWhole && <BelowCard spot={spot} />}
       </View>
     </View>
