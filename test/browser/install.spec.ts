@@ -59,6 +59,34 @@ test("the app installs, starts offline at its own addresses, and stores only its
   await expect(text(page, "Offline")).toBeVisible();
 });
 
+test("a first visit that loses its signal says so, and installs once it is back", async ({
+  page,
+  context,
+  release,
+}) => {
+  const worker = path.join(release.webFolder, "service-worker.js");
+  const code = fs.readFileSync(worker);
+  fs.writeFileSync(worker, "throw new Error('Cut off')");
+  await page.addInitScript(() => {
+    const { serviceWorker } = navigator;
+    const register = serviceWorker.register.bind(serviceWorker);
+    serviceWorker.register = (url) => register(url).finally(() => (window.hasTried = true));
+  });
+  await page.goto("/");
+  await expect(button(page, "Pin the first")).toBeVisible();
+  await page.waitForFunction(() => window.hasTried);
+
+  await context.setOffline(true);
+  await expect(text(page, "No saved spots here")).toBeVisible();
+  await expect(button(page, "Pin the first")).toBeHidden();
+  expect(await storedPaths(page)).toEqual([]);
+
+  fs.writeFileSync(worker, code);
+  await context.setOffline(false);
+  await appIsInstalled(page);
+  expect(await storedPaths(page)).toContain("/index.html");
+});
+
 test("a new release leaves an open tab its form and its files, and starts with the queue whole", async ({
   page,
   context,
