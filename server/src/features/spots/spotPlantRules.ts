@@ -3,9 +3,20 @@ import type { Spot } from "@/core/api/spots";
 import { t } from "@/core/i18n";
 import { genusIdOf, plantById } from "@/core/plants/catalogue";
 import { plantsNamed } from "@/core/plants/plantNames";
-import { plantFitsType, snackTypeFor, type PlantFields } from "@/core/plants/spotPlant";
+import {
+  plantFitsType,
+  plantMeantBy,
+  snackTypeFor,
+  type PlantFields,
+} from "@/core/plants/spotPlant";
 
 type Named = PlantFields & Pick<Spot, "snackType">;
+
+/** For a caller that sends only a name. A poisonous one marks its spot for just as long as it stands. */
+function plantByName({ plantName, snackType }: Named): Partial<Named> {
+  const plant = plantMeantBy(plantName ?? "", snackType);
+  return plant && !plant.isPoisonous ? { plantId: plant.id } : {};
+}
 
 /**
  * What else must change so that a new or edited spot's plant, name and type agree. A newly chosen
@@ -14,6 +25,7 @@ type Named = PlantFields & Pick<Spot, "snackType">;
  */
 export function plantConsequences(spot: Named, before?: Named): Partial<Named> {
   const { plantId, plantName, snackType } = spot;
+  if (!before && plantId === undefined) return plantByName(spot);
   if (!plantId) return {};
   const plant = plantById(plantId);
   if (!plant) throw fieldRefusal("plantId", t("That plant is not in the catalogue."));

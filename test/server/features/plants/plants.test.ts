@@ -78,6 +78,18 @@ test("a plant sets the type, and goes when the spot becomes something else", asy
   ).toMatchObject({ plantName: null, isPoisonous: false });
 });
 
+test("a new spot with only a name gains its plant where that leaves no doubt, and keeps its words and type", async () => {
+  const author = await server.forager();
+  for (const [fields, plantId] of [
+    [{ plantName: "bärlauch", snackType: "herb" }, "allium-ursinum"],
+    [{ plantName: "Wild garlic", snackType: "other" }, "allium-ursinum"],
+    [{ plantName: "Wild garlic", snackType: "apple" }, null],
+    [{ plantName: "Wild garlic", snackType: "herb", plantId: null }, null],
+    [{ plantName: "Kastanie", snackType: "nut" }, null],
+  ] as const)
+    expect(await author.dropSpot(fields)).toMatchObject({ ...fields, plantId });
+});
+
 test("a poisonous plant, chosen or typed, is marked on the map, in routes and on its page", async () => {
   const author = await server.forager();
   const dropped = [
