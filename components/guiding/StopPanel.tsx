@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
 import type { StopSpot } from "@/core/api/routes";
 import { t } from "@/core/i18n";
-import { safetyAdvice } from "@/core/snacks";
+import { plantOfSpot } from "@/core/plants/spotPlant";
 import { descriptionOf } from "@/core/spotDescription";
 import { visitLabel } from "@/core/visits";
 import { showFailure } from "@/lib/feedback/failures";
@@ -13,6 +13,8 @@ import type { Arrival } from "@/lib/routes/guidedTrip";
 import { tripStep } from "@/lib/routes/trip";
 import type { Waypoint } from "@/lib/routes/waypoints";
 import { VISIT_LOOKS } from "@/lib/visits/visitLooks";
+import { PickingAdvice } from "../plants/PickingAdvice";
+import { PlantCard } from "../plants/PlantCard";
 import { FooterButton } from "../routes/FooterButton";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
@@ -78,6 +80,7 @@ function OpenStop({ goal, spot, arrival }: StopPanelProps): ReactNode {
   const ask = (question: typeof asked): (() => void) => tripStep(() => setAsked(question));
   const [save, isSaving] = useSaving();
   const sheet = { isBusy: isSaving, onClose: () => setAsked(null) };
+  const plant = plantOfSpot(spot);
 
   return (
     <GoalPanel
@@ -102,14 +105,9 @@ function OpenStop({ goal, spot, arrival }: StopPanelProps): ReactNode {
         !spot.isPoisonous && <Button label={t("Picked")} icon="basket" onPress={ask("picked")} />
       }
     >
-      {!spot.isPoisonous && (
-        <Notice
-          tone={spot.snackType === "mushroom" ? "error" : "quiet"}
-          icon="alert-circle-outline"
-          text={safetyAdvice(spot.snackType)}
-        />
-      )}
+      {!spot.isPoisonous && <PickingAdvice snackType={spot.snackType} plant={plant} />}
       <AppText color="softInk">{descriptionOf(spot)}</AppText>
+      {plant && !spot.isPoisonous && <PlantCard plant={plant} />}
       {asked === "picked" && (
         <PickedSheet {...sheet} onPick={(measure) => save(() => pickAt(spot, arrival, measure))} />
       )}

@@ -125,3 +125,11 @@ test("a poisonous stop warns on the way and there, and invites no picking", asyn
   expect(screen.queryByLabelText("Ripe")).toBeNull();
   expect(await strayWordsOnScreen()).toEqual([]);
 });
+
+test("a stop names its plant's deadly look-alikes before anything is picked", async () => {
+  await setOut({ plantName: "Wild garlic", snackType: "herb" });
+  await press("I'm here");
+  await screen.findByLabelText("Picked");
+  await see(/Poisonous look-alikes: .*Lily of the valley/);
+  expect(screen.getAllByText("Deadly").length).toBeGreaterThan(1);
+});
