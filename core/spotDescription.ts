@@ -9,7 +9,7 @@ interface Described {
 const LISTING = /^Listed in a tree inventory as (.+)\.$/;
 
 /** The botanical name under which an imported tree is listed. */
-export function listedNameOf({ description }: Described): string | undefined {
+function listedNameOf({ description }: Described): string | undefined {
   return LISTING.exec(description)?.[1];
 }
 
@@ -19,4 +19,9 @@ export function descriptionOf(spot: Described): string {
   return name
     ? t("Listed in a tree inventory as {name}.", { name })
     : withFewBreaks(spot.description);
+}
+
+/** For a row's one line, where an imported tree's sentence would be cut off before its name. */
+export function briefDescriptionOf(spot: Described): string {
+  return listedNameOf(spot) ?? spot.description;
 }

@@ -5,7 +5,7 @@ import { remindersApi, type Reminder } from "@/core/api/reminders";
 import { t } from "@/core/i18n";
 import { monthName } from "@/core/seasons";
 import { spotTitle } from "@/core/snacks";
-import { descriptionOf } from "@/core/spotDescription";
+import { briefDescriptionOf } from "@/core/spotDescription";
 import { useApiWrite } from "@/hooks/use-api-write";
 import { useIsOffline } from "@/hooks/use-is-offline";
 import { showToast } from "@/lib/feedback/toast";
@@ -40,7 +40,7 @@ export function ReminderCard({ reminder }: { reminder: Reminder }): ReactNode {
         </AppText>
         {spot && (
           <AppText variant="caption" color="softInk" numberOfLines={1}>
-            {descriptionOf(spot)}
+            {briefDescriptionOf(spot)}
           </AppText>
         )}
       </View>

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { t } from "@/core/i18n";
 import { spotTitle } from "@/core/snacks";
-import { listedNameOf } from "@/core/spotDescription";
+import { briefDescriptionOf } from "@/core/spotDescription";
 import { monthOfOuting } from "@/lib/format/dates";
 import { useDraft } from "@/lib/routes/draftStore";
 import { showLeg } from "@/lib/routes/plannerView";
@@ -69,7 +69,7 @@ export function StopRow({
       markColor={number === 1 ? "night" : "action"}
       picture={spot}
       title={spotTitle(spot)}
-      aside={showsDescription ? (listedNameOf(spot) ?? spot.description) : undefined}
+      aside={showsDescription ? briefDescriptionOf(spot) : undefined}
       hint={leg ? directionsHint() : t("Opens the spot")}
       onPress={() => (leg ? showLeg(key) : navigation.navigate("Spot", { id: spot.id }))}
     >

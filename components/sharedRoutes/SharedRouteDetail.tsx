@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { availableSpots, type SavedRoute } from "@/core/api/routes";
 import { t } from "@/core/i18n";
 import { spotTitle } from "@/core/snacks";
-import { descriptionOf } from "@/core/spotDescription";
+import { briefDescriptionOf } from "@/core/spotDescription";
 import { canBeTravelled } from "@/lib/routes/waypoints";
 import { useIsWide } from "@/lib/theme/layout";
 import { space } from "@/lib/theme/tokens";
@@ -36,7 +36,7 @@ function Stops({ route: { stops, legs } }: { route: SavedRoute }): ReactNode {
           markColor={index === 0 ? "night" : "action"}
           picture={spot}
           title={spotTitle(spot)}
-          aside={descriptionOf(spot)}
+          aside={briefDescriptionOf(spot)}
           isFirst={index === 0}
           isLast={index === legs.length}
           hint={t("Opens the spot")}

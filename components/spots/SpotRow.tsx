@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { spotTitle } from "@/core/snacks";
-import { listedNameOf } from "@/core/spotDescription";
+import { briefDescriptionOf } from "@/core/spotDescription";
 import { useDistanceFormat } from "@/hooks/use-distance-format";
 import { GONE_OPACITY } from "@/lib/map/markers";
 import type { ShownSpot } from "@/lib/spots/spotShapes";
@@ -27,7 +27,7 @@ interface SpotRowProps {
 export function SpotRow({ spot, distanceM, onPress, trailing }: SpotRowProps): ReactNode {
   const navigation = useNavigation();
   const formatDistance = useDistanceFormat();
-  const description = listedNameOf(spot) ?? spot.description;
+  const description = briefDescriptionOf(spot);
   return (
     <Row gap={0}>
       <Touchable
