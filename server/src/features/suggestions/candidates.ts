@@ -97,12 +97,12 @@ export function candidateReads({ db, now }: Pick<Context, "db" | "now">): Candid
   }
 
   async function read(wish: Wish, ranks: Rank[]): Promise<Candidate[]> {
-    const rankById = Object.fromEntries(ranks.map((each) => [each.id, each]));
-    const ids = arrayText(Object.keys(rankById));
+    const rankById = new Map(ranks.map((each) => [each.id, each]));
+    const ids = arrayText([...rankById.keys()]);
     const rows = await readRows({ ids, viewerId: wish.viewerId });
     const since = firstRipeDay(now());
     return rows
-      .flatMap((row) => toCandidate(row, rankById[row.id], wish, since))
+      .flatMap((row) => toCandidate(row, rankById.get(row.id)!, wish, since))
       .sort((a, b) => a.distanceM - b.distanceM || (a.id < b.id ? -1 : 1));
   }
 
