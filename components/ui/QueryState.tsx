@@ -49,7 +49,7 @@ export function QueryState<Data>({
     return (
       <EmptyState
         icon="cloud-offline-outline"
-        title={t("Not saved on this device")}
+        title={t("Not downloaded yet")}
         message={t("It will load as soon as you have a connection.")}
       />
     );
