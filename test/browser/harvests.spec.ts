@@ -44,13 +44,14 @@ test("a harvest logged offline at a spot waits, syncs, outlives the spot, and ca
   await quantityField(page).fill("1,5");
   await button(page, "Save harvest").click();
   await openTab(page, "Harvests");
-  const entry = button(page, /^(Walnut|Nut) · /);
-  await expect(entry).toContainText(/Walnut · 1\.5 kg.*Waiting to sync.*Walnut spot/);
+  await expect(button(page, /^Walnut · /)).toContainText(/1\.5 kg.*Waiting to sync.*Walnut spot/);
 
   await context.setOffline(false);
   await expect(text(page, "Harvest synced · +2 Snackberries")).toBeVisible();
   await deleteSpot(author, spot);
   await choose(page, "History");
+  // The plant was the spot's, so only the type is left.
+  const entry = button(page, /^Nut · /);
   await entry.click();
   await quantityField(page).fill("2");
   await button(page, "Save harvest").click();
